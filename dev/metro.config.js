@@ -1,0 +1,11 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source and node_modules are outside this project root.
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.assetExts.push('ged');
+
+module.exports = config;

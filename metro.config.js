@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The sample tree is a bundled asset.
+config.resolver.assetExts.push('ged');
+
+module.exports = config;
