@@ -1,0 +1,48 @@
+import type { GedDate } from './GedDate';
+import type { Family, GedEvent, Person } from './records';
+
+export const EVENT_CATEGORIES = ['birth', 'marriage', 'death', 'other'] as const;
+
+export type EventCategory = (typeof EVENT_CATEGORIES)[number];
+
+export function getEventCategory(event: GedEvent): EventCategory {
+  switch (event.type) {
+    case 'BIRT':
+      return 'birth';
+    case 'MARR':
+      return 'marriage';
+    case 'DEAT':
+      return 'death';
+    default:
+      return 'other';
+  }
+}
+
+/** Returns an id that is unique in the tree and the same on every open of the file. */
+export function getEventId(event: GedEvent): string {
+  return `${event.owner.kind}:${event.owner.index}:${event.nodeIndex}`;
+}
+
+/** Returns the first event of `type`, which GEDCOM defines as the preferred one. */
+export function findEvent(owner: Person | Family, type: string): GedEvent | null {
+  for (const event of owner.events) {
+    if (event.type === type) return event;
+  }
+  return null;
+}
+
+export function getBirthDate(person: Person): GedDate | null {
+  return findEvent(person, 'BIRT')?.date ?? null;
+}
+
+export function getBirthPlace(person: Person): string | null {
+  return findEvent(person, 'BIRT')?.place ?? null;
+}
+
+export function getDeathDate(person: Person): GedDate | null {
+  return findEvent(person, 'DEAT')?.date ?? null;
+}
+
+export function getMarriageDate(family: Family): GedDate | null {
+  return findEvent(family, 'MARR')?.date ?? null;
+}

@@ -1,0 +1,60 @@
+import type { GedDate } from './GedDate';
+import type { RecordLocation } from './RecordLocation';
+
+// Person, Family and GedEvent refer to each other, so they share one module.
+
+export type Sex = 'M' | 'F' | 'U';
+
+export interface Person extends RecordLocation {
+  readonly kind: 'person';
+  /** Index in `FamilyTree.people`. */
+  readonly index: number;
+  /** With its `@` signs; unique in the tree. */
+  readonly xref: string;
+  readonly givenName: string;
+  readonly surname: string;
+  /** The first NAME in written order, with its suffix and without slashes; empty if unnamed. */
+  readonly fullName: string;
+  readonly sex: Sex;
+  /** In file order. */
+  readonly events: readonly GedEvent[];
+  readonly familyAsChild: readonly ChildLink[];
+  readonly familyAsSpouse: readonly Family[];
+}
+
+export interface Family extends RecordLocation {
+  readonly kind: 'family';
+  /** Index in `FamilyTree.families`. */
+  readonly index: number;
+  readonly xref: string;
+  /** The HUSB and WIFE roles imply no sex. */
+  readonly husband: Person | null;
+  readonly wife: Person | null;
+  readonly childLinks: readonly ChildLink[];
+  readonly events: readonly GedEvent[];
+}
+
+/** `birth` is the only blood link. It also stands for an absent, "natural" or "unknown" type. */
+export type Pedigree = 'birth' | 'adopted' | 'foster' | 'step' | 'other';
+
+/** One child's membership of one family, shared by `familyAsChild` and `childLinks`. */
+export interface ChildLink {
+  readonly child: Person;
+  readonly family: Family;
+  readonly husbandPedigree: Pedigree;
+  readonly wifePedigree: Pedigree;
+}
+
+export interface GedEvent {
+  readonly owner: Person | Family;
+  /** Index of the event's node in the `children` of its owner's record. */
+  readonly nodeIndex: number;
+  /** The upper-case tag, such as BIRT, MARR, OCCU, EVEN or _MILT. */
+  readonly type: string;
+  /** The TYPE substructure, such as "Voyage". */
+  readonly typeDescription: string | null;
+  /** The line value, such as "Blacksmith"; null for the bare assertion "Y". */
+  readonly value: string | null;
+  readonly date: GedDate | null;
+  readonly place: string | null;
+}

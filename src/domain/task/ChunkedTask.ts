@@ -1,0 +1,38 @@
+/** Long work that yields its progress, from 0 to 1, between steps of a few milliseconds. */
+export type ChunkedTask<Result> = Generator<number, Result, void>;
+
+const DEFAULT_BATCH_SIZE = 500;
+
+/** Calls `visitItem` for each item and yields after every `batchSize` items. */
+export function* forEachInBatches<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => void,
+  batchSize: number = DEFAULT_BATCH_SIZE,
+): ChunkedTask<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    const endIndex = Math.min(startIndex + batchSize, items.length);
+    for (const item of items.slice(startIndex, endIndex)) visitItem(item);
+    yield endIndex / items.length;
+  }
+}
+
+/** Runs `task` as one stage of a larger task, whose progress it moves from `start` to `end`. */
+export function* scaleProgress<Result>(
+  task: ChunkedTask<Result>,
+  start: number,
+  end: number,
+): ChunkedTask<Result> {
+  let step = task.next();
+  while (!step.done) {
+    yield start + step.value * (end - start);
+    step = task.next();
+  }
+  return step.value;
+}
+
+/** Runs `task` without yielding to the event loop: for terminal commands and tests. */
+export function runTaskToCompletion<Result>(task: ChunkedTask<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
