@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { usePalette } from '@/theme/themes';
+
+interface DividerProps {
+  readonly inset?: number;
+}
+
+export function Divider({ inset = 0 }: DividerProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View style={{ height: 1, marginHorizontal: inset, backgroundColor: palette.outlineVariant }} />
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from 'react-native-paper';
+
+import { applyOpacity } from '@/theme/colors';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+import type { ColorRole } from '@/theme/palettes';
+import { usePalette } from '@/theme/themes';
+
+import { Icon, type IconName } from './Icon';
+
+/** Extends the 36-point chip to the minimum touch target. */
+const HIT_SLOP = { top: 6, bottom: 6 };
+
+/** The highest opacity at which each event colour keeps a contrast of 4.5:1 on its own tint. */
+const SELECTED_TINT_OPACITY = 0.08;
+
+interface FilterChipProps {
+  readonly label: string;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+  /** Defaults to a check mark while selected. */
+  readonly icon?: IconName;
+  readonly color?: ColorRole;
+}
+
+export function FilterChip({
+  label,
+  isSelected,
+  onPress,
+  icon = isSelected ? 'checkmark' : undefined,
+  color = 'primary',
+}: FilterChipProps): ReactNode {
+  const palette = usePalette();
+  const contentColor = isSelected ? color : 'onSurfaceVariant';
+  const tint =
+    color === 'primary'
+      ? palette.primaryContainer
+      : applyOpacity(palette[color], SELECTED_TINT_OPACITY);
+  const colors = isSelected
+    ? { backgroundColor: tint, borderColor: applyOpacity(palette[color], 0.35) }
+    : { backgroundColor: 'transparent', borderColor: palette.outlineVariant };
+  return (
+    <Chip
+      compact
+      selected={isSelected}
+      onPress={onPress}
+      accessibilityLabel={label}
+      icon={icon && (() => <Icon name={icon} size={15} color={contentColor} />)}
+      hitSlop={HIT_SLOP}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={[styles.chip, colors]}
+      textStyle={[styles.label, { color: palette[contentColor] }]}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { borderWidth: 1 },
+  label: { marginVertical: 7 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { applyOpacity, TINT_OPACITY } from '@/theme/colors';
+import { CARD_RADIUS } from '@/theme/metrics';
+import type { ColorRole } from '@/theme/palettes';
+import { usePalette } from '@/theme/themes';
+
+import { Icon, type IconName } from './Icon';
+
+interface IconTileProps {
+  readonly icon: IconName;
+  readonly color?: ColorRole;
+  readonly size?: number;
+  readonly isRound?: boolean;
+}
+
+export function IconTile({
+  icon,
+  color = 'primary',
+  size = 40,
+  isRound = false,
+}: IconTileProps): ReactNode {
+  const palette = usePalette();
+  const tileStyle = {
+    width: size,
+    height: size,
+    borderRadius: isRound ? size / 2 : CARD_RADIUS,
+    backgroundColor: applyOpacity(palette[color], TINT_OPACITY),
+  };
+  return (
+    <View style={[styles.tile, tileStyle]}>
+      <Icon name={icon} size={size / 2} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { CARD_PADDING } from '@/theme/metrics';
+import type { ColorRole } from '@/theme/palettes';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  readonly title: ReactNode;
+  readonly subtitle?: ReactNode;
+  readonly titleColor?: ColorRole;
+  readonly subtitleColor?: ColorRole;
+  readonly leading?: ReactNode;
+  /** Not interactive: a button belongs beside the row, since buttons must not nest. */
+  readonly trailing?: ReactNode;
+  readonly onPress?: () => void;
+  readonly onAccessibilityAction?: ViewProps['onAccessibilityAction'];
+  /** Defaults to true when the row has `onPress`. */
+  readonly hasChevron?: boolean;
+  readonly disabled?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  subtitleColor,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined,
+  disabled,
+  style,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color={subtitleColor} numberOfLines={4}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" color="caption" />}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.row, style]}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={[styles.row, style]} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 12,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+import { AppBar } from './AppBar';
+import { ScreenFrame } from './ScreenFrame';
+
+interface ScreenProps {
+  readonly title?: string;
+  readonly actions?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** A stack screen: an app bar with a back button above `children`. */
+export function Screen({ title, actions, children }: ScreenProps): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenFrame>
+      <AppBar title={title} actions={actions} onBack={() => navigation.goBack()} />
+      {children}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+
+import { usePalette } from '@/theme/themes';
+
+/** Extends the 40-point segments to the minimum touch target. */
+const HIT_SLOP = { top: 4, bottom: 4 };
+const MAX_LABEL_FONT_SCALE = 1.15;
+
+interface SegmentedControlProps<Value extends string> {
+  readonly options: readonly { readonly value: Value; readonly label: string }[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+  /** The segments share the width equally; set `width` inside a row. */
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactNode {
+  const palette = usePalette();
+  const buttons = options.map((option) => ({
+    ...option,
+    uncheckedColor: palette.onSurfaceVariant,
+    hitSlop: HIT_SLOP,
+    labelMaxFontSizeMultiplier: MAX_LABEL_FONT_SCALE,
+    style: [styles.segment, { borderColor: palette.outlineVariant }],
+    labelStyle: styles.label,
+  }));
+  return (
+    <SegmentedButtons value={value} onValueChange={onChange} buttons={buttons} style={style} />
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { minWidth: 56 },
+  // Reclaims most of Paper's fixed padding, so that three labels fit a 320-point screen.
+  label: { marginHorizontal: -14, maxWidth: 240 },
+});

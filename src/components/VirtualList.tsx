@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SCREEN_MARGIN } from '@/theme/metrics';
+
+/** Filtering replaces the data, so the list must not stay anchored to a previously visible row. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  readonly ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A virtualised list with the screen margin and the app's keyboard behaviour. */
+export function VirtualList<Item>({
+  contentContainerStyle,
+  ...listProps
+}: VirtualListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24 },
+});

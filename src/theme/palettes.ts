@@ -1,0 +1,77 @@
+export interface Palette {
+  readonly background: string;
+  readonly navigationBar: string;
+  readonly surface: string;
+  readonly surfaceBorder: string;
+  readonly surfaceVariant: string;
+  readonly outlineVariant: string;
+  readonly outline: string;
+  readonly onSurface: string;
+  readonly onSurfaceVariant: string;
+  readonly caption: string;
+  readonly primary: string;
+  readonly primaryContainer: string;
+  /** Fills, such as the primary button and chart bars. Text and icons use `primary`. */
+  readonly gold: string;
+  readonly onGold: string;
+  readonly error: string;
+  readonly male: string;
+  readonly female: string;
+  readonly unknownSex: string;
+  readonly birth: string;
+  readonly marriage: string;
+  readonly death: string;
+  readonly other: string;
+}
+
+export type ColorRole = keyof Palette;
+
+export const DARK_PALETTE: Palette = {
+  background: '#0A1628',
+  navigationBar: '#0F2038',
+  surface: '#1A2F4A',
+  surfaceBorder: '#1A2F4A',
+  surfaceVariant: '#243C5C',
+  outlineVariant: '#2A3F5A',
+  outline: '#5B7699',
+  onSurface: '#FFFFFF',
+  onSurfaceVariant: '#B8C5D6',
+  caption: '#93A7BD',
+  primary: '#D4AF37',
+  primaryContainer: '#3A3A2E',
+  gold: '#D4AF37',
+  onGold: '#0A1628',
+  error: '#FF8A80',
+  male: '#6AA9E9',
+  female: '#EE7BAE',
+  unknownSex: '#93A1B5',
+  birth: '#5CC887',
+  marriage: '#B79CF2',
+  death: '#9AA7B8',
+  other: '#F5A742',
+};
+
+export const LIGHT_PALETTE: Palette = {
+  background: '#F8F5EE',
+  navigationBar: '#F1ECE0',
+  surface: '#FFFFFF',
+  surfaceBorder: '#E8E2D2',
+  surfaceVariant: '#EAE4D4',
+  outlineVariant: '#E2DBC9',
+  outline: '#7C8CA1',
+  onSurface: '#0A1628',
+  onSurfaceVariant: '#3E4F66',
+  caption: '#56667C',
+  primary: '#7A5C00',
+  primaryContainer: '#F3E5B3',
+  gold: '#D4AF37',
+  onGold: '#0A1628',
+  error: '#B3261E',
+  male: '#1F66B0',
+  female: '#B82468',
+  unknownSex: '#5F6E82',
+  birth: '#1B7340',
+  marriage: '#6B45C0',
+  death: '#5A6675',
+  other: '#9A5700',
+};

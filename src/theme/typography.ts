@@ -1,0 +1,27 @@
+import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
+import type { TextStyle } from 'react-native';
+
+export const SERIF_FONT_FAMILY = 'SourceSerif4-SemiBold';
+
+export const BUNDLED_FONTS = { [SERIF_FONT_FAMILY]: SourceSerif4_600SemiBold };
+
+export const TEXT_STYLES = {
+  display: { fontFamily: SERIF_FONT_FAMILY, fontSize: 38, lineHeight: 48 },
+  title: { fontFamily: SERIF_FONT_FAMILY, fontSize: 26, lineHeight: 33 },
+  heading: { fontFamily: SERIF_FONT_FAMILY, fontSize: 20, lineHeight: 27 },
+  figure: { fontFamily: SERIF_FONT_FAMILY, fontSize: 16, lineHeight: 22 },
+  rowTitle: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
+  body: { fontSize: 14, lineHeight: 21 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
+  caption: { fontSize: 13, lineHeight: 18 },
+  smallLabel: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
+  sectionTitle: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof TEXT_STYLES;
