@@ -1,0 +1,68 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AboutScreen } from '@/screens/about/AboutScreen';
+import { LicensesScreen } from '@/screens/about/LicensesScreen';
+import { CarryOverScreen } from '@/screens/carryOver/CarryOverScreen';
+import { ChangesScreen } from '@/screens/changes/ChangesScreen';
+import { DismissedDuplicatesScreen } from '@/screens/duplicates/DismissedDuplicatesScreen';
+import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
+import { EvidenceScreen } from '@/screens/evidence/EvidenceScreen';
+import { ExportScreen } from '@/screens/export/ExportScreen';
+import { FileDetailsScreen } from '@/screens/fileDetails/FileDetailsScreen';
+import { GalleryScreen } from '@/screens/gallery/GalleryScreen';
+import { GedcomHelpScreen } from '@/screens/gedcomHelp/GedcomHelpScreen';
+import { MyNotesScreen } from '@/screens/myNotes/MyNotesScreen';
+import { PersonScreen } from '@/screens/person/PersonScreen';
+import { PlaceScreen } from '@/screens/places/PlaceScreen';
+import { PlacesScreen } from '@/screens/places/PlacesScreen';
+import { QualityScreen } from '@/screens/quality/QualityScreen';
+import { RawRecordScreen } from '@/screens/rawRecord/RawRecordScreen';
+import { RelationshipScreen } from '@/screens/relationship/RelationshipScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SourceScreen } from '@/screens/sources/SourceScreen';
+import { SourcesScreen } from '@/screens/sources/SourcesScreen';
+import { StatisticsScreen } from '@/screens/statistics/StatisticsScreen';
+import { SurnameScreen } from '@/screens/surname/SurnameScreen';
+import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
+import { TodayInHistoryScreen } from '@/screens/todayInHistory/TodayInHistoryScreen';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootStack(): ReactNode {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="GedcomHelp" component={GedcomHelpScreen} />
+      <Stack.Screen name="TodayInHistory" component={TodayInHistoryScreen} />
+      <Stack.Screen name="Person" component={PersonScreen} />
+      <Stack.Screen name="Surname" component={SurnameScreen} />
+      <Stack.Screen name="Evidence" component={EvidenceScreen} />
+      <Stack.Screen name="RawRecord" component={RawRecordScreen} />
+      <Stack.Screen name="Gallery" component={GalleryScreen} />
+      <Stack.Screen name="Timeline" component={TimelineScreen} />
+      <Stack.Screen name="Statistics" component={StatisticsScreen} />
+      <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="Place" component={PlaceScreen} />
+      <Stack.Screen name="Sources" component={SourcesScreen} />
+      <Stack.Screen name="Source" component={SourceScreen} />
+      <Stack.Screen name="Relationship" component={RelationshipScreen} />
+      <Stack.Screen name="Quality" component={QualityScreen} />
+      <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
+      <Stack.Screen name="DismissedDuplicates" component={DismissedDuplicatesScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="FileDetails" component={FileDetailsScreen} />
+      <Stack.Screen name="MyNotes" component={MyNotesScreen} />
+      <Stack.Screen name="CarryOver" component={CarryOverScreen} />
+      <Stack.Screen name="Changes" component={ChangesScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+    </Stack.Navigator>
+  );
+}

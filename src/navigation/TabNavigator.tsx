@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+import { PeopleScreen } from '@/screens/people/PeopleScreen';
+import { TreeScreen } from '@/screens/tree/TreeScreen';
+
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Tree" component={TreeScreen} />
+      <Tab.Screen name="People" component={PeopleScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Tree: undefined;
+  People: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  GedcomHelp: undefined;
+  TodayInHistory: undefined;
+  Person: { xref: string };
+  /** An empty `surname` selects the people without one. */
+  Surname: { surname: string };
+  /** The evidence for one event (see `getEventId`), or for the person and their names. */
+  Evidence: { xref: string; eventId?: string };
+  RawRecord: { xref: string };
+  Gallery: { xref: string };
+  Timeline: undefined;
+  Statistics: undefined;
+  Places: undefined;
+  /** `name` is a PLAC value, or the trailing part of one. */
+  Place: { name: string };
+  Sources: undefined;
+  Source: { xref: string };
+  Relationship: { firstXref?: string; secondXref?: string } | undefined;
+  Quality: undefined;
+  Duplicates: undefined;
+  DismissedDuplicates: undefined;
+  Export: { rootXref?: string } | undefined;
+  FileDetails: undefined;
+  MyNotes: undefined;
+  CarryOver: { sourceFileHash: string };
+  Changes: { previousFileHash: string };
+  Settings: undefined;
+  About: undefined;
+  Licenses: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

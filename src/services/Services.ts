@@ -1,0 +1,66 @@
+import type { FileService, IncomingFileService } from './FileService';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  /** Returns one `[key, value]` entry for each of `keys`, in their order. */
+  getItems(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  listKeys(): Promise<readonly string[]>;
+}
+
+export interface HashingService {
+  /** Returns the digest in lower-case hexadecimal. */
+  computeSha256(bytes: Uint8Array): Promise<string>;
+}
+
+/** A file that leaves the app. */
+export interface OutputFile {
+  readonly fileName: string;
+  readonly mimeType: string;
+  readonly bytes: Uint8Array;
+}
+
+export interface SharingService {
+  shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+  shareFile(file: OutputFile): Promise<void>;
+  /**
+   * Asks for a directory and writes `file` there without overwriting an existing file.
+   * Returns the name under which it was saved, or null when the user cancels.
+   */
+  saveFile(file: OutputFile): Promise<string | null>;
+}
+
+export interface PrintPage {
+  readonly html: string;
+  readonly widthPoints: number;
+  readonly heightPoints: number;
+}
+
+export interface PrintingService {
+  /** Opens the system print dialog. Resolves also when the user cancels. */
+  printPage(page: PrintPage): Promise<void>;
+  /** Renders `page` to a PDF named `fileName` and opens the share sheet. */
+  sharePdf(page: PrintPage, fileName: string): Promise<void>;
+}
+
+export interface HapticsService {
+  playLightImpact(): void;
+}
+
+export interface Clock {
+  getCurrentDate(): Date;
+}
+
+/** Everything that the app needs from the device. An entry point provides it. */
+export interface Services {
+  readonly files: FileService;
+  readonly incomingFiles: IncomingFileService;
+  readonly keyValueStorage: KeyValueStorage;
+  readonly hashing: HashingService;
+  readonly sharing: SharingService;
+  readonly printing: PrintingService;
+  readonly haptics: HapticsService;
+  readonly clock: Clock;
+}
