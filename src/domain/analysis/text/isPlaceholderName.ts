@@ -1,0 +1,24 @@
+import type { Person } from '../../model/records';
+
+const PLACEHOLDER_WORDS: ReadonlySet<string> = new Set([
+  ...['unknown', 'unk', 'unnamed', 'anonymous', 'fnu', 'lnu', 'n', 'nn', 'xx', 'xxx'],
+  ...['no', 'not', 'known', 'name', 'living', 'private'],
+  ...['son', 'sons', 'daughter', 'daughters', 'dau', 'child', 'children', 'issue'],
+  ...['baby', 'infant', 'boy', 'girl', 'twin', 'stillborn'],
+  ...['wife', 'husband', 'mr', 'mrs', 'miss'],
+  ...['inconnu', 'inconnue', 'unbekannt', 'onbekend', 'desconocido', 'desconocida'],
+  ...['sconosciuto', 'sconosciuta', 'okänd', 'ukendt', 'ukjent', 'nieznany', 'nieznana'],
+  ...['неизвестно', 'неизвестный', 'неизвестная'],
+]);
+
+/** White space, digits, ASCII punctuation, dashes and the ellipsis. */
+const WORD_SEPARATOR = /[\s!-@[-`{-~–—…]+/;
+
+/**
+ * Returns whether the name identifies nobody, such as "", "? /Venn/", "Unknown //" or
+ * "Son_2 /Tudor/". The surname is examined only when there is no given name.
+ */
+export function isPlaceholderName(name: Pick<Person, 'givenName' | 'surname'>): boolean {
+  const words = (name.givenName || name.surname).toLowerCase().split(WORD_SEPARATOR);
+  return words.every((word) => word === '' || PLACEHOLDER_WORDS.has(word));
+}
