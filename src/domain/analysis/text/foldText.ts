@@ -1,0 +1,40 @@
+/** Lower-case characters that Unicode normalisation does not decompose. */
+const FOLDING_TABLE: Readonly<Record<string, string>> = {
+  _: ' ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  ß: 'ss',
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  þ: 'th',
+  ς: 'σ',
+};
+
+/** Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel marks. */
+const ACCENT_RANGES = '\\u0300-\\u036f\\u05b0-\\u05bd\\u05c1\\u05c2\\u064b-\\u065f';
+
+const FOLDABLE_CHARACTER = new RegExp(
+  `[${Object.keys(FOLDING_TABLE).join('')}${ACCENT_RANGES}]`,
+  'g',
+);
+
+/** Returns `text` in lower case and without accents, for comparison: "Væßen" gives "vaessen". */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(FOLDABLE_CHARACTER, (character) => FOLDING_TABLE[character] ?? '');
+}
+
+/** Returns the folded words of `text`, which white space and commas separate. */
+export function splitFoldedWords(text: string): string[] {
+  return foldText(text).match(/[^\s,]+/g) ?? [];
+}
