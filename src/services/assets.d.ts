@@ -1,0 +1,5 @@
+declare module '*.ged' {
+  /** The id under which Metro registers the bundled asset. */
+  const assetId: number;
+  export default assetId;
+}

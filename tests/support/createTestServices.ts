@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+
+import type { KeyValueStorage, OutputFile, PrintPage, Services } from '@/services/Services';
+
+import { createTestFileServices } from './createTestFileServices';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+/** In-memory services, with the state and the controls that tests need beside them. */
+export function createTestServices() {
+  const storedValues = new Map<string, string>();
+  const sharedTexts: string[] = [];
+  const copiedTexts: string[] = [];
+  const sharedFiles: OutputFile[] = [];
+  const savedFiles: OutputFile[] = [];
+  const printedPages: PrintPage[] = [];
+  const sharedPdfs: { page: PrintPage; fileName: string }[] = [];
+  let currentDate = new Date(2026, 5, 15, 12);
+
+  const services = {
+    ...createTestFileServices(),
+    keyValueStorage: createInMemoryStorage(storedValues),
+    hashing: { computeSha256: async (bytes) => computeSha256(bytes) },
+    sharing: {
+      shareText: async (text) => void sharedTexts.push(text),
+      copyText: async (text) => void copiedTexts.push(text),
+      shareFile: async (file) => void sharedFiles.push(file),
+      saveFile: async (file): Promise<string | null> => {
+        savedFiles.push(file);
+        return file.fileName;
+      },
+    },
+    printing: {
+      printPage: async (page) => void printedPages.push(page),
+      sharePdf: async (page, fileName) => void sharedPdfs.push({ page, fileName }),
+    },
+    haptics: { playLightImpact: jest.fn() },
+    clock: { getCurrentDate: () => currentDate },
+  } satisfies Services;
+
+  return {
+    ...services,
+    storedValues,
+    sharedTexts,
+    copiedTexts,
+    sharedFiles,
+    savedFiles,
+    printedPages,
+    sharedPdfs,
+    setCurrentDate(date: Date) {
+      currentDate = date;
+    },
+  };
+}
+
+export function computeSha256(content: string | Uint8Array) {
+  return createHash('sha256').update(content).digest('hex');
+}
+
+/** Makes every call of a service's method reject, until the returned function is called. */
+export function injectFailure<Service extends object>(service: Service, methodName: keyof Service) {
+  const originalMethod = service[methodName];
+  Object.assign(service, {
+    [methodName]: () => Promise.reject(new Error(`Injected failure of ${String(methodName)}`)),
+  });
+  return function restoreMethod() {
+    service[methodName] = originalMethod;
+  };
+}
+
+function createInMemoryStorage(values: Map<string, string>): KeyValueStorage {
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    getItems: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+    listKeys: async () => [...values.keys()],
+  };
+}

@@ -1,0 +1,57 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import type { TabParamList } from '@/navigation/routes';
+
+import type { FileContent } from './createTestFileServices';
+import { createTestServices, type TestServices } from './createTestServices';
+
+/** Renders the whole app and waits for Home. */
+export async function renderApp(services = createTestServices()) {
+  await render(<App services={services} />);
+  await screen.findByText('Goldbough');
+  return services;
+}
+
+/** Renders the app, opens `content` through the picker and waits for the Tree tab. */
+export async function renderAppWithFile(content: FileContent, services = createTestServices()) {
+  await renderApp(services);
+  await openFile(services, content);
+  return services;
+}
+
+/** Unmounts the app and renders a new one on the same storage. */
+export async function restartApp(services: TestServices) {
+  await screen.unmount();
+  await renderApp(services);
+}
+
+/** Chooses `content` in the picker on Home, without waiting for the result of the import. */
+export async function pickFile(services: TestServices, content: FileContent, fileName?: string) {
+  services.setPickedFile(content, fileName);
+  await pressButton('Open a GEDCOM file');
+}
+
+/** Opens `content` through the picker on Home and waits for the Tree tab. */
+export async function openFile(services: TestServices, content: FileContent, fileName?: string) {
+  await pickFile(services, content, fileName);
+  await waitForTreeTab();
+}
+
+export async function waitForTreeTab() {
+  await waitFor(() => expect(getTab('Tree')).toBeSelected());
+}
+
+export async function pressTab(name: keyof TabParamList) {
+  await fireEvent.press(getTab(name));
+}
+
+/** Waits for the one visible button whose label or text matches `name`, and presses it. */
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function getTab(name: keyof TabParamList) {
+  // Paper gives a tab the button role on iOS, so its label identifies it on both platforms.
+  return screen.getByLabelText(name);
+}
