@@ -1,0 +1,110 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+
+import { searchPeople } from '@/domain/analysis/search/searchPeople';
+import { splitFoldedWords } from '@/domain/analysis/text/foldText';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { Person } from '@/domain/model/records';
+import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
+import { useSearchTask } from '@/hooks/useSearchTask';
+import { formatPersonCaption } from '@/i18n/format/formatPersonCaption';
+import { formatPersonName } from '@/i18n/format/formatText';
+
+import { AppBar } from './AppBar';
+import { Divider } from './Divider';
+import { EmptyState } from './EmptyState';
+import { HighlightedText } from './HighlightedText';
+import { PagedList } from './PagedList';
+import { PersonRow } from './PersonRow';
+import { ScreenFrame } from './ScreenFrame';
+import { SearchField } from './SearchField';
+import { TaskResult } from './TaskResult';
+
+interface PersonSearchProps {
+  readonly tree: FamilyTree;
+  readonly onSelect: (person: Person) => void;
+}
+
+interface PersonPickerModalProps extends PersonSearchProps {
+  readonly visible: boolean;
+  readonly title: string;
+  readonly onDismiss: () => void;
+}
+
+/** A full-screen name search. The caller hides it in `onSelect` and `onDismiss`. */
+export function PersonPickerModal({
+  tree,
+  visible,
+  title,
+  onSelect,
+  onDismiss,
+}: PersonPickerModalProps): ReactNode {
+  if (!visible) return null;
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <ScreenFrame>
+        <AppBar title={title} onBack={onDismiss} />
+        <PersonSearch tree={tree} onSelect={onSelect} />
+      </ScreenFrame>
+    </Modal>
+  );
+}
+
+function PersonSearch({ tree, onSelect }: PersonSearchProps): ReactNode {
+  const { t } = useTranslation('people');
+  const [query, setQuery] = useState('');
+  const debouncedQuery = useDebouncedQuery(query);
+  const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
+  const search = useSearchTask(useCallback(() => searchPeople(tree, words), [tree, words]));
+
+  const renderPerson = useCallback(
+    ({ item: person }: { item: Person }) => (
+      <PersonRow
+        person={person}
+        title={<HighlightedText text={formatPersonName(person)} words={words} />}
+        subtitle={formatPersonCaption(person)}
+        hasChevron={false}
+        onPress={() => onSelect(person)}
+        style={styles.row}
+      />
+    ),
+    [words, onSelect],
+  );
+
+  return (
+    <View style={styles.content}>
+      <SearchField
+        autoFocus
+        placeholder={t('searchPlaceholder')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <TaskResult state={search} progressLabel={t('preparing')}>
+        {(people) =>
+          people.length > 0 ? (
+            <PagedList data={people} renderItem={renderPerson} ItemSeparatorComponent={Divider} />
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title={t('noMatches.title')}
+              message={t('noMatches.message')}
+            />
+          )
+        }
+      </TaskResult>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 8 },
+  row: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,111 @@
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { Family, GedEvent, Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { sortInChunks } from '../../task/sortInChunks';
+import { defineTreeIndex } from '../../task/TreeIndex';
+import { compareKeys } from '../text/compareKeys';
+import { foldText } from '../text/foldText';
+
+const RECORD_BATCH_SIZE = 100;
+const PART_SEPARATOR = ', ';
+
+/** Sorts before a space, so that "York, England" precedes "York County". */
+const KEY_SEPARATOR = '\n';
+
+/** Bounds the memory of one PLAC value, which is quadratic in its number of levels. */
+const MAX_LEVEL_COUNT = 12;
+
+/** One level of the comma hierarchy. Spellings that differ in case or accents are one place. */
+export interface Place {
+  /** The most specific part, such as "Ludlow". */
+  readonly name: string;
+  /** All parts, such as "Ludlow, Shropshire, England". */
+  readonly fullName: string;
+  /** The folded parts. */
+  readonly key: string;
+  readonly parent: Place | null;
+  /** In alphabetical order. */
+  readonly children: readonly Place[];
+  /** The events at exactly this place. */
+  readonly events: readonly GedEvent[];
+  /** The number of events at this place and at all places within it. */
+  readonly totalEventCount: number;
+}
+
+export interface PlaceIndex {
+  /** The places of every level, in alphabetical order. */
+  readonly places: readonly Place[];
+  /** The key of each of `places`. */
+  readonly keys: readonly string[];
+  /** The places without a parent, in alphabetical order. */
+  readonly topLevelPlaces: readonly Place[];
+  readonly placesByKey: ReadonlyMap<string, Place>;
+}
+
+interface MutablePlace extends Place {
+  readonly parent: MutablePlace | null;
+  readonly children: Place[];
+  readonly events: GedEvent[];
+  totalEventCount: number;
+}
+
+export const placeIndex = defineTreeIndex(buildPlaceIndex);
+
+/** Returns the place of the PLAC value `text`, or of the trailing part of one. */
+export function findPlace(index: PlaceIndex, text: string): Place | null {
+  return index.placesByKey.get(splitPlaceParts(text).map(foldText).join(KEY_SEPARATOR)) ?? null;
+}
+
+/** Returns the non-empty parts of the PLAC value `text`, most specific first. */
+export function splitPlaceParts(text: string): string[] {
+  const parts = text
+    .split(/[,，]/)
+    .map((part) => part.trim())
+    .filter((part) => part !== '');
+  if (parts.length <= MAX_LEVEL_COUNT) return parts;
+  const outerParts = parts.splice(1 - MAX_LEVEL_COUNT);
+  return [parts.join(PART_SEPARATOR), ...outerParts];
+}
+
+function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
+  const placesByKey = new Map<string, MutablePlace>();
+  const placesByText = new Map<string, MutablePlace | null>();
+  const unsortedPlaces: MutablePlace[] = [];
+
+  function findOrAddPlace(parent: MutablePlace | null, name: string): MutablePlace {
+    const key = parent ? foldText(name) + KEY_SEPARATOR + parent.key : foldText(name);
+    let place = placesByKey.get(key);
+    if (!place) {
+      const fullName = parent ? name + PART_SEPARATOR + parent.fullName : name;
+      place = { name, fullName, key, parent, children: [], events: [], totalEventCount: 0 };
+      placesByKey.set(key, place);
+      unsortedPlaces.push(place);
+    }
+    return place;
+  }
+
+  function addEvent(event: GedEvent): void {
+    if (event.place === null) return;
+    let place = placesByText.get(event.place);
+    if (place === undefined) {
+      place = splitPlaceParts(event.place).reduceRight<MutablePlace | null>(findOrAddPlace, null);
+      placesByText.set(event.place, place);
+    }
+    place?.events.push(event);
+    for (let level = place; level; level = level.parent) level.totalEventCount += 1;
+  }
+
+  const addEvents = (owner: Person | Family): void => owner.events.forEach(addEvent);
+  yield* scaleProgress(forEachInBatches(tree.people, addEvents, RECORD_BATCH_SIZE), 0, 0.6);
+  yield* scaleProgress(forEachInBatches(tree.families, addEvents, RECORD_BATCH_SIZE), 0.6, 0.75);
+  const places = yield* scaleProgress(sortInChunks(unsortedPlaces, compareKeys), 0.75, 0.95);
+
+  const keys: string[] = [];
+  const topLevelPlaces: Place[] = [];
+  const linkPlaces = forEachInBatches(places, (place) => {
+    keys.push(place.key);
+    (place.parent?.children ?? topLevelPlaces).push(place);
+  });
+  yield* scaleProgress(linkPlaces, 0.95, 1);
+  return { places, keys, topLevelPlaces, placesByKey };
+}
