@@ -107,7 +107,7 @@ export function PagedList<Item>({
   );
 
   return (
-    <VirtualList
+    <VirtualList<Item>
       ref={listRef}
       data={rows}
       renderItem={renderRow}

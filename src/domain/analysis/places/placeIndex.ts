@@ -9,9 +9,6 @@ import { foldText } from '../text/foldText';
 const RECORD_BATCH_SIZE = 100;
 const PART_SEPARATOR = ', ';
 
-/** Sorts before a space, so that "York, England" precedes "York County". */
-const KEY_SEPARATOR = '\n';
-
 /** Bounds the memory of one PLAC value, which is quadratic in its number of levels. */
 const MAX_LEVEL_COUNT = 12;
 
@@ -21,10 +18,11 @@ export interface Place {
   readonly name: string;
   /** All parts, such as "Ludlow, Shropshire, England". */
   readonly fullName: string;
-  /** The folded parts. */
+  /** The folded `fullName`. */
   readonly key: string;
   readonly parent: Place | null;
-  /** In alphabetical order. */
+  /** The number of places that contain this one. */
+  readonly depth: number;
   readonly children: readonly Place[];
   /** The events at exactly this place. */
   readonly events: readonly GedEvent[];
@@ -32,12 +30,12 @@ export interface Place {
   readonly totalEventCount: number;
 }
 
+/** Every list of places, `Place.children` included, has the most events first. */
 export interface PlaceIndex {
-  /** The places of every level, in alphabetical order. */
+  /** The places of every level. */
   readonly places: readonly Place[];
   /** The key of each of `places`. */
   readonly keys: readonly string[];
-  /** The places without a parent, in alphabetical order. */
   readonly topLevelPlaces: readonly Place[];
   readonly placesByKey: ReadonlyMap<string, Place>;
 }
@@ -53,7 +51,7 @@ export const placeIndex = defineTreeIndex(buildPlaceIndex);
 
 /** Returns the place of the PLAC value `text`, or of the trailing part of one. */
 export function findPlace(index: PlaceIndex, text: string): Place | null {
-  return index.placesByKey.get(splitPlaceParts(text).map(foldText).join(KEY_SEPARATOR)) ?? null;
+  return index.placesByKey.get(splitPlaceParts(text).map(foldText).join(PART_SEPARATOR)) ?? null;
 }
 
 /** Returns the non-empty parts of the PLAC value `text`, most specific first. */
@@ -73,11 +71,12 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
   const unsortedPlaces: MutablePlace[] = [];
 
   function findOrAddPlace(parent: MutablePlace | null, name: string): MutablePlace {
-    const key = parent ? foldText(name) + KEY_SEPARATOR + parent.key : foldText(name);
+    const key = parent ? foldText(name) + PART_SEPARATOR + parent.key : foldText(name);
     let place = placesByKey.get(key);
     if (!place) {
       const fullName = parent ? name + PART_SEPARATOR + parent.fullName : name;
-      place = { name, fullName, key, parent, children: [], events: [], totalEventCount: 0 };
+      const depth = parent ? parent.depth + 1 : 0;
+      place = { name, fullName, key, parent, depth, children: [], events: [], totalEventCount: 0 };
       placesByKey.set(key, place);
       unsortedPlaces.push(place);
     }
@@ -98,7 +97,7 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
   const addEvents = (owner: Person | Family): void => owner.events.forEach(addEvent);
   yield* scaleProgress(forEachInBatches(tree.people, addEvents, RECORD_BATCH_SIZE), 0, 0.6);
   yield* scaleProgress(forEachInBatches(tree.families, addEvents, RECORD_BATCH_SIZE), 0.6, 0.75);
-  const places = yield* scaleProgress(sortInChunks(unsortedPlaces, compareKeys), 0.75, 0.95);
+  const places = yield* scaleProgress(sortInChunks(unsortedPlaces, comparePlaces), 0.75, 0.95);
 
   const keys: string[] = [];
   const topLevelPlaces: Place[] = [];
@@ -108,4 +107,12 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
   });
   yield* scaleProgress(linkPlaces, 0.95, 1);
   return { places, keys, topLevelPlaces, placesByKey };
+}
+
+function comparePlaces(first: Place, second: Place): number {
+  return (
+    second.totalEventCount - first.totalEventCount ||
+    first.depth - second.depth ||
+    compareKeys(first, second)
+  );
 }
