@@ -1,0 +1,90 @@
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Services } from '@/services/Services';
+import type { RecentFile } from '@/storage/schemas';
+
+import type { BookmarksState } from './annotations/createBookmarksStore';
+import type { DismissedDuplicatesState } from './annotations/createDismissedDuplicatesStore';
+import type { HomePeopleState } from './annotations/createHomePeopleStore';
+import type { NotesState } from './annotations/createNotesStore';
+import type { FilePreferencesState } from './createFilePreferencesStore';
+import type { FocusState } from './createFocusStore';
+import type { OpenFileState } from './createOpenFileStore';
+import { selectRecentFiles, type RecentsState } from './createRecentsStore';
+import { selectSettings, type Settings } from './createSettingsStore';
+import type { Stores } from './createStores';
+
+const StoresContext = createContext<Stores | null>(null);
+const ServicesContext = createContext<Services | null>(null);
+
+interface StoresProviderProps extends PropsWithChildren {
+  readonly stores: Stores;
+  readonly services: Services;
+}
+
+export function StoresProvider({ stores, services, children }: StoresProviderProps): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <StoresContext value={stores}>{children}</StoresContext>
+    </ServicesContext>
+  );
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a StoresProvider ancestor');
+  return services;
+}
+
+export function useStores(): Stores {
+  const stores = use(StoresContext);
+  if (!stores) throw new Error('useStores requires a StoresProvider ancestor');
+  return stores;
+}
+
+export function useOpenFileStore<Value>(selectValue: (state: OpenFileState) => Value): Value {
+  return useStore(useStores().openFile, selectValue);
+}
+
+export function useFocusStore<Value>(selectValue: (state: FocusState) => Value): Value {
+  return useStore(useStores().focus, selectValue);
+}
+
+export function useRecentsStore<Value>(selectValue: (state: RecentsState) => Value): Value {
+  return useStore(useStores().recents, selectValue);
+}
+
+export function useFilePreferencesStore<Value>(
+  selectValue: (state: FilePreferencesState) => Value,
+): Value {
+  return useStore(useStores().filePreferences, selectValue);
+}
+
+export function useNotesStore<Value>(selectValue: (state: NotesState) => Value): Value {
+  return useStore(useStores().notes, selectValue);
+}
+
+export function useBookmarksStore<Value>(selectValue: (state: BookmarksState) => Value): Value {
+  return useStore(useStores().bookmarks, selectValue);
+}
+
+export function useDismissedDuplicatesStore<Value>(
+  selectValue: (state: DismissedDuplicatesState) => Value,
+): Value {
+  return useStore(useStores().dismissedDuplicates, selectValue);
+}
+
+export function useHomePeopleStore<Value>(selectValue: (state: HomePeopleState) => Value): Value {
+  return useStore(useStores().homePeople, selectValue);
+}
+
+export function useSettingsStore<Value>(selectValue: (settings: Settings) => Value): Value {
+  return useStore(useStores().settings, (state) => selectValue(selectSettings(state)));
+}
+
+/** Returns the recent files, with the most recently opened one first. */
+export function useRecentFiles(): readonly RecentFile[] {
+  return useRecentsStore(useShallow(selectRecentFiles));
+}

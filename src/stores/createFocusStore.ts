@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Person } from '@/domain/model/records';
+
+import type { HomePeopleState } from './annotations/createHomePeopleStore';
+import type { FilePreferencesState } from './createFilePreferencesStore';
+import type { OpenFileState } from './createOpenFileStore';
+import type { OpenFile } from './OpenFile';
+
+export interface FocusState {
+  /** A person of the open file; null exactly when no file is open. */
+  readonly focusPerson: Person | null;
+  /** The earlier focus people since the file was opened, oldest first. */
+  readonly history: readonly Person[];
+  setFocusPerson(person: Person): void;
+  returnToPreviousFocus(): void;
+}
+
+interface FocusDependencies {
+  readonly openFile: StoreApi<OpenFileState>;
+  readonly filePreferences: StoreApi<FilePreferencesState>;
+  readonly homePeople: StoreApi<HomePeopleState>;
+}
+
+export function createFocusStore({
+  openFile,
+  filePreferences,
+  homePeople,
+}: FocusDependencies): StoreApi<FocusState> {
+  function findInitialFocus({ fileHash, tree }: OpenFile): Person | null {
+    const lastFocusXref = filePreferences.getState().records.get(fileHash)?.lastFocusXref;
+    const homeXref = homePeople.getState().records.get(fileHash)?.xref;
+    return (
+      tree.peopleByXref.get(lastFocusXref ?? '') ??
+      tree.peopleByXref.get(homeXref ?? '') ??
+      tree.people.find(hasFamilyLink) ??
+      tree.people[0] ??
+      null
+    );
+  }
+
+  return createStore<FocusState>()((set, get) => {
+    openFile.subscribe(({ openFile: file }, previousState) => {
+      if (file?.tree === previousState.openFile?.tree) return;
+      set({ focusPerson: file && findInitialFocus(file), history: [] });
+    });
+
+    function moveFocus(person: Person, history: readonly Person[]): void {
+      const file = openFile.getState().openFile;
+      // A gesture or animation can finish after another file has replaced the person's file.
+      if (file?.tree.people[person.index] !== person) return;
+      set({ focusPerson: person, history });
+      void filePreferences
+        .getState()
+        .updatePreferences(file.fileHash, { lastFocusXref: person.xref });
+    }
+
+    return {
+      focusPerson: null,
+      history: [],
+      setFocusPerson(person) {
+        const { focusPerson, history } = get();
+        if (focusPerson && focusPerson !== person) moveFocus(person, [...history, focusPerson]);
+      },
+      returnToPreviousFocus() {
+        const { history } = get();
+        const previousPerson = history.at(-1);
+        if (previousPerson) moveFocus(previousPerson, history.slice(0, -1));
+      },
+    };
+  });
+}
+
+function hasFamilyLink(person: Person): boolean {
+  return person.familyAsChild.length > 0 || person.familyAsSpouse.length > 0;
+}

@@ -1,0 +1,133 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { DataProblem, Repository, StoredRecord } from '@/storage/Repository';
+
+export type ReadProblem = DataProblem | 'readError';
+
+/**
+ * The records of one type. An edit appears in `records` at once and stays there when its write
+ * fails. No action rejects: those that write resolve to whether everything is saved.
+ */
+export interface RecordState<Item> {
+  readonly records: ReadonlyMap<string, Item>;
+  readonly readProblem: ReadProblem | null;
+  /** The number of consecutive failed writes. */
+  readonly saveFailureCount: number;
+  /** Reads the storage, unless a read has already succeeded. Resolves to false on a read error. */
+  loadRecords(): Promise<boolean>;
+  /** Edits `records` in memory only, until the next `saveChanges`. */
+  stageChanges(records: readonly Item[], removedIds?: readonly string[]): void;
+  saveChanges(): Promise<boolean>;
+  putRecords(records: readonly Item[]): Promise<boolean>;
+  removeRecords(ids: readonly string[]): Promise<boolean>;
+  /** Waits for running writes, then empties the memory without changing the storage. */
+  unloadRecords(): Promise<void>;
+}
+
+export type RecordStore<Item> = Pick<StoreApi<RecordState<Item>>, 'getState' | 'subscribe'>;
+
+interface RecordStoreOptions<Item extends StoredRecord, Actions> {
+  readonly repository: Repository<Item>;
+  /** Combines a stored record with one that was created while the storage was unreadable. */
+  readonly mergeRecords?: (stored: Item, unsaved: Item) => Item;
+  readonly createActions: (getState: () => RecordState<Item>) => Actions;
+}
+
+export function createRecordStore<Item extends StoredRecord, Actions extends object>({
+  repository,
+  mergeRecords = (stored, unsaved) => ({ ...stored, ...unsaved }),
+  createActions,
+}: RecordStoreOptions<Item, Actions>): StoreApi<RecordState<Item> & Actions> {
+  return createStore<RecordState<Item> & Actions>()((set, get) => {
+    const unsavedIds = new Set<string>();
+    let isLoaded = false;
+    let lastOperation: Promise<unknown> = Promise.resolve();
+
+    function updateState(update: Partial<RecordState<Item>>): void {
+      set((state) => ({ ...state, ...update }));
+    }
+
+    /** Serialises storage access, so that an older write never overtakes a newer one. */
+    function enqueue<Result>(operation: () => Promise<Result> | Result): Promise<Result> {
+      const result = lastOperation.then(operation);
+      lastOperation = result;
+      return result;
+    }
+
+    async function load(): Promise<boolean> {
+      if (isLoaded) return true;
+      const result = await repository.load().catch(() => null);
+      if (!result) {
+        updateState({ readProblem: 'readError' });
+        return false;
+      }
+      const records = new Map(result.records.map((record) => [record.id, record]));
+      for (const [id, unsaved] of get().records) {
+        const stored = records.get(id);
+        records.set(id, stored ? mergeRecords(stored, unsaved) : unsaved);
+      }
+      isLoaded = true;
+      updateState({ records, readProblem: result.problem });
+      return true;
+    }
+
+    async function write(): Promise<boolean> {
+      const changedIds = [...unsavedIds];
+      unsavedIds.clear();
+      try {
+        await repository.save(get().records, changedIds);
+        return true;
+      } catch {
+        for (const id of changedIds) unsavedIds.add(id);
+        return false;
+      }
+    }
+
+    async function save(): Promise<boolean> {
+      if (unsavedIds.size === 0) return true;
+      const isSaved = (await load()) && (await write());
+      updateState({ saveFailureCount: isSaved ? 0 : get().saveFailureCount + 1 });
+      return isSaved;
+    }
+
+    function stageChanges(
+      changedRecords: readonly Item[],
+      removedIds: readonly string[] = [],
+    ): void {
+      const records = new Map(get().records);
+      for (const record of changedRecords) {
+        records.set(record.id, record);
+        unsavedIds.add(record.id);
+      }
+      for (const id of removedIds) {
+        if (records.delete(id)) unsavedIds.add(id);
+      }
+      updateState({ records });
+    }
+
+    function unload(): void {
+      isLoaded = false;
+      unsavedIds.clear();
+      updateState({ records: new Map(), readProblem: null, saveFailureCount: 0 });
+    }
+
+    return {
+      ...createActions(get),
+      records: new Map(),
+      readProblem: null,
+      saveFailureCount: 0,
+      loadRecords: () => enqueue(load),
+      unloadRecords: () => enqueue(unload),
+      saveChanges: () => enqueue(save),
+      stageChanges,
+      putRecords(records) {
+        stageChanges(records);
+        return enqueue(save);
+      },
+      removeRecords(ids) {
+        stageChanges([], ids);
+        return enqueue(save);
+      },
+    };
+  });
+}

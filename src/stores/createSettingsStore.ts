@@ -1,0 +1,33 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Repository } from '@/storage/Repository';
+import type { StoredSettings } from '@/storage/schemas';
+
+import { createRecordStore, type RecordState } from './createRecordStore';
+
+export type Settings = Required<Omit<StoredSettings, 'id'>>;
+
+export interface SettingsState extends RecordState<StoredSettings> {
+  updateSettings(changes: Partial<Settings>): Promise<boolean>;
+}
+
+const SETTINGS_ID = 'app';
+const DEFAULT_SETTINGS: Settings = { theme: 'system', lastFileId: null };
+
+export function createSettingsStore(
+  repository: Repository<StoredSettings>,
+): StoreApi<SettingsState> {
+  return createRecordStore({
+    repository,
+    createActions: (getState) => ({
+      updateSettings(changes: Partial<Settings>) {
+        const { records, putRecords } = getState();
+        return putRecords([{ ...records.get(SETTINGS_ID), ...changes, id: SETTINGS_ID }]);
+      },
+    }),
+  });
+}
+
+export function selectSettings({ records }: SettingsState): Settings {
+  return { ...DEFAULT_SETTINGS, ...records.get(SETTINGS_ID) };
+}
