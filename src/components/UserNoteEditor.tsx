@@ -1,0 +1,103 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+
+import type { Person } from '@/domain/model/records';
+import { useUserNoteEditing } from '@/hooks/useUserNoteEditing';
+import { CARD_PADDING } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+
+const MAX_NOTE_LENGTH = 5000;
+const MIN_INPUT_HEIGHT = 96;
+/** While focused, the input scrolls within this fraction of the window, to fit above the keyboard. */
+const FOCUSED_HEIGHT_FRACTION = 0.25;
+
+interface UserNoteEditorProps {
+  readonly person: Person;
+  /** Called once the keyboard has opened for the editor, so that the screen can scroll to it. */
+  readonly onKeyboardShown?: () => void;
+}
+
+export function UserNoteEditor({ person, onKeyboardShown }: UserNoteEditorProps): ReactNode {
+  const { t } = useTranslation('myNotes');
+  const palette = usePalette();
+  const windowHeight = useWindowDimensions().height;
+  const { text, hasSaveFailed, editText, saveText } = useUserNoteEditing(person);
+  const [isFocused, setIsFocused] = useState(false);
+  const statusColor = hasSaveFailed ? 'error' : 'caption';
+
+  useEffect(() => {
+    if (!isFocused || !onKeyboardShown) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () => onKeyboardShown());
+    return () => subscription.remove();
+  }, [isFocused, onKeyboardShown]);
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    saveText();
+  }
+
+  return (
+    <Card style={[styles.card, isFocused && { borderColor: palette.primary }]}>
+      <TextInput
+        multiline
+        aria-label={t('editor.label')}
+        placeholder={t('editor.placeholder')}
+        placeholderTextColor={palette.caption}
+        cursorColor={palette.primary}
+        value={text}
+        // The native input truncates its value to maxLength, and a merged note can be longer.
+        maxLength={Math.max(MAX_NOTE_LENGTH, text.length)}
+        onChangeText={editText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          styles.input,
+          { color: palette.onSurface },
+          isFocused && { maxHeight: windowHeight * FOCUSED_HEIGHT_FRACTION },
+        ]}
+      />
+      <View style={styles.footer}>
+        <Icon
+          name={hasSaveFailed ? 'alert-circle-outline' : 'lock-closed-outline'}
+          size={14}
+          color={statusColor}
+        />
+        <AppText variant="caption" color={statusColor} style={styles.status}>
+          {t(hasSaveFailed ? 'editor.unsaved' : 'editor.private')}
+        </AppText>
+        <AppText variant="caption" color={text.length >= MAX_NOTE_LENGTH ? 'error' : 'caption'}>
+          {t('editor.length', { length: text.length, maxLength: MAX_NOTE_LENGTH })}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+  input: {
+    minHeight: MIN_INPUT_HEIGHT,
+    paddingHorizontal: CARD_PADDING,
+    paddingTop: 14,
+    paddingBottom: 8,
+    fontSize: 16,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+    // The card's border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: CARD_PADDING,
+    paddingBottom: 12,
+  },
+  status: { flex: 1 },
+});
