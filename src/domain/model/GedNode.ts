@@ -1,3 +1,6 @@
+/** The null pointer of GEDCOM 7.0, which names no record. */
+export const VOID_POINTER = '@VOID@';
+
 /** One GEDCOM line with its substructures. CONC and CONT are joined and `@@` is unescaped. */
 export interface GedNode {
   /** Upper case. */

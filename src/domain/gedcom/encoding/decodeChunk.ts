@@ -1,0 +1,27 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+import { joinSplitUtf8Sequences } from './concBoundary';
+import { decodeAnsel } from './decodeAnsel';
+import { decodeIbm437 } from './decodeIbm437';
+import type { TextEncoding } from '../../model/TextEncoding';
+
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+/** Returns the text of a record-aligned chunk, in which every line ends with LF. */
+export function decodeChunk(chunk: Uint8Array, encoding: TextEncoding): string {
+  let text = decodeBytes(chunk, encoding);
+  if (encoding === 'utf-8' && hasUndecodableBytes(text)) {
+    text = decodeBytes(joinSplitUtf8Sequences(chunk), encoding);
+  }
+  return `${text.replaceAll('\r\n', '\n').replaceAll('\r', '\n')}\n`;
+}
+
+export function hasUndecodableBytes(decodedText: string): boolean {
+  return decodedText.includes(REPLACEMENT_CHARACTER);
+}
+
+export function decodeBytes(bytes: Uint8Array, encoding: TextEncoding): string {
+  if (encoding === 'ansel') return decodeAnsel(bytes);
+  if (encoding === 'ibm437') return decodeIbm437(bytes);
+  return new TextDecoder(encoding, { ignoreBOM: true }).decode(bytes);
+}

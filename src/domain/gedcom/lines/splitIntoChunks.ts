@@ -1,0 +1,41 @@
+import { isUtf16, type TextEncoding } from '../../model/TextEncoding';
+import { decodeBytes } from '../encoding/decodeChunk';
+
+/** A line ending before a line that `LineReader` is certain to read as level 0. */
+const RECORD_BOUNDARY = /[\r\n][ \t]*0[ \t]+(?:@[^@\r\n]+@[ \t]+\w+|INDI)[ \r\n]/;
+
+const WINDOW_BYTE_COUNT = 512;
+const WINDOW_OVERLAP_BYTE_COUNT = 128;
+
+/** Yields views of `bytes` that end at the first record boundary after `chunkSize` bytes. */
+export function* splitIntoChunks(
+  bytes: Uint8Array,
+  encoding: TextEncoding,
+  chunkSize: number,
+): Generator<Uint8Array, void> {
+  let startOffset = 0;
+  while (startOffset < bytes.length) {
+    const endOffset = findNextRecordOffset(bytes, encoding, startOffset + chunkSize);
+    yield bytes.subarray(startOffset, endOffset);
+    startOffset = endOffset;
+  }
+}
+
+/** Returns the byte offset of a record that starts after `minOffset`, else `bytes.length`. */
+export function findNextRecordOffset(
+  bytes: Uint8Array,
+  encoding: TextEncoding,
+  minOffset: number,
+): number {
+  const codeUnitSize = isUtf16(encoding) ? 2 : 1;
+  // These decodings give one character for each code unit, so an index converts to a byte offset.
+  const windowEncoding = isUtf16(encoding) ? encoding : 'windows-1252';
+  let windowOffset = minOffset - (minOffset % codeUnitSize);
+  while (windowOffset < bytes.length) {
+    const windowBytes = bytes.subarray(windowOffset, windowOffset + WINDOW_BYTE_COUNT);
+    const boundaryIndex = decodeBytes(windowBytes, windowEncoding).search(RECORD_BOUNDARY);
+    if (boundaryIndex >= 0) return windowOffset + (boundaryIndex + 1) * codeUnitSize;
+    windowOffset += WINDOW_BYTE_COUNT - WINDOW_OVERLAP_BYTE_COUNT;
+  }
+  return bytes.length;
+}

@@ -1,0 +1,107 @@
+import type { SupportingRecord } from '../../model/FamilyTree';
+import type { ParseWarning, ParseWarningKind } from '../../model/ParseWarning';
+import type { ChildLink, Family, GedEvent, Pedigree, Person } from '../../model/records';
+import { MAX_WARNINGS_PER_KIND } from '../limits';
+
+/** The `index` of a placeholder: a record that a pointer names and that has not been read. */
+export const PLACEHOLDER_INDEX = -1;
+
+type Mutable<Value> = { -readonly [Key in keyof Value]: Value[Key] };
+
+export interface PersonDraft extends Mutable<Person> {
+  events: GedEvent[];
+  familyAsChild: ChildLinkDraft[];
+  familyAsSpouse: FamilyDraft[];
+}
+
+export interface FamilyDraft extends Mutable<Family> {
+  events: GedEvent[];
+  childLinks: ChildLinkDraft[];
+}
+
+export interface ChildLinkDraft extends Mutable<ChildLink> {
+  family: FamilyDraft;
+  /** Whether a CHIL line has put the link in `family.childLinks`. */
+  isListedByFamily: boolean;
+}
+
+/** The pedigree types that a line gives for single parents; null where it gives none. */
+interface PedigreeOverride {
+  readonly link: ChildLinkDraft;
+  readonly husbandPedigree: Pedigree | null;
+  readonly wifePedigree: Pedigree | null;
+}
+
+/** The mutable state of one parse. */
+export interface TreeDraft {
+  readonly people: PersonDraft[];
+  readonly families: FamilyDraft[];
+  readonly peopleByXref: Map<string, PersonDraft>;
+  readonly familiesByXref: Map<string, FamilyDraft>;
+  readonly supportingRecordsByXref: Map<string, SupportingRecord>;
+  /** The records that started as placeholders. */
+  readonly forwardReferences: (PersonDraft | FamilyDraft)[];
+  readonly recordsWithoutUniqueXref: (PersonDraft | FamilyDraft | SupportingRecord)[];
+  readonly pedigreeOverrides: PedigreeOverride[];
+  readonly warnings: ParseWarning[];
+  readonly warningCounts: Record<ParseWarningKind, number>;
+  eventCount: number;
+  lastRecordTag: string;
+}
+
+export function createTreeDraft(): TreeDraft {
+  return {
+    people: [],
+    families: [],
+    peopleByXref: new Map(),
+    familiesByXref: new Map(),
+    supportingRecordsByXref: new Map(),
+    forwardReferences: [],
+    recordsWithoutUniqueXref: [],
+    pedigreeOverrides: [],
+    warnings: [],
+    warningCounts: { missingRecord: 0, duplicateXref: 0, extraPartner: 0, missingTrailer: 0 },
+    eventCount: 0,
+    lastRecordTag: '',
+  };
+}
+
+export function createPersonDraft(xref: string): PersonDraft {
+  return {
+    kind: 'person',
+    index: PLACEHOLDER_INDEX,
+    chunkIndex: 0,
+    characterOffset: 0,
+    givenName: '',
+    surname: '',
+    fullName: '',
+    sex: 'U',
+    xref,
+    events: [],
+    familyAsChild: [],
+    familyAsSpouse: [],
+  };
+}
+
+export function createFamilyDraft(xref: string): FamilyDraft {
+  return {
+    kind: 'family',
+    index: PLACEHOLDER_INDEX,
+    chunkIndex: 0,
+    characterOffset: 0,
+    husband: null,
+    wife: null,
+    xref,
+    events: [],
+    childLinks: [],
+  };
+}
+
+export function addWarning(
+  draft: TreeDraft,
+  kind: ParseWarningKind,
+  record: Person | Family | null,
+): void {
+  draft.warningCounts[kind] += 1;
+  if (draft.warningCounts[kind] <= MAX_WARNINGS_PER_KIND) draft.warnings.push({ kind, record });
+}

@@ -1,0 +1,52 @@
+import { isEventTag, isUnknownTag } from './eventTags';
+import { LazyDateEvent } from './LazyDateEvent';
+import { parseAdoptiveFamily } from './parseLinks';
+import type { FamilyDraft, PersonDraft, TreeDraft } from './TreeDraft';
+import type { LineReader } from '../lines/LineReader';
+
+/** Consumes a substructure of a record, and adds it to `owner.events` if it is an event. */
+export function parseEvent(
+  reader: LineReader,
+  draft: TreeDraft,
+  owner: PersonDraft | FamilyDraft,
+  nodeIndex: number,
+): void {
+  const { level, tag: type } = reader;
+  const isKnownEvent = isEventTag(type);
+  if (!isKnownEvent && !isUnknownTag(type)) {
+    reader.skipStructure();
+    return;
+  }
+
+  const lineValue = reader.readValue().trim();
+  let dateText: string | null = null;
+  let place: string | null = null;
+  let typeDescription: string | null = null;
+  while (reader.level > level) {
+    const { tag } = reader;
+    if (tag === 'DATE' && dateText === null) dateText = readDateText(reader) || null;
+    else if (tag === 'PLAC' && place === null) place = reader.readStructureValue() || null;
+    else if (tag === 'TYPE') typeDescription = reader.readStructureValue() || null;
+    else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
+      parseAdoptiveFamily(reader, draft, owner);
+    } else reader.skipStructure();
+  }
+  if (!isKnownEvent && dateText === null && place === null) return;
+
+  const value = lineValue === '' || lineValue === 'Y' || lineValue === 'y' ? null : lineValue;
+  owner.events.push(
+    new LazyDateEvent(owner, nodeIndex, type, typeDescription, value, dateText, place),
+  );
+  draft.eventCount += 1;
+}
+
+/** An empty DATE with a PHRASE (7.0) gives the phrase in parentheses, as 5.5.1 writes it. */
+function readDateText(reader: LineReader): string {
+  const { level } = reader;
+  let dateText = reader.readValue().trim();
+  while (reader.level > level) {
+    if (dateText === '' && reader.tag === 'PHRASE') dateText = `(${reader.readStructureValue()})`;
+    else reader.skipStructure();
+  }
+  return dateText;
+}

@@ -1,0 +1,57 @@
+import type { Person } from '../model/records';
+
+type PersonalName = Pick<Person, 'givenName' | 'surname' | 'fullName'>;
+
+/** Splits a NAME value. The values of its GIVN and SURN fill the parts that it does not mark. */
+export function splitName(value: string, givenNamePiece = '', surnamePiece = ''): PersonalName {
+  let name = splitAtSlashes(collapseWhitespace(value));
+  if (name.surname === '' && surnamePiece !== '') name = addSurname(name.fullName, surnamePiece);
+  if (name.givenName === '' && !name.fullName.includes(givenNamePiece)) {
+    return {
+      ...name,
+      givenName: givenNamePiece,
+      fullName: joinWords(givenNamePiece, name.fullName),
+    };
+  }
+  return name;
+}
+
+function splitAtSlashes(text: string): PersonalName {
+  const openingIndex = text.indexOf('/');
+  const closingIndex = text.lastIndexOf('/');
+  if (openingIndex === closingIndex) {
+    // "Tam /Venn" lacks its closing slash, whereas "Tam/Tom" gives two given names.
+    const isUnclosed = openingIndex === 0 || text[openingIndex - 1] === ' ';
+    return isUnclosed
+      ? splitAtSlashes(`${text}/`)
+      : { givenName: text, surname: '', fullName: text };
+  }
+  const textBefore = text.slice(0, openingIndex).trim();
+  const textAfter = text.slice(closingIndex + 1).trim();
+  const surname = joinSurnames(text.slice(openingIndex + 1, closingIndex));
+  return {
+    givenName: textBefore || textAfter,
+    surname,
+    fullName: joinWords(joinWords(textBefore, surname), textAfter),
+  };
+}
+
+/** Turns "Ruiz/ /Soler" into "Ruiz Soler". */
+function joinSurnames(text: string): string {
+  return text.includes('/') ? collapseWhitespace(text.replaceAll('/', ' ')) : text.trim();
+}
+
+function addSurname(text: string, surname: string): PersonalName {
+  const surnameIndex = ` ${text} `.toLowerCase().lastIndexOf(` ${surname.toLowerCase()} `);
+  if (surnameIndex < 0) return { givenName: text, surname, fullName: joinWords(text, surname) };
+  const givenName = text.slice(0, surnameIndex) || text.slice(surname.length);
+  return { givenName: givenName.trim(), surname, fullName: text };
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+function joinWords(first: string, second: string): string {
+  return first && second ? `${first} ${second}` : first || second;
+}
