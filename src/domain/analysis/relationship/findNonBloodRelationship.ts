@@ -1,0 +1,104 @@
+import type { Person } from '../../model/records';
+import { getParentLinks, getParents, getSpouses } from '../../model/relatives';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { collectAncestry, type Ancestry } from './collectAncestry';
+import { buildRelationship, findPathPairs } from './pathPairs';
+import {
+  combinePedigrees,
+  countLinks,
+  type Relationship,
+  type RelationshipSide,
+} from './Relationship';
+
+/**
+ * Returns the shortest link by marriage or adoption: a path over parent links of any type, with
+ * at most one marriage at each end, or the marriage that makes two people stepsiblings.
+ */
+export function* findNonBloodRelationship(
+  first: Person,
+  second: Person,
+  maxDistance: number,
+): ChunkedTask<Relationship | null> {
+  const firstAncestries = yield* scaleProgress(collectAncestries(first, maxDistance), 0, 0.5);
+  const secondAncestries = yield* scaleProgress(collectAncestries(second, maxDistance), 0.5, 1);
+
+  function* findShortest(
+    firstAncestry: Ancestry,
+    secondAncestry: Ancestry,
+  ): ChunkedTask<Relationship | null> {
+    for (const pair of yield* scaleProgress(findPathPairs(firstAncestry, secondAncestry), 1, 1)) {
+      const relationship = buildRelationship(first, second, pair);
+      if (relationship && !restatesCloserLink(relationship)) return relationship;
+      yield 1;
+    }
+    return null;
+  }
+
+  const candidates: (Relationship | null)[] = [];
+  for (const firstAncestry of firstAncestries) {
+    for (const secondAncestry of secondAncestries) {
+      candidates.push(yield* findShortest(firstAncestry, secondAncestry));
+    }
+  }
+  const relationships = [...candidates, findStepsiblingRelationship(first, second)]
+    .filter((relationship) => relationship !== null)
+    .sort((left, right) => countLinks(left) - countLinks(right));
+  return relationships[0] ?? null;
+}
+
+/** Returns the ancestry of `person` and the joint ancestry of their spouses. */
+function* collectAncestries(person: Person, maxDistance: number): ChunkedTask<Ancestry[]> {
+  const options = { maxDistance, isBloodOnly: false };
+  return [
+    yield* scaleProgress(collectAncestry([person], options), 0, 0.5),
+    yield* scaleProgress(collectAncestry(getSpouses(person), options), 0.5, 1),
+  ];
+}
+
+/** True for a blood relationship, and for detours such as "wife of father" for a mother. */
+function restatesCloserLink({ first, second, commonAncestors }: Relationship): boolean {
+  if (isParentOfLine(first, second) || isParentOfLine(second, first)) return true;
+  if (first.spouse || second.spouse) return false;
+  const lowerMembers = [...first.line.slice(0, -1), ...second.line.slice(0, -1)];
+  if (combinePedigrees(lowerMembers) !== 'birth') return false;
+
+  function getBloodAncestorsAbove({ line }: RelationshipSide): readonly Person[] {
+    const child = line[line.length - 1];
+    return child ? getBirthParents(child.person) : commonAncestors;
+  }
+  return (
+    combinePedigrees([...first.line, ...second.line]) === 'birth' ||
+    haveCommonPerson(getBloodAncestorsAbove(first), getBloodAncestorsAbove(second))
+  );
+}
+
+/** Whether `side.person` is married to the common ancestor and a parent of the same child. */
+function isParentOfLine(side: RelationshipSide, { line }: RelationshipSide): boolean {
+  const child = line[line.length - 1];
+  if (!side.spouse || side.line.length > 0 || !child) return false;
+  return getParents(child.person).includes(side.person);
+}
+
+function findStepsiblingRelationship(first: Person, second: Person): Relationship | null {
+  const firstParents = getParents(first);
+  if (haveCommonPerson(firstParents, getParents(second))) return null;
+  const stepparents = firstParents.flatMap(getSpouses);
+  const link = getParentLinks(second).find(({ parent }) => stepparents.includes(parent));
+  if (!link) return null;
+  return {
+    first: { person: first, spouse: null, line: [{ person: first, pedigree: 'step' }] },
+    second: { person: second, spouse: null, line: [{ person: second, pedigree: link.pedigree }] },
+    commonAncestors: [link.parent],
+    isHalf: false,
+  };
+}
+
+function getBirthParents(person: Person): Person[] {
+  return getParentLinks(person)
+    .filter((link) => link.pedigree === 'birth')
+    .map((link) => link.parent);
+}
+
+function haveCommonPerson(first: readonly Person[], second: readonly Person[]): boolean {
+  return first.some((person) => second.includes(person));
+}
