@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { Person } from '@/domain/model/records';
+import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
+import { useFilePreferencesStore, useOpenFileStore } from '@/stores/StoresContext';
+
+import { Banner } from './Banner';
+import { PersonPickerModal } from './PersonPickerModal';
+
+interface HomePersonSuggestionProps {
+  readonly tree: FamilyTree;
+}
+
+/** Suggests choosing a home person for the open file, until the user does so or declines. */
+export function HomePersonSuggestion({ tree }: HomePersonSuggestionProps): ReactNode {
+  const { t } = useTranslation('homePerson');
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const homePerson = useHomePerson();
+  const setHomePerson = useSetHomePerson();
+  const fileHash = useOpenFileStore((state) => state.openFile?.fileHash);
+  const updatePreferences = useFilePreferencesStore((state) => state.updatePreferences);
+  const isDismissed = useFilePreferencesStore(
+    (state) =>
+      fileHash !== undefined && state.records.get(fileHash)?.isHomePersonSuggestionDismissed,
+  );
+  if (fileHash === undefined || homePerson || isDismissed) return null;
+
+  function selectPerson(person: Person): void {
+    setIsPickerVisible(false);
+    setHomePerson(person);
+  }
+
+  return (
+    <>
+      <Banner
+        icon="person-circle-outline"
+        message={t('suggestion.message')}
+        action={{ label: t('suggestion.action'), onPress: () => setIsPickerVisible(true) }}
+        onDismiss={() =>
+          void updatePreferences(fileHash, { isHomePersonSuggestionDismissed: true })
+        }
+      />
+      <PersonPickerModal
+        tree={tree}
+        visible={isPickerVisible}
+        title={t('suggestion.pickerTitle')}
+        onSelect={selectPerson}
+        onDismiss={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  findRelationships,
+  getClosestRelationship,
+} from '@/domain/analysis/relationship/findRelationships';
+import type { Relationship } from '@/domain/analysis/relationship/Relationship';
+import type { Person } from '@/domain/model/records';
+import type { ChunkedTask } from '@/domain/task/ChunkedTask';
+import { formatPossessedRelationship } from '@/i18n/format/formatRelationship';
+
+import { useAppNavigation } from './useAppNavigation';
+import { useChunkedTask } from './useChunkedTask';
+import { useHomePerson } from './useHomePerson';
+
+interface HomeRelationship {
+  /** For example "Your grandmother". */
+  readonly label: string;
+  readonly isRelated: boolean;
+  /** Opens the relationship calculator with both people. */
+  readonly openPath: () => void;
+}
+
+/** Returns what `person` is to the home person; null without one, or if they are unrelated. */
+export function useHomeRelationship(person: Person | null): HomeRelationship | null {
+  const relationship = useHomeRelationshipResult(person);
+  return relationship?.isRelated ? relationship : null;
+}
+
+/** Like `useHomeRelationship`, but also describes an unrelated person. Null during the search. */
+export function useHomeRelationshipResult(person: Person | null): HomeRelationship | null {
+  const { t } = useTranslation('homePerson');
+  const navigation = useAppNavigation();
+  const homePerson = useHomePerson();
+  const search = useChunkedTask(
+    useCallback(() => findClosestRelationship(homePerson, person), [homePerson, person]),
+  );
+  if (!homePerson || !person || search.status !== 'done') return null;
+
+  const isHomePerson = person === homePerson;
+  function formatLabel(relationship: Relationship | null): string {
+    if (!relationship) return t('unrelated');
+    if (isHomePerson) return t('you');
+    return t('yourRelative', { relationship: formatPossessedRelationship(relationship) });
+  }
+
+  const secondXref = isHomePerson ? undefined : person.xref;
+  return {
+    label: formatLabel(search.result),
+    isRelated: search.result !== null,
+    openPath: () => navigation.push('Relationship', { firstXref: homePerson.xref, secondXref }),
+  };
+}
+
+function* findClosestRelationship(
+  homePerson: Person | null,
+  person: Person | null,
+): ChunkedTask<Relationship | null> {
+  if (!homePerson || !person) return null;
+  return getClosestRelationship(yield* findRelationships(homePerson, person));
+}
