@@ -40,3 +40,41 @@ export function compareDates(first: GedDate | null, second: GedDate | null): num
   if (hasYear(first) && hasYear(second)) return first.sortKey - second.sortKey;
   return Number(hasYear(second)) - Number(hasYear(first));
 }
+
+const YEAR_KEY_UNIT = 10_000;
+const MONTH_KEY_UNIT = 100;
+
+export function createDateKey(year: number, month: number, day: number): number {
+  return year * YEAR_KEY_UNIT + month * MONTH_KEY_UNIT + day;
+}
+
+/** Returns the year of a sort key or bound; infinite for an open bound. */
+export function getKeyYear(key: number): number {
+  return Math.floor(key / YEAR_KEY_UNIT);
+}
+
+export function splitDateKey(key: number): { year: number; month: number; day: number } {
+  const year = getKeyYear(key);
+  const monthAndDay = key - year * YEAR_KEY_UNIT;
+  return {
+    year,
+    month: Math.floor(monthAndDay / MONTH_KEY_UNIT),
+    day: monthAndDay % MONTH_KEY_UNIT,
+  };
+}
+
+/** Skips year 0. `yearCount` may be negative. */
+export function addYearsToKey(key: number, yearCount: number): number {
+  const shiftedKey = closeYearZeroGap(key) + yearCount * YEAR_KEY_UNIT;
+  return shiftedKey < YEAR_KEY_UNIT ? shiftedKey - YEAR_KEY_UNIT : shiftedKey;
+}
+
+/** Counts completed years; the result is negative exactly when `endKey` precedes `startKey`. */
+export function countYearsBetweenKeys(startKey: number, endKey: number): number {
+  return Math.floor((closeYearZeroGap(endKey) - closeYearZeroGap(startKey)) / YEAR_KEY_UNIT);
+}
+
+/** Renumbers 1 BCE as year 0, so that years can be added and subtracted. */
+function closeYearZeroGap(key: number): number {
+  return key < 0 ? key + YEAR_KEY_UNIT : key;
+}

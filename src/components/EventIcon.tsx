@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { getEventCategory } from '@/domain/model/events';
+import type { GedEvent } from '@/domain/model/records';
+
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+const ICONS_BY_TYPE: Partial<Record<string, IconName>> = {
+  BIRT: 'sunny-outline',
+  MARR: 'heart-outline',
+  DEAT: 'moon-outline',
+  CHR: 'water-outline',
+  BAPM: 'water-outline',
+  BURI: 'flower-outline',
+  CREM: 'flower-outline',
+  DIV: 'heart-dislike-outline',
+  RESI: 'home-outline',
+  CENS: 'clipboard-outline',
+  OCCU: 'briefcase-outline',
+  EDUC: 'school-outline',
+  GRAD: 'school-outline',
+  EMIG: 'boat-outline',
+  IMMI: 'boat-outline',
+  TITL: 'ribbon-outline',
+  WILL: 'document-text-outline',
+  PROB: 'document-text-outline',
+};
+
+interface EventIconProps {
+  readonly event: GedEvent;
+  readonly size?: number;
+  readonly isRound?: boolean;
+}
+
+export function EventIcon({ event, ...tileProps }: EventIconProps): ReactNode {
+  const icon = ICONS_BY_TYPE[event.type] ?? 'flag-outline';
+  return <IconTile icon={icon} color={getEventCategory(event)} {...tileProps} />;
+}

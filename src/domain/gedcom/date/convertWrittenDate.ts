@@ -1,0 +1,70 @@
+import { createDateKey, splitDateKey, type GedDate } from '../../model/GedDate';
+import { CALENDAR_SYSTEMS, convertJulianDayToKey, type KnownCalendar } from './calendars';
+import { MAX_DAY, type WrittenDate } from './WrittenDate';
+
+/** Returns `written` as an exact date, without a year, month or day that does not exist. */
+export function convertWrittenDate(raw: string, written: WrittenDate): GedDate {
+  const { calendar } = written;
+  const system = CALENDAR_SYSTEMS[calendar];
+  const era = written.era ?? 'CE';
+  const year = getSignedYear(written);
+  const month = written.month !== null && written.month <= system.monthCount ? written.month : null;
+  const lastDay = year !== null && month !== null ? system.countDaysInMonth(year, month) : MAX_DAY;
+  const day = month !== null && written.day !== null && written.day <= lastDay ? written.day : null;
+  if (year === null) return { ...createUndatedValue(raw), calendar, month, day };
+
+  const date: GedDate = {
+    raw,
+    qualifier: 'exact',
+    calendar,
+    era,
+    year,
+    month,
+    day,
+    sortKey: createDateKey(year, month ?? 0, day ?? 0),
+    earliestKey: createDateKey(year, month ?? 1, day ?? 1),
+    latestKey: createDateKey(year, month ?? 12, day ?? lastDay),
+  };
+  return calendar === 'gregorian' ? date : convertToGregorian(date, calendar, year);
+}
+
+export function createUndatedValue(raw: string): GedDate {
+  return {
+    raw,
+    qualifier: 'exact',
+    calendar: 'unknown',
+    era: 'CE',
+    year: null,
+    month: null,
+    day: null,
+    sortKey: 0,
+    earliestKey: -Infinity,
+    latestKey: Infinity,
+  };
+}
+
+function getSignedYear({ year, era, calendar }: WrittenDate): number | null {
+  if (year === null || year === 0) return null;
+  if (era !== 'BCE') return year;
+  return calendar === 'gregorian' || calendar === 'julian' ? -year : null;
+}
+
+function convertToGregorian(date: GedDate, calendar: KnownCalendar, year: number): GedDate {
+  const system = CALENDAR_SYSTEMS[calendar];
+  const lastMonth = date.month ?? system.monthCount;
+  const lastDay = date.day ?? system.countDaysInMonth(year, lastMonth);
+  const firstJulianDay = system.convertToJulianDay(year, date.month ?? 1, date.day ?? 1);
+  const lastJulianDay = system.convertToJulianDay(year, lastMonth, lastDay);
+  // A year or month overlaps two Gregorian ones; its middle day lies in the larger overlap.
+  const middleJulianDay = firstJulianDay + Math.floor((lastJulianDay - firstJulianDay) / 2);
+  const middle = splitDateKey(convertJulianDayToKey(middleJulianDay));
+  const month = date.month === null ? null : middle.month;
+  const day = date.day === null ? null : middle.day;
+  const keys = {
+    sortKey: createDateKey(middle.year, month ?? 0, day ?? 0),
+    earliestKey: convertJulianDayToKey(firstJulianDay),
+    latestKey: convertJulianDayToKey(lastJulianDay),
+  };
+  if (calendar === 'julian') return { ...date, ...keys };
+  return { ...date, ...keys, era: middle.year < 0 ? 'BCE' : 'CE', year: middle.year, month, day };
+}

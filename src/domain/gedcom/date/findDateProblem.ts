@@ -1,0 +1,33 @@
+import type { GedDate } from '../../model/GedDate';
+import { convertWrittenDate } from './convertWrittenDate';
+import { readDateExpression, splitDatePhrase, type DateExpression } from './readDateExpression';
+import type { WrittenDate } from './WrittenDate';
+
+/** A phrase or an extension calendar, both of which GEDCOM allows to be any text. */
+const FREE_TEXT_PATTERN = /^\s*\(|(?:^|\s)_[A-Z]|@#D(?:ROMAN|UNKNOWN)@/i;
+
+/**
+ * `invalid` is a date that does not exist, such as 31 February, or a range that ends before it
+ * starts. `unreadable` is text that is not understood in full.
+ */
+export function findDateProblem({ raw }: GedDate): 'invalid' | 'unreadable' | null {
+  const expression = readDateExpression(splitDatePhrase(raw).dateText);
+  if (expression === null) return FREE_TEXT_PATTERN.test(raw) ? null : 'unreadable';
+  return isValidExpression(raw, expression) ? null : 'invalid';
+}
+
+function isValidExpression(raw: string, { start, end }: DateExpression): boolean {
+  const startDate = convertWrittenDate(raw, start);
+  if (!hasAllParts(startDate, start)) return false;
+  if (end === null) return true;
+  const endDate = convertWrittenDate(raw, { ...end, year: end.endYear ?? end.year });
+  return hasAllParts(endDate, end) && startDate.earliestKey <= endDate.latestKey;
+}
+
+function hasAllParts(date: GedDate, written: WrittenDate): boolean {
+  return (
+    (date.year !== null || written.year === null) &&
+    (date.month !== null || written.month === null) &&
+    (date.day !== null || written.day === null)
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  countYearsBetweenKeys,
+  createDateKey,
+  hasYear,
+  type DateWithYear,
+  type GedDate,
+} from './GedDate';
+
+export type Age =
+  | { readonly kind: 'exact' | 'approximate' | 'atLeast' | 'atMost'; readonly years: number }
+  | { readonly kind: 'range'; readonly years: number; readonly maxYears: number };
+
+/** Returns the age to show, or null when a year is missing or `date` precedes `birthDate`. */
+export function computeAge(birthDate: GedDate | null, date: GedDate | null): Age | null {
+  if (!hasYear(birthDate) || !hasYear(date)) return null;
+  const minYears = Math.max(0, countYearsBetweenKeys(birthDate.latestKey, date.earliestKey));
+  const maxYears = countYearsBetweenKeys(birthDate.earliestKey, date.latestKey);
+  if (maxYears < 0) return null;
+  if (minYears === maxYears) return { kind: 'exact', years: minYears };
+  if (maxYears === Infinity) return minYears > 0 ? { kind: 'atLeast', years: minYears } : null;
+  if (birthDate.qualifier === 'aft' || date.qualifier === 'bef') {
+    return { kind: 'atMost', years: maxYears };
+  }
+  if (birthDate.qualifier === 'bet' || date.qualifier === 'bet') {
+    return { kind: 'range', years: minYears, maxYears };
+  }
+  return { kind: 'approximate', years: Math.max(0, countYearsAtCoarserPrecision(birthDate, date)) };
+}
+
+/**
+ * Returns the lowest age that the dates allow: at the coarser precision for unqualified dates,
+ * otherwise across the bounds. It may be negative or -Infinity, and is null without both years.
+ */
+export function computeMinimumAgeYears(
+  birthDate: GedDate | null,
+  date: GedDate | null,
+): number | null {
+  if (!hasYear(birthDate) || !hasYear(date)) return null;
+  return isUnqualified(birthDate) && isUnqualified(date)
+    ? countYearsAtCoarserPrecision(birthDate, date)
+    : countYearsBetweenKeys(birthDate.latestKey, date.earliestKey);
+}
+
+/** The counterpart of `computeMinimumAgeYears`. It is negative when `date` must be the earlier. */
+export function computeMaximumAgeYears(
+  birthDate: GedDate | null,
+  date: GedDate | null,
+): number | null {
+  if (!hasYear(birthDate) || !hasYear(date)) return null;
+  return isUnqualified(birthDate) && isUnqualified(date)
+    ? countYearsAtCoarserPrecision(birthDate, date)
+    : countYearsBetweenKeys(birthDate.earliestKey, date.latestKey);
+}
+
+/** A Hebrew or French Republican year or month is a range in the Gregorian calendar. */
+function isUnqualified({ qualifier, calendar, day }: GedDate): boolean {
+  if (qualifier !== 'exact') return false;
+  return calendar === 'gregorian' || calendar === 'julian' || day !== null;
+}
+
+function countYearsAtCoarserPrecision(start: DateWithYear, end: DateWithYear): number {
+  if (start.day !== null && end.day !== null && start.calendar !== end.calendar) {
+    return countYearsBetweenKeys(start.sortKey, end.sortKey);
+  }
+  return countYearsBetweenKeys(createTruncatedKey(start, end), createTruncatedKey(end, start));
+}
+
+/** Returns the key of `date` as written, without the parts that `otherDate` lacks. */
+function createTruncatedKey(date: DateWithYear, otherDate: GedDate): number {
+  const month = otherDate.month === null ? null : date.month;
+  const day = otherDate.day === null ? null : date.day;
+  return createDateKey(date.year, month ?? 0, day ?? 0);
+}

@@ -1,0 +1,76 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '@/components/AppButton';
+import { AppDialog } from '@/components/AppDialog';
+import { RowGroup } from '@/components/Card';
+import { PersonRow } from '@/components/PersonRow';
+import type { GedEvent, Person } from '@/domain/model/records';
+import { getEventPeople } from '@/domain/model/relatives';
+import { formatDate } from '@/i18n/format/formatDate';
+import { formatEventType } from '@/i18n/format/formatEvent';
+import { joinDetails } from '@/i18n/format/formatText';
+
+import { useOpenPerson } from './useAppNavigation';
+
+interface EventPersonChooser {
+  /** A stable callback that opens the event's person, or asks which partner to open. */
+  readonly openEventPerson: (event: GedEvent) => void;
+  /** The caller renders this once. */
+  readonly chooserDialog: ReactNode;
+}
+
+export function useEventPersonChooser(): EventPersonChooser {
+  const { t } = useTranslation(['common', 'events']);
+  const openPerson = useOpenPerson();
+  const [familyEvent, setFamilyEvent] = useState<GedEvent | null>(null);
+
+  const openEventPerson = useCallback(
+    (event: GedEvent) => {
+      const [person, partner] = getSelectablePeople(event);
+      if (person && !partner) openPerson(person);
+      else setFamilyEvent(event);
+    },
+    [openPerson],
+  );
+
+  function closeDialog(): void {
+    setFamilyEvent(null);
+  }
+
+  function selectPerson(person: Person): void {
+    closeDialog();
+    openPerson(person);
+  }
+
+  const people = familyEvent ? getSelectablePeople(familyEvent) : [];
+  const chooserDialog = familyEvent && (
+    <AppDialog
+      visible
+      title={formatEventType(familyEvent)}
+      message={
+        people.length > 0
+          ? joinDetails([formatDate(familyEvent.date), familyEvent.place]) || undefined
+          : t('events:noFamilyMembers')
+      }
+      actions={<AppButton mode="text" label={t('actions.close')} onPress={closeDialog} />}
+      onDismiss={closeDialog}
+    >
+      {people.length > 0 && (
+        <RowGroup>
+          {people.map((person) => (
+            <PersonRow key={person.xref} person={person} onPress={() => selectPerson(person)} />
+          ))}
+        </RowGroup>
+      )}
+    </AppDialog>
+  );
+  return { openEventPerson, chooserDialog };
+}
+
+/** A family without recorded partners is reached through its first child. */
+function getSelectablePeople(event: GedEvent): Person[] {
+  const people = [...new Set(getEventPeople(event))];
+  if (people.length > 0 || event.owner.kind === 'person') return people;
+  return event.owner.childLinks.slice(0, 1).map((link) => link.child);
+}

@@ -1,0 +1,30 @@
+import {
+  getLifeEnd,
+  getLifeStart,
+  hasDeathRecord,
+  type LifeSpanBound,
+} from '@/domain/model/lifeSpan';
+import type { Person } from '@/domain/model/records';
+
+import { i18n } from '../i18n';
+import { formatDateYear } from './formatDate';
+
+/** "1990–?" would imply a death, so a person born since this year is shown as "born 1990". */
+const MIN_LIVING_BIRTH_YEAR = 1915;
+
+/** Returns "1904–1989", "c. 1790–?" or "bap. 1702–bur. 1760"; empty when both ends are unknown. */
+export function formatLifeSpan(person: Person): string {
+  const start = getLifeStart(person);
+  const end = getLifeEnd(person);
+  if (start === null && end === null) return '';
+  if (start !== null && start.date.year >= MIN_LIVING_BIRTH_YEAR && !hasDeathRecord(person)) {
+    const year = formatBound(start);
+    return start.type === 'BIRT' ? i18n.t('dates:lifeSpan.born', { year }) : year;
+  }
+  return i18n.t('dates:yearRange', { start: formatBound(start), end: formatBound(end) });
+}
+
+function formatBound(bound: LifeSpanBound | null): string {
+  if (bound === null) return i18n.t('dates:lifeSpan.unknown');
+  return i18n.t(`dates:lifeSpan.${bound.type}`, { year: formatDateYear(bound.date) });
+}
