@@ -1,0 +1,59 @@
+import { buildTree, getPerson } from '@tests/builders/buildTree';
+
+import {
+  getChildLinksInBirthOrder,
+  getFamiliesInMarriageOrder,
+  getPrimaryChildLink,
+  getSpouses,
+} from './relatives';
+
+test('the primary child link prefers the birth family to an earlier adoptive one', () => {
+  const tree = buildTree({
+    people: { child: { lines: ['1 FAMC @F1@', '2 PEDI adopted'] } },
+    families: [
+      { husband: 'adoptiveFather', wife: 'adoptiveMother', children: ['child'] },
+      { wife: 'mother', children: ['child'] },
+    ],
+  });
+
+  expect(getPrimaryChildLink(getPerson(tree, 'child')).family.xref).toBe('@F2@');
+});
+
+test('the primary child link prefers a family that has parents', () => {
+  const tree = buildTree({
+    families: [{ children: ['child'] }, { wife: 'mother', children: ['child'] }],
+  });
+
+  expect(getPrimaryChildLink(getPerson(tree, 'child')).family.xref).toBe('@F2@');
+});
+
+test('orders families by marriage date', () => {
+  const tree = buildTree({
+    families: [
+      { husband: 'tam', wife: 'second', marriageDate: '1910' },
+      { husband: 'tam', wife: 'first', marriageDate: '1900' },
+    ],
+  });
+
+  const families = getFamiliesInMarriageOrder(getPerson(tree, 'tam'));
+
+  expect(families.map((family) => family.wife.xref)).toEqual(['@first@', '@second@']);
+});
+
+test('keeps an undated child after the child that precedes it in the file', () => {
+  const tree = buildTree({
+    people: { younger: { birthDate: '1910' }, older: { birthDate: '1900' } },
+    families: [{ children: ['younger', 'older', 'undated'] }],
+  });
+
+  const links = getChildLinksInBirthOrder(tree.families[0]);
+
+  expect(links.map((link) => link.child.xref)).toEqual(['@older@', '@undated@', '@younger@']);
+});
+
+test('lists a spouse once after two marriages to them', () => {
+  const marriage = { husband: 'tam', wife: 'orla' };
+  const tree = buildTree({ families: [marriage, marriage] });
+
+  expect(getSpouses(getPerson(tree, 'tam')).map((spouse) => spouse.xref)).toEqual(['@orla@']);
+});
