@@ -1,0 +1,35 @@
+import { expect, type FileChooser, type Page } from '@playwright/test';
+
+/** Screens below the top of the stack stay mounted, so locators keep to visible elements. */
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).filter({ visible: true }).first();
+}
+
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name, exact: true }).filter({ visible: true }).first();
+}
+
+export async function tapButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).tap();
+}
+
+export async function selectTab(page: Page, name: 'Home' | 'Tree' | 'People' | 'More') {
+  await page.getByRole('tab', { name }).tap();
+}
+
+export async function openSampleTree(page: Page) {
+  await page.goto('/');
+  await tapButton(page, 'Explore a sample tree');
+  await expect(getHeading(page, 'Tree')).toBeVisible();
+}
+
+/** Picks `file` from Home, without waiting for the import. */
+export async function pickFile(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Open a GEDCOM file');
+  await (await fileChooser).setFiles(file);
+}
+
+export function createTextFile(name: string, text: string) {
+  return { name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) };
+}
