@@ -1,0 +1,46 @@
+import type { Person } from '../../model/records';
+import { getSpouses } from '../../model/relatives';
+import { foldText } from '../text/foldText';
+import { isPlaceholderName } from '../text/isPlaceholderName';
+
+/** A run of characters other than white space, digits, ASCII punctuation and dashes. */
+const WORD = /[^\s!-@[-`{-~–—]+/g;
+
+/** Where a surname stands relative to the given name: before it, or after up to 2 middle names. */
+const SURNAME_OFFSETS = [-1, 1, 2, 3];
+
+/** Names that can be recognised in free text by the first given name and the last surname word. */
+export class NameSet {
+  private readonly surnamesByGivenName = new Map<string, Set<string>>();
+
+  /** Adds the person's own name and, unless they are male, their possible married names. */
+  addPerson(person: Person): void {
+    const givenName = splitWords(person.givenName)[0];
+    if (givenName === undefined || isPlaceholderName(person)) return;
+    const surnames = this.surnamesByGivenName.get(givenName) ?? new Set<string>();
+    this.surnamesByGivenName.set(givenName, surnames);
+    for (const { surname } of person.sex === 'M' ? [person] : [person, ...getSpouses(person)]) {
+      const lastWord = splitWords(surname).pop();
+      if (lastWord !== undefined) surnames.add(lastWord);
+    }
+  }
+
+  /** Returns whether `text` holds a name of this set that is not also one of `exemptNames`. */
+  isMentionedIn(text: string, exemptNames: NameSet): boolean {
+    if (this.surnamesByGivenName.size === 0) return false;
+    const words = splitWords(text);
+    return words.some((givenName, index) => {
+      const surnames = this.surnamesByGivenName.get(givenName);
+      if (!surnames) return false;
+      const exemptSurnames = exemptNames.surnamesByGivenName.get(givenName);
+      return SURNAME_OFFSETS.some((offset) => {
+        const surname = words[index + offset] ?? '';
+        return surnames.has(surname) && !exemptSurnames?.has(surname);
+      });
+    });
+  }
+}
+
+function splitWords(text: string): string[] {
+  return foldText(text).match(WORD) ?? [];
+}

@@ -1,0 +1,29 @@
+import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { GedNode } from '../../model/GedNode';
+import type { RecordLocation } from '../../model/RecordLocation';
+import type { ChunkedTask } from '../../task/ChunkedTask';
+
+const RESTRICTION_TAG = /RESN|_PRIV/i;
+const RESTRICTING_NOTICE = /confidential|privacy/i;
+
+/** Returns whether RESN, or the `_PRIV` flag of some programs, marks `node` as not to be shared. */
+export function isRestricted(node: GedNode): boolean {
+  return node.children.some(
+    ({ tag, value }) =>
+      (tag === 'RESN' && RESTRICTING_NOTICE.test(value)) ||
+      (tag === '_PRIV' && value.trim().toUpperCase() !== 'N'),
+  );
+}
+
+/** `records` must be in file order. */
+export function* findRestrictedRecords<Location extends RecordLocation>(
+  tree: FamilyTree,
+  records: readonly Location[],
+): ChunkedTask<Set<Location>> {
+  const restrictedRecords = new Set<Location>();
+  yield* forEachMatchingRecord(tree, records, RESTRICTION_TAG, (node, record) => {
+    if (isRestricted(node)) restrictedRecords.add(record);
+  });
+  return restrictedRecords;
+}

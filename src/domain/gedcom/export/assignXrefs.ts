@@ -1,0 +1,34 @@
+import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
+import type { ExportPlan } from './planExport';
+import type { ExportRecord } from './prepareRecord';
+
+export const SUBMITTER_XREF = '@SUBMITTER@';
+
+/** GEDCOM 5.5.1 allows 22 characters, of which the first after the at sign is alphanumeric. */
+const VALID_XREF = /^@[A-Za-z0-9][\w-]{0,19}@$/;
+/** Any other xref may spell the name of its person. */
+const ANONYMOUS_XREF = /^@[A-Z]?\d+@$/;
+
+/** Keeps each xref that is valid, unique and reveals no hidden person, and generates the rest. */
+export function* assignXrefs(plan: ExportPlan): ChunkedTask<ReadonlyMap<ExportRecord, string>> {
+  const xrefs = new Map<ExportRecord, string>();
+  const usedXrefs = new Set([SUBMITTER_XREF]);
+  let sequenceNumber = 0;
+
+  yield* forEachInBatches(plan.records, (record) => {
+    let xref = canKeepXref(plan, record) ? record.xref : null;
+    while (xref === null || usedXrefs.has(xref)) xref = `@X${++sequenceNumber}@`;
+    usedXrefs.add(xref);
+    xrefs.set(record, xref);
+  });
+  return xrefs;
+}
+
+function canKeepXref({ redaction }: ExportPlan, record: ExportRecord): boolean {
+  const isHidden =
+    'kind' in record && record.kind === 'person' && redaction?.hiddenPeople.has(record);
+  const isCloseFamily =
+    'kind' in record && record.kind === 'family' && redaction?.closeRecords.has(record);
+  const mustBeAnonymous = isHidden || isCloseFamily;
+  return VALID_XREF.test(record.xref) && (!mustBeAnonymous || ANONYMOUS_XREF.test(record.xref));
+}

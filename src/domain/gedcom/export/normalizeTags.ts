@@ -1,0 +1,24 @@
+import { mapChildren } from '../../model/editNodes';
+import type { GedNode } from '../../model/GedNode';
+import { STANDARD_TAGS } from '../lines/standardTags';
+
+const MAX_TAG_LENGTH = 31;
+
+/** Tags of GEDCOM 5.5 and 7.0 that 5.5.1 does not have. */
+const OTHER_VERSION_TAGS: ReadonlySet<string> = new Set(
+  `BLOB CREA CROP EXID HEIGHT INIL LEFT MIME NO PHRASE SCHMA SDATE TAG TOP TRAN UID WIDTH`.split(
+    ' ',
+  ),
+);
+
+/** Turns each tag that 5.5.1 does not define into an extension tag, so that its data survives. */
+export function normalizeTags(node: GedNode): GedNode {
+  const tag = normalizeTag(node.tag);
+  return mapChildren(tag === node.tag ? node : { ...node, tag }, normalizeTags);
+}
+
+function normalizeTag(tag: string): string {
+  if (tag === 'SNOTE') return 'NOTE';
+  if (STANDARD_TAGS.has(tag) && !OTHER_VERSION_TAGS.has(tag)) return tag;
+  return (/^_./.test(tag) ? tag : `_${tag}`).slice(0, MAX_TAG_LENGTH);
+}

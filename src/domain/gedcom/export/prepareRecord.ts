@@ -1,0 +1,81 @@
+import type { Branch } from '../../analysis/branch/selectBranch';
+import {
+  redactFamily,
+  redactPerson,
+  redactSupportingRecord,
+  type Redaction,
+} from '../../analysis/privacy/redactRecord';
+import { mapChildren } from '../../model/editNodes';
+import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
+import type { GedNode } from '../../model/GedNode';
+import type { Family, Person } from '../../model/records';
+import { readRecord } from '../readRecord';
+import { replaceFamilyLinks } from './replaceFamilyLinks';
+import { convertVersion7Record } from './version7/convertVersion7Record';
+
+const PERSON_POINTER_TAGS: ReadonlySet<string> = new Set(['HUSB', 'WIFE', 'CHIL', 'ASSO', 'ALIA']);
+const FAMILY_POINTER_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS']);
+
+export type ExportRecord = Person | Family | SupportingRecord;
+
+export interface ExportContext {
+  readonly tree: FamilyTree;
+  readonly branch: Branch;
+  /** Null when nothing is hidden. */
+  readonly redaction: Redaction | null;
+}
+
+/** Reads `record`, redacts it and converts it to 5.5.1. Returns null when it is left out whole. */
+export function prepareRecord(context: ExportContext, record: ExportRecord): GedNode | null {
+  const { tree, branch, redaction } = context;
+  const originalNode = readRecord(tree, record);
+  const redactedNode = redaction ? redactRecord(originalNode, record, redaction) : originalNode;
+  if (redactedNode === null) return null;
+  const node = tree.majorVersion >= 7 ? convertVersion7Record(redactedNode) : redactedNode;
+  if ('tag' in record) return node;
+  const linkedNode = replaceFamilyLinks(node, record, branch);
+  return record.kind === 'person' ? normalizeSex(linkedNode, record) : linkedNode;
+}
+
+/**
+ * Replaces each pointer in `node` with the xref that `getXref` returns for its target. A structure
+ * is removed when its target is missing or `getXref` returns null.
+ */
+export function mapPointers(
+  tree: FamilyTree,
+  node: GedNode,
+  getXref: (target: ExportRecord) => string | null,
+): GedNode {
+  return mapChildren(node, (child) => {
+    if (child.pointer === null) return mapPointers(tree, child, getXref);
+    const target = findPointerTarget(tree, child.tag, child.pointer);
+    const pointer = target ? getXref(target) : null;
+    return pointer === null ? null : mapPointers(tree, { ...child, pointer }, getXref);
+  });
+}
+
+/** The tag decides, because some files give the same xref to records of different types. */
+function findPointerTarget(tree: FamilyTree, tag: string, xref: string): ExportRecord | undefined {
+  if (PERSON_POINTER_TAGS.has(tag)) return tree.peopleByXref.get(xref);
+  if (FAMILY_POINTER_TAGS.has(tag)) return tree.familiesByXref.get(xref);
+  return (
+    tree.supportingRecordsByXref.get(xref) ??
+    tree.peopleByXref.get(xref) ??
+    tree.familiesByXref.get(xref)
+  );
+}
+
+function redactRecord(node: GedNode, record: ExportRecord, redaction: Redaction): GedNode | null {
+  if ('tag' in record) return redactSupportingRecord(node, record, redaction);
+  if (record.kind === 'person') return redactPerson(node, record, redaction);
+  return redactFamily(node, record, redaction);
+}
+
+/** 5.5.1 allows only M, F and U. Any other value is kept in an extension. */
+function normalizeSex(node: GedNode, person: Person): GedNode {
+  return mapChildren(node, (child) => {
+    if (child.tag !== 'SEX' || child.value === person.sex) return child;
+    const isLossy = person.sex === 'U' && child.value !== '';
+    return { ...child, value: person.sex, children: isLossy ? [{ ...child, tag: '_SEX' }] : [] };
+  });
+}
