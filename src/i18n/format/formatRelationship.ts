@@ -11,7 +11,7 @@ const MAX_REPEATED_GREAT_COUNT = 2;
 /** Returns the lower-case name, such as "first cousin" or "wife of first cousin". */
 export function formatRelationshipName(relationship: Relationship): string {
   return getKinshipChain(relationship)
-    .map((kinship) => formatKinship(kinship, MAX_REPEATED_GREAT_COUNT))
+    .map((kinship) => formatKinship(kinship))
     .reduce((owner, relative) => i18n.t('relationship:chainLabel', { owner, relative }));
 }
 
@@ -56,7 +56,10 @@ function formatShortName(person: Person, other: Person): string {
   return isDistinct ? person.givenName : formatPersonName(person);
 }
 
-function formatKinship(kinship: Kinship, maxRepeatedGreatCount: number): string {
+export function formatKinship(
+  kinship: Kinship,
+  maxRepeatedGreatCount: number = MAX_REPEATED_GREAT_COUNT,
+): string {
   const term =
     kinship.term === 'cousin'
       ? formatCousin(kinship)

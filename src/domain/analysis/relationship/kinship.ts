@@ -1,4 +1,5 @@
 import { findEvent, getBirthDate, getDeathDate } from '../../model/events';
+import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { Pedigree, Person, Sex } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
 import { combinePedigrees, type Relationship } from './Relationship';
@@ -35,6 +36,11 @@ export interface Kinship {
   /** 1 for a first cousin; 0 for other terms. */
   readonly cousinDegree: number;
   readonly cousinRemoval: number;
+}
+
+interface KinshipDistances extends Pick<Kinship, 'pedigree' | 'isHalf'> {
+  readonly firstDistance: number;
+  readonly secondDistance: number;
 }
 
 type TermTable = Partial<Record<KinshipTerm, KinshipTerm>>;
@@ -94,12 +100,20 @@ export function areDoubleCousins([closest, next]: readonly Relationship[]): bool
 
 /** Returns the kinship between the two people at whom the lines start. */
 function getLineKinship({ first, second, isHalf }: Relationship): Kinship {
-  const relative = second.spouse ?? second.person;
-  const firstDistance = first.line.length;
-  const secondDistance = second.line.length;
+  const pedigree = combinePedigrees([...first.line, ...second.line]);
+  return getKinshipAtDistances(
+    { firstDistance: first.line.length, secondDistance: second.line.length, pedigree, isHalf },
+    second.spouse ?? second.person,
+  );
+}
+
+/** Returns what `relative`, at `secondDistance` from a common ancestor, is to the other person. */
+export function getKinshipAtDistances(
+  { firstDistance, secondDistance, pedigree, isHalf }: KinshipDistances,
+  relative: Person,
+): Kinship {
   const row = TERMS_BY_DISTANCES[Math.min(firstDistance, MAX_TABLE_DISTANCE)];
   const term = row?.[Math.min(secondDistance, MAX_TABLE_DISTANCE)] ?? 'cousin';
-  const pedigree = combinePedigrees([...first.line, ...second.line]);
   const stepTerm = pedigree === 'step' && STEP_TERMS[term];
   if (stepTerm) return createKinship(stepTerm, relative);
 
@@ -132,13 +146,10 @@ function findSingleTerm([head, tail, ...rest]: readonly Kinship[]): KinshipTerm 
 
 /** A father's first wife who died before his child was born is no stepmother of that child. */
 function wereContemporaries(first: Person, second: Person): boolean {
-  return !diedBeforeBirthOf(first, second) && !diedBeforeBirthOf(second, first);
-}
-
-function diedBeforeBirthOf(person: Person, other: Person): boolean {
-  const deathDate = getDeathDate(person);
-  const birthDate = getBirthDate(other);
-  return deathDate !== null && birthDate !== null && deathDate.latestKey < birthDate.earliestKey;
+  return (
+    !isCertainlyBefore(getDeathDate(first), getBirthDate(second)) &&
+    !isCertainlyBefore(getDeathDate(second), getBirthDate(first))
+  );
 }
 
 function createKinship(term: KinshipTerm, { sex }: Person): Kinship {

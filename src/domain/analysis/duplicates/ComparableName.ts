@@ -1,0 +1,78 @@
+import { foldText } from '../text/foldText';
+import { computeJaroWinkler, MAX_PREFIX_LENGTH, PREFIX_WEIGHT } from '../text/jaroWinkler';
+
+const MIN_NAME_SIMILARITY = 0.88;
+
+/** Jaro-Winkler takes quadratic time, so a name is cut at the length of a GEDCOM line. */
+const MAX_NAME_LENGTH = 255;
+const SPACE_AND_PUNCTUATION = /[\s!-/:-@[-`{-~]+/g;
+
+const ROUNDING_TOLERANCE = 1e-9;
+const MIN_MATCH_SHARE_WITH_PREFIX = computeMinMatchShare(MAX_PREFIX_LENGTH);
+const MIN_MATCH_SHARE_WITHOUT_PREFIX = computeMinMatchShare(0);
+
+export interface ComparableName {
+  /** Folded, with single spaces in place of punctuation. */
+  readonly text: string;
+  readonly length: number;
+  readonly initialCode: number;
+  /** Bit `code % 32` is set for each character code in `text`. */
+  readonly characterMask: number;
+  /** The bits of `characterMask` that two or more characters set. */
+  readonly repeatMask: number;
+}
+
+export function normalizeName(name: string): string {
+  return foldText(name.slice(0, MAX_NAME_LENGTH)).replace(SPACE_AND_PUNCTUATION, ' ').trim();
+}
+
+export function createComparableName(name: string): ComparableName {
+  const text = normalizeName(name);
+  let characterMask = 0;
+  let repeatMask = 0;
+  for (let index = 0; index < text.length; index++) {
+    const bit = 1 << (text.charCodeAt(index) % 32);
+    repeatMask |= characterMask & bit;
+    characterMask |= bit;
+  }
+  return { text, length: text.length, initialCode: text.charCodeAt(0), characterMask, repeatMask };
+}
+
+/**
+ * Returns the Jaro-Winkler similarity if it reaches `MIN_NAME_SIMILARITY`, otherwise null.
+ * Each mask bit that only one name has is a character without a match. That bounds the number of
+ * matches from above, and so rejects most pairs cheaply without losing any.
+ */
+export function matchNames(first: ComparableName, second: ComparableName): number | null {
+  const minMatchShare =
+    first.initialCode === second.initialCode
+      ? MIN_MATCH_SHARE_WITH_PREFIX
+      : MIN_MATCH_SHARE_WITHOUT_PREFIX;
+  const totalLength = first.length + second.length;
+  const minMatchCount = (minMatchShare * first.length * second.length) / totalLength;
+  const maxUnmatchedCount = totalLength - 2 * minMatchCount;
+
+  const unmatchedCount = countBits(first.characterMask ^ second.characterMask);
+  if (unmatchedCount > maxUnmatchedCount) return null;
+  if (unmatchedCount + countBits(first.repeatMask ^ second.repeatMask) > maxUnmatchedCount)
+    return null;
+
+  const similarity = computeJaroWinkler(first.text, second.text);
+  return similarity >= MIN_NAME_SIMILARITY ? similarity : null;
+}
+
+/**
+ * Returns the lowest `matchCount / first.length + matchCount / second.length` with which names
+ * that have a common prefix of `prefixLength` and no transposition reach `MIN_NAME_SIMILARITY`.
+ */
+function computeMinMatchShare(prefixLength: number): number {
+  const prefixBonus = prefixLength * PREFIX_WEIGHT;
+  const minJaroSimilarity = (MIN_NAME_SIMILARITY - prefixBonus) / (1 - prefixBonus);
+  return 3 * minJaroSimilarity - 1 - ROUNDING_TOLERANCE;
+}
+
+function countBits(mask: number): number {
+  let bitCount = 0;
+  for (let rest = mask; rest !== 0; rest &= rest - 1) bitCount++;
+  return bitCount;
+}

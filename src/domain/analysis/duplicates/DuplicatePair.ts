@@ -1,0 +1,50 @@
+import type { Person } from '../../model/records';
+
+/** A fact on which the two records agree. */
+export type Evidence =
+  | 'birthDate'
+  | 'birthYear'
+  | 'closeBirthYear'
+  | 'birthPlace'
+  | 'deathDate'
+  | 'deathYear'
+  | 'closeDeathYear'
+  | 'deathPlace'
+  | 'parents'
+  | 'parent'
+  | 'spouse'
+  | 'child'
+  | 'rareName';
+
+/** A reason why the file itself says that the two are different people. */
+export type Contradiction =
+  | 'parentAndChild'
+  | 'spouses'
+  | 'siblings'
+  | 'distantEras'
+  | 'deathBeforeBirth'
+  | 'distantDeaths'
+  | 'differentParents';
+
+export interface DuplicatePair {
+  /** Precedes `second` in the file. */
+  readonly first: Person;
+  readonly second: Person;
+  /** Jaro-Winkler similarity of the normalised full names. */
+  readonly nameSimilarity: number;
+  /** A positive integer: the similarity in percent plus points for `evidence`. */
+  readonly score: number;
+  /** Strongest first. */
+  readonly evidence: readonly Evidence[];
+  /** Set for an unlikely pair. */
+  readonly contradiction: Contradiction | null;
+}
+
+export interface DuplicateResult {
+  /** The best pairs in display order: by score, with the unlikely ones last. */
+  readonly pairs: readonly DuplicatePair[];
+  /** The number of all candidate pairs, including those beyond `pairs`. */
+  readonly totalCount: number;
+  /** How many of `totalCount` have a contradiction. */
+  readonly unlikelyCount: number;
+}

@@ -1,0 +1,67 @@
+import { countYearsBetweenKeys, type DateWithYear } from '../../model/GedDate';
+import { matchNames, type ComparableName } from './ComparableName';
+import type { RelativeProfile } from './PersonProfile';
+
+const MAX_CLOSE_YEAR_DIFFERENCE = 2;
+const MIN_DISTANT_YEAR_GAP = 5;
+
+export type DateAgreement = 'sameDay' | 'sameYear' | 'close' | 'otherDay' | 'distant' | 'unknown';
+
+export type Agreement = 'same' | 'different' | 'unknown';
+
+export function compareEventDates(
+  first: DateWithYear | null,
+  second: DateWithYear | null,
+): DateAgreement {
+  if (!first || !second) return 'unknown';
+  if (isFullDate(first) && isFullDate(second) && !areDistant(first, second)) {
+    return first.sortKey === second.sortKey ? 'sameDay' : 'otherDay';
+  }
+  if (first.year === second.year) return 'sameYear';
+  if (Math.abs(first.year - second.year) <= MAX_CLOSE_YEAR_DIFFERENCE) return 'close';
+  return areDistant(first, second) ? 'distant' : 'unknown';
+}
+
+/** Compares by name as well as by record: a duplicate's relatives are often duplicates too. */
+export function compareRelatives(
+  first: RelativeProfile | null,
+  second: RelativeProfile | null,
+): Agreement {
+  if (!first || !second) return 'unknown';
+  if (first.person === second.person) return 'same';
+  if (areDistant(first.birthDate, second.birthDate)) return 'different';
+  const givenNameAgreement = compareNameParts(first.givenName, second.givenName);
+  if (givenNameAgreement === 'different') return 'different';
+  return compareNameParts(first.surname, second.surname) === 'different'
+    ? 'different'
+    : givenNameAgreement;
+}
+
+export function haveSameRelative(
+  first: readonly RelativeProfile[],
+  second: readonly RelativeProfile[],
+): boolean {
+  return first.some((relative) =>
+    second.some((other) => compareRelatives(relative, other) === 'same'),
+  );
+}
+
+/** "John" and "John William" neither confirm nor contradict each other. */
+function compareNameParts(first: ComparableName | null, second: ComparableName | null): Agreement {
+  if (!first || !second) return 'unknown';
+  if (matchNames(first, second) !== null) return 'same';
+  return first.text.includes(second.text) || second.text.includes(first.text)
+    ? 'unknown'
+    : 'different';
+}
+
+function isFullDate(date: DateWithYear): boolean {
+  return date.qualifier === 'exact' && date.day !== null;
+}
+
+function areDistant(first: DateWithYear | null, second: DateWithYear | null): boolean {
+  if (!first || !second) return false;
+  const gapStartKey = Math.min(first.latestKey, second.latestKey);
+  const gapEndKey = Math.max(first.earliestKey, second.earliestKey);
+  return countYearsBetweenKeys(gapStartKey, gapEndKey) >= MIN_DISTANT_YEAR_GAP;
+}
