@@ -46,8 +46,8 @@ export interface FileService {
 }
 
 export interface IncomingFileService {
-  /** Returns the file with which another app launched this one, only on the first call. */
-  takeLaunchFile(): Promise<ExternalFile | null>;
+  /** Returns the file with which another app launched this one, if any. */
+  getLaunchFile(): Promise<ExternalFile | null>;
   /** Calls `listener` for each file that arrives while the app runs. Returns the unsubscriber. */
   subscribe(listener: (file: ExternalFile) => void): () => void;
 }

@@ -59,7 +59,7 @@ export function createTestFileServices() {
   };
 
   const incomingFiles: IncomingFileService = {
-    takeLaunchFile: async () => launchFiles.shift() ?? null,
+    getLaunchFile: async () => launchFiles.shift() ?? null,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

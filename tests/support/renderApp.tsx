@@ -43,6 +43,10 @@ export async function waitForTreeTab() {
 }
 
 export async function pressTab(name: keyof TabParamList) {
+  // Paper's tab bar ignores touches until it is measured, and Jest runs no layout.
+  await fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 80 } },
+  });
   await fireEvent.press(getTab(name));
 }
 

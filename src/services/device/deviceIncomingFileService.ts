@@ -1,0 +1,33 @@
+import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+
+import type { ExternalFile, IncomingFileService } from '../FileService';
+
+const LOCAL_FILE_URI = /^(content|file):/;
+/** expo-sharing announces an Android SEND intent with this URL. */
+const SHARE_INTENT_URL = /^[^:]+:\/\/expo-sharing$/;
+
+export const deviceIncomingFileService: IncomingFileService = {
+  getLaunchFile: async () => takeFile(await Linking.getInitialURL()),
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      const file = takeFile(url);
+      if (file) listener(file);
+    });
+    return () => subscription.remove();
+  },
+};
+
+function takeFile(url: string | null | undefined): ExternalFile | null {
+  if (!url) return null;
+  // On iOS, `getSharedPayloads` throws in an app without a share extension.
+  const isShareIntent = Platform.OS === 'android' && SHARE_INTENT_URL.test(url);
+  const uri = isShareIntent ? takeSharedUri() : url;
+  return uri !== undefined && LOCAL_FILE_URI.test(uri) ? { uri, fileName: null } : null;
+}
+
+function takeSharedUri(): string | undefined {
+  const [payload] = getSharedPayloads();
+  clearSharedPayloads();
+  return payload?.value;
+}
