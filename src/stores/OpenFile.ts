@@ -1,3 +1,4 @@
+import type { ImageCatalog } from '@/domain/analysis/photos/imageCatalog';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
 export interface OpenFile {
@@ -7,4 +8,5 @@ export interface OpenFile {
   readonly fileHash: string;
   readonly fileName: string;
   readonly tree: FamilyTree;
+  readonly images: ImageCatalog;
 }

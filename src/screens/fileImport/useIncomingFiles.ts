@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+
+import { useOpenFileStore, useServices } from '@/stores/StoresContext';
+
+/** Opens the launch file or the last file, and then each file that another app sends. */
+export function useIncomingFiles(): void {
+  const { incomingFiles } = useServices();
+  const handleLaunch = useOpenFileStore((state) => state.handleLaunch);
+  const importFile = useOpenFileStore((state) => state.importFile);
+
+  useEffect(() => {
+    void handleLaunch();
+    return incomingFiles.subscribe((file) => void importFile(file));
+  }, [handleLaunch, importFile, incomingFiles]);
+}

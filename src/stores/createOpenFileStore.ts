@@ -1,0 +1,130 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { MAX_FILE_BYTES } from '@/domain/gedcom/limits';
+import type { TextEncoding } from '@/domain/model/TextEncoding';
+import type { ExternalFile, ExternalFileContent } from '@/services/FileService';
+import type { RecentFile } from '@/storage/schemas';
+
+import { selectSettings } from './createSettingsStore';
+import { createImportRunner } from './fileImport/createImportRunner';
+import { createRecentFileManager } from './fileImport/createRecentFileManager';
+import { deleteAllCopies } from './fileImport/importedCopies';
+import { rethrowWithReason } from './fileImport/ImportError';
+import { importFile } from './fileImport/importFile';
+import { loadRecentFile } from './fileImport/loadRecentFile';
+import type {
+  ImportRequest,
+  OpenFileDependencies,
+  OpenFileState,
+} from './fileImport/OpenFileState';
+
+export type { OpenFileState };
+
+export function createOpenFileStore(dependencies: OpenFileDependencies): StoreApi<OpenFileState> {
+  const { services, recents, settings, filePreferences } = dependencies;
+  const { files, incomingFiles } = services;
+
+  return createStore<OpenFileState>()((set, get, store) => {
+    const recentFiles = createRecentFileManager(dependencies, isImportingNewFile);
+    const runner = createImportRunner(dependencies, recentFiles, store);
+    let isLaunchHandled = false;
+    /** The file of the previous run. It reopens if the import that displaced it opens nothing. */
+    let lastRunFileId: string | null = null;
+
+    function isImportingNewFile(): boolean {
+      return get().activeImport?.fileHash === null;
+    }
+
+    async function importContent(
+      fileName: string | null,
+      readContent: () => Promise<ExternalFileContent>,
+    ): Promise<void> {
+      await runner.runImport({ mode: 'foreground', fileName, fileHash: null }, async (context) =>
+        importFile(await readContent().catch(rethrowWithReason('unreadable')), context),
+      );
+      await Promise.allSettled([recentFiles.deleteUnlistedCopies(), reopenLastRunFile()]);
+    }
+
+    function importExternalFile(file: ExternalFile): Promise<void> {
+      return importContent(file.fileName, () => files.readExternalFile(file, MAX_FILE_BYTES));
+    }
+
+    async function reopenFile(file: RecentFile, mode: ImportRequest['mode']): Promise<void> {
+      const request = { mode, fileName: file.fileName, fileHash: file.contentHash };
+      await runner.runImport(request, (context) => loadRecentFile(request, context));
+    }
+
+    async function reopenLastRunFile(): Promise<void> {
+      const file = recents.getState().records.get(lastRunFileId ?? '');
+      if (file && !get().openFile && !get().activeImport) await reopenFile(file, 'background');
+    }
+
+    async function reopenWithEncoding(encoding: TextEncoding | null): Promise<void> {
+      const { openFile } = get();
+      if (!openFile) return;
+      const { fileHash, fileName } = openFile;
+      const isOpened = await runner.runImport(
+        { mode: 'encodingChange', fileName, fileHash },
+        (context) =>
+          loadRecentFile({ fileHash, fileName }, { ...context, getChosenEncoding: () => encoding }),
+      );
+      if (!isOpened) return;
+      await filePreferences.getState().updatePreferences(fileHash, { chosenEncoding: encoding });
+    }
+
+    async function handleLaunch(): Promise<void> {
+      if (isLaunchHandled) return;
+      isLaunchHandled = true;
+      lastRunFileId = selectSettings(settings.getState()).lastFileId;
+      const launchFile = await incomingFiles.getLaunchFile().catch(() => {
+        set({ importFailure: { fileName: null, reason: 'unreadable' } });
+        return null;
+      });
+      if (launchFile) await importExternalFile(launchFile);
+      // A failed clean-up needs no message, because the next launch repeats it.
+      await Promise.allSettled([
+        !isImportingNewFile() && files.deleteTemporaryFiles(),
+        recentFiles.deleteUnlistedCopies(),
+        recentFiles.refreshAvailability(),
+        reopenLastRunFile(),
+      ]);
+    }
+
+    function closeFile(): void {
+      lastRunFileId = null;
+      runner.closeFile();
+    }
+
+    return {
+      openFile: null,
+      activeImport: null,
+      importFailure: null,
+      handleLaunch,
+      importFile: importExternalFile,
+      importSample: (fileName) =>
+        importContent(fileName, async () => ({ fileName, bytes: await files.readSampleFile() })),
+      async reopenFile(file) {
+        await reopenFile(file, 'foreground');
+        if (file.id !== lastRunFileId) await reopenLastRunFile();
+      },
+      reopenWithEncoding,
+      cancelImport: runner.cancelImport,
+      dismissImportFailure: () => set({ importFailure: null }),
+      closeFile,
+      removeRecentFile(file, { onDeleteFailure }) {
+        const wasOpen = (get().openFile ?? get().activeImport)?.fileHash === file.contentHash;
+        if (wasOpen) closeFile();
+        const restoreRow = recentFiles.removeFile(file, onDeleteFailure);
+        return function undoRemoval() {
+          restoreRow();
+          if (wasOpen && !get().openFile && !get().activeImport)
+            void reopenFile(file, 'background');
+        };
+      },
+      async deleteAllFiles() {
+        closeFile();
+        await Promise.all([deleteAllCopies(files), files.deleteTemporaryFiles()]);
+      },
+    };
+  });
+}

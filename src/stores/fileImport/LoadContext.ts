@@ -1,0 +1,13 @@
+import type { TextEncoding } from '@/domain/model/TextEncoding';
+import type { RunOptions } from '@/domain/task/runChunkedTask';
+import type { Services } from '@/services/Services';
+
+import type { OpenFile } from '../OpenFile';
+
+export interface LoadContext extends Required<RunOptions> {
+  readonly services: Services;
+  /** Returns the encoding that overrides the one that the file declares. */
+  readonly getChosenEncoding: (fileHash: string) => TextEncoding | null;
+}
+
+export type LoadedFile = Omit<OpenFile, 'openId'>;

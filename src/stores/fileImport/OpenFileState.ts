@@ -1,0 +1,65 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { TextEncoding } from '@/domain/model/TextEncoding';
+import type { ExternalFile } from '@/services/FileService';
+import type { Services } from '@/services/Services';
+import type { RecentFile } from '@/storage/schemas';
+
+import type { FilePreferencesState } from '../createFilePreferencesStore';
+import type { RecentsState } from '../createRecentsStore';
+import type { SettingsState } from '../createSettingsStore';
+import type { OpenFile } from '../OpenFile';
+import type { ImportFailureReason } from './ImportError';
+
+export interface ImportRequest {
+  /**
+   * `foreground` shows the progress screen and ends on the Tree tab, `encodingChange` shows it
+   * and stays on the current screen, and `background` blocks nothing.
+   */
+  readonly mode: 'foreground' | 'encodingChange' | 'background';
+  /** Null for an incoming file, whose name is known only after it is read. */
+  readonly fileName: string | null;
+  /** Null unless the file is a recent one. */
+  readonly fileHash: string | null;
+}
+
+export interface ActiveImport extends ImportRequest {
+  /** Between 0 and 1. */
+  readonly progress: number;
+}
+
+export interface ImportFailure {
+  readonly fileName: string | null;
+  readonly reason: ImportFailureReason;
+}
+
+export interface ImportState {
+  readonly openFile: OpenFile | null;
+  readonly activeImport: ActiveImport | null;
+  readonly importFailure: ImportFailure | null;
+}
+
+/** An action that opens a file replaces the active import and reports through `importFailure`. */
+export interface OpenFileState extends ImportState {
+  /** Opens the file that launched the app, or else the last one. Later calls do nothing. */
+  handleLaunch(): Promise<void>;
+  importFile(file: ExternalFile): Promise<void>;
+  importSample(fileName: string): Promise<void>;
+  reopenFile(file: RecentFile): Promise<void>;
+  /** Parses the open file again and remembers `encoding`; null selects the declared one. */
+  reopenWithEncoding(encoding: TextEncoding | null): Promise<void>;
+  cancelImport(): void;
+  dismissImportFailure(): void;
+  closeFile(): void;
+  /** Removes the row now and its copy after the Undo period. Returns the Undo action. */
+  removeRecentFile(file: RecentFile, options: { onDeleteFailure: () => void }): () => void;
+  /** Closes the open file and deletes all copies and temporary files. Rejects on a failure. */
+  deleteAllFiles(): Promise<void>;
+}
+
+export interface OpenFileDependencies {
+  readonly services: Services;
+  readonly recents: StoreApi<RecentsState>;
+  readonly settings: StoreApi<SettingsState>;
+  readonly filePreferences: StoreApi<FilePreferencesState>;
+}

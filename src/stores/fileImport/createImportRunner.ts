@@ -1,0 +1,118 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { searchIndex } from '@/domain/analysis/search/searchIndex';
+import { findTextEncoding, type TextEncoding } from '@/domain/model/TextEncoding';
+import { runChunkedTask } from '@/domain/task/runChunkedTask';
+
+import type { RecentFileManager } from './createRecentFileManager';
+import { getFailureReason } from './ImportError';
+import type { LoadContext, LoadedFile } from './LoadContext';
+import type { ImportRequest, OpenFileDependencies, OpenFileState } from './OpenFileState';
+
+/** Progress causes a render, so smaller increments are not published. */
+const MIN_PROGRESS_INCREMENT = 0.02;
+
+type FileLoader = (context: LoadContext) => Promise<LoadedFile>;
+
+/** Runs one import at a time, and publishes its progress and outcome in the store. */
+interface ImportRunner {
+  /** Aborts the active import. Resolves to whether the file opened, and never rejects. */
+  runImport(request: ImportRequest, loadFile: FileLoader): Promise<boolean>;
+  cancelImport(): void;
+  closeFile(): void;
+}
+
+export function createImportRunner(
+  { services, settings, filePreferences }: OpenFileDependencies,
+  recentFiles: RecentFileManager,
+  { getState, setState }: StoreApi<OpenFileState>,
+): ImportRunner {
+  let importController = new AbortController();
+  let indexController = new AbortController();
+  let openCount = 0;
+
+  async function runImport(request: ImportRequest, loadFile: FileLoader): Promise<boolean> {
+    importController.abort();
+    importController = new AbortController();
+    const { signal } = importController;
+    setState({ activeImport: { ...request, progress: 0 } });
+    if (request.mode !== 'background') setState({ importFailure: null });
+
+    function onProgress(progress: number): void {
+      const publishedProgress = getState().activeImport?.progress ?? 0;
+      if (signal.aborted || progress - publishedProgress < MIN_PROGRESS_INCREMENT) return;
+      setState({ activeImport: { ...request, progress } });
+    }
+
+    // While `lastFileId` is null, a crash cannot make the next launch open the same file again.
+    // The write also lets the progress screen render before the first blocking native call.
+    const isCrashGuardSaved = await settings.getState().updateSettings({ lastFileId: null });
+    if (!signal.aborted && !isCrashGuardSaved && request.mode === 'background') cancelImport();
+    if (signal.aborted) return false;
+
+    try {
+      const file = await loadFile({ services, signal, onProgress, getChosenEncoding });
+      if (signal.aborted) return false;
+      await handleSuccess(file);
+      return true;
+    } catch (error) {
+      if (!signal.aborted) await handleFailure(request, error);
+      return false;
+    }
+  }
+
+  function getChosenEncoding(fileHash: string): TextEncoding | null {
+    const preferences = filePreferences.getState().records.get(fileHash);
+    return findTextEncoding(preferences?.chosenEncoding ?? null);
+  }
+
+  async function handleSuccess(file: LoadedFile): Promise<void> {
+    openCount += 1;
+    const recording = recentFiles.recordOpenedFile(file);
+    setState({ openFile: { ...file, openId: openCount }, activeImport: null });
+    startSearchIndex(file);
+    await Promise.all([recording, saveLastFileId()]);
+  }
+
+  async function handleFailure(
+    { mode, fileName, fileHash }: ImportRequest,
+    error: unknown,
+  ): Promise<void> {
+    const reason = getFailureReason(error);
+    // The row on Home already reports an unavailable copy.
+    const isSilent = mode === 'background' && reason === 'copyUnavailable';
+    setState({ activeImport: null, importFailure: isSilent ? null : { fileName, reason } });
+    await Promise.all([
+      saveLastFileId(),
+      fileHash !== null &&
+        reason === 'copyUnavailable' &&
+        recentFiles.setAvailability(fileHash, false),
+    ]);
+  }
+
+  function startSearchIndex({ tree }: LoadedFile): void {
+    indexController.abort();
+    indexController = new AbortController();
+    // The first search resumes an unfinished build, and reports its failure.
+    runChunkedTask(searchIndex.load(tree), indexController).catch(() => undefined);
+  }
+
+  function saveLastFileId(): Promise<boolean> {
+    const lastFileId = getState().openFile?.fileHash ?? null;
+    return settings.getState().updateSettings({ lastFileId });
+  }
+
+  function cancelImport(): void {
+    importController.abort();
+    setState({ activeImport: null });
+    void saveLastFileId();
+  }
+
+  function closeFile(): void {
+    indexController.abort();
+    setState({ openFile: null });
+    cancelImport();
+  }
+
+  return { runImport, cancelImport, closeFile };
+}

@@ -1,0 +1,50 @@
+import type { FileService } from '@/services/FileService';
+import type { Services } from '@/services/Services';
+
+/** Holds one directory per content hash, with the GEDCOM and the photos of that file. */
+const IMPORTS_DIRECTORY = 'imports';
+
+export function getCopyDirectory(fileHash: string): string {
+  return `${IMPORTS_DIRECTORY}/${fileHash}`;
+}
+
+export function getGedcomPath(fileHash: string): string {
+  return `${getCopyDirectory(fileHash)}/tree.ged`;
+}
+
+/** Rejects when the copy is missing, unreadable or no longer has the hash `fileHash`. */
+export async function readStoredGedcom(
+  { files, hashing }: Services,
+  fileHash: string,
+): Promise<Uint8Array> {
+  const bytes = await files.readFile(getGedcomPath(fileHash));
+  const actualHash = await hashing.computeSha256(bytes);
+  if (actualHash !== fileHash)
+    throw new Error(`The copy of ${fileHash} has the hash ${actualHash}`);
+  return bytes;
+}
+
+/** Leaves an intact copy as it is, because a failed overwrite would lose it. */
+export async function storeGedcom(
+  services: Services,
+  fileHash: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  await readStoredGedcom(services, fileHash).catch(() =>
+    services.files.writeFile(getGedcomPath(fileHash), bytes),
+  );
+}
+
+/** Deletes each copy for which `isInUse` returns false at the moment of its turn. */
+export async function deleteCopies(
+  files: FileService,
+  isInUse: (fileHash: string) => boolean,
+): Promise<void> {
+  for (const fileHash of await files.listDirectory(IMPORTS_DIRECTORY)) {
+    if (!isInUse(fileHash)) await files.deleteDirectory(getCopyDirectory(fileHash));
+  }
+}
+
+export function deleteAllCopies(files: FileService): Promise<void> {
+  return files.deleteDirectory(IMPORTS_DIRECTORY);
+}
