@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePickFile } from '@/hooks/usePickFile';
+
+import { AppButton } from './AppButton';
+
+export function OpenFileButton(): ReactNode {
+  const { t } = useTranslation('home');
+  const pickFile = usePickFile();
+  return <AppButton icon="folder-open-outline" label={t('openFile')} onPress={pickFile} />;
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RowGroup } from '@/components/Card';
+import { MenuRow } from '@/components/MenuRow';
+import { ProgressBar } from '@/components/ProgressBar';
+import { joinDetails } from '@/i18n/format/formatText';
+import type { RecentFile } from '@/storage/schemas';
+import { useOpenFileStore, useServices } from '@/stores/StoresContext';
+import { CARD_PADDING } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+import { formatOpenedAt } from './formatOpenedAt';
+import { SwipeToRemove } from './SwipeToRemove';
+import { useRecentFileActions } from './useRecentFileActions';
+
+interface RecentFileRowProps {
+  readonly file: RecentFile;
+}
+
+export function RecentFileRow({ file }: RecentFileRowProps): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
+  const palette = usePalette();
+  const currentDate = useServices().clock.getCurrentDate();
+  const { openRecentFile, removeRecentFile } = useRecentFileActions(file);
+  const isOpen = useOpenFileStore((state) => state.openFile?.fileHash === file.contentHash);
+  const progress = useOpenFileStore(({ activeImport }) =>
+    activeImport?.fileHash === file.contentHash ? activeImport.progress : null,
+  );
+  const isUnavailable = file.lastError !== null;
+  const details = joinDetails([
+    t('common:personCount', { count: file.personCount }),
+    t('recents.version', { version: file.version }),
+    formatOpenedAt(new Date(file.openedAt), currentDate),
+  ]);
+  return (
+    <SwipeToRemove onRemove={removeRecentFile}>
+      <RowGroup style={isOpen && { borderColor: palette.primary }}>
+        <MenuRow
+          icon={isUnavailable ? 'alert-circle-outline' : getFileIcon(isOpen)}
+          iconColor={isUnavailable ? 'error' : 'primary'}
+          title={file.fileName}
+          subtitle={isUnavailable ? t('recents.unavailable') : details}
+          subtitleColor={isUnavailable ? 'error' : 'caption'}
+          hasChevron={false}
+          onPress={openRecentFile}
+          accessibilityState={{ selected: isOpen }}
+          accessibilityActions={[{ name: 'remove', label: t('recents.remove') }]}
+          onAccessibilityAction={removeRecentFile}
+        />
+      </RowGroup>
+      {progress !== null && (
+        <View style={styles.progress}>
+          <ProgressBar
+            progress={progress}
+            label={t('common:openingFile', { fileName: file.fileName })}
+          />
+        </View>
+      )}
+    </SwipeToRemove>
+  );
+}
+
+function getFileIcon(isOpen: boolean): 'document-text' | 'document-text-outline' {
+  return isOpen ? 'document-text' : 'document-text-outline';
+}
+
+const styles = StyleSheet.create({
+  progress: { position: 'absolute', left: CARD_PADDING, right: CARD_PADDING, bottom: 4 },
+});
