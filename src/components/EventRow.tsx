@@ -12,6 +12,8 @@ import { EventIcon } from './EventIcon';
 import { Touchable } from './Touchable';
 
 const DATE_COLUMN_WIDTH = 58;
+/** `trailing` wraps below a title that it would leave narrower than this. */
+const MIN_TITLE_WIDTH = 112;
 const ICON_SIZE = 30;
 const ICON_TOP_OFFSET = 10;
 /** Centres the first line of text on the icon. */
@@ -44,6 +46,7 @@ export function EventRow({
 }: EventRowProps): ReactNode {
   const palette = usePalette();
   const lineColor = { backgroundColor: palette.outlineVariant };
+  const titleWidth = { flexBasis: MIN_TITLE_WIDTH * useWindowDimensions().fontScale };
   const content = (
     <>
       <DateColumn event={event} dateCaption={dateCaption} />
@@ -54,7 +57,7 @@ export function EventRow({
       </View>
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={6} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={6} style={[styles.title, titleWidth]}>
             {title}
           </AppText>
           {trailing}
@@ -110,6 +113,12 @@ const styles = StyleSheet.create({
   lineAbove: { width: 2, height: ICON_TOP_OFFSET },
   lineBelow: { width: 2, flexGrow: 1, minHeight: ICON_TOP_OFFSET },
   texts: { flex: 1, paddingTop: TEXT_TOP_OFFSET, paddingBottom: 10 },
-  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  title: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

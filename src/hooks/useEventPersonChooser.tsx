@@ -5,8 +5,8 @@ import { AppButton } from '@/components/AppButton';
 import { AppDialog } from '@/components/AppDialog';
 import { RowGroup } from '@/components/Card';
 import { PersonRow } from '@/components/PersonRow';
+import { getEventSubjects } from '@/domain/model/getEventSubjects';
 import type { GedEvent, Person } from '@/domain/model/records';
-import { getEventPeople } from '@/domain/model/relatives';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
@@ -27,7 +27,7 @@ export function useEventPersonChooser(): EventPersonChooser {
 
   const openEventPerson = useCallback(
     (event: GedEvent) => {
-      const [person, partner] = getSelectablePeople(event);
+      const [person, partner] = getEventSubjects(event);
       if (person && !partner) openPerson(person);
       else setFamilyEvent(event);
     },
@@ -43,7 +43,7 @@ export function useEventPersonChooser(): EventPersonChooser {
     openPerson(person);
   }
 
-  const people = familyEvent ? getSelectablePeople(familyEvent) : [];
+  const people = familyEvent ? getEventSubjects(familyEvent) : [];
   const chooserDialog = familyEvent && (
     <AppDialog
       visible
@@ -66,11 +66,4 @@ export function useEventPersonChooser(): EventPersonChooser {
     </AppDialog>
   );
   return { openEventPerson, chooserDialog };
-}
-
-/** A family without recorded partners is reached through its first child. */
-function getSelectablePeople(event: GedEvent): Person[] {
-  const people = [...new Set(getEventPeople(event))];
-  if (people.length > 0 || event.owner.kind === 'person') return people;
-  return event.owner.childLinks.slice(0, 1).map((link) => link.child);
 }

@@ -48,6 +48,11 @@ export function createDateKey(year: number, month: number, day: number): number 
   return year * YEAR_KEY_UNIT + month * MONTH_KEY_UNIT + day;
 }
 
+/** Returns the key of the day on which `date` falls in the device's time zone. */
+export function createLocalDateKey(date: Date): number {
+  return createDateKey(date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
+
 /** Returns the year of a sort key or bound; infinite for an open bound. */
 export function getKeyYear(key: number): number {
   return Math.floor(key / YEAR_KEY_UNIT);

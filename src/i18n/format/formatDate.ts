@@ -1,4 +1,4 @@
-import { convertWrittenDate } from '@/domain/gedcom/date/convertWrittenDate';
+import { convertLastDate, convertWrittenDate } from '@/domain/gedcom/date/convertWrittenDate';
 import { findDateProblem } from '@/domain/gedcom/date/findDateProblem';
 import {
   readDateExpression,
@@ -6,7 +6,7 @@ import {
   type DateExpression,
 } from '@/domain/gedcom/date/readDateExpression';
 import type { WrittenDate } from '@/domain/gedcom/date/WrittenDate';
-import { getKeyYear, hasYear, type GedDate } from '@/domain/model/GedDate';
+import { hasYear, type DateWithYear, type GedDate } from '@/domain/model/GedDate';
 
 import { i18n } from '../i18n';
 
@@ -34,9 +34,19 @@ export function formatDateYear(date: GedDate | null): string {
   const year = formatYear(date.year);
   if (date.qualifier === 'exact') return year;
   if (date.qualifier !== 'bet') return i18n.t(`dates:qualified.${date.qualifier}`, { date: year });
-  const endYear = getKeyYear(date.latestKey);
+  const endYear = readLastYear(date);
   if (endYear === date.year) return year;
   return i18n.t('dates:eitherYear', { start: year, end: formatYear(endYear) });
+}
+
+/** Returns what `formatYear` omits, for a caption under the year: "2 May", "about" or "to 1710". */
+export function formatYearCaption(date: GedDate | null): string {
+  if (!hasYear(date)) return '';
+  if (date.qualifier === 'exact') return formatDayAndMonth(date, 'shortMonths');
+  if (date.qualifier !== 'bet') return i18n.t(`dates:qualifierCaption.${date.qualifier}`);
+  const endYear = readLastYear(date);
+  if (endYear === date.year) return '';
+  return i18n.t('dates:qualifierCaption.bet', { year: formatYear(endYear) });
 }
 
 export function formatYear(year: number): string {
@@ -51,6 +61,12 @@ export function formatDayAndMonth(
   if (month === null) return '';
   const monthName = i18n.t(`dates:${namesKey}`, { returnObjects: true })[month - 1] ?? '';
   return day === null ? monthName : i18n.t('dates:dayAndMonth', { day, month: monthName });
+}
+
+/** `latestKey` does not give this year: the Julian year 1750 ends in the Gregorian year 1751. */
+function readLastYear({ raw, year }: DateWithYear): number {
+  const expression = readDateExpression(splitDatePhrase(raw).dateText);
+  return (expression && convertLastDate(raw, expression).year) ?? year;
 }
 
 function isFullyUnderstood(date: GedDate, expression: DateExpression): boolean {

@@ -5,7 +5,7 @@ import { i18n } from '../i18n';
 import { formatPersonName } from './formatText';
 
 /** These tags say nothing by themselves: their TYPE names the event. */
-const GENERIC_TYPES = new Set(['EVEN', 'FACT']);
+const GENERIC_TYPES = new Set(['EVEN', 'FACT', '_ATTR']);
 
 /** Returns "Birth", or the TYPE of a generic or custom event. It never returns a tag. */
 export function formatEventType(event: Pick<GedEvent, 'type' | 'typeDescription'>): string {

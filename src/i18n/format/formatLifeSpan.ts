@@ -14,10 +14,28 @@ const MIN_LIVING_BIRTH_YEAR = 1915;
 
 /** Returns "1904–1989", "c. 1790–?" or "bap. 1702–bur. 1760"; empty when both ends are unknown. */
 export function formatLifeSpan(person: Person): string {
-  const start = getLifeStart(person);
-  const end = getLifeEnd(person);
+  return formatBounds(getLifeStart(person), getLifeEnd(person), hasDeathRecord(person));
+}
+
+/** Like `formatLifeSpan`, for a person of whom only these two dates are known. */
+export function formatLifeSpanFromDates(
+  birthDate: GedDate | null,
+  deathDate: GedDate | null,
+): string {
+  return formatBounds(
+    hasYear(birthDate) ? { type: 'BIRT', date: birthDate } : null,
+    hasYear(deathDate) ? { type: 'DEAT', date: deathDate } : null,
+    deathDate !== null,
+  );
+}
+
+function formatBounds(
+  start: LifeSpanBound | null,
+  end: LifeSpanBound | null,
+  isDeceased: boolean,
+): string {
   if (start === null && end === null) return '';
-  if (start !== null && start.date.year >= MIN_LIVING_BIRTH_YEAR && !hasDeathRecord(person)) {
+  if (start !== null && start.date.year >= MIN_LIVING_BIRTH_YEAR && !isDeceased) {
     const year = formatBound(start);
     return start.type === 'BIRT' ? i18n.t('dates:lifeSpan.born', { year }) : year;
   }

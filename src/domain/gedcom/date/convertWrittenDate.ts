@@ -1,5 +1,6 @@
 import { createDateKey, splitDateKey, type GedDate } from '../../model/GedDate';
 import { CALENDAR_SYSTEMS, convertJulianDayToKey, type KnownCalendar } from './calendars';
+import type { DateExpression } from './readDateExpression';
 import { MAX_DAY, type WrittenDate } from './WrittenDate';
 
 /** Returns `written` as an exact date, without a year, month or day that does not exist. */
@@ -26,6 +27,12 @@ export function convertWrittenDate(raw: string, written: WrittenDate): GedDate {
     latestKey: createDateKey(year, month ?? 12, day ?? lastDay),
   };
   return calendar === 'gregorian' ? date : convertToGregorian(date, calendar, year);
+}
+
+/** Returns the last date of a range or period, or the only date of any other expression. */
+export function convertLastDate(raw: string, { start, end }: DateExpression): GedDate {
+  const last = end ?? start;
+  return convertWrittenDate(raw, { ...last, year: last.endYear ?? last.year });
 }
 
 export function createUndatedValue(raw: string): GedDate {

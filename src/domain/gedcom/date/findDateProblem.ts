@@ -1,5 +1,5 @@
 import type { GedDate } from '../../model/GedDate';
-import { convertWrittenDate } from './convertWrittenDate';
+import { convertLastDate, convertWrittenDate } from './convertWrittenDate';
 import { readDateExpression, splitDatePhrase, type DateExpression } from './readDateExpression';
 import type { WrittenDate } from './WrittenDate';
 
@@ -16,11 +16,12 @@ export function findDateProblem({ raw }: GedDate): 'invalid' | 'unreadable' | nu
   return isValidExpression(raw, expression) ? null : 'invalid';
 }
 
-function isValidExpression(raw: string, { start, end }: DateExpression): boolean {
+function isValidExpression(raw: string, expression: DateExpression): boolean {
+  const { start, end } = expression;
   const startDate = convertWrittenDate(raw, start);
   if (!hasAllParts(startDate, start)) return false;
   if (end === null) return true;
-  const endDate = convertWrittenDate(raw, { ...end, year: end.endYear ?? end.year });
+  const endDate = convertLastDate(raw, expression);
   return hasAllParts(endDate, end) && startDate.earliestKey <= endDate.latestKey;
 }
 

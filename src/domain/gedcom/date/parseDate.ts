@@ -1,5 +1,5 @@
 import { addYearsToKey, hasYear, type GedDate } from '../../model/GedDate';
-import { convertWrittenDate, createUndatedValue } from './convertWrittenDate';
+import { convertLastDate, convertWrittenDate, createUndatedValue } from './convertWrittenDate';
 import type { WrittenQualifier } from './dateKeywords';
 import { readDateExpression, splitDatePhrase, type DateExpression } from './readDateExpression';
 import { MAX_DATE_LENGTH } from './tokenizeDate';
@@ -18,8 +18,7 @@ export function parseDate(raw: string): GedDate {
   if (end === null && start.endYear === null) {
     return qualifier === null ? startDate : applyQualifier(startDate, qualifier);
   }
-  const last = end ?? start;
-  const endDate = convertWrittenDate(raw, { ...last, year: last.endYear ?? last.year });
+  const endDate = convertLastDate(raw, expression);
   if (!hasYear(startDate) || !hasYear(endDate)) return createUndatedValue(raw);
   const range: GedDate = {
     ...startDate,

@@ -1,0 +1,60 @@
+import { getEventCategory } from '../../model/events';
+import type { FamilyTree } from '../../model/FamilyTree';
+import { compareDates, createDateKey, createLocalDateKey, splitDateKey } from '../../model/GedDate';
+import type { GedEvent } from '../../model/records';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { sortInChunks } from '../../task/sortInChunks';
+import { defineTreeIndex } from '../../task/TreeIndex';
+import { appendToGroup } from '../appendToGroup';
+import { forEachEvent } from '../forEachEvent';
+
+/** The longest interval between two leap days is 8 years. */
+const MAX_DAYS_AHEAD = 8 * 366;
+
+export interface Anniversaries {
+  /** The key of the day on which the anniversaries fall. */
+  readonly dateKey: number;
+  /** 0 for today. */
+  readonly daysAhead: number;
+  /** Births, marriages and deaths before other events, each in ascending order. */
+  readonly events: readonly GedEvent[];
+}
+
+const anniversaryIndex = defineTreeIndex(groupEventsByMonthAndDay);
+
+/** Returns the events of today's month and day, else those of the next day that has any. */
+export function* findNextAnniversaries(
+  tree: FamilyTree,
+  todayKey: number,
+): ChunkedTask<Anniversaries | null> {
+  const eventsByMonthAndDay = yield* scaleProgress(anniversaryIndex.load(tree), 0, 0.9);
+  if (eventsByMonthAndDay.size === 0) return null;
+  const today = splitDateKey(todayKey);
+  for (let daysAhead = 0; daysAhead <= MAX_DAYS_AHEAD; daysAhead += 1) {
+    const date = new Date(today.year, today.month - 1, today.day + daysAhead);
+    const matches = eventsByMonthAndDay.get(createDateKey(0, date.getMonth() + 1, date.getDate()));
+    if (matches) {
+      const events = yield* scaleProgress(sortInChunks(matches, compareEvents), 0.9, 1);
+      return { dateKey: createLocalDateKey(date), daysAhead, events };
+    }
+  }
+  return null;
+}
+
+function* groupEventsByMonthAndDay(tree: FamilyTree): ChunkedTask<ReadonlyMap<number, GedEvent[]>> {
+  const groups = new Map<number, GedEvent[]>();
+  yield* forEachEvent(tree, (event) => {
+    const { date } = event;
+    if (date?.qualifier !== 'exact' || date.month === null || date.day === null) return;
+    appendToGroup(groups, createDateKey(0, date.month, date.day), event);
+  });
+  return groups;
+}
+
+function compareEvents(first: GedEvent, second: GedEvent): number {
+  return getRank(first) - getRank(second) || compareDates(first.date, second.date);
+}
+
+function getRank(event: GedEvent): number {
+  return getEventCategory(event) === 'other' ? 1 : 0;
+}

@@ -1,0 +1,87 @@
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { Person } from '../../model/records';
+import { getParentLinks } from '../../model/relatives';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { defineTreeIndex, type TreeIndex } from '../../task/TreeIndex';
+import { forEachEvent } from '../forEachEvent';
+import { QUALITY_RULES, type QualityIssue, type QualityRule } from './QualityIssue';
+import {
+  checkAgeAtDeath,
+  checkBirthAfterParentDeath,
+  checkDeathBeforeBirth,
+  checkEarlyMarriage,
+  checkFutureEvent,
+  checkMissingName,
+  checkOldMother,
+  checkYoungParent,
+} from './qualityRules';
+
+const PERSON_BATCH_SIZE = 100;
+
+export interface RuleResult {
+  readonly rule: QualityRule;
+  /** From 1 to 8. */
+  readonly ruleId: number;
+  readonly issues: readonly QualityIssue[];
+}
+
+export interface QualityReport {
+  /** One result for each rule, also for a rule without issues. */
+  readonly ruleResults: readonly RuleResult[];
+  readonly issueCount: number;
+}
+
+const indexesByTodayKey = new Map<number, TreeIndex<QualityReport>>();
+
+/** Each day has an index of its own, because the rule for future events depends on `todayKey`. */
+export function getQualityIndex(todayKey: number): TreeIndex<QualityReport> {
+  const index =
+    indexesByTodayKey.get(todayKey) ?? defineTreeIndex((tree) => checkQuality(tree, todayKey));
+  indexesByTodayKey.set(todayKey, index);
+  return index;
+}
+
+export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<QualityReport> {
+  const issuesByRule = new Map<QualityRule, QualityIssue[]>(
+    QUALITY_RULES.map((rule) => [rule, []]),
+  );
+  let issueCount = 0;
+
+  function addIssue(issue: QualityIssue | null): void {
+    if (issue === null) return;
+    issuesByRule.get(issue.rule)?.push(issue);
+    issueCount += 1;
+  }
+
+  function checkPerson(person: Person): void {
+    addIssue(checkDeathBeforeBirth(person));
+    addIssue(checkAgeAtDeath(person));
+    addIssue(checkMissingName(person));
+    for (const parent of getBirthParents(person)) {
+      addIssue(checkYoungParent(parent, person));
+      addIssue(checkOldMother(parent, person));
+      addIssue(checkBirthAfterParentDeath(parent, person));
+    }
+    for (const family of person.familyAsSpouse) addIssue(checkEarlyMarriage(person, family));
+  }
+
+  yield* scaleProgress(forEachInBatches(tree.people, checkPerson, PERSON_BATCH_SIZE), 0, 0.8);
+  const checkEvents = forEachEvent(tree, (event) => addIssue(checkFutureEvent(event, todayKey)));
+  yield* scaleProgress(checkEvents, 0.8, 1);
+
+  const ruleResults = [...issuesByRule].map(([rule, issues], index) => ({
+    rule,
+    ruleId: index + 1,
+    issues,
+  }));
+  return { ruleResults, issueCount };
+}
+
+/** A parent who is linked through two families is returned once. */
+function getBirthParents(person: Person): Person[] {
+  const parents: Person[] = [];
+  for (const { parent, pedigree } of getParentLinks(person)) {
+    if (pedigree === 'birth' && !parents.includes(parent)) parents.push(parent);
+  }
+  return parents;
+}

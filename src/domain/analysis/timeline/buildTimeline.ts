@@ -1,0 +1,60 @@
+import { getEventCategory, type EventCategory } from '../../model/events';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { GedEvent } from '../../model/records';
+import {
+  DECADE_YEARS,
+  getPeriodIndex,
+  getPeriodYears,
+  type YearRange,
+} from '../../model/yearPeriods';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { forEachGroupedEvent, timelineIndex } from './timelineIndex';
+
+export interface TimelinePeriod extends YearRange {
+  /** Index in `Timeline.rows` of the first decade header in or after the period. */
+  readonly rowIndex: number;
+  readonly eventCount: number;
+}
+
+/** A decade header or an event. */
+export type TimelineRow = TimelinePeriod | GedEvent;
+
+export interface Timeline {
+  readonly rows: readonly TimelineRow[];
+  /** The decades that have events; each is also in `rows`. */
+  readonly decades: readonly TimelinePeriod[];
+}
+
+interface MutablePeriod extends TimelinePeriod {
+  eventCount: number;
+}
+
+export function isDecadeRow(row: TimelineRow): row is TimelinePeriod {
+  return 'rowIndex' in row;
+}
+
+/** Returns the dated events of `categories` in ascending order, under decade headers. */
+export function* buildTimeline(
+  tree: FamilyTree,
+  categories: readonly EventCategory[],
+): ChunkedTask<Timeline> {
+  const yearGroups = yield* scaleProgress(timelineIndex.load(tree), 0, 0.85);
+  const rows: TimelineRow[] = [];
+  const decades: TimelinePeriod[] = [];
+  let decade: MutablePeriod | null = null;
+
+  function addEvent(event: GedEvent, year: number): void {
+    if (!categories.includes(getEventCategory(event))) return;
+    if (decade === null || year > decade.endYear) {
+      const years = getPeriodYears(getPeriodIndex(year, DECADE_YEARS), DECADE_YEARS);
+      decade = { ...years, rowIndex: rows.length, eventCount: 0 };
+      decades.push(decade);
+      rows.push(decade);
+    }
+    decade.eventCount += 1;
+    rows.push(event);
+  }
+
+  yield* scaleProgress(forEachGroupedEvent(yearGroups, addEvent), 0.85, 1);
+  return { rows, decades };
+}
