@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { searchPeople } from '@/domain/analysis/search/searchPeople';
 import { splitFoldedWords } from '@/domain/analysis/text/foldText';
@@ -8,16 +8,10 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
-import { formatPersonCaption } from '@/i18n/format/formatPersonCaption';
-import { formatPersonName } from '@/i18n/format/formatText';
 
-import { AppBar } from './AppBar';
-import { Divider } from './Divider';
 import { EmptyState } from './EmptyState';
-import { HighlightedText } from './HighlightedText';
-import { PagedList } from './PagedList';
-import { PersonRow } from './PersonRow';
-import { ScreenFrame } from './ScreenFrame';
+import { FullScreenModal } from './FullScreenModal';
+import { PeopleList } from './PeopleList';
 import { SearchField } from './SearchField';
 import { TaskResult } from './TaskResult';
 
@@ -42,19 +36,9 @@ export function PersonPickerModal({
 }: PersonPickerModalProps): ReactNode {
   if (!visible) return null;
   return (
-    <Modal
-      aria-label={title}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onDismiss}
-    >
-      <ScreenFrame>
-        <AppBar title={title} onBack={onDismiss} />
-        <PersonSearch tree={tree} onSelect={onSelect} />
-      </ScreenFrame>
-    </Modal>
+    <FullScreenModal title={title} onDismiss={onDismiss}>
+      <PersonSearch tree={tree} onSelect={onSelect} />
+    </FullScreenModal>
   );
 }
 
@@ -64,20 +48,6 @@ function PersonSearch({ tree, onSelect }: PersonSearchProps): ReactNode {
   const debouncedQuery = useDebouncedQuery(query);
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
   const search = useSearchTask(useCallback(() => searchPeople(tree, words), [tree, words]));
-
-  const renderPerson = useCallback(
-    ({ item: person }: { item: Person }) => (
-      <PersonRow
-        person={person}
-        title={<HighlightedText text={formatPersonName(person)} words={words} />}
-        subtitle={formatPersonCaption(person)}
-        hasChevron={false}
-        onPress={() => onSelect(person)}
-        style={styles.row}
-      />
-    ),
-    [words, onSelect],
-  );
 
   return (
     <View style={styles.content}>
@@ -90,7 +60,7 @@ function PersonSearch({ tree, onSelect }: PersonSearchProps): ReactNode {
       <TaskResult state={search} progressLabel={t('preparing')}>
         {(people) =>
           people.length > 0 ? (
-            <PagedList data={people} renderItem={renderPerson} ItemSeparatorComponent={Divider} />
+            <PeopleList people={people} words={words} onSelect={onSelect} />
           ) : (
             <EmptyState
               icon="search-outline"
@@ -106,5 +76,4 @@ function PersonSearch({ tree, onSelect }: PersonSearchProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: 8 },
-  row: { paddingHorizontal: 0 },
 });

@@ -5,12 +5,9 @@ import { sortInChunks } from '../../task/sortInChunks';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { compareKeys } from '../text/compareKeys';
 import { foldText } from '../text/foldText';
+import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from './placeNames';
 
 const RECORD_BATCH_SIZE = 100;
-const PART_SEPARATOR = ', ';
-
-/** Bounds the memory of one PLAC value, which is quadratic in its number of levels. */
-const MAX_LEVEL_COUNT = 12;
 
 /** One level of the comma hierarchy. Spellings that differ in case or accents are one place. */
 export interface Place {
@@ -51,18 +48,7 @@ export const placeIndex = defineTreeIndex(buildPlaceIndex);
 
 /** Returns the place of the PLAC value `text`, or of the trailing part of one. */
 export function findPlace(index: PlaceIndex, text: string): Place | null {
-  return index.placesByKey.get(splitPlaceParts(text).map(foldText).join(PART_SEPARATOR)) ?? null;
-}
-
-/** Returns the non-empty parts of the PLAC value `text`, most specific first. */
-export function splitPlaceParts(text: string): string[] {
-  const parts = text
-    .split(/[,，]/)
-    .map((part) => part.trim())
-    .filter((part) => part !== '');
-  if (parts.length <= MAX_LEVEL_COUNT) return parts;
-  const outerParts = parts.splice(1 - MAX_LEVEL_COUNT);
-  return [parts.join(PART_SEPARATOR), ...outerParts];
+  return index.placesByKey.get(foldText(normalizePlaceName(text))) ?? null;
 }
 
 function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {

@@ -34,6 +34,12 @@ export function computeNameKey(name: string): string {
   return letterOffset < 0 ? NO_LETTER_PREFIX + name : foldText(name.slice(letterOffset));
 }
 
+/** Returns the upper-case first letter of the group's key, or "#" for a name without letters. */
+export function getGroupInitial({ key }: NameGroup): string {
+  const [firstCharacter = ''] = key;
+  return key >= NO_LETTER_PREFIX ? '#' : firstCharacter.toUpperCase();
+}
+
 /** Returns the groups in alphabetical order. Each group keeps the order of `people`. */
 export function* groupByName(
   people: readonly Person[],

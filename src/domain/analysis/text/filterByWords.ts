@@ -2,7 +2,10 @@ import type { ChunkedTask } from '../../task/ChunkedTask';
 
 const BATCH_SIZE = 10_000;
 
-/** Returns the items whose key, at the same index of `keys`, contains all of `words`. */
+/**
+ * Returns the items whose key, at the same index of `keys`, contains all of `words`.
+ * Returns `items` itself when `words` is empty.
+ */
 export function* filterByWords<Item>(
   items: readonly Item[],
   keys: readonly string[],

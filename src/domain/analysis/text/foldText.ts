@@ -26,6 +26,9 @@ const FOLDABLE_CHARACTER = new RegExp(
   'g',
 );
 
+/** Chinese and Japanese names are typed without spaces, so each Han character is a word. */
+const WORD = /[\u3400-\u9fff]|[^\s,\u3400-\u9fff]+/g;
+
 /** Returns `text` in lower case and without accents, for comparison: "Væßen" gives "vaessen". */
 export function foldText(text: string): string {
   return text
@@ -36,5 +39,5 @@ export function foldText(text: string): string {
 
 /** Returns the folded words of `text`, which white space and commas separate. */
 export function splitFoldedWords(text: string): string[] {
-  return foldText(text).match(/[^\s,]+/g) ?? [];
+  return foldText(text).match(WORD) ?? [];
 }

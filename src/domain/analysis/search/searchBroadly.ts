@@ -1,0 +1,83 @@
+import type { Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { foldText } from '../text/foldText';
+import { scoreTerm } from './scoreTerm';
+import { listSearchTerms, type SearchTerm } from './searchTerms';
+import type { TermEntry, TermIndex } from './termIndex';
+
+export interface MatchReason {
+  readonly term: SearchTerm;
+  /** The folded query word that `term` matches. */
+  readonly word: string;
+  readonly isSimilarSpelling: boolean;
+}
+
+/**
+ * Returns the people who have a matching term for each of the folded `words`, with the highest
+ * total score first. `people` is everyone in the tree, in the order for equal scores.
+ */
+export function* searchBroadly(
+  index: TermIndex,
+  people: readonly Person[],
+  words: readonly string[],
+): ChunkedTask<Person[]> {
+  const scoresByWord: Uint8Array[] = [];
+  const progressStep = 1 / (words.length + 1);
+  for (const word of words) {
+    const progress = scoresByWord.length * progressStep;
+    const scoreWord = scorePeople(index.entries, word, people.length);
+    scoresByWord.push(yield* scaleProgress(scoreWord, progress, progress + progressStep));
+  }
+
+  const peopleByScore: Person[][] = [];
+  function addPersonIfMatched(person: Person): void {
+    let totalScore = 0;
+    for (const scores of scoresByWord) {
+      const score = scores[person.index];
+      if (!score) return;
+      totalScore += score;
+    }
+    (peopleByScore[totalScore] ??= []).push(person);
+  }
+
+  yield* scaleProgress(forEachInBatches(people, addPersonIfMatched), 1 - progressStep, 1);
+  return peopleByScore.reduceRight((ranking, tiedPeople) => ranking.concat(tiedPeople), []);
+}
+
+/** Returns the best matching term of `person` for each of the folded `words`. */
+export function findMatchReasons(
+  index: TermIndex,
+  person: Person,
+  words: readonly string[],
+): MatchReason[] {
+  const terms = listSearchTerms(person, index.otherNamesByPerson.get(person) ?? []);
+  const foldedTerms = terms.map((term) => ({ term, key: foldText(term.text) }));
+  return words.flatMap((word) => {
+    let bestReason: MatchReason | null = null;
+    let bestScore = 0;
+    for (const { term, key } of foldedTerms) {
+      const score = scoreTerm(term.kind, key, word);
+      if (score <= bestScore) continue;
+      bestScore = score;
+      bestReason = { term, word, isSimilarSpelling: !key.includes(word) };
+    }
+    return bestReason ?? [];
+  });
+}
+
+/** Returns each person's best score for `word`, at `Person.index`. */
+function* scorePeople(
+  entries: readonly TermEntry[],
+  word: string,
+  personCount: number,
+): ChunkedTask<Uint8Array> {
+  const scores = new Uint8Array(personCount);
+  yield* forEachInBatches(entries, ({ kind, key, personIndices }) => {
+    const score = scoreTerm(kind, key, word);
+    if (score === 0) return;
+    for (const personIndex of personIndices) {
+      if (score > (scores[personIndex] ?? 0)) scores[personIndex] = score;
+    }
+  });
+  return scores;
+}

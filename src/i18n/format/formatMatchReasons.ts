@@ -1,0 +1,46 @@
+import { splitPlaceParts } from '@/domain/analysis/places/placeNames';
+import type { MatchReason } from '@/domain/analysis/search/searchBroadly';
+import { foldText } from '@/domain/analysis/text/foldText';
+import type { GedEvent } from '@/domain/model/records';
+
+import { i18n } from '../i18n';
+import { formatDateYear } from './formatDate';
+import { formatEventType } from './formatEvent';
+import { formatPersonName, joinDetails } from './formatText';
+
+/** Returns why a person matched, as in "Spouse of John Smith · Burial: 1887, Ludlow". */
+export function formatMatchReasons(reasons: readonly MatchReason[]): string {
+  if (reasons.length === 0) return '';
+  const words = reasons.map((reason) => reason.word);
+  const texts = new Set(reasons.map((reason) => formatReason(reason, words)));
+  return joinDetails([...texts]) || i18n.t('people:broader.reasons.name');
+}
+
+/** Returns null for a match in the displayed name, which the row highlights. */
+function formatReason(reason: MatchReason, words: readonly string[]): string | null {
+  const { term, isSimilarSpelling } = reason;
+  switch (term.kind) {
+    case 'name':
+      if (!isSimilarSpelling) return null;
+      return i18n.t('people:broader.reasons.similarName', { name: term.text });
+    case 'otherName':
+      return i18n.t('people:broader.reasons.otherName', { name: term.name });
+    case 'spouseSurname':
+      return i18n.t('people:broader.reasons.spouseSurname', {
+        name: formatPersonName(term.spouse),
+      });
+    default:
+      return formatEventReason(term.event, words);
+  }
+}
+
+/** Names the event with its year and the parts of its place that the query mentions. */
+function formatEventReason(event: GedEvent, words: readonly string[]): string {
+  const placeParts = splitPlaceParts(event.place).filter((part) =>
+    words.some((word) => foldText(part).includes(word)),
+  );
+  return i18n.t('people:broader.reasons.event', {
+    type: formatEventType(event),
+    details: [formatDateYear(event.date), ...placeParts].filter(Boolean).join(', '),
+  });
+}

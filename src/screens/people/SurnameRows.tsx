@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ListRow } from '@/components/ListRow';
+import type { SurnameEntry } from '@/domain/analysis/surnames/buildSurnameList';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatNumber } from '@/i18n/format/formatText';
+import { SCREEN_MARGIN } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+export function InitialHeader({ initial }: { readonly initial: string }): ReactNode {
+  const backgroundColor = usePalette().background;
+  return (
+    <AppText
+      variant="heading"
+      role="heading"
+      color="primary"
+      style={[styles.header, { backgroundColor }]}
+    >
+      {initial}
+    </AppText>
+  );
+}
+
+export function SurnameRow({ entry }: { readonly entry: SurnameEntry }): ReactNode {
+  const { t } = useTranslation(['people', 'common']);
+  const navigation = useAppNavigation();
+  const { group, matchCount } = entry;
+  const totalCount = group.people.length;
+  const surname = group.name || t('common:noSurname');
+  const countText =
+    matchCount < totalCount
+      ? t('matchCount', { matchCount, totalCount })
+      : formatNumber(totalCount);
+  return (
+    <ListRow
+      title={surname}
+      trailing={<AppText variant="caption">{countText}</AppText>}
+      aria-label={t('surnameRow', { surname, countText, count: totalCount })}
+      onPress={() => navigation.push('Surname', { surname: group.name })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
+});
