@@ -1,3 +1,4 @@
+import { hasYear, type GedDate } from '@/domain/model/GedDate';
 import {
   getLifeEnd,
   getLifeStart,

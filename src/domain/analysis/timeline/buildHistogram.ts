@@ -1,17 +1,20 @@
 import { getPeriodIndex, getPeriodYears, type YearRange } from '../../model/yearPeriods';
-import type { TimelinePeriod } from './buildTimeline';
 
-export const MAX_BIN_COUNT = 40;
+const MAX_BIN_COUNT = 40;
 const BIN_LENGTHS_YEARS = [10, 20, 50, 100, 200, 500];
 const MAX_BIN_LENGTH_YEARS = 1000;
 /** The share of the events, at each end, that may be merged into the outermost bin. */
 const OUTLIER_SHARE = 0.01;
 
+export interface HistogramBin extends YearRange {
+  readonly eventCount: number;
+}
+
 /**
  * Merges `decades` into consecutive bins of one length. Where a few outliers, such as the mistyped
  * year 190, would lengthen every bin, the first and last bins are extended to hold them instead.
  */
-export function buildHistogram(decades: readonly TimelinePeriod[]): TimelinePeriod[] {
+export function buildHistogram(decades: readonly HistogramBin[]): HistogramBin[] {
   const fullRange = findYearRange(decades, 0);
   const coreRange = findYearRange(decades, OUTLIER_SHARE);
   if (fullRange === null || coreRange === null) return [];
@@ -24,18 +27,15 @@ export function buildHistogram(decades: readonly TimelinePeriod[]): TimelinePeri
     const years = getPeriodYears(firstIndex + binIndex, binLength);
     const startYear = binIndex === 0 ? fullRange.startYear : years.startYear;
     const endYear = binIndex === binCount - 1 ? fullRange.endYear : years.endYear;
-    const remainingDecades = decades.filter((decade) => decade.startYear >= startYear);
-    return {
-      startYear,
-      endYear,
-      rowIndex: remainingDecades[0]?.rowIndex ?? 0,
-      eventCount: countEvents(remainingDecades.filter((decade) => decade.endYear <= endYear)),
-    };
+    const binDecades = decades.filter(
+      (decade) => decade.startYear >= startYear && decade.endYear <= endYear,
+    );
+    return { startYear, endYear, eventCount: countEvents(binDecades) };
   });
 }
 
 /** Returns the years that remain when `trimmedShare` of the events is dropped at each end. */
-function findYearRange(decades: readonly TimelinePeriod[], trimmedShare: number): YearRange | null {
+function findYearRange(decades: readonly HistogramBin[], trimmedShare: number): YearRange | null {
   const totalCount = countEvents(decades);
   const trimmedCount = totalCount * trimmedShare;
   const first = findDecadeAfterEvents(decades, trimmedCount);
@@ -44,9 +44,9 @@ function findYearRange(decades: readonly TimelinePeriod[], trimmedShare: number)
 }
 
 function findDecadeAfterEvents(
-  decades: readonly TimelinePeriod[],
+  decades: readonly HistogramBin[],
   skippedCount: number,
-): TimelinePeriod | null {
+): HistogramBin | null {
   let cumulativeCount = 0;
   for (const decade of decades) {
     cumulativeCount += decade.eventCount;
@@ -64,6 +64,6 @@ function countBins({ startYear, endYear }: YearRange, binLength: number): number
   return getPeriodIndex(endYear, binLength) - getPeriodIndex(startYear, binLength) + 1;
 }
 
-function countEvents(periods: readonly TimelinePeriod[]): number {
-  return periods.reduce((count, period) => count + period.eventCount, 0);
+function countEvents(decades: readonly HistogramBin[]): number {
+  return decades.reduce((count, decade) => count + decade.eventCount, 0);
 }

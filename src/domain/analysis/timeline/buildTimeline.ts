@@ -10,26 +10,28 @@ import {
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { forEachGroupedEvent, timelineIndex } from './timelineIndex';
 
-export interface TimelinePeriod extends YearRange {
-  /** Index in `Timeline.rows` of the first decade header in or after the period. */
+export interface Decade extends YearRange {
+  /** Index in `Timeline.rows` of the decade's header. */
   readonly rowIndex: number;
   readonly eventCount: number;
 }
 
 /** A decade header or an event. */
-export type TimelineRow = TimelinePeriod | GedEvent;
+export type TimelineRow = Decade | GedEvent;
 
 export interface Timeline {
   readonly rows: readonly TimelineRow[];
   /** The decades that have events; each is also in `rows`. */
-  readonly decades: readonly TimelinePeriod[];
+  readonly decades: readonly Decade[];
+  /** Whether the tree has a dated event of any category. */
+  readonly hasDatedEvents: boolean;
 }
 
-interface MutablePeriod extends TimelinePeriod {
+interface MutableDecade extends Decade {
   eventCount: number;
 }
 
-export function isDecadeRow(row: TimelineRow): row is TimelinePeriod {
+export function isDecadeRow(row: TimelineRow): row is Decade {
   return 'rowIndex' in row;
 }
 
@@ -40,8 +42,8 @@ export function* buildTimeline(
 ): ChunkedTask<Timeline> {
   const yearGroups = yield* scaleProgress(timelineIndex.load(tree), 0, 0.85);
   const rows: TimelineRow[] = [];
-  const decades: TimelinePeriod[] = [];
-  let decade: MutablePeriod | null = null;
+  const decades: Decade[] = [];
+  let decade: MutableDecade | null = null;
 
   function addEvent(event: GedEvent, year: number): void {
     if (!categories.includes(getEventCategory(event))) return;
@@ -56,5 +58,5 @@ export function* buildTimeline(
   }
 
   yield* scaleProgress(forEachGroupedEvent(yearGroups, addEvent), 0.85, 1);
-  return { rows, decades };
+  return { rows, decades, hasDatedEvents: yearGroups.length > 0 };
 }

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { Place } from '@/domain/analysis/places/placeIndex';
+import type { CenturyBirths } from '@/domain/analysis/statistics/statisticsIndex';
+import type { NameGroup } from '@/domain/analysis/surnames/groupByName';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatDecadeOrCentury } from '@/i18n/format/formatYearRange';
+import { CARD_PADDING, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
+
+import { BarChart } from './BarChart';
+import { ColumnChart } from './ColumnChart';
+
+const MIN_COLUMN_WIDTH = 48;
+
+/** Draws columns while their labels fit side by side, and one row for each century otherwise. */
+export function CenturyChart({
+  centuries,
+}: {
+  readonly centuries: readonly CenturyBirths[];
+}): ReactNode {
+  const { t } = useTranslation('statistics');
+  const { width, fontScale } = useWindowDimensions();
+  const bars = centuries.map((century) => {
+    const label = formatDecadeOrCentury(century);
+    const count = century.birthCount;
+    return { label, value: count, accessibilityLabel: t('centuries.bar', { label, count }) };
+  });
+  const chartWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_MARGIN + CARD_PADDING);
+  const hasBceLabel = centuries.some((century) => century.startYear < 0);
+  return !hasBceLabel && bars.length * MIN_COLUMN_WIDTH * fontScale <= chartWidth ? (
+    <ColumnChart bars={bars} color="birth" />
+  ) : (
+    <BarChart bars={bars} color="birth" labelWidth="30%" />
+  );
+}
+
+export function SurnameChart({ surnames }: { readonly surnames: readonly NameGroup[] }): ReactNode {
+  const { t } = useTranslation('statistics');
+  const navigation = useAppNavigation();
+  const bars = surnames.map(({ name, people }) => ({
+    label: name,
+    value: people.length,
+    accessibilityLabel: t('surnames.bar', { label: name, count: people.length }),
+    onPress: () => navigation.push('Surname', { surname: name }),
+  }));
+  return <BarChart bars={bars} color="gold" labelWidth="34%" />;
+}
+
+export function PlaceChart({ places }: { readonly places: readonly Place[] }): ReactNode {
+  const { t } = useTranslation('statistics');
+  const navigation = useAppNavigation();
+  const bars = places.map(({ name, fullName, parent, events }) => ({
+    label: name,
+    detail: parent?.fullName,
+    value: events.length,
+    accessibilityLabel: t('places.bar', { label: fullName, count: events.length }),
+    onPress: () => navigation.push('Place', { name: fullName }),
+  }));
+  return <BarChart bars={bars} color="marriage" labelWidth="44%" />;
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/AppText';
+import type { HistogramBin } from '@/domain/analysis/timeline/buildHistogram';
+import { formatYear } from '@/i18n/format/formatDate';
+import { joinDetails } from '@/i18n/format/formatText';
+import { formatYearRange } from '@/i18n/format/formatYearRange';
+import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
+
+import { HistogramBars } from './HistogramBars';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface HistogramProps {
+  readonly bins: readonly HistogramBin[];
+  /** Null highlights the first bin. */
+  readonly currentYear: number | null;
+  readonly onSelect: (year: number) => void;
+}
+
+/** The number of events in each period. A tap or a drag selects the period under the finger. */
+export function Histogram({ bins, currentYear, onSelect }: HistogramProps): ReactNode {
+  const { t } = useTranslation(['timeline', 'common']);
+  const [width, setWidth] = useState(0);
+  const precedingBins = bins.filter((bin) => currentYear !== null && bin.endYear < currentYear);
+  const currentIndex = Math.min(precedingBins.length, bins.length - 1);
+  const [firstBin, currentBin, lastBin] = [bins[0], bins[currentIndex], bins[bins.length - 1]];
+
+  function findBinAt(x: number): HistogramBin | undefined {
+    return bins[Math.max(0, Math.min(bins.length - 1, Math.floor((x / width) * bins.length)))];
+  }
+
+  function selectBin(bin: HistogramBin | undefined): void {
+    if (bin) onSelect(bin.startYear);
+  }
+
+  function selectAdjacentBin({ nativeEvent }: AccessibilityActionEvent): void {
+    const candidates =
+      nativeEvent.actionName === 'increment'
+        ? bins.slice(currentIndex + 1)
+        : bins.slice(0, currentIndex).reverse();
+    selectBin(candidates.find((bin) => bin.eventCount > 0));
+  }
+
+  const gesture = usePanGesture({
+    runOnJS: true,
+    minDistance: 0,
+    onBegin: ({ x }) => selectBin(findBinAt(x)),
+    onUpdate: ({ x }) => {
+      const bin = findBinAt(x);
+      if (bin !== currentBin && bin?.eventCount !== 0) selectBin(bin);
+    },
+  });
+
+  if (!firstBin || !currentBin || !lastBin) return null;
+  const currentYears = formatYearRange(currentBin);
+  const currentCount = t('common:eventCount', { count: currentBin.eventCount });
+  const labelProps = { variant: 'caption', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE } as const;
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('histogram')}
+        aria-valuemin={0}
+        aria-valuemax={bins.length - 1}
+        aria-valuenow={currentIndex}
+        aria-valuetext={joinDetails([currentYears, currentCount])}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={selectAdjacentBin}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.histogram}
+      >
+        <HistogramBars bins={bins} currentIndex={currentIndex} width={width} />
+        <View style={styles.axis}>
+          <AppText {...labelProps}>{formatYear(firstBin.startYear)}</AppText>
+          <AppText {...labelProps} color="primary" numberOfLines={1} style={styles.currentYears}>
+            {currentYears}
+          </AppText>
+          <AppText {...labelProps}>{formatYear(lastBin.endYear)}</AppText>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  histogram: { gap: 4, marginHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 4 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  currentYears: { flexShrink: 1 },
+});

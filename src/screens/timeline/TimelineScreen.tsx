@@ -1,0 +1,72 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyState } from '@/components/EmptyState';
+import { FilterChip } from '@/components/FilterChip';
+import { RequireFile } from '@/components/RequireFile';
+import { Screen } from '@/components/Screen';
+import { TaskResult } from '@/components/TaskResult';
+import { buildTimeline } from '@/domain/analysis/timeline/buildTimeline';
+import { EVENT_CATEGORIES, type EventCategory } from '@/domain/model/events';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { useSearchTask } from '@/hooks/useSearchTask';
+
+import { TimelineList } from './TimelineList';
+
+export function TimelineScreen(): ReactNode {
+  const { t } = useTranslation('timeline');
+  return (
+    <Screen title={t('title')}>
+      <RequireFile>{({ tree }) => <FilteredTimeline tree={tree} />}</RequireFile>
+    </Screen>
+  );
+}
+
+function FilteredTimeline({ tree }: { readonly tree: FamilyTree }): ReactNode {
+  const { t } = useTranslation('timeline');
+  const [categories, setCategories] = useState<readonly EventCategory[]>(EVENT_CATEGORIES);
+  const task = useSearchTask(
+    useCallback(() => buildTimeline(tree, categories), [tree, categories]),
+  );
+
+  function toggleCategory(category: EventCategory): void {
+    setCategories((current) =>
+      current.includes(category)
+        ? current.filter((other) => other !== category)
+        : [...current, category],
+    );
+  }
+
+  if (task.status === 'done' && !task.result.hasDatedEvents) {
+    return <EmptyState icon="time-outline" title={t('empty.title')} message={t('empty.message')} />;
+  }
+  const noMatchState = (
+    <EmptyState
+      icon="funnel-outline"
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+      action={{ label: t('noMatch.action'), onPress: () => setCategories(EVENT_CATEGORIES) }}
+    />
+  );
+  return (
+    <>
+      <ChipRow>
+        {EVENT_CATEGORIES.map((category) => (
+          <FilterChip
+            key={category}
+            label={t(`categories.${category}`)}
+            color={category}
+            isSelected={categories.includes(category)}
+            onPress={() => toggleCategory(category)}
+          />
+        ))}
+      </ChipRow>
+      <TaskResult state={task} progressLabel={t('sorting')}>
+        {(timeline) =>
+          timeline.rows.length > 0 ? <TimelineList timeline={timeline} /> : noMatchState
+        }
+      </TaskResult>
+    </>
+  );
+}
