@@ -1,0 +1,70 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { CitationCount } from '@/components/CitationCount';
+import { EventRow } from '@/components/EventRow';
+import { Section } from '@/components/Section';
+import { getEventId } from '@/domain/model/events';
+import { getLifeEvents } from '@/domain/model/lifeEvents';
+import type { GedEvent, Person } from '@/domain/model/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatAge } from '@/i18n/format/formatAge';
+
+import { formatDateAndPlace, formatLifeEventTitle } from './formatPersonDetails';
+import { PlaceChips } from './PlaceChips';
+import { useExpandableList } from './useExpandableList';
+
+const INITIAL_EVENT_COUNT = 30;
+
+interface LifeEventsSectionProps {
+  readonly person: Person;
+  /** Undefined until the person's records are read. */
+  readonly citationCounts: ReadonlyMap<GedEvent, number> | undefined;
+}
+
+export function LifeEventsSection({ person, citationCounts }: LifeEventsSectionProps): ReactNode {
+  const { t } = useTranslation('person');
+  const navigation = useAppNavigation();
+  const lifeEvents = useMemo(() => getLifeEvents(person), [person]);
+  const { visibleItems, showMoreButton } = useExpandableList(lifeEvents, INITIAL_EVENT_COUNT);
+
+  if (lifeEvents.length === 0) {
+    return (
+      <Section title={t('sections.lifeEvents')}>
+        <Card>
+          <AppText>{t('noEvents')}</AppText>
+        </Card>
+      </Section>
+    );
+  }
+  return (
+    <Section title={t('sections.lifeEvents')}>
+      <Card style={styles.card}>
+        {visibleItems.map(({ event, age }, index) => (
+          <EventRow
+            key={getEventId(event)}
+            event={event}
+            title={formatLifeEventTitle(person, event)}
+            subtitle={formatDateAndPlace(event)}
+            dateCaption={age && formatAge(age)}
+            trailing={<CitationCount count={citationCounts?.get(event) ?? 0} />}
+            isFirst={index === 0}
+            isLast={index === lifeEvents.length - 1}
+            onPress={() =>
+              navigation.push('Evidence', { xref: person.xref, eventId: getEventId(event) })
+            }
+          />
+        ))}
+        {showMoreButton}
+      </Card>
+      <PlaceChips events={visibleItems.map(({ event }) => event)} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, paddingVertical: 4 },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import type { Person } from '@/domain/model/records';
+import { useAppNavigation, useOpenTab } from '@/hooks/useAppNavigation';
+import { useFocusStore } from '@/stores/StoresContext';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+
+export function PersonActions({ person }: { readonly person: Person }): ReactNode {
+  const { t } = useTranslation('person');
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const setFocusPerson = useFocusStore((state) => state.setFocusPerson);
+
+  function centerTree(): void {
+    setFocusPerson(person);
+    openTab('Tree');
+  }
+
+  return (
+    <View style={styles.actions}>
+      <ActionTile icon="locate-outline" label={t('actions.centerTree')} onPress={centerTree} />
+      <ActionTile
+        icon="git-compare-outline"
+        label={t('actions.relate')}
+        onPress={() => navigation.push('Relationship', { firstXref: person.xref })}
+      />
+      <ActionTile
+        icon="download-outline"
+        label={t('actions.exportBranch')}
+        onPress={() => navigation.push('Export', { rootXref: person.xref })}
+      />
+    </View>
+  );
+}
+
+interface ActionTileProps {
+  readonly icon: IconName;
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={onPress} style={styles.tile}>
+        <Icon name={icon} size={22} />
+        <AppText variant="smallLabel" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {label}
+        </AppText>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8 },
+  card: { flex: 1, padding: 0 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 4, paddingVertical: 10 },
+});

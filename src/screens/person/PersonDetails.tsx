@@ -1,0 +1,72 @@
+import { memo, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+
+import { Banner } from '@/components/Banner';
+import { RowGroup } from '@/components/Card';
+import { HomePersonRow } from '@/components/HomePersonRow';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Section } from '@/components/Section';
+import { UserNoteEditor } from '@/components/UserNoteEditor';
+import { readPersonRecords } from '@/domain/analysis/person/readPersonRecords';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { Person } from '@/domain/model/records';
+import { useChunkedTask } from '@/hooks/useChunkedTask';
+
+import { FileNotesSection } from './FileNotesSection';
+import { LifeEventsSection } from './LifeEventsSection';
+import { PersonActions } from './PersonActions';
+import { NAME_END_OFFSET, PersonHeader } from './PersonHeader';
+import { RelativesSections } from './RelativesSections';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+interface PersonDetailsProps {
+  readonly tree: FamilyTree;
+  readonly person: Person;
+  /** Called while scrolling, so that the app bar can show the name in place of the header. */
+  readonly onNameVisibilityChange: (isNameVisible: boolean) => void;
+}
+
+export const PersonDetails = memo(function PersonDetails({
+  tree,
+  person,
+  onNameVisibilityChange,
+}: PersonDetailsProps): ReactNode {
+  const { t } = useTranslation(['person', 'common']);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollToUserNote = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
+  const state = useChunkedTask(useCallback(() => readPersonRecords(tree, person), [tree, person]));
+  const records = state.status === 'done' ? state.result : null;
+
+  return (
+    <ScreenScrollView
+      ref={scrollViewRef}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={({ nativeEvent }) =>
+        onNameVisibilityChange(nativeEvent.contentOffset.y < NAME_END_OFFSET)
+      }
+    >
+      <PersonHeader person={person} />
+      <PersonActions person={person} />
+      <LifeEventsSection person={person} citationCounts={records?.citationCounts} />
+      <RelativesSections person={person} />
+      {records && <FileNotesSection person={person} notes={records.notes} />}
+      {state.status === 'failed' && (
+        <Banner
+          color="error"
+          icon="alert-circle-outline"
+          message={t('recordsFailed')}
+          action={{ label: t('common:actions.retry'), onPress: state.retry }}
+        />
+      )}
+      <RowGroup>
+        <HomePersonRow person={person} />
+      </RowGroup>
+      {/* The note is last, so that scrolling to the end puts it right above the keyboard. */}
+      <Section title={t('sections.userNote')}>
+        <UserNoteEditor person={person} onKeyboardShown={scrollToUserNote} />
+      </Section>
+    </ScreenScrollView>
+  );
+});
