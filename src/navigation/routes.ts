@@ -23,7 +23,7 @@ export type RootStackParamList = {
   Statistics: undefined;
   Places: undefined;
   /** `name` is a PLAC value, or the trailing part of one. */
-  Place: { name: string };
+  Place: { name: string; initialView?: 'places' };
   Sources: undefined;
   Source: { xref: string };
   Relationship: { firstXref?: string; secondXref?: string } | undefined;

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppButton } from '@/components/AppButton';
+import { CardSegment, RowGroup } from '@/components/Card';
+import { HighlightedText } from '@/components/HighlightedText';
+import { IconTile } from '@/components/IconTile';
+import { PagedList } from '@/components/PagedList';
+import { Section } from '@/components/Section';
+import type { Place, PlaceIndex } from '@/domain/analysis/places/placeIndex';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+import { PlaceRow } from './PlaceRow';
+
+const MAX_CHILD_ROW_COUNT = 4;
+const PLACE_ICON = <IconTile icon="location-outline" />;
+
+/** One card for each outermost place, with the largest places within it. */
+export function PlaceHierarchy({ index }: { readonly index: PlaceIndex }): ReactNode {
+  return (
+    <PagedList
+      data={index.topLevelPlaces}
+      header={<PlaceListHeader placeCount={index.places.length} />}
+      renderItem={({ item }) => <PlaceCard place={item} />}
+    />
+  );
+}
+
+interface PlaceListProps {
+  readonly places: readonly Place[];
+  /** The folded words of a search. Its results show where they lie, not what lies within them. */
+  readonly words?: readonly string[];
+}
+
+export function PlaceList({ places, words }: PlaceListProps): ReactNode {
+  return (
+    <PagedList
+      data={places}
+      header={<PlaceListHeader placeCount={places.length} />}
+      renderItem={({ item: place, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === places.length - 1}>
+          {words ? (
+            <PlaceRow
+              place={place}
+              leading={PLACE_ICON}
+              title={<HighlightedText text={place.name} words={words} />}
+              subtitle={
+                place.parent && <HighlightedText text={place.parent.fullName} words={words} />
+              }
+            />
+          ) : (
+            <PlaceRow place={place} leading={PLACE_ICON} />
+          )}
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+function PlaceListHeader({ placeCount }: { readonly placeCount: number }): ReactNode {
+  const { t } = useTranslation('places');
+  return (
+    <View style={styles.header}>
+      <Section title={t('placeCount', { count: placeCount })} detail={t('views.events')} />
+    </View>
+  );
+}
+
+function PlaceCard({ place }: { readonly place: Place }): ReactNode {
+  const { t } = useTranslation('places');
+  const navigation = useAppNavigation();
+  const { children, fullName } = place;
+  return (
+    <RowGroup style={styles.card}>
+      <PlaceRow
+        place={place}
+        leading={children.length > 0 ? <IconTile icon="map-outline" /> : PLACE_ICON}
+        subtitle={null}
+      />
+      {children.slice(0, MAX_CHILD_ROW_COUNT).map((child, index) => (
+        <PlaceRow key={index} place={child} style={styles.childRow} />
+      ))}
+      {children.length > MAX_CHILD_ROW_COUNT && (
+        <AppButton
+          mode="text"
+          label={t('showAll', { count: children.length })}
+          accessibilityLabel={t('showAllWithin', { count: children.length, name: fullName })}
+          onPress={() => navigation.push('Place', { name: fullName, initialView: 'places' })}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 12, paddingBottom: 8 },
+  card: { marginBottom: 12 },
+  childRow: { paddingLeft: 68 },
+});
