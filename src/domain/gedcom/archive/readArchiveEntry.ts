@@ -1,43 +1,61 @@
-import { Inflate } from 'fflate';
+import { Inflate, ZipPassThrough } from 'fflate';
 
-import type { ArchiveEntry } from './listArchiveEntries';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 import { assertFileSize, GedcomError } from '../GedcomError';
+import type { ArchiveEntry } from './readDirectoryHeader';
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
 
-/** DEFLATE expands at most 1,032 times, so one step produces at most about 4 MB. */
-const INPUT_STEP_BYTE_COUNT = 4096;
+/** DEFLATE expands at most 1,032 times, so one step produces at most about 2 MB. */
+const INPUT_BYTES_PER_STEP = 2048;
 
 /** Unpacks an entry. It stops at the stated size, so a misstated size cannot exhaust memory. */
 export function* readArchiveEntry(entry: ArchiveEntry): ChunkedTask<Uint8Array> {
-  const { path, byteCount, compressionMethod, isEncrypted, compressedBytes } = entry;
-  if (isEncrypted || ![STORED_METHOD, DEFLATE_METHOD].includes(compressionMethod)) {
-    throw new GedcomError(
-      'archiveUnsupported',
-      `Entry ${path} has compressionMethod ${compressionMethod} and isEncrypted ${isEncrypted}`,
-    );
-  }
-  assertFileSize(byteCount);
-  if (compressionMethod === STORED_METHOD) return compressedBytes.slice();
-  const output = new Uint8Array(byteCount);
+  assertSupported(entry);
+  assertFileSize(entry.byteCount);
+  const output = new Uint8Array(entry.byteCount);
   let outputLength = 0;
-  const inflater = new Inflate((bytes) => {
+  // This stream is the only incremental CRC-32 that fflate exports.
+  const checksumStream = new ZipPassThrough(entry.path);
+  checksumStream.ondata = () => undefined;
+
+  function appendOutput(bytes: Uint8Array, isFinal: boolean): void {
+    // Throws a RangeError beyond the stated size.
     output.set(bytes, outputLength);
     outputLength += bytes.length;
-  });
-  for (let offset = 0; offset < compressedBytes.length; offset += INPUT_STEP_BYTE_COUNT) {
-    const endOffset = offset + INPUT_STEP_BYTE_COUNT;
+    checksumStream.push(bytes, isFinal);
+  }
+
+  const input = entry.compressedBytes;
+  const inputStream =
+    entry.compressionMethod === DEFLATE_METHOD ? new Inflate(appendOutput) : { push: appendOutput };
+  for (let offset = 0; offset < input.length; offset += INPUT_BYTES_PER_STEP) {
+    const endOffset = offset + INPUT_BYTES_PER_STEP;
     try {
-      inflater.push(
-        compressedBytes.subarray(offset, endOffset),
-        endOffset >= compressedBytes.length,
-      );
+      inputStream.push(input.subarray(offset, endOffset), endOffset >= input.length);
     } catch (error) {
-      throw new GedcomError('archiveCorrupt', `Entry ${path} cannot be inflated: ${String(error)}`);
+      throw new GedcomError('archiveCorrupt', `Cannot unpack ${entry.path}: ${String(error)}`);
     }
-    yield offset / compressedBytes.length;
+    yield offset / input.length;
+  }
+
+  const crc32 = checksumStream.crc >>> 0;
+  if (outputLength !== entry.byteCount || crc32 !== entry.crc32) {
+    throw new GedcomError(
+      'archiveCorrupt',
+      `${entry.path} must have byteCount ${entry.byteCount} and crc32 ${entry.crc32}, got ${outputLength} and ${crc32}`,
+    );
   }
   return output;
+}
+
+function assertSupported({ path, isEncrypted, compressionMethod }: ArchiveEntry): void {
+  if (isEncrypted) throw new GedcomError('archiveUnsupported', `${path} is encrypted`);
+  if (compressionMethod !== STORED_METHOD && compressionMethod !== DEFLATE_METHOD) {
+    throw new GedcomError(
+      'archiveUnsupported',
+      `compressionMethod of ${path} must be ${STORED_METHOD} or ${DEFLATE_METHOD}, got ${compressionMethod}`,
+    );
+  }
 }
