@@ -6,14 +6,14 @@ import { readHeader } from './readHeader';
 import { assignGeneratedXrefs } from './records/assignGeneratedXrefs';
 import { completeLinks } from './records/completeLinks';
 import { parseRecord } from './records/parseRecord';
+import { removeMissingRecords } from './records/removeMissingRecords';
 import { addWarning, createTreeDraft } from './records/TreeDraft';
 import type { FamilyTree } from '../model/FamilyTree';
 import type { TextEncoding } from '../model/TextEncoding';
 import { scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
 const DEFAULT_CHUNK_SIZE = 32 * 1024;
-const PROGRESS_AFTER_RECORDS = 0.92;
-const PROGRESS_AFTER_LINKS = 0.99;
+const PROGRESS_AFTER_RECORDS = 0.95;
 
 export interface ParseOptions {
   /** Overrides the encoding that the file declares. */
@@ -46,8 +46,9 @@ export function* parseGedcom(
   if (draft.people.length === 0) throw new GedcomError('noPeople', 'The file has no INDI record');
   if (draft.lastRecordTag !== 'TRLR') addWarning(draft, 'missingTrailer', null);
 
-  yield* scaleProgress(completeLinks(draft), PROGRESS_AFTER_RECORDS, PROGRESS_AFTER_LINKS);
-  yield* scaleProgress(assignGeneratedXrefs(draft), PROGRESS_AFTER_LINKS, 1);
+  yield* scaleProgress(removeMissingRecords(draft), PROGRESS_AFTER_RECORDS, 0.97);
+  yield* scaleProgress(completeLinks(draft), 0.97, 0.99);
+  yield* scaleProgress(assignGeneratedXrefs(draft), 0.99, 1);
   return {
     ...header,
     encodingNoticeCause,

@@ -96,6 +96,7 @@ function getProducer(header: GedNode): string | null {
   if (!sourceNode) return null;
   const name = getChildValue(sourceNode, 'NAME') ?? sourceNode.value.trim();
   if (name === '') return null;
-  const version = getChildValue(sourceNode, 'VERS');
-  return version === null || name.includes(version) ? name : `${name} ${version}`;
+  // Family Tree Maker repeats its name in VERS.
+  const version = getChildValue(sourceNode, 'VERS')?.match(/\d[\w.]*/)?.[0];
+  return version === undefined || name.includes(version) ? name : `${name} ${version}`;
 }

@@ -8,7 +8,7 @@ export function readNode(reader: LineReader): GedNode {
   const children: GedNode[] = [];
   let value = reader.readValue();
   while (reader.level > level) {
-    if (reader.isContinuation()) {
+    if (reader.isContinuation) {
       // Some programs continue a value after its substructures.
       value += (reader.tag === 'CONT' ? '\n' : '') + reader.readValue();
     } else {

@@ -25,8 +25,8 @@ export interface ChildLinkDraft extends Mutable<ChildLink> {
   isListedByFamily: boolean;
 }
 
-/** The pedigree types that a line gives for single parents; null where it gives none. */
-interface PedigreeOverride {
+/** Pedigree types for single parents, which win over a PEDI for both; null where none is given. */
+export interface PedigreeOverride {
   readonly link: ChildLinkDraft;
   readonly husbandPedigree: Pedigree | null;
   readonly wifePedigree: Pedigree | null;
@@ -43,6 +43,8 @@ export interface TreeDraft {
   readonly forwardReferences: (PersonDraft | FamilyDraft)[];
   readonly recordsWithoutUniqueXref: (PersonDraft | FamilyDraft | SupportingRecord)[];
   readonly pedigreeOverrides: PedigreeOverride[];
+  /** Equal PLAC values share one string. */
+  readonly internedPlaces: Map<string, string>;
   readonly warnings: ParseWarning[];
   readonly warningCounts: Record<ParseWarningKind, number>;
   eventCount: number;
@@ -59,6 +61,7 @@ export function createTreeDraft(): TreeDraft {
     forwardReferences: [],
     recordsWithoutUniqueXref: [],
     pedigreeOverrides: [],
+    internedPlaces: new Map(),
     warnings: [],
     warningCounts: { missingRecord: 0, duplicateXref: 0, extraPartner: 0, missingTrailer: 0 },
     eventCount: 0,

@@ -25,19 +25,28 @@ export function parseEvent(
   while (reader.level > level) {
     const { tag } = reader;
     if (tag === 'DATE' && dateText === null) dateText = readDateText(reader) || null;
-    else if (tag === 'PLAC' && place === null) place = reader.readStructureValue() || null;
+    else if (tag === 'PLAC' && place === null) place = readPlace(reader, draft);
     else if (tag === 'TYPE') typeDescription = reader.readStructureValue() || null;
     else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
       parseAdoptiveFamily(reader, draft, owner);
     } else reader.skipStructure();
   }
-  if (!isKnownEvent && dateText === null && place === null) return;
+  // PAF writes "DIV N" for a divorce that did not happen.
+  if (dateText === null && place === null && (!isKnownEvent || lineValue === 'N')) return;
 
   const value = lineValue === '' || lineValue === 'Y' || lineValue === 'y' ? null : lineValue;
   owner.events.push(
     new LazyDateEvent(owner, nodeIndex, type, typeDescription, value, dateText, place),
   );
   draft.eventCount += 1;
+}
+
+function readPlace(reader: LineReader, { internedPlaces }: TreeDraft): string | null {
+  const place = reader.readStructureValue();
+  if (place === '') return null;
+  const internedPlace = internedPlaces.get(place);
+  if (internedPlace === undefined) internedPlaces.set(place, place);
+  return internedPlace ?? place;
 }
 
 /** An empty DATE with a PHRASE (7.0) gives the phrase in parentheses, as 5.5.1 writes it. */

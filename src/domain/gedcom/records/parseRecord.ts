@@ -56,7 +56,7 @@ function defineRecord<Draft extends PersonDraft | FamilyDraft>(
 
 function parsePerson(reader: LineReader, draft: TreeDraft, person: PersonDraft): void {
   reader.skipLine();
-  for (let nodeIndex = 0; reader.findSubstructure(0); nodeIndex++) {
+  for (let nodeIndex = 0; reader.skipToSubstructure(); nodeIndex++) {
     const { tag } = reader;
     if (tag === 'NAME' && person.fullName === '') parseName(reader, person);
     else if (tag === 'SEX') person.sex = parseSex(reader.readStructureValue());
@@ -68,7 +68,7 @@ function parsePerson(reader: LineReader, draft: TreeDraft, person: PersonDraft):
 
 function parseFamily(reader: LineReader, draft: TreeDraft, family: FamilyDraft): void {
   reader.skipLine();
-  for (let nodeIndex = 0; reader.findSubstructure(0); nodeIndex++) {
+  for (let nodeIndex = 0; reader.skipToSubstructure(); nodeIndex++) {
     const { tag } = reader;
     if (tag === 'CHIL') parseChild(reader, draft, family);
     else if (tag === 'HUSB' || tag === 'WIFE') parsePartner(reader, draft, family);

@@ -1,0 +1,44 @@
+import type { Family, Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import {
+  addWarning,
+  PLACEHOLDER_INDEX,
+  type FamilyDraft,
+  type PersonDraft,
+  type TreeDraft,
+} from './TreeDraft';
+
+/** Removes the placeholders that no record has filled, and warns about each link to one. */
+export function* removeMissingRecords(draft: TreeDraft): ChunkedTask<void> {
+  let missingRecordCount = 0;
+
+  function removePlaceholder(record: Person | Family): void {
+    if (record.index !== PLACEHOLDER_INDEX) return;
+    missingRecordCount += 1;
+    (record.kind === 'person' ? draft.peopleByXref : draft.familiesByXref).delete(record.xref);
+  }
+
+  function validateLink(source: Person | Family, target: Person | Family): boolean {
+    const isValid = target.index !== PLACEHOLDER_INDEX;
+    if (!isValid) addWarning(draft, 'missingRecord', source);
+    return isValid;
+  }
+
+  function filterFamilyLinks(family: FamilyDraft): void {
+    if (family.husband && !validateLink(family, family.husband)) family.husband = null;
+    if (family.wife && !validateLink(family, family.wife)) family.wife = null;
+    family.childLinks = family.childLinks.filter(({ child }) => validateLink(family, child));
+  }
+
+  function filterPersonLinks(person: PersonDraft): void {
+    person.familyAsChild = person.familyAsChild.filter(({ family }) =>
+      validateLink(person, family),
+    );
+    person.familyAsSpouse = person.familyAsSpouse.filter((family) => validateLink(person, family));
+  }
+
+  yield* scaleProgress(forEachInBatches(draft.forwardReferences, removePlaceholder), 0, 0.2);
+  if (missingRecordCount === 0) return;
+  yield* scaleProgress(forEachInBatches(draft.families, filterFamilyLinks), 0.2, 0.5);
+  yield* scaleProgress(forEachInBatches(draft.people, filterPersonLinks), 0.5, 1);
+}
