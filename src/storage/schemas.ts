@@ -19,7 +19,7 @@ const fingerprintSchema: z.ZodType<PersonFingerprint> = z.object({
   deathDate: z.string().nullable(),
   parentNames: z.array(z.string()),
   spouseNames: z.array(z.string()),
-  uniqueBy: z.enum(['name', 'date']).nullable(),
+  isAmbiguous: z.boolean(),
 });
 
 const annotationSchema = z.object({ id: z.string(), fileHash: z.string(), fileName: z.string() });
@@ -44,6 +44,13 @@ export const dismissedDuplicateSchema = annotationSchema.extend({
   xrefB: z.string(),
   fingerprintA: fingerprintSchema,
   fingerprintB: fingerprintSchema,
+});
+
+export const annotationsSchema = z.object({
+  notes: z.array(userNoteSchema),
+  bookmarks: z.array(bookmarkSchema),
+  dismissedDuplicates: z.array(dismissedDuplicateSchema),
+  homePeople: z.array(homePersonSchema),
 });
 
 export const recentFileSchema = z.object({
@@ -75,7 +82,10 @@ export const filePreferencesSchema = z.object({
   chosenEncoding: z.string().nullable().optional(),
   isEncodingNoticeDismissed: z.boolean().optional(),
   isHomePersonSuggestionDismissed: z.boolean().optional(),
-  isCarryOverOfferAnswered: z.boolean().optional(),
+  /** Set once the carry-over offer is answered, or when there was nothing to offer. */
+  isCarryOverOfferClosed: z.boolean().optional(),
+  /** The xrefs that the user chose for people of other files, keyed by `getPersonRecordId`. */
+  assignedXrefs: z.record(z.string(), z.string()).optional(),
 });
 
 export type Annotation = z.infer<typeof annotationSchema>;
@@ -84,6 +94,7 @@ export type Bookmark = z.infer<typeof bookmarkSchema>;
 export type UserNote = z.infer<typeof userNoteSchema>;
 export type HomePerson = z.infer<typeof homePersonSchema>;
 export type DismissedDuplicate = z.infer<typeof dismissedDuplicateSchema>;
+export type Annotations = z.infer<typeof annotationsSchema>;
 export type RecentFile = z.infer<typeof recentFileSchema>;
 export type StoredSettings = z.infer<typeof settingsSchema>;
 export type FilePreferences = z.infer<typeof filePreferencesSchema>;

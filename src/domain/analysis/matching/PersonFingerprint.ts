@@ -10,11 +10,9 @@ export interface PersonFingerprint {
   /** The DATE value as the file has it. */
   readonly birthDate: string | null;
   readonly deathDate: string | null;
+  /** Placeholder names are left out. */
   readonly parentNames: readonly string[];
   readonly spouseNames: readonly string[];
-  /**
-   * What distinguishes the person from everyone else in their file: the name alone, the name with
-   * a full date, or neither (null). Matching depends on it once that file is gone.
-   */
-  readonly uniqueBy: 'name' | 'date' | null;
+  /** Whether another person of the same file matches too, which is unknowable once it is gone. */
+  readonly isAmbiguous: boolean;
 }

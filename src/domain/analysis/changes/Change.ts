@@ -1,0 +1,23 @@
+import type { GedEvent, Person } from '../../model/records';
+
+export type EventFacts = Pick<GedEvent, 'type' | 'typeDescription' | 'date' | 'place'>;
+
+export type RelativeRole = 'parents' | 'spouses' | 'children';
+
+/** `before` is null for an addition, and `after` for a removal. A relative is given by name. */
+export type Change =
+  | {
+      readonly kind: 'name' | RelativeRole;
+      readonly before: string | null;
+      readonly after: string | null;
+    }
+  | {
+      readonly kind: 'event';
+      readonly before: EventFacts | null;
+      readonly after: EventFacts | null;
+    };
+
+export interface ChangedPerson {
+  readonly person: Person;
+  readonly changes: readonly Change[];
+}

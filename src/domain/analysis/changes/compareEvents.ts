@@ -1,0 +1,48 @@
+import type { Change, EventFacts } from './Change';
+import { hasYear, type GedDate } from '../../model/GedDate';
+import type { GedEvent } from '../../model/records';
+
+/** Returns the differences in dates and places. The order of events and their notation are none. */
+export function compareEvents(before: readonly GedEvent[], after: readonly GedEvent[]): Change[] {
+  const isUnchanged =
+    before.length === after.length &&
+    before.every((event, index) => isWrittenAlike(event, after[index]));
+  if (isUnchanged) return [];
+
+  const addedEvents = subtractEvents(after, before);
+  const edits = subtractEvents(before, after).map((removed): Change => {
+    const index = addedEvents.findIndex((added) => getEventName(added) === getEventName(removed));
+    const [replacement = null] = index < 0 ? [] : addedEvents.splice(index, 1);
+    return { kind: 'event', before: removed, after: replacement };
+  });
+  return edits.concat(addedEvents.map((added) => ({ kind: 'event', before: null, after: added })));
+}
+
+function isWrittenAlike(first: GedEvent, second: GedEvent | undefined): boolean {
+  return (
+    first.type === second?.type &&
+    first.place === second.place &&
+    first.date?.raw === second.date?.raw
+  );
+}
+
+/** Returns copies, because an event refers to its owner and so to all records of its chunk. */
+function subtractEvents(events: readonly GedEvent[], others: readonly GedEvent[]): EventFacts[] {
+  const otherKeys = new Set(others.map(getEventKey));
+  return events
+    .filter((event) => (event.date ?? event.place) !== null && !otherKeys.has(getEventKey(event)))
+    .map(({ type, typeDescription, date, place }) => ({ type, typeDescription, date, place }));
+}
+
+function getEventName({ type, typeDescription }: EventFacts): string | null {
+  return type === 'EVEN' || type === 'FACT' ? typeDescription : type;
+}
+
+function getEventKey({ type, date, place }: EventFacts): string {
+  return `${type}|${getDateKey(date)}|${place?.replace(/\s*,\s*/g, ',') ?? ''}`;
+}
+
+/** Returns a key that is equal for all notations of one date, such as "ABT 1900" and "about 1900". */
+export function getDateKey(date: GedDate | null): string {
+  return hasYear(date) ? `${date.earliestKey}:${date.latestKey}` : (date?.raw ?? '');
+}

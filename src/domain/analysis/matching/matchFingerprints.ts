@@ -1,0 +1,59 @@
+import { createComparableName, hasCommonUid, type ComparableName, type Identity } from './Identity';
+import { matchIdentities } from './matchIdentities';
+import type { PersonFingerprint } from './PersonFingerprint';
+import { identityIndex } from './readIdentities';
+import { parseDate } from '../../gedcom/date/parseDate';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { foldText } from '../text/foldText';
+
+const BATCH_SIZE = 50;
+
+interface StoredIdentity extends Identity {
+  readonly xref: string;
+  readonly isAmbiguous: boolean;
+}
+
+/** Matches people whose file is gone. Both maps are keyed by their xrefs in that file. */
+export function* matchFingerprints(
+  fingerprintsByXref: ReadonlyMap<string, PersonFingerprint>,
+  tree: FamilyTree,
+): ChunkedTask<Map<string, Person>> {
+  const sources: StoredIdentity[] = [];
+  const conversion = forEachInBatches(
+    [...fingerprintsByXref],
+    ([xref, fingerprint]) => sources.push(createStoredIdentity(xref, fingerprint)),
+    BATCH_SIZE,
+  );
+  yield* scaleProgress(conversion, 0, 0.05);
+  const { identities } = yield* scaleProgress(identityIndex.load(tree), 0.05, 0.85);
+  const matches = yield* scaleProgress(matchIdentities(sources, identities), 0.85, 1);
+
+  const peopleByXref = new Map<string, Person>();
+  for (const [source, target] of matches) {
+    const person = tree.people[target.index];
+    const isCertain = !source.isAmbiguous || hasCommonUid(source, target);
+    if (person && isCertain) peopleByXref.set(source.xref, person);
+  }
+  return peopleByXref;
+}
+
+function createStoredIdentity(xref: string, fingerprint: PersonFingerprint): StoredIdentity {
+  const { uids, sex, birthDate, deathDate, isAmbiguous } = fingerprint;
+  return {
+    ...createComparableName(fingerprint),
+    xref,
+    uids,
+    sex,
+    isAmbiguous,
+    birthDate: birthDate === null ? null : parseDate(birthDate),
+    deathDate: deathDate === null ? null : parseDate(deathDate),
+    parents: fingerprint.parentNames.map(createRelativeName),
+    spouses: fingerprint.spouseNames.map(createRelativeName),
+  };
+}
+
+function createRelativeName(fullName: string): ComparableName {
+  return { nameKey: foldText(fullName), isPlaceholder: false };
+}

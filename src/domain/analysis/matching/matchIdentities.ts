@@ -1,0 +1,61 @@
+import { findUniquePairs, indexByKeys, type PairingRule } from './findUniquePairs';
+import { hasCommonUid, isConfirmedNamesake, listEvidenceKeys, type Identity } from './Identity';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+
+const UID_RULE: PairingRule<Identity> = { listKeys: ({ uids }) => uids, isMatch: hasCommonUid };
+
+/**
+ * Returns the target of each source that is certainly the same person: by UID, or else by a name
+ * that `isConfirmedNamesake` confirms for exactly one person of each list.
+ */
+export function* matchIdentities<Source extends Identity, Target extends Identity>(
+  sources: readonly Source[],
+  targets: readonly Target[],
+): ChunkedTask<Map<Source, Target>> {
+  const matches = new Map<Source, Target>();
+  const targetsMatchedByUid = new Set<Target>();
+
+  const uidMatching = findUniquePairs(sources, targets, UID_RULE, (source, target) => {
+    matches.set(source, target);
+    targetsMatchedByUid.add(target);
+  });
+  yield* scaleProgress(uidMatching, 0, 0.2);
+
+  const sourcesByName = yield* scaleProgress(indexUnmatchedByName(sources, matches), 0.2, 0.3);
+  const targetsByName = yield* scaleProgress(
+    indexUnmatchedByName(targets, targetsMatchedByUid),
+    0.3,
+    0.4,
+  );
+  const nameRule = createNameRule(matches.size > 0);
+  let finishedNameCount = 0;
+  for (const [nameKey, sourceNamesakes] of sourcesByName) {
+    const progress = 0.4 + (0.6 * finishedNameCount++) / sourcesByName.size;
+    const nameMatching = findUniquePairs(
+      sourceNamesakes,
+      targetsByName.get(nameKey) ?? [],
+      nameRule,
+      (source, target) => matches.set(source, target),
+    );
+    yield* scaleProgress(nameMatching, progress, progress);
+  }
+  return matches;
+}
+
+function indexUnmatchedByName<Item extends Identity>(
+  identities: readonly Item[],
+  matched: Pick<ReadonlySet<Item>, 'has'>,
+): ChunkedTask<Map<string | number, Item[]>> {
+  return indexByKeys(identities, (identity) => (matched.has(identity) ? [] : [identity.nameKey]));
+}
+
+/** Each program generates its own UIDs, so differing ones count only when the files share some. */
+function createNameRule(doFilesShareUids: boolean): PairingRule<Identity> {
+  function isMatch(first: Identity, second: Identity): boolean {
+    const areUidsComparable = doFilesShareUids && first.uids.length > 0 && second.uids.length > 0;
+    if (areUidsComparable && !hasCommonUid(first, second)) return false;
+    return isConfirmedNamesake(first, second);
+  }
+
+  return { listKeys: listEvidenceKeys, isMatch, isIndistinguishable: isConfirmedNamesake };
+}
