@@ -1,0 +1,55 @@
+import { FileTooLargeError } from '@/services/FileService';
+import type { Services } from '@/services/Services';
+import {
+  InvalidBackupError,
+  parseBackup,
+  serializeBackup,
+  type BackupProblem,
+} from '@/storage/backupFile';
+import type { Annotations } from '@/storage/schemas';
+
+import type { Stores } from '../createStores';
+import { addAnnotations, getAnnotations, loadAnnotations } from './annotationStores';
+
+const MAX_BACKUP_BYTE_COUNT = 100 * 1024 * 1024;
+
+export type RestoreResult =
+  | { readonly status: 'cancelled' }
+  | {
+      readonly status: 'refused';
+      readonly problem: BackupProblem | 'unreadable' | 'storageUnreadable';
+    }
+  | { readonly status: 'merged'; readonly annotations: Annotations; readonly isSaved: boolean };
+
+/**
+ * Returns the name under which the backup was saved, or null when the user cancels. Rejects when
+ * the storage is unreadable, because the backup would be incomplete.
+ */
+export async function saveBackup(
+  stores: Stores,
+  { sharing }: Services,
+  fileName: string,
+): Promise<string | null> {
+  if (!(await loadAnnotations(stores))) throw new Error('The stored annotations are unreadable');
+  const bytes = serializeBackup(getAnnotations(stores));
+  return sharing.saveFile({ fileName, mimeType: 'application/json', bytes });
+}
+
+/** Asks for a backup file, validates all of it, and merges it into the stores. Never rejects. */
+export async function restoreBackup(stores: Stores, { files }: Services): Promise<RestoreResult> {
+  try {
+    const file = await files.pickFile('anyType');
+    if (!file) return { status: 'cancelled' };
+    const { bytes } = await files.readExternalFile(file, MAX_BACKUP_BYTE_COUNT);
+    const annotations = parseBackup(bytes);
+    if (!(await loadAnnotations(stores)))
+      return { status: 'refused', problem: 'storageUnreadable' };
+    return { status: 'merged', annotations, isSaved: await addAnnotations(stores, annotations) };
+  } catch (error) {
+    if (error instanceof InvalidBackupError) return { status: 'refused', problem: error.problem };
+    return {
+      status: 'refused',
+      problem: error instanceof FileTooLargeError ? 'notABackup' : 'unreadable',
+    };
+  }
+}
