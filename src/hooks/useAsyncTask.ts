@@ -1,0 +1,58 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { RunOptions } from '@/domain/task/runChunkedTask';
+
+/** Progress causes a render, so it is reported at most once in this interval. */
+const PROGRESS_INTERVAL_MS = 100;
+
+type TaskOutcome<Result> =
+  | { readonly status: 'running'; readonly progress: number }
+  | { readonly status: 'done'; readonly result: Result }
+  | { readonly status: 'failed'; readonly error: unknown };
+
+export type TaskState<Result> = TaskOutcome<Result> & { readonly retry: () => void };
+
+type AsyncTask<Result> = (options: RunOptions) => Promise<Result>;
+
+interface TaskRun<Result> {
+  readonly runTask: AsyncTask<Result>;
+  readonly outcome: TaskOutcome<Result>;
+}
+
+/**
+ * Calls the memoised `runTask`. A new `runTask` or an unmount aborts the
+ * previous task, and its outcome is never returned for the new one.
+ */
+export function useAsyncTask<Result>(runTask: AsyncTask<Result>): TaskState<Result> {
+  const [run, setRun] = useState<TaskRun<Result> | null>(null);
+  const [retryCount, setRetryCount] = useState(0);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    let nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
+
+    function setOutcome(outcome: TaskOutcome<Result>): void {
+      if (!controller.signal.aborted) setRun({ runTask, outcome });
+    }
+
+    function reportProgress(progress: number): void {
+      if (performance.now() < nextProgressTime) return;
+      nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
+      setOutcome({ status: 'running', progress });
+    }
+
+    runTask({ signal: controller.signal, onProgress: reportProgress }).then(
+      (result) => setOutcome({ status: 'done', result }),
+      (error: unknown) => setOutcome({ status: 'failed', error }),
+    );
+    return () => controller.abort();
+  }, [runTask, retryCount]);
+
+  const retry = useCallback(() => {
+    setRun(null);
+    setRetryCount((count) => count + 1);
+  }, []);
+
+  if (run?.runTask !== runTask) return { status: 'running', progress: 0, retry };
+  return { ...run.outcome, retry };
+}
