@@ -1,25 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { ExpandableText } from '@/components/ExpandableText';
 import { Section } from '@/components/Section';
 import type { FileNote } from '@/domain/analysis/person/readPersonRecords';
-import { splitIntoBlocks } from '@/domain/analysis/text/splitIntoBlocks';
 import type { Family, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
 import { formatPersonName } from '@/i18n/format/formatText';
 
-import { useExpandableList } from './useExpandableList';
+import { useExpandableList } from '@/hooks/useExpandableList';
 
 const INITIAL_NOTE_COUNT = 5;
-const EXCERPT_LENGTH = 600;
-
-/** A native text view of a longer block is slow to lay out and can fail to draw. */
-const BLOCK_LENGTH = 3000;
-const BLOCKS_PER_EXPANSION = 5;
 
 interface FileNotesSectionProps {
   readonly person: Person;
@@ -45,7 +39,7 @@ export function FileNotesSection({ person, notes }: FileNotesSectionProps): Reac
               {formatFamilyCaption(owner)}
             </AppText>
           )}
-          <NoteText text={text} />
+          <ExpandableText text={text} />
         </Card>
       ))}
       {showMoreButton}
@@ -53,33 +47,6 @@ export function FileNotesSection({ person, notes }: FileNotesSectionProps): Reac
   );
 }
 
-function NoteText({ text }: { readonly text: string }): ReactNode {
-  const { t } = useTranslation('person');
-  const [expansionCount, setExpansionCount] = useState(0);
-  const { blocks, isComplete } =
-    expansionCount === 0
-      ? splitIntoBlocks(text, EXCERPT_LENGTH, 1)
-      : splitIntoBlocks(text, BLOCK_LENGTH, expansionCount * BLOCKS_PER_EXPANSION);
-  return (
-    <>
-      {blocks.map((block, index) => (
-        <AppText key={index} selectable>
-          {block.replace(/\n$/, '')}
-        </AppText>
-      ))}
-      {!isComplete && (
-        <AppButton
-          mode="text"
-          label={t('readMore')}
-          onPress={() => setExpansionCount(expansionCount + 1)}
-          style={styles.button}
-        />
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   caption: { marginBottom: 4 },
-  button: { marginBottom: -12 },
 });

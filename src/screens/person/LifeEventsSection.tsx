@@ -13,9 +13,10 @@ import type { GedEvent, Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatAge } from '@/i18n/format/formatAge';
 
-import { formatDateAndPlace, formatLifeEventTitle } from './formatPersonDetails';
+import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+import { formatLifeEventTitle } from './formatLifeEventTitle';
 import { PlaceChips } from './PlaceChips';
-import { useExpandableList } from './useExpandableList';
+import { useExpandableList } from '@/hooks/useExpandableList';
 
 const INITIAL_EVENT_COUNT = 30;
 

@@ -11,7 +11,7 @@ import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/re
 
 import { INITIAL_RELATIVE_COUNT, RelativeRow } from './RelativeRow';
 import { SpouseSection } from './SpouseSection';
-import { useExpandableList } from './useExpandableList';
+import { useExpandableList } from '@/hooks/useExpandableList';
 
 const INITIAL_FAMILY_COUNT = 8;
 

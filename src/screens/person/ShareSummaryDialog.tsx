@@ -38,7 +38,7 @@ export function ShareSummaryDialog({
   const userNote = useUserNoteText(person).trim();
   const [includesNote, setIncludesNote] = useState(false);
   const summary = useMemo(() => formatPersonSummary(tree, person), [tree, person]);
-  const text = includesNote ? appendUserNote(summary, userNote) : summary;
+  const text = includesNote && userNote ? appendUserNote(summary, userNote) : summary;
 
   function shareSummary(): void {
     onDismiss();
@@ -55,15 +55,14 @@ export function ShareSummaryDialog({
 
   const actions = (
     <>
-      {userNote !== '' && (
-        <View style={styles.noteSwitch}>
-          <SwitchRow
-            title={t('share.includeNote')}
-            value={includesNote}
-            onChange={setIncludesNote}
-          />
-        </View>
-      )}
+      <View style={styles.noteSwitch}>
+        <SwitchRow
+          title={t('share.includeNote')}
+          subtitle={userNote ? undefined : t('share.noNote')}
+          value={includesNote}
+          onChange={setIncludesNote}
+        />
+      </View>
       <AppButton icon="share-outline" label={t('share.send')} onPress={shareSummary} />
       <AppButton
         mode="outlined"

@@ -12,7 +12,8 @@ import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
-import { formatDateAndPlace, formatLifeEventTitle } from './formatPersonDetails';
+import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+import { formatLifeEventTitle } from './formatLifeEventTitle';
 
 /** Returns the plain text that Share and Copy summary send, without the user's note. */
 export function formatPersonSummary(tree: FamilyTree, person: Person): string {

@@ -1,9 +1,7 @@
-import { normalizePlaceName } from '@/domain/analysis/places/placeNames';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
-import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventLabel } from '@/i18n/format/formatEvent';
-import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 /** Names an event in the life of `person`: "Birth", "Married James Okafor". */
@@ -15,8 +13,4 @@ export function formatLifeEventTitle(person: Person, event: GedEvent): string {
   return event.type === 'MARR'
     ? i18n.t('person:marriageTo', { name })
     : i18n.t('person:familyEvent', { label, name });
-}
-
-export function formatDateAndPlace({ date, place }: GedEvent): string {
-  return joinDetails([formatDate(date), normalizePlaceName(place)]);
 }
