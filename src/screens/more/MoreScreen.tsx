@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/Badge';
+import { RowGroup } from '@/components/Card';
+import { MenuRow } from '@/components/MenuRow';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Section } from '@/components/Section';
+import { TabScreen } from '@/components/TabScreen';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { formatNumber } from '@/i18n/format/formatText';
+import { useOpenFileStore } from '@/stores/StoresContext';
+
+import { useToolResultCounts } from './useToolResultCounts';
+
+const MENU_SECTIONS = [
+  {
+    name: 'explore',
+    items: [
+      { route: 'Timeline', icon: 'time-outline' },
+      { route: 'Statistics', icon: 'bar-chart-outline' },
+      { route: 'Places', icon: 'location-outline' },
+      { route: 'Sources', icon: 'book-outline' },
+    ],
+  },
+  {
+    name: 'tools',
+    items: [
+      { route: 'Relationship', icon: 'git-compare-outline' },
+      { route: 'Quality', icon: 'shield-checkmark-outline' },
+      { route: 'Duplicates', icon: 'copy-outline' },
+      { route: 'Export', icon: 'download-outline' },
+    ],
+  },
+  {
+    name: 'app',
+    items: [
+      { route: 'MyNotes', icon: 'create-outline' },
+      { route: 'FileDetails', icon: 'document-text-outline' },
+      { route: 'Settings', icon: 'settings-outline' },
+    ],
+  },
+] as const;
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation(['more', 'common']);
+  const navigation = useAppNavigation();
+  const fileName = useOpenFileStore((state) => state.openFile?.fileName);
+  const resultCounts = useToolResultCounts();
+  return (
+    <TabScreen title={t('common:tabs.More')} subtitle={fileName ?? t('common:noFile.title')}>
+      <ScreenScrollView>
+        {MENU_SECTIONS.map(({ name, items }) => (
+          <Section key={name} title={t(`sections.${name}`)}>
+            <RowGroup>
+              {items.map(({ route, icon }) => {
+                const resultCount = resultCounts[route];
+                return (
+                  <MenuRow
+                    key={route}
+                    icon={icon}
+                    title={t(`${route}.title`)}
+                    subtitle={t(`${route}.subtitle`)}
+                    trailing={
+                      resultCount !== undefined && <Badge label={formatNumber(resultCount)} />
+                    }
+                    onPress={() => navigation.navigate(route)}
+                  />
+                );
+              })}
+            </RowGroup>
+          </Section>
+        ))}
+      </ScreenScrollView>
+    </TabScreen>
+  );
+}
