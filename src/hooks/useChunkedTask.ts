@@ -1,59 +1,15 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import type { ChunkedTask } from '@/domain/task/ChunkedTask';
 import { runChunkedTask } from '@/domain/task/runChunkedTask';
 
-/** Progress causes a render, so it is reported at most once in this interval. */
-const PROGRESS_INTERVAL_MS = 100;
+import { useAsyncTask, type TaskState } from './useAsyncTask';
 
-type TaskOutcome<Result> =
-  | { readonly status: 'running'; readonly progress: number }
-  | { readonly status: 'done'; readonly result: Result }
-  | { readonly status: 'failed'; readonly error: unknown };
+export type { TaskState };
 
-export type TaskState<Result> = TaskOutcome<Result> & { readonly retry: () => void };
-
-type TaskFactory<Result> = () => ChunkedTask<Result>;
-
-interface TaskRun<Result> {
-  readonly createTask: TaskFactory<Result>;
-  readonly outcome: TaskOutcome<Result>;
-}
-
-/**
- * Runs the task of the memoised `createTask`. A new `createTask` or an unmount aborts the
- * previous task, and its outcome is never returned for the new one.
- */
-export function useChunkedTask<Result>(createTask: TaskFactory<Result>): TaskState<Result> {
-  const [run, setRun] = useState<TaskRun<Result> | null>(null);
-  const [retryCount, setRetryCount] = useState(0);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    let nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
-
-    function setOutcome(outcome: TaskOutcome<Result>): void {
-      if (!controller.signal.aborted) setRun({ createTask, outcome });
-    }
-
-    function reportProgress(progress: number): void {
-      if (performance.now() < nextProgressTime) return;
-      nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
-      setOutcome({ status: 'running', progress });
-    }
-
-    runChunkedTask(createTask(), { signal: controller.signal, onProgress: reportProgress }).then(
-      (result) => setOutcome({ status: 'done', result }),
-      (error: unknown) => setOutcome({ status: 'failed', error }),
-    );
-    return () => controller.abort();
-  }, [createTask, retryCount]);
-
-  const retry = useCallback(() => {
-    setRun(null);
-    setRetryCount((count) => count + 1);
-  }, []);
-
-  if (run?.createTask !== createTask) return { status: 'running', progress: 0, retry };
-  return { ...run.outcome, retry };
+/** Runs the task of the memoised `createTask` until it ends, changes or is unmounted. */
+export function useChunkedTask<Result>(createTask: () => ChunkedTask<Result>): TaskState<Result> {
+  return useAsyncTask(
+    useCallback((options) => runChunkedTask(createTask(), options), [createTask]),
+  );
 }

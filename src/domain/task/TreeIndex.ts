@@ -47,3 +47,15 @@ export function defineTreeIndex<Value>(
 
   return { load, getCached };
 }
+
+/** Returns a getter of one index for each `key`, for a value that also depends on the date. */
+export function defineKeyedTreeIndex<Value>(
+  buildValue: (tree: FamilyTree, key: number) => ChunkedTask<Value>,
+): (key: number) => TreeIndex<Value> {
+  const indexesByKey = new Map<number, TreeIndex<Value>>();
+  return function getIndex(key) {
+    const index = indexesByKey.get(key) ?? defineTreeIndex((tree) => buildValue(tree, key));
+    indexesByKey.set(key, index);
+    return index;
+  };
+}
