@@ -18,6 +18,7 @@ const IMAGE_EXTENSION = /\.(jpe?g|jfif|png|gif|webp|bmp|tiff?|hei[cf]|avif)$/i;
 const REMOTE_PATH = /^(?!file:)[a-z][a-z0-9+.-]+:\/\//i;
 /** Starts with a separator, a drive letter or a scheme. */
 const ABSOLUTE_PATH = /^([\\/~]|[a-z]+:)/i;
+const PATH_SEPARATOR = /[\\/:]/;
 const PERCENT_ENCODED_BYTES = /(%[0-9a-f]{2})+/gi;
 
 /** Returns the lower-case extension with its dot, or null when `path` does not name an image. */
@@ -27,6 +28,10 @@ export function getImageExtension(path: string): string | null {
 
 export function isRemotePath(filePath: string): boolean {
   return REMOTE_PATH.test(filePath);
+}
+
+export function getFileName(filePath: string): string {
+  return decodePercentEncoding(filePath.split(PATH_SEPARATOR).pop() ?? '');
 }
 
 export function createImageCatalog(images: readonly ArchiveImage[]): ImageCatalog {
@@ -72,7 +77,7 @@ function splitPath(path: string): string[] {
   return path
     .normalize()
     .toLowerCase()
-    .split(/[\\/:]/)
+    .split(PATH_SEPARATOR)
     .filter((segment) => !['', '.', '..'].includes(segment))
     .reverse();
 }

@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { Person } from '@/domain/model/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePersonPhotos } from '@/hooks/usePersonPhotos';
+import { CARD_PADDING } from '@/theme/metrics';
+
+import { AppText } from '../AppText';
+import { RowGroup } from '../Card';
+import { ListRow } from '../ListRow';
+import { MenuRow } from '../MenuRow';
+import { Section } from '../Section';
+import { PhotoTile } from './PhotoTile';
+import { PhotoViewer } from './PhotoViewer';
+
+const TILE_SIZE = 88;
+const MAX_TILE_COUNT = 8;
+
+interface PersonPhotosSectionProps {
+  readonly person: Person;
+}
+
+/** Renders nothing for a person without a photo reference. */
+export function PersonPhotosSection({ person }: PersonPhotosSectionProps): ReactNode {
+  const { t } = useTranslation('photos');
+  const navigation = useAppNavigation();
+  const { photos, unavailablePhotos } = usePersonPhotos(person);
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+
+  function openGallery(): void {
+    navigation.push('Gallery', { xref: person.xref });
+  }
+
+  if (photos.length === 0 && unavailablePhotos.length === 0) return null;
+  return (
+    <Section title={t('title')}>
+      {photos.length === 0 ? (
+        <RowGroup>
+          <MenuRow
+            icon="images-outline"
+            title={t('notIncluded', { count: unavailablePhotos.length })}
+            subtitle={t('notIncludedHint')}
+            onPress={openGallery}
+          />
+        </RowGroup>
+      ) : (
+        <RowGroup>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.tiles}
+          >
+            {photos.slice(0, MAX_TILE_COUNT).map((photo, index) => (
+              <PhotoTile
+                key={index}
+                photo={photo}
+                index={index}
+                size={TILE_SIZE}
+                onPress={() => setViewedIndex(index)}
+              />
+            ))}
+          </ScrollView>
+          <ListRow
+            title={t('openGallery')}
+            trailing={
+              <AppText variant="caption">{t('photoCount', { count: photos.length })}</AppText>
+            }
+            onPress={openGallery}
+          />
+        </RowGroup>
+      )}
+      {viewedIndex !== null && (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewedIndex}
+          onDismiss={() => setViewedIndex(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: 8, padding: CARD_PADDING },
+});

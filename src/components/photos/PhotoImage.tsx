@@ -1,0 +1,69 @@
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Image as NativeImage, StyleSheet, View } from 'react-native';
+
+import { computeCropLayout, type ImageFit } from '@/domain/analysis/photos/crop';
+import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { Size } from '@/domain/layout/geometry';
+
+interface PhotoImageProps {
+  readonly photo: Photo;
+  readonly size: Size;
+  readonly fit?: ImageFit;
+  /** Decodes the image at its full resolution instead of at `size`. */
+  readonly isZoomable?: boolean;
+  /** Replaces an image that cannot be decoded. */
+  readonly fallback: ReactNode;
+}
+
+export function PhotoImage(props: PhotoImageProps): ReactNode {
+  // The key resets the state when a list recycles the component for another image.
+  return <CroppedImage key={props.photo.uri} {...props} />;
+}
+
+function CroppedImage({
+  photo: { uri, crop },
+  size,
+  fit = 'cover',
+  isZoomable = false,
+  fallback,
+}: PhotoImageProps): ReactNode {
+  const [imageSize, setImageSize] = useState<Size | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    // CROP is in original pixels, but on Android expo-image reports the downsampled size.
+    if (crop)
+      NativeImage.getSize(
+        uri,
+        (width, height) => setImageSize({ width, height }),
+        () => setHasFailed(true),
+      );
+  }, [crop, uri]);
+
+  if (hasFailed) return <View style={[styles.frame, size]}>{fallback}</View>;
+  if (crop && !imageSize) return <View style={size} />;
+  const layout = crop && imageSize && computeCropLayout(crop, imageSize, size, fit);
+  return (
+    <View style={[styles.frame, size]}>
+      <View style={[styles.region, layout?.regionSize]}>
+        <Image
+          testID="photo"
+          source={{ uri }}
+          alt=""
+          contentFit={fit}
+          allowDownscaling={!isZoomable}
+          // A disk cache would keep copies of the photos after their file is deleted.
+          cachePolicy="memory"
+          onError={() => setHasFailed(true)}
+          style={layout?.imageRectangle ?? size}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  region: { overflow: 'hidden', pointerEvents: 'none' },
+});
