@@ -1,0 +1,30 @@
+import type { Chart, ChartNode } from '../Chart';
+import type { Bounds, Point, Size } from '../geometry';
+
+export const NODE_SIZE: Size = { width: 84, height: 88 };
+
+export interface FamilyNode extends ChartNode {
+  /** The number of nodes in the chart that show this person. */
+  readonly occurrenceCount: number;
+  readonly hasHiddenParents: boolean;
+  /** False for an ancestor, whose line to the next generation is drawn. */
+  readonly hasHiddenChildren: boolean;
+}
+
+export const LINK_KINDS = ['birth', 'nonBirth', 'spouse'] as const;
+
+export type LinkKind = (typeof LINK_KINDS)[number];
+
+export interface FamilyLink {
+  readonly kind: LinkKind;
+  /** The row of the partners from whom the link starts, counted from the top. */
+  readonly rowIndex: number;
+  /** A polyline of horizontal and vertical segments. */
+  readonly points: readonly Point[];
+  readonly bounds: Bounds;
+}
+
+export interface FamilyChart extends Chart<FamilyNode> {
+  readonly kind: 'family';
+  readonly links: readonly FamilyLink[];
+}

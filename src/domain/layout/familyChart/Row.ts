@@ -1,0 +1,34 @@
+import type { Family, Person } from '../../model/records';
+import type { ChartRelation } from '../Chart';
+
+export interface RowNode {
+  readonly person: Person;
+  readonly relation: ChartRelation | null;
+  /** The horizontal centre. */
+  x: number;
+}
+
+export interface RowChild {
+  readonly node: RowNode;
+  readonly isBirthChild: boolean;
+}
+
+/** A family as the chart draws it: its partners in one row and its children in the next. */
+export interface RowFamily {
+  readonly family: Family;
+  /** The partner through whom the chart reached the family; null for a family without partners. */
+  readonly partnerNode: RowNode | null;
+  readonly spouseNode: RowNode | null;
+  /** The number of nodes between the partners. Their link arches over those nodes. */
+  readonly archLevel: number;
+  /** Where the line to the children leaves the row. */
+  stemX: number;
+  /** From left to right. */
+  readonly children: RowChild[];
+}
+
+/** One generation, or a run of adjacent nodes in it. Both lists are ordered from left to right. */
+export interface Row {
+  readonly nodes: readonly RowNode[];
+  readonly families: readonly RowFamily[];
+}

@@ -1,0 +1,64 @@
+import type { Person } from '../../model/records';
+import { enclosePoints, expandBounds } from '../geometry';
+import { buildRows } from './buildRows';
+import { NODE_SIZE, type FamilyChart, type FamilyLink, type FamilyNode } from './FamilyChart';
+import { routeChildLinks, routeSpouseLink } from './routeLinks';
+import { stackRows, type StackedRow } from './stackRows';
+
+/**
+ * Lays out `focusPerson` with 3 generations of ancestors, 2 of descendants, the siblings, and the
+ * spouses of them all.
+ */
+export function layOutFamilyChart(focusPerson: Person): FamilyChart {
+  const rows = stackRows(buildRows(focusPerson));
+  const nodes = createNodes(rows);
+  const links = rows.flatMap(createLinks);
+
+  const centerBounds = enclosePoints(nodes.map((node) => node.center));
+  const nodeBounds = expandBounds(centerBounds, NODE_SIZE.width / 2, NODE_SIZE.height / 2);
+  const top = links.reduce((minY, link) => Math.min(minY, link.bounds.top), nodeBounds.top);
+  return { kind: 'family', focusPerson, nodes, links, bounds: { ...nodeBounds, top } };
+}
+
+function createNodes(rows: readonly StackedRow[]): FamilyNode[] {
+  const occurrenceCounts = new Map<Person, number>();
+  for (const { person } of rows.flatMap((row) => row.nodes)) {
+    occurrenceCounts.set(person, (occurrenceCounts.get(person) ?? 0) + 1);
+  }
+  const isHidden = (person: Person | null): boolean =>
+    person !== null && !occurrenceCounts.has(person);
+
+  const nodes: FamilyNode[] = [];
+  for (const row of rows) {
+    for (const { person, relation, x } of row.nodes) {
+      nodes.push({
+        id: nodes.length,
+        person,
+        relation,
+        center: { x, y: row.centerY },
+        occurrenceCount: occurrenceCounts.get(person) ?? 1,
+        hasHiddenParents: person.familyAsChild.some(
+          ({ family }) => isHidden(family.husband) || isHidden(family.wife),
+        ),
+        hasHiddenChildren:
+          relation?.kind !== 'parent' &&
+          person.familyAsSpouse.some((family) =>
+            family.childLinks.some((link) => isHidden(link.child)),
+          ),
+      });
+    }
+  }
+  return nodes;
+}
+
+function createLinks(row: StackedRow, rowIndex: number): FamilyLink[] {
+  const spouseRoutes = row.families.flatMap((rowFamily) =>
+    routeSpouseLink(rowFamily, row.centerY, row.getArchY(rowFamily.archLevel)),
+  );
+  const childRoutes = row.lanes.flatMap(({ rowFamily, laneIndex }) =>
+    routeChildLinks(rowFamily, row.centerY, row.getLaneY(laneIndex), row.childRowY),
+  );
+  return spouseRoutes
+    .concat(childRoutes)
+    .map(({ kind, points }) => ({ kind, rowIndex, points, bounds: enclosePoints(points) }));
+}

@@ -1,0 +1,53 @@
+import type { Chart, ChartNode } from '../Chart';
+import type { Bounds, Size } from '../geometry';
+
+export const FAN_GENERATION_COUNTS = [3, 4, 5, 6, 7] as const;
+
+export type FanGenerationCount = (typeof FAN_GENERATION_COUNTS)[number];
+
+export const DEFAULT_FAN_GENERATION_COUNT: FanGenerationCount = 4;
+
+/** Angles are in radians, clockwise from the top. */
+export interface Sector {
+  readonly innerRadius: number;
+  readonly outerRadius: number;
+  readonly startAngle: number;
+  readonly endAngle: number;
+}
+
+/** The area of one ancestor, known or not. */
+export interface FanSegment {
+  /** The Ahnentafel number: 1 for the focus person, 2n and 2n + 1 for the parents of n. */
+  readonly id: number;
+  /** 0 for the focus person. */
+  readonly generation: number;
+  readonly sector: Sector;
+  /** SVG path data. */
+  readonly path: string;
+  readonly bounds: Bounds;
+}
+
+/** A rectangle inside a segment, centred on its node. */
+export interface LabelBox extends Size {
+  /** Clockwise, from -90 to 90, so that no text is upside down. */
+  readonly rotationDegrees: number;
+}
+
+export interface FanNode extends FanSegment, ChartNode {
+  /** The grandparent's line, from 0 to 3. A parent is in their father's, the focus person in none. */
+  readonly lineIndex: number | null;
+  readonly labelBox: LabelBox;
+}
+
+/** A person inside the fan with at least one unknown parent. */
+export interface LineEnd extends FanNode {
+  readonly missingParent: 'father' | 'mother' | 'both';
+}
+
+export interface FanChart extends Chart<FanNode> {
+  readonly kind: 'fan';
+  readonly generationCount: FanGenerationCount;
+  /** The segments of unknown ancestors. */
+  readonly gaps: readonly FanSegment[];
+  readonly lineEnds: readonly LineEnd[];
+}
