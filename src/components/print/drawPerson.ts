@@ -1,0 +1,63 @@
+import { fitCaption, LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
+import {
+  expandBounds,
+  getCenter,
+  getSize,
+  type Bounds,
+  type Point,
+} from '@/domain/layout/geometry';
+import type { Person } from '@/domain/model/records';
+import { formatCaption } from '@/i18n/format/formatCaption';
+import { FOCUS_OUTLINE_OFFSET, FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';
+import { SEX_COLOR_ROLES } from '@/theme/colors';
+import { LIGHT_PALETTE as palette } from '@/theme/palettes';
+
+import { createElement, type Markup } from './markup';
+
+const BOX_TINT_OPACITY = 0.1;
+const BOX_PADDING = 4;
+const BOX_LINE_COUNT = 3;
+const BOX_FONT_SIZES = { maxFontSize: 14, minFontSize: 9 };
+/** The distance from the top of a line to its baseline, in em. */
+const BASELINE_RATIO = 0.95;
+
+/** Draws a box in the colour of the person's sex, with their name and life span. */
+export function drawPersonBox(person: Person, bounds: Bounds, isOutlined: boolean): Markup[] {
+  const color = palette[SEX_COLOR_ROLES[person.sex]];
+  const maxWidth = getSize(bounds).width - 2 * BOX_PADDING;
+  const lines = fitCaption(formatCaption(person), BOX_LINE_COUNT, { maxWidth, ...BOX_FONT_SIZES });
+  const boxStyle = { fill: color, fillOpacity: BOX_TINT_OPACITY, stroke: color };
+  const outlineStyle = { fill: 'none', stroke: palette.gold, strokeWidth: FOCUS_OUTLINE_WIDTH };
+  return [
+    createElement('rect', { ...getBoxFrame(bounds, 0), ...boxStyle }),
+    ...(isOutlined
+      ? [createElement('rect', { ...getBoxFrame(bounds, FOCUS_OUTLINE_OFFSET), ...outlineStyle })]
+      : []),
+    drawCaption(lines, getCenter(bounds)),
+  ];
+}
+
+/** Draws `lines` as a block that is centred on `center`. */
+export function drawCaption(
+  lines: readonly CaptionLine[],
+  center: Point,
+  rotationDegrees: number = 0,
+): Markup {
+  let lineTop = (-LINE_HEIGHT_RATIO * lines.reduce((sum, line) => sum + line.fontSize, 0)) / 2;
+  const texts = lines.map(({ part, text, fontSize }) => {
+    const y = lineTop + fontSize * BASELINE_RATIO;
+    lineTop += fontSize * LINE_HEIGHT_RATIO;
+    const style =
+      part === 'givenName'
+        ? { fill: palette.onSurface, fontWeight: 600 }
+        : { fill: palette.onSurfaceVariant, fontWeight: 400 };
+    return createElement('text', { y, fontSize, ...style }, [text]);
+  });
+  const transform = `translate(${center.x} ${center.y}) rotate(${rotationDegrees})`;
+  return createElement('g', { transform, textAnchor: 'middle' }, texts);
+}
+
+function getBoxFrame(bounds: Bounds, offset: number): Record<string, number> {
+  const frame = expandBounds(bounds, offset);
+  return { x: frame.left, y: frame.top, ...getSize(frame), rx: NODE_RADIUS + offset };
+}

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Divider } from '@/components/Divider';
+import { FullScreenModal } from '@/components/FullScreenModal';
+import { PagedList } from '@/components/PagedList';
+import { PersonRow } from '@/components/PersonRow';
+import type { ChartNode } from '@/domain/layout/Chart';
+import type { Person } from '@/domain/model/records';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { joinDetails } from '@/i18n/format/formatText';
+
+import { getNodeAccessibilityProps, type NodeActions } from './canvas/nodeAccessibility';
+import { formatNodeLabel, formatRelation } from './formatNodeLabel';
+
+interface ChartListModalProps<Node extends ChartNode> {
+  readonly title: string;
+  readonly message?: string;
+  readonly nodes: readonly Node[];
+  readonly focusPerson: Person;
+  /** Returns a further line for the row of `node`. */
+  readonly formatDetail?: (node: Node) => string;
+  readonly actions: NodeActions;
+  readonly onDismiss: () => void;
+}
+
+/** Lists chart nodes with their actions, which lets a screen reader reach those off the screen. */
+export function ChartListModal<Node extends ChartNode>({
+  title,
+  message,
+  nodes,
+  focusPerson,
+  formatDetail,
+  actions,
+  onDismiss,
+}: ChartListModalProps<Node>): ReactNode {
+  const rowActions: NodeActions = {
+    activateNode(node) {
+      onDismiss();
+      actions.activateNode(node);
+    },
+    openDetails(node) {
+      onDismiss();
+      actions.openDetails(node);
+    },
+  };
+
+  function renderRow({ item: node }: { item: Node }): ReactElement {
+    const detail = formatDetail?.(node);
+    const summary = joinDetails([formatLifeSpan(node.person), formatRelation(node, focusPerson)]);
+    const subtitle = detail ? (
+      <>
+        {summary.concat('\n')}
+        <AppText variant="caption" color="primary">
+          {detail}
+        </AppText>
+      </>
+    ) : (
+      summary
+    );
+    return (
+      <PersonRow
+        person={node.person}
+        subtitle={subtitle}
+        aria-label={formatNodeLabel(node, focusPerson, detail)}
+        onPress={() => rowActions.activateNode(node)}
+        style={styles.row}
+        {...getNodeAccessibilityProps(node, rowActions)}
+      />
+    );
+  }
+
+  return (
+    <FullScreenModal title={title} onDismiss={onDismiss}>
+      <PagedList
+        data={nodes}
+        renderItem={renderRow}
+        header={message !== undefined && <AppText style={styles.message}>{message}</AppText>}
+        ItemSeparatorComponent={Divider}
+      />
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginBottom: 8 },
+  row: { paddingHorizontal: 0 },
+});

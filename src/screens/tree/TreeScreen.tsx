@@ -1,0 +1,105 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from '@/components/Divider';
+import { NoFileState } from '@/components/RequireFile';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { TabScreen } from '@/components/TabScreen';
+import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
+import { DEFAULT_FAN_GENERATION_COUNT } from '@/domain/layout/fanChart/FanChart';
+import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { Person } from '@/domain/model/records';
+import { useFocusPerson } from '@/hooks/useFocusPerson';
+import { useOpenFileStore } from '@/stores/StoresContext';
+
+import { FamilyChartView } from './family/FamilyChartView';
+import type { FanColorMode } from './fan/createFanLegend';
+import { FanChartView } from './fan/FanChartView';
+import { FocusBar } from './FocusBar';
+import { TreeActions } from './TreeActions';
+import { useFocusActions } from './useFocusActions';
+
+const CHART_KINDS = ['family', 'fan'] as const;
+
+export function TreeScreen(): ReactNode {
+  const { t } = useTranslation('tree');
+  const openFile = useOpenFileStore((state) => state.openFile);
+  const { focusPerson, previousPerson } = useFocusPerson();
+  if (!openFile || !focusPerson) {
+    return (
+      <TabScreen title={t('title')}>
+        <NoFileState />
+      </TabScreen>
+    );
+  }
+  return (
+    <OpenTreeScreen
+      key={openFile.openId}
+      tree={openFile.tree}
+      focusPerson={focusPerson}
+      previousPerson={previousPerson}
+    />
+  );
+}
+
+interface OpenTreeScreenProps {
+  readonly tree: FamilyTree;
+  readonly focusPerson: Person;
+  readonly previousPerson: Person | null;
+}
+
+function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenProps): ReactNode {
+  const { t } = useTranslation('tree');
+  const actions = useFocusActions();
+  const [chartKind, setChartKind] = useState<(typeof CHART_KINDS)[number]>('family');
+  const [generationCount, setGenerationCount] = useState(DEFAULT_FAN_GENERATION_COUNT);
+  const [colorMode, setColorMode] = useState<FanColorMode>('line');
+
+  const chart = useMemo(
+    () =>
+      chartKind === 'family'
+        ? layOutFamilyChart(focusPerson)
+        : layOutFanChart(focusPerson, generationCount),
+    [chartKind, focusPerson, generationCount],
+  );
+
+  const headerActions = (
+    <>
+      <SegmentedControl
+        options={CHART_KINDS.map((kind) => ({ value: kind, label: t(`chartKinds.${kind}`) }))}
+        value={chartKind}
+        onChange={setChartKind}
+        style={styles.chartKindControl}
+      />
+      <TreeActions tree={tree} chart={chart} colorMode={colorMode} actions={actions} />
+    </>
+  );
+
+  return (
+    <TabScreen title={t('title')} actions={headerActions} isFullWidth>
+      <Divider />
+      <View style={styles.content}>
+        {chart.kind === 'family' ? (
+          <FamilyChartView chart={chart} actions={actions} />
+        ) : (
+          <FanChartView
+            tree={tree}
+            chart={chart}
+            colorMode={colorMode}
+            actions={actions}
+            onColorModeChange={setColorMode}
+            onGenerationCountChange={setGenerationCount}
+          />
+        )}
+        <FocusBar person={focusPerson} previousPerson={previousPerson} onBack={actions.goBack} />
+      </View>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chartKindControl: { width: 128, marginRight: 4 },
+  content: { flex: 1 },
+});

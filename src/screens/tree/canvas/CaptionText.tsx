@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
+import type { ColorRole } from '@/theme/palettes';
+import { usePalette } from '@/theme/themes';
+
+interface CaptionTextProps {
+  readonly lines: readonly CaptionLine[];
+  readonly resolution: number;
+  /** The colour of the surname and the life span. */
+  readonly detailColor: ColorRole;
+}
+
+/** The system font scale applies to the camera's initial scale instead of to this text. */
+export function CaptionText({ lines, resolution, detailColor }: CaptionTextProps): ReactNode {
+  const palette = usePalette();
+  return lines.map(({ part, text, fontSize }) => (
+    <Text
+      key={part}
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[
+        styles.line,
+        part === 'givenName' && styles.givenName,
+        {
+          color: part === 'givenName' ? palette.onSurface : palette[detailColor],
+          fontSize: fontSize * resolution,
+          lineHeight: fontSize * LINE_HEIGHT_RATIO * resolution,
+        },
+      ]}
+    >
+      {text}
+    </Text>
+  ));
+}
+
+const styles = StyleSheet.create({
+  line: { alignSelf: 'stretch', flexShrink: 0, textAlign: 'center' },
+  givenName: { fontWeight: '600' },
+});

@@ -1,0 +1,149 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { Chart, ChartNode } from '@/domain/layout/Chart';
+import { translateBounds, type Bounds, type Point, type Size } from '@/domain/layout/geometry';
+
+import {
+  clampScale,
+  convertFromViewport,
+  getFittingPose,
+  type CameraPose,
+  type Viewport,
+} from './cameraPose';
+import { getMountedRegion } from './mountedRegion';
+import type { NodeActions } from './nodeAccessibility';
+import { SceneView } from './SceneView';
+import { useCamera } from './useCamera';
+import { useNodeGestures } from './useNodeGestures';
+import { useScenes, type Scene } from './useScenes';
+import { ZoomControl } from './ZoomControl';
+
+const MAX_INITIAL_SCALE = 2;
+
+export interface ChartContentProps<ContentChart extends Chart> {
+  readonly chart: ContentChart;
+  /** Only what intersects this area of the chart is mounted. */
+  readonly region: Bounds;
+  readonly scale: number;
+  readonly pressedNode: ChartNode | null;
+  readonly actions: NodeActions;
+}
+
+interface ChartCanvasProps<CanvasChart extends Chart> {
+  readonly chart: CanvasChart;
+  readonly actions: NodeActions;
+  readonly bottomInset: number;
+  readonly zoomControlStyle: StyleProp<ViewStyle>;
+  readonly findNode: (chart: CanvasChart, point: Point) => ChartNode | null;
+  /** Returns the pose, in chart coordinates, in which a new chart is shown. */
+  readonly getStartPose: (bounds: Bounds, viewport: Viewport, scale: number) => CameraPose;
+  readonly renderContent: (props: ChartContentProps<CanvasChart>) => ReactNode;
+}
+
+/** Shows `chart` with pan, zoom, tap and long-press, and animates from one chart to the next. */
+export function ChartCanvas<CanvasChart extends Chart>({
+  chart,
+  actions,
+  bottomInset,
+  zoomControlStyle,
+  findNode,
+  getStartPose,
+  renderContent,
+}: ChartCanvasProps<CanvasChart>): ReactNode {
+  const { width, height, fontScale } = useWindowDimensions();
+  const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
+  const viewport = { width, height, ...measuredSize, bottomInset };
+
+  const [activatedNode, setActivatedNode] = useState<ChartNode | null>(null);
+  const nodeActions = useMemo(
+    () => ({
+      ...actions,
+      activateNode: (node: ChartNode) => {
+        setActivatedNode(node);
+        actions.activateNode(node);
+      },
+    }),
+    [actions],
+  );
+
+  const { scene, exitingScene } = useScenes(chart, activatedNode);
+  const { origin } = scene;
+  const camera = useCamera(
+    getStartPose(chart.bounds, viewport, Math.min(fontScale, MAX_INITIAL_SCALE)),
+    viewport,
+    translateBounds(chart.bounds, origin.x, origin.y),
+  );
+  const { scale } = camera.renderedPose;
+
+  function findNodeAt(viewportPoint: Point): ChartNode | null {
+    const point = convertFromViewport(viewportPoint, camera.getPose(), viewport);
+    return findNode(chart, { x: point.x - origin.x, y: point.y - origin.y });
+  }
+  const { gesture, pressedNode } = useNodeGestures(camera.gesture, findNodeAt, nodeActions);
+
+  function moveToChartPose(pose: CameraPose, isAnimated: boolean): void {
+    camera.moveTo({ ...pose, x: origin.x + pose.x, y: origin.y + pose.y }, isAnimated);
+  }
+  const moveToStartPose = useEffectEvent((isAnimated: boolean) =>
+    moveToChartPose(getStartPose(chart.bounds, viewport, scale), isAnimated),
+  );
+  useEffect(() => moveToStartPose(true), [scene]);
+  // A new height alone, as from the keyboard or a notice, keeps the user's pose.
+  useEffect(() => moveToStartPose(false), [measuredSize?.width]);
+
+  function renderScene(renderedScene: Scene<CanvasChart>): ReactNode {
+    const { id, chart: sceneChart, origin: sceneOrigin } = renderedScene;
+    const cameraRegion = getMountedRegion(camera.renderedPose, viewport);
+    const region = translateBounds(cameraRegion, -sceneOrigin.x, -sceneOrigin.y);
+    return (
+      <SceneView
+        key={id}
+        origin={sceneOrigin}
+        bounds={sceneChart.bounds}
+        pose={camera.animatedPose}
+        isExiting={renderedScene === exitingScene}
+      >
+        {renderContent({ chart: sceneChart, region, scale, pressedNode, actions: nodeActions })}
+      </SceneView>
+    );
+  }
+
+  return (
+    <View style={styles.canvas}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="chart-viewport"
+          collapsable={false}
+          style={styles.viewport}
+          onLayout={({ nativeEvent: { layout } }) => {
+            // A hidden tab reports an empty layout.
+            if (layout.width > 0) setMeasuredSize({ width: layout.width, height: layout.height });
+          }}
+        >
+          {(exitingScene ? [exitingScene, scene] : [scene]).map(renderScene)}
+        </View>
+      </GestureDetector>
+      <ZoomControl
+        scale={scale}
+        onZoom={(factor) =>
+          camera.moveTo({ ...camera.getPose(), scale: clampScale(scale * factor) }, true)
+        }
+        onFit={() => moveToChartPose(getFittingPose(chart.bounds, viewport), true)}
+        style={zoomControlStyle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+  viewport: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,63 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import type { Bounds, Point } from '@/domain/layout/geometry';
+
+import { TRANSITION, type AnimatedPose } from './useCamera';
+
+interface SceneViewProps {
+  readonly origin: Point;
+  readonly bounds: Bounds;
+  readonly pose: AnimatedPose;
+  readonly isExiting: boolean;
+  readonly children: ReactNode;
+}
+
+/** Applies the camera to one chart's items with a single transform, and fades them in and out. */
+export function SceneView({
+  origin,
+  bounds,
+  pose,
+  isExiting,
+  children,
+}: SceneViewProps): ReactNode {
+  const { x, y, scale } = pose;
+  const opacity = useSharedValue(0);
+
+  useEffect(() => {
+    // The default easing starts slowly, so a node that is in both scenes stays visible.
+    opacity.set(
+      isExiting ? withTiming(0, { duration: TRANSITION.duration }) : withTiming(1, TRANSITION),
+    );
+  }, [isExiting, opacity]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [
+      { translateX: (origin.x - x.get()) * scale.get() },
+      { translateY: (origin.y - y.get()) * scale.get() },
+      { scale: scale.get() },
+    ],
+  }));
+
+  // Android gives neither touches nor screen reader focus to a child outside its parent, so the
+  // view encloses the chart. It is symmetric, which makes the chart's origin its transform origin.
+  const halfWidth = Math.max(-bounds.left, bounds.right);
+  const halfHeight = Math.max(-bounds.top, bounds.bottom);
+  const frame = {
+    width: 2 * halfWidth,
+    height: 2 * halfHeight,
+    marginLeft: -halfWidth,
+    marginTop: -halfHeight,
+  };
+  return (
+    <Animated.View aria-hidden={isExiting} style={[styles.scene, frame, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { position: 'absolute', left: '50%', top: '50%' },
+});

@@ -1,0 +1,90 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { createLinkTiles } from '@/domain/layout/familyChart/createLinkTiles';
+import { NODE_SIZE, type FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
+import { findFamilyNode } from '@/domain/layout/familyChart/findFamilyNode';
+import { containsPoint, expandBounds } from '@/domain/layout/geometry';
+import { applyOpacity } from '@/theme/colors';
+import { usePalette } from '@/theme/themes';
+
+import { getFocusPose } from '../canvas/cameraPose';
+import { ChartCanvas, type ChartContentProps } from '../canvas/ChartCanvas';
+import { getResolution } from '../canvas/ChartItem';
+import type { NodeActions } from '../canvas/nodeAccessibility';
+import { FOCUS_BAR_INSET } from '../FocusBar';
+import { FamilyNodeView } from './FamilyNodeView';
+import { LinkTileView } from './LinkTileView';
+
+/** In points, at any resolution. */
+const LINK_TILE_WIDTH = 360;
+
+interface FamilyChartViewProps {
+  readonly chart: FamilyChart;
+  readonly actions: NodeActions;
+}
+
+export function FamilyChartView({ chart, actions }: FamilyChartViewProps): ReactNode {
+  const { background } = usePalette();
+  return (
+    <>
+      <ChartCanvas
+        chart={chart}
+        actions={actions}
+        bottomInset={FOCUS_BAR_INSET}
+        zoomControlStyle={styles.zoomControl}
+        findNode={findFamilyNode}
+        getStartPose={getFocusPose}
+        renderContent={(props) => <FamilyChartContent {...props} />}
+      />
+      <LinearGradient
+        colors={[applyOpacity(background, 0), applyOpacity(background, 0.85), background]}
+        locations={[0, 0.3, 1]}
+        style={styles.focusBarScrim}
+      />
+    </>
+  );
+}
+
+function FamilyChartContent({
+  chart,
+  region,
+  scale,
+  pressedNode,
+  actions,
+}: ChartContentProps<FamilyChart>): ReactNode {
+  const resolution = getResolution(scale);
+  const tiles = createLinkTiles(chart.links, region, LINK_TILE_WIDTH / resolution);
+  const centerRegion = expandBounds(region, NODE_SIZE.width / 2, NODE_SIZE.height / 2);
+  const nodes = chart.nodes.filter((node) => containsPoint(centerRegion, node.center));
+  return (
+    <>
+      {tiles.map(({ key, bounds, paths }) => (
+        <LinkTileView key={key} {...bounds} {...paths} resolution={resolution} />
+      ))}
+      {nodes.map((node) => (
+        <FamilyNodeView
+          key={node.id}
+          node={node}
+          focusPerson={chart.focusPerson}
+          resolution={resolution}
+          isPressed={node === pressedNode}
+          actions={actions}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Beside the parents, whose row is the narrowest.
+  zoomControl: { right: 8, top: '44%', marginTop: -76, zIndex: 1 },
+  focusBarScrim: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: FOCUS_BAR_INSET + 16,
+    pointerEvents: 'none',
+  },
+});

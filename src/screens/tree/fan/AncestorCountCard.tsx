@@ -1,0 +1,121 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Touchable } from '@/components/Touchable';
+import {
+  FAN_GENERATION_COUNTS,
+  type FanChart,
+  type FanGenerationCount,
+} from '@/domain/layout/fanChart/FanChart';
+import {
+  CARD_PADDING,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_TARGET_SIZE,
+  SCREEN_MARGIN,
+} from '@/theme/metrics';
+
+import type { NodeActions } from '../canvas/nodeAccessibility';
+import { ChartListModal } from '../ChartListModal';
+import { PopupMenu } from '../PopupMenu';
+
+interface AncestorCountCardProps {
+  readonly chart: FanChart;
+  readonly actions: NodeActions;
+  readonly onGenerationCountChange: (generationCount: FanGenerationCount) => void;
+}
+
+/** Counts the known ancestors, sets the number of generations and lists where each line ends. */
+export function AncestorCountCard({
+  chart,
+  actions,
+  onGenerationCountChange,
+}: AncestorCountCardProps): ReactNode {
+  const { t } = useTranslation('fan');
+  const [areLineEndsVisible, setAreLineEndsVisible] = useState(false);
+  const knownCount = chart.nodes.length - 1;
+  const unknownCount = chart.gaps.length;
+  const totalCount = knownCount + unknownCount;
+  const summary = t('knownCount', { knownCount, totalCount });
+  return (
+    <Card style={styles.card}>
+      <View style={styles.summaryLine}>
+        <AppText variant="rowTitle" style={styles.summary}>
+          {summary}
+        </AppText>
+        <PopupMenu
+          items={FAN_GENERATION_COUNTS.map((count) => ({
+            label: t('generationCount', { count }),
+            icon: count === chart.generationCount ? 'radio-button-on' : 'radio-button-off',
+            onPress: () => onGenerationCountChange(count),
+          }))}
+          renderAnchor={(openMenu) => (
+            <Touchable
+              aria-label={t('changeGenerationCount', { count: chart.generationCount })}
+              onPress={openMenu}
+              style={styles.generationButton}
+            >
+              <AppText
+                variant="caption"
+                color="primary"
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
+                {t('generationCount', { count: chart.generationCount })}
+              </AppText>
+              <Icon name="chevron-down" size={14} />
+            </Touchable>
+          )}
+        />
+      </View>
+      <View style={styles.progress}>
+        <ProgressBar progress={knownCount / totalCount} label={summary} />
+      </View>
+      {unknownCount > 0 ? (
+        <Touchable onPress={() => setAreLineEndsVisible(true)} style={styles.footer}>
+          <AppText variant="label" color="primary">
+            {t('showLineEnds', { count: unknownCount })}
+          </AppText>
+        </Touchable>
+      ) : (
+        <View style={styles.footer}>
+          <AppText>{t('allKnown')}</AppText>
+        </View>
+      )}
+      {areLineEndsVisible && (
+        <ChartListModal
+          title={t('lineEnds.title')}
+          message={t('lineEnds.message')}
+          nodes={chart.lineEnds}
+          focusPerson={chart.focusPerson}
+          formatDetail={({ missingParent }) => t(`lineEnds.${missingParent}`)}
+          actions={actions}
+          onDismiss={() => setAreLineEndsVisible(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SCREEN_MARGIN, padding: 0 },
+  summaryLine: { flexDirection: 'row', alignItems: 'center', paddingLeft: CARD_PADDING },
+  summary: { flex: 1, paddingVertical: 8 },
+  generationButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingLeft: 4,
+    paddingRight: 12,
+  },
+  progress: { paddingHorizontal: CARD_PADDING },
+  footer: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: CARD_PADDING,
+  },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { FAN_SWATCH_OPACITY } from '@/theme/chartStyles';
+import { applyOpacity } from '@/theme/colors';
+import { SCREEN_MARGIN } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+import type { LegendEntry } from './createFanLegend';
+
+export function FanLegend({ legend }: { readonly legend: readonly LegendEntry[] }): ReactNode {
+  const { t } = useTranslation('fan');
+  const palette = usePalette();
+  return (
+    <View role="list" aria-label={t('legend.label')} style={styles.legend}>
+      {legend.map(({ label, color }) => (
+        <View key={color} role="listitem" style={styles.entry}>
+          <View
+            style={[
+              styles.swatch,
+              {
+                backgroundColor: applyOpacity(palette[color], FAN_SWATCH_OPACITY),
+                borderColor: palette[color],
+              },
+            ]}
+          />
+          <AppText
+            variant="smallLabel"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Room for two lines, so that the fan keeps its position when the legend changes.
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 12,
+    rowGap: 4,
+    minHeight: 48,
+    paddingBottom: 4,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,43 @@
+import { getSiblingKind } from '@/domain/analysis/person/findSiblings';
+import { getKinshipAtDistances } from '@/domain/analysis/relationship/kinship';
+import type { ChartNode, ChartRelation } from '@/domain/layout/Chart';
+import type { Person } from '@/domain/model/records';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { formatKinship } from '@/i18n/format/formatRelationship';
+import { formatPersonName } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
+
+/** Returns what a screen reader says, such as "Thomas Ashby, father, 1875 to 1948". */
+export function formatNodeLabel(node: ChartNode, focusPerson: Person, detail?: string): string {
+  const spokenLifeSpan = formatLifeSpan(node.person)
+    .replace('–', i18n.t('tree:node.spokenRangeSeparator'))
+    .replace(i18n.t('dates:lifeSpan.unknown'), i18n.t('tree:node.spokenUnknownYear'));
+  return [formatPersonName(node.person), formatRelation(node, focusPerson), spokenLifeSpan, detail]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Returns, for example, "grandmother" or "wife of Arthur Ashby". */
+export function formatRelation({ person, relation }: ChartNode, focusPerson: Person): string {
+  if (!relation) return i18n.t('tree:node.focus');
+  const term = formatTerm(relation, person, focusPerson);
+  return relation.relative
+    ? i18n.t('tree:node.relationOf', { relation: term, name: formatPersonName(relation.relative) })
+    : term;
+}
+
+function formatTerm(relation: ChartRelation, person: Person, focusPerson: Person): string {
+  const { kind, pedigree, linkCount } = relation;
+  if (kind === 'spouse') return i18n.t(`relationship:terms.spouse.${person.sex}`);
+  const linkType = kind === 'sibling' ? getSiblingKind(focusPerson, person) : pedigree;
+  const kinship = getKinshipAtDistances(
+    {
+      firstDistance: kind === 'child' ? 0 : linkCount,
+      secondDistance: kind === 'parent' ? 0 : linkCount,
+      pedigree: linkType === 'half' ? 'birth' : linkType,
+      isHalf: linkType === 'half',
+    },
+    person,
+  );
+  return formatKinship(kinship);
+}

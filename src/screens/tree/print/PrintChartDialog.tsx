@@ -1,0 +1,42 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { PrintDialog } from '@/components/print/PrintDialog';
+import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
+import type { FanChart } from '@/domain/layout/fanChart/FanChart';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+
+import type { FanColorMode } from '../fan/createFanLegend';
+import { useSourcedXrefs } from '../fan/useFanLegend';
+import { createFamilyDrawing } from './createFamilyDrawing';
+import { createFanDrawing } from './createFanDrawing';
+
+interface PrintChartDialogProps {
+  readonly tree: FamilyTree;
+  readonly chart: FamilyChart | FanChart;
+  readonly colorMode: FanColorMode;
+  readonly onDismiss: () => void;
+}
+
+/** Prints the chart that the screen shows. */
+export function PrintChartDialog({
+  tree,
+  chart,
+  colorMode,
+  onDismiss,
+}: PrintChartDialogProps): ReactNode {
+  const people = useMemo(() => chart.nodes.map((node) => node.person), [chart]);
+  const showsSources = chart.kind === 'fan' && colorMode === 'sources';
+  const sourcedXrefs = useSourcedXrefs(tree, showsSources ? chart : null);
+  return (
+    <PrintDialog
+      tree={tree}
+      people={people}
+      createDrawing={(privacy) =>
+        chart.kind === 'family'
+          ? createFamilyDrawing(chart, privacy)
+          : createFanDrawing(chart, colorMode, sourcedXrefs, privacy)
+      }
+      onDismiss={onDismiss}
+    />
+  );
+}
