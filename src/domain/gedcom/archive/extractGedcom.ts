@@ -1,4 +1,5 @@
-import { isArchive, listArchiveEntries, type ArchiveEntry } from './listArchiveEntries';
+import { isArchive, listArchiveEntries } from './listArchiveEntries';
+import type { ArchiveEntry } from './readDirectoryHeader';
 import { readArchiveEntry } from './readArchiveEntry';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { assertFileSize, GedcomError } from '../GedcomError';

@@ -1,0 +1,96 @@
+import { findDateProblem } from '../../gedcom/date/findDateProblem';
+import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { Family, GedEvent, Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { defineTreeIndex } from '../../task/TreeIndex';
+import { appendToGroup } from '../appendToGroup';
+import { forEachEvent } from '../forEachEvent';
+import { findAncestorCycles } from './findAncestorCycles';
+import { forEachDanglingPointer } from './forEachDanglingPointer';
+
+/** Most serious first. */
+const FILE_PROBLEM_KINDS = [
+  'missingTrailer',
+  'ancestorCycle',
+  'missingRecord',
+  'duplicateXref',
+  'extraPartner',
+  'danglingPointer',
+  'invalidDate',
+  'unreadableDate',
+] as const;
+
+export type FileProblemKind = (typeof FILE_PROBLEM_KINDS)[number];
+
+export interface FileProblem {
+  /** The person whose record holds the problem, or the first member of the family that does. */
+  readonly person: Person;
+  /** Set for a problem with a date. */
+  readonly event: GedEvent | null;
+}
+
+export interface FileProblemGroup {
+  readonly kind: FileProblemKind;
+  readonly totalCount: number;
+  /** The first `MAX_WARNINGS_PER_KIND` problems that concern a person. */
+  readonly problems: readonly FileProblem[];
+}
+
+/** The parser's warnings, and the problems that take too long to find while a file opens. */
+export const fileProblemIndex = defineTreeIndex(findFileProblems);
+
+function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
+  const totalCounts = {
+    ...tree.warningCounts,
+    ancestorCycle: 0,
+    danglingPointer: 0,
+    invalidDate: 0,
+    unreadableDate: 0,
+  };
+  const problemsByKind = new Map<FileProblemKind, FileProblem[]>();
+
+  function storeProblem(
+    kind: FileProblemKind,
+    record: Person | Family | null,
+    event: GedEvent | null = null,
+  ): void {
+    const person = record?.kind === 'family' ? getFirstMember(record) : record;
+    const isFull = problemsByKind.get(kind)?.length === MAX_WARNINGS_PER_KIND;
+    if (person && !isFull) appendToGroup(problemsByKind, kind, { person, event });
+  }
+
+  function addProblem(
+    kind: FileProblemKind,
+    record: Person | Family | null,
+    event?: GedEvent,
+  ): void {
+    totalCounts[kind] += 1;
+    storeProblem(kind, record, event);
+  }
+
+  function checkDate(event: GedEvent): void {
+    const dateProblem = event.date && findDateProblem(event.date);
+    if (dateProblem) addProblem(`${dateProblem}Date`, event.owner, event);
+  }
+
+  for (const { kind, record } of tree.warnings) storeProblem(kind, record);
+  const cycleMembers = yield* scaleProgress(findAncestorCycles(tree.people), 0, 0.2);
+  const listing = forEachInBatches(cycleMembers, (person) => addProblem('ancestorCycle', person));
+  yield* scaleProgress(listing, 0.2, 0.2);
+  const pointerCheck = forEachDanglingPointer(tree, (record) =>
+    addProblem('danglingPointer', record),
+  );
+  yield* scaleProgress(pointerCheck, 0.2, 0.6);
+  yield* scaleProgress(forEachEvent(tree, checkDate), 0.6, 1);
+
+  return FILE_PROBLEM_KINDS.filter((kind) => totalCounts[kind] > 0).map((kind) => ({
+    kind,
+    totalCount: totalCounts[kind],
+    problems: problemsByKind.get(kind) ?? [],
+  }));
+}
+
+function getFirstMember(family: Family): Person | null {
+  return family.husband ?? family.wife ?? family.childLinks[0]?.child ?? null;
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CardSegment } from '@/components/Card';
+import { PersonRow } from '@/components/PersonRow';
+import { RequireFile } from '@/components/RequireFile';
+import { Screen } from '@/components/Screen';
+import { VirtualList } from '@/components/VirtualList';
+import {
+  fileProblemIndex,
+  type FileProblem,
+  type FileProblemKind,
+} from '@/domain/analysis/fileProblems/fileProblemIndex';
+import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { useTreeIndex } from '@/hooks/useTreeIndex';
+import { formatEventType } from '@/i18n/format/formatEvent';
+import type { OpenFile } from '@/stores/OpenFile';
+import { CARD_PADDING } from '@/theme/metrics';
+
+import { buildProblemRows, type ProblemRow } from './buildProblemRows';
+import { FileSummary } from './FileSummary';
+import { OriginSection } from './OriginSection';
+import { ProblemCheckStatus } from './ProblemCheckStatus';
+import { ProblemGroupHeader } from './ProblemGroupHeader';
+
+export function FileDetailsScreen(): ReactNode {
+  const { t } = useTranslation('fileDetails');
+  return (
+    <Screen title={t('title')}>
+      <RequireFile>{(openFile) => <FileDetails openFile={openFile} />}</RequireFile>
+    </Screen>
+  );
+}
+
+function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
+  const { t } = useTranslation('fileDetails');
+  const check = useTreeIndex(fileProblemIndex, openFile.tree);
+  const [expandedKind, setExpandedKind] = useState<FileProblemKind | null>(null);
+  const rows = check.status === 'done' ? buildProblemRows(check.result, expandedKind) : [];
+
+  function renderRowContent(row: ProblemRow): ReactNode {
+    if (row.type === 'problem') return <ProblemPersonRow problem={row.problem} />;
+    if (row.type === 'unlisted') {
+      return (
+        <AppText variant="caption" style={styles.unlisted}>
+          {t('problems.unlisted', { count: row.count })}
+        </AppText>
+      );
+    }
+    const isExpanded = row.group.kind === expandedKind;
+    return (
+      <ProblemGroupHeader
+        group={row.group}
+        isExpanded={isExpanded}
+        onPress={() => setExpandedKind(isExpanded ? null : row.group.kind)}
+      />
+    );
+  }
+
+  return (
+    <VirtualList
+      data={rows}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <FileSummary openFile={openFile} />
+          <OriginSection tree={openFile.tree} />
+          <ProblemCheckStatus check={check} />
+        </View>
+      }
+      renderItem={({ item: row, index }) => (
+        <CardSegment
+          isFirst={row.type === 'group'}
+          isLast={(rows[index + 1]?.type ?? 'group') === 'group'}
+          style={row.type === 'group' && styles.group}
+        >
+          {renderRowContent(row)}
+        </CardSegment>
+      )}
+    />
+  );
+}
+
+function ProblemPersonRow({ problem }: { readonly problem: FileProblem }): ReactNode {
+  const { t } = useTranslation('fileDetails');
+  const openPerson = useOpenPerson();
+  const { person, event } = problem;
+  const subtitle = event?.date
+    ? t('problems.eventDate', { event: formatEventType(event), date: event.date.raw })
+    : undefined;
+  return <PersonRow person={person} subtitle={subtitle} onPress={() => openPerson(person)} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 20, paddingTop: 4 },
+  group: { marginTop: 8 },
+  unlisted: { padding: CARD_PADDING },
+});

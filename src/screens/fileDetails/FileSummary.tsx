@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { formatNumber, joinDetails } from '@/i18n/format/formatText';
+import type { OpenFile } from '@/stores/OpenFile';
+
+const SIZE_UNIT_FACTOR = 1024;
+
+export function FileSummary({ openFile }: { readonly openFile: OpenFile }): ReactNode {
+  const { t } = useTranslation('fileDetails');
+  const { fileName, tree } = openFile;
+  const byteCount = tree.chunks.reduce((total, chunk) => total + chunk.length, 0);
+  const kilobyteCount = Math.ceil(byteCount / SIZE_UNIT_FACTOR);
+  const size =
+    kilobyteCount < SIZE_UNIT_FACTOR
+      ? t('kilobytes', { value: kilobyteCount })
+      : t('megabytes', { value: kilobyteCount / SIZE_UNIT_FACTOR });
+  const counts = [
+    { label: t('counts.people'), value: formatNumber(tree.people.length) },
+    { label: t('counts.families'), value: formatNumber(tree.families.length) },
+    { label: t('counts.events'), value: formatNumber(tree.eventCount) },
+  ];
+  return (
+    <>
+      <View style={styles.header}>
+        <IconTile icon="document-text-outline" size={72} isRound />
+        <AppText
+          variant="title"
+          role="heading"
+          align="center"
+          numberOfLines={4}
+          style={styles.fileName}
+        >
+          {fileName}
+        </AppText>
+        <Badge label={joinDetails([t('format', { version: tree.version }), size])} />
+      </View>
+      <View style={styles.counts}>
+        {counts.map((count) => (
+          <Card
+            key={count.label}
+            accessible
+            role="group"
+            aria-label={t('counts.label', count)}
+            style={styles.count}
+          >
+            <AppText variant="heading">{count.value}</AppText>
+            <AppText variant="caption">{count.label}</AppText>
+          </Card>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: 8 },
+  fileName: { alignSelf: 'stretch' },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  count: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: '30%',
+    paddingHorizontal: 4,
+    paddingVertical: 12,
+  },
+});

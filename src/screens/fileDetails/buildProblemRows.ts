@@ -1,0 +1,28 @@
+import type {
+  FileProblem,
+  FileProblemGroup,
+  FileProblemKind,
+} from '@/domain/analysis/fileProblems/fileProblemIndex';
+
+export type ProblemRow =
+  | { readonly type: 'group'; readonly group: FileProblemGroup }
+  | { readonly type: 'problem'; readonly problem: FileProblem }
+  | { readonly type: 'unlisted'; readonly count: number };
+
+/** Returns one row for each group, and after the group of `expandedKind` its problems. */
+export function buildProblemRows(
+  groups: readonly FileProblemGroup[],
+  expandedKind: FileProblemKind | null,
+): ProblemRow[] {
+  const rows: ProblemRow[] = [];
+  for (const group of groups) {
+    rows.push({ type: 'group', group });
+    if (group.kind !== expandedKind) continue;
+    const { problems, totalCount } = group;
+    for (const problem of problems) rows.push({ type: 'problem', problem });
+    if (problems.length > 0 && problems.length < totalCount) {
+      rows.push({ type: 'unlisted', count: totalCount - problems.length });
+    }
+  }
+  return rows;
+}
