@@ -5,9 +5,7 @@ import {
   findRelationships,
   getClosestRelationship,
 } from '@/domain/analysis/relationship/findRelationships';
-import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 import type { Person } from '@/domain/model/records';
-import type { ChunkedTask } from '@/domain/task/ChunkedTask';
 import { formatPossessedRelationship } from '@/i18n/format/formatRelationship';
 
 import { useAppNavigation } from './useAppNavigation';
@@ -34,12 +32,14 @@ export function useHomeRelationshipResult(person: Person | null): HomeRelationsh
   const navigation = useAppNavigation();
   const homePerson = useHomePerson();
   const search = useChunkedTask(
-    useCallback(() => findClosestRelationship(homePerson, person), [homePerson, person]),
+    useCallback(() => findRelationships(homePerson, person), [homePerson, person]),
   );
   if (!homePerson || !person || search.status !== 'done') return null;
 
+  const relationship = getClosestRelationship(search.result);
   const isHomePerson = person === homePerson;
-  function formatLabel(relationship: Relationship | null): string {
+
+  function formatLabel(): string {
     if (!relationship) return t('unrelated');
     if (isHomePerson) return t('you');
     return t('yourRelative', { relationship: formatPossessedRelationship(relationship) });
@@ -47,16 +47,8 @@ export function useHomeRelationshipResult(person: Person | null): HomeRelationsh
 
   const secondXref = isHomePerson ? undefined : person.xref;
   return {
-    label: formatLabel(search.result),
-    isRelated: search.result !== null,
+    label: formatLabel(),
+    isRelated: relationship !== null,
     openPath: () => navigation.push('Relationship', { firstXref: homePerson.xref, secondXref }),
   };
-}
-
-function* findClosestRelationship(
-  homePerson: Person | null,
-  person: Person | null,
-): ChunkedTask<Relationship | null> {
-  if (!homePerson || !person) return null;
-  return getClosestRelationship(yield* findRelationships(homePerson, person));
 }

@@ -41,3 +41,13 @@ export function combinePedigrees(members: readonly LineMember[]): Pedigree {
   const pedigrees = members.map((member) => member.pedigree);
   return PEDIGREES_WEAKEST_FIRST.find((pedigree) => pedigrees.includes(pedigree)) ?? 'birth';
 }
+
+export function isBloodRelationship({ first, second }: Relationship): boolean {
+  const pedigree = combinePedigrees([...first.line, ...second.line]);
+  return pedigree === 'birth' && !first.spouse && !second.spouse;
+}
+
+/** Whether one line starts at the common ancestor, as for a grandparent or a son-in-law. */
+export function isLineal({ first, second }: Relationship): boolean {
+  return first.line.length === 0 || second.line.length === 0;
+}

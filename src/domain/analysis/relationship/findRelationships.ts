@@ -16,8 +16,18 @@ export interface RelationshipResult extends BloodSearchResult {
   readonly nonBloodRelationship: Relationship | null;
 }
 
+const EMPTY_RESULT: RelationshipResult = {
+  bloodRelationships: [],
+  nonBloodRelationship: null,
+  hasReachedGenerationLimit: false,
+};
+
 /** Finds what `second` is to `first`. The same person twice is related at distances 0 and 0. */
-export function* findRelationships(first: Person, second: Person): ChunkedTask<RelationshipResult> {
+export function* findRelationships(
+  first: Person | null,
+  second: Person | null,
+): ChunkedTask<RelationshipResult> {
+  if (!first || !second) return EMPTY_RESULT;
   // Searching in file order makes both directions choose the same path among equally short ones.
   if (first.index > second.index) return reverseResult(yield* findRelationships(second, first));
 

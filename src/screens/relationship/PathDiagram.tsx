@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
+import { Section } from '@/components/Section';
+import {
+  isBloodRelationship,
+  isLineal,
+  type Relationship,
+} from '@/domain/analysis/relationship/Relationship';
+import { createRoundedPath } from '@/domain/layout/createRoundedPath';
+import { enclosePoints, expandBounds, getSize } from '@/domain/layout/geometry';
+import {
+  layOutRelationshipPath,
+  PATH_NODE_HEIGHT,
+} from '@/domain/layout/relationshipPath/layOutRelationshipPath';
+import type { PathLink } from '@/domain/layout/relationshipPath/RelationshipPath';
+import { getLinkStyle } from '@/theme/chartStyles';
+import { SCREEN_MARGIN } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+import { PathNodeView } from './PathNodeView';
+
+const MAX_DIAGRAM_WIDTH = 480;
+const STROKE_MARGIN = 2;
+
+interface PathDiagramProps {
+  readonly relationship: Relationship;
+}
+
+export function PathDiagram({ relationship }: PathDiagramProps): ReactNode {
+  const { t } = useTranslation('relationship');
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width, height, nodes, links } = layOutRelationshipPath(
+    relationship,
+    Math.min(windowWidth - 2 * SCREEN_MARGIN, MAX_DIAGRAM_WIDTH),
+    PATH_NODE_HEIGHT * Math.max(fontScale, 1),
+  );
+
+  function formatTitle(): string {
+    if (!isBloodRelationship(relationship)) return t('path.connection');
+    if (isLineal(relationship)) return t('path.directLine');
+    return t('path.commonAncestors', { count: relationship.commonAncestors.length });
+  }
+
+  return (
+    <Section title={formatTitle()}>
+      <View style={[styles.diagram, { width, height }]}>
+        {links.map((link, index) => (
+          <PathLinkView key={index} link={link} />
+        ))}
+        {nodes.map((node) => (
+          <PathNodeView key={node.person?.xref ?? ''} node={node} />
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+/** Android allocates a bitmap for each `Svg`, so there is a small one for each link. */
+function PathLinkView({ link }: { readonly link: PathLink }): ReactNode {
+  const palette = usePalette();
+  const bounds = expandBounds(enclosePoints(link.points), STROKE_MARGIN);
+  const { left, top } = bounds;
+  const { width, height } = getSize(bounds);
+  return (
+    <Svg
+      aria-hidden
+      width={width}
+      height={height}
+      viewBox={`${left} ${top} ${width} ${height}`}
+      style={[styles.link, { left, top }]}
+    >
+      <Path d={createRoundedPath(link.points)} {...getLinkStyle(link.kind, palette)} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  diagram: { alignSelf: 'center', marginTop: 4 },
+  link: { position: 'absolute' },
+});

@@ -1,0 +1,90 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { getSize } from '@/domain/layout/geometry';
+import type { PathNode } from '@/domain/layout/relationshipPath/RelationshipPath';
+import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { formatRelationshipLabel } from '@/i18n/format/formatRelationship';
+import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { applyOpacity, SEX_COLOR_ROLES } from '@/theme/colors';
+import { CARD_RADIUS } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+const TOP_TINT_OPACITY = 0.24;
+const BOTTOM_TINT_OPACITY = 0.07;
+const RING_OFFSET = 3;
+
+interface PathNodeViewProps {
+  readonly node: PathNode;
+}
+
+export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
+  const { t } = useTranslation('relationship');
+  const palette = usePalette();
+  const openPerson = useOpenPerson();
+  const { person, relationship, isEndpoint, bounds } = node;
+  const frame = { left: bounds.left, top: bounds.top, ...getSize(bounds) };
+
+  if (!person) {
+    return (
+      <View style={[styles.node, frame]}>
+        <View style={[styles.content, styles.unrecorded, { borderColor: palette.outline }]}>
+          <AppText variant="caption" align="center">
+            {t('path.unrecordedParents')}
+          </AppText>
+        </View>
+      </View>
+    );
+  }
+
+  const color = palette[SEX_COLOR_ROLES[person.sex]];
+  const name = formatPersonName(person);
+  const caption = relationship ? formatRelationshipLabel(relationship) : formatLifeSpan(person);
+  return (
+    <Touchable
+      aria-label={joinDetails([name, caption])}
+      onPress={() => openPerson(person)}
+      style={[styles.node, frame]}
+    >
+      {isEndpoint && <View style={[styles.ring, { borderColor: palette.primary }]} />}
+      <LinearGradient
+        colors={[applyOpacity(color, TOP_TINT_OPACITY), applyOpacity(color, BOTTOM_TINT_OPACITY)]}
+        style={[styles.content, { borderColor: color }]}
+      >
+        <AppText variant="label" align="center" numberOfLines={2} style={styles.name}>
+          {name}
+        </AppText>
+        {caption !== '' && (
+          <AppText align="center" numberOfLines={2} style={styles.caption}>
+            {caption}
+          </AppText>
+        )}
+      </LinearGradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  node: { position: 'absolute', borderRadius: CARD_RADIUS },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderRadius: CARD_RADIUS,
+  },
+  unrecorded: { borderStyle: 'dashed' },
+  ring: {
+    position: 'absolute',
+    inset: -RING_OFFSET,
+    borderWidth: 2,
+    borderRadius: CARD_RADIUS + RING_OFFSET,
+  },
+  name: { lineHeight: 17 },
+  caption: { marginTop: 2, fontSize: 12, lineHeight: 14 },
+});
