@@ -7,6 +7,12 @@ const MIN_NAME_SIMILARITY = 0.88;
 const MAX_NAME_LENGTH = 255;
 const SPACE_AND_PUNCTUATION = /[\s!-/:-@[-`{-~]+/g;
 
+const MASK_COUNT = 8;
+/** The number of set bits in each 11-bit value. */
+const BIT_COUNTS = [0];
+for (let value = 1; value <= 0x7ff; value++)
+  BIT_COUNTS.push((BIT_COUNTS[value >> 1] ?? 0) + (value & 1));
+
 const ROUNDING_TOLERANCE = 1e-9;
 const MIN_MATCH_SHARE_WITH_PREFIX = computeMinMatchShare(MAX_PREFIX_LENGTH);
 const MIN_MATCH_SHARE_WITHOUT_PREFIX = computeMinMatchShare(0);
@@ -16,10 +22,8 @@ export interface ComparableName {
   readonly text: string;
   readonly length: number;
   readonly initialCode: number;
-  /** Bit `code % 32` is set for each character code in `text`. */
-  readonly characterMask: number;
-  /** The bits of `characterMask` that two or more characters set. */
-  readonly repeatMask: number;
+  /** Mask `n` has bit `code % 32` set when `text` has more than `n` characters with such a code. */
+  readonly occurrenceMasks: readonly number[];
 }
 
 export function normalizeName(name: string): string {
@@ -28,14 +32,14 @@ export function normalizeName(name: string): string {
 
 export function createComparableName(name: string): ComparableName {
   const text = normalizeName(name);
-  let characterMask = 0;
-  let repeatMask = 0;
+  const occurrenceMasks: number[] = [];
   for (let index = 0; index < text.length; index++) {
     const bit = 1 << (text.charCodeAt(index) % 32);
-    repeatMask |= characterMask & bit;
-    characterMask |= bit;
+    let maskIndex = 0;
+    while ((occurrenceMasks[maskIndex] ?? 0) & bit) maskIndex++;
+    occurrenceMasks[maskIndex] = (occurrenceMasks[maskIndex] ?? 0) | bit;
   }
-  return { text, length: text.length, initialCode: text.charCodeAt(0), characterMask, repeatMask };
+  return { text, length: text.length, initialCode: text.charCodeAt(0), occurrenceMasks };
 }
 
 /**
@@ -52,10 +56,13 @@ export function matchNames(first: ComparableName, second: ComparableName): numbe
   const minMatchCount = (minMatchShare * first.length * second.length) / totalLength;
   const maxUnmatchedCount = totalLength - 2 * minMatchCount;
 
-  const unmatchedCount = countBits(first.characterMask ^ second.characterMask);
-  if (unmatchedCount > maxUnmatchedCount) return null;
-  if (unmatchedCount + countBits(first.repeatMask ^ second.repeatMask) > maxUnmatchedCount)
-    return null;
+  let unmatchedCount = 0;
+  for (let maskIndex = 0; maskIndex < MASK_COUNT; maskIndex++) {
+    unmatchedCount += countBits(
+      (first.occurrenceMasks[maskIndex] ?? 0) ^ (second.occurrenceMasks[maskIndex] ?? 0),
+    );
+    if (unmatchedCount > maxUnmatchedCount) return null;
+  }
 
   const similarity = computeJaroWinkler(first.text, second.text);
   return similarity >= MIN_NAME_SIMILARITY ? similarity : null;
@@ -72,7 +79,9 @@ function computeMinMatchShare(prefixLength: number): number {
 }
 
 function countBits(mask: number): number {
-  let bitCount = 0;
-  for (let rest = mask; rest !== 0; rest &= rest - 1) bitCount++;
-  return bitCount;
+  return (
+    (BIT_COUNTS[mask & 0x7ff] ?? 0) +
+    (BIT_COUNTS[(mask >>> 11) & 0x7ff] ?? 0) +
+    (BIT_COUNTS[mask >>> 22] ?? 0)
+  );
 }

@@ -34,7 +34,7 @@ export interface DuplicatePair {
   readonly nameSimilarity: number;
   /** A positive integer: the similarity in percent plus points for `evidence`. */
   readonly score: number;
-  /** Strongest first. */
+  /** In the order in which the reason for the rank names it. */
   readonly evidence: readonly Evidence[];
   /** Set for an unlikely pair. */
   readonly contradiction: Contradiction | null;

@@ -31,17 +31,6 @@ const OTHER_DAY_PENALTY = 10;
 const MAX_RARE_NAME_FREQUENCY = 2;
 const MAX_ERA_YEAR_DIFFERENCE = 150;
 
-const BIRTH_EVIDENCE: Partial<Record<DateAgreement, Evidence>> = {
-  sameDay: 'birthDate',
-  sameYear: 'birthYear',
-  close: 'closeBirthYear',
-};
-const DEATH_EVIDENCE: Partial<Record<DateAgreement, Evidence>> = {
-  sameDay: 'deathDate',
-  sameYear: 'deathYear',
-  close: 'closeDeathYear',
-};
-
 interface Comparison {
   readonly first: PersonProfile;
   readonly second: PersonProfile;
@@ -84,17 +73,21 @@ function collectEvidence(
   { first, second, birth, death, father, mother }: Comparison,
   { nameSimilarity, nameFrequency }: GroupMatch,
 ): Evidence[] {
-  const evidence = [BIRTH_EVIDENCE[birth], DEATH_EVIDENCE[death]].filter(
-    (kind) => kind !== undefined,
-  );
+  const evidence: Evidence[] = [];
+  if (birth === 'sameDay') evidence.push('birthDate');
+  if (death === 'sameDay') evidence.push('deathDate');
+  if (haveSameRelative(first.spouses, second.spouses)) evidence.push('spouse');
+  if (death === 'sameYear') evidence.push('deathYear');
+  if (birth === 'sameYear') evidence.push('birthYear');
   if (father === 'same' || mother === 'same')
     evidence.push(father === mother ? 'parents' : 'parent');
-  if (haveSameRelative(first.spouses, second.spouses)) evidence.push('spouse');
   if (haveSameRelative(first.children, second.children)) evidence.push('child');
   if (first.birthPlace && first.birthPlace === second.birthPlace) evidence.push('birthPlace');
   if (first.deathPlace && first.deathPlace === second.deathPlace) evidence.push('deathPlace');
   if (nameSimilarity === 1 && nameFrequency <= MAX_RARE_NAME_FREQUENCY) evidence.push('rareName');
-  return evidence.sort((left, right) => EVIDENCE_POINTS[right] - EVIDENCE_POINTS[left]);
+  if (birth === 'close') evidence.push('closeBirthYear');
+  if (death === 'close') evidence.push('closeDeathYear');
+  return evidence;
 }
 
 function findContradiction({

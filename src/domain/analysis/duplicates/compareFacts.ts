@@ -41,9 +41,12 @@ export function haveSameRelative(
   first: readonly RelativeProfile[],
   second: readonly RelativeProfile[],
 ): boolean {
-  return first.some((relative) =>
-    second.some((other) => compareRelatives(relative, other) === 'same'),
-  );
+  for (const relative of first) {
+    for (const other of second) {
+      if (compareRelatives(relative, other) === 'same') return true;
+    }
+  }
+  return false;
 }
 
 /** "John" and "John William" neither confirm nor contradict each other. */

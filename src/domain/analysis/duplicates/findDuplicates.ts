@@ -9,17 +9,17 @@ import { createProfileReader } from './PersonProfile';
 
 export const MAX_LISTED_PAIR_COUNT = 2000;
 
-interface ScanOptions {
+export interface ScanOptions {
   /** The number of best pairs to retain. */
   readonly maxPairCount?: number;
-  /** Called whenever candidates were added. `getResult` takes time in proportion to `maxPairCount`. */
-  readonly onPairsFound?: (getResult: () => DuplicateResult) => void;
+  /** Called after each step once there are pairs. `getResult` copies all the retained pairs. */
+  readonly onPartialResult?: (getResult: () => DuplicateResult) => void;
 }
 
 /** Finds the pairs of people who satisfy the candidate rule, and ranks them by evidence. */
 export function* findDuplicates(
   tree: FamilyTree,
-  { maxPairCount = MAX_LISTED_PAIR_COUNT, onPairsFound }: ScanOptions = {},
+  { maxPairCount = MAX_LISTED_PAIR_COUNT, onPartialResult }: ScanOptions = {},
 ): ChunkedTask<DuplicateResult> {
   const getProfile = createProfileReader();
   const ranking = createPairRanking(maxPairCount);
@@ -37,11 +37,13 @@ export function* findDuplicates(
       const pair = assessPair(getProfile(first), getProfile(second), match);
       if (pair.contradiction) unlikelyCount++;
       ranking.addPair(pair);
-      onPairsFound?.(getResult);
     });
   }
 
-  yield* forEachGroupMatch(tree.people, rankPairs);
+  for (const progress of forEachGroupMatch(tree.people, rankPairs)) {
+    if (totalCount > 0) onPartialResult?.(getResult);
+    yield progress;
+  }
   return getResult();
 }
 

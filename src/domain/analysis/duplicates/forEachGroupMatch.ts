@@ -1,10 +1,11 @@
-import type { Person } from '../../model/records';
+import type { Person, Sex } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { buildBlock, partitionBySurnameInitial, type Block, type PersonGroup } from './blocks';
 import { matchNames } from './ComparableName';
 
 const MAX_BIRTH_YEAR_DIFFERENCE = 2;
 const COMPARISON_BATCH_SIZE = 400;
+const CONFLICTING_SEXES: Readonly<Record<Sex, Sex | null>> = { M: 'F', F: 'M', U: null };
 
 /** Two groups, or one group twice, all of whose pairs of people satisfy the candidate rule. */
 export interface GroupMatch {
@@ -36,58 +37,55 @@ export function* forEachGroupMatch(
   yield* scaleProgress(runInSequence(undatedScans), 0.25, 1);
 }
 
-function* scanDatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<void> {
-  const groups = block.groupsByYear;
-  let endIndex = 0;
-  for (const [index, group] of groups.entries()) {
-    const lastYear = group.birthYear + MAX_BIRTH_YEAR_DIFFERENCE;
-    while ((groups[endIndex]?.birthYear ?? Infinity) <= lastYear) endIndex++;
-    const task = compareGroup(block, group, groups.slice(index, endIndex), visitMatch);
-    yield* scaleProgress(task, index / groups.length, (index + 1) / groups.length);
-  }
+function scanDatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<void> {
+  return scanGroups(block, block.groupsByYear, block.groupsByYear.length, visitMatch);
 }
 
-function* scanUndatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<void> {
+function scanUndatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<void> {
   const { undatedGroups, datedGroups } = block;
-  const groups = undatedGroups.concat(datedGroups);
-  for (const [index, group] of undatedGroups.entries()) {
-    const task = compareGroup(block, group, groups.slice(index), visitMatch);
-    yield* scaleProgress(task, index / undatedGroups.length, (index + 1) / undatedGroups.length);
-  }
+  return scanGroups(block, undatedGroups.concat(datedGroups), undatedGroups.length, visitMatch);
 }
 
-function* compareGroup(
+/** Compares each of the first `groupCount` groups with the later ones in its birth-year window. */
+function* scanGroups(
   block: Block,
-  group: PersonGroup,
-  others: readonly PersonGroup[],
+  groups: readonly PersonGroup[],
+  groupCount: number,
   visitMatch: MatchVisitor,
 ): ChunkedTask<void> {
-  for (let startIndex = 0; startIndex < others.length; startIndex += COMPARISON_BATCH_SIZE) {
-    const progress = startIndex / others.length;
-    for (const match of findMatchesInBatch(block, group, others, startIndex)) {
-      yield* scaleProgress(visitMatch(match), progress, progress);
-    }
-    yield progress;
+  let windowEndIndex = 0;
+  for (const [index, group] of groups.slice(0, groupCount).entries()) {
+    const lastYear = group.birthYear + MAX_BIRTH_YEAR_DIFFERENCE;
+    while ((groups[windowEndIndex]?.birthYear ?? Infinity) <= lastYear) windowEndIndex++;
+    const progress = index / groupCount;
+    let startIndex = group.people.length > 1 ? index : index + 1;
+    do {
+      const endIndex = Math.min(startIndex + COMPARISON_BATCH_SIZE, windowEndIndex);
+      for (const match of findMatches(block, group, groups, startIndex, endIndex)) {
+        yield* scaleProgress(visitMatch(match), progress, progress);
+      }
+      yield progress;
+      startIndex = endIndex;
+    } while (startIndex < windowEndIndex);
   }
 }
 
-function findMatchesInBatch(
+function findMatches(
   { nameFrequencies }: Block,
   first: PersonGroup,
-  others: readonly PersonGroup[],
+  groups: readonly PersonGroup[],
   startIndex: number,
+  endIndex: number,
 ): GroupMatch[] {
   const matches: GroupMatch[] = [];
-  const { name, sex } = first;
-  const endIndex = startIndex + COMPARISON_BATCH_SIZE;
+  const conflictingSex = CONFLICTING_SEXES[first.sex];
   for (let index = startIndex; index < endIndex; index++) {
-    const second = others[index];
-    if (!second) break;
-    if (sex !== second.sex && sex !== 'U' && second.sex !== 'U') continue;
-    const nameSimilarity = matchNames(name, second.name);
+    const second = groups[index];
+    if (!second || second.sex === conflictingSex) continue;
+    const nameSimilarity = matchNames(first.name, second.name);
     if (nameSimilarity === null) continue;
     const nameFrequency = Math.max(
-      nameFrequencies.get(name.text) ?? 0,
+      nameFrequencies.get(first.name.text) ?? 0,
       nameFrequencies.get(second.name.text) ?? 0,
     );
     matches.push({ first, second, nameSimilarity, nameFrequency });

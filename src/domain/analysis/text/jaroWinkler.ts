@@ -20,7 +20,7 @@ function measureCommonPrefix(first: string, second: string): number {
 
 function computeJaro(first: string, second: string): number {
   const maxOffset = Math.max(Math.floor(Math.max(first.length, second.length) / 2) - 1, 0);
-  const isMatchedInSecond = new Array<boolean>(second.length);
+  const isMatchedInSecond = new Uint8Array(second.length);
   const matchedCharacters: string[] = [];
   for (let firstIndex = 0; firstIndex < first.length; firstIndex++) {
     const character = first.charAt(firstIndex);
@@ -29,7 +29,7 @@ function computeJaro(first: string, second: string): number {
       secondIndex = second.indexOf(character, secondIndex + 1);
     }
     if (secondIndex !== -1 && secondIndex <= firstIndex + maxOffset) {
-      isMatchedInSecond[secondIndex] = true;
+      isMatchedInSecond[secondIndex] = 1;
       matchedCharacters.push(character);
     }
   }
