@@ -35,6 +35,10 @@ export function hasYear(date: GedDate | null): date is DateWithYear {
   return date !== null && date.year !== null;
 }
 
+export function hasGregorianMonths(calendar: Calendar): calendar is 'gregorian' | 'julian' {
+  return calendar === 'gregorian' || calendar === 'julian';
+}
+
 /** Orders dates by `sortKey`, with undated values last. */
 export function compareDates(first: GedDate | null, second: GedDate | null): number {
   if (hasYear(first) && hasYear(second)) return first.sortKey - second.sortKey;

@@ -1,6 +1,7 @@
 import {
   countYearsBetweenKeys,
   createDateKey,
+  hasGregorianMonths,
   hasYear,
   type DateWithYear,
   type GedDate,
@@ -54,12 +55,11 @@ export function computeMaximumAgeYears(
 
 /** A Hebrew or French Republican year or month is a range in the Gregorian calendar. */
 function isUnqualified({ qualifier, calendar, day }: GedDate): boolean {
-  if (qualifier !== 'exact') return false;
-  return calendar === 'gregorian' || calendar === 'julian' || day !== null;
+  return qualifier === 'exact' && (day !== null || hasGregorianMonths(calendar));
 }
 
 function countYearsAtCoarserPrecision(start: DateWithYear, end: DateWithYear): number {
-  if (start.day !== null && end.day !== null && start.calendar !== end.calendar) {
+  if (start.day !== null && end.day !== null) {
     return countYearsBetweenKeys(start.sortKey, end.sortKey);
   }
   return countYearsBetweenKeys(createTruncatedKey(start, end), createTruncatedKey(end, start));

@@ -6,7 +6,12 @@ import {
   type DateExpression,
 } from '@/domain/gedcom/date/readDateExpression';
 import type { WrittenDate } from '@/domain/gedcom/date/WrittenDate';
-import { hasYear, type DateWithYear, type GedDate } from '@/domain/model/GedDate';
+import {
+  hasGregorianMonths,
+  hasYear,
+  type DateWithYear,
+  type GedDate,
+} from '@/domain/model/GedDate';
 
 import { i18n } from '../i18n';
 
@@ -20,7 +25,7 @@ type DayAndMonth = Pick<GedDate, 'month' | 'day'>;
 export function formatDate(date: GedDate | null): string {
   if (date === null) return '';
   const { dateText, phrase } = splitDatePhrase(date.raw);
-  const expression = readDateExpression(dateText);
+  const expression = readDateExpression(date.raw);
   const text =
     expression !== null && isFullyUnderstood(date, expression)
       ? formatExpression(expression)
@@ -65,7 +70,7 @@ export function formatDayAndMonth(
 
 /** `latestKey` does not give this year: the Julian year 1750 ends in the Gregorian year 1751. */
 function readLastYear({ raw, year }: DateWithYear): number {
-  const expression = readDateExpression(splitDatePhrase(raw).dateText);
+  const expression = readDateExpression(raw);
   return (expression && convertLastDate(raw, expression).year) ?? year;
 }
 
@@ -89,7 +94,7 @@ function formatExpression({ qualifier, start, end }: DateExpression): string {
 function formatWrittenDate(written: WrittenDate): string {
   const { calendar } = written;
   const year = formatWrittenYear(written);
-  if (calendar === 'gregorian' || calendar === 'julian') {
+  if (hasGregorianMonths(calendar)) {
     const date = joinDateParts(formatDayAndMonth(written), year);
     return calendar === 'julian' ? i18n.t('dates:julian', { date }) : date;
   }

@@ -2,7 +2,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getParentLinks } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { defineTreeIndex, type TreeIndex } from '../../task/TreeIndex';
+import { defineKeyedTreeIndex } from '../../task/TreeIndex';
 import { forEachEvent } from '../forEachEvent';
 import { QUALITY_RULES, type QualityIssue, type QualityRule } from './QualityIssue';
 import {
@@ -31,15 +31,8 @@ export interface QualityReport {
   readonly issueCount: number;
 }
 
-const indexesByTodayKey = new Map<number, TreeIndex<QualityReport>>();
-
 /** Each day has an index of its own, because the rule for future events depends on `todayKey`. */
-export function getQualityIndex(todayKey: number): TreeIndex<QualityReport> {
-  const index =
-    indexesByTodayKey.get(todayKey) ?? defineTreeIndex((tree) => checkQuality(tree, todayKey));
-  indexesByTodayKey.set(todayKey, index);
-  return index;
-}
+export const getQualityIndex = defineKeyedTreeIndex(checkQuality);
 
 export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<QualityReport> {
   const issuesByRule = new Map<QualityRule, QualityIssue[]>(

@@ -1,4 +1,10 @@
-import { createDateKey, splitDateKey, type GedDate } from '../../model/GedDate';
+import {
+  createDateKey,
+  hasGregorianMonths,
+  splitDateKey,
+  type DateWithYear,
+  type GedDate,
+} from '../../model/GedDate';
 import { CALENDAR_SYSTEMS, convertJulianDayToKey, type KnownCalendar } from './calendars';
 import type { DateExpression } from './readDateExpression';
 import { MAX_DAY, type WrittenDate } from './WrittenDate';
@@ -12,9 +18,12 @@ export function convertWrittenDate(raw: string, written: WrittenDate): GedDate {
   const month = written.month !== null && written.month <= system.monthCount ? written.month : null;
   const lastDay = year !== null && month !== null ? system.countDaysInMonth(year, month) : MAX_DAY;
   const day = month !== null && written.day !== null && written.day <= lastDay ? written.day : null;
-  if (year === null) return { ...createUndatedValue(raw), calendar, month, day };
+  if (year === null) {
+    const undatedValue = createUndatedValue(raw);
+    return hasGregorianMonths(calendar) ? { ...undatedValue, calendar, month, day } : undatedValue;
+  }
 
-  const date: GedDate = {
+  const date: DateWithYear = {
     raw,
     qualifier: 'exact',
     calendar,
@@ -53,25 +62,36 @@ export function createUndatedValue(raw: string): GedDate {
 function getSignedYear({ year, era, calendar }: WrittenDate): number | null {
   if (year === null || year === 0) return null;
   if (era !== 'BCE') return year;
-  return calendar === 'gregorian' || calendar === 'julian' ? -year : null;
+  return hasGregorianMonths(calendar) ? -year : null;
 }
 
-function convertToGregorian(date: GedDate, calendar: KnownCalendar, year: number): GedDate {
+/** A Julian date keeps its written year, month and day; only its keys are converted. */
+function convertToGregorian(date: DateWithYear, calendar: KnownCalendar): GedDate {
+  const keys = computeGregorianKeys(date, calendar);
+  if (calendar === 'julian') return { ...date, ...keys };
+  const { year, month, day } = splitDateKey(keys.sortKey);
+  const era = year < 0 ? 'BCE' : 'CE';
+  return { ...date, ...keys, era, year, month: month || null, day: day || null };
+}
+
+function computeGregorianKeys(
+  { year, month, day }: DateWithYear,
+  calendar: KnownCalendar,
+): Pick<GedDate, 'sortKey' | 'earliestKey' | 'latestKey'> {
   const system = CALENDAR_SYSTEMS[calendar];
-  const lastMonth = date.month ?? system.monthCount;
-  const lastDay = date.day ?? system.countDaysInMonth(year, lastMonth);
-  const firstJulianDay = system.convertToJulianDay(year, date.month ?? 1, date.day ?? 1);
+  const firstJulianDay = system.convertToJulianDay(year, month ?? 1, day ?? 1);
+  const earliestKey = convertJulianDayToKey(firstJulianDay);
+  if (day !== null) return { sortKey: earliestKey, earliestKey, latestKey: earliestKey };
+
+  const lastMonth = month ?? system.monthCount;
+  const lastDay = system.countDaysInMonth(year, lastMonth);
   const lastJulianDay = system.convertToJulianDay(year, lastMonth, lastDay);
   // A year or month overlaps two Gregorian ones; its middle day lies in the larger overlap.
   const middleJulianDay = firstJulianDay + Math.floor((lastJulianDay - firstJulianDay) / 2);
   const middle = splitDateKey(convertJulianDayToKey(middleJulianDay));
-  const month = date.month === null ? null : middle.month;
-  const day = date.day === null ? null : middle.day;
-  const keys = {
-    sortKey: createDateKey(middle.year, month ?? 0, day ?? 0),
-    earliestKey: convertJulianDayToKey(firstJulianDay),
+  return {
+    sortKey: createDateKey(middle.year, month === null ? 0 : middle.month, 0),
+    earliestKey,
     latestKey: convertJulianDayToKey(lastJulianDay),
   };
-  if (calendar === 'julian') return { ...date, ...keys };
-  return { ...date, ...keys, era: middle.year < 0 ? 'BCE' : 'CE', year: middle.year, month, day };
 }

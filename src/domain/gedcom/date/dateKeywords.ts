@@ -15,7 +15,7 @@ export type DateKeyword =
   | { readonly kind: 'qualifier'; readonly qualifier: WrittenQualifier }
   | { readonly kind: 'calendar'; readonly calendar: KnownCalendar }
   | { readonly kind: 'era'; readonly era: Era }
-  | { readonly kind: 'and' | 'dash' | 'slash' | 'description' | 'ignored' };
+  | { readonly kind: 'and' | 'dash' | 'slash' | 'description' | 'ignored' | 'unknown' };
 
 /** Spellings separated by vertical bars, and the keyword that they stand for. */
 type KeywordEntry = readonly [spellings: string, keyword: DateKeyword];
@@ -64,6 +64,8 @@ const KEYWORD_ENTRIES: readonly KeywordEntry[] = [
   ['ad|ce', { kind: 'era', era: 'CE' }],
   ['-|–|—', { kind: 'dash' }],
   ['/', { kind: 'slash' }],
+  // Repeated spaces leave empty words.
+  ['', { kind: 'ignored' }],
   // Ordinal suffixes, articles, prepositions and words for "year".
   ['st|nd|rd|th|er|º|the|of|on|in|am|im|den|le|du|an|de|del|el|il|r|г|года', { kind: 'ignored' }],
   // These narrow a date in a way that its bounds do not record.

@@ -1,6 +1,6 @@
 import type { GedDate } from '../../model/GedDate';
 import { convertLastDate, convertWrittenDate } from './convertWrittenDate';
-import { readDateExpression, splitDatePhrase, type DateExpression } from './readDateExpression';
+import { readDateExpression, type DateExpression } from './readDateExpression';
 import type { WrittenDate } from './WrittenDate';
 
 /** A phrase or an extension calendar, both of which GEDCOM allows to be any text. */
@@ -11,7 +11,7 @@ const FREE_TEXT_PATTERN = /^\s*\(|(?:^|\s)_[A-Z]|@#D(?:ROMAN|UNKNOWN)@/i;
  * starts. `unreadable` is text that is not understood in full.
  */
 export function findDateProblem({ raw }: GedDate): 'invalid' | 'unreadable' | null {
-  const expression = readDateExpression(splitDatePhrase(raw).dateText);
+  const expression = readDateExpression(raw);
   if (expression === null) return FREE_TEXT_PATTERN.test(raw) ? null : 'unreadable';
   return isValidExpression(raw, expression) ? null : 'invalid';
 }

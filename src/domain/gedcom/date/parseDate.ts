@@ -1,16 +1,18 @@
-import { addYearsToKey, hasYear, type GedDate } from '../../model/GedDate';
+import { addYearsToKey, hasYear, type DateQualifier, type GedDate } from '../../model/GedDate';
 import { convertLastDate, convertWrittenDate, createUndatedValue } from './convertWrittenDate';
 import type { WrittenQualifier } from './dateKeywords';
-import { readDateExpression, splitDatePhrase, type DateExpression } from './readDateExpression';
+import { readDateExpression, type DateExpression } from './readDateExpression';
 import { MAX_DATE_LENGTH } from './tokenizeDate';
 
 const APPROXIMATION_MARGIN_YEARS = 2;
+/** A higher number is more likely a Hebrew year. */
+const MAX_LONE_YEAR = 2999;
 /** A calendar or era beside an unknown word: the year may not be a year of the common era. */
-const OTHER_RECKONING_PATTERN = /@#|_[A-Z]|\b(?:HEBREW|B\.?C)/i;
+const CALENDAR_OR_ERA_PATTERN = /@#|_[A-Z]|\b(?:HEBREW|B\.?C)/i;
 
 /** Reads a DATE value. Text that holds no date gives a value without a year; nothing throws. */
 export function parseDate(raw: string): GedDate {
-  const expression = readDateExpression(splitDatePhrase(raw).dateText) ?? readLoneYear(raw);
+  const expression = readDateExpression(raw) ?? readLoneYear(raw);
   if (expression === null) return createUndatedValue(raw);
 
   const { qualifier, start, end } = expression;
@@ -20,14 +22,15 @@ export function parseDate(raw: string): GedDate {
   }
   const endDate = convertLastDate(raw, expression);
   if (!hasYear(startDate) || !hasYear(endDate)) return createUndatedValue(raw);
-  const range: GedDate = {
-    ...startDate,
-    qualifier: 'bet',
-    earliestKey: Math.min(startDate.earliestKey, endDate.earliestKey),
-    latestKey: Math.max(startDate.latestKey, endDate.latestKey),
-  };
+  const range = copyWithBounds(
+    startDate,
+    'bet',
+    Math.min(startDate.earliestKey, endDate.earliestKey),
+    Math.max(startDate.latestKey, endDate.latestKey),
+  );
   const isPlainRange = qualifier === null || qualifier === 'bet';
-  const isPeriod = qualifier === 'from' && end !== null;
+  // "FROM 1702-1710" is a period, whereas "FROM 1702/03" only has an uncertain start.
+  const isPeriod = qualifier === 'from' && (end !== null || endDate.year > startDate.year + 1);
   return isPlainRange || isPeriod ? range : applyQualifier(range, qualifier);
 }
 
@@ -35,20 +38,29 @@ function applyQualifier(date: GedDate, qualifier: WrittenQualifier): GedDate {
   switch (qualifier) {
     case 'bef':
     case 'to':
-      return { ...date, qualifier: 'bef', earliestKey: -Infinity };
+      return copyWithBounds(date, 'bef', -Infinity, date.latestKey);
     case 'aft':
     case 'from':
     case 'bet':
-      return { ...date, qualifier: 'aft', latestKey: Infinity };
+      return copyWithBounds(date, 'aft', date.earliestKey, Infinity);
     case 'abt':
     case 'est':
-      return {
-        ...date,
+      return copyWithBounds(
+        date,
         qualifier,
-        earliestKey: addYearsToKey(date.earliestKey, -APPROXIMATION_MARGIN_YEARS),
-        latestKey: addYearsToKey(date.latestKey, APPROXIMATION_MARGIN_YEARS),
-      };
+        addYearsToKey(date.earliestKey, -APPROXIMATION_MARGIN_YEARS),
+        addYearsToKey(date.latestKey, APPROXIMATION_MARGIN_YEARS),
+      );
   }
+}
+
+function copyWithBounds(
+  { raw, calendar, era, year, month, day, sortKey }: GedDate,
+  qualifier: DateQualifier,
+  earliestKey: number,
+  latestKey: number,
+): GedDate {
+  return { raw, qualifier, calendar, era, year, month, day, sortKey, earliestKey, latestKey };
 }
 
 /**
@@ -57,7 +69,8 @@ function applyQualifier(date: GedDate, qualifier: WrittenQualifier): GedDate {
  */
 function readLoneYear(raw: string): DateExpression | null {
   if (raw.length > MAX_DATE_LENGTH) return null;
-  if (raw.includes('(') || OTHER_RECKONING_PATTERN.test(raw)) return null;
+  if (raw.includes('(') || CALENDAR_OR_ERA_PATTERN.test(raw)) return null;
   const years = raw.match(/\d{4,}/g);
-  return years?.length === 1 ? readDateExpression(`EST ${years[0]}`) : null;
+  if (years?.length !== 1 || Number(years[0]) > MAX_LONE_YEAR) return null;
+  return readDateExpression(`EST ${years[0]}`);
 }

@@ -3,6 +3,8 @@ import { readWrittenDate } from './readWrittenDate';
 import { tokenizeDate, type DateToken } from './tokenizeDate';
 import { createWrittenDate, MAX_DAY, type WrittenDate } from './WrittenDate';
 
+const MIN_PHRASE_YEAR = 1000;
+
 /** The syntax of a DATE value, before validation and calendar conversion. */
 export interface DateExpression {
   readonly qualifier: WrittenQualifier | null;
@@ -22,11 +24,18 @@ export function splitDatePhrase(raw: string): { dateText: string; phrase: string
   return dateText ? { dateText, phrase } : { dateText: phrase.replace(/^\(|\)$/g, ''), phrase: '' };
 }
 
-/** Returns null when `text` is not a date, a range or a period. */
-export function readDateExpression(text: string): DateExpression | null {
-  const tokens = tokenizeDate(text);
-  if (tokens === null) return null;
+/** Returns null when the DATE value `raw` is not a date, a range or a period. */
+export function readDateExpression(raw: string): DateExpression | null {
+  const tokens = tokenizeDate(splitDatePhrase(raw).dateText);
+  const expression = tokens && readTokenSequence(tokens);
+  if (expression === null) return null;
+  const { year, month, era } = expression.start;
+  // In a phrase such as "(about 3)", a small number alone is more likely an age than a year.
+  const isSmallNumber = year !== null && year < MIN_PHRASE_YEAR && month === null && era === null;
+  return isSmallNumber && raw.trimStart().startsWith('(') ? null : expression;
+}
 
+function readTokenSequence(tokens: readonly DateToken[]): DateExpression | null {
   let qualifier: WrittenQualifier | null = null;
   let connector: DateToken | null = null;
   let hasStart = false;

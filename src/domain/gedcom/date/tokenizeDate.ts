@@ -12,6 +12,11 @@ const NEGATIVE_YEAR_PATTERN = /(^| )-(\d+)(?= |$)/g;
 const TIME_OF_DAY_PATTERN = /[T ]\d\d?:\d\d.*/;
 /** A calendar escape, a year with missing digits (185?, 18--), a number, a word or a symbol. */
 const WORD_PATTERN = /@#[^@]*@|\d{1,3}(?:\?|--)|\d+|[\p{L}_]+|[-–—/<>~?&]/gu;
+const DIGITS_PATTERN = /^\d+$/;
+
+const UNKNOWN_WORD: DateKeyword = { kind: 'unknown' };
+const MAX_TABULATED_NUMBER = 2100;
+const TOKENS_BY_WORD = buildTokenTable();
 
 /** Returns null when `text` holds a word that is neither a number nor a keyword. */
 export function tokenizeDate(text: string): DateToken[] | null {
@@ -21,15 +26,21 @@ export function tokenizeDate(text: string): DateToken[] | null {
 }
 
 function readTokens(words: readonly string[]): DateToken[] | null {
-  const tokens: DateToken[] = [];
-  for (const word of words) {
-    if (word === '') continue;
-    const value = Number(word);
-    const token = value >= 0 && value % 1 === 0 ? value : DATE_KEYWORDS.get(word);
-    if (token === undefined) return null;
-    tokens.push(token);
+  const tokens = words.map(readToken);
+  return tokens.includes(UNKNOWN_WORD) ? null : tokens;
+}
+
+function readToken(word: string): DateToken {
+  return TOKENS_BY_WORD.get(word) ?? (DIGITS_PATTERN.test(word) ? Number(word) : UNKNOWN_WORD);
+}
+
+/** Days and years are in the table too: on Hermes a lookup takes a tenth of a pattern match. */
+function buildTokenTable(): ReadonlyMap<string, DateToken> {
+  const tokensByWord = new Map<string, DateToken>(DATE_KEYWORDS);
+  for (let value = 0; value <= MAX_TABULATED_NUMBER; value += 1) {
+    tokensByWord.set(String(value), value).set(String(value).padStart(2, '0'), value);
   }
-  return tokens;
+  return tokensByWord;
 }
 
 function splitPunctuatedText(text: string): string[] {

@@ -1,0 +1,76 @@
+import type { PersonSpec } from '@tests/builders/buildGedcomText';
+import { buildTree } from '@tests/builders/buildTree';
+
+import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { statisticsIndex } from './statisticsIndex';
+
+function computeStatistics(specs: PersonSpec[]) {
+  const people = Object.fromEntries(specs.map((spec, index) => [`I${index}`, spec]));
+  return runTaskToCompletion(statisticsIndex.load(buildTree({ people })));
+}
+
+function rankSurnames(surnames: string[]) {
+  const { topSurnames } = computeStatistics(
+    surnames.map((surname) => ({ name: `Ada /${surname}/` })),
+  );
+  return topSurnames.map(({ name, people }) => [name, people.length]);
+}
+
+test('finds the earliest and the latest year', () => {
+  const { yearRange } = computeStatistics([
+    { birthDate: '1900', deathDate: '1989' },
+    { deathDate: '44 BC' },
+  ]);
+
+  expect(yearRange).toEqual({ startYear: -44, endYear: 1989 });
+});
+
+test('has no year range without a dated event', () => {
+  expect(computeStatistics([{ birthDate: '3 MAR' }]).yearRange).toBeNull();
+});
+
+test('counts births by century in ascending order', () => {
+  const birthDates = ['1900', '1899', 'ABT 1800', '44', '44 BC', 'UNKNOWN'];
+
+  expect(computeStatistics(birthDates.map((birthDate) => ({ birthDate }))).centuries).toEqual([
+    { startYear: -99, endYear: -1, birthCount: 1 },
+    { startYear: 1, endYear: 99, birthCount: 1 },
+    { startYear: 1800, endYear: 1899, birthCount: 2 },
+    { startYear: 1900, endYear: 1999, birthCount: 1 },
+  ]);
+});
+
+test('counts only the preferred birth of a person', () => {
+  const { centuries } = computeStatistics([
+    { birthDate: '1900', lines: ['1 BIRT', '2 DATE 1899'] },
+  ]);
+
+  expect(centuries).toEqual([{ startYear: 1900, endYear: 1999, birthCount: 1 }]);
+});
+
+test('ranks surnames by count, then alphabetically', () => {
+  expect(rankSurnames(['Venn', 'Cole', 'VENN', 'Ashby', 'Venn'])).toEqual([
+    ['Venn', 3],
+    ['Ashby', 1],
+    ['Cole', 1],
+  ]);
+});
+
+test('does not rank a missing surname or one without letters', () => {
+  expect(rankSurnames(['', '?', '_____', 'Venn'])).toEqual([['Venn', 1]]);
+});
+
+test('keeps the 10 most frequent surnames', () => {
+  const names = rankSurnames([...'ABCDEFGHIJKLL']).map(([name]) => name);
+
+  expect(names).toEqual([...'LABCDEFGHI']);
+});
+
+test('ranks places by their own events, not by those of the places within them', () => {
+  const { topPlaces } = computeStatistics([
+    { birthPlace: 'Clun, England', deathPlace: 'Ludlow, England' },
+    { birthPlace: 'Ludlow, England' },
+  ]);
+
+  expect(topPlaces.map((place) => place.fullName)).toEqual(['Ludlow, England', 'Clun, England']);
+});

@@ -1,0 +1,18 @@
+import type { Age } from '@/domain/model/age';
+
+import { formatAge, formatAgeAtDeath } from './formatAge';
+
+test.each<[Age, string]>([
+  [{ kind: 'exact', years: 23 }, 'age 23'],
+  [{ kind: 'approximate', years: 23 }, 'age c. 23'],
+  [{ kind: 'atLeast', years: 23 }, 'age 23+'],
+  [{ kind: 'atMost', years: 23 }, 'age ≤ 23'],
+  [{ kind: 'range', years: 23, maxYears: 31 }, 'age 23–31'],
+  [{ kind: 'exact', years: 0 }, 'under 1'],
+])('shows %j as "%s"', (age, expectedText) => {
+  expect(formatAge(age)).toBe(expectedText);
+});
+
+test('shows an age at death', () => {
+  expect(formatAgeAtDeath({ kind: 'exact', years: 85 })).toBe('aged 85');
+});
