@@ -1,0 +1,88 @@
+import { parseArgs } from 'node:util';
+
+import { z } from 'zod';
+
+import { BRANCH_SCOPES } from '@/domain/analysis/branch/selectBranch';
+import { DEFAULT_EXPORT_OPTIONS } from '@/domain/gedcom/export/planExport';
+import { GedcomError } from '@/domain/gedcom/GedcomError';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { TEXT_ENCODINGS } from '@/domain/model/TextEncoding';
+
+import {
+  exportBranch,
+  findBloodDistances,
+  getPersonByXref,
+  listDuplicates,
+  listQualityIssues,
+  summarizePerson,
+  summarizeTree,
+} from './commands';
+import { loadTree } from './loadTree';
+
+const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
+
+  summary FILE
+  people FILE [XREF...]
+  relationships FILE XREF_A:XREF_B...
+  quality FILE
+  duplicates FILE
+  export FILE --root XREF [--scope ${BRANCH_SCOPES.join('|')}] [--depth COUNT]`;
+
+const optionsSchema = z.object({
+  encoding: z.enum(TEXT_ENCODINGS).optional(),
+  root: z.string().optional(),
+  scope: z.enum(BRANCH_SCOPES).default(DEFAULT_EXPORT_OPTIONS.scope),
+  depth: z.coerce.number().default(DEFAULT_EXPORT_OPTIONS.depth),
+});
+
+/** Returns bytes, which are printed as they are, or a value that is printed as JSON. */
+type Command = (
+  tree: FamilyTree,
+  operands: string[],
+  options: z.infer<typeof optionsSchema>,
+) => object;
+
+const COMMANDS: Record<string, Command> = {
+  summary: summarizeTree,
+  people: (tree, xrefs) =>
+    (xrefs.length > 0 ? xrefs.map((xref) => getPersonByXref(tree, xref)) : tree.people).map(
+      summarizePerson,
+    ),
+  relationships: (tree, pairs) =>
+    pairs.map((pair) => {
+      const [xrefA, xrefB] = pair.split(/:(?=@)/);
+      return findBloodDistances(getPersonByXref(tree, xrefA), getPersonByXref(tree, xrefB));
+    }),
+  quality: listQualityIssues,
+  duplicates: listDuplicates,
+  export: (tree, _operands, { root, scope, depth }) =>
+    exportBranch(tree, getPersonByXref(tree, root), { scope, depth }),
+};
+
+function runCommand(): object {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      encoding: { type: 'string' },
+      root: { type: 'string' },
+      scope: { type: 'string' },
+      depth: { type: 'string' },
+    },
+  });
+  const [commandName = '', filePath, ...operands] = positionals;
+  const command = COMMANDS[commandName];
+  if (!command || !filePath) throw new Error(USAGE);
+  const options = optionsSchema.safeParse(values);
+  if (!options.success) throw new Error(z.prettifyError(options.error));
+  return command(loadTree(filePath, options.data.encoding), operands, options.data);
+}
+
+try {
+  const output = runCommand();
+  if (output instanceof Uint8Array) process.stdout.write(output);
+  else console.log(JSON.stringify(output, null, 2));
+} catch (error) {
+  if (!(error instanceof Error)) throw error;
+  console.error(error instanceof GedcomError ? `${error.code}: ${error.message}` : error.message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+
+import { checkFamilyChart, checkSearch, runPersonAnalyses, runTreeAnalyses } from './checkAnalyses';
+import { checkExportRoundTrip } from './checkExportRoundTrip';
+import { readManifest, readRelationshipPairs, type ManifestEntry } from './manifest';
+import { checkCounts, checkRelationshipPair, checkSamples, loadCorpusTree } from './manifestChecks';
+
+const FOCUS_PERSON_COUNT = 50;
+const EXPORT_ROOT_COUNT = 8;
+
+/** Throws at the first failed check. Returns a remark for the file's result line. */
+function checkFile(filePath: string, entry: ManifestEntry) {
+  if (entry.personCount === 0) {
+    assert.throws(() => loadCorpusTree(filePath, entry), { code: 'noPeople' });
+    return 'refused: no people';
+  }
+  const tree = loadCorpusTree(filePath, entry);
+  checkCounts(tree, entry);
+  checkSamples(tree, entry);
+  for (const pair of readRelationshipPairs(filePath)) checkRelationshipPair(tree, pair);
+  runTreeAnalyses(tree);
+  for (const person of samplePeople(tree, FOCUS_PERSON_COUNT)) {
+    runPersonAnalyses(tree, person);
+    checkSearch(tree, person);
+    checkFamilyChart(person);
+  }
+  for (const root of samplePeople(tree, EXPORT_ROOT_COUNT)) {
+    checkExportRoundTrip(tree, root, { hidesLivingPeople: false });
+    checkExportRoundTrip(tree, root, { hidesLivingPeople: true });
+  }
+  return tree.encoding === tree.declaredEncoding ? tree.encoding : `${tree.encoding}, chosen`;
+}
+
+function samplePeople({ people }: FamilyTree, maxCount: number) {
+  return people.filter((person) => person.index % Math.ceil(people.length / maxCount) === 0);
+}
+
+function checkDirectory(directory: string) {
+  const entries = readManifest(directory);
+  let failedCount = 0;
+  for (const entry of entries) {
+    try {
+      console.log(`pass ${entry.file} (${checkFile(path.join(directory, entry.file), entry)})`);
+    } catch (error) {
+      failedCount += 1;
+      console.log(`FAIL ${entry.file}\n${error instanceof Error ? error.stack : error}`);
+    }
+  }
+  console.log(`${entries.length - failedCount} passed, ${failedCount} failed`);
+  return failedCount === 0;
+}
+
+const [corpusDirectory] = process.argv.slice(2);
+if (!corpusDirectory) console.error('Usage: npm run test:corpus -- DIRECTORY');
+process.exitCode = corpusDirectory && checkDirectory(corpusDirectory) ? 0 : 1;
