@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { splitIntoBlocks } from '@/domain/analysis/text/splitIntoBlocks';
+import type { ColorRole } from '@/theme/palettes';
 
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
@@ -13,8 +14,13 @@ const EXCERPT_LENGTH = 600;
 const BLOCK_LENGTH = 3000;
 const BLOCKS_PER_EXPANSION = 5;
 
+interface ExpandableTextProps {
+  readonly text: string;
+  readonly color?: ColorRole;
+}
+
 /** Selectable text of any length. It shows an excerpt, and more on each "Read more". */
-export function ExpandableText({ text }: { readonly text: string }): ReactNode {
+export function ExpandableText({ text, color }: ExpandableTextProps): ReactNode {
   const { t } = useTranslation('person');
   const [expansionCount, setExpansionCount] = useState(0);
   const { blocks, isComplete } =
@@ -24,7 +30,7 @@ export function ExpandableText({ text }: { readonly text: string }): ReactNode {
   return (
     <View>
       {blocks.map((block, index) => (
-        <AppText key={index} selectable>
+        <AppText key={index} color={color} selectable>
           {block.replace(/\n$/, '')}
         </AppText>
       ))}

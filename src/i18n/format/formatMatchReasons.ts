@@ -1,5 +1,5 @@
 import { splitPlaceParts } from '@/domain/analysis/places/placeNames';
-import type { MatchReason } from '@/domain/analysis/search/searchBroadly';
+import type { MatchReason } from '@/domain/analysis/search/findMatchReasons';
 import { foldText } from '@/domain/analysis/text/foldText';
 import type { GedEvent } from '@/domain/model/records';
 

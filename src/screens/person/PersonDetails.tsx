@@ -5,6 +5,8 @@ import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { HomePersonRow } from '@/components/HomePersonRow';
+import { PersonEvidenceSections } from '@/components/PersonEvidenceSections';
+import { PersonPhotosSection } from '@/components/photos/PersonPhotosSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { UserNoteEditor } from '@/components/UserNoteEditor';
@@ -50,6 +52,7 @@ export const PersonDetails = memo(function PersonDetails({
       <PersonHeader person={person} />
       <PersonActions person={person} />
       <LifeEventsSection person={person} citationCounts={records?.citationCounts} />
+      <PersonPhotosSection person={person} />
       <RelativesSections person={person} />
       {records && <FileNotesSection person={person} notes={records.notes} />}
       {state.status === 'failed' && (
@@ -60,6 +63,7 @@ export const PersonDetails = memo(function PersonDetails({
           action={{ label: t('common:actions.retry'), onPress: state.retry }}
         />
       )}
+      <PersonEvidenceSections tree={tree} person={person} />
       <RowGroup>
         <HomePersonRow person={person} />
       </RowGroup>

@@ -1,13 +1,12 @@
 import type { FamilyTree } from '../../model/FamilyTree';
-import type { Family, GedEvent, Person } from '../../model/records';
+import type { GedEvent } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { defineTreeIndex } from '../../task/TreeIndex';
+import { forEachEvent } from '../forEachEvent';
 import { compareKeys } from '../text/compareKeys';
 import { foldText } from '../text/foldText';
 import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from './placeNames';
-
-const RECORD_BATCH_SIZE = 100;
 
 /** One level of the comma hierarchy. Spellings that differ in case or accents are one place. */
 export interface Place {
@@ -80,9 +79,7 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
     for (let level = place; level; level = level.parent) level.totalEventCount += 1;
   }
 
-  const addEvents = (owner: Person | Family): void => owner.events.forEach(addEvent);
-  yield* scaleProgress(forEachInBatches(tree.people, addEvents, RECORD_BATCH_SIZE), 0, 0.6);
-  yield* scaleProgress(forEachInBatches(tree.families, addEvents, RECORD_BATCH_SIZE), 0.6, 0.75);
+  yield* scaleProgress(forEachEvent(tree, addEvent), 0, 0.75);
   const places = yield* scaleProgress(sortInChunks(unsortedPlaces, comparePlaces), 0.75, 0.95);
 
   const keys: string[] = [];

@@ -1,16 +1,7 @@
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { foldText } from '../text/foldText';
 import { scoreTerm } from './scoreTerm';
-import { listSearchTerms, type SearchTerm } from './searchTerms';
 import type { TermEntry, TermIndex } from './termIndex';
-
-export interface MatchReason {
-  readonly term: SearchTerm;
-  /** The folded query word that `term` matches. */
-  readonly word: string;
-  readonly isSimilarSpelling: boolean;
-}
 
 /**
  * Returns the people who have a matching term for each of the folded `words`, with the highest
@@ -42,27 +33,6 @@ export function* searchBroadly(
 
   yield* scaleProgress(forEachInBatches(people, addPersonIfMatched), 1 - progressStep, 1);
   return peopleByScore.reduceRight((ranking, tiedPeople) => ranking.concat(tiedPeople), []);
-}
-
-/** Returns the best matching term of `person` for each of the folded `words`. */
-export function findMatchReasons(
-  index: TermIndex,
-  person: Person,
-  words: readonly string[],
-): MatchReason[] {
-  const terms = listSearchTerms(person, index.otherNamesByPerson.get(person) ?? []);
-  const foldedTerms = terms.map((term) => ({ term, key: foldText(term.text) }));
-  return words.flatMap((word) => {
-    let bestReason: MatchReason | null = null;
-    let bestScore = 0;
-    for (const { term, key } of foldedTerms) {
-      const score = scoreTerm(term.kind, key, word);
-      if (score <= bestScore) continue;
-      bestScore = score;
-      bestReason = { term, word, isSimilarSpelling: !key.includes(word) };
-    }
-    return bestReason ?? [];
-  });
 }
 
 /** Returns each person's best score for `word`, at `Person.index`. */

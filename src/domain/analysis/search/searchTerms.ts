@@ -33,7 +33,7 @@ export function listSearchTerms(person: Person, otherNames: readonly string[]): 
 }
 
 function splitName(name: string): string[] {
-  return name.match(/[^\s,_]+/g) ?? [];
+  return name.replaceAll('_', ' ').split(' ');
 }
 
 function addEventTerms(terms: SearchTerm[], event: GedEvent): void {

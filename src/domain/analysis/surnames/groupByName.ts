@@ -4,6 +4,8 @@ import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../text/compareKeys';
 import { foldText } from '../text/foldText';
 
+const LETTER = /\p{L}/u;
+
 /** Key prefixes that sort after every letter. */
 const NO_LETTER_PREFIX = '\ufffe';
 const EMPTY_NAME_KEY = '\uffff';
@@ -30,7 +32,7 @@ interface Spelling {
 
 export function computeNameKey(name: string): string {
   if (name === '') return EMPTY_NAME_KEY;
-  const letterOffset = name.search(/\p{L}/u);
+  const letterOffset = name.search(LETTER);
   return letterOffset < 0 ? NO_LETTER_PREFIX + name : foldText(name.slice(letterOffset));
 }
 

@@ -6,22 +6,34 @@ const BATCH_SIZE = 10_000;
  * Returns the items whose key, at the same index of `keys`, contains all of `words`.
  * Returns `items` itself when `words` is empty.
  */
-export function* filterByWords<Item>(
+export function* filterByWords<Item extends object>(
   items: readonly Item[],
   keys: readonly string[],
   words: readonly string[],
 ): ChunkedTask<readonly Item[]> {
-  const [firstWord, ...otherWords] = words;
-  if (firstWord === undefined) return items;
-  const matches: Item[] = [];
-  for (let index = 0; index < keys.length; index++) {
-    const key = keys[index];
-    if (key?.includes(firstWord) && containsAllWords(key, otherWords)) {
+  // The longest word rejects the most keys.
+  const [longestWord, ...otherWords] = [...words].sort((a, b) => b.length - a.length);
+  if (longestWord === undefined) return items;
+
+  // On Hermes, filling a preallocated array is several times faster than `push`.
+  const matches = new Array<Item>(items.length);
+  let matchCount = 0;
+
+  function scanBatch(startIndex: number, endIndex: number, firstWord: string): void {
+    for (let index = startIndex; index < endIndex; index++) {
+      const key = keys[index];
+      if (!key?.includes(firstWord)) continue;
       const item = items[index];
-      if (item !== undefined) matches.push(item);
+      if (item && containsAllWords(key, otherWords)) matches[matchCount++] = item;
     }
-    if ((index + 1) % BATCH_SIZE === 0) yield index / keys.length;
   }
+
+  for (let startIndex = 0; startIndex < keys.length; startIndex += BATCH_SIZE) {
+    const endIndex = Math.min(startIndex + BATCH_SIZE, keys.length);
+    scanBatch(startIndex, endIndex, longestWord);
+    yield endIndex / keys.length;
+  }
+  matches.length = matchCount;
   return matches;
 }
 

@@ -1,0 +1,72 @@
+import { buildTree } from '@tests/builders/buildTree';
+
+import type { FamilyTree } from '../../model/FamilyTree';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { collectEventPeople, collectPlaceEvents } from './placeEvents';
+import { findPlace, placeIndex } from './placeIndex';
+
+function collectEventsInLudlow(tree: FamilyTree) {
+  const place = findPlace(runTaskToCompletion(placeIndex.load(tree)), 'Ludlow');
+  if (!place) throw new Error('The tree has no place named Ludlow');
+  return runTaskToCompletion(collectPlaceEvents(place));
+}
+
+function listOwnerXrefs(tree: FamilyTree) {
+  return collectEventsInLudlow(tree).events.map((event) => event.owner.xref);
+}
+
+test('includes the events of the places within the place, and no others', () => {
+  const people = { ada: { birthPlace: 'Corve Street, Ludlow' }, bea: { birthPlace: 'Clun' } };
+
+  expect(listOwnerXrefs(buildTree({ people }))).toEqual(['@ada@']);
+});
+
+test('orders the events by date, with the undated ones last', () => {
+  const people = {
+    undated: { birthPlace: 'Ludlow' },
+    june: { birthPlace: 'Ludlow', birthDate: 'JUN 1900' },
+    march: { birthPlace: 'Ludlow', birthDate: 'MAR 1900' },
+    first: { birthPlace: 'Ludlow', birthDate: 'DEC 1850' },
+  };
+
+  expect(listOwnerXrefs(buildTree({ people }))).toEqual([
+    '@first@',
+    '@march@',
+    '@june@',
+    '@undated@',
+  ]);
+});
+
+test('groups the events by type, with burials first', () => {
+  const lines = ['1 RESI', '2 PLAC Ludlow', '1 RESI', '2 PLAC Ludlow', '1 BURI', '2 PLAC Ludlow'];
+
+  const { groups } = collectEventsInLudlow(buildTree({ people: { ada: { lines } } }));
+
+  expect(groups.map((group) => group.map((event) => event.type))).toEqual([
+    ['BURI'],
+    ['RESI', 'RESI'],
+  ]);
+});
+
+test('groups generic events by their description', () => {
+  const lines = ['Voyage', 'Trial'].flatMap((type) => [
+    '1 EVEN',
+    `2 TYPE ${type}`,
+    '2 PLAC Ludlow',
+  ]);
+
+  const { groups } = collectEventsInLudlow(buildTree({ people: { ada: { lines } } }));
+
+  expect(groups.map(([event]) => event.typeDescription)).toEqual(['Voyage', 'Trial']);
+});
+
+test('lists the people of personal and family events once each, by name', () => {
+  const tree = buildTree({
+    people: { tam: { birthPlace: 'Ludlow', deathPlace: 'Ludlow' } },
+    families: [{ husband: 'tam', wife: 'ada', children: ['bea'], marriagePlace: 'Ludlow' }],
+  });
+
+  const people = runTaskToCompletion(collectEventPeople(tree, collectEventsInLudlow(tree).events));
+
+  expect(people.map((person) => person.xref)).toEqual(['@ada@', '@tam@']);
+});
