@@ -18,6 +18,9 @@ import { TaskResult } from './TaskResult';
 interface PersonSearchProps {
   readonly tree: FamilyTree;
   readonly onSelect: (person: Person) => void;
+  readonly initialQuery?: string;
+  /** See `PeopleList`. */
+  readonly formatReason?: (person: Person) => string;
 }
 
 interface PersonPickerModalProps extends PersonSearchProps {
@@ -28,23 +31,27 @@ interface PersonPickerModalProps extends PersonSearchProps {
 
 /** A full-screen name search. The caller hides it in `onSelect` and `onDismiss`. */
 export function PersonPickerModal({
-  tree,
   visible,
   title,
-  onSelect,
   onDismiss,
+  ...searchProps
 }: PersonPickerModalProps): ReactNode {
   if (!visible) return null;
   return (
     <FullScreenModal title={title} onDismiss={onDismiss}>
-      <PersonSearch tree={tree} onSelect={onSelect} />
+      <PersonSearch {...searchProps} />
     </FullScreenModal>
   );
 }
 
-function PersonSearch({ tree, onSelect }: PersonSearchProps): ReactNode {
+function PersonSearch({
+  tree,
+  onSelect,
+  initialQuery = '',
+  formatReason,
+}: PersonSearchProps): ReactNode {
   const { t } = useTranslation('people');
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const debouncedQuery = useDebouncedQuery(query);
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
   const search = useSearchTask(useCallback(() => searchPeople(tree, words), [tree, words]));
@@ -60,7 +67,12 @@ function PersonSearch({ tree, onSelect }: PersonSearchProps): ReactNode {
       <TaskResult state={search} progressLabel={t('preparing')}>
         {(people) =>
           people.length > 0 ? (
-            <PeopleList people={people} words={words} onSelect={onSelect} />
+            <PeopleList
+              people={people}
+              words={words}
+              formatReason={formatReason}
+              onSelect={onSelect}
+            />
           ) : (
             <EmptyState
               icon="search-outline"

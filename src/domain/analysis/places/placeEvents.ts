@@ -1,11 +1,12 @@
 import type { FamilyTree } from '../../model/FamilyTree';
-import { compareDates } from '../../model/GedDate';
+import { hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
 import { getEventPeople } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { sortInChunks } from '../../task/sortInChunks';
-import { searchIndex } from '../search/searchIndex';
+import { appendToGroup } from '../appendToGroup';
+import { nameOrderIndex } from '../surnames/surnameIndex';
 import type { Place } from './placeIndex';
 
 /** One or more events that have the same type. */
@@ -18,21 +19,31 @@ export interface PlaceEvents {
   readonly groups: readonly EventsOfType[];
 }
 
-/** The types that researchers ask a place for lead; the others follow by frequency. */
+interface SortEntry {
+  readonly event: GedEvent;
+  readonly sortKey: number;
+}
+
+const EVENT_BATCH_SIZE = 250;
+const UNDATED_SORT_KEY = Number.MAX_SAFE_INTEGER;
+
+/** The groups of these types come first; the others follow by their number of events. */
 const LEADING_TYPES = ['BURI', 'BIRT', 'MARR', 'DEAT'];
 
 /** Collects the events at `place` and at every place within it. */
 export function* collectPlaceEvents(place: Place): ChunkedTask<PlaceEvents> {
-  const unsortedEvents: GedEvent[] = [];
-  const pendingPlaces = [place];
-  for (const { events, children } of pendingPlaces) {
-    for (const child of children) pendingPlaces.push(child);
-    const appendEvents = forEachInBatches(events, (event) => unsortedEvents.push(event));
-    yield* scaleProgress(appendEvents, 0, 0);
-  }
-  const sortEvents = sortInChunks(unsortedEvents, (a, b) => compareDates(a.date, b.date));
-  const events = yield* scaleProgress(sortEvents, 0, 0.9);
-  return { events, groups: yield* scaleProgress(groupByType(events), 0.9, 1) };
+  const entries = yield* scaleProgress(collectSortEntries(place), 0, 0.5);
+  const sortEntries = sortInChunks(entries, (first, second) => first.sortKey - second.sortKey);
+  const sortedEntries = yield* scaleProgress(sortEntries, 0.5, 0.9);
+
+  const events: GedEvent[] = [];
+  const groupsByKey = new Map<string, EventsOfType>();
+  const groupEvents = forEachInBatches(sortedEntries, ({ event }) => {
+    events.push(event);
+    appendToGroup(groupsByKey, getTypeKey(event), event);
+  });
+  yield* scaleProgress(groupEvents, 0.9, 1);
+  return { events, groups: [...groupsByKey.values()].sort(compareGroups) };
 }
 
 /** Returns the people of `events`, once each, by surname and given name. */
@@ -45,23 +56,27 @@ export function* collectEventPeople(
     for (const person of getEventPeople(event)) hasEvent[person.index] = 1;
   });
   yield* scaleProgress(markPeople, 0, 0.4);
-  const { people } = yield* scaleProgress(searchIndex.load(tree), 0.4, 0.8);
+  const { people } = yield* scaleProgress(nameOrderIndex.load(tree), 0.4, 0.8);
   const selectPeople = filterInBatches(people, (person) => hasEvent[person.index] === 1);
   return yield* scaleProgress(selectPeople, 0.8, 1);
 }
 
-function* groupByType(events: readonly GedEvent[]): ChunkedTask<EventsOfType[]> {
-  const groupsByKey = new Map<string, EventsOfType>();
-  yield* forEachInBatches(events, (event) => {
-    const key = getTypeKey(event);
-    const group = groupsByKey.get(key);
-    if (group) group.push(event);
-    else groupsByKey.set(key, [event]);
-  });
-  return [...groupsByKey.values()].sort(
-    (first, second) =>
-      getTypeRank(first[0]) - getTypeRank(second[0]) || second.length - first.length,
-  );
+function* collectSortEntries(place: Place): ChunkedTask<SortEntry[]> {
+  const entries: SortEntry[] = [];
+  const placeQueue = [place];
+  for (const { events, children } of placeQueue) {
+    for (const child of children) placeQueue.push(child);
+    for (const event of events) {
+      const { date } = event;
+      entries.push({ event, sortKey: hasYear(date) ? date.sortKey : UNDATED_SORT_KEY });
+      if (entries.length % EVENT_BATCH_SIZE === 0) yield entries.length / place.totalEventCount;
+    }
+  }
+  return entries;
+}
+
+function compareGroups(first: EventsOfType, second: EventsOfType): number {
+  return getTypeRank(first[0]) - getTypeRank(second[0]) || second.length - first.length;
 }
 
 /** The TYPE of a generic or custom event is what names it. */

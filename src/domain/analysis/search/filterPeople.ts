@@ -31,7 +31,7 @@ export interface FilteredPeople extends Matches {
 
 export function* filterPeople(tree: FamilyTree, filter: PeopleFilter): ChunkedTask<FilteredPeople> {
   const words = splitFoldedWords(filter.query);
-  const findMatches = filter.isBroad && words.length > 0 ? findBroadMatches : findNameMatches;
+  const findMatches = filter.isBroad ? findBroadMatches : findNameMatches;
   const matches = yield* scaleProgress(findMatches(tree, words), 0, 0.95);
   if (filter.xrefs === null) return { ...matches, filter, words };
 

@@ -1,7 +1,8 @@
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { getGroupInitial, type NameGroup } from './groupByName';
+import type { NameGroup } from './groupByName';
+import { getKeyInitial } from './nameKeys';
 import { surnameIndex } from './surnameIndex';
 
 export interface SurnameHeader {
@@ -46,7 +47,7 @@ export function* buildSurnameList(
   function addGroup(group: NameGroup): void {
     const matchCount = group.people.filter((person) => isListed[person.index]).length;
     if (matchCount === 0) return;
-    const initial = getGroupInitial(group);
+    const initial = getKeyInitial(group.key);
     if (headers[headers.length - 1]?.initial !== initial) {
       const header = { kind: 'header', initial, rowIndex: rows.length } as const;
       headers.push(header);

@@ -1,90 +1,113 @@
+import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../text/compareKeys';
-import { foldText } from '../text/foldText';
-
-const LETTER = /\p{L}/u;
-
-/** Key prefixes that sort after every letter. */
-const NO_LETTER_PREFIX = '\ufffe';
-const EMPTY_NAME_KEY = '\uffff';
+import { computeNameKey } from './nameKeys';
 
 /** The people whose names differ at most in case, accents and leading punctuation. */
 export interface NameGroup {
   /** The most frequent spelling; empty for the people without this name part. */
   readonly name: string;
-  /** The folded name from its first letter. */
+  /** See `computeNameKey`. */
   readonly key: string;
   readonly people: readonly Person[];
 }
 
-interface MutableNameGroup extends NameGroup {
+export interface NameOrder {
+  /** In alphabetical order. */
+  readonly groups: readonly NameGroup[];
+  /** The people of all `groups`, in order. */
+  readonly people: readonly Person[];
+}
+
+interface Bucket {
+  readonly key: string;
   name: string;
   nameFrequency: number;
-  readonly people: Person[];
+  personCount: number;
+  /** The index in the sorted array for the next person of this bucket. */
+  nextIndex: number;
 }
 
 interface Spelling {
-  readonly group: MutableNameGroup;
+  readonly bucket: Bucket;
   frequency: number;
 }
 
-export function computeNameKey(name: string): string {
-  if (name === '') return EMPTY_NAME_KEY;
-  const letterOffset = name.search(LETTER);
-  return letterOffset < 0 ? NO_LETTER_PREFIX + name : foldText(name.slice(letterOffset));
-}
+type NamePart = 'givenName' | 'surname';
 
-/** Returns the upper-case first letter of the group's key, or "#" for a name without letters. */
-export function getGroupInitial({ key }: NameGroup): string {
-  const [firstCharacter = ''] = key;
-  return key >= NO_LETTER_PREFIX ? '#' : firstCharacter.toUpperCase();
-}
-
-/** Returns the groups in alphabetical order. Each group keeps the order of `people`. */
+/**
+ * A stable counting sort by `namePart`, which compares only distinct names.
+ * `orderedPeople` is everyone in `tree`, in the order that each group keeps.
+ */
 export function* groupByName(
-  people: readonly Person[],
-  namePart: 'givenName' | 'surname',
-): ChunkedTask<NameGroup[]> {
-  const groupsByKey = new Map<string, MutableNameGroup>();
-  const spellings = new Map<string, Spelling>();
-  const groups: MutableNameGroup[] = [];
+  tree: FamilyTree,
+  orderedPeople: readonly Person[],
+  namePart: NamePart,
+): ChunkedTask<NameOrder> {
+  const { buckets, bucketsByPersonIndex } = yield* scaleProgress(
+    countNames(tree, namePart),
+    0,
+    0.5,
+  );
+  const sortedBuckets = yield* scaleProgress(sortInChunks(buckets, compareKeys), 0.5, 0.75);
+
+  let reservedCount = 0;
+  const reserveRanges = forEachInBatches(sortedBuckets, (bucket) => {
+    bucket.nextIndex = reservedCount;
+    reservedCount += bucket.personCount;
+  });
+  yield* scaleProgress(reserveRanges, 0.75, 0.75);
+
+  const people = new Array<Person>(orderedPeople.length);
+  const fillRanges = forEachInBatches(orderedPeople, (person) => {
+    const bucket = bucketsByPersonIndex[person.index];
+    if (bucket) people[bucket.nextIndex++] = person;
+  });
+  yield* scaleProgress(fillRanges, 0.75, 0.95);
+
+  const groups: NameGroup[] = [];
+  const sliceRanges = forEachInBatches(sortedBuckets, ({ name, key, personCount, nextIndex }) => {
+    groups.push({ name, key, people: people.slice(nextIndex - personCount, nextIndex) });
+  });
+  yield* scaleProgress(sliceRanges, 0.95, 1);
+  return { groups, people };
+}
+
+function* countNames(
+  tree: FamilyTree,
+  namePart: NamePart,
+): ChunkedTask<{ buckets: Bucket[]; bucketsByPersonIndex: Bucket[] }> {
+  const buckets: Bucket[] = [];
+  const bucketsByPersonIndex = new Array<Bucket>(tree.people.length);
+  const bucketsByKey = new Map<string, Bucket>();
+  const spellingsByName = new Map<string, Spelling>();
 
   function addSpelling(name: string): Spelling {
     const key = computeNameKey(name);
-    let group = groupsByKey.get(key);
-    if (!group) {
-      group = { name, nameFrequency: 0, key, people: [] };
-      groupsByKey.set(key, group);
-      groups.push(group);
+    let bucket = bucketsByKey.get(key);
+    if (!bucket) {
+      bucket = { key, name, nameFrequency: 0, personCount: 0, nextIndex: 0 };
+      bucketsByKey.set(key, bucket);
+      buckets.push(bucket);
     }
-    const spelling = { group, frequency: 0 };
-    spellings.set(name, spelling);
+    const spelling = { bucket, frequency: 0 };
+    spellingsByName.set(name, spelling);
     return spelling;
   }
 
-  function addPerson(person: Person): void {
-    const name = person[namePart];
-    const spelling = spellings.get(name) ?? addSpelling(name);
-    const { group } = spelling;
-    group.people.push(person);
+  yield* forEachInBatches(tree.people, (person) => {
+    const name = namePart === 'surname' ? person.surname : person.givenName;
+    const spelling = spellingsByName.get(name) ?? addSpelling(name);
+    const { bucket } = spelling;
+    bucketsByPersonIndex[person.index] = bucket;
+    bucket.personCount += 1;
     spelling.frequency += 1;
-    if (spelling.frequency > group.nameFrequency) {
-      group.name = name;
-      group.nameFrequency = spelling.frequency;
+    if (spelling.frequency > bucket.nameFrequency) {
+      bucket.name = name;
+      bucket.nameFrequency = spelling.frequency;
     }
-  }
-
-  yield* scaleProgress(forEachInBatches(people, addPerson), 0, 0.7);
-  return yield* scaleProgress(sortInChunks(groups, compareKeys), 0.7, 1);
-}
-
-/** Returns the people of all `groups`, in order. */
-export function* flattenNameGroups(groups: readonly NameGroup[]): ChunkedTask<Person[]> {
-  const people: Person[] = [];
-  yield* forEachInBatches(groups, (group) => {
-    for (const person of group.people) people.push(person);
   });
-  return people;
+  return { buckets, bucketsByPersonIndex };
 }

@@ -2,10 +2,14 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { computeNameKey, flattenNameGroups, groupByName, type NameGroup } from './groupByName';
+import { groupByName, type NameGroup, type NameOrder } from './groupByName';
+import { computeNameKey } from './nameKeys';
+
+/** Everyone by surname, then by given name, then in file order. */
+export const nameOrderIndex = defineTreeIndex(sortByName);
 
 /** The surnames in alphabetical order, each with its people in the order of their given names. */
-export const surnameIndex = defineTreeIndex(groupBySurname);
+export const surnameIndex = defineTreeIndex(loadSurnameGroups);
 
 /** `surname` is any spelling of the group's name; an empty one selects the people without one. */
 export function* findSurnameGroup(
@@ -19,9 +23,11 @@ export function* findSurnameGroup(
   return group;
 }
 
-/** A radix sort: two stable groupings compare only distinct names, never individual people. */
-function* groupBySurname(tree: FamilyTree): ChunkedTask<readonly NameGroup[]> {
-  const givenNameGroups = yield* scaleProgress(groupByName(tree.people, 'givenName'), 0, 0.45);
-  const people = yield* scaleProgress(flattenNameGroups(givenNameGroups), 0.45, 0.55);
-  return yield* scaleProgress(groupByName(people, 'surname'), 0.55, 1);
+function* sortByName(tree: FamilyTree): ChunkedTask<NameOrder> {
+  const { people } = yield* scaleProgress(groupByName(tree, tree.people, 'givenName'), 0, 0.5);
+  return yield* scaleProgress(groupByName(tree, people, 'surname'), 0.5, 1);
+}
+
+function* loadSurnameGroups(tree: FamilyTree): ChunkedTask<readonly NameGroup[]> {
+  return (yield* nameOrderIndex.load(tree)).groups;
 }

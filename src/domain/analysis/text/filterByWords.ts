@@ -12,8 +12,11 @@ export function* filterByWords<Item extends object>(
   words: readonly string[],
 ): ChunkedTask<readonly Item[]> {
   // The longest word rejects the most keys.
-  const [longestWord, ...otherWords] = [...words].sort((a, b) => b.length - a.length);
+  const [longestWord, ...otherWords] = [...words].sort(
+    (first, second) => second.length - first.length,
+  );
   if (longestWord === undefined) return items;
+  const hasOtherWords = otherWords.length > 0;
 
   // On Hermes, filling a preallocated array is several times faster than `push`.
   const matches = new Array<Item>(items.length);
@@ -23,8 +26,9 @@ export function* filterByWords<Item extends object>(
     for (let index = startIndex; index < endIndex; index++) {
       const key = keys[index];
       if (!key?.includes(firstWord)) continue;
+      if (hasOtherWords && !containsAllWords(key, otherWords)) continue;
       const item = items[index];
-      if (item && containsAllWords(key, otherWords)) matches[matchCount++] = item;
+      if (item) matches[matchCount++] = item;
     }
   }
 
