@@ -13,12 +13,11 @@ import { addAnnotations, getAnnotations, loadAnnotations } from './annotationSto
 
 const MAX_BACKUP_BYTE_COUNT = 100 * 1024 * 1024;
 
-export type RestoreResult =
+export type RestoreProblem = BackupProblem | 'unreadable' | 'storageUnreadable';
+
+type RestoreResult =
   | { readonly status: 'cancelled' }
-  | {
-      readonly status: 'refused';
-      readonly problem: BackupProblem | 'unreadable' | 'storageUnreadable';
-    }
+  | { readonly status: 'refused'; readonly problem: RestoreProblem }
   | { readonly status: 'merged'; readonly annotations: Annotations; readonly isSaved: boolean };
 
 /**
@@ -44,7 +43,9 @@ export async function restoreBackup(stores: Stores, { files }: Services): Promis
     const annotations = parseBackup(bytes);
     if (!(await loadAnnotations(stores)))
       return { status: 'refused', problem: 'storageUnreadable' };
-    return { status: 'merged', annotations, isSaved: await addAnnotations(stores, annotations) };
+    const isSaved = await addAnnotations(stores, annotations);
+    await reopenCarryOverOffer(stores);
+    return { status: 'merged', annotations, isSaved };
   } catch (error) {
     if (error instanceof InvalidBackupError) return { status: 'refused', problem: error.problem };
     return {
@@ -52,4 +53,11 @@ export async function restoreBackup(stores: Stores, { files }: Services): Promis
       problem: error instanceof FileTooLargeError ? 'notABackup' : 'unreadable',
     };
   }
+}
+
+/** On a new phone, the open file is often a newer export than the one that the notes belong to. */
+async function reopenCarryOverOffer({ openFile, filePreferences }: Stores): Promise<void> {
+  const fileHash = openFile.getState().openFile?.fileHash;
+  if (fileHash === undefined) return;
+  await filePreferences.getState().updatePreferences(fileHash, { isCarryOverOfferClosed: false });
 }

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  formatFingerprintLifeSpan,
+  formatFingerprintRelatives,
+} from '@/i18n/format/formatAnnotations';
+import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import type { AnnotatedPerson } from '@/stores/annotations/groupAnnotationsByFile';
+import { CARD_PADDING } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+import { AppText } from './AppText';
+import { HighlightedText } from './HighlightedText';
+import { Icon, type IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Avatar } from './Avatar';
+
+interface AnnotatedPersonRowProps {
+  readonly person: AnnotatedPerson;
+  /** The folded words to highlight. */
+  readonly words?: readonly string[];
+  /** Without it, relatives are named only for a person who has no dates. */
+  readonly showsRelatives?: boolean;
+  readonly onPress?: () => void;
+}
+
+/** A person with the user's note and marks, drawn from the fingerprint so that no file is needed. */
+export function AnnotatedPersonRow({
+  person,
+  words = [],
+  showsRelatives = false,
+  onPress,
+}: AnnotatedPersonRowProps): ReactNode {
+  const { t } = useTranslation('myNotes');
+  const borderColor = usePalette().gold;
+  const { fingerprint, noteText } = person;
+  const lifeSpan = formatFingerprintLifeSpan(fingerprint);
+  const relatives = showsRelatives || !lifeSpan ? formatFingerprintRelatives(fingerprint) : null;
+  return (
+    <View>
+      <ListRow
+        leading={<Avatar person={fingerprint} />}
+        title={<HighlightedText text={formatPersonName(fingerprint)} words={words} />}
+        subtitle={joinDetails([lifeSpan, relatives])}
+        trailing={
+          <>
+            {person.isHomePerson && <LabeledIcon name="home" label={t('homePerson')} />}
+            {person.isBookmarked && <LabeledIcon name="star" label={t('bookmarked')} />}
+          </>
+        }
+        onPress={onPress}
+      />
+      {noteText !== '' && (
+        <View style={[styles.note, { borderColor }]}>
+          <AppText selectable>
+            <HighlightedText text={noteText} words={words} />
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function LabeledIcon({
+  name,
+  label,
+}: {
+  readonly name: IconName;
+  readonly label: string;
+}): ReactNode {
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Icon name={name} size={18} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    marginHorizontal: CARD_PADDING,
+    marginTop: 2,
+    marginBottom: CARD_PADDING,
+    borderLeftWidth: 2,
+    paddingLeft: 12,
+  },
+});

@@ -1,0 +1,82 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { TaskResult } from '@/components/TaskResult';
+import { splitFoldedWords } from '@/domain/analysis/text/foldText';
+import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
+import { useOpenTab } from '@/hooks/useAppNavigation';
+import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
+import { useSearchTask } from '@/hooks/useSearchTask';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { shareLongText } from '@/services/shareLongText';
+import { useServices } from '@/stores/StoresContext';
+
+import { formatToDoList } from './formatToDoList';
+import { NoteList } from './NoteList';
+import { hasNoteOrBookmark, searchAnnotatedFiles } from './searchAnnotatedFiles';
+
+export function MyNotesScreen(): ReactNode {
+  const { t } = useTranslation('myNotes');
+  const { sharing } = useServices();
+  const showSnackbar = useSnackbar();
+  const openTab = useOpenTab();
+  const files = useAnnotatedFiles();
+  const [query, setQuery] = useState('');
+  const debouncedQuery = useDebouncedQuery(query);
+  const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
+  const search = useSearchTask(
+    useCallback(() => searchAnnotatedFiles(files, words), [files, words]),
+  );
+  const listedFiles = search.status === 'done' ? search.result : [];
+
+  function shareListedNotes(): void {
+    shareLongText(sharing, formatToDoList(listedFiles), t('share.fileName')).catch(() =>
+      showSnackbar({ message: t('share.failed') }),
+    );
+  }
+
+  if (!files.some((file) => file.people.some(hasNoteOrBookmark))) {
+    return (
+      <Screen title={t('title')}>
+        <EmptyState
+          icon="create-outline"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: () => openTab('People') }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('title')}
+      actions={
+        <IconButton
+          icon="share-outline"
+          label={t('share.action')}
+          disabled={listedFiles.length === 0}
+          onPress={shareListedNotes}
+        />
+      }
+    >
+      <SearchField placeholder={t('searchPlaceholder')} value={query} onChangeText={setQuery} />
+      <TaskResult state={search} progressLabel={t('searching')}>
+        {(matchingFiles) =>
+          matchingFiles.length > 0 ? (
+            <NoteList files={matchingFiles} words={words} />
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title={t('noMatches.title')}
+              message={t('noMatches.message')}
+            />
+          )
+        }
+      </TaskResult>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/Card';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { MenuRow } from '@/components/MenuRow';
+import { Section } from '@/components/Section';
+import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
+import { formatAnnotationCounts } from '@/i18n/format/formatAnnotations';
+import { countAnnotations } from '@/stores/annotations/groupAnnotationsByFile';
+import { useOpenFileStore, useRecentsStore } from '@/stores/StoresContext';
+
+import { useDeletionActions } from './useDeletionActions';
+
+export function DataSection(): ReactNode {
+  const { t } = useTranslation(['settings', 'common']);
+  const { clearRecentFiles, deleteFileAnnotations, deleteAppData } = useDeletionActions();
+  const recentFileCount = useRecentsStore(({ records }) => records.size);
+  const openFile = useOpenFileStore((state) => state.openFile);
+  const annotatedFile = useAnnotatedFiles().find(({ fileHash }) => fileHash === openFile?.fileHash);
+  const counts = formatAnnotationCounts(countAnnotations(annotatedFile?.people ?? []));
+  const fileValues = {
+    annotations: counts || t('deleteAnnotations.none'),
+    fileName: openFile?.fileName,
+  };
+  const [dialog, setDialog] = useState<'deleteAnnotations' | 'deleteAll' | null>(null);
+
+  function confirmDeletion(): void {
+    setDialog(null);
+    if (dialog === 'deleteAll') void deleteAppData();
+    else if (openFile) void deleteFileAnnotations(openFile.fileHash);
+  }
+
+  return (
+    <Section title={t('dataSection')}>
+      <RowGroup>
+        <MenuRow
+          icon="time-outline"
+          title={t('clearRecents.title')}
+          subtitle={t('clearRecents.subtitle', { count: recentFileCount })}
+          disabled={recentFileCount === 0}
+          hasChevron={false}
+          onPress={clearRecentFiles}
+        />
+        <MenuRow
+          icon="star-half-outline"
+          iconColor="error"
+          title={t('deleteAnnotations.title')}
+          subtitle={
+            openFile ? t('deleteAnnotations.subtitle', fileValues) : t('common:noFile.title')
+          }
+          disabled={counts === ''}
+          hasChevron={false}
+          onPress={() => setDialog('deleteAnnotations')}
+        />
+        <MenuRow
+          icon="trash-outline"
+          iconColor="error"
+          title={t('deleteAll.title')}
+          titleColor="error"
+          subtitle={t('deleteAll.subtitle')}
+          hasChevron={false}
+          onPress={() => setDialog('deleteAll')}
+        />
+      </RowGroup>
+      {dialog && (
+        <ConfirmationDialog
+          visible
+          isDestructive
+          title={t(`${dialog}.confirmTitle`, fileValues)}
+          message={t(`${dialog}.confirmMessage`, fileValues)}
+          confirmLabel={t(`${dialog}.confirm`)}
+          onConfirm={confirmDeletion}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+    </Section>
+  );
+}

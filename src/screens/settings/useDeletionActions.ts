@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenTab } from '@/hooks/useAppNavigation';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { deleteBookmarksAndNotes } from '@/stores/annotations/annotationStores';
+import { deleteAllAppData } from '@/stores/deleteAllAppData';
+import { useServices, useStores } from '@/stores/StoresContext';
+
+interface DeletionActions {
+  readonly clearRecentFiles: () => void;
+  readonly deleteFileAnnotations: (fileHash: string) => Promise<void>;
+  readonly deleteAppData: () => Promise<void>;
+}
+
+/** Each action reports its outcome in a snackbar. */
+export function useDeletionActions(): DeletionActions {
+  const { t } = useTranslation(['settings', 'common']);
+  const stores = useStores();
+  const { keyValueStorage } = useServices();
+  const showSnackbar = useSnackbar();
+  const openTab = useOpenTab();
+
+  function clearRecentFiles(): void {
+    const onDeleteFailure = (): void => showSnackbar({ message: t('clearRecents.failed') });
+    const undoActions = [...stores.recents.getState().records.values()].map((file) =>
+      stores.openFile.getState().removeRecentFile(file, { onDeleteFailure }),
+    );
+    const undoRemovals = (): void => undoActions.forEach((undoRemoval) => undoRemoval());
+    showSnackbar({
+      message: t('clearRecents.done'),
+      action: { label: t('common:actions.undo'), onPress: undoRemovals },
+    });
+  }
+
+  async function deleteFileAnnotations(fileHash: string): Promise<void> {
+    if (await deleteBookmarksAndNotes(stores, fileHash)) {
+      showSnackbar({ message: t('deleteAnnotations.done') });
+    } else {
+      reportFailure(() => void deleteFileAnnotations(fileHash));
+    }
+  }
+
+  async function deleteAppData(): Promise<void> {
+    try {
+      await deleteAllAppData(stores, keyValueStorage);
+      openTab('Home');
+      showSnackbar({ message: t('deleteAll.done') });
+    } catch {
+      reportFailure(() => void deleteAppData());
+    }
+  }
+
+  function reportFailure(onRetry: () => void): void {
+    showSnackbar({
+      message: t('deleteFailed'),
+      action: { label: t('common:actions.retry'), onPress: onRetry },
+    });
+  }
+
+  return { clearRecentFiles, deleteFileAnnotations, deleteAppData };
+}
