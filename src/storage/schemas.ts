@@ -19,7 +19,7 @@ const fingerprintSchema: z.ZodType<PersonFingerprint> = z.object({
   deathDate: z.string().nullable(),
   parentNames: z.array(z.string()),
   spouseNames: z.array(z.string()),
-  isAmbiguous: z.boolean(),
+  namesakeOverlap: z.enum(['date', 'relative', 'none']),
 });
 
 const annotationSchema = z.object({ id: z.string(), fileHash: z.string(), fileName: z.string() });

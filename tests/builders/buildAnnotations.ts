@@ -14,7 +14,7 @@ const FINGERPRINT: PersonFingerprint = {
   deathDate: null,
   parentNames: [],
   spouseNames: [],
-  isAmbiguous: false,
+  namesakeOverlap: 'none',
 };
 
 function buildPersonAnnotation(xref: string, fileHash: string) {

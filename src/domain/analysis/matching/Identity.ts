@@ -73,14 +73,14 @@ function hasConflictingRelatives(first: Identity, second: Identity): boolean {
   );
 }
 
-function hasCommonFullDate(first: Identity, second: Identity): boolean {
+export function hasCommonFullDate(first: Identity, second: Identity): boolean {
   return (
     isSameFullDate(first.birthDate, second.birthDate) ||
     isSameFullDate(first.deathDate, second.deathDate)
   );
 }
 
-function hasCommonRelative(first: Identity, second: Identity): boolean {
+export function hasCommonRelative(first: Identity, second: Identity): boolean {
   return (
     hasCommonName(first.parents, second.parents) || hasCommonName(first.spouses, second.spouses)
   );

@@ -13,6 +13,9 @@ export interface PersonFingerprint {
   /** Placeholder names are left out. */
   readonly parentNames: readonly string[];
   readonly spouseNames: readonly string[];
-  /** Whether another person of the same file matches too, which is unknowable once it is gone. */
-  readonly isAmbiguous: boolean;
+  /**
+   * The strongest evidence that a namesake in the same file has too: a full date, a relative's name
+   * or none. Once the file is gone, such evidence cannot tell the two apart.
+   */
+  readonly namesakeOverlap: 'date' | 'relative' | 'none';
 }

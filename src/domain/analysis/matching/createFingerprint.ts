@@ -1,4 +1,9 @@
-import { createComparableName, isConfirmedNamesake, type Identity } from './Identity';
+import {
+  createComparableName,
+  hasCommonFullDate,
+  hasCommonRelative,
+  type Identity,
+} from './Identity';
 import type { PersonFingerprint } from './PersonFingerprint';
 import { createLineReader } from '../../gedcom/readRecord';
 import { readUids } from '../../gedcom/readUids';
@@ -10,7 +15,7 @@ import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { searchIndex } from '../search/searchIndex';
 import { isPlaceholderName } from '../text/isPlaceholderName';
 
-/** Bounds the time of one call. A person with more namesakes counts as ambiguous. */
+/** Bounds the time of one call. With more namesakes, the strongest overlap is assumed. */
 const MAX_COMPARED_NAMESAKE_COUNT = 200;
 
 export function createFingerprint(tree: FamilyTree, person: Person): PersonFingerprint {
@@ -24,7 +29,7 @@ export function createFingerprint(tree: FamilyTree, person: Person): PersonFinge
     deathDate: getDeathDate(person)?.raw ?? null,
     parentNames: listKnownNames(getParents(person)),
     spouseNames: listKnownNames(getSpouses(person)),
-    isAmbiguous: hasConfirmedNamesake(tree, person),
+    namesakeOverlap: findNamesakeOverlap(tree, person),
   };
 }
 
@@ -32,22 +37,28 @@ function listKnownNames(people: readonly Person[]): string[] {
   return people.filter((person) => !isPlaceholderName(person)).map((person) => person.fullName);
 }
 
-function hasConfirmedNamesake(tree: FamilyTree, person: Person): boolean {
+function findNamesakeOverlap(
+  tree: FamilyTree,
+  person: Person,
+): PersonFingerprint['namesakeOverlap'] {
+  const namesakes = listNamesakes(tree, person);
+  if (namesakes.length > MAX_COMPARED_NAMESAKE_COUNT) return 'date';
+  const identity = createIdentity(person);
+  const others = namesakes.map(createIdentity);
+  if (others.some((other) => hasCommonFullDate(identity, other))) return 'date';
+  return others.some((other) => hasCommonRelative(identity, other)) ? 'relative' : 'none';
+}
+
+function listNamesakes(tree: FamilyTree, person: Person): Person[] {
   // The search index is built right after parsing, so this normally returns the cached value.
   const { people, keys } = runTaskToCompletion(searchIndex.load(tree));
-  const identity = createIdentity(person);
-  let namesakeCount = 0;
-  let index = keys.indexOf(identity.nameKey);
-  while (index >= 0) {
+  const { nameKey } = createComparableName(person);
+  const namesakes: Person[] = [];
+  for (let index = keys.indexOf(nameKey); index >= 0; index = keys.indexOf(nameKey, index + 1)) {
     const other = people[index];
-    if (other && other !== person) {
-      namesakeCount += 1;
-      if (namesakeCount > MAX_COMPARED_NAMESAKE_COUNT) return true;
-      if (isConfirmedNamesake(identity, createIdentity(other))) return true;
-    }
-    index = keys.indexOf(identity.nameKey, index + 1);
+    if (other && other !== person) namesakes.push(other);
   }
-  return false;
+  return namesakes;
 }
 
 /** The UIDs are omitted: they do not tell namesakes apart in an export of another program. */

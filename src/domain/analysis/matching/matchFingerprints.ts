@@ -1,4 +1,10 @@
-import { createComparableName, hasCommonUid, type ComparableName, type Identity } from './Identity';
+import {
+  createComparableName,
+  hasCommonFullDate,
+  hasCommonUid,
+  type ComparableName,
+  type Identity,
+} from './Identity';
 import { matchIdentities } from './matchIdentities';
 import type { PersonFingerprint } from './PersonFingerprint';
 import { identityIndex } from './readIdentities';
@@ -10,9 +16,8 @@ import { foldText } from '../text/foldText';
 
 const BATCH_SIZE = 50;
 
-interface StoredIdentity extends Identity {
+interface StoredIdentity extends Identity, Pick<PersonFingerprint, 'namesakeOverlap'> {
   readonly xref: string;
-  readonly isAmbiguous: boolean;
 }
 
 /** Matches people whose file is gone. Both maps are keyed by their xrefs in that file. */
@@ -33,20 +38,25 @@ export function* matchFingerprints(
   const peopleByXref = new Map<string, Person>();
   for (const [source, target] of matches) {
     const person = tree.people[target.index];
-    const isCertain = !source.isAmbiguous || hasCommonUid(source, target);
-    if (person && isCertain) peopleByXref.set(source.xref, person);
+    if (person && excludesNamesakes(source, target)) peopleByXref.set(source.xref, person);
   }
   return peopleByXref;
 }
 
+/** Returns whether `target` agrees in something that no namesake of `source` had. */
+function excludesNamesakes(source: StoredIdentity, target: Identity): boolean {
+  if (source.namesakeOverlap === 'none' || hasCommonUid(source, target)) return true;
+  return source.namesakeOverlap === 'relative' && hasCommonFullDate(source, target);
+}
+
 function createStoredIdentity(xref: string, fingerprint: PersonFingerprint): StoredIdentity {
-  const { uids, sex, birthDate, deathDate, isAmbiguous } = fingerprint;
+  const { uids, sex, birthDate, deathDate, namesakeOverlap } = fingerprint;
   return {
     ...createComparableName(fingerprint),
     xref,
     uids,
     sex,
-    isAmbiguous,
+    namesakeOverlap,
     birthDate: birthDate === null ? null : parseDate(birthDate),
     deathDate: deathDate === null ? null : parseDate(deathDate),
     parents: fingerprint.parentNames.map(createRelativeName),

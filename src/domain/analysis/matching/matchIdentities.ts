@@ -21,32 +21,28 @@ export function* matchIdentities<Source extends Identity, Target extends Identit
   });
   yield* scaleProgress(uidMatching, 0, 0.2);
 
-  const sourcesByName = yield* scaleProgress(indexUnmatchedByName(sources, matches), 0.2, 0.3);
-  const targetsByName = yield* scaleProgress(
-    indexUnmatchedByName(targets, targetsMatchedByUid),
-    0.3,
-    0.4,
-  );
+  function addNameMatch(source: Source, target: Target): void {
+    if (!matches.has(source) && !targetsMatchedByUid.has(target)) matches.set(source, target);
+  }
+
+  // People who matched by UID stay in their groups, where they can make a namesake ambiguous.
+  const sourcesByName = yield* scaleProgress(indexByKeys<Source>(sources, listNameKeys), 0.2, 0.3);
+  const targetsByName = yield* scaleProgress(indexByKeys<Target>(targets, listNameKeys), 0.3, 0.4);
   const nameRule = createNameRule(matches.size > 0);
   let finishedNameCount = 0;
-  for (const [nameKey, sourceNamesakes] of sourcesByName) {
+  for (const [nameKey, sourceGroup] of sourcesByName) {
     const progress = 0.4 + (0.6 * finishedNameCount++) / sourcesByName.size;
-    const nameMatching = findUniquePairs(
-      sourceNamesakes,
-      targetsByName.get(nameKey) ?? [],
-      nameRule,
-      (source, target) => matches.set(source, target),
-    );
+    yield progress;
+    const targetGroup = targetsByName.get(nameKey);
+    if (!targetGroup || sourceGroup.every((source) => matches.has(source))) continue;
+    const nameMatching = findUniquePairs(sourceGroup, targetGroup, nameRule, addNameMatch);
     yield* scaleProgress(nameMatching, progress, progress);
   }
   return matches;
 }
 
-function indexUnmatchedByName<Item extends Identity>(
-  identities: readonly Item[],
-  matched: Pick<ReadonlySet<Item>, 'has'>,
-): ChunkedTask<Map<string | number, Item[]>> {
-  return indexByKeys(identities, (identity) => (matched.has(identity) ? [] : [identity.nameKey]));
+function listNameKeys({ nameKey }: Identity): string[] {
+  return [nameKey];
 }
 
 /** Each program generates its own UIDs, so differing ones count only when the files share some. */

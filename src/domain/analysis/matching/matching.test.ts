@@ -1,0 +1,210 @@
+import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
+import { buildTree } from '@tests/builders/buildTree';
+
+import { createFingerprint } from './createFingerprint';
+import { matchFingerprints } from './matchFingerprints';
+import { indexPeopleByPreviousXref, matchVersions } from './matchVersions';
+import type { FamilyTree } from '../../model/FamilyTree';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
+
+const THOMAS = { name: 'Thomas /Howard/' };
+const DATED_THOMAS = { ...THOMAS, birthDate: '10 MAR 1536' };
+const withUid = (person: PersonSpec, uid: string) => ({ ...person, lines: [`1 _UID ${uid}`] });
+
+function matchWithFile(previous: FamilyTree, current: FamilyTree) {
+  const versionMatch = runTaskToCompletion(matchVersions(previous, current));
+  return runTaskToCompletion(indexPeopleByPreviousXref(versionMatch, current));
+}
+
+function matchWithoutFile(previous: FamilyTree, current: FamilyTree) {
+  const annotatedPeople = previous.people.filter(({ xref }) => xref === '@old@');
+  const fingerprints = new Map(
+    annotatedPeople.map((person) => [person.xref, createFingerprint(previous, person)]),
+  );
+  return runTaskToCompletion(matchFingerprints(fingerprints, current));
+}
+
+describe.each([
+  ['with the previous file', matchWithFile],
+  ['from a stored fingerprint', matchWithoutFile],
+])('matching %s', (_description, matchPeople) => {
+  /** Returns the xref of the match of the person `old`. */
+  function findMatch(previous: TreeSpec, current: TreeSpec) {
+    return matchPeople(buildTree(previous), buildTree(current)).get('@old@')?.xref ?? null;
+  }
+
+  test.each<[string, PersonSpec, PersonSpec]>([
+    [
+      'a UID whatever else changed',
+      withUid(DATED_THOMAS, 'AB'),
+      withUid({ birthDate: '1700' }, 'AB'),
+    ],
+    ['the name and a full birth date', DATED_THOMAS, DATED_THOMAS],
+    [
+      'the name and a full death date',
+      { ...THOMAS, deathDate: '2 JUN 1572' },
+      { ...THOMAS, deathDate: '2 June 1572' },
+    ],
+    ['a name in another case', DATED_THOMAS, { ...DATED_THOMAS, name: 'Thomas /HOWARD/' }],
+    [
+      'a person to whom two programs gave their own UIDs',
+      withUid(DATED_THOMAS, 'AB'),
+      withUid(DATED_THOMAS, 'CD'),
+    ],
+  ])('accepts %s', (_description, old, current) => {
+    expect(findMatch({ people: { old } }, { people: { current } })).toBe('@current@');
+  });
+
+  test.each<[string, PersonSpec, PersonSpec]>([
+    ['the name and xref alone', THOMAS, THOMAS],
+    ['the name and a year', { ...THOMAS, birthDate: '1536' }, { ...THOMAS, birthDate: '1536' }],
+    [
+      'the name and a qualified date',
+      { ...THOMAS, birthDate: 'BEF 10 MAR 1536' },
+      { ...THOMAS, birthDate: 'BEF 10 MAR 1536' },
+    ],
+    ['another name', DATED_THOMAS, { ...DATED_THOMAS, name: 'Henry /Howard/' }],
+    [
+      'a contradicting death date',
+      { ...DATED_THOMAS, deathDate: '1572' },
+      { ...DATED_THOMAS, deathDate: '1600' },
+    ],
+    ['a contradicting sex', { ...DATED_THOMAS, sex: 'M' }, { ...DATED_THOMAS, sex: 'F' }],
+    [
+      'a missing name and a full date',
+      { ...DATED_THOMAS, name: null },
+      { ...DATED_THOMAS, name: null },
+    ],
+  ])('rejects %s', (_description, old, current) => {
+    expect(findMatch({ people: { old } }, { people: { old: current } })).toBeNull();
+  });
+
+  test('tells undated namesakes apart by a parent', () => {
+    const previous = {
+      people: { old: THOMAS, other: THOMAS },
+      families: [
+        { husband: 'henry', children: ['old'] },
+        { husband: 'john', children: ['other'] },
+      ],
+    };
+    const current = {
+      people: { old: THOMAS, current: THOMAS },
+      families: [
+        { husband: 'john', children: ['old'] },
+        { husband: 'henry', children: ['current'] },
+      ],
+    };
+
+    expect(findMatch(previous, current)).toBe('@current@');
+  });
+
+  test('accepts a spouse when another spouse is added', () => {
+    const previous = { people: { old: THOMAS }, families: [{ husband: 'old', wife: 'mary' }] };
+    const current = {
+      people: { current: THOMAS },
+      families: [
+        { husband: 'current', wife: 'mary' },
+        { husband: 'current', wife: 'margaret' },
+      ],
+    };
+
+    expect(findMatch(previous, current)).toBe('@current@');
+  });
+
+  test('rejects a relative with a placeholder name', () => {
+    const tree = {
+      people: { old: THOMAS, wife: { name: 'Unknown //' } },
+      families: [{ husband: 'old', wife: 'wife' }],
+    };
+
+    expect(findMatch(tree, tree)).toBeNull();
+  });
+
+  const buildChildOf = (mother: string, old: PersonSpec) => ({
+    people: { old },
+    families: [{ husband: 'henry', wife: mother, children: ['old'] }],
+  });
+
+  test('rejects an undated person with another mother', () => {
+    expect(findMatch(buildChildOf('frances', THOMAS), buildChildOf('anne', THOMAS))).toBeNull();
+  });
+
+  test('accepts a corrected mother when the birth date and the father agree', () => {
+    expect(
+      findMatch(buildChildOf('francis', DATED_THOMAS), buildChildOf('frances', DATED_THOMAS)),
+    ).toBe('@old@');
+  });
+
+  test('rejects two candidates in the current file', () => {
+    const current = { people: { first: DATED_THOMAS, second: DATED_THOMAS } };
+
+    expect(findMatch({ people: { old: DATED_THOMAS } }, current)).toBeNull();
+  });
+
+  test('rejects two candidates in the previous file', () => {
+    const previous = {
+      people: { old: THOMAS, brother: THOMAS },
+      families: [{ husband: 'henry', children: ['old', 'brother'] }],
+    };
+    const current = {
+      people: { brother: THOMAS },
+      families: [{ husband: 'henry', children: ['brother'] }],
+    };
+
+    expect(findMatch(previous, current)).toBeNull();
+  });
+
+  test('rejects a namesake brother whose birth date was deleted', () => {
+    const previous = {
+      people: { old: DATED_THOMAS, brother: { ...THOMAS, birthDate: '1540' } },
+      families: [{ husband: 'henry', children: ['old', 'brother'] }],
+    };
+    const current = {
+      people: { brother: THOMAS },
+      families: [{ husband: 'henry', children: ['brother'] }],
+    };
+
+    expect(findMatch(previous, current)).toBeNull();
+  });
+
+  test('rejects a UID that two people have', () => {
+    const current = { people: { first: withUid({}, 'AB'), second: withUid({}, 'AB') } };
+
+    expect(findMatch({ people: { old: withUid(THOMAS, 'AB') } }, current)).toBeNull();
+  });
+
+  test('finds one of 50,000 namesakes', () => {
+    const namesakes = Array.from({ length: 50_000 }, (_, index) => [
+      `I${index}`,
+      { ...THOMAS, birthDate: '1 JAN 1500' },
+    ]);
+    const tree = buildTree({
+      people: { ...Object.fromEntries(namesakes), old: withUid(DATED_THOMAS, 'AB') },
+    });
+
+    expect([...matchPeople(tree, tree).keys()]).toEqual(['@old@']);
+  });
+});
+
+test('a differing UID is a contradiction when the files share other UIDs', () => {
+  const anchor = withUid({}, 'EF');
+  const previous = buildTree({ people: { anchor, old: withUid(DATED_THOMAS, 'AB') } });
+  const current = buildTree({ people: { anchor, current: withUid(DATED_THOMAS, 'CD') } });
+
+  expect([...matchWithFile(previous, current).keys()]).toEqual(['@anchor@']);
+});
+
+test.each([
+  ['most people are shared', ['ada', 'ben', 'eve'], true],
+  ['the tree has tripled', ['ada', 'ben', 'cy', 'd', 'e', 'f', 'g', 'h', 'j'], true],
+  ['few people are shared', ['ada', 'dan', 'eve'], false],
+])('isSameTree when %s', (_description, currentIds, expected) => {
+  const buildTreeOf = (ids: string[]) =>
+    buildTree({ people: Object.fromEntries(ids.map((id) => [id, { birthDate: '1 MAY 1900' }])) });
+
+  const match = runTaskToCompletion(
+    matchVersions(buildTreeOf(['ada', 'ben', 'cy']), buildTreeOf(currentIds)),
+  );
+
+  expect(match.isSameTree).toBe(expected);
+});

@@ -1,0 +1,80 @@
+import { useCallback, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '@/components/AppButton';
+import { EmptyState } from '@/components/EmptyState';
+import { ProgressState } from '@/components/ProgressState';
+import { RequireFile } from '@/components/RequireFile';
+import { Screen } from '@/components/Screen';
+import { TaskResult } from '@/components/TaskResult';
+import { compareVersions } from '@/domain/analysis/changes/compareVersions';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { runChunkedTask, type RunOptions } from '@/domain/task/runChunkedTask';
+import { useAppNavigation, useOpenTab } from '@/hooks/useAppNavigation';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
+import type { RootScreenProps } from '@/navigation/routes';
+import { readRecentFile } from '@/stores/carryOver/readRecentFile';
+import { useRecentsStore, useServices, useStores } from '@/stores/StoresContext';
+
+import { ComparisonResult } from './ComparisonResult';
+
+export function ChangesScreen({ route }: RootScreenProps<'Changes'>): ReactNode {
+  const { t } = useTranslation('changes');
+  return (
+    <Screen title={t('title')}>
+      <RequireFile>{({ tree }) => <Comparison tree={tree} {...route.params} />}</RequireFile>
+    </Screen>
+  );
+}
+
+interface ComparisonProps {
+  readonly tree: FamilyTree;
+  readonly previousFileHash: string;
+}
+
+function Comparison({ tree, previousFileHash }: ComparisonProps): ReactNode {
+  const { t } = useTranslation(['changes', 'common']);
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const stores = useStores();
+  const services = useServices();
+  const fileName = useRecentsStore(({ records }) => records.get(previousFileHash)?.fileName ?? '');
+  const compareFiles = useCallback(
+    async (runOptions: RunOptions) => {
+      const previousFile = await readRecentFile(stores, services, previousFileHash);
+      return previousFile && runChunkedTask(compareVersions(previousFile, tree), runOptions);
+    },
+    [stores, services, previousFileHash, tree],
+  );
+  const state = useAsyncTask(compareFiles);
+  const progressLabel = t('comparing', { fileName });
+
+  if (state.status === 'running' && state.progress > 0) {
+    return (
+      <ProgressState label={progressLabel} progress={state.progress}>
+        <AppButton
+          mode="outlined"
+          label={t('common:actions.cancel')}
+          onPress={() => navigation.goBack()}
+        />
+      </ProgressState>
+    );
+  }
+  return (
+    <TaskResult state={state} progressLabel={progressLabel}>
+      {(comparison) =>
+        comparison ? (
+          <ComparisonResult comparison={comparison} fileName={fileName} />
+        ) : (
+          <EmptyState
+            icon="alert-circle-outline"
+            iconColor="error"
+            title={t('unavailable.title')}
+            message={t('unavailable.message')}
+            action={{ label: t('common:actions.goHome'), onPress: () => openTab('Home') }}
+          />
+        )
+      }
+    </TaskResult>
+  );
+}

@@ -1,0 +1,122 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { CardSegment } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { Avatar } from '@/components/Avatar';
+import { PersonRow } from '@/components/PersonRow';
+import type { VersionComparison } from '@/domain/analysis/changes/compareVersions';
+import type { RecordIdentity } from '@/domain/analysis/matching/readIdentities';
+import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { formatLifeSpanFromDates } from '@/i18n/format/formatLifeSpan';
+import { formatPersonCaption } from '@/i18n/format/formatPersonCaption';
+import { formatPersonName } from '@/i18n/format/formatText';
+
+import { CategoryTiles, CHANGE_CATEGORIES } from './CategoryTiles';
+import { ChangedPersonCard } from './ChangedPersonCard';
+import { RemovedPersonDialog } from './RemovedPersonDialog';
+
+interface ComparisonResultProps {
+  readonly comparison: VersionComparison;
+  /** The name of the previous file. */
+  readonly fileName: string;
+}
+
+export function ComparisonResult({ comparison, fileName }: ComparisonResultProps): ReactNode {
+  const { t } = useTranslation('changes');
+  const openPerson = useOpenPerson();
+  const [category, setCategory] = useState(
+    CHANGE_CATEGORIES.find((name) => comparison[name].length > 0),
+  );
+  const [removedPerson, setRemovedPerson] = useState<RecordIdentity | null>(null);
+  const { changed, added, removed } = comparison;
+
+  if (!category) {
+    return (
+      <EmptyState
+        icon="checkmark-done-outline"
+        title={t('unchanged.title')}
+        message={t('unchanged.message', { fileName })}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AppText>{t('comparedWith', { fileName })}</AppText>
+      {!comparison.isSameTree && <Banner message={t('differentTrees')} />}
+      <CategoryTiles comparison={comparison} selectedCategory={category} onSelect={setCategory} />
+      {comparison[category].length === 0 && (
+        <AppText align="center" style={styles.emptyCategory}>
+          {t(`emptyCategories.${category}`)}
+        </AppText>
+      )}
+    </View>
+  );
+
+  switch (category) {
+    case 'changed':
+      return (
+        <PagedList
+          key={category}
+          data={changed}
+          header={header}
+          renderItem={({ item }) => <ChangedPersonCard {...item} />}
+        />
+      );
+    case 'added':
+      return (
+        <PagedList
+          key={category}
+          data={added}
+          header={header}
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === added.length - 1}>
+              <PersonRow
+                person={item}
+                subtitle={formatPersonCaption(item)}
+                onPress={() => openPerson(item)}
+              />
+            </CardSegment>
+          )}
+        />
+      );
+    case 'removed':
+      return (
+        <>
+          <PagedList
+            key={category}
+            data={removed}
+            header={header}
+            renderItem={({ item, index }) => (
+              <CardSegment isFirst={index === 0} isLast={index === removed.length - 1}>
+                <ListRow
+                  leading={<Avatar person={item} />}
+                  title={formatPersonName(item)}
+                  subtitle={formatLifeSpanFromDates(item.birthDate, item.deathDate)}
+                  onPress={() => setRemovedPerson(item)}
+                />
+              </CardSegment>
+            )}
+          />
+          {removedPerson && (
+            <RemovedPersonDialog
+              person={removedPerson}
+              fileName={fileName}
+              onDismiss={() => setRemovedPerson(null)}
+            />
+          )}
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingBottom: 16 },
+  emptyCategory: { paddingVertical: 40 },
+});
