@@ -5,10 +5,10 @@ import { sortInChunks } from './sortInChunks';
 
 const compareKeys = (first, second) => first.key - second.key;
 
-test('gives the order of the native stable sort', () => {
+test('gives the order of the native stable sort', async () => {
   const keyLists = fc.array(fc.integer({ min: 0, max: 50 }), { maxLength: 3000, size: 'max' });
 
-  fc.assert(
+  await fc.assert(
     fc.property(keyLists, (keys) => {
       const items = keys.map((key, index) => ({ key, index }));
 
