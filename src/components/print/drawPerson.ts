@@ -14,6 +14,9 @@ import { LIGHT_PALETTE as palette } from '@/theme/palettes';
 
 import { createElement, type Markup } from './markup';
 
+/** Prints a name at 9 points, or at about 6 if it is long. */
+export const MIN_BOX_SCALE = 0.64;
+
 const BOX_TINT_OPACITY = 0.1;
 const BOX_PADDING = 4;
 const BOX_LINE_COUNT = 3;
@@ -37,6 +40,18 @@ export function drawPersonBox(person: Person, bounds: Bounds, isOutlined: boolea
   ];
 }
 
+/** Draws a dashed box for people whom the file does not record. */
+export function drawPlaceholderBox(text: string, bounds: Bounds): Markup[] {
+  const boxStyle = { fill: 'none', stroke: palette.outline, strokeDasharray: '4 3' };
+  return [
+    createElement('rect', { ...getBoxFrame(bounds, 0), ...boxStyle }),
+    drawCaption(
+      [{ part: 'surname', text, fontSize: BOX_FONT_SIZES.maxFontSize }],
+      getCenter(bounds),
+    ),
+  ];
+}
+
 /** Draws `lines` as a block that is centred on `center`. */
 export function drawCaption(
   lines: readonly CaptionLine[],
@@ -47,14 +62,11 @@ export function drawCaption(
   const texts = lines.map(({ part, text, fontSize }) => {
     const y = lineTop + fontSize * BASELINE_RATIO;
     lineTop += fontSize * LINE_HEIGHT_RATIO;
-    const style =
-      part === 'givenName'
-        ? { fill: palette.onSurface, fontWeight: 600 }
-        : { fill: palette.onSurfaceVariant, fontWeight: 400 };
-    return createElement('text', { y, fontSize, ...style }, [text]);
+    const fontWeight = part === 'givenName' ? 600 : 400;
+    return createElement('text', { y, fontSize, fontWeight }, [text]);
   });
   const transform = `translate(${center.x} ${center.y}) rotate(${rotationDegrees})`;
-  return createElement('g', { transform, textAnchor: 'middle' }, texts);
+  return createElement('g', { transform, textAnchor: 'middle', fill: palette.onSurface }, texts);
 }
 
 function getBoxFrame(bounds: Bounds, offset: number): Record<string, number> {

@@ -31,9 +31,10 @@ export function fitText(text: string, constraints: TextConstraints): FittedText 
   return { text: truncateText(text, maxWidth / minFontSize), fontSize: minFontSize };
 }
 
-/** Like `fitText`, but drops trailing words, such as middle names, before it truncates. */
+/** Like `fitText`, but drops trailing words, such as middle names, before it shrinks much. */
 export function fitWords(text: string, constraints: TextConstraints): FittedText {
-  const maxWidthEm = constraints.maxWidth / constraints.minFontSize;
+  const { maxWidth, maxFontSize, minFontSize } = constraints;
+  const maxWidthEm = maxWidth / ((maxFontSize + minFontSize) / 2);
   const [firstWord = '', ...laterWords] = text.split(' ');
   let keptText = firstWord;
   for (const word of laterWords) {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonPickerModal } from '@/components/PersonPickerModal';
+import { PrintRelationshipButton } from '@/components/print/PrintRelationshipButton';
 import { NoFileState } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -42,7 +43,14 @@ function RelationshipCalculator({ tree, params }: RelationshipCalculatorProps): 
   const search = useRelationshipSearch(pair);
 
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      actions={
+        search.selectedRelationship && (
+          <PrintRelationshipButton tree={tree} relationship={search.selectedRelationship} />
+        )
+      }
+    >
       <ScreenScrollView>
         <PersonPairCard
           pair={pair}

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { createPaperIcon, type IconName } from '@/components/Icon';
@@ -15,38 +15,50 @@ export interface PopupMenuItem {
 
 interface PopupMenuProps {
   readonly items: readonly PopupMenuItem[];
-  readonly renderAnchor: (openMenu: () => void) => ReactNode;
+  readonly renderButton: (openMenu: () => void) => ReactNode;
 }
 
-export function PopupMenu({ items, renderAnchor }: PopupMenuProps): ReactNode {
+export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
+  // Paper adds another back button listener whenever one of these changes while the menu opens.
+  const closeMenu = useCallback(() => setIsOpen(false), []);
+  const menuAnchor = useMemo(() => <View style={styles.menuAnchor} />, []);
   return (
-    <Menu
-      visible={isOpen}
-      mode="flat"
-      anchor={renderAnchor(() => setIsOpen(true))}
-      anchorPosition="bottom"
-      overlayAccessibilityLabel={t('actions.close')}
-      contentStyle={[styles.menu, { borderColor: palette.outlineVariant }]}
-      onDismiss={() => setIsOpen(false)}
-    >
-      {items.map(({ label, icon, onPress }) => (
-        <Menu.Item
-          key={label}
-          title={label}
-          leadingIcon={createPaperIcon(icon)}
-          onPress={() => {
-            setIsOpen(false);
-            onPress();
-          }}
-        />
-      ))}
-    </Menu>
+    <View>
+      {renderButton(() => setIsOpen(true))}
+      {/* A Paper menu that is opened during its closing animation stays hidden, so each is new. */}
+      {isOpen && (
+        <View style={styles.menuContainer}>
+          <Menu
+            visible
+            mode="flat"
+            anchor={menuAnchor}
+            overlayAccessibilityLabel={t('actions.close')}
+            contentStyle={[styles.menu, { borderColor: palette.outlineVariant }]}
+            onDismiss={closeMenu}
+          >
+            {items.map(({ label, icon, onPress }) => (
+              <Menu.Item
+                key={label}
+                title={label}
+                leadingIcon={createPaperIcon(icon)}
+                onPress={() => {
+                  closeMenu();
+                  onPress();
+                }}
+              />
+            ))}
+          </Menu>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  menuContainer: { position: 'absolute', bottom: 0, width: '100%' },
+  menuAnchor: { height: 1 },
   menu: { borderRadius: CARD_RADIUS, borderWidth: 1, boxShadow: FLOATING_SHADOW },
 });

@@ -63,7 +63,7 @@ export function TreeActions({ tree, chart, colorMode, actions }: TreeActionsProp
       />
       <PopupMenu
         items={menuItems}
-        renderAnchor={(openMenu) => (
+        renderButton={(openMenu) => (
           <IconButton icon="ellipsis-vertical" label={t('menu.open')} onPress={openMenu} />
         )}
       />

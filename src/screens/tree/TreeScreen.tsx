@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
+import { EncodingNotice } from '@/components/EncodingNotice';
 import { NoFileState } from '@/components/RequireFile';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabScreen } from '@/components/TabScreen';
@@ -79,6 +80,7 @@ function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenPro
 
   return (
     <TabScreen title={t('title')} actions={headerActions} isFullWidth>
+      <EncodingNotice style={styles.notice} />
       <Divider />
       <View style={styles.content}>
         {chart.kind === 'family' ? (
@@ -101,5 +103,6 @@ function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenPro
 
 const styles = StyleSheet.create({
   chartKindControl: { width: 128, marginRight: 4 },
+  notice: { marginHorizontal: 12, marginBottom: 12 },
   content: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { Family } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
 import { extendRelation } from '../Chart';
 import { NODE_SIZE } from './FamilyChart';
+import { createSortedRow } from './positionRows';
 import type { Row, RowFamily, RowNode } from './Row';
 
 /** The sign of a horizontal offset: -1 is left and 1 is right. */
@@ -21,34 +22,38 @@ export function arrangeSpousesAround(
   gap: number,
 ): Row {
   const halfCount = countSpouses(node, families) / 2;
+  const leftCount = side < 0 ? Math.ceil(halfCount) : Math.floor(halfCount);
   return arrangeSpouses(
     node,
     families,
-    side < 0 ? Math.ceil(halfCount) : Math.floor(halfCount),
     gap,
+    (index) => index - leftCount + (index < leftCount ? 0 : 1),
   );
 }
 
-/** Puts all spouses of `families` on one `side` of `node`. */
+/** Puts all spouses of `families` on one `side` of `node`, beyond `skippedNodeCount` other nodes. */
 export function arrangeSpousesBeside(
   node: RowNode,
   families: readonly Family[],
   side: Side,
   gap: number,
+  skippedNodeCount: number = 0,
 ): Row {
-  return arrangeSpouses(node, families, side < 0 ? countSpouses(node, families) : 0, gap);
+  const firstOffset =
+    side < 0 ? -skippedNodeCount - countSpouses(node, families) : skippedNodeCount + 1;
+  return arrangeSpouses(node, families, gap, (index) => firstOffset + index);
 }
 
-function countSpouses({ person }: RowNode, families: readonly Family[]): number {
+export function countSpouses({ person }: RowNode, families: readonly Family[]): number {
   return families.filter((family) => getSpouseInFamily(person, family)).length;
 }
 
-/** Orders the spouses like `families`, with the first `leftCount` of them left of `node`. */
+/** `getNodeOffset` returns a spouse's position relative to `node`: -1 for its left neighbour. */
 function arrangeSpouses(
   node: RowNode,
   families: readonly Family[],
-  leftCount: number,
   gap: number,
+  getNodeOffset: (spouseIndex: number) => number,
 ): Row {
   const nodes = [node];
   const rowFamilies: RowFamily[] = [];
@@ -60,9 +65,9 @@ function arrangeSpouses(
       singleParentFamilies.push(family);
       continue;
     }
-    const spouseIndex = rowFamilies.length;
-    const side = spouseIndex < leftCount ? -1 : 1;
-    const archLevel = side < 0 ? leftCount - 1 - spouseIndex : spouseIndex - leftCount;
+    const nodeOffset = getNodeOffset(rowFamilies.length);
+    const side = Math.sign(nodeOffset);
+    const archLevel = Math.abs(nodeOffset) - 1;
     const x = node.x + side * (NODE_SIZE.width + gap + archLevel * (NODE_SIZE.width + ARCH_GAP));
     const spouseNode = { person: spouse, relation: extendRelation(node, 'spouse'), x };
     const stemDistance = archLevel === 0 ? gap / 2 : ARCH_GAP / 4;
@@ -84,8 +89,5 @@ function arrangeSpouses(
     });
   });
 
-  return {
-    nodes: nodes.sort((first, second) => first.x - second.x),
-    families: rowFamilies.sort((first, second) => first.stemX - second.stemX),
-  };
+  return createSortedRow(nodes, rowFamilies);
 }

@@ -4,13 +4,17 @@ import {
   getPartners,
   getPedigreeToParent,
   getPrimaryChildLink,
-  getSpouseInFamily,
 } from '../../model/relatives';
 import { extendRelation } from '../Chart';
-import { arrangeSpousesAround, arrangeSpousesBeside, type Side } from './arrangeSpouses';
+import {
+  arrangeSpousesAround,
+  arrangeSpousesBeside,
+  countSpouses,
+  type Side,
+} from './arrangeSpouses';
 import { createRowChild } from './createRowChild';
 import { NODE_SIZE } from './FamilyChart';
-import { moveRow, separateGroups } from './positionRows';
+import { createSortedRow, moveRow, separateGroups } from './positionRows';
 import type { Row, RowFamily, RowNode } from './Row';
 
 /** Returns the parents of `childNodes`, each couple as nearly above its child as it can be. */
@@ -30,19 +34,34 @@ export function buildAncestorRow(childNodes: readonly RowNode[], gap: number): R
   return separateGroups(groups, gap);
 }
 
-/** Returns the parents of `link` above `childNode`, between their other spouses. */
+/** Returns the parents of `link` side by side above `childNode`, with their other spouses. */
 export function buildParentGroup(childNode: RowNode, link: ChildLink, gap: number): Row {
   const createNode = (person: Person): RowNode => ({
     person,
     relation: extendRelation(childNode, 'parent', getPedigreeToParent(link, person)),
     x: 0,
   });
-  const group = arrangeParents(link.family, getPartners(link.family).map(createNode), gap);
+  const parentNodes = getPartners(link.family).map(createNode);
+  const group = arrangeParents(link.family, parentNodes, getSpouseSides(childNode), gap);
   moveRow(group, childNode.x);
   return group;
 }
 
-function arrangeParents(family: Family, parentNodes: readonly RowNode[], gap: number): Row {
+/**
+ * Returns the sides for the other spouses of the left and the right parent. Above the focus
+ * person's parents, all go to the outside of the chart, which keeps the ancestors together.
+ */
+function getSpouseSides({ relation, x }: RowNode): readonly [Side, Side] {
+  if (relation === null) return [-1, 1];
+  return x < 0 ? [-1, -1] : [1, 1];
+}
+
+function arrangeParents(
+  family: Family,
+  parentNodes: readonly RowNode[],
+  [leftSide, rightSide]: readonly [Side, Side],
+  gap: number,
+): Row {
   const [partnerNode = null, spouseNode = null] = parentNodes;
   const couple: RowFamily = {
     family,
@@ -62,19 +81,26 @@ function arrangeParents(family: Family, parentNodes: readonly RowNode[], gap: nu
     );
   }
 
-  const leftGroup = arrangeCoupleSide(partnerNode, family, -1, gap);
-  const rightGroup = arrangeCoupleSide(spouseNode, family, 1, gap);
-  return {
-    nodes: [...leftGroup.nodes, ...rightGroup.nodes],
-    families: [...leftGroup.families, couple, ...rightGroup.families],
-  };
+  partnerNode.x = -(NODE_SIZE.width + gap) / 2;
+  spouseNode.x = -partnerNode.x;
+  const leftFamilies = getOtherFamilies(partnerNode, family);
+  const rightFamilies = getOtherFamilies(spouseNode, family);
+  const leftSkipCount = leftSide < 0 ? 0 : 1 + countSpouses(spouseNode, rightFamilies);
+  const rightSkipCount = rightSide > 0 ? 0 : 1 + countSpouses(partnerNode, leftFamilies);
+  const leftGroup = arrangeSpousesBeside(partnerNode, leftFamilies, leftSide, gap, leftSkipCount);
+  const rightGroup = arrangeSpousesBeside(
+    spouseNode,
+    rightFamilies,
+    rightSide,
+    gap,
+    rightSkipCount,
+  );
+  return createSortedRow(
+    [...leftGroup.nodes, ...rightGroup.nodes],
+    [...leftGroup.families, couple, ...rightGroup.families],
+  );
 }
 
-/** Puts `node` on `side` of the origin, with its spouses from other families beyond it. */
-function arrangeCoupleSide(node: RowNode, coupleFamily: Family, side: Side, gap: number): Row {
-  node.x = (side * (NODE_SIZE.width + gap)) / 2;
-  const families = getFamiliesInMarriageOrder(node.person).filter(
-    (family) => family !== coupleFamily,
-  );
-  return arrangeSpousesBeside(node, families, side, gap);
+function getOtherFamilies({ person }: RowNode, excludedFamily: Family): Family[] {
+  return getFamiliesInMarriageOrder(person).filter((family) => family !== excludedFamily);
 }

@@ -2,8 +2,10 @@ import { createRoundedPath } from '../createRoundedPath';
 import { enclosePoints, expandBounds, intersectsBounds, type Bounds } from '../geometry';
 import type { FamilyLink, LinkKind } from './FamilyChart';
 
-/** Room for half of a stroke's width. It also makes adjacent tiles overlap, which hides seams. */
+/** Room for half of a stroke's width. */
 const STROKE_MARGIN = 2;
+/** Adjacent tiles overlap, so that pixel rounding leaves no seam between them. */
+const TILE_OVERLAP = 0.25;
 
 export type LinkPaths = Readonly<Record<LinkKind, string>>;
 
@@ -59,13 +61,16 @@ export function createLinkTiles(
 }
 
 function filterLinks(links: readonly FamilyLink[], left: number, right: number): FamilyLink[] {
-  return links.filter(({ bounds }) => bounds.right >= left && bounds.left < right);
+  return links.filter(
+    ({ bounds }) => bounds.right + STROKE_MARGIN > left && bounds.left - STROKE_MARGIN < right,
+  );
 }
 
 function getClippedBounds(links: readonly FamilyLink[], left: number, right: number): Bounds {
-  const bounds = enclosePoints(links.flatMap((link) => link.points));
-  return expandBounds(
-    { ...bounds, left: Math.max(bounds.left, left), right: Math.min(bounds.right, right) },
-    STROKE_MARGIN,
-  );
+  const bounds = expandBounds(enclosePoints(links.flatMap((link) => link.points)), STROKE_MARGIN);
+  return {
+    ...bounds,
+    left: Math.max(bounds.left, left - TILE_OVERLAP),
+    right: Math.min(bounds.right, right + TILE_OVERLAP),
+  };
 }

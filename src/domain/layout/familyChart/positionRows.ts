@@ -1,10 +1,17 @@
 import { NODE_SIZE } from './FamilyChart';
-import type { Row } from './Row';
+import type { Row, RowFamily, RowNode } from './Row';
 
 /** Adjacent groups that move as one, by the mean of the offsets that restore their positions. */
 interface Cluster {
   readonly groupCount: number;
   readonly offset: number;
+}
+
+export function createSortedRow(nodes: RowNode[], families: RowFamily[]): Row {
+  return {
+    nodes: nodes.sort((first, second) => first.x - second.x),
+    families: families.sort((first, second) => first.stemX - second.stemX),
+  };
 }
 
 export function moveRow(row: Row, offset: number): void {

@@ -48,7 +48,8 @@ export function routeChildLinks(
   laneY: number,
   childRowY: number,
 ): Route[] {
-  const { children, stemX } = rowFamily;
+  const { partnerNode, children, stemX } = rowFamily;
+  if (!partnerNode && children.length === 1) return [];
   const stem = getStemPoints(rowFamily, rowY, laneY);
 
   const routeChildren = (kind: Route['kind'], childrenOfKind: readonly RowChild[]): Route[] =>

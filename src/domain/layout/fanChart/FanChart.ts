@@ -1,5 +1,5 @@
 import type { Chart, ChartNode } from '../Chart';
-import type { Bounds, Size } from '../geometry';
+import type { Bounds, Point, Size } from '../geometry';
 
 export const FAN_GENERATION_COUNTS = [3, 4, 5, 6, 7] as const;
 
@@ -25,19 +25,19 @@ export interface FanSegment {
   /** SVG path data. */
   readonly path: string;
   readonly bounds: Bounds;
+  /** The grandparent's line, from 0 to 3. A parent is in their father's, the focus person in none. */
+  readonly lineIndex: number | null;
+  readonly center: Point;
+  readonly labelBox: LabelBox;
 }
 
-/** A rectangle inside a segment, centred on its node. */
+/** A rectangle inside a segment, around its `center`. */
 export interface LabelBox extends Size {
   /** Clockwise, from -90 to 90, so that no text is upside down. */
   readonly rotationDegrees: number;
 }
 
-export interface FanNode extends FanSegment, ChartNode {
-  /** The grandparent's line, from 0 to 3. A parent is in their father's, the focus person in none. */
-  readonly lineIndex: number | null;
-  readonly labelBox: LabelBox;
-}
+export type FanNode = FanSegment & ChartNode;
 
 /** A person inside the fan with at least one unknown parent. */
 export interface LineEnd extends FanNode {

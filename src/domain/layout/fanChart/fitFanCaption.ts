@@ -4,7 +4,7 @@ import type { Size } from '../geometry';
 // All sizes here are in points as the user sees them, after the scale.
 
 const MIN_FONT_SIZE = 7.5;
-/** At scale 1. Text grows with the square root of the scale, which leaves room for more lines. */
+/** At scale 1. Text grows with the cube root of the scale, which leaves room for more lines. */
 const MAX_FONT_SIZE = 13;
 const MAX_FONT_SIZE_PER_WIDTH = 1 / 3.4;
 
@@ -28,7 +28,7 @@ export function fitFanCaption(caption: Caption, labelBox: Size, scale: number): 
   if (lineCount === 0) return [];
 
   const maxFontSize = Math.min(
-    MAX_FONT_SIZE * Math.sqrt(Math.max(scale, 1)),
+    MAX_FONT_SIZE * Math.cbrt(Math.max(scale, 1)),
     Math.max(width * MAX_FONT_SIZE_PER_WIDTH, MIN_FONT_SIZE),
     height / (lineCount * LINE_HEIGHT_RATIO),
   );

@@ -1,11 +1,10 @@
 import type { Person } from '../../model/records';
 import { getPrimaryChildLink } from '../../model/relatives';
 import { extendRelation, type ChartNode } from '../Chart';
-import { enclosePoints, type Point } from '../geometry';
+import type { Point } from '../geometry';
 import type { FanChart, FanGenerationCount, FanNode, FanSegment, LineEnd } from './FanChart';
-import { containsPolarPoint, createSegment, placeLabel } from './fanGeometry';
-
-const LINE_COUNT = 4;
+import { getFanBounds, getFanSegments } from './fanSegments';
+import { containsPolarPoint } from './polarGeometry';
 
 type Ancestor = Pick<ChartNode, 'person' | 'relation'>;
 
@@ -14,28 +13,16 @@ export function layOutFanChart(focusPerson: Person, generationCount: FanGenerati
   const ancestors = collectAncestors(focusPerson, generationCount);
   const nodes: FanNode[] = [];
   const gaps: FanSegment[] = [];
-  const corners: Point[] = [];
-  for (let id = 1; id < 2 ** (generationCount + 1); id++) {
-    const segment = createSegment(id, generationCount);
-    const ancestor = ancestors.get(id);
-    if (ancestor) {
-      nodes.push({
-        ...segment,
-        ...ancestor,
-        ...placeLabel(segment),
-        lineIndex: getLineIndex(segment),
-      });
-    } else {
-      gaps.push(segment);
-    }
-    const { left, top, right, bottom } = segment.bounds;
-    corners.push({ x: left, y: top }, { x: right, y: bottom });
+  for (const segment of getFanSegments(generationCount)) {
+    const ancestor = ancestors.get(segment.id);
+    if (ancestor) nodes.push({ ...segment, ...ancestor });
+    else gaps.push(segment);
   }
 
   const lineEnds = nodes
     .filter((node) => node.generation < generationCount)
     .flatMap((node) => findLineEnd(node, ancestors) ?? []);
-  const bounds = enclosePoints(corners);
+  const bounds = getFanBounds(generationCount);
   return { kind: 'fan', focusPerson, generationCount, nodes, gaps, lineEnds, bounds };
 }
 
@@ -61,11 +48,6 @@ function collectAncestors(focusPerson: Person, generationCount: number): Map<num
     }
   }
   return ancestors;
-}
-
-function getLineIndex({ id, generation }: FanSegment): number | null {
-  const ringSize = 2 ** generation;
-  return generation === 0 ? null : Math.floor(((id - ringSize) / ringSize) * LINE_COUNT);
 }
 
 function findLineEnd(node: FanNode, ancestors: ReadonlyMap<number, Ancestor>): LineEnd | null {

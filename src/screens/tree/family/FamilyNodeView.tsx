@@ -19,6 +19,7 @@ import { NodeShape } from './NodeShape';
 import { OccurrenceBadge } from './OccurrenceBadge';
 
 const AVATAR_SIZE = 28;
+const AVATAR_GAP = 4;
 const PADDING = 6;
 const BADGE_INSET = 4;
 const LINE_COUNT = 3;
@@ -56,7 +57,11 @@ export const FamilyNodeView = memo(function FamilyNodeView({
         center={node.center}
         size={NODE_SIZE}
         resolution={resolution}
-        style={[styles.node, { paddingVertical: PADDING * resolution }, focusStyle]}
+        style={[
+          styles.node,
+          { paddingTop: PADDING * resolution, gap: AVATAR_GAP * resolution },
+          focusStyle,
+        ]}
         aria-label={formatNodeLabel(node, focusPerson, occurrenceText)}
         accessibilityHint={hasHiddenRelatives ? t('node.hasHiddenRelatives') : undefined}
         {...getNodeAccessibilityProps(node, actions)}
@@ -83,6 +88,6 @@ export const FamilyNodeView = memo(function FamilyNodeView({
 
 const styles = StyleSheet.create({
   node: { alignItems: 'center' },
-  caption: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  caption: { alignSelf: 'stretch' },
   badge: { position: 'absolute', top: 0, right: 0 },
 });

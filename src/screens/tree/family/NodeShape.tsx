@@ -3,7 +3,7 @@ import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { createBounds, expandBounds, getSize } from '@/domain/layout/geometry';
-import { FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';
+import { FOCUS_OUTLINE_OFFSET, FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';
 import { SEX_COLOR_ROLES } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
@@ -11,7 +11,6 @@ import { ChartShape } from '../canvas/ChartItem';
 
 /** Room for the focus outline and the markers. */
 const SHAPE_MARGIN = 8;
-const FOCUS_OUTLINE_OFFSET = 3;
 
 interface NodeShapeProps {
   readonly node: FamilyNode;

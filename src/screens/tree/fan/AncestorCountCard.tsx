@@ -53,7 +53,7 @@ export function AncestorCountCard({
             icon: count === chart.generationCount ? 'radio-button-on' : 'radio-button-off',
             onPress: () => onGenerationCountChange(count),
           }))}
-          renderAnchor={(openMenu) => (
+          renderButton={(openMenu) => (
             <Touchable
               aria-label={t('changeGenerationCount', { count: chart.generationCount })}
               onPress={openMenu}

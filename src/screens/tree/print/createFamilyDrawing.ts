@@ -1,5 +1,5 @@
 import type { Drawing } from '@/components/print/Drawing';
-import { drawPersonBox } from '@/components/print/drawPerson';
+import { drawPersonBox, MIN_BOX_SCALE } from '@/components/print/drawPerson';
 import { createElement, type Markup } from '@/components/print/markup';
 import type { ChartPrivacy } from '@/domain/analysis/privacy/createChartPrivacy';
 import { createLinkPaths } from '@/domain/layout/familyChart/createLinkTiles';
@@ -16,8 +16,6 @@ import { i18n } from '@/i18n/i18n';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { LIGHT_PALETTE as palette } from '@/theme/palettes';
 
-/** Prints a name at 10 points, or at 6.5 if it is long. */
-const MIN_SCALE = 0.72;
 const BADGE_FONT_SIZE = 10;
 const BADGE_INSET = 6;
 
@@ -33,7 +31,7 @@ export function createFamilyDrawing(chart: FamilyChart, privacy: ChartPrivacy): 
       i18n.t('personCount', { count: personCount }),
     ]),
     bounds: chart.bounds,
-    minScale: MIN_SCALE,
+    minScale: MIN_BOX_SCALE,
     drawContent: () =>
       drawLinks(chart).concat(chart.nodes.flatMap((node) => drawNode(node, privacy))),
   };

@@ -19,8 +19,8 @@ import {
   type LegendEntry,
 } from '../fan/createFanLegend';
 
-/** Prints a name at about 8 points. */
-const MIN_SCALE = 1.9;
+/** Three lines, with the name at about 8 points. */
+const MIN_LABEL_HEIGHT_POINTS = 30;
 
 export function createFanDrawing(
   chart: FanChart,
@@ -50,7 +50,7 @@ export function createFanDrawing(
     ]),
     legend,
     bounds: chart.bounds,
-    minScale: MIN_SCALE,
+    minScale: MIN_LABEL_HEIGHT_POINTS / Math.min(...nodes.map((node) => node.labelBox.height)),
     drawContent: () => [
       ...chart.gaps.map((gap) =>
         createElement('path', { d: gap.path, ...getFanGapStyle(palette) }),

@@ -1,0 +1,78 @@
+import type { ChartPrivacy } from '@/domain/analysis/privacy/createChartPrivacy';
+import { getKinshipChain, type Kinship } from '@/domain/analysis/relationship/kinship';
+import type { Relationship } from '@/domain/analysis/relationship/Relationship';
+import { createRoundedPath } from '@/domain/layout/createRoundedPath';
+import type { PathNode, RelationshipPath } from '@/domain/layout/relationshipPath/RelationshipPath';
+import { formatKinship } from '@/i18n/format/formatRelationship';
+import { formatPersonName } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
+import { getLinkStyle } from '@/theme/chartStyles';
+import { LIGHT_PALETTE } from '@/theme/palettes';
+
+import type { Drawing } from './Drawing';
+import { drawPersonBox, drawPlaceholderBox, MIN_BOX_SCALE } from './drawPerson';
+import { createElement, type Markup } from './markup';
+
+export function createRelationshipDrawing(
+  relationship: Relationship,
+  path: RelationshipPath,
+  privacy: ChartPrivacy,
+): Drawing {
+  return {
+    ...formatHeadings(relationship, privacy),
+    bounds: { left: 0, top: 0, right: path.width, bottom: path.height },
+    minScale: MIN_BOX_SCALE,
+    drawContent: () => [
+      ...path.links.map(({ kind, points }) =>
+        createElement('path', {
+          d: createRoundedPath(points),
+          ...getLinkStyle(kind, LIGHT_PALETTE),
+        }),
+      ),
+      ...path.nodes.flatMap((node) => drawNode(node, privacy)),
+    ],
+  };
+}
+
+function drawNode({ person, bounds, isEndpoint }: PathNode, privacy: ChartPrivacy): Markup[] {
+  return person
+    ? drawPersonBox(privacy.getPublicPerson(person), bounds, isEndpoint)
+    : drawPlaceholderBox(i18n.t('relationship:path.unrecordedParents'), bounds);
+}
+
+function formatHeadings(
+  relationship: Relationship,
+  { isHidden }: ChartPrivacy,
+): Pick<Drawing, 'title' | 'subtitle'> {
+  const { first, second } = relationship;
+  const names = {
+    first: isHidden(first.person)
+      ? i18n.t('print:page.hiddenFirstPerson')
+      : formatPersonName(first.person),
+    second: isHidden(second.person)
+      ? i18n.t('print:page.hiddenSecondPerson')
+      : formatPersonName(second.person),
+  };
+  // The terms describe the second person and both partners of each marriage on the path.
+  const describedPeople = [
+    first.spouse && first.person,
+    first.spouse,
+    second.spouse,
+    second.person,
+  ];
+  const describesHiddenPerson = describedPeople.some((person) => person && isHidden(person));
+  const terms = getKinshipChain(relationship)
+    .map((kinship) => formatKinship(describesHiddenPerson ? removeDetails(kinship) : kinship))
+    .reduce((owner, relative) => i18n.t('relationship:chainPossessive', { owner, relative }));
+  return {
+    title: [first.person, second.person].some(isHidden)
+      ? i18n.t('print:page.relationship')
+      : i18n.t('print:page.relationshipOf', names),
+    subtitle: i18n.t('relationship:sentence', { ...names, relationship: terms }),
+  };
+}
+
+/** Returns a term that reveals neither a sex nor a divorce. */
+function removeDetails(kinship: Kinship): Kinship {
+  return { ...kinship, sex: 'U', term: kinship.term === 'formerSpouse' ? 'spouse' : kinship.term };
+}

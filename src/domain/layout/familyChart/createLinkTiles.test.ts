@@ -1,0 +1,43 @@
+import type { FamilySpec } from '@tests/builders/buildGedcomText';
+import { buildTree, getPerson } from '@tests/builders/buildTree';
+
+import { containsPoint, createBounds, getSize, ORIGIN } from '../geometry';
+import { createLinkTiles } from './createLinkTiles';
+import { layOutFamilyChart } from './layOutFamilyChart';
+
+const COLUMN_WIDTH = 360;
+const REGION = createBounds(ORIGIN, { width: 10 * COLUMN_WIDTH, height: 5000 });
+const IDS = Array.from({ length: 5000 }, (_, index) => `p${index}`);
+
+const CASES: [string, FamilySpec[]][] = [
+  ['5,000 children', [{ husband: 'focus', wife: 'wife', children: IDS }]],
+  [
+    '500 marriages',
+    IDS.slice(0, 500).map((id) => ({ husband: 'focus', wife: id, children: [`${id}child`] })),
+  ],
+];
+
+describe.each(CASES)('for %s', (_name, families) => {
+  const { links } = layOutFamilyChart(getPerson(buildTree({ families }), 'focus'));
+  const tiles = createLinkTiles(links, REGION, COLUMN_WIDTH);
+
+  test('creates one tile for each column of the region', () => {
+    expect(tiles).toHaveLength(10);
+  });
+
+  test('keeps every tile within about the column width in both dimensions', () => {
+    const lengths = tiles.flatMap((tile) => Object.values(getSize(tile.bounds)));
+
+    expect(Math.max(...lengths)).toBeLessThan(COLUMN_WIDTH + 1);
+  });
+
+  test('covers every link point in the region', () => {
+    const points = links
+      .flatMap((link) => link.points)
+      .filter((point) => containsPoint(REGION, point));
+
+    expect(
+      points.filter((point) => !tiles.some((tile) => containsPoint(tile.bounds, point))),
+    ).toEqual([]);
+  });
+});

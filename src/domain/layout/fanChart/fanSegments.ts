@@ -1,0 +1,82 @@
+import { arc } from 'd3-shape';
+
+import type { Bounds } from '../geometry';
+import type { FanGenerationCount, FanSegment, Sector } from './FanChart';
+import { placeLabel } from './placeLabel';
+import { getSectorBounds } from './polarGeometry';
+
+const FAN_ANGLE = (250 / 180) * Math.PI;
+
+/** Relative outer radius of each generation's ring; generation 0 is the centre disc. */
+const RING_RADII = [33, 67, 99, 143, 185, 229, 275, 323];
+
+/** The fan's radius for each generation count. At 3× every segment has room for three lines. */
+const FAN_RADII: Readonly<Record<FanGenerationCount, number>> = {
+  3: 185,
+  4: 185,
+  5: 250,
+  6: 350,
+  7: 510,
+};
+
+const SEGMENT_GAP = 2;
+const LINE_COUNT = 4;
+
+const createSectorPath = arc<Sector>()
+  .innerRadius(({ innerRadius }) => (innerRadius > 0 ? innerRadius + SEGMENT_GAP / 2 : 0))
+  .outerRadius(({ outerRadius }) => outerRadius - SEGMENT_GAP / 2)
+  .padRadius(({ outerRadius }) => outerRadius)
+  .padAngle(({ outerRadius }) => SEGMENT_GAP / outerRadius)
+  .digits(1);
+
+const segmentsByGenerationCount = new Map<FanGenerationCount, readonly FanSegment[]>();
+
+/** Returns the segments in Ahnentafel order. They are the same for every person, so are cached. */
+export function getFanSegments(generationCount: FanGenerationCount): readonly FanSegment[] {
+  const segments =
+    segmentsByGenerationCount.get(generationCount) ??
+    Array.from({ length: 2 ** (generationCount + 1) - 1 }, (_, index) =>
+      createSegment(index + 1, generationCount),
+    );
+  segmentsByGenerationCount.set(generationCount, segments);
+  return segments;
+}
+
+export function getFanBounds(generationCount: FanGenerationCount): Bounds {
+  return getSectorBounds({
+    innerRadius: 0,
+    outerRadius: FAN_RADII[generationCount],
+    startAngle: -FAN_ANGLE / 2,
+    endAngle: FAN_ANGLE / 2,
+  });
+}
+
+function createSegment(id: number, generationCount: FanGenerationCount): FanSegment {
+  const generation = id.toString(2).length - 1;
+  const ringSize = 2 ** generation;
+  const indexInRing = id - ringSize;
+  const sector = createSector(generation, indexInRing, generationCount);
+  return {
+    id,
+    generation,
+    sector,
+    path: createSectorPath(sector) ?? '',
+    bounds: getSectorBounds(sector),
+    lineIndex: generation === 0 ? null : Math.floor((indexInRing / ringSize) * LINE_COUNT),
+    ...placeLabel(generation, sector),
+  };
+}
+
+function createSector(
+  generation: number,
+  indexInRing: number,
+  generationCount: FanGenerationCount,
+): Sector {
+  const unit = FAN_RADII[generationCount] / (RING_RADII[generationCount] ?? 1);
+  const innerRadius = (RING_RADII[generation - 1] ?? 0) * unit;
+  const outerRadius = (RING_RADII[generation] ?? 0) * unit;
+  const ringAngle = generation === 0 ? 2 * Math.PI : FAN_ANGLE;
+  const sectorAngle = ringAngle / 2 ** generation;
+  const startAngle = indexInRing * sectorAngle - ringAngle / 2;
+  return { innerRadius, outerRadius, startAngle, endAngle: startAngle + sectorAngle };
+}

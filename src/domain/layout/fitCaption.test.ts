@@ -1,0 +1,51 @@
+import { fitCaption, type Caption } from './fitCaption';
+
+const CONSTRAINTS = { maxWidth: 78, maxFontSize: 13, minFontSize: 10 };
+
+function fitLines(parts: Partial<Caption>, maxLineCount = 3) {
+  const caption = { givenName: 'Ada', surname: '', isSurnameFirst: false, lifeSpan: '', ...parts };
+  return fitCaption(caption, maxLineCount, CONSTRAINTS);
+}
+
+function fitTexts(parts: Partial<Caption>, maxLineCount?: number) {
+  return fitLines(parts, maxLineCount).map((line) => line.text);
+}
+
+test('shrinks a name that is slightly too wide', () => {
+  const [line] = fitLines({ givenName: 'Bartholomaeus' });
+
+  expect(line?.text).toBe('Bartholomaeus');
+  expect(line?.fontSize).toBeLessThan(CONSTRAINTS.maxFontSize);
+});
+
+test('truncates a name that is too wide at the smallest font size', () => {
+  expect(fitTexts({ surname: 'Featherstonehaugh-Cholmondeley' })).toEqual([
+    'Ada',
+    'Featherstoneh…',
+  ]);
+});
+
+test('gives Chinese characters a full em', () => {
+  expect(fitTexts({ givenName: '孛兒只斤愛育黎拔力八達' })).toEqual(['孛兒只斤愛育…']);
+});
+
+test('drops middle names that do not fit', () => {
+  expect(fitTexts({ givenName: 'Ada Wilhelmina Maud', surname: 'Cole' })).toEqual(['Ada', 'Cole']);
+});
+
+test('continues the given names on the line of a missing surname', () => {
+  expect(fitTexts({ givenName: 'Wilhelmina Augusta' })).toEqual(['Wilhelmina', 'Augusta']);
+});
+
+test('keeps a surname first that is written first', () => {
+  expect(fitTexts({ givenName: 'Shulan', surname: 'Wen', isSurnameFirst: true })).toEqual([
+    'Wen',
+    'Shulan',
+  ]);
+});
+
+test('uses a single line for the given name', () => {
+  expect(fitTexts({ givenName: 'Shulan', surname: 'Wen', isSurnameFirst: true }, 1)).toEqual([
+    'Shulan',
+  ]);
+});

@@ -1,0 +1,12 @@
+import { buildPerson } from '@tests/builders/buildTree';
+
+import { formatCaption } from './formatCaption';
+
+test.each([
+  ['Tam /Venn/ III', { givenName: 'Tam', surname: 'Venn III', isSurnameFirst: false }],
+  ['/Wen/ Shulan', { givenName: 'Shulan', surname: 'Wen', isSurnameFirst: true }],
+  ['/Venn/', { givenName: 'Venn', surname: '' }],
+  ['//', { givenName: '(No name)', surname: '' }],
+])('splits the name %s', (name, expectedCaption) => {
+  expect(formatCaption(buildPerson({ name }))).toMatchObject(expectedCaption);
+});
