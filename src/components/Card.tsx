@@ -41,7 +41,10 @@ export function CardSegment({
   ...viewProps
 }: CardSegmentProps): ReactNode {
   return (
-    <CardSurface style={[isFirst && styles.top, isLast && styles.bottom, style]} {...viewProps}>
+    <CardSurface
+      style={[isFirst && styles.top, isLast ? styles.bottom : styles.overlapping, style]}
+      {...viewProps}
+    >
       {children}
       {hasDivider && !isLast && <Divider inset={CARD_PADDING} />}
     </CardSurface>
@@ -62,5 +65,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: CARD_RADIUS,
     borderBottomRightRadius: CARD_RADIUS,
   },
+  // FlashList positions rows only to within a point, which would leave gaps in the card.
+  overlapping: { paddingBottom: 1, marginBottom: -1 },
   padded: { padding: CARD_PADDING },
 });

@@ -59,5 +59,5 @@ export function FilterChip({
 
 const styles = StyleSheet.create({
   chip: { borderWidth: 1 },
-  label: { marginVertical: 7 },
+  label: { marginVertical: 7, fontSize: 13 },
 });
