@@ -45,7 +45,7 @@ function getDirectBounds(person: Person): number[] {
 }
 
 /**
- * Runs a breadth-first search from each person, for as long as it lowers bounds. One search never
+ * Searches breadth-first from each unvisited person, for as long as bounds fall. One search never
  * returns to a person, so an ancestor cycle cannot make a living person older on every turn.
  */
 function* propagateBounds(people: readonly Person[], latestYears: Float64Array): ChunkedTask<void> {
@@ -53,7 +53,7 @@ function* propagateBounds(people: readonly Person[], latestYears: Float64Array):
   const lastOriginIndexes = new Int32Array(people.length).fill(-1);
   let visitCount = 0;
   for (const origin of people) {
-    const queue = [origin];
+    const queue = propagationCounts[origin.index] === 0 ? [origin] : [];
     for (const person of queue) {
       if (++visitCount % BATCH_SIZE === 0) yield origin.index / people.length;
       const propagationCount = propagationCounts[person.index] ?? 0;

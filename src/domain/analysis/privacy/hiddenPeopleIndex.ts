@@ -1,7 +1,7 @@
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { defineYearlyIndex } from './defineYearlyIndex';
+import { defineKeyedTreeIndex } from '../../task/TreeIndex';
 import { estimateLatestBirthYears } from './estimateLatestBirthYears';
 import { findRestrictedRecords } from './restrictions';
 
@@ -13,7 +13,7 @@ export type HiddenReason = 'living' | 'private';
 /** The people whose details must not leave the phone. A person who is absent is visible. */
 export type HiddenPeople = ReadonlyMap<Person, HiddenReason>;
 
-export const getHiddenPeopleIndex = defineYearlyIndex(findHiddenPeople);
+export const getHiddenPeopleIndex = defineKeyedTreeIndex(findHiddenPeople);
 
 function* findHiddenPeople(tree: FamilyTree, currentYear: number): ChunkedTask<HiddenPeople> {
   const latestBirthYears = yield* scaleProgress(estimateLatestBirthYears(tree), 0, 0.7);

@@ -5,11 +5,12 @@ import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
+import { isWebAddress } from '../evidence/readFields';
 import type { HiddenReason } from './hiddenPeopleIndex';
 import type { NameSet } from './NameSet';
 import type { RedactionIndex } from './redactionIndex';
 import { isRestricted } from './restrictions';
-import { isFreeText, isPersonalData, isWebAddress } from './sensitiveStructures';
+import { isFreeText, isPersonalData } from './sensitiveStructures';
 
 const PLACEHOLDER_NAMES: Readonly<Record<HiddenReason, string>> = {
   living: 'Living',

@@ -3,7 +3,7 @@ import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { defineYearlyIndex } from './defineYearlyIndex';
+import { defineKeyedTreeIndex } from '../../task/TreeIndex';
 import { getHiddenPeopleIndex, type HiddenPeople } from './hiddenPeopleIndex';
 import { NameSet } from './NameSet';
 import { findRestrictedRecords } from './restrictions';
@@ -25,7 +25,7 @@ export interface RedactionIndex {
 }
 
 /** Covers the whole file, because a person outside the exported branch can be named inside it. */
-export const getRedactionIndex = defineYearlyIndex(buildRedactionIndex);
+export const getRedactionIndex = defineKeyedTreeIndex(buildRedactionIndex);
 
 function* buildRedactionIndex(tree: FamilyTree, currentYear: number): ChunkedTask<RedactionIndex> {
   const hiddenPeople = yield* scaleProgress(getHiddenPeopleIndex(currentYear).load(tree), 0, 0.6);

@@ -5,7 +5,6 @@ import { findChild, getChildValue, type GedNode } from '../../model/GedNode';
 /** Standard tags, and the extensions of programs that predate them. */
 const PERSONAL_DATA_TAG =
   /^_?(?:SSN|IDNO|ADDR|PHONE?|TEL|MOBILE|CELL|FAX|E_?MAIL?|SKYPE(?:ID)?|JABBERID)$/;
-const WEB_ADDRESS_TAG = /^_?(?:WWW|WEB|URL)$/;
 /** The TYPE with which programs write such data as a generic fact. */
 const PERSONAL_DATA_TYPE =
   /^(?:ssn|social security(?: number| no\.?)?|national id.*|passport (?:number|no\.?)|(?:tele)?phone.*|mobile.*|fax|e-?mail.*|address|web ?(?:site|address))$/i;
@@ -21,10 +20,6 @@ export function isPersonalData(node: GedNode): boolean {
   if (PERSONAL_DATA_TAG.test(node.tag)) return true;
   const type = node.children.length > 0 && getChildValue(node, 'TYPE');
   return typeof type === 'string' && PERSONAL_DATA_TYPE.test(type);
-}
-
-export function isWebAddress(node: GedNode): boolean {
-  return WEB_ADDRESS_TAG.test(node.tag);
 }
 
 /** Returns whether `node` is a note, citation text, media, or an extension of unknown content. */

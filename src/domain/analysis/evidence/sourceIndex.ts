@@ -1,0 +1,91 @@
+import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
+import { readRecord } from '../../gedcom/readRecord';
+import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
+import type { GedNode } from '../../model/GedNode';
+import type { Family, GedEvent, Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { sortInChunks } from '../../task/sortInChunks';
+import { defineTreeIndex } from '../../task/TreeIndex';
+import { compareKeys } from '../text/compareKeys';
+import { filterByWords } from '../text/filterByWords';
+import { foldText } from '../text/foldText';
+import { findCitationNodes } from './findCitationNodes';
+import { forEachStructure } from './forEachStructure';
+import { getSourceLabel, type SourceLabel } from './readSource';
+
+const CITATION_POINTER = /SOUR\s+@/i;
+const LEADING_PUNCTUATION = /^[\s"'([]+/;
+/** Sorts after every title. */
+const UNTITLED_KEY = '\uffff';
+const RECORD_BATCH_SIZE = 5;
+
+/** What one citation supports. */
+export interface SourceUse {
+  readonly record: Person | Family;
+  readonly subject: GedEvent | 'name' | 'record';
+}
+
+export interface SourceEntry extends SourceLabel {
+  readonly xref: string;
+  /** The folded title and author, for sorting and search. */
+  readonly key: string;
+  readonly uses: SourceUse[];
+}
+
+interface SourceIndex {
+  /** Sorted by title. */
+  readonly entries: readonly SourceEntry[];
+  readonly keys: readonly string[];
+  readonly entriesByXref: ReadonlyMap<string, SourceEntry>;
+}
+
+export const sourceIndex = defineTreeIndex(buildSourceIndex);
+
+/** Returns the sources whose title or author contains all of the folded `words`. */
+export function* searchSources(
+  tree: FamilyTree,
+  words: readonly string[],
+): ChunkedTask<readonly SourceEntry[]> {
+  const { entries, keys } = yield* scaleProgress(sourceIndex.load(tree), 0, 0.99);
+  return yield* scaleProgress(filterByWords(entries, keys, words), 0.99, 1);
+}
+
+function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
+  const entriesByXref = new Map<string, SourceEntry>();
+
+  function addEntry(record: SupportingRecord): void {
+    if (record.tag !== 'SOUR') return;
+    const label = getSourceLabel(readRecord(tree, record));
+    entriesByXref.set(record.xref, {
+      ...label,
+      xref: record.xref,
+      key: createKey(label),
+      uses: [],
+    });
+  }
+
+  function addUses(recordNode: GedNode, record: Person | Family): void {
+    forEachStructure(recordNode, record, (node, event) => {
+      for (const { pointer } of findCitationNodes(node)) {
+        const subject = event ?? (node.tag === 'NAME' ? 'name' : 'record');
+        entriesByXref.get(pointer ?? '')?.uses.push({ record, subject });
+      }
+    });
+  }
+
+  const supportingRecords = [...tree.supportingRecordsByXref.values()];
+  yield* scaleProgress(forEachInBatches(supportingRecords, addEntry, RECORD_BATCH_SIZE), 0, 0.1);
+  if (entriesByXref.size > 0) {
+    const peopleScan = forEachMatchingRecord(tree, tree.people, CITATION_POINTER, addUses);
+    yield* scaleProgress(peopleScan, 0.1, 0.8);
+    const familyScan = forEachMatchingRecord(tree, tree.families, CITATION_POINTER, addUses);
+    yield* scaleProgress(familyScan, 0.8, 0.95);
+  }
+  const sorting = sortInChunks([...entriesByXref.values()], compareKeys);
+  const entries = yield* scaleProgress(sorting, 0.95, 1);
+  return { entries, keys: entries.map(({ key }) => key), entriesByXref };
+}
+
+function createKey({ title, author }: SourceLabel): string {
+  return foldText(`${title ?? UNTITLED_KEY}\n${author ?? ''}`).replace(LEADING_PUNCTUATION, '');
+}

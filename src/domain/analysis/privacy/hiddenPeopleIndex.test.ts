@@ -1,0 +1,159 @@
+import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
+import { buildTree, getPerson } from '@tests/builders/buildTree';
+
+import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { getHiddenPeopleIndex } from './hiddenPeopleIndex';
+
+const CURRENT_YEAR = 2026;
+const EARLIEST_LIVING_BIRTH_YEAR = 1916;
+
+function getHiddenReason(spec: TreeSpec) {
+  const tree = buildTree(spec);
+  const hiddenPeople = runTaskToCompletion(getHiddenPeopleIndex(CURRENT_YEAR).load(tree));
+  return hiddenPeople.get(getPerson(tree, 'subject')) ?? null;
+}
+
+function getReasonForPerson(subject: PersonSpec) {
+  return getHiddenReason({ people: { subject } });
+}
+
+test('treats a person without any date as living', () => {
+  expect(getReasonForPerson({})).toBe('living');
+});
+
+test.each(['1 DEAT Y', '1 DEAT', '1 BURI', '1 CREM'])('shows a person with %s', (line) => {
+  expect(getReasonForPerson({ birthDate: '1990', lines: [line] })).toBeNull();
+});
+
+test('does not take DEAT N for a death', () => {
+  expect(getReasonForPerson({ birthDate: '1990', lines: ['1 DEAT N'] })).toBe('living');
+});
+
+test.each(['AFT 1800', 'ABT 1914', 'BET 1900 AND 1920'])(
+  'uses the upper bound of %s',
+  (birthDate) => {
+    expect(getReasonForPerson({ birthDate })).toBe('living');
+  },
+);
+
+describe.each<[string, number, (date: string) => TreeSpec]>([
+  ['their birth', 0, (birthDate) => ({ people: { subject: { birthDate } } })],
+  [
+    'another event',
+    0,
+    (date) => ({ people: { subject: { lines: ['1 CENS', `2 DATE ${date}`] } } }),
+  ],
+  ['a marriage', -12, (marriageDate) => ({ families: [{ wife: 'subject', marriageDate }] })],
+  [
+    'a child’s birth',
+    -12,
+    (birthDate) => ({
+      people: { child: { birthDate } },
+      families: [{ wife: 'subject', children: ['child'] }],
+    }),
+  ],
+  [
+    'the mother’s birth',
+    60,
+    (birthDate) => ({
+      people: { mother: { birthDate, sex: 'F' } },
+      families: [{ wife: 'mother', children: ['subject'] }],
+    }),
+  ],
+  [
+    'the father’s birth',
+    80,
+    (birthDate) => ({
+      people: { father: { birthDate, sex: 'M' } },
+      families: [{ husband: 'father', children: ['subject'] }],
+    }),
+  ],
+  [
+    'a parent’s death',
+    1,
+    (deathDate) => ({
+      people: { father: { deathDate } },
+      families: [{ husband: 'father', children: ['subject'] }],
+    }),
+  ],
+  [
+    'a spouse’s birth',
+    50,
+    (birthDate) => ({
+      people: { spouse: { birthDate } },
+      families: [{ husband: 'spouse', wife: 'subject' }],
+    }),
+  ],
+  [
+    'a sibling’s birth, through undated parents',
+    -12 + 60,
+    (birthDate) => ({
+      people: { subject: {}, mother: { sex: 'F' }, sibling: { birthDate } },
+      families: [{ husband: 'father', wife: 'mother', children: ['subject', 'sibling'] }],
+    }),
+  ],
+])('the latest birth from %s', (_description, offsetYears, buildSpec) => {
+  const boundaryYear = EARLIEST_LIVING_BIRTH_YEAR - offsetYears;
+
+  test('hides a person who may be 110', () => {
+    expect(getHiddenReason(buildSpec(`${boundaryYear}`))).toBe('living');
+  });
+
+  test('shows a person who must be 111', () => {
+    expect(getHiddenReason(buildSpec(`${boundaryYear - 1}`))).toBeNull();
+  });
+});
+
+test('takes no bound from a stepchild', () => {
+  const reason = getHiddenReason({
+    people: { stepchild: { birthDate: '1920' } },
+    families: [{ wife: 'subject', lines: ['1 CHIL @stepchild@', '2 _MREL Step'] }],
+  });
+
+  expect(reason).toBe('living');
+});
+
+test('keeps a recorded birth that a wrongly linked parent contradicts', () => {
+  const reason = getHiddenReason({
+    people: { subject: { birthDate: '1990' }, father: { birthDate: '1700' } },
+    families: [{ husband: 'father', children: ['subject'] }],
+  });
+
+  expect(reason).toBe('living');
+});
+
+test('does not age a person repeatedly around an ancestor cycle', () => {
+  const reason = getHiddenReason({
+    people: { child: { birthDate: '1930' } },
+    families: [
+      { husband: 'subject', children: ['child', 'father'] },
+      { husband: 'father', children: ['subject'] },
+    ],
+  });
+
+  expect(reason).toBe('living');
+});
+
+test('propagates a bound through 20,000 generations', () => {
+  const families = Array.from({ length: 20_000 }, (_, index) => ({
+    husband: index === 0 ? 'subject' : `P${index}`,
+    children: [`P${index + 1}`],
+  }));
+
+  expect(getHiddenReason({ people: { P20000: { birthDate: '2020' } }, families })).toBeNull();
+});
+
+test.each(['1 RESN confidential', '1 RESN privacy', '1 RESN LOCKED, PRIVACY', '1 _PRIV Y'])(
+  'treats a dead person with %s as private',
+  (line) => {
+    expect(getReasonForPerson({ deathDate: '1900', lines: [line] })).toBe('private');
+  },
+);
+
+test('shows a person who is only locked', () => {
+  expect(getReasonForPerson({ deathDate: '1900', lines: ['1 RESN locked'] })).toBeNull();
+});
+
+test('shows a person of whom only one fact is restricted', () => {
+  expect(getReasonForPerson({ lines: ['1 DEAT', '2 RESN privacy'] })).toBeNull();
+});

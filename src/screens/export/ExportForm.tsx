@@ -1,0 +1,108 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { RowGroup } from '@/components/Card';
+import { PersonPickerModal } from '@/components/PersonPickerModal';
+import { PersonRow } from '@/components/PersonRow';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Section } from '@/components/Section';
+import { selectBranch } from '@/domain/analysis/branch/selectBranch';
+import {
+  DEFAULT_EXPORT_OPTIONS,
+  planExport,
+  type ExportRequest,
+} from '@/domain/gedcom/export/planExport';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { Person } from '@/domain/model/records';
+import { useSearchTask } from '@/hooks/useSearchTask';
+import { useServices } from '@/stores/StoresContext';
+
+import { ExportActions } from './ExportActions';
+import { ExportOptionsSection } from './ExportOptionsSection';
+import { ExportSummary, type ExportActivity } from './ExportSummary';
+import { useExportDelivery } from './useExportDelivery';
+
+interface ExportFormProps {
+  readonly tree: FamilyTree;
+  readonly initialRoot: Person;
+}
+
+export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
+  const { t } = useTranslation(['export', 'common']);
+  const { clock } = useServices();
+  const delivery = useExportDelivery();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const [request, setRequest] = useState<ExportRequest>(() => ({
+    ...DEFAULT_EXPORT_OPTIONS,
+    root: initialRoot,
+    currentDate: clock.getCurrentDate(),
+  }));
+
+  // The person count needs only the branch, so it does not wait for the plan to read every record.
+  const selection = useSearchTask(
+    useCallback(() => selectBranch(request.root, request), [request]),
+  );
+  const planning = useSearchTask(useCallback(() => planExport(tree, request), [tree, request]));
+  const latestPlan = planning.status === 'done' ? planning.result : null;
+
+  function updateRequest(changes: Partial<ExportRequest>): void {
+    delivery.cancelExport();
+    setRequest({ ...request, ...changes });
+  }
+
+  function getActivity(): ExportActivity | null {
+    const { state } = delivery;
+    if (state.status === 'writing') return { name: 'writing', progress: state.progress };
+    if (planning.status !== 'running' || planning.progress === 0) return null;
+    return { name: 'preparing', progress: planning.progress };
+  }
+
+  return (
+    <>
+      <ScreenScrollView>
+        <Section title={t('root')}>
+          <RowGroup>
+            <PersonRow
+              person={request.root}
+              accessibilityHint={t('changeRootHint')}
+              onPress={() => setIsPickerVisible(true)}
+            />
+          </RowGroup>
+        </Section>
+        <ExportOptionsSection
+          options={request}
+          hiddenCounts={latestPlan?.redaction ? latestPlan.hiddenCounts : null}
+          onChange={updateRequest}
+        />
+        <ExportSummary
+          branch={selection.status === 'done' ? selection.result : null}
+          sourceCount={latestPlan?.sourceCount ?? null}
+          activity={getActivity()}
+        />
+        {planning.status === 'failed' && (
+          <Banner
+            color="error"
+            icon="alert-circle-outline"
+            message={t('failures.plan')}
+            action={{ label: t('common:actions.retry'), onPress: planning.retry }}
+          />
+        )}
+        <ExportActions
+          plan={latestPlan?.request === request ? latestPlan : null}
+          delivery={delivery}
+        />
+      </ScreenScrollView>
+      <PersonPickerModal
+        tree={tree}
+        visible={isPickerVisible}
+        title={t('root')}
+        onSelect={(root) => {
+          setIsPickerVisible(false);
+          updateRequest({ root });
+        }}
+        onDismiss={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

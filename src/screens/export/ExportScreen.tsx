@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RequirePerson } from '@/components/RequirePerson';
+import { Screen } from '@/components/Screen';
+import { useFocusPerson } from '@/hooks/useFocusPerson';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { ExportForm } from './ExportForm';
+
+export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactNode {
+  const { t } = useTranslation('export');
+  const { focusPerson } = useFocusPerson();
+  return (
+    <Screen title={t('title')}>
+      <RequirePerson xref={route.params?.rootXref ?? focusPerson?.xref ?? ''}>
+        {(root, { tree }) => <ExportForm tree={tree} initialRoot={root} />}
+      </RequirePerson>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ExportPlan } from '@/domain/gedcom/export/planExport';
+import { writeExport } from '@/domain/gedcom/export/writeExport';
+import { runChunkedTask, TaskAbortedError } from '@/domain/task/runChunkedTask';
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { useServices } from '@/stores/StoresContext';
+
+import { formatExportFileName } from './formatExportFileName';
+
+/** Android knows no GEDCOM type, and more apps accept the generic one from the share sheet. */
+const GEDCOM_MIME_TYPE = 'application/octet-stream';
+/** Progress causes a render, so it moves in this many steps. */
+const PROGRESS_STEP_COUNT = 50;
+
+export type DeliveryMethod = 'save' | 'send';
+
+type DeliveryState =
+  | { readonly status: 'idle' }
+  | { readonly status: 'writing'; readonly method: DeliveryMethod; readonly progress: number }
+  | { readonly status: 'delivering' | 'failed'; readonly method: DeliveryMethod };
+
+export interface ExportDelivery {
+  readonly state: DeliveryState;
+  readonly deliverExport: (plan: ExportPlan, method: DeliveryMethod) => Promise<void>;
+  /** Stops the writing. It has no effect once the system picker or share sheet is open. */
+  readonly cancelExport: () => void;
+}
+
+export function useExportDelivery(): ExportDelivery {
+  const { t } = useTranslation('export');
+  const { sharing } = useServices();
+  const showSnackbar = useSnackbar();
+  const [state, setState] = useState<DeliveryState>({ status: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function writeBytes(
+    plan: ExportPlan,
+    method: DeliveryMethod,
+    signal: AbortSignal,
+  ): Promise<Uint8Array> {
+    let reportedProgress = 0;
+    function onProgress(progress: number): void {
+      if (progress - reportedProgress < 1 / PROGRESS_STEP_COUNT) return;
+      reportedProgress = progress;
+      setState({ status: 'writing', method, progress });
+    }
+    setState({ status: 'writing', method, progress: 0 });
+    return runChunkedTask(writeExport(plan), { signal, onProgress });
+  }
+
+  async function deliverExport(plan: ExportPlan, method: DeliveryMethod): Promise<void> {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    try {
+      const bytes = await writeBytes(plan, method, controllerRef.current.signal);
+      const file = { fileName: formatExportFileName(plan), mimeType: GEDCOM_MIME_TYPE, bytes };
+      setState({ status: 'delivering', method });
+      if (method === 'send') {
+        await sharing.shareFile(file);
+      } else {
+        const fileName = await sharing.saveFile(file);
+        if (fileName !== null) showSnackbar({ message: t('saved', { fileName }) });
+      }
+      setState({ status: 'idle' });
+    } catch (error) {
+      setState(
+        error instanceof TaskAbortedError ? { status: 'idle' } : { status: 'failed', method },
+      );
+    }
+    controllerRef.current = null;
+  }
+
+  return { state, deliverExport, cancelExport: () => controllerRef.current?.abort() };
+}
