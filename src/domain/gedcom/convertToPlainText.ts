@@ -10,6 +10,7 @@ const TAG_END = '(?:\\s+[\\w:-]+\\s*=[^<>]*|\\s*/?)>';
 
 const BLOCK_TAG = new RegExp(`</?(?:${BLOCK_ELEMENTS})${TAG_END}`, 'gi');
 const LINE_START_TAG = new RegExp(`\\n?<(?:${LINE_ELEMENTS})${TAG_END}\\n?`, 'gi');
+const LINK = /<a\s[^<>]{0,200}?href="([^"<>]+)"[^<>]*>([^<]*)<\/a>/gi;
 const CELL_END_TAG = /<\/t[dh]>/gi;
 const REMAINING_TAG = new RegExp(`</?(?:${LINE_ELEMENTS}|${INLINE_ELEMENTS})${TAG_END}`, 'gi');
 
@@ -21,6 +22,9 @@ export function convertToPlainText(value: string): string {
   // MyHeritage escapes its markup twice, as in "&amp;lt;br&amp;gt;".
   const markup = decodeHTMLStrict(decodeHTMLStrict(value));
   const text = markup
+    .replace(LINK, (_link, url: string, label: string) =>
+      label === url ? url : `${label} (${url})`,
+    )
     .replace(BLOCK_TAG, '\n\n')
     .replace(LINE_START_TAG, '\n')
     .replace(CELL_END_TAG, ' ')

@@ -1,8 +1,7 @@
+import { createChunkedFile } from './createChunkedFile';
 import { decodeChunk, hasUndecodableBytes } from './encoding/decodeChunk';
-import { assertFileSize, GedcomError } from './GedcomError';
+import { GedcomError } from './GedcomError';
 import { LineReader } from './lines/LineReader';
-import { splitIntoChunks } from './lines/splitIntoChunks';
-import { readHeader } from './readHeader';
 import { assignGeneratedXrefs } from './records/assignGeneratedXrefs';
 import { completeLinks } from './records/completeLinks';
 import { parseRecord } from './records/parseRecord';
@@ -12,7 +11,6 @@ import type { FamilyTree } from '../model/FamilyTree';
 import type { TextEncoding } from '../model/TextEncoding';
 import { scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
-const DEFAULT_CHUNK_SIZE = 32 * 1024;
 const PROGRESS_AFTER_RECORDS = 0.95;
 
 export interface ParseOptions {
@@ -25,23 +23,18 @@ export interface ParseOptions {
 /** The tree keeps views of `bytes`. Throws a `GedcomError` for a file that it refuses. */
 export function* parseGedcom(
   bytes: Uint8Array,
-  { encoding = null, chunkSize = DEFAULT_CHUNK_SIZE }: ParseOptions = {},
+  { encoding = null, chunkSize }: ParseOptions = {},
 ): ChunkedTask<FamilyTree> {
-  assertFileSize(bytes.length);
-  const { bomByteCount, ...header } = readHeader(bytes, encoding);
+  const file = yield* scaleProgress(createChunkedFile(bytes, encoding, chunkSize), 0, 0);
   const draft = createTreeDraft();
-  const chunks: Uint8Array[] = [];
-  let { encodingNoticeCause } = header;
-  let parsedByteCount = 0;
+  let { encodingNoticeCause } = file;
 
-  for (const chunk of splitIntoChunks(bytes.subarray(bomByteCount), header.encoding, chunkSize)) {
-    const text = decodeChunk(chunk, header.encoding);
+  for (const [chunkIndex, chunk] of file.chunks.entries()) {
+    const text = decodeChunk(chunk, file.encoding);
     if (hasUndecodableBytes(text)) encodingNoticeCause ??= 'undecodableBytes';
-    const reader = new LineReader(text, header.majorVersion);
-    while (reader.hasLine()) parseRecord(reader, draft, chunks.length);
-    chunks.push(chunk);
-    parsedByteCount += chunk.length;
-    yield (PROGRESS_AFTER_RECORDS * parsedByteCount) / bytes.length;
+    const reader = new LineReader(text, file.majorVersion);
+    while (reader.hasLine()) parseRecord(reader, draft, chunkIndex);
+    yield (PROGRESS_AFTER_RECORDS * chunkIndex) / file.chunks.length;
   }
   if (draft.people.length === 0) throw new GedcomError('noPeople', 'The file has no INDI record');
   if (draft.lastRecordTag !== 'TRLR') addWarning(draft, 'missingTrailer', null);
@@ -50,9 +43,8 @@ export function* parseGedcom(
   yield* scaleProgress(completeLinks(draft), 0.97, 0.99);
   yield* scaleProgress(assignGeneratedXrefs(draft), 0.99, 1);
   return {
-    ...header,
+    ...file,
     encodingNoticeCause,
-    chunks,
     people: draft.people,
     families: draft.families,
     eventCount: draft.eventCount,

@@ -3,7 +3,7 @@ import { decodeChunk } from './encoding/decodeChunk';
 import { GedcomError } from './GedcomError';
 import { LineReader } from './lines/LineReader';
 import { readNode } from './lines/readNode';
-import { findNextRecordOffset } from './lines/splitIntoChunks';
+import { findNextRecordOffset } from './lines/findNextRecordOffset';
 import type { FamilyTree } from '../model/FamilyTree';
 import { findChild, getChildValue, type GedNode } from '../model/GedNode';
 import type { TextEncoding } from '../model/TextEncoding';
@@ -13,7 +13,7 @@ const DEFAULT_MAJOR_VERSION = 5;
 const FIRST_LINE_SEARCH_BYTE_COUNT = 4096;
 const EMPTY_HEADER: GedNode = { tag: 'HEAD', value: '', pointer: null, children: [] };
 
-interface Header extends Pick<
+export interface Header extends Pick<
   FamilyTree,
   | 'version'
   | 'majorVersion'
@@ -39,7 +39,7 @@ export function readHeader(bytes: Uint8Array, chosenEncoding: TextEncoding | nul
   const initialNode = hasHeader ? readFirstRecord(content, initialEncoding) : EMPTY_HEADER;
   const charsetNode = findChild(initialNode, 'CHAR');
   const knownEncoding =
-    signature || !charsetNode?.value ? initialEncoding : findCharsetEncoding(charsetNode);
+    signature || !charsetNode?.value.trim() ? initialEncoding : findCharsetEncoding(charsetNode);
   const declaredEncoding = knownEncoding ?? 'utf-8';
   const encoding = chosenEncoding ?? declaredEncoding;
 

@@ -2,6 +2,9 @@ import type { Person } from '../model/records';
 
 type PersonalName = Pick<Person, 'givenName' | 'surname' | 'fullName'>;
 
+/** Matches "Tam/Tom " in "Tam/Tom /Venn/". Any other inner slash separates two surnames. */
+const GIVEN_NAME_WITH_SLASH = /^[^/]*[^/ ]\/[^/]+ (?=\/)/;
+
 /** Splits a NAME value. The values of its GIVN and SURN fill the parts that it does not mark. */
 export function splitName(value: string, givenNamePiece = '', surnamePiece = ''): PersonalName {
   let name = splitAtSlashes(collapseWhitespace(value));
@@ -17,7 +20,7 @@ export function splitName(value: string, givenNamePiece = '', surnamePiece = '')
 }
 
 function splitAtSlashes(text: string): PersonalName {
-  const openingIndex = text.indexOf('/');
+  let openingIndex = text.indexOf('/');
   const closingIndex = text.lastIndexOf('/');
   if (openingIndex === closingIndex) {
     // "Tam /Venn" lacks its closing slash, whereas "Tam/Tom" gives two given names.
@@ -26,19 +29,18 @@ function splitAtSlashes(text: string): PersonalName {
       ? splitAtSlashes(`${text}/`)
       : { givenName: text, surname: '', fullName: text };
   }
+  let surname = text.slice(openingIndex + 1, closingIndex).trim();
+  if (surname.includes('/')) {
+    openingIndex = GIVEN_NAME_WITH_SLASH.exec(text)?.[0].length ?? openingIndex;
+    surname = collapseWhitespace(text.slice(openingIndex, closingIndex).replaceAll('/', ' '));
+  }
   const textBefore = text.slice(0, openingIndex).trim();
   const textAfter = text.slice(closingIndex + 1).trim();
-  const surname = joinSurnames(text.slice(openingIndex + 1, closingIndex));
   return {
     givenName: textBefore || textAfter,
     surname,
     fullName: joinWords(joinWords(textBefore, surname), textAfter),
   };
-}
-
-/** Turns "Ruiz/ /Soler" into "Ruiz Soler". */
-function joinSurnames(text: string): string {
-  return text.includes('/') ? collapseWhitespace(text.replaceAll('/', ' ')) : text.trim();
 }
 
 function addSurname(text: string, surname: string): PersonalName {
@@ -55,5 +57,6 @@ function collapseWhitespace(text: string): string {
 }
 
 function joinWords(first: string, second: string): string {
-  return first && second ? `${first} ${second}` : first || second;
+  if (first === '' || second === '') return first || second;
+  return second[0] === ',' ? first + second : `${first} ${second}`;
 }

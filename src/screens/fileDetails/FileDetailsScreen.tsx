@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/Card';
+import { OtherVersionsSection } from '@/components/OtherVersionsSection';
 import { PersonRow } from '@/components/PersonRow';
 import { RequireFile } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
@@ -37,8 +38,8 @@ export function FileDetailsScreen(): ReactNode {
 function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation('fileDetails');
   const check = useTreeIndex(fileProblemIndex, openFile.tree);
-  const [expandedKind, setExpandedKind] = useState<FileProblemKind | null>(null);
-  const rows = check.status === 'done' ? buildProblemRows(check.result, expandedKind) : [];
+  const [expandedKinds, setExpandedKinds] = useState<readonly FileProblemKind[]>([]);
+  const rows = check.status === 'done' ? buildProblemRows(check.result, expandedKinds) : [];
 
   function renderRowContent(row: ProblemRow): ReactNode {
     if (row.type === 'problem') return <ProblemPersonRow problem={row.problem} />;
@@ -49,12 +50,13 @@ function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
         </AppText>
       );
     }
-    const isExpanded = row.group.kind === expandedKind;
+    const isExpanded = expandedKinds.includes(row.group.kind);
+    const otherKinds = expandedKinds.filter((kind) => kind !== row.group.kind);
     return (
       <ProblemGroupHeader
         group={row.group}
         isExpanded={isExpanded}
-        onPress={() => setExpandedKind(isExpanded ? null : row.group.kind)}
+        onPress={() => setExpandedKinds(isExpanded ? otherKinds : [...otherKinds, row.group.kind])}
       />
     );
   }
@@ -67,6 +69,7 @@ function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
         <View style={styles.header}>
           <FileSummary openFile={openFile} />
           <OriginSection tree={openFile.tree} />
+          <OtherVersionsSection openFile={openFile} />
           <ProblemCheckStatus check={check} />
         </View>
       }

@@ -42,16 +42,17 @@ export function FileSummary({ openFile }: { readonly openFile: OpenFile }): Reac
       </View>
       <View style={styles.counts}>
         {counts.map((count) => (
-          <Card
-            key={count.label}
-            accessible
-            role="group"
-            aria-label={t('counts.label', count)}
-            style={styles.count}
-          >
-            <AppText variant="heading">{count.value}</AppText>
-            <AppText variant="caption">{count.label}</AppText>
-          </Card>
+          <View key={count.label} style={styles.countCell}>
+            <Card
+              accessible
+              role="group"
+              aria-label={t('counts.label', count)}
+              style={styles.count}
+            >
+              <AppText variant="heading">{count.value}</AppText>
+              <AppText variant="caption">{count.label}</AppText>
+            </Card>
+          </View>
         ))}
       </View>
     </>
@@ -61,12 +62,8 @@ export function FileSummary({ openFile }: { readonly openFile: OpenFile }): Reac
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: 8 },
   fileName: { alignSelf: 'stretch' },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  count: {
-    flexGrow: 1,
-    alignItems: 'center',
-    minWidth: '30%',
-    paddingHorizontal: 4,
-    paddingVertical: 12,
-  },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
+  // A figure that is wider than a third of the screen wraps to the next line.
+  countCell: { flexGrow: 1, minWidth: '33.3%', padding: 4 },
+  count: { alignItems: 'center', paddingHorizontal: 4, paddingVertical: 12 },
 });

@@ -9,15 +9,15 @@ export type ProblemRow =
   | { readonly type: 'problem'; readonly problem: FileProblem }
   | { readonly type: 'unlisted'; readonly count: number };
 
-/** Returns one row for each group, and after the group of `expandedKind` its problems. */
+/** Returns one row for each group, and after each expanded group its problems. */
 export function buildProblemRows(
   groups: readonly FileProblemGroup[],
-  expandedKind: FileProblemKind | null,
+  expandedKinds: readonly FileProblemKind[],
 ): ProblemRow[] {
   const rows: ProblemRow[] = [];
   for (const group of groups) {
     rows.push({ type: 'group', group });
-    if (group.kind !== expandedKind) continue;
+    if (!expandedKinds.includes(group.kind)) continue;
     const { problems, totalCount } = group;
     for (const problem of problems) rows.push({ type: 'problem', problem });
     if (problems.length > 0 && problems.length < totalCount) {

@@ -5,7 +5,7 @@ import type { Person } from '../../model/records';
 import { isUtf16, TEXT_ENCODINGS, type TextEncoding } from '../../model/TextEncoding';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { splitName } from '../splitName';
-import { decodeBytes } from './decodeChunk';
+import { decodeBytes, hasUndecodableBytes } from './decodeChunk';
 
 const SAMPLE_COUNT = 3;
 const PERSON_BATCH_SIZE = 250;
@@ -19,7 +19,10 @@ export interface EncodingPreview {
   readonly samples: readonly string[];
 }
 
-/** Lists the encodings that a file other than UTF-16 can be read in, the declared one first. */
+/**
+ * Lists the encodings in which a file other than UTF-16 can be read: the declared one first, and
+ * those that cannot decode the samples last.
+ */
 export function* previewEncodings(tree: FamilyTree): ChunkedTask<EncodingPreview[]> {
   const names = yield* scaleProgress(
     findSamples(tree, NAME_LINE, (person) => person.fullName),
@@ -30,13 +33,18 @@ export function* previewEncodings(tree: FamilyTree): ChunkedTask<EncodingPreview
     names.length > 0
       ? names
       : yield* scaleProgress(findSamples(tree, PLACE_LINE, joinPlaces), 0.5, 1);
-  const encodings = new Set([tree.declaredEncoding, tree.encoding, ...TEXT_ENCODINGS]);
-  return [...encodings]
-    .filter((encoding) => !isUtf16(encoding))
-    .map((encoding) => ({
-      encoding,
-      samples: samples.map((bytes) => splitName(decodeBytes(bytes, encoding)).fullName),
-    }));
+  const createPreview = (encoding: TextEncoding): EncodingPreview => ({
+    encoding,
+    samples: samples.map((bytes) => splitName(decodeBytes(bytes, encoding)).fullName),
+  });
+  const otherPreviews = TEXT_ENCODINGS.filter(
+    (encoding) => encoding !== tree.declaredEncoding && !isUtf16(encoding),
+  ).map(createPreview);
+  return [
+    createPreview(tree.declaredEncoding),
+    ...otherPreviews.filter((preview) => !preview.samples.some(hasUndecodableBytes)),
+    ...otherPreviews.filter((preview) => preview.samples.some(hasUndecodableBytes)),
+  ];
 }
 
 /** Returns the undecoded values of the first `linePattern` lines that are not ASCII. */

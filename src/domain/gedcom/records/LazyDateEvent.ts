@@ -12,10 +12,21 @@ export class LazyDateEvent implements GedEvent {
     readonly value: string | null,
     private dateOrText: GedDate | string | null,
     readonly place: string | null,
+    private readonly datesByText: Map<string, GedDate>,
   ) {}
 
   get date(): GedDate | null {
-    if (typeof this.dateOrText === 'string') this.dateOrText = parseDate(this.dateOrText);
+    if (typeof this.dateOrText === 'string') {
+      this.dateOrText = getOrParseDate(this.datesByText, this.dateOrText);
+    }
     return this.dateOrText;
   }
+}
+
+function getOrParseDate(datesByText: Map<string, GedDate>, text: string): GedDate {
+  const cachedDate = datesByText.get(text);
+  if (cachedDate) return cachedDate;
+  const date = parseDate(text);
+  datesByText.set(text, date);
+  return date;
 }

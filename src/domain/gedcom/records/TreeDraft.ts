@@ -1,4 +1,5 @@
 import type { SupportingRecord } from '../../model/FamilyTree';
+import type { GedDate } from '../../model/GedDate';
 import type { ParseWarning, ParseWarningKind } from '../../model/ParseWarning';
 import type { ChildLink, Family, GedEvent, Pedigree, Person } from '../../model/records';
 import { MAX_WARNINGS_PER_KIND } from '../limits';
@@ -45,6 +46,8 @@ export interface TreeDraft {
   readonly pedigreeOverrides: PedigreeOverride[];
   /** Equal PLAC values share one string. */
   readonly internedPlaces: Map<string, string>;
+  /** Equal DATE values share one date. The events fill this map after the parse. */
+  readonly datesByText: Map<string, GedDate>;
   readonly warnings: ParseWarning[];
   readonly warningCounts: Record<ParseWarningKind, number>;
   eventCount: number;
@@ -62,6 +65,7 @@ export function createTreeDraft(): TreeDraft {
     recordsWithoutUniqueXref: [],
     pedigreeOverrides: [],
     internedPlaces: new Map(),
+    datesByText: new Map(),
     warnings: [],
     warningCounts: { missingRecord: 0, duplicateXref: 0, extraPartner: 0, missingTrailer: 0 },
     eventCount: 0,

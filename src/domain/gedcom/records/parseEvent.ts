@@ -36,7 +36,16 @@ export function parseEvent(
 
   const value = lineValue === '' || lineValue === 'Y' || lineValue === 'y' ? null : lineValue;
   owner.events.push(
-    new LazyDateEvent(owner, nodeIndex, type, typeDescription, value, dateText, place),
+    new LazyDateEvent(
+      owner,
+      nodeIndex,
+      type,
+      typeDescription,
+      value,
+      dateText,
+      place,
+      draft.datesByText,
+    ),
   );
   draft.eventCount += 1;
 }

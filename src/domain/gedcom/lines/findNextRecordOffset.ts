@@ -7,20 +7,6 @@ const RECORD_BOUNDARY = /[\r\n][ \t]*0[ \t]+(?:@[^@\r\n]+@[ \t]+\w+|INDI)[ \r\n]
 const WINDOW_BYTE_COUNT = 512;
 const WINDOW_OVERLAP_BYTE_COUNT = 128;
 
-/** Yields views of `bytes` that end at the first record boundary after `chunkSize` bytes. */
-export function* splitIntoChunks(
-  bytes: Uint8Array,
-  encoding: TextEncoding,
-  chunkSize: number,
-): Generator<Uint8Array, void> {
-  let startOffset = 0;
-  while (startOffset < bytes.length) {
-    const endOffset = findNextRecordOffset(bytes, encoding, startOffset + chunkSize);
-    yield bytes.subarray(startOffset, endOffset);
-    startOffset = endOffset;
-  }
-}
-
 /** Returns the byte offset of a record that starts after `minOffset`, else `bytes.length`. */
 export function findNextRecordOffset(
   bytes: Uint8Array,

@@ -1,0 +1,52 @@
+import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { buildTree } from '@tests/builders/buildTree';
+
+import { fileProblemIndex } from './fileProblemIndex';
+import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
+
+function findProblems(spec: TreeSpec) {
+  return runTaskToCompletion(fileProblemIndex.load(buildTree(spec))).map(
+    ({ kind, totalCount, problems }) => ({
+      kind,
+      totalCount,
+      xrefs: problems.map(({ person }) => person.xref),
+    }),
+  );
+}
+
+test('finds nothing in a valid file', () => {
+  const tam = { birthDate: '1702', lines: ['1 SOUR @S1@', '1 OBJE @VOID@', '1 NOTE Text'] };
+
+  expect(findProblems({ people: { tam }, recordLines: ['0 @S1@ SOUR'] })).toEqual([]);
+});
+
+test.each([
+  ['missingRecord', { lines: ['1 FAMC @F9@'] }],
+  ['danglingPointer', { lines: ['1 BIRT', '2 SOUR @S9@'] }],
+  ['invalidDate', { birthDate: '31 FEB 1702' }],
+  ['unreadableDate', { birthDate: 'the year of the flood' }],
+])('reports %s with its person', (kind, tam) => {
+  expect(findProblems({ people: { orla: {}, tam } })).toEqual([
+    { kind, totalCount: 1, xrefs: ['@tam@'] },
+  ]);
+});
+
+test('attributes the problem of a family to its first member', () => {
+  expect(
+    findProblems({ families: [{ wife: 'orla', children: ['ivo'], lines: ['1 NOTE @N9@'] }] }),
+  ).toMatchObject([{ xrefs: ['@orla@'] }]);
+});
+
+test('counts a problem that concerns no person', () => {
+  expect(
+    findProblems({ people: { tam: {} }, recordLines: ['0 @S1@ SOUR', '1 REPO @R9@'] }),
+  ).toEqual([{ kind: 'danglingPointer', totalCount: 1, xrefs: [] }]);
+});
+
+test('stores a bounded number of problems and counts them all', () => {
+  const [group] = findProblems({ people: { tam: { lines: Array(2000).fill('1 SOUR @S9@') } } });
+
+  expect(group.xrefs).toHaveLength(MAX_WARNINGS_PER_KIND);
+  expect(group.totalCount).toBe(2000);
+});

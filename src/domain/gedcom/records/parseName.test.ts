@@ -1,0 +1,50 @@
+import { buildPerson } from '@tests/builders/buildTree';
+
+test.each([
+  ['Orla /Venn/', 'Orla', 'Venn', 'Orla Venn'],
+  ['Orla //', 'Orla', '', 'Orla'],
+  ['Orla', 'Orla', '', 'Orla'],
+  ['/Venn/', '', 'Venn', 'Venn'],
+  ['Tam /Venn/ III', 'Tam', 'Venn', 'Tam Venn III'],
+  ['Tam /Venn/, Jr.', 'Tam', 'Venn', 'Tam Venn, Jr.'],
+  ['/Wen/ Shulan', 'Shulan', 'Wen', 'Wen Shulan'],
+  ['Tam /Venn/Fenn/', 'Tam', 'Venn Fenn', 'Tam Venn Fenn'],
+  ['Tam/Tom', 'Tam/Tom', '', 'Tam/Tom'],
+  ['Tam/Tom /Venn/', 'Tam/Tom', 'Venn', 'Tam/Tom Venn'],
+  ['Tam /Venn', 'Tam', 'Venn', 'Tam Venn'],
+  ['Tam /Ruiz/ /Soler/', 'Tam', 'Ruiz Soler', 'Tam Ruiz Soler'],
+  ['Tam/Ruiz/ /Soler/', 'Tam', 'Ruiz Soler', 'Tam Ruiz Soler'],
+  ['Tam /de Venne/', 'Tam', 'de Venne', 'Tam de Venne'],
+  ['Tam  Ivo/ Venn /', 'Tam Ivo', 'Venn', 'Tam Ivo Venn'],
+  ['Tam of_Venn //', 'Tam of_Venn', '', 'Tam of_Venn'],
+  ['? /Веннов/', '?', 'Веннов', '? Веннов'],
+])('splits the NAME %j', (name, givenName, surname, fullName) => {
+  expect(buildPerson({ name })).toMatchObject({ givenName, surname, fullName });
+});
+
+test.each([null, '', '//', ' / / '])('leaves a person with the NAME %j unnamed', (name) => {
+  expect(buildPerson({ name })).toMatchObject({ givenName: '', surname: '', fullName: '' });
+});
+
+test.each([
+  ['Orla Venn', ['2 SURN Venn']],
+  ['Orla', ['2 SURN Venn']],
+  ['/Venn/', ['2 GIVN Orla']],
+  ['', ['2 GIVN Orla', '2 SURN Venn']],
+])('completes the NAME %j from %j', (name, lines) => {
+  expect(buildPerson({ name, lines })).toMatchObject({
+    givenName: 'Orla',
+    surname: 'Venn',
+    fullName: 'Orla Venn',
+  });
+});
+
+test('prefers the text between slashes to SURN', () => {
+  expect(buildPerson({ name: 'Tam /de Venne/', lines: ['2 SURN Venne'] }).surname).toBe('de Venne');
+});
+
+test('uses the first of several names', () => {
+  expect(buildPerson({ name: 'Orla /Venn/', lines: ['1 NAME Orla /Fenn/'] }).fullName).toBe(
+    'Orla Venn',
+  );
+});
