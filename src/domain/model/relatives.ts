@@ -42,6 +42,15 @@ export function getParents(person: Person): Person[] {
   return [...new Set(getParentLinks(person).map((link) => link.parent))];
 }
 
+/** Returns the blood parents. A parent who is linked through two families is returned once. */
+export function getBirthParents(person: Person): Person[] {
+  const parents: Person[] = [];
+  for (const { parent, pedigree } of getParentLinks(person)) {
+    if (pedigree === 'birth' && !parents.includes(parent)) parents.push(parent);
+  }
+  return parents;
+}
+
 /** Returns the children of every pedigree type. */
 export function getChildren(person: Person): Person[] {
   const links = person.familyAsSpouse.flatMap((family) => family.childLinks);
