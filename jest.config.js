@@ -28,6 +28,11 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Jest adds these to the transforms of the preset.
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.ged$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.ts'],

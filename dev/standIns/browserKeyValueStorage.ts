@@ -1,4 +1,4 @@
-import { createStore, del, get, getMany, keys as getKeys, set } from 'idb-keyval';
+import { createStore, del, getMany, keys as getKeys, set } from 'idb-keyval';
 
 import type { KeyValueStorage } from '@/services/Services';
 
@@ -6,7 +6,6 @@ import type { KeyValueStorage } from '@/services/Services';
 const valueStore = createStore('goldbough-values', 'values');
 
 export const browserKeyValueStorage: KeyValueStorage = {
-  getItem: async (key) => (await get<string>(key, valueStore)) ?? null,
   async getItems(keys) {
     const values = await getMany<string | undefined>([...keys], valueStore);
     return keys.map((key, index) => [key, values[index] ?? null]);

@@ -25,7 +25,7 @@ export function useAvatarPhoto(person: Person): Photo | null {
 }
 
 function readPhotos(openFile: OpenFile | null, person: Person): PersonPhotos {
-  // `person` can belong to another tree, as in a comparison of two versions of a file.
+  // During a file switch, `person` can still belong to the previous tree.
   if (openFile?.tree.people[person.index] !== person) return NO_PHOTOS;
   return readPersonPhotos(openFile.tree, person, openFile.images);
 }

@@ -1,7 +1,6 @@
 import type { FileService, IncomingFileService } from './FileService';
 
 export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
   /** Returns one `[key, value]` entry for each of `keys`, in their order. */
   getItems(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;

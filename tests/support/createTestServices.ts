@@ -70,7 +70,6 @@ export function injectFailure<Service extends object>(service: Service, methodNa
 
 function createInMemoryStorage(values: Map<string, string>): KeyValueStorage {
   return {
-    getItem: async (key) => values.get(key) ?? null,
     getItems: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),

@@ -6,10 +6,12 @@ import type { TabParamList } from '@/navigation/routes';
 import type { FileContent } from './createTestFileServices';
 import { createTestServices, type TestServices } from './createTestServices';
 
-/** Renders the whole app and waits for Home. */
+const TAB_BAR_TEST_ID = 'bottom-navigation-bar';
+
+/** Renders the whole app and waits for its first screen. */
 export async function renderApp(services = createTestServices()) {
   await render(<App services={services} />);
-  await screen.findByText('Goldbough');
+  await screen.findByTestId(TAB_BAR_TEST_ID, { includeHiddenElements: true });
   return services;
 }
 
@@ -44,7 +46,7 @@ export async function waitForTreeTab() {
 
 export async function pressTab(name: keyof TabParamList) {
   // Paper's tab bar ignores touches until it is measured, and Jest runs no layout.
-  await fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', {
+  await fireEvent(screen.getByTestId(TAB_BAR_TEST_ID), 'layout', {
     nativeEvent: { layout: { width: 390, height: 80 } },
   });
   await fireEvent.press(getTab(name));

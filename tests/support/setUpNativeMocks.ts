@@ -1,7 +1,6 @@
-import { configure } from '@testing-library/react-native';
-
-// The first render of a screen loads its modules, which takes seconds on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
+// The timers of navigation and animations then fire only inside `findBy` and `waitFor`, and no
+// result depends on the speed of the machine.
+jest.useFakeTimers();
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 

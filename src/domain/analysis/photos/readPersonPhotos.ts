@@ -52,8 +52,9 @@ function listOwnLinks(tree: FamilyTree, record: GedNode): GedNode[] {
   const designatedLinks = findChildren(record, PRIMARY_LINK_TAG).map(
     (primaryLink) => links.find(({ pointer }) => pointer === primaryLink.pointer) ?? primaryLink,
   );
-  const flaggedLinks = links.filter((link) => [link, readMedia(tree, link)].some(hasPrimaryFlag));
-  return [...new Set([...designatedLinks, ...flaggedLinks, ...links])];
+  const flaggedLinks = links.filter(hasPrimaryFlag);
+  const linksToFlaggedMedia = links.filter((link) => hasPrimaryFlag(readMedia(tree, link)));
+  return [...new Set([...designatedLinks, ...flaggedLinks, ...linksToFlaggedMedia, ...links])];
 }
 
 function hasPrimaryFlag(node: GedNode): boolean {

@@ -1,0 +1,40 @@
+import { computeCropLayout } from './crop';
+
+const IMAGE_SIZE = { width: 400, height: 200 };
+const FRAME_SIZE = { width: 100, height: 100 };
+const CROP = { left: 300, top: 20, width: 50, height: 100 };
+
+test('covers the frame with the region', () => {
+  expect(computeCropLayout(CROP, IMAGE_SIZE, FRAME_SIZE, 'cover')).toEqual({
+    regionSize: { width: 100, height: 200 },
+    imageRectangle: { left: -600, top: -40, width: 800, height: 400 },
+  });
+});
+
+test('fits the region inside the frame', () => {
+  const { regionSize } = computeCropLayout(CROP, IMAGE_SIZE, FRAME_SIZE, 'contain');
+
+  expect(regionSize).toEqual({ width: 50, height: 100 });
+});
+
+test.each([
+  ['without a size', null],
+  ['that is too large', 9000],
+])('ends a region %s at the edges of the image', (_description, length) => {
+  const crop = { left: 300, top: 150, width: length, height: length };
+
+  const { regionSize } = computeCropLayout(crop, IMAGE_SIZE, FRAME_SIZE, 'contain');
+
+  expect(regionSize).toEqual({ width: 100, height: 50 });
+});
+
+test('shows the whole image for a region outside it', () => {
+  const { imageRectangle } = computeCropLayout(
+    { ...CROP, left: 400 },
+    IMAGE_SIZE,
+    FRAME_SIZE,
+    'contain',
+  );
+
+  expect(imageRectangle).toMatchObject({ width: 100, height: 50 });
+});

@@ -1,0 +1,107 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { injectFailure } from '@tests/support/createTestServices';
+import {
+  openFile,
+  pressButton,
+  pressTab,
+  renderAppWithFile,
+  restartApp,
+  waitForTreeTab,
+} from '@tests/support/renderApp';
+
+const ADA_TREE: TreeSpec = { people: { ada: { name: 'Ada /Cole/' } } };
+const FILE_ROW = /family\.ged/;
+const UNAVAILABLE_TEXT = 'File unavailable — choose again';
+
+async function renderHomeWithFile() {
+  const services = await renderAppWithFile(ADA_TREE);
+  await pressTab('Home');
+  return services;
+}
+
+test('a restart stays on Home and reopens the last file in the background', async () => {
+  const services = await renderHomeWithFile();
+
+  await restartApp(services);
+
+  expect(await screen.findByRole('button', { name: FILE_ROW, selected: true })).toBeVisible();
+});
+
+test('tapping a row reopens its file', async () => {
+  const services = await renderHomeWithFile();
+  await openFile(services, { people: { ben: {} } }, 'other.ged');
+  await pressTab('Home');
+
+  await pressButton(FILE_ROW);
+
+  await waitForTreeTab();
+  await pressTab('People');
+  expect(await screen.findByText('Ada Cole')).toBeVisible();
+});
+
+test('a row whose copy is missing is unavailable until the file is chosen again', async () => {
+  const services = await renderHomeWithFile();
+  services.storedFiles.clear();
+  await restartApp(services);
+  expect(await screen.findByText(UNAVAILABLE_TEXT)).toBeVisible();
+
+  services.setPickedFile(ADA_TREE);
+  await pressButton(FILE_ROW);
+
+  await waitForTreeTab();
+  await pressTab('Home');
+  expect(screen.queryByText(UNAVAILABLE_TEXT)).toBeNull();
+});
+
+describe('removal', () => {
+  async function removeRow() {
+    await fireEvent(screen.getByRole('button', { name: FILE_ROW }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'remove' },
+    });
+  }
+
+  test('lasts across a restart', async () => {
+    const services = await renderHomeWithFile();
+
+    await removeRow();
+
+    await restartApp(services);
+    expect(screen.getByText('What is a .ged file?')).toBeVisible();
+  });
+
+  test('can be undone, which reopens the file', async () => {
+    await renderHomeWithFile();
+    await removeRow();
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('button', { name: FILE_ROW, selected: true })).toBeVisible();
+  });
+
+  test('keeps the bookmarks of the file', async () => {
+    const services = await renderHomeWithFile();
+    await pressTab('People');
+    await pressButton('Bookmark Ada Cole');
+    await pressTab('Home');
+
+    await removeRow();
+
+    await openFile(services, ADA_TREE);
+    await pressTab('People');
+    expect(
+      await screen.findByRole('button', { name: 'Remove bookmark from Ada Cole' }),
+    ).toBeVisible();
+  });
+
+  test('reports a failed save', async () => {
+    const services = await renderHomeWithFile();
+    injectFailure(services.keyValueStorage, 'setItem');
+    injectFailure(services.keyValueStorage, 'removeItem');
+
+    await removeRow();
+
+    expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
+  });
+});
