@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EncodingNotice } from '@/components/EncodingNotice';
+import { HomePersonSuggestion } from '@/components/HomePersonSuggestion';
 import { IconButton } from '@/components/IconButton';
 import { AppButton } from '@/components/AppButton';
 import { Logo } from '@/components/Logo';
@@ -9,8 +11,10 @@ import { OpenFileButton } from '@/components/OpenFileButton';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { TabScreen } from '@/components/TabScreen';
+import { TodayInHistoryCard } from '@/components/TodayInHistoryCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { RecentFile } from '@/storage/schemas';
+import { useOpenFileStore } from '@/stores/StoresContext';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { RecentFileRow } from './RecentFileRow';
@@ -23,6 +27,7 @@ interface RecentsViewProps {
 export function RecentsView({ recentFiles }: RecentsViewProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useAppNavigation();
+  const openFile = useOpenFileStore((state) => state.openFile);
   const openSample = useOpenSample();
   const isSampleListed = recentFiles.some((file) => file.fileName === t('sampleFileName'));
   const helpButton = (
@@ -35,6 +40,13 @@ export function RecentsView({ recentFiles }: RecentsViewProps): ReactNode {
   return (
     <TabScreen title={t('common:appName')} leading={<Logo size={32} />} actions={helpButton}>
       <ScreenScrollView>
+        {openFile && (
+          <Fragment key={openFile.openId}>
+            <EncodingNotice />
+            <TodayInHistoryCard tree={openFile.tree} />
+            <HomePersonSuggestion tree={openFile.tree} />
+          </Fragment>
+        )}
         <Section title={t('recents.title')}>
           {recentFiles.map((file) => (
             <RecentFileRow key={file.id} file={file} />

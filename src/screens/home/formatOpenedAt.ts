@@ -1,3 +1,4 @@
+import { formatDayAndMonth } from '@/i18n/format/formatDate';
 import { i18n } from '@/i18n/i18n';
 
 const MS_PER_MINUTE = 60_000;
@@ -10,7 +11,7 @@ export function formatOpenedAt(openedAt: Date, currentDate: Date): string {
   const minuteCount = Math.trunc((currentDate.getTime() - openedAt.getTime()) / MS_PER_MINUTE);
   const dayCount = getLocalDayNumber(currentDate) - getLocalDayNumber(openedAt);
   if (minuteCount < 0 || dayCount > MAX_RELATIVE_DAY_COUNT) {
-    return i18n.t('home:openedAt.date', { date: openedAt });
+    return formatCalendarDate(openedAt);
   }
   if (minuteCount === 0) return i18n.t('home:openedAt.justNow');
   if (minuteCount < MINUTES_PER_HOUR)
@@ -19,6 +20,14 @@ export function formatOpenedAt(openedAt: Date, currentDate: Date): string {
     return i18n.t('home:openedAt.hoursAgo', { count: Math.floor(minuteCount / MINUTES_PER_HOUR) });
   }
   return i18n.t('home:openedAt.daysAgo', { count: dayCount });
+}
+
+function formatCalendarDate(date: Date): string {
+  const dayAndMonth = formatDayAndMonth(
+    { day: date.getDate(), month: date.getMonth() + 1 },
+    'shortMonths',
+  );
+  return i18n.t('home:openedAt.date', { dayAndMonth, year: date.getFullYear() });
 }
 
 function getLocalDayNumber(date: Date): number {
