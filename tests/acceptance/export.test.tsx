@@ -22,7 +22,7 @@ const FOUR_GENERATIONS: TreeSpec = {
 async function openExport() {
   const services = await renderAppWithFile(FOUR_GENERATIONS);
   await pressTab('More');
-  await pressButton(/^Export/);
+  await pressButton(/Export/);
   await screen.findByText('2 people will appear as “Living”');
   return services;
 }
@@ -59,7 +59,7 @@ test('acceptance check 10: an export reopens with the count of the preview', asy
 test('"Export branch…" on a living person names them in neither the file nor its name', async () => {
   const services = await renderAppWithFile(FOUR_GENERATIONS);
   await pressTab('People');
-  await pressButton(/^Orla Quill/);
+  await fireEvent.press(await screen.findByText('Orla Quill'));
   await pressButton('Export branch…');
 
   const { fileName, text } = await saveExport(services);

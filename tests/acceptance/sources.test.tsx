@@ -27,13 +27,13 @@ const CITED_FAMILY: TreeSpec = {
 async function openClara() {
   await renderAppWithFile(CITED_FAMILY);
   await pressTab('People');
-  await pressButton(/^Clara Venn/);
+  await fireEvent.press(await screen.findByText('Clara Venn'));
 }
 
 async function searchSources(query: string) {
   await renderAppWithFile(CITED_FAMILY);
   await pressTab('More');
-  await pressButton(/^Sources/);
+  await pressButton(/Sources/);
   await fireEvent.changeText(await screen.findByLabelText('Search titles and authors'), query);
 }
 
@@ -75,7 +75,7 @@ test('Person details lists other names and associated people', async () => {
 test('the raw record follows a pointer to another record', async () => {
   await openClara();
 
-  await pressButton(/^Raw record/);
+  await pressButton(/Raw record/);
   await pressButton(/2 SOUR @S1@/);
 
   expect(await screen.findByText('1 AUTH The vicar')).toBeOnTheScreen();
@@ -85,7 +85,7 @@ test('a source found by its author shows who cites it', async () => {
   await searchSources('vicar');
   await screen.findByText('Matches');
 
-  await pressButton(/^Parish register/);
+  await pressButton(/Parish register/);
 
   expect(await screen.findByRole('button', { name: /Clara Venn/ })).toHaveTextContent(/Birth/);
 });
@@ -100,7 +100,7 @@ test('a file without sources says so', async () => {
   await renderAppWithFile({ people: { ada: {} } });
   await pressTab('More');
 
-  await pressButton(/^Sources/);
+  await pressButton(/Sources/);
 
   expect(await screen.findByText('No sources in this file')).toBeOnTheScreen();
 });

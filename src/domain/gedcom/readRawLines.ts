@@ -1,6 +1,8 @@
 import type { FamilyTree } from '../model/FamilyTree';
 import type { RecordLocation } from '../model/RecordLocation';
+import { MAX_NESTING_LEVEL } from './limits';
 import { LineReader } from './lines/LineReader';
+import { readLinePrefix } from './lines/readLinePrefix';
 import { findRecordLocation, readRecordText } from './readRecord';
 
 /** A line, or a part of one that is short enough for a text view and ends on a whole code point. */
@@ -22,18 +24,17 @@ export function readRawLines(tree: FamilyTree, location: RecordLocation): string
 }
 
 export function parseRawLine(tree: FamilyTree, line: string): RawLine {
-  const reader = new LineReader(`${line}\n`, tree.majorVersion);
-  if (!reader.hasLine() || !Number.isFinite(reader.level)) {
+  const text = `${line}\n`;
+  const linePrefix = readLinePrefix(text, 0);
+  if (!linePrefix || linePrefix.level > MAX_NESTING_LEVEL) {
     return { level: null, prefix: '', value: line, targetXref: null };
   }
-  const { level, tag, xref } = reader;
-  const xrefEndIndex = xref === null ? 0 : line.indexOf(xref) + xref.length;
-  const prefixLength = line.toUpperCase().indexOf(tag, xrefEndIndex) + tag.length;
-  const pointer = reader.getPointer();
+  const prefix = line.slice(0, linePrefix.length).trimEnd();
+  const pointer = new LineReader(text, tree.majorVersion).getPointer();
   return {
-    level,
-    prefix: line.slice(0, prefixLength).trimStart(),
-    value: line.slice(prefixLength),
+    level: linePrefix.level,
+    prefix: prefix.trimStart(),
+    value: line.slice(prefix.length),
     targetXref: pointer !== null && findRecordLocation(tree, pointer) ? pointer : null,
   };
 }

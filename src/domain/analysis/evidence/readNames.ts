@@ -46,6 +46,8 @@ const NAME_KINDS_BY_TAG: ReadonlyMap<string, NameKind> = new Map([
   ['TRAN', 'translated'],
 ]);
 
+export const NAME_TAGS = [...NAME_KINDS_BY_TAG.keys()];
+
 /** Returns every non-empty name and nickname of an INDI `record`, in file order. */
 export function readNames(record: GedNode): PersonName[] {
   const primaryNode = findChild(record, 'NAME');

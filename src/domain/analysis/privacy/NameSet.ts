@@ -3,8 +3,8 @@ import { getSpouses } from '../../model/relatives';
 import { foldText } from '../text/foldText';
 import { isPlaceholderName } from '../text/isPlaceholderName';
 
-/** A run of characters other than white space, digits, ASCII punctuation and dashes. */
-const WORD = /[^\s!-@[-`{-~–—]+/g;
+/** A run of characters other than white space, digits, and Latin, general or CJK punctuation. */
+const WORD = /[^\s!-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3000-\u3003]+/g;
 
 /** Where a surname stands relative to the given name: before it, or after up to 2 middle names. */
 const SURNAME_OFFSETS = [-1, 1, 2, 3];

@@ -59,7 +59,10 @@ export function redactSupportingRecord(
   const isClose = redaction.closeSupportingRecords.has(record);
   const isBibliographic = node.tag === 'SOUR' || node.tag === 'REPO';
   if (!isBibliographic && (isClose || containsSensitiveValue(node, redaction))) return null;
-  return redactChildren(node, { redaction, isClose, isInSource: isBibliographic });
+  // Older programs put the text of a source in the line value of its record.
+  const value =
+    isClose || (isBibliographic && hasSensitiveValue(node, redaction)) ? '' : node.value;
+  return redactChildren({ ...node, value }, { redaction, isClose, isInSource: isBibliographic });
 }
 
 function redactChildren(node: GedNode, context: NodeContext): GedNode {

@@ -99,7 +99,7 @@ function describeBranch(tree: FamilyTree, people: readonly Person[], families: r
   };
 }
 
-test('export then parse preserves people and facts', () => {
+test('export then parse preserves people and facts', async () => {
   const property = fc.property(treeSpecArbitrary, optionsArbitrary, (spec, branchOptions) => {
     const tree = buildTree(spec);
     const options = { ...branchOptions, hidesLivingPeople: false };
@@ -112,10 +112,10 @@ test('export then parse preserves people and facts', () => {
     );
   });
 
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
 
-test('an independent reader finds as many people as the preview', () => {
+test('an independent reader finds as many people as the preview', async () => {
   const property = fc.property(treeSpecArbitrary, optionsArbitrary, (spec, options) => {
     const tree = buildTree(spec);
 
@@ -125,10 +125,10 @@ test('an independent reader finds as many people as the preview', () => {
     expect(records.filter(({ tag }) => tag === 'INDI')).toHaveLength(expectedCount);
   });
 
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
 
-test('every pointer of an export has its record', () => {
+test('every pointer of an export has its record', async () => {
   const property = fc.property(treeSpecArbitrary, optionsArbitrary, (spec, options) => {
     const text = exportTree(buildTree(spec), options);
 
@@ -136,5 +136,5 @@ test('every pointer of an export has its record', () => {
     expect(xrefs).toEqual(expect.arrayContaining(text.match(/@\w+@$/gm)!));
   });
 
-  fc.assert(property, PARAMETERS);
+  await fc.assert(property, PARAMETERS);
 });
