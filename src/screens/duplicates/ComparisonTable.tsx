@@ -72,7 +72,7 @@ function FactRow({
     >
       <View style={[styles.label, labelStyle]}>
         <AppText variant="caption">{label}</AppText>
-        {isDifferent && (
+        {isDifferent && firstValue !== '' && secondValue !== '' && (
           <AppText variant="caption" color="primary">
             {t('facts.differenceMark')}
           </AppText>
@@ -82,7 +82,7 @@ function FactRow({
         <AppText
           key={index}
           color={isDifferent ? 'primary' : undefined}
-          numberOfLines={5}
+          numberOfLines={8}
           style={[styles.cell, styles.value]}
         >
           {value || t('facts.missing')}

@@ -36,7 +36,7 @@ function DismissedPairList({ openFile }: DismissedPairListProps): ReactNode {
   if (pairs.length === 0) {
     return (
       <EmptyState
-        icon="archive-outline"
+        icon="eye-off-outline"
         title={t('dismissed.emptyTitle')}
         message={t('dismissed.emptyMessage')}
         action={{ label: t('dismissed.back'), onPress: () => navigation.goBack() }}

@@ -25,7 +25,7 @@ export function DuplicatesScreen(): ReactNode {
       title={t('title')}
       actions={
         <IconButton
-          icon="archive-outline"
+          icon="eye-off-outline"
           label={t('dismissed.title')}
           onPress={openDismissedPairs}
         />

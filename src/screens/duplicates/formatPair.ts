@@ -62,5 +62,5 @@ export function formatFactComparisons({ first, second }: PersonPair): FactCompar
 function formatNames(people: readonly Person[]): string {
   const names = people.slice(0, MAX_LISTED_NAME_COUNT).map(formatPersonName);
   const count = people.length - names.length;
-  return names.concat(count > 0 ? i18n.t('duplicates:facts.moreNames', { count }) : []).join(', ');
+  return names.concat(count > 0 ? i18n.t('duplicates:facts.moreNames', { count }) : []).join('\n');
 }

@@ -14,12 +14,13 @@ export function compareEventDates(
   second: DateWithYear | null,
 ): DateAgreement {
   if (!first || !second) return 'unknown';
-  if (isFullDate(first) && isFullDate(second) && !areDistant(first, second)) {
+  if (areDistant(first, second)) return 'distant';
+  if (isOpenInterval(first) || isOpenInterval(second)) return 'unknown';
+  if (isFullDate(first) && isFullDate(second)) {
     return first.sortKey === second.sortKey ? 'sameDay' : 'otherDay';
   }
   if (first.year === second.year) return 'sameYear';
-  if (Math.abs(first.year - second.year) <= MAX_CLOSE_YEAR_DIFFERENCE) return 'close';
-  return areDistant(first, second) ? 'distant' : 'unknown';
+  return Math.abs(first.year - second.year) <= MAX_CLOSE_YEAR_DIFFERENCE ? 'close' : 'unknown';
 }
 
 /** Compares by name as well as by record: a duplicate's relatives are often duplicates too. */
@@ -60,6 +61,10 @@ function compareNameParts(first: ComparableName | null, second: ComparableName |
 
 function isFullDate(date: DateWithYear): boolean {
   return date.qualifier === 'exact' && date.day !== null;
+}
+
+function isOpenInterval({ qualifier }: DateWithYear): boolean {
+  return qualifier === 'bef' || qualifier === 'aft';
 }
 
 function areDistant(first: DateWithYear | null, second: DateWithYear | null): boolean {

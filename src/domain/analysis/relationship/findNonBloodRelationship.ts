@@ -1,11 +1,12 @@
 import type { Person } from '../../model/records';
-import { getParentLinks, getParents, getSpouses } from '../../model/relatives';
+import { getBirthParents, getParentLinks, getParents, getSpouses } from '../../model/relatives';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { collectAncestry, type Ancestry } from './collectAncestry';
 import { buildRelationship, findPathPairs } from './pathPairs';
 import {
   combinePedigrees,
   countLinks,
+  isBloodRelationship,
   type Relationship,
   type RelationshipSide,
 } from './Relationship';
@@ -56,18 +57,22 @@ function* collectAncestries(person: Person, maxDistance: number): ChunkedTask<An
 }
 
 /** True for a blood relationship, and for detours such as "wife of father" for a mother. */
-function restatesCloserLink({ first, second, commonAncestors }: Relationship): boolean {
-  if (isParentOfLine(first, second) || isParentOfLine(second, first)) return true;
-  if (first.spouse || second.spouse) return false;
-  const lowerMembers = [...first.line.slice(0, -1), ...second.line.slice(0, -1)];
-  if (combinePedigrees(lowerMembers) !== 'birth') return false;
+function restatesCloserLink(relationship: Relationship): boolean {
+  const { first, second } = relationship;
+  return first.spouse || second.spouse
+    ? isParentOfLine(first, second) || isParentOfLine(second, first)
+    : isBloodRelationship(relationship) || doLinesAlsoMeetByBlood(relationship);
+}
 
+/** True for half-siblings who are also linked through the stepparent of one of them. */
+function doLinesAlsoMeetByBlood({ first, second, commonAncestors }: Relationship): boolean {
   function getBloodAncestorsAbove({ line }: RelationshipSide): readonly Person[] {
     const child = line[line.length - 1];
     return child ? getBirthParents(child.person) : commonAncestors;
   }
+
   return (
-    combinePedigrees([...first.line, ...second.line]) === 'birth' ||
+    combinePedigrees([...first.line.slice(0, -1), ...second.line.slice(0, -1)]) === 'birth' &&
     haveCommonPerson(getBloodAncestorsAbove(first), getBloodAncestorsAbove(second))
   );
 }
@@ -91,12 +96,6 @@ function findStepsiblingRelationship(first: Person, second: Person): Relationshi
     commonAncestors: [link.parent],
     isHalf: false,
   };
-}
-
-function getBirthParents(person: Person): Person[] {
-  return getParentLinks(person)
-    .filter((link) => link.pedigree === 'birth')
-    .map((link) => link.parent);
 }
 
 function haveCommonPerson(first: readonly Person[], second: readonly Person[]): boolean {

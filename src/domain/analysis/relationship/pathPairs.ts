@@ -40,7 +40,8 @@ export function buildRelationship(
   const first = buildSide(firstPerson, firstPath);
   const second = buildSide(secondPerson, secondPath);
   const { ancestor } = firstPath;
-  const pathMembers = [ancestor, ...listSidePeople(first), ...listSidePeople(second)];
+  const sidePeople = [...listSidePeople(first), ...listSidePeople(second)];
+  const pathMembers = [ancestor, ...sidePeople];
   if (new Set(pathMembers).size < pathMembers.length) return null;
 
   const firstChild = first.line[first.line.length - 1];
@@ -51,7 +52,7 @@ export function buildRelationship(
   }
   const secondParents = getParentsOnLine(secondChild);
   const commonAncestors = getParentsOnLine(firstChild)
-    .filter((parent) => secondParents.includes(parent))
+    .filter((parent) => secondParents.includes(parent) && !sidePeople.includes(parent))
     .slice(0, COUPLE_SIZE);
   const isHalf =
     commonAncestors.length < COUPLE_SIZE && !shareFamily(firstChild.person, secondChild.person);

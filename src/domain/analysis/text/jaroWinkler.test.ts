@@ -21,8 +21,8 @@ test.each([
   expect(computeJaroWinkler(first, second)).toBeCloseTo(expectedSimilarity, 3);
 });
 
-test('equals the result of talisman for any two strings', () => {
-  fc.assert(
+test('equals the result of talisman for any two strings', async () => {
+  await fc.assert(
     fc.property(textArbitrary, textArbitrary, (first, second) => {
       expect(computeJaroWinkler(first, second)).toBe(computeOracleSimilarity(first, second));
     }),
@@ -30,8 +30,8 @@ test('equals the result of talisman for any two strings', () => {
   );
 });
 
-test('is symmetric', () => {
-  fc.assert(
+test('is symmetric', async () => {
+  await fc.assert(
     fc.property(textArbitrary, textArbitrary, (first, second) => {
       expect(computeJaroWinkler(first, second)).toBe(computeJaroWinkler(second, first));
     }),

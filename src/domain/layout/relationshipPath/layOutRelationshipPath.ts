@@ -43,14 +43,16 @@ export function layOutRelationshipPath(
   if (isLineal(relationship)) {
     const cell = (first.spouse && rightCell) ?? (second.spouse && leftCell) ?? middleCell;
     const origin = getBottomCenter(cell);
+    const spouseColumn = cell === rightCell ? leftCell : rightCell;
+    const secondSpouseColumn = first.spouse === second.spouse ? null : spouseColumn;
     return joinParts(relationship, width, [
-      layOutSide(first, { cell, origin, topGap: ROW_GAP, spouseColumn: leftCell }),
+      layOutSide(first, { cell, origin, topGap: ROW_GAP, spouseColumn }),
       { boxes: [{ person: ancestor, bounds: cell }], links: [] },
       layOutSide(second, {
         cell,
         origin,
         topGap: ROW_GAP,
-        spouseColumn: first.spouse ? null : rightCell,
+        spouseColumn: secondSpouseColumn,
       }),
     ]);
   }

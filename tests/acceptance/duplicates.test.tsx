@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { injectFailure } from '@tests/support/createTestServices';
+import { pressButton, pressTab, renderAppWithFile, restartApp } from '@tests/support/renderApp';
+
+const JON = { name: 'Jon /Smyth/', birthDate: '1880', deathDate: '1944' };
+const JOHN = { name: 'John /Smith/', birthDate: '1881', deathDate: '1944' };
+
+async function openDuplicateFinder() {
+  await pressTab('More');
+  await pressButton(/Duplicate finder/);
+}
+
+async function runDuplicateFinder(people: TreeSpec['people'] = { jon: JON, john: JOHN }) {
+  const services = await renderAppWithFile({ people });
+  await openDuplicateFinder();
+  return services;
+}
+
+function dismissPair() {
+  return pressButton('Not a duplicate: Jon Smyth and John Smith');
+}
+
+test('acceptance check 9: a pair appears, and disappears once marked "Not a duplicate"', async () => {
+  await runDuplicateFinder();
+  expect(await screen.findByText('Jon Smyth')).toBeVisible();
+  expect(screen.getByText('John Smith')).toBeVisible();
+
+  await dismissPair();
+
+  expect(await screen.findByText('All pairs reviewed')).toBeVisible();
+  expect(screen.queryByText('Jon Smyth')).toBeNull();
+});
+
+test('a pair shows its percentage, the reason for its rank and its differences', async () => {
+  await runDuplicateFinder();
+
+  expect(await screen.findByText('92% match')).toBeVisible();
+  expect(screen.getByText('Same death year')).toBeVisible();
+  expect(screen.getByLabelText('Born, different: 1880, and 1881')).toBeVisible();
+  expect(screen.getByLabelText('Died, the same: 1944')).toBeVisible();
+});
+
+test('Undo lists a dismissed pair again', async () => {
+  await runDuplicateFinder();
+  await dismissPair();
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('92% match')).toBeVisible();
+});
+
+test('a dismissal survives a restart and can then be reversed', async () => {
+  const services = await runDuplicateFinder();
+  await dismissPair();
+  await restartApp(services);
+  await openDuplicateFinder();
+
+  await pressButton('Show dismissed pairs');
+  await pressButton(/^Restore /);
+  await pressButton('Back to the duplicate finder');
+
+  expect(await screen.findByText('92% match')).toBeVisible();
+});
+
+test('a dismissal that cannot be stored is reported as a failure', async () => {
+  const services = await runDuplicateFinder();
+  injectFailure(services.keyValueStorage, 'setItem');
+
+  await dismissPair();
+
+  expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+  expect(screen.queryByText('Marked as not a duplicate')).toBeNull();
+});
+
+test('a contradicted pair appears only when the "Unlikely" group is expanded', async () => {
+  await runDuplicateFinder({ jon: JON, john: { ...JOHN, deathDate: '1900' } });
+  await screen.findByText('No likely duplicates');
+  expect(screen.queryByText('Died years apart')).toBeNull();
+
+  await pressButton(/Unlikely/);
+
+  expect(await screen.findByText('Died years apart')).toBeVisible();
+});
+
+test('a result of more than 2,000 pairs states the total', async () => {
+  await runDuplicateFinder(
+    Object.fromEntries(Array.from({ length: 70 }, (_, index) => [`I${index}`, JON])),
+  );
+
+  expect(await screen.findByText(/Showing the best 2,000 of 2,415 pairs/)).toBeVisible();
+});
+
+test('a file without similar people shows the empty state', async () => {
+  await runDuplicateFinder({ jon: JON });
+
+  expect(await screen.findByText('No duplicates found')).toBeVisible();
+});
