@@ -49,9 +49,10 @@ function RelationshipLink({ person, hasName }: RelationshipLinkProps): ReactNode
   const relationship = useHomeRelationship(person);
   if (!relationship) return null;
   const name = hasName ? person.givenName || formatPersonName(person) : null;
+  const label = joinDetails([name, relationship.label]);
   return (
-    <Touchable onPress={relationship.openPath} style={styles.link}>
-      <Badge icon="git-branch-outline" label={joinDetails([name, relationship.label])} />
+    <Touchable aria-label={label} onPress={relationship.openPath} style={styles.link}>
+      <Badge icon="git-branch-outline" label={label} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
-import { parseDate } from '../gedcom/date/parseDate';
 import { computeAge, computeMaximumAgeYears, computeMinimumAgeYears } from './age';
+import { parseDate } from '../gedcom/date/parseDate';
 
 describe('computeAge', () => {
   test.each([

@@ -47,10 +47,10 @@ test('keeps the date order of events that contradict each other', () => {
   expect(getEventTypes({ birthDate: '1950', deathDate: '1900' })).toEqual(['DEAT', 'BIRT']);
 });
 
-test('puts an undated birth first, an undated burial after the death, and undated facts last', () => {
+test('orders undated events by their stage of life', () => {
   const lines = ['1 OCCU Smith', '1 BURI', '2 PLAC Clun', '1 BIRT', '2 PLAC Clun'];
 
-  expect(getEventTypes({ deathDate: '1900', lines })).toEqual(['BIRT', 'DEAT', 'BURI', 'OCCU']);
+  expect(getEventTypes({ deathDate: '1900', lines })).toEqual(['BIRT', 'OCCU', 'DEAT', 'BURI']);
 });
 
 test('gives an undated event no age', () => {

@@ -1,5 +1,5 @@
 import type { Age } from './age';
-import { hasYear } from './GedDate';
+import { hasYear, type GedDate } from './GedDate';
 import { computeAgeAtDate, getLifeStart } from './lifeSpan';
 import type { GedEvent, Person } from './records';
 
@@ -10,64 +10,74 @@ export interface LifeEvent {
 }
 
 /** The order in which events happen. Every type that is not listed belongs to `life`. */
-const STAGES = ['birth', 'christening', 'life', 'death', 'burial', 'probate'] as const;
+const STAGES = { birth: 0, christening: 1, life: 2, death: 3, burial: 4, probate: 5 };
 
-const STAGES_BY_TYPE: Partial<Record<string, (typeof STAGES)[number]>> = {
-  BIRT: 'birth',
-  CHR: 'christening',
-  BAPM: 'christening',
-  DEAT: 'death',
-  BURI: 'burial',
-  CREM: 'burial',
-  PROB: 'probate',
+const STAGES_BY_TYPE: Partial<Record<string, number>> = {
+  BIRT: STAGES.birth,
+  CHR: STAGES.christening,
+  BAPM: STAGES.christening,
+  DEAT: STAGES.death,
+  BURI: STAGES.burial,
+  CREM: STAGES.burial,
+  PROB: STAGES.probate,
 };
 
 interface SortEntry {
   readonly event: GedEvent;
+  readonly earliestKey: number;
   readonly sortKey: number;
 }
 
 /**
- * Returns the events of `person` and their families in date order. Where the dates leave the order
- * open, as for a death on 2 NOV 1989 and a burial in 1989, the stage of life decides. Undated facts
- * such as an occupation come last.
+ * Returns the events of `person` and their families in date order. Where the dates are missing or
+ * leave the order open, as for a death on 2 NOV 1989 and a burial in 1989, the stage decides.
  */
 export function getLifeEvents(person: Person): LifeEvent[] {
   const events = person.events.concat(person.familyAsSpouse.flatMap((family) => family.events));
+  const undatedEvents = events.filter((event) => !hasYear(event.date));
   const start = getLifeStart(person);
-  let entries: SortEntry[] = [];
-  for (const stage of STAGES) {
-    const earlierEntries = entries;
-    const stageEntries = events
-      .filter((event) => getStage(event) === stage && !isUndatedFact(event))
-      .map((event) => ({ event, sortKey: computeSortKey(event, earlierEntries) }));
-    entries = earlierEntries.concat(stageEntries);
+  return insertByStage(sortDatedEvents(events), undatedEvents).map((event) => {
+    const isStart = event.type === 'BIRT' || event.type === start?.type;
+    return { event, age: isStart ? null : computeAgeAtDate(start, event.date) };
+  });
+}
+
+/** Omits the undated events. */
+function sortDatedEvents(events: readonly GedEvent[]): GedEvent[] {
+  const entries: SortEntry[] = [];
+  for (const stage of Object.values(STAGES)) {
+    const earlierEntries = [...entries];
+    for (const event of events) {
+      const { date } = event;
+      if (getStage(event) !== stage || !hasYear(date)) continue;
+      const sortKey = computeSortKey(date, earlierEntries);
+      entries.push({ event, earliestKey: date.earliestKey, sortKey });
+    }
   }
-  return entries
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ event }) => event)
-    .concat(events.filter(isUndatedFact))
-    .map((event) => {
-      const isStart = event.type === 'BIRT' || event.type === start?.type;
-      return { event, age: isStart ? null : computeAgeAtDate(start, event.date) };
-    });
+  return entries.sort((first, second) => first.sortKey - second.sortKey).map(({ event }) => event);
 }
 
-function getStage(event: GedEvent): (typeof STAGES)[number] {
-  return STAGES_BY_TYPE[event.type] ?? 'life';
-}
-
-function isUndatedFact(event: GedEvent): boolean {
-  return getStage(event) === 'life' && !hasYear(event.date);
-}
-
-/** Moves an event behind every event of an earlier stage that its date allows it to follow. */
-function computeSortKey({ date }: GedEvent, earlierEntries: readonly SortEntry[]): number {
-  const latestKey = date?.latestKey ?? Infinity;
-  let sortKey = hasYear(date) ? date.sortKey : Number.MIN_SAFE_INTEGER;
+/** Moves `date` behind every event of an earlier stage that its bounds allow it to follow. */
+function computeSortKey(date: GedDate, earlierEntries: readonly SortEntry[]): number {
+  let { sortKey } = date;
   for (const entry of earlierEntries) {
-    const canFollow = (entry.event.date?.earliestKey ?? -Infinity) <= latestKey;
-    if (canFollow) sortKey = Math.max(sortKey, entry.sortKey);
+    if (entry.earliestKey <= date.latestKey && entry.sortKey > sortKey) sortKey = entry.sortKey;
   }
   return sortKey;
+}
+
+/** Inserts each of `undatedEvents` before the first event of a later stage. */
+function insertByStage(sortedEvents: GedEvent[], undatedEvents: readonly GedEvent[]): GedEvent[] {
+  let events = sortedEvents;
+  for (const stage of Object.values(STAGES)) {
+    const stageEvents = undatedEvents.filter((event) => getStage(event) === stage);
+    const laterIndex = events.findIndex((event) => getStage(event) > stage);
+    const index = laterIndex === -1 ? events.length : laterIndex;
+    events = events.slice(0, index).concat(stageEvents, events.slice(index));
+  }
+  return events;
+}
+
+function getStage(event: GedEvent): number {
+  return STAGES_BY_TYPE[event.type] ?? STAGES.life;
 }

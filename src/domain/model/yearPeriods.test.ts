@@ -1,4 +1,4 @@
-import { DECADE_YEARS, getPeriodIndex, getPeriodYears } from './yearPeriods';
+import { getDecadeYears } from './yearPeriods';
 
 test.each([
   [1900, 1900, 1909],
@@ -9,7 +9,5 @@ test.each([
   [-10, -19, -10],
   [-79, -79, -70],
 ])('the decade of year %d runs from %d to %d', (year, startYear, endYear) => {
-  const decadeIndex = getPeriodIndex(year, DECADE_YEARS);
-
-  expect(getPeriodYears(decadeIndex, DECADE_YEARS)).toEqual({ startYear, endYear });
+  expect(getDecadeYears(year)).toEqual({ startYear, endYear });
 });

@@ -22,3 +22,7 @@ export function getPeriodYears(periodIndex: number, lengthYears: number): YearRa
     ? { startYear: startYear + 1, endYear: Math.min(endYear + 1, -1) }
     : { startYear: Math.max(startYear, 1), endYear };
 }
+
+export function getDecadeYears(year: number): YearRange {
+  return getPeriodYears(getPeriodIndex(year, DECADE_YEARS), DECADE_YEARS);
+}

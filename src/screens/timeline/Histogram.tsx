@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { AppText } from '@/components/AppText';
 import type { HistogramBin } from '@/domain/analysis/timeline/buildHistogram';
-import { formatYear } from '@/i18n/format/formatDate';
 import { joinDetails } from '@/i18n/format/formatText';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
-import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 
+import { HistogramAxis } from './HistogramAxis';
 import { HistogramBars } from './HistogramBars';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -58,7 +57,6 @@ export function Histogram({ bins, currentYear, onSelect }: HistogramProps): Reac
   if (!firstBin || !currentBin || !lastBin) return null;
   const currentYears = formatYearRange(currentBin);
   const currentCount = t('common:eventCount', { count: currentBin.eventCount });
-  const labelProps = { variant: 'caption', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE } as const;
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -75,13 +73,7 @@ export function Histogram({ bins, currentYear, onSelect }: HistogramProps): Reac
         style={styles.histogram}
       >
         <HistogramBars bins={bins} currentIndex={currentIndex} width={width} />
-        <View style={styles.axis}>
-          <AppText {...labelProps}>{formatYear(firstBin.startYear)}</AppText>
-          <AppText {...labelProps} color="primary" numberOfLines={1} style={styles.currentYears}>
-            {currentYears}
-          </AppText>
-          <AppText {...labelProps}>{formatYear(lastBin.endYear)}</AppText>
-        </View>
+        <HistogramAxis firstBin={firstBin} currentBin={currentBin} lastBin={lastBin} />
       </View>
     </GestureDetector>
   );
@@ -89,6 +81,4 @@ export function Histogram({ bins, currentYear, onSelect }: HistogramProps): Reac
 
 const styles = StyleSheet.create({
   histogram: { gap: 4, marginHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 4 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
-  currentYears: { flexShrink: 1 },
 });

@@ -24,25 +24,29 @@ export function useTimelinePosition({ decades }: Timeline): TimelinePosition {
   const jumpTargetRef = useRef<Decade | null>(null);
   const [currentYear, setCurrentYear] = useState<number | null>(null);
 
-  function jumpToYear(year: number): void {
+  function scrollToYear(year: number): Decade | null {
     const decade = decades.find(({ endYear }) => endYear >= year) ?? decades[decades.length - 1];
-    if (!decade) return;
+    if (!decade) return null;
     jumpTargetRef.current = decade;
-    setCurrentYear(getRowYear(decade));
     listRef.current?.jumpToIndex(decade.rowIndex);
+    return decade;
+  }
+
+  function jumpToYear(year: number): void {
+    const decade = scrollToYear(year);
+    if (decade) setCurrentYear(getRowYear(decade));
   }
 
   const trackVisibleRows = useCallback<TimelinePosition['trackVisibleRows']>((info) => {
     const visibleRows = info.viewableItems.map((token) => token.item);
-    // The last decades cannot reach the top, so a jump target stays current while it is visible.
-    if (visibleRows.some((row) => row === jumpTargetRef.current)) return;
-    jumpTargetRef.current = null;
-    if (visibleRows[0]) setCurrentYear(getRowYear(visibleRows[0]));
+    // The last decades cannot reach the top, so a jump target is current while it is visible.
+    const currentRow = visibleRows.find((row) => row === jumpTargetRef.current) ?? visibleRows[0];
+    if (currentRow) setCurrentYear(getRowYear(currentRow));
   }, []);
 
   // A change of filters replaces the rows; the user stays in the same period.
   const restorePosition = useEffectEvent(() => {
-    if (currentYear !== null) jumpToYear(currentYear);
+    if (currentYear !== null) scrollToYear(currentYear);
   });
   useEffect(() => restorePosition(), [decades]);
 

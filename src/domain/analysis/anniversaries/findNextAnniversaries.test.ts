@@ -1,8 +1,8 @@
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { findNextAnniversaries } from './findNextAnniversaries';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function findAnniversaries(ada: PersonSpec, todayKey: number) {
   return runTaskToCompletion(findNextAnniversaries(buildTree({ people: { ada } }), todayKey));
@@ -42,10 +42,10 @@ test('puts the anniversary of a leap day in the next leap year', () => {
   expect(findAnniversaries({ birthDate: '29 FEB 1904' }, 2026_02_28)?.dateKey).toBe(2028_02_29);
 });
 
-test('orders births and deaths by date, before other events', () => {
+test('puts the most recent birth or death first, and other events last', () => {
   const lines = ['1 CENS', '2 DATE 6 APR 1911', '1 BIRT', '2 DATE 6 APR 1904'];
 
   const result = findAnniversaries({ deathDate: '6 APR 1989', lines }, 2026_04_06);
 
-  expect(result?.events.map((event) => event.type)).toEqual(['BIRT', 'DEAT', 'CENS']);
+  expect(result?.events.map((event) => event.type)).toEqual(['DEAT', 'BIRT', 'CENS']);
 });

@@ -1,6 +1,6 @@
 import { getEventCategory } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { compareDates, createDateKey, createLocalDateKey, splitDateKey } from '../../model/GedDate';
+import { createDateKey, createLocalDateKey, splitDateKey } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
@@ -16,7 +16,7 @@ export interface Anniversaries {
   readonly dateKey: number;
   /** 0 for today. */
   readonly daysAhead: number;
-  /** Births, marriages and deaths before other events, each in ascending order. */
+  /** Births, marriages and deaths before other events, each with the most recent first. */
   readonly events: readonly GedEvent[];
 }
 
@@ -52,7 +52,11 @@ function* groupEventsByMonthAndDay(tree: FamilyTree): ChunkedTask<ReadonlyMap<nu
 }
 
 function compareEvents(first: GedEvent, second: GedEvent): number {
-  return getRank(first) - getRank(second) || compareDates(first.date, second.date);
+  return getRank(first) - getRank(second) || getSortKey(second) - getSortKey(first);
+}
+
+function getSortKey({ date }: GedEvent): number {
+  return date?.sortKey ?? 0;
 }
 
 function getRank(event: GedEvent): number {

@@ -1,8 +1,8 @@
 import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { checkQuality, getQualityIndex } from './checkQuality';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 const TODAY_KEY = 2026_06_15;
 

@@ -1,6 +1,6 @@
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
-import { getParentLinks } from '../../model/relatives';
+import { getBirthParents } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
 import { forEachEvent } from '../forEachEvent';
@@ -68,13 +68,4 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
     issues,
   }));
   return { ruleResults, issueCount };
-}
-
-/** A parent who is linked through two families is returned once. */
-function getBirthParents(person: Person): Person[] {
-  const parents: Person[] = [];
-  for (const { parent, pedigree } of getParentLinks(person)) {
-    if (pedigree === 'birth' && !parents.includes(parent)) parents.push(parent);
-  }
-  return parents;
 }

@@ -1,8 +1,8 @@
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { statisticsIndex } from './statisticsIndex';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function computeStatistics(specs: PersonSpec[]) {
   const people = Object.fromEntries(specs.map((spec, index) => [`I${index}`, spec]));

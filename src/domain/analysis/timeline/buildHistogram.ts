@@ -6,15 +6,20 @@ const MAX_BIN_LENGTH_YEARS = 1000;
 /** The share of the events, at each end, that may be merged into the outermost bin. */
 const OUTLIER_SHARE = 0.01;
 
-export interface HistogramBin extends YearRange {
+interface PeriodCount extends YearRange {
   readonly eventCount: number;
+}
+
+export interface HistogramBin extends PeriodCount {
+  /** The bin is longer than the others, because it was extended to hold outliers. */
+  readonly hasOutliers: boolean;
 }
 
 /**
  * Merges `decades` into consecutive bins of one length. Where a few outliers, such as the mistyped
  * year 190, would lengthen every bin, the first and last bins are extended to hold them instead.
  */
-export function buildHistogram(decades: readonly HistogramBin[]): HistogramBin[] {
+export function buildHistogram(decades: readonly PeriodCount[]): HistogramBin[] {
   const fullRange = findYearRange(decades, 0);
   const coreRange = findYearRange(decades, OUTLIER_SHARE);
   if (fullRange === null || coreRange === null) return [];
@@ -30,12 +35,13 @@ export function buildHistogram(decades: readonly HistogramBin[]): HistogramBin[]
     const binDecades = decades.filter(
       (decade) => decade.startYear >= startYear && decade.endYear <= endYear,
     );
-    return { startYear, endYear, eventCount: countEvents(binDecades) };
+    const hasOutliers = startYear < years.startYear || endYear > years.endYear;
+    return { startYear, endYear, eventCount: countEvents(binDecades), hasOutliers };
   });
 }
 
 /** Returns the years that remain when `trimmedShare` of the events is dropped at each end. */
-function findYearRange(decades: readonly HistogramBin[], trimmedShare: number): YearRange | null {
+function findYearRange(decades: readonly PeriodCount[], trimmedShare: number): YearRange | null {
   const totalCount = countEvents(decades);
   const trimmedCount = totalCount * trimmedShare;
   const first = findDecadeAfterEvents(decades, trimmedCount);
@@ -44,9 +50,9 @@ function findYearRange(decades: readonly HistogramBin[], trimmedShare: number): 
 }
 
 function findDecadeAfterEvents(
-  decades: readonly HistogramBin[],
+  decades: readonly PeriodCount[],
   skippedCount: number,
-): HistogramBin | null {
+): PeriodCount | null {
   let cumulativeCount = 0;
   for (const decade of decades) {
     cumulativeCount += decade.eventCount;
@@ -64,6 +70,6 @@ function countBins({ startYear, endYear }: YearRange, binLength: number): number
   return getPeriodIndex(endYear, binLength) - getPeriodIndex(startYear, binLength) + 1;
 }
 
-function countEvents(decades: readonly HistogramBin[]): number {
+function countEvents(decades: readonly PeriodCount[]): number {
   return decades.reduce((count, decade) => count + decade.eventCount, 0);
 }

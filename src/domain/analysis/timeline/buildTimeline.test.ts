@@ -3,10 +3,10 @@ import * as fc from 'fast-check';
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
+import { buildTimeline, isDecadeRow } from './buildTimeline';
+import { parseDate } from '../../gedcom/date/parseDate';
 import { EVENT_CATEGORIES, type EventCategory } from '../../model/events';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { parseDate } from '../../gedcom/date/parseDate';
-import { buildTimeline, isDecadeRow } from './buildTimeline';
 
 const FAMILY: TreeSpec = {
   people: {
@@ -57,7 +57,7 @@ test('orders other calendars by their Gregorian date', () => {
   expect(listRows(spec)).toEqual([1840, '10 MAR 1840', 'JULIAN 3 MAR 1840', '3 NSN 5600']);
 });
 
-test('gives the order of a stable sort by sort key', () => {
+test('gives the order of a stable sort by sort key', async () => {
   const dateText = fc
     .tuple(
       fc.constantFrom('', 'JAN ', '9 JAN ', '31 DEC '),
@@ -66,7 +66,7 @@ test('gives the order of a stable sort by sort key', () => {
     )
     .map((parts) => parts.join(''));
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(dateText, { maxLength: 40, size: 'max' }), (dates) => {
       const sortedDates = listRows(buildSpecWithDates(dates)).filter(
         (row) => typeof row === 'string',

@@ -1,14 +1,9 @@
+import { timelineIndex, type YearGroup } from './timelineIndex';
 import { getEventCategory, type EventCategory } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedEvent } from '../../model/records';
-import {
-  DECADE_YEARS,
-  getPeriodIndex,
-  getPeriodYears,
-  type YearRange,
-} from '../../model/yearPeriods';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { forEachGroupedEvent, timelineIndex } from './timelineIndex';
+import { getDecadeYears, type YearRange } from '../../model/yearPeriods';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 export interface Decade extends YearRange {
   /** Index in `Timeline.rows` of the decade's header. */
@@ -48,8 +43,7 @@ export function* buildTimeline(
   function addEvent(event: GedEvent, year: number): void {
     if (!categories.includes(getEventCategory(event))) return;
     if (decade === null || year > decade.endYear) {
-      const years = getPeriodYears(getPeriodIndex(year, DECADE_YEARS), DECADE_YEARS);
-      decade = { ...years, rowIndex: rows.length, eventCount: 0 };
+      decade = { ...getDecadeYears(year), rowIndex: rows.length, eventCount: 0 };
       decades.push(decade);
       rows.push(decade);
     }
@@ -57,6 +51,16 @@ export function* buildTimeline(
     rows.push(event);
   }
 
-  yield* scaleProgress(forEachGroupedEvent(yearGroups, addEvent), 0.85, 1);
+  yield* scaleProgress(forEachYearEvent(yearGroups, addEvent), 0.85, 1);
   return { rows, decades, hasDatedEvents: yearGroups.length > 0 };
+}
+
+function* forEachYearEvent(
+  groups: readonly YearGroup[],
+  visitEvent: (event: GedEvent, year: number) => void,
+): ChunkedTask<void> {
+  for (const [index, { year, events }] of groups.entries()) {
+    const visitGroup = forEachInBatches(events, (event) => visitEvent(event, year));
+    yield* scaleProgress(visitGroup, index / groups.length, (index + 1) / groups.length);
+  }
 }

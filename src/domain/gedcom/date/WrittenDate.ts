@@ -1,5 +1,5 @@
-import type { Era } from '../../model/GedDate';
 import type { KnownCalendar } from './calendars';
+import type { Era } from '../../model/GedDate';
 
 export const MAX_DAY = 31;
 

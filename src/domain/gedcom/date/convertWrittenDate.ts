@@ -1,3 +1,6 @@
+import { CALENDAR_SYSTEMS, convertJulianDayToKey, type KnownCalendar } from './calendars';
+import type { DateExpression } from './readDateExpression';
+import { MAX_DAY, type WrittenDate } from './WrittenDate';
 import {
   createDateKey,
   hasGregorianMonths,
@@ -5,9 +8,6 @@ import {
   type DateWithYear,
   type GedDate,
 } from '../../model/GedDate';
-import { CALENDAR_SYSTEMS, convertJulianDayToKey, type KnownCalendar } from './calendars';
-import type { DateExpression } from './readDateExpression';
-import { MAX_DAY, type WrittenDate } from './WrittenDate';
 
 /** Returns `written` as an exact date, without a year, month or day that does not exist. */
 export function convertWrittenDate(raw: string, written: WrittenDate): GedDate {
@@ -35,7 +35,7 @@ export function convertWrittenDate(raw: string, written: WrittenDate): GedDate {
     earliestKey: createDateKey(year, month ?? 1, day ?? 1),
     latestKey: createDateKey(year, month ?? 12, day ?? lastDay),
   };
-  return calendar === 'gregorian' ? date : convertToGregorian(date, calendar, year);
+  return calendar === 'gregorian' ? date : convertToGregorian(date, calendar);
 }
 
 /** Returns the last date of a range or period, or the only date of any other expression. */

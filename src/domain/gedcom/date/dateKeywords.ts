@@ -1,10 +1,10 @@
-import type { Era } from '../../model/GedDate';
 import type { KnownCalendar } from './calendars';
 import {
   FRENCH_REPUBLICAN_MONTH_NAMES,
   GREGORIAN_MONTH_NAMES,
   HEBREW_MONTH_NAMES,
 } from './monthNames';
+import type { Era } from '../../model/GedDate';
 
 export type WrittenQualifier = 'abt' | 'est' | 'bef' | 'aft' | 'bet' | 'from' | 'to';
 

@@ -1,7 +1,7 @@
-import type { GedDate } from '../../model/GedDate';
 import { convertLastDate, convertWrittenDate } from './convertWrittenDate';
 import { readDateExpression, type DateExpression } from './readDateExpression';
 import type { WrittenDate } from './WrittenDate';
+import type { GedDate } from '../../model/GedDate';
 
 /** A phrase or an extension calendar, both of which GEDCOM allows to be any text. */
 const FREE_TEXT_PATTERN = /^\s*\(|(?:^|\s)_[A-Z]|@#D(?:ROMAN|UNKNOWN)@/i;

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { hasYear } from '../../model/GedDate';
 import { DATE_KEYWORDS } from './dateKeywords';
 import { parseDate } from './parseDate';
+import { hasYear } from '../../model/GedDate';
 
 describe('a single date', () => {
   test('has the specified fields', () => {
@@ -240,8 +240,8 @@ describe('any sequence of date words', () => {
   const text = fc.array(word, { maxLength: 7 }).map((words) => words.join(' '));
   const parameters = { seed: 1702, numRuns: 3000 };
 
-  test('gives ordered bounds and a year other than 0', () => {
-    fc.assert(
+  test('gives ordered bounds and a year other than 0', async () => {
+    await fc.assert(
       fc.property(
         text.map(parseDate),
         (date) => date.earliestKey <= date.latestKey && date.year !== 0,
@@ -250,8 +250,8 @@ describe('any sequence of date words', () => {
     );
   });
 
-  test('gives an integer sort key, which is 0 exactly when there is no year', () => {
-    fc.assert(
+  test('gives an integer sort key, which is 0 exactly when there is no year', async () => {
+    await fc.assert(
       fc.property(
         text.map(parseDate),
         (date) => Number.isInteger(date.sortKey) && hasYear(date) === (date.sortKey !== 0),

@@ -1,8 +1,8 @@
-import { addYearsToKey, hasYear, type DateQualifier, type GedDate } from '../../model/GedDate';
 import { convertLastDate, convertWrittenDate, createUndatedValue } from './convertWrittenDate';
 import type { WrittenQualifier } from './dateKeywords';
 import { readDateExpression, type DateExpression } from './readDateExpression';
 import { MAX_DATE_LENGTH } from './tokenizeDate';
+import { addYearsToKey, hasYear, type DateQualifier, type GedDate } from '../../model/GedDate';
 
 const APPROXIMATION_MARGIN_YEARS = 2;
 /** A higher number is more likely a Hebrew year. */

@@ -1,7 +1,7 @@
 import type { WrittenQualifier } from './dateKeywords';
 import { readWrittenDate } from './readWrittenDate';
 import { tokenizeDate, type DateToken } from './tokenizeDate';
-import { createWrittenDate, MAX_DAY, type WrittenDate } from './WrittenDate';
+import { MAX_DAY, type WrittenDate } from './WrittenDate';
 
 const MIN_PHRASE_YEAR = 1000;
 

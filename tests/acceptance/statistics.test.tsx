@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { pressButton, pressTab, renderApp, renderAppWithFile } from '@tests/support/renderApp';
+
+const FAMILY: TreeSpec = {
+  people: {
+    tam: { name: 'Tam /Venn/', birthDate: '1875', birthPlace: 'Clun, England' },
+    ada: { name: 'Ada /Cole/', birthDate: '1879', deathDate: '1961' },
+    orla: { name: 'Orla /Venn/', birthDate: '1904', birthPlace: 'Clun, England' },
+  },
+  families: [{ husband: 'tam', wife: 'ada', children: ['orla'] }],
+};
+
+async function openStatistics(spec: TreeSpec) {
+  await renderAppWithFile(spec);
+  await pressTab('More');
+  await pressButton(/Statistics/);
+}
+
+test('the totals describe the file', async () => {
+  await openStatistics(FAMILY);
+
+  expect(await screen.findByLabelText('People: 3')).toBeVisible();
+  expect(screen.getByLabelText('Families: 1')).toBeVisible();
+  expect(screen.getByLabelText('Events: 4')).toBeVisible();
+  expect(screen.getByLabelText('Years covered: 1875–1961')).toBeVisible();
+});
+
+test('each century has a labelled bar', async () => {
+  await openStatistics(FAMILY);
+
+  expect(await screen.findByLabelText('1800s: 2 births')).toBeVisible();
+  expect(screen.getByLabelText('1900s: 1 birth')).toBeVisible();
+});
+
+test('a file that spans 30 centuries from BCE shows every one', async () => {
+  const years = Array.from({ length: 30 }, (_, index) => index * 100 - 950);
+  const entries = years.map((year, index) => [`I${index}`, { birthDate: String(year) }]);
+
+  await openStatistics({ people: Object.fromEntries(entries) });
+
+  expect(await screen.findAllByLabelText(/: 1 birth$/)).toHaveLength(30);
+});
+
+test('a surname opens its people', async () => {
+  await openStatistics(FAMILY);
+
+  await pressButton('Venn: 2 people');
+
+  expect(await screen.findByText('Orla Venn')).toBeVisible();
+});
+
+test('a place opens its events', async () => {
+  await openStatistics(FAMILY);
+
+  await pressButton('Clun, England: 2 events');
+
+  expect(await screen.findByText('Orla Venn')).toBeVisible();
+});
+
+test('a chart without data says what the file lacks', async () => {
+  await openStatistics({ people: { orla: { name: 'Orla' } } });
+
+  expect(await screen.findByText('No birth in this file has a year.')).toBeVisible();
+  expect(screen.getByText('Nobody in this file has a surname.')).toBeVisible();
+  expect(screen.getByText('No event in this file has a place.')).toBeVisible();
+});
+
+test('Statistics asks for a file when none is open', async () => {
+  await renderApp();
+  await pressTab('More');
+
+  await pressButton(/Statistics/);
+
+  expect(await screen.findByRole('heading', { name: 'No file open' })).toBeVisible();
+});
