@@ -1,14 +1,13 @@
 import { selectRecentFiles } from '@/stores/createRecentsStore';
-import { createStores } from '@/stores/createStores';
 
 import type { FileContent } from './createTestFileServices';
 import { createTestServices } from './createTestServices';
+import { loadStores } from './loadStores';
 
-/** Starts the app's stores without a UI. Passing the same `services` again is a restart. */
+/** Loads the stores and runs the launch sequence. The same `services` again give a restart. */
 export async function launchStores(services = createTestServices()) {
-  const stores = createStores(services);
+  const stores = await loadStores(services);
   const { getState } = stores.openFile;
-  await stores.loadPersistedState();
   await getState().handleLaunch();
   return {
     services,

@@ -8,3 +8,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The mock that jest-expo provides returns no UUID and a digest of zeros.
+jest.mock('expo-crypto', () => {
+  const { webcrypto } = jest.requireActual<typeof import('node:crypto')>('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: () => webcrypto.randomUUID(),
+    digest: webcrypto.subtle.digest.bind(webcrypto.subtle),
+  };
+});

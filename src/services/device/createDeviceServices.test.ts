@@ -1,0 +1,38 @@
+import { impactAsync } from 'expo-haptics';
+
+import { createDeviceServices } from './createDeviceServices';
+
+jest.mock('expo-haptics');
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const { hashing, haptics, keyValueStorage } = createDeviceServices();
+
+test('computeSha256 hashes only the bytes of a view', async () => {
+  const view = new TextEncoder().encode('-abc-').subarray(1, 4);
+
+  expect(await hashing.computeSha256(view)).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
+});
+
+test('the key-value storage returns what is set and not removed', async () => {
+  await keyValueStorage.setItem('kept', '1');
+  await keyValueStorage.setItem('removed', '2');
+  await keyValueStorage.removeItem('removed');
+
+  expect(await keyValueStorage.listKeys()).toEqual(['kept']);
+  expect(await keyValueStorage.getItems(['removed', 'kept'])).toEqual([
+    ['removed', null],
+    ['kept', '1'],
+  ]);
+});
+
+test('playLightImpact asks for the light style', () => {
+  jest.mocked(impactAsync).mockResolvedValue();
+
+  haptics.playLightImpact();
+
+  expect(impactAsync).toHaveBeenCalledWith('light');
+});

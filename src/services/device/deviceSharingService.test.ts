@@ -1,0 +1,92 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Directory, File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { createTextFile } from '@tests/support/mockFileSystem';
+
+import { deviceSharingService as sharing } from './deviceSharingService';
+import { createTemporaryDirectory } from './temporaryFiles';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const OUTPUT_FILE = {
+  fileName: 'Ada.ged',
+  mimeType: 'application/x-gedcom',
+  bytes: new TextEncoder().encode('0 HEAD'),
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test('shareText opens the share sheet with the text', async () => {
+  const share = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'sharedAction', activityType: null });
+
+  await sharing.shareText('Ada Cole');
+
+  expect(share).toHaveBeenCalledWith({ message: 'Ada Cole' });
+});
+
+test('copyText sets the clipboard', async () => {
+  await sharing.copyText('Ada Cole');
+
+  expect(setStringAsync).toHaveBeenCalledWith('Ada Cole');
+});
+
+test('shareFile shares a temporary file under a safe name', async () => {
+  await sharing.shareFile({ ...OUTPUT_FILE, fileName: '../../Ada.ged' });
+
+  const [uri] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(uri).toMatch(/\/cache\/temporary\/[^/]+\/Ada\.ged$/);
+  expect(await new File(uri).text()).toBe('0 HEAD');
+});
+
+describe('saveFile', () => {
+  const mockDirectoryPicker = () => jest.spyOn(Directory, 'pickDirectoryAsync');
+
+  function chooseEmptyDirectory() {
+    const directory = createTemporaryDirectory();
+    mockDirectoryPicker().mockResolvedValue(directory);
+    return directory;
+  }
+
+  test('writes to the chosen directory', async () => {
+    const directory = chooseEmptyDirectory();
+
+    expect(await sharing.saveFile(OUTPUT_FILE)).toBe('Ada.ged');
+    expect(await new File(directory, 'Ada.ged').text()).toBe('0 HEAD');
+  });
+
+  test('never overwrites an existing file', async () => {
+    const directory = chooseEmptyDirectory();
+    const existingFile = await createTextFile(new File(directory, 'Ada.ged').uri, 'existing');
+
+    expect(await sharing.saveFile(OUTPUT_FILE)).toBe('Ada (2).ged');
+    expect(await existingFile.text()).toBe('existing');
+  });
+
+  test('leaves no partial file when the write fails', async () => {
+    const directory = chooseEmptyDirectory();
+    jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('No space left'));
+
+    await expect(sharing.saveFile(OUTPUT_FILE)).rejects.toThrow('No space left');
+    expect(directory.list()).toEqual([]);
+  });
+
+  test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
+    'returns null after %s',
+    async (code) => {
+      mockDirectoryPicker().mockRejectedValue(Object.assign(new Error('Cancelled'), { code }));
+
+      expect(await sharing.saveFile(OUTPUT_FILE)).toBeNull();
+    },
+  );
+
+  test('rejects on another failure of the picker', async () => {
+    mockDirectoryPicker().mockRejectedValue(new Error('No activity'));
+
+    await expect(sharing.saveFile(OUTPUT_FILE)).rejects.toThrow('No activity');
+  });
+});
