@@ -7,7 +7,10 @@ import { App } from '@/App';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 
 import { createBrowserServices } from './standIns/createBrowserServices';
+import { suppressChartClicks } from './suppressChartClicks';
 
 const services = Platform.OS === 'web' ? createBrowserServices() : createDeviceServices();
+
+if (Platform.OS === 'web') suppressChartClicks();
 
 registerRootComponent(() => <App services={services} />);
