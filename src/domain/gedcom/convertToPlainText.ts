@@ -21,15 +21,17 @@ const REMAINING_TAG = new RegExp(`</?(?:${LINE_ELEMENTS}|${INLINE_ELEMENTS})${TA
 export function convertToPlainText(value: string): string {
   // MyHeritage escapes its markup twice, as in "&amp;lt;br&amp;gt;".
   const markup = decodeHTMLStrict(decodeHTMLStrict(value));
-  const text = markup
+  return decodeHTMLStrict(markup.includes('<') ? removeTags(markup) : markup).trim();
+}
+
+function removeTags(markup: string): string {
+  return markup
     .replace(LINK, (_link, url: string, label: string) =>
       label === url ? url : `${label} (${url})`,
     )
     .replace(BLOCK_TAG, '\n\n')
     .replace(LINE_START_TAG, '\n')
     .replace(CELL_END_TAG, ' ')
-    .replace(REMAINING_TAG, '');
-  return decodeHTMLStrict(text)
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
+    .replace(REMAINING_TAG, '')
+    .replace(/\n{3,}/g, '\n\n');
 }

@@ -74,7 +74,7 @@ function readFirstTag(content: Uint8Array, encoding: TextEncoding): string {
 }
 
 function readFirstRecord(content: Uint8Array, encoding: TextEncoding): GedNode {
-  const endOffset = findNextRecordOffset(content, encoding, FIRST_LINE_SEARCH_BYTE_COUNT);
+  const endOffset = findNextRecordOffset(content, encoding, 0);
   const text = decodeChunk(content.subarray(0, endOffset), encoding);
   return readNode(new LineReader(text, DEFAULT_MAJOR_VERSION));
 }

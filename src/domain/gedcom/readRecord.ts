@@ -78,8 +78,9 @@ export function createLineReader(tree: FamilyTree, location: RecordLocation): Li
 /** Decodes a chunk through a least-recently-used cache, which is released with the tree. */
 function getChunkText(tree: FamilyTree, chunkIndex: number): string {
   const chunk = tree.chunks[chunkIndex];
-  if (!chunk)
+  if (!chunk) {
     throw new RangeError(`chunkIndex must be below ${tree.chunks.length}, got ${chunkIndex}`);
+  }
   const cache = chunkTextCaches.get(tree) ?? new Map<number, string>();
   chunkTextCaches.set(tree, cache);
 

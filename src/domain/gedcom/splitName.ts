@@ -51,7 +51,7 @@ function addSurname(text: string, surname: string): PersonalName {
 }
 
 function collapseWhitespace(text: string): string {
-  // On Hermes, the two searches cost a twentieth of the regular expression.
+  // Few names need the replacement, which is slow on Hermes.
   const hasExtraWhitespace = text.includes('  ') || text.includes('\n');
   return (hasExtraWhitespace ? text.replace(/\s+/g, ' ') : text).trim();
 }

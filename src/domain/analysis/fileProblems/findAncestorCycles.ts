@@ -1,5 +1,5 @@
 import type { Person } from '../../model/records';
-import { getParentLinks, getPedigreeToParent } from '../../model/relatives';
+import { getBirthParents, getPedigreeToParent } from '../../model/relatives';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 const STEPS_PER_YIELD = 1000;
@@ -63,12 +63,6 @@ function* traverseDepthFirst(
       if (++stepCount % STEPS_PER_YIELD === 0) yield discoveredCount / people.length;
     }
   }
-}
-
-function getBirthParents(person: Person): Person[] {
-  return getParentLinks(person)
-    .filter((link) => link.pedigree === 'birth')
-    .map((link) => link.parent);
 }
 
 function getBirthChildren(person: Person): Person[] {

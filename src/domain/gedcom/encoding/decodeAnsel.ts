@@ -15,7 +15,7 @@ const CHARACTER_TABLE = [
 ].join('');
 
 const DIACRITICS_AND_LETTER = new RegExp(
-  `([\\u0300-\\u036f\\ufe20-\\ufe23]+)(${CONC_BOUNDARY}|)(.?)`,
+  `([\\u0300-\\u036f\\ufe20-\\ufe23]{1,4})(${CONC_BOUNDARY}|)(.?)`,
   'g',
 );
 

@@ -4,7 +4,9 @@ import { decodeBytes } from '../encoding/decodeChunk';
 /** A line ending before a line that `LineReader` is certain to read as level 0. */
 const RECORD_BOUNDARY = /[\r\n][ \t]*0[ \t]+(?:@[^@\r\n]+@[ \t]+\w+|INDI)[ \r\n]/;
 
-const WINDOW_BYTE_COUNT = 512;
+// The search decodes overlapping windows, which grow while it is inside a long record.
+const MIN_WINDOW_BYTE_COUNT = 512;
+const MAX_WINDOW_BYTE_COUNT = 32 * 1024;
 const WINDOW_OVERLAP_BYTE_COUNT = 128;
 
 /** Returns the byte offset of a record that starts after `minOffset`, else `bytes.length`. */
@@ -17,11 +19,13 @@ export function findNextRecordOffset(
   // These decodings give one character for each code unit, so an index converts to a byte offset.
   const windowEncoding = isUtf16(encoding) ? encoding : 'windows-1252';
   let windowOffset = minOffset - (minOffset % codeUnitSize);
+  let windowByteCount = MIN_WINDOW_BYTE_COUNT;
   while (windowOffset < bytes.length) {
-    const windowBytes = bytes.subarray(windowOffset, windowOffset + WINDOW_BYTE_COUNT);
+    const windowBytes = bytes.subarray(windowOffset, windowOffset + windowByteCount);
     const boundaryIndex = decodeBytes(windowBytes, windowEncoding).search(RECORD_BOUNDARY);
     if (boundaryIndex >= 0) return windowOffset + (boundaryIndex + 1) * codeUnitSize;
-    windowOffset += WINDOW_BYTE_COUNT - WINDOW_OVERLAP_BYTE_COUNT;
+    windowOffset += windowByteCount - WINDOW_OVERLAP_BYTE_COUNT;
+    windowByteCount = Math.min(2 * windowByteCount, MAX_WINDOW_BYTE_COUNT);
   }
   return bytes.length;
 }

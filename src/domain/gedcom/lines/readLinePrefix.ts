@@ -15,7 +15,7 @@ export interface LinePrefix {
 
 const LINE_PREFIX = /\s*(\d+)[ \t]+(?:(@[^@\n]+@)[ \t]*)?(_[^\0- ]*|\w+)[\0- ]/y;
 
-// Nearly every line starts like an earlier one, and on Hermes a lookup costs a tenth of a match.
+// Nearly every line starts like an earlier one, and on Hermes a lookup is far cheaper than a match.
 const prefixCache = new Map<string, LinePrefix>();
 const CACHE_KEY_LENGTH = '2 _FREL '.length;
 const MAX_CACHE_SIZE = 10_000;

@@ -1,0 +1,76 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildSingleByteFile } from '@tests/builders/parseLines';
+import { pressButton, pressTab, renderAppWithFile, restartApp } from '@tests/support/renderApp';
+
+/** "Оля" in windows-1251, in a file that declares windows-1252. */
+const CYRILLIC_FILE = buildSingleByteFile('ANSI', '1 NAME \xce\xeb\xff /Venn/');
+const LEGACY_CHARSET_NOTICE = /older text encoding \(ANSI\)/;
+
+async function openFileDetails() {
+  await pressTab('More');
+  await pressButton(/File details/);
+}
+
+describe('File details', () => {
+  test('describes a file without problems', async () => {
+    await renderAppWithFile('0 HEAD\n1 SOUR Kinbook\n1 GEDC\n2 VERS 7.0.3\n0 @I1@ INDI\n0 TRLR');
+
+    await openFileDetails();
+
+    expect(await screen.findByText('No problems found')).toBeOnTheScreen();
+    expect(screen.getByText('Kinbook')).toBeOnTheScreen();
+    expect(screen.getByText('GEDCOM 7.0 · 1 KB')).toBeOnTheScreen();
+    expect(screen.getByText('Unicode (UTF-8)')).toBeOnTheScreen();
+    expect(screen.getByLabelText('People: 1')).toBeOnTheScreen();
+  });
+
+  test('opens the person of a problem', async () => {
+    await renderAppWithFile({
+      people: { orla: {}, tam: { name: 'Tam /Venn/', birthDate: '31 FEB 1702' } },
+    });
+    await openFileDetails();
+
+    await pressButton(/Invalid dates/);
+    await pressButton(/Birth: “31 FEB 1702”/);
+
+    expect(await screen.findByRole('heading', { name: 'Tam Venn' })).toBeOnTheScreen();
+  });
+});
+
+describe('the encoding notice', () => {
+  test('leads to a choice of encoding that survives a restart', async () => {
+    const services = await renderAppWithFile(CYRILLIC_FILE);
+
+    await pressButton('Text encoding');
+    await fireEvent.press(await screen.findByRole('radio', { name: /Оля Venn/ }));
+    await waitFor(() =>
+      expect(screen.queryByText(LEGACY_CHARSET_NOTICE, { includeHiddenElements: true })).toBeNull(),
+    );
+    await restartApp(services);
+    await pressTab('People');
+
+    expect(await screen.findByText('Оля Venn')).toBeOnTheScreen();
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const services = await renderAppWithFile(CYRILLIC_FILE);
+    await screen.findByText(LEGACY_CHARSET_NOTICE);
+
+    await pressButton('Dismiss');
+    await restartApp(services);
+    await pressTab('Tree');
+    await screen.findAllByText(/Venn/);
+
+    expect(screen.queryByText(LEGACY_CHARSET_NOTICE)).toBeNull();
+  });
+
+  test('leads from a truncated file to File details', async () => {
+    await renderAppWithFile('0 HEAD\n0 @I1@ INDI\n1 NAME Tam /Ve');
+    await screen.findByText(/seems to be cut off/);
+
+    await pressButton('File details');
+
+    expect(await screen.findByText('File ends too early')).toBeOnTheScreen();
+  });
+});
