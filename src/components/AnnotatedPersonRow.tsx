@@ -12,10 +12,10 @@ import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from './AppText';
+import { Avatar } from './Avatar';
 import { HighlightedText } from './HighlightedText';
 import { Icon, type IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Avatar } from './Avatar';
 
 interface AnnotatedPersonRowProps {
   readonly person: AnnotatedPerson;

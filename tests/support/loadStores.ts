@@ -20,9 +20,7 @@ export async function importContent(
   content: FileContent,
   fileName?: string,
 ) {
-  services.setPickedFile(content, fileName);
-  const pickedFile = await services.files.pickFile('anyType');
-  if (pickedFile) await stores.openFile.getState().importFile(pickedFile);
+  await stores.openFile.getState().importFile(services.createExternalFile(content, fileName));
   const { openFile, importFailure } = stores.openFile.getState();
   if (!openFile || importFailure) throw new Error(`The import failed: ${importFailure?.reason}`);
   return openFile;

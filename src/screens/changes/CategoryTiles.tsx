@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '30%',
+    minWidth: '31%',
     borderRadius: CARD_RADIUS,
     borderWidth: 1,
     paddingHorizontal: 4,

@@ -10,6 +10,7 @@ import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { ChangeRow } from './ChangeRow';
+import { formatChange } from './formatChange';
 
 /** A card is not virtualised, and one parent can gain thousands of children. */
 const MAX_VISIBLE_CHANGE_COUNT = 30;
@@ -17,13 +18,14 @@ const MAX_VISIBLE_CHANGE_COUNT = 30;
 export function ChangedPersonCard({ person, changes }: ChangedPerson): ReactNode {
   const { t } = useTranslation('changes');
   const openPerson = useOpenPerson();
-  const hiddenCount = changes.length - MAX_VISIBLE_CHANGE_COUNT;
+  const rows = changes.slice(0, MAX_VISIBLE_CHANGE_COUNT).map(formatChange);
+  const hiddenCount = changes.length - rows.length;
   return (
     <RowGroup style={styles.card}>
       <PersonRow person={person} onPress={() => openPerson(person)} />
       <View style={styles.changes}>
-        {changes.slice(0, MAX_VISIBLE_CHANGE_COUNT).map((change, index) => (
-          <ChangeRow key={index} change={change} />
+        {rows.map((row, index) => (
+          <ChangeRow key={index} {...row} showsSubject={row.subject !== rows[index - 1]?.subject} />
         ))}
         {hiddenCount > 0 && (
           <AppText variant="caption">{t('hiddenCount', { count: hiddenCount })}</AppText>
@@ -35,5 +37,5 @@ export function ChangedPersonCard({ person, changes }: ChangedPerson): ReactNode
 
 const styles = StyleSheet.create({
   card: { marginBottom: 8 },
-  changes: { gap: 12, paddingHorizontal: CARD_PADDING, paddingTop: 12, paddingBottom: 14 },
+  changes: { paddingHorizontal: CARD_PADDING, paddingBottom: 14 },
 });

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { CardSegment } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
-import { Avatar } from '@/components/Avatar';
 import { PersonRow } from '@/components/PersonRow';
 import type { VersionComparison } from '@/domain/analysis/changes/compareVersions';
 import type { RecordIdentity } from '@/domain/analysis/matching/readIdentities';

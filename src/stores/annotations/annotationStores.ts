@@ -65,6 +65,12 @@ export async function deleteBookmarksAndNotes(stores: Stores, fileHash: string):
   return results.every(Boolean);
 }
 
+export async function deleteAllFileAnnotations(stores: Stores, fileHash: string): Promise<void> {
+  await Promise.all(
+    listAnnotationStores(stores).map((store) => deleteFileRecords(store, fileHash)),
+  );
+}
+
 async function deleteFileRecords(
   store: RecordStore<Annotation>,
   fileHash: string,

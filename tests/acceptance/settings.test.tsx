@@ -1,0 +1,126 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { UNDO_PERIOD_MS } from '@/stores/fileImport/createRecentFileManager';
+import { DARK_PALETTE } from '@/theme/palettes';
+import { buildNote } from '@tests/builders/buildAnnotations';
+import { createServicesWithNotes, readStoredNotes } from '@tests/support/annotatedFile';
+import {
+  createTestServices,
+  injectFailure,
+  type TestServices,
+} from '@tests/support/createTestServices';
+import { loadStores } from '@tests/support/loadStores';
+import { pressButton, pressTab, renderApp, restartApp } from '@tests/support/renderApp';
+
+const STORED_NOTES = [['Cole.ged', 'Ada Cole', 'About Ada']];
+
+let services: TestServices;
+
+beforeEach(async () => {
+  services = await createServicesWithNotes({ ada: 'About Ada' });
+});
+
+async function openSettings(appServices = services) {
+  await renderApp(appServices);
+  await pressTab('More');
+  await pressButton(/Settings/);
+}
+
+test('the theme persists after a restart', async () => {
+  await openSettings();
+
+  await pressButton('Dark');
+  await restartApp(services);
+
+  expect(await screen.findByText('Recent files')).toHaveStyle({ color: DARK_PALETTE.primary });
+});
+
+test('clearing the recent files deletes their copies and keeps the notes', async () => {
+  await openSettings();
+
+  await pressButton(/Clear recent files/);
+
+  await waitFor(() => expect(services.storedFiles.size).toBe(0), {
+    timeout: 2 * UNDO_PERIOD_MS,
+    interval: 1000,
+  });
+  expect(screen.getByText('No recent files')).toBeOnTheScreen();
+  expect(await readStoredNotes(services)).toEqual(STORED_NOTES);
+});
+
+test('deleting the bookmarks and notes of the current file keeps those of other files', async () => {
+  await (await loadStores(services)).notes.getState().putRecords([buildNote('@I1@', 'Elsewhere')]);
+  await openSettings();
+  await screen.findByText('1 note and 1 bookmark in Cole.ged');
+
+  await pressButton(/Delete all bookmarks and notes/);
+  await pressButton('Delete');
+
+  await screen.findByText('None in Cole.ged');
+  expect((await readStoredNotes(services)).map(([, , text]) => text)).toEqual(['Elsewhere']);
+});
+
+describe('deleting all app data', () => {
+  beforeEach(async () => {
+    await openSettings();
+    await pressButton(/Delete all app data/);
+  });
+
+  test('removes every stored value, imported copy and temporary file', async () => {
+    jest.mocked(services.files.deleteTemporaryFiles).mockClear();
+
+    await pressButton('Delete everything');
+
+    await screen.findByText('All app data deleted.');
+    expect([...services.storedValues.keys(), ...services.storedFiles.keys()]).toEqual([]);
+    expect(services.files.deleteTemporaryFiles).toHaveBeenCalled();
+  });
+
+  test('can be cancelled', async () => {
+    await pressButton('Cancel');
+
+    expect(await readStoredNotes(services)).toEqual(STORED_NOTES);
+  });
+
+  test('reports a failure and still shows what is left', async () => {
+    injectFailure(services.keyValueStorage, 'removeItem');
+
+    await pressButton('Delete everything');
+
+    await screen.findByText('Could not delete everything.');
+    expect(screen.getByText('1 note and 1 bookmark')).toBeOnTheScreen();
+  });
+});
+
+test('a backup restores the notes on a new phone', async () => {
+  await openSettings();
+  await pressButton(/Back up notes and bookmarks/);
+  await screen.findByText(/^Saved Goldbough backup/);
+  await screen.unmount();
+  const newPhone = createTestServices();
+  newPhone.setPickedFile(services.savedFiles[0].bytes);
+
+  await openSettings(newPhone);
+  await pressButton(/Restore/);
+
+  await screen.findByText('Restored 1 note and 1 bookmark.');
+  expect(await readStoredNotes(newPhone)).toEqual(STORED_NOTES);
+});
+
+test('a backup that cannot be written is reported', async () => {
+  injectFailure(services.sharing, 'saveFile');
+  await openSettings();
+
+  await pressButton(/Back up notes and bookmarks/);
+
+  expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+});
+
+test('restoring a file that is not a backup says why', async () => {
+  services.setPickedFile('Dear Ada');
+  await openSettings();
+
+  await pressButton(/Restore/);
+
+  expect(await screen.findByText(/not a Goldbough backup/)).toBeOnTheScreen();
+});
