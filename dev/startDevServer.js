@@ -1,18 +1,42 @@
-// Starts the Expo dev server for dev/ without contacting any remote host.
+// Starts the Expo dev server for dev/, with or without a network.
 // Further arguments go to `expo start`, for example `npm run dev -- --port 8090`.
 const { spawn } = require('node:child_process');
-const { networkInterfaces } = require('node:os');
+const { parseArgs } = require('node:util');
 
-const hasLocalNetwork = Object.values(networkInterfaces())
-  .flat()
-  .some((address) => address.family === 'IPv4' && !address.internal);
+const { lanNetwork } = require('lan-network');
+const { renderUnicodeCompact } = require('uqr');
 
-const expoArguments = ['start', __dirname, ...process.argv.slice(2)];
-if (!hasLocalNetwork && !expoArguments.includes('--localhost')) expoArguments.push('--localhost');
+const LOOPBACK_ADDRESS = '127.0.0.1';
 
-const server = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
-  stdio: 'inherit',
-  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', ...process.env },
-});
-server.on('exit', (exitCode) => process.exit(exitCode ?? 0));
-process.on('SIGTERM', () => server.kill());
+/** Headless mode stops the DevTools download and mDNS, but it also hides Expo's own QR code. */
+const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+async function startDevServer() {
+  const { port, localhost } = parseArgs({
+    strict: false,
+    options: {
+      port: { type: 'string', short: 'p', default: '8081' },
+      localhost: { type: 'boolean' },
+    },
+  }).values;
+  const address = localhost ? LOOPBACK_ADDRESS : (await lanNetwork({ noDhcp: true })).address;
+  printConnectionDetails(address, port);
+
+  const expoArguments = ['start', __dirname, ...process.argv.slice(2)];
+  if (address === LOOPBACK_ADDRESS && !localhost) expoArguments.push('--localhost');
+  const server = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    stdio: 'inherit',
+    env: { ...EXPO_ENVIRONMENT, ...process.env },
+  });
+  server.on('exit', (exitCode) => process.exit(exitCode ?? 0));
+  process.on('SIGTERM', () => server.kill());
+}
+
+function printConnectionDetails(address, port) {
+  const phoneUrl = `exp://${address}:${port}`;
+  console.log(renderUnicodeCompact(phoneUrl));
+  console.log(`Phone:   scan the code to open ${phoneUrl} in Expo Go`);
+  console.log(`Browser: http://localhost:${port}\n`);
+}
+
+startDevServer();
