@@ -1,6 +1,6 @@
+import { MAX_NESTING_LEVEL } from './limits';
 import type { FamilyTree } from '../model/FamilyTree';
 import type { RecordLocation } from '../model/RecordLocation';
-import { MAX_NESTING_LEVEL } from './limits';
 import { LineReader } from './lines/LineReader';
 import { readLinePrefix } from './lines/readLinePrefix';
 import { findRecordLocation, readRecordText } from './readRecord';

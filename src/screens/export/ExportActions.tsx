@@ -25,6 +25,12 @@ export function ExportActions({ plan, delivery }: ExportActionsProps): ReactNode
 
   return (
     <View style={styles.actions}>
+      {state.status === 'saved' && (
+        <Banner
+          icon="checkmark-circle-outline"
+          message={t('saved', { fileName: state.fileName })}
+        />
+      )}
       {state.status === 'failed' && (
         <Banner color="error" icon="alert-circle-outline" message={t(`failures.${state.method}`)} />
       )}

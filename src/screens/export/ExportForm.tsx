@@ -47,7 +47,7 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
   const latestPlan = planning.status === 'done' ? planning.result : null;
 
   function updateRequest(changes: Partial<ExportRequest>): void {
-    delivery.cancelExport();
+    delivery.resetExport();
     setRequest({ ...request, ...changes });
   }
 

@@ -1,10 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ExportPlan } from '@/domain/gedcom/export/planExport';
 import { writeExport } from '@/domain/gedcom/export/writeExport';
 import { runChunkedTask, TaskAbortedError } from '@/domain/task/runChunkedTask';
-import { useSnackbar } from '@/hooks/useSnackbar';
 import { useServices } from '@/stores/StoresContext';
 
 import { formatExportFileName } from './formatExportFileName';
@@ -18,20 +16,19 @@ export type DeliveryMethod = 'save' | 'send';
 
 type DeliveryState =
   | { readonly status: 'idle' }
+  | { readonly status: 'saved'; readonly fileName: string }
   | { readonly status: 'writing'; readonly method: DeliveryMethod; readonly progress: number }
   | { readonly status: 'delivering' | 'failed'; readonly method: DeliveryMethod };
 
 export interface ExportDelivery {
   readonly state: DeliveryState;
   readonly deliverExport: (plan: ExportPlan, method: DeliveryMethod) => Promise<void>;
-  /** Stops the writing. It has no effect once the system picker or share sheet is open. */
-  readonly cancelExport: () => void;
+  /** Stops the writing, or clears the previous outcome. */
+  readonly resetExport: () => void;
 }
 
 export function useExportDelivery(): ExportDelivery {
-  const { t } = useTranslation('export');
   const { sharing } = useServices();
-  const showSnackbar = useSnackbar();
   const [state, setState] = useState<DeliveryState>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -61,11 +58,11 @@ export function useExportDelivery(): ExportDelivery {
       setState({ status: 'delivering', method });
       if (method === 'send') {
         await sharing.shareFile(file);
+        setState({ status: 'idle' });
       } else {
         const fileName = await sharing.saveFile(file);
-        if (fileName !== null) showSnackbar({ message: t('saved', { fileName }) });
+        setState(fileName === null ? { status: 'idle' } : { status: 'saved', fileName });
       }
-      setState({ status: 'idle' });
     } catch (error) {
       setState(
         error instanceof TaskAbortedError ? { status: 'idle' } : { status: 'failed', method },
@@ -74,5 +71,10 @@ export function useExportDelivery(): ExportDelivery {
     controllerRef.current = null;
   }
 
-  return { state, deliverExport, cancelExport: () => controllerRef.current?.abort() };
+  function resetExport(): void {
+    if (controllerRef.current) controllerRef.current.abort();
+    else setState({ status: 'idle' });
+  }
+
+  return { state, deliverExport, resetExport };
 }

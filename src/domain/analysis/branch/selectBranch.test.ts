@@ -1,8 +1,8 @@
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { selectBranch, type BranchOptions } from './selectBranch';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 const FIVE_GENERATIONS: TreeSpec = {
   families: [

@@ -1,11 +1,11 @@
+import { sourceIndex, type SourceUse } from './sourceIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
+import { getRecordPeople } from '../../model/getRecordPeople';
 import type { Person } from '../../model/records';
-import { getPartners } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../text/compareKeys';
 import { foldText } from '../text/foldText';
-import { sourceIndex, type SourceUse } from './sourceIndex';
 
 const BATCH_SIZE = 200;
 
@@ -25,7 +25,7 @@ export function* findCitingPeople(
   const usesByPerson = new Map<Person, SourceUse[]>();
 
   function addUse(use: SourceUse): void {
-    for (const person of use.record.kind === 'person' ? [use.record] : getPartners(use.record)) {
+    for (const person of getRecordPeople(use.record)) {
       const uses = usesByPerson.get(person) ?? [];
       if (uses.length === 0) {
         usesByPerson.set(person, uses);

@@ -1,8 +1,8 @@
+import { findCitationNodes } from './findCitationNodes';
 import { forEachRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import type { ChunkedTask } from '../../task/ChunkedTask';
-import { findCitationNodes } from './findCitationNodes';
 
 /** Returns the xrefs of those of `people` whose own record cites a source. */
 export function* findSourcedXrefs(

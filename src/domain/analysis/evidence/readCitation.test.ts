@@ -1,8 +1,8 @@
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { readRecord } from '../../gedcom/readRecord';
 import { findCitationNodes } from './findCitationNodes';
 import { readCitation } from './readCitation';
+import { readRecord } from '../../gedcom/readRecord';
 
 const RECORD_LINES = [
   ...['0 @S1@ SOUR', '1 TITL <i>Register</i>', '1 AUTH The vicar', '1 REPO @R1@', '2 CALN P/4'],

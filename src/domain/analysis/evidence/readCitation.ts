@@ -1,9 +1,9 @@
+import { getPlainTexts, readWebAddresses } from './readFields';
+import { getSourceLabel, readRepositories, type Repository, type SourceLabel } from './readSource';
 import { readNotes } from '../../gedcom/readNotes';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { findChildren, getChildValue, type GedNode } from '../../model/GedNode';
-import { getPlainTexts, readWebAddresses } from './readFields';
-import { getSourceLabel, readRepositories, type Repository, type SourceLabel } from './readSource';
 
 /** Indexed by the QUAY value. */
 const CITATION_QUALITIES = ['unreliable', 'questionable', 'secondary', 'primary'] as const;

@@ -1,3 +1,6 @@
+import { findCitationNodes } from './findCitationNodes';
+import { readAssociations, type Association } from './readAssociations';
+import { getAddress, readWebAddresses } from './readFields';
 import { readNotes } from '../../gedcom/readNotes';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
@@ -5,9 +8,6 @@ import { hasYear } from '../../model/GedDate';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { GedEvent } from '../../model/records';
 import { foldText } from '../text/foldText';
-import { findCitationNodes } from './findCitationNodes';
-import { readAssociations, type Association } from './readAssociations';
-import { getAddress, readWebAddresses } from './readFields';
 
 /** These happen once to a person or a couple, so several of one type are versions of one fact. */
 const SINGLE_OCCURRENCE_TYPES: ReadonlySet<string> = new Set(

@@ -1,7 +1,7 @@
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { readPersonEvidence } from './readPersonEvidence';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function readEvidence(lines: string[], familyLines: string[] = []) {
   const tree = buildTree({

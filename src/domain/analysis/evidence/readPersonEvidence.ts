@@ -1,12 +1,12 @@
+import { findCitationNodes } from './findCitationNodes';
+import { forEachStructure } from './forEachStructure';
+import { readAssociations, type Association } from './readAssociations';
+import { readNames, type PersonName } from './readNames';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
-import { findCitationNodes } from './findCitationNodes';
-import { forEachStructure } from './forEachStructure';
-import { readAssociations, type Association } from './readAssociations';
-import { readNames, type PersonName } from './readNames';
 
 interface PersonAssociation extends Association {
   /** The event at which the associate had their role, if the file names one. */

@@ -1,8 +1,8 @@
+import { getAddress, getPlainTexts, readWebAddresses, resolveNode } from './readFields';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { readNotes } from '../../gedcom/readNotes';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { findChildren, getChildValue, type GedNode } from '../../model/GedNode';
-import { getAddress, getPlainTexts, readWebAddresses, resolveNode } from './readFields';
 
 export interface SourceLabel {
   readonly title: string | null;

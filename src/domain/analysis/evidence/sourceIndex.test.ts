@@ -1,8 +1,8 @@
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { findCitingPeople } from './findCitingPeople';
 import { searchSources } from './sourceIndex';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 const tree = buildTree({
   people: {

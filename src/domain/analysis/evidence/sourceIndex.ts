@@ -1,3 +1,6 @@
+import { findCitationNodes } from './findCitationNodes';
+import { forEachStructure } from './forEachStructure';
+import { getSourceLabel, type SourceLabel } from './readSource';
 import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
@@ -9,9 +12,6 @@ import { defineTreeIndex } from '../../task/TreeIndex';
 import { compareKeys } from '../text/compareKeys';
 import { filterByWords } from '../text/filterByWords';
 import { foldText } from '../text/foldText';
-import { findCitationNodes } from './findCitationNodes';
-import { forEachStructure } from './forEachStructure';
-import { getSourceLabel, type SourceLabel } from './readSource';
 
 const CITATION_POINTER = /SOUR\s+@/i;
 const LEADING_PUNCTUATION = /^[\s"'([]+/;

@@ -9,19 +9,19 @@ const WORD = /[^\s!-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3000-\u3003]+/g;
 /** Where a surname stands relative to the given name: before it, or after up to 2 middle names. */
 const SURNAME_OFFSETS = [-1, 1, 2, 3];
 
-/** Names that can be recognised in free text by the first given name and the last surname word. */
+/** Names that can be recognised in free text by any given name with the last surname word. */
 export class NameSet {
   private readonly surnamesByGivenName = new Map<string, Set<string>>();
 
   /** Adds the person's own name and, unless they are male, their possible married names. */
   addPerson(person: Person): void {
-    const givenName = splitWords(person.givenName)[0];
-    if (givenName === undefined || isPlaceholderName(person)) return;
-    const surnames = this.surnamesByGivenName.get(givenName) ?? new Set<string>();
-    this.surnamesByGivenName.set(givenName, surnames);
-    for (const { surname } of person.sex === 'M' ? [person] : [person, ...getSpouses(person)]) {
-      const lastWord = splitWords(surname).pop();
-      if (lastWord !== undefined) surnames.add(lastWord);
+    if (isPlaceholderName(person)) return;
+    const surnameHolders = person.sex === 'M' ? [person] : [person, ...getSpouses(person)];
+    const lastWords = surnameHolders.flatMap(({ surname }) => splitWords(surname).slice(-1));
+    for (const givenName of splitWords(person.givenName)) {
+      const surnames = this.surnamesByGivenName.get(givenName) ?? new Set<string>();
+      for (const lastWord of lastWords) surnames.add(lastWord);
+      this.surnamesByGivenName.set(givenName, surnames);
     }
   }
 

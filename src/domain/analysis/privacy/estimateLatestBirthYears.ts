@@ -31,6 +31,10 @@ export function* estimateLatestBirthYears(tree: FamilyTree): ChunkedTask<Float64
 
 /** Returns the upper bounds on the birth year that follow from a date without any estimate. */
 function getDirectBounds(person: Person): number[] {
+  // No other date can change an exact birth year, so none needs to be parsed.
+  const latestBirthYear = getLatestYear(getBirthDate(person));
+  if (latestBirthYear === getEarliestBirthYear(person)) return [latestBirthYear];
+
   const bounds = person.events.map((event) => getLatestYear(event.date));
   for (const family of person.familyAsSpouse) {
     for (const event of family.events) {
@@ -95,9 +99,13 @@ function forEachBoundedRelative(
  */
 function applyBound(latestYears: Float64Array, person: Person, year: number): boolean {
   if (year >= (latestYears[person.index] ?? Infinity)) return false;
-  if (year < getKeyYear(getBirthDate(person)?.earliestKey ?? -Infinity)) return false;
+  if (year < getEarliestBirthYear(person)) return false;
   latestYears[person.index] = year;
   return true;
+}
+
+function getEarliestBirthYear(person: Person): number {
+  return getKeyYear(getBirthDate(person)?.earliestKey ?? -Infinity);
 }
 
 function getLatestYear(date: GedDate | null): number {

@@ -1,8 +1,8 @@
 import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { getHiddenPeopleIndex } from './hiddenPeopleIndex';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 const CURRENT_YEAR = 2026;
 const EARLIEST_LIVING_BIRTH_YEAR = 1916;

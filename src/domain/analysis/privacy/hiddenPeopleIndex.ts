@@ -1,12 +1,12 @@
+import { estimateLatestBirthYears } from './estimateLatestBirthYears';
+import { findRestrictedRecords } from './restrictions';
 import type { FamilyTree } from '../../model/FamilyTree';
+import { hasDeathRecord } from '../../model/lifeSpan';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
-import { estimateLatestBirthYears } from './estimateLatestBirthYears';
-import { findRestrictedRecords } from './restrictions';
 
 const MAX_LIVING_AGE_YEARS = 110;
-const DEATH_EVENT_TYPES: ReadonlySet<string> = new Set(['DEAT', 'BURI', 'CREM']);
 
 export type HiddenReason = 'living' | 'private';
 
@@ -24,17 +24,10 @@ function* findHiddenPeople(tree: FamilyTree, currentYear: number): ChunkedTask<H
     const minAgeYears = currentYear - (latestBirthYears[person.index] ?? Infinity);
     if (privatePeople.has(person)) {
       hiddenPeople.set(person, 'private');
-    } else if (minAgeYears <= MAX_LIVING_AGE_YEARS && !hasDeathEvent(person)) {
+    } else if (minAgeYears <= MAX_LIVING_AGE_YEARS && !hasDeathRecord(person)) {
       hiddenPeople.set(person, 'living');
     }
   });
   yield* scaleProgress(classification, 0.95, 1);
   return hiddenPeople;
-}
-
-/** Some programs write `DEAT N` for a living person. */
-function hasDeathEvent(person: Person): boolean {
-  return person.events.some(
-    ({ type, value }) => DEATH_EVENT_TYPES.has(type) && value?.toUpperCase() !== 'N',
-  );
 }

@@ -164,6 +164,7 @@ describe('distant relatives', () => {
     ['a note with her married name', ['1 NOTE Survived by Zoë Test'], []],
     ['a note with guillemets', ['1 NOTE «Zoë Quill»'], []],
     ['the line value of a source', ['1 SOUR @S1@'], ['0 @S1@ SOUR Letter to Zoë Quill']],
+    ['a note with her middle name', ['1 NOTE Known as Ann Quill'], []],
     ['a note record', ['1 NOTE @N1@'], ['0 @N1@ NOTE Quill, Zoë: born 1980']],
     ['a media file name', ['1 OBJE @M1@'], ['0 @M1@ OBJE', '1 FILE C:\\zoe_quill_1985.jpg']],
     ['a custom tag', ['1 _HEIR Zoë Quill'], []],

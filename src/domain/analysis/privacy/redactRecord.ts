@@ -1,3 +1,8 @@
+import type { HiddenReason } from './hiddenPeopleIndex';
+import type { NameSet } from './NameSet';
+import type { RedactionIndex } from './redactionIndex';
+import { isRestricted } from './restrictions';
+import { isFreeText, isPersonalData } from './sensitiveStructures';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { isEventTag } from '../../gedcom/records/eventTags';
 import { createNode, mapChildren } from '../../model/editNodes';
@@ -6,11 +11,6 @@ import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
 import { isWebAddress } from '../evidence/readFields';
-import type { HiddenReason } from './hiddenPeopleIndex';
-import type { NameSet } from './NameSet';
-import type { RedactionIndex } from './redactionIndex';
-import { isRestricted } from './restrictions';
-import { isFreeText, isPersonalData } from './sensitiveStructures';
 
 const PLACEHOLDER_NAMES: Readonly<Record<HiddenReason, string>> = {
   living: 'Living',

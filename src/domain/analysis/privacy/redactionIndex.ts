@@ -1,12 +1,12 @@
+import { getHiddenPeopleIndex, type HiddenPeople } from './hiddenPeopleIndex';
+import { NameSet } from './NameSet';
+import { findRestrictedRecords } from './restrictions';
 import { readRecordText } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
-import { getHiddenPeopleIndex, type HiddenPeople } from './hiddenPeopleIndex';
-import { NameSet } from './NameSet';
-import { findRestrictedRecords } from './restrictions';
 
 const POINTER = /@[^@\n]+@/g;
 const BATCH_SIZE = 50;

@@ -1,5 +1,5 @@
-import { isEventTag, isUnknownTag } from '../../gedcom/records/eventTags';
 import { STANDARD_TAGS } from '../../gedcom/lines/standardTags';
+import { isEventTag, isUnknownTag } from '../../gedcom/records/eventTags';
 import { findChild, getChildValue, type GedNode } from '../../model/GedNode';
 
 /** Standard tags, and the extensions of programs that predate them. */

@@ -1,6 +1,7 @@
-import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 import type { ExportPlan } from './planExport';
 import type { ExportRecord } from './prepareRecord';
+import { getRecordPeople } from '../../model/getRecordPeople';
+import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 
 export const SUBMITTER_XREF = '@SUBMITTER@';
 
@@ -25,10 +26,7 @@ export function* assignXrefs(plan: ExportPlan): ChunkedTask<ReadonlyMap<ExportRe
 }
 
 function canKeepXref({ redaction }: ExportPlan, record: ExportRecord): boolean {
-  const isHidden =
-    'kind' in record && record.kind === 'person' && redaction?.hiddenPeople.has(record);
-  const isCloseFamily =
-    'kind' in record && record.kind === 'family' && redaction?.closeRecords.has(record);
-  const mustBeAnonymous = isHidden || isCloseFamily;
+  const people = 'tag' in record ? [] : getRecordPeople(record);
+  const mustBeAnonymous = people.some((person) => redaction?.hiddenPeople.has(person));
   return VALID_XREF.test(record.xref) && (!mustBeAnonymous || ANONYMOUS_XREF.test(record.xref));
 }

@@ -1,3 +1,4 @@
+import { mapPointers, prepareRecord, type ExportContext, type ExportRecord } from './prepareRecord';
 import { selectBranch, type Branch, type BranchOptions } from '../../analysis/branch/selectBranch';
 import type { HiddenReason } from '../../analysis/privacy/hiddenPeopleIndex';
 import { NameSet } from '../../analysis/privacy/NameSet';
@@ -8,7 +9,6 @@ import type { RecordLocation } from '../../model/RecordLocation';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { mapPointers, prepareRecord, type ExportContext, type ExportRecord } from './prepareRecord';
 
 /** They describe the original file and its submitter. */
 const UNEXPORTED_RECORD_TAGS: ReadonlySet<string> = new Set(['HEAD', 'SUBM', 'SUBN', 'TRLR']);

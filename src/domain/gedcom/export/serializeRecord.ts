@@ -1,4 +1,5 @@
 import type { GedNode } from '../../model/GedNode';
+import { MAX_NESTING_LEVEL } from '../limits';
 
 /** GEDCOM 5.5.1 allows 255 characters including the terminator, which may become CR LF in transit. */
 const MAX_LINE_LENGTH = 253;
@@ -27,6 +28,8 @@ function appendLines(lines: string[], node: GedNode, level: number, label: strin
         appendWrappedLines(lines, index === 0 ? prefix : `${level + 1} CONT`, text, level + 1);
       });
   }
+  // The deepest level is reserved for CONC and CONT.
+  if (level + 1 === MAX_NESTING_LEVEL) return;
   for (const child of node.children) appendLines(lines, child, level + 1, child.tag);
 }
 

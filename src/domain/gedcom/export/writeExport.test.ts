@@ -127,3 +127,9 @@ test('writes a family of 5,000 children', () => {
 
   expect(readExportedLines(text, '@F1@')).toHaveLength(5001);
 });
+
+test('stays within 99 levels when the deepest value needs CONC', () => {
+  const lines = Array.from({ length: 99 }, (_, index) => `${index + 1} _X ${'x'.repeat(300)}`);
+
+  expect(exportUnredacted({ people: { root: { lines } } })).not.toMatch(/^100 /m);
+});

@@ -1,13 +1,13 @@
 import { TextEncoder } from '@exodus/bytes/encoding-lite.js';
 
-import { createNode, createPointerNode } from '../../model/editNodes';
-import type { GedNode } from '../../model/GedNode';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { assignXrefs, SUBMITTER_XREF } from './assignXrefs';
 import { normalizeTags } from './normalizeTags';
 import type { ExportPlan } from './planExport';
 import { mapPointers, prepareRecord, type ExportRecord } from './prepareRecord';
 import { serializeRecord } from './serializeRecord';
+import { createNode, createPointerNode } from '../../model/editNodes';
+import type { GedNode } from '../../model/GedNode';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 const MONTH_CODES = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
 
