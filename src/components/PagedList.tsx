@@ -16,7 +16,13 @@ import { AppButton } from './AppButton';
 import { VirtualList } from './VirtualList';
 
 /** Layout coordinates are 32-bit floats, which cannot address every pixel of a much longer list. */
-export const PAGE_SIZE = 5000;
+const PAGE_SIZE = 5000;
+
+/** A page that a jump opens starts this many rows before the target, to allow scrolling back. */
+const ROWS_BEFORE_JUMP_TARGET = 200;
+
+/** Indices in `data` of the page's first row, and of the row to show when the page opens. */
+const FIRST_PAGE = { startIndex: 0, scrollIndex: 0 };
 
 export interface PagedListRef {
   /** Scrolls the row at `index` of `data` to the top, changing the page if necessary. */
@@ -54,33 +60,36 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation('people');
   const listRef = useRef<FlashListRef<Item>>(null);
-  const [page, setPage] = useState({ resetKey, startIndex: 0 });
-  const isPageValid = page.resetKey === resetKey && page.startIndex < data.length;
-  if (!isPageValid && page.startIndex > 0) setPage({ resetKey, startIndex: 0 });
-  const { startIndex } = page;
+  const [page, setPage] = useState({ resetKey, ...FIRST_PAGE });
+  const { startIndex, scrollIndex } = page;
+  const isPageValid = page.resetKey === resetKey && startIndex < data.length;
+  if (!isPageValid && scrollIndex > 0) setPage({ resetKey, ...FIRST_PAGE });
   const endIndex = Math.min(startIndex + PAGE_SIZE, data.length);
 
   const rows = useMemo(() => data.slice(startIndex, endIndex), [data, startIndex, endIndex]);
-  const stickyHeaderIndices = useMemo(
-    () => isStickyHeader && rows.flatMap((row, index) => (isStickyHeader(row) ? [index] : [])),
-    [rows, isStickyHeader],
-  );
+  const stickyHeaderIndices = useMemo(() => {
+    const indices =
+      isStickyHeader && rows.flatMap((row, index) => (isStickyHeader(row) ? index : []));
+    // A sticky first row would cover the button to the previous page.
+    return startIndex > 0 ? indices?.filter((index) => index > 0) : indices;
+  }, [rows, isStickyHeader, startIndex]);
   const renderRow = useCallback<ListRenderItem<Item>>(
     (info) => renderItem({ ...info, index: startIndex + info.index }),
     [renderItem, startIndex],
   );
 
   useLayoutEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [resetKey, startIndex]);
+    if (scrollIndex === startIndex) listRef.current?.scrollToTop({ animated: false });
+    else void listRef.current?.scrollToIndex({ index: scrollIndex - startIndex, animated: false });
+  }, [resetKey, startIndex, scrollIndex]);
 
-  function showPageAt(index: number): void {
-    setPage({ resetKey, startIndex: index });
+  function openPageAt(index: number, precedingRowCount: number): void {
+    setPage({ resetKey, startIndex: Math.max(0, index - precedingRowCount), scrollIndex: index });
   }
 
   useImperativeHandle(ref, () => ({
     jumpToIndex(index) {
-      if (index < startIndex || index >= endIndex) showPageAt(index);
+      if (index < startIndex || index >= endIndex) openPageAt(index, ROWS_BEFORE_JUMP_TARGET);
       else void listRef.current?.scrollToIndex({ index: index - startIndex, animated: false });
     },
   }));
@@ -92,7 +101,7 @@ export function PagedList<Item>({
       mode="outlined"
       icon="arrow-up"
       label={t('pages.previous', { count: previousCount })}
-      onPress={() => showPageAt(startIndex - previousCount)}
+      onPress={() => openPageAt(startIndex - 1, previousCount - 1)}
       style={styles.button}
     />
   );
@@ -101,7 +110,7 @@ export function PagedList<Item>({
       mode="outlined"
       icon="arrow-down"
       label={t('pages.next', { count: nextCount })}
-      onPress={() => showPageAt(endIndex)}
+      onPress={() => openPageAt(endIndex, 0)}
       style={styles.button}
     />
   );
@@ -121,5 +130,5 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
-  button: { marginVertical: 12 },
+  button: { alignSelf: 'center', marginVertical: 12 },
 });

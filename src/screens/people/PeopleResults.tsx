@@ -16,7 +16,7 @@ export const PeopleResults = memo(function PeopleResults({
   result: { filter, words, people, explainMatch, surnameList },
 }: PeopleResultsProps): ReactNode {
   const openPerson = useOpenPerson();
-  if (surnameList) return <SurnameIndexList list={surnameList} />;
+  if (surnameList) return <SurnameIndexList list={surnameList} words={words} />;
   return (
     <PeopleList
       people={people}

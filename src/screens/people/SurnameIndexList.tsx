@@ -14,9 +14,14 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0
 
 interface SurnameIndexListProps {
   readonly list: SurnameList;
+  /** The folded words to highlight in each surname. */
+  readonly words: readonly string[];
 }
 
-export function SurnameIndexList({ list: { rows, headers } }: SurnameIndexListProps): ReactNode {
+export function SurnameIndexList({
+  list: { rows, headers },
+  words,
+}: SurnameIndexListProps): ReactNode {
   const listRef = useRef<PagedListRef>(null);
   const [currentInitial, setCurrentInitial] = useState('');
   const initials = useMemo(() => headers.map((header) => header.initial), [headers]);
@@ -31,11 +36,11 @@ export function SurnameIndexList({ list: { rows, headers } }: SurnameIndexListPr
           isLast={isLast}
           style={[styles.segment, isLast && styles.lastSegment]}
         >
-          <SurnameRow entry={row} />
+          <SurnameRow entry={row} words={words} />
         </CardSegment>
       );
     },
-    [rows],
+    [rows, words],
   );
 
   const trackTopRow = useCallback(

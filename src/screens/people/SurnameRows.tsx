@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { HighlightedText } from '@/components/HighlightedText';
 import { ListRow } from '@/components/ListRow';
 import type { SurnameEntry } from '@/domain/analysis/surnames/buildSurnameList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -24,7 +25,12 @@ export function InitialHeader({ initial }: { readonly initial: string }): ReactN
   );
 }
 
-export function SurnameRow({ entry }: { readonly entry: SurnameEntry }): ReactNode {
+interface SurnameRowProps {
+  readonly entry: SurnameEntry;
+  readonly words: readonly string[];
+}
+
+export function SurnameRow({ entry, words }: SurnameRowProps): ReactNode {
   const { t } = useTranslation(['people', 'common']);
   const navigation = useAppNavigation();
   const { group, matchCount } = entry;
@@ -36,7 +42,7 @@ export function SurnameRow({ entry }: { readonly entry: SurnameEntry }): ReactNo
       : formatNumber(totalCount);
   return (
     <ListRow
-      title={surname}
+      title={group.name ? <HighlightedText text={surname} words={words} /> : surname}
       trailing={<AppText variant="caption">{countText}</AppText>}
       aria-label={t('surnameRow', { surname, countText, count: totalCount })}
       onPress={() => navigation.push('Surname', { surname: group.name })}

@@ -11,12 +11,12 @@ import { getEventId } from '@/domain/model/events';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useExpandableList } from '@/hooks/useExpandableList';
 import { formatAge } from '@/i18n/format/formatAge';
-
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+
 import { formatLifeEventTitle } from './formatLifeEventTitle';
 import { PlaceChips } from './PlaceChips';
-import { useExpandableList } from '@/hooks/useExpandableList';
 
 const INITIAL_EVENT_COUNT = 30;
 

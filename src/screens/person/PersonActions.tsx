@@ -48,7 +48,7 @@ interface ActionTileProps {
 function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <Touchable onPress={onPress} style={styles.tile}>
+      <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
         <Icon name={icon} size={22} />
         <AppText variant="smallLabel" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {label}

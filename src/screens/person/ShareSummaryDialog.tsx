@@ -55,6 +55,26 @@ export function ShareSummaryDialog({
 
   const actions = (
     <>
+      <View style={styles.buttons}>
+        <AppButton
+          icon="share-outline"
+          label={t('share.send')}
+          onPress={shareSummary}
+          style={styles.button}
+        />
+        <AppButton
+          mode="outlined"
+          icon="copy-outline"
+          label={t('share.copy')}
+          onPress={copySummary}
+          style={styles.button}
+        />
+      </View>
+      <AppButton mode="text" label={t('common:actions.cancel')} onPress={onDismiss} />
+    </>
+  );
+  return (
+    <AppDialog visible title={t('share.title')} actions={actions} onDismiss={onDismiss}>
       <View style={styles.noteSwitch}>
         <SwitchRow
           title={t('share.includeNote')}
@@ -63,18 +83,6 @@ export function ShareSummaryDialog({
           onChange={setIncludesNote}
         />
       </View>
-      <AppButton icon="share-outline" label={t('share.send')} onPress={shareSummary} />
-      <AppButton
-        mode="outlined"
-        icon="copy-outline"
-        label={t('share.copy')}
-        onPress={copySummary}
-      />
-      <AppButton mode="text" label={t('common:actions.cancel')} onPress={onDismiss} />
-    </>
-  );
-  return (
-    <AppDialog visible title={t('share.title')} actions={actions} onDismiss={onDismiss}>
       <Card style={{ backgroundColor: palette.background }}>
         <AppText selectable>{text.slice(0, MAX_PREVIEW_LENGTH)}</AppText>
       </Card>
@@ -86,5 +94,7 @@ export function ShareSummaryDialog({
 }
 
 const styles = StyleSheet.create({
-  noteSwitch: { marginHorizontal: -CARD_PADDING, marginTop: -12 },
+  noteSwitch: { marginHorizontal: -CARD_PADDING, marginBottom: -8 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, minWidth: 170 },
 });

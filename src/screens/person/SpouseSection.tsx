@@ -13,13 +13,13 @@ import {
   getPedigreeToParent,
   getSpouseInFamily,
 } from '@/domain/model/relatives';
+import { useExpandableList } from '@/hooks/useExpandableList';
+import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING } from '@/theme/metrics';
 
-import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { INITIAL_RELATIVE_COUNT, RelativeRow } from './RelativeRow';
-import { useExpandableList } from '@/hooks/useExpandableList';
 
 const MARRIAGE_EVENT_TYPES = ['MARR', 'DIV', 'ANUL'];
 

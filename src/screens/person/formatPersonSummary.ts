@@ -8,11 +8,11 @@ import {
   getPedigreeToParent,
   getSpouseInFamily,
 } from '@/domain/model/relatives';
+import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
-import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatLifeEventTitle } from './formatLifeEventTitle';
 
 /** Returns the plain text that Share and Copy summary send, without the user's note. */

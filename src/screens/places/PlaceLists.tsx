@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
 import { CardSegment, RowGroup } from '@/components/Card';
 import { HighlightedText } from '@/components/HighlightedText';
 import { IconTile } from '@/components/IconTile';
@@ -50,7 +51,7 @@ export function PlaceList({ places, words }: PlaceListProps): ReactNode {
               }
             />
           ) : (
-            <PlaceRow place={place} leading={PLACE_ICON} />
+            <PlaceRow place={place} />
           )}
         </CardSegment>
       )}
@@ -76,6 +77,7 @@ function PlaceCard({ place }: { readonly place: Place }): ReactNode {
       <PlaceRow
         place={place}
         leading={children.length > 0 ? <IconTile icon="map-outline" /> : PLACE_ICON}
+        title={<AppText variant="heading">{place.name}</AppText>}
         subtitle={null}
       />
       {children.slice(0, MAX_CHILD_ROW_COUNT).map((child, index) => (
@@ -96,5 +98,5 @@ function PlaceCard({ place }: { readonly place: Place }): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingTop: 12, paddingBottom: 8 },
   card: { marginBottom: 12 },
-  childRow: { paddingLeft: 68 },
+  childRow: { paddingLeft: 28 },
 });

@@ -7,28 +7,24 @@ import type { Place } from '@/domain/analysis/places/placeIndex';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatNumber, joinDetails } from '@/i18n/format/formatText';
 
-const MAX_NAMED_CHILD_COUNT = 3;
-
-interface PlaceRowProps extends Partial<
-  Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'style'>
-> {
+interface PlaceRowProps extends Partial<ListRowProps> {
   readonly place: Place;
 }
 
-/** Opens `place` and shows its event count. `subtitle` defaults to the largest places within it. */
+/** Opens `place` and shows its event count. `subtitle` defaults to the places within it. */
 export function PlaceRow({ place, ...rowProps }: PlaceRowProps): ReactNode {
   const { t } = useTranslation(['places', 'common']);
   const navigation = useAppNavigation();
   const { name, fullName, children, totalEventCount } = place;
-  const childNames = children.slice(0, MAX_NAMED_CHILD_COUNT).map((child) => child.name);
-  const otherCount = children.length - childNames.length;
+  const largestChildName = children[0]?.name;
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails([
-        ...childNames,
-        otherCount > 0 ? t('more', { count: otherCount }) : null,
-      ])}
+      subtitle={
+        children.length > 1
+          ? t('andMore', { name: largestChildName, count: children.length - 1 })
+          : largestChildName
+      }
       trailing={<AppText variant="caption">{formatNumber(totalEventCount)}</AppText>}
       aria-label={joinDetails([fullName, t('common:eventCount', { count: totalEventCount })])}
       onPress={() => navigation.push('Place', { name: fullName })}

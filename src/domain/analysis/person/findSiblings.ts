@@ -1,10 +1,10 @@
 import type { ChildLink, Pedigree, Person } from '../../model/records';
 import {
+  getBirthParents,
   getChildLinksInBirthOrder,
   getFamiliesInMarriageOrder,
   getPedigreeToParent,
 } from '../../model/relatives';
-import { listParents } from './listParents';
 
 /** `birth` is a full sibling; the other pedigree types join two children of one family. */
 export type SiblingKind = Pedigree | 'half';
@@ -38,10 +38,6 @@ export function getSiblingKind(person: Person, sibling: Person): SiblingKind {
   );
   if (sharedParents.length >= 2 || familyPedigrees.includes(null)) return 'birth';
   return sharedParents.length === 1 ? 'half' : (familyPedigrees[0] ?? 'other');
-}
-
-function getBirthParents(person: Person): Person[] {
-  return listParents(person).flatMap((link) => (link.pedigree === 'birth' ? link.parent : []));
 }
 
 function findNonBirthPedigree({ husbandPedigree, wifePedigree }: ChildLink): Pedigree | null {

@@ -1,8 +1,8 @@
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { readPersonRecords } from './readPersonRecords';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function readRecordsOfAda(spec: TreeSpec) {
   const tree = buildTree(spec);

@@ -1,9 +1,9 @@
 import { buildTree } from '@tests/builders/buildTree';
 
-import type { FamilyTree } from '../../model/FamilyTree';
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { collectEventPeople, collectPlaceEvents } from './placeEvents';
 import { findPlace, placeIndex } from './placeIndex';
+import type { FamilyTree } from '../../model/FamilyTree';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function collectEventsInLudlow(tree: FamilyTree) {
   const place = findPlace(runTaskToCompletion(placeIndex.load(tree)), 'Ludlow');

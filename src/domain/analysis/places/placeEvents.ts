@@ -1,3 +1,4 @@
+import type { Place } from './placeIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
@@ -7,7 +8,6 @@ import { filterInBatches } from '../../task/filterInBatches';
 import { sortInChunks } from '../../task/sortInChunks';
 import { appendToGroup } from '../appendToGroup';
 import { nameOrderIndex } from '../surnames/surnameIndex';
-import type { Place } from './placeIndex';
 
 /** One or more events that have the same type. */
 export type EventsOfType = [GedEvent, ...GedEvent[]];

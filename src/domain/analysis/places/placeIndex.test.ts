@@ -1,7 +1,7 @@
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { findPlace, placeIndex } from './placeIndex';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function buildIndex(...birthPlaces: string[]) {
   const entries = birthPlaces.map((birthPlace, index) => [`I${index}`, { birthPlace }]);

@@ -1,3 +1,4 @@
+import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from './placeNames';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedEvent } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -6,7 +7,6 @@ import { defineTreeIndex } from '../../task/TreeIndex';
 import { forEachEvent } from '../forEachEvent';
 import { compareKeys } from '../text/compareKeys';
 import { foldText } from '../text/foldText';
-import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from './placeNames';
 
 /** One level of the comma hierarchy. Spellings that differ in case or accents are one place. */
 export interface Place {

@@ -1,8 +1,8 @@
 import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { filterPeople, type PeopleFilter } from './filterPeople';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function findXrefs(spec: TreeSpec, filter: PeopleFilter) {
   const { people } = runTaskToCompletion(filterPeople(buildTree(spec), filter));

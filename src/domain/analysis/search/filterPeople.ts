@@ -1,13 +1,13 @@
-import type { FamilyTree } from '../../model/FamilyTree';
-import type { Person } from '../../model/records';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { filterInBatches } from '../../task/filterInBatches';
-import { splitFoldedWords } from '../text/foldText';
 import { findMatchReasons, type MatchReason } from './findMatchReasons';
 import { searchBroadly } from './searchBroadly';
 import { searchIndex } from './searchIndex';
 import { searchPeople } from './searchPeople';
 import { termIndex } from './termIndex';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { Person } from '../../model/records';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { filterInBatches } from '../../task/filterInBatches';
+import { splitFoldedWords } from '../text/foldText';
 
 export interface PeopleFilter {
   readonly query: string;

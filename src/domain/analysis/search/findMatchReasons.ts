@@ -1,8 +1,8 @@
-import type { GedEvent, Person } from '../../model/records';
-import { foldText } from '../text/foldText';
 import { scoreTerm } from './scoreTerm';
 import { listSearchTerms, type SearchTerm } from './searchTerms';
 import type { TermIndex } from './termIndex';
+import type { GedEvent, Person } from '../../model/records';
+import { foldText } from '../text/foldText';
 
 export interface MatchReason {
   readonly term: SearchTerm;

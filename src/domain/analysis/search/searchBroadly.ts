@@ -1,7 +1,7 @@
-import type { Person } from '../../model/records';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { scoreTerm } from './scoreTerm';
 import type { TermEntry, TermIndex } from './termIndex';
+import type { Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 /**
  * Returns the people who have a matching term for each of the folded `words`, with the highest

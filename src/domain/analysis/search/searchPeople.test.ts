@@ -1,8 +1,8 @@
 import { buildTree } from '@tests/builders/buildTree';
 
+import { searchPeople } from './searchPeople';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { splitFoldedWords } from '../text/foldText';
-import { searchPeople } from './searchPeople';
 
 function searchNames(names: string[], query: string) {
   const people = Object.fromEntries(names.map((name, index) => [`I${index}`, { name }]));

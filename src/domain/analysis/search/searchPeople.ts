@@ -1,8 +1,8 @@
+import { searchIndex } from './searchIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterByWords } from '../text/filterByWords';
-import { searchIndex } from './searchIndex';
 
 /** Returns the people whose name contains all of `foldedWords`, by surname and given name. */
 export function* searchPeople(

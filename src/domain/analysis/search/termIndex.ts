@@ -1,10 +1,10 @@
+import { collectOtherNames } from './collectOtherNames';
+import { listSearchTerms, type SearchTerm, type SearchTermKind } from './searchTerms';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { foldText } from '../text/foldText';
-import { collectOtherNames } from './collectOtherNames';
-import { listSearchTerms, type SearchTerm, type SearchTermKind } from './searchTerms';
 
 const PERSON_BATCH_SIZE = 100;
 

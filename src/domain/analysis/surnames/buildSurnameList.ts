@@ -1,9 +1,9 @@
-import type { FamilyTree } from '../../model/FamilyTree';
-import type { Person } from '../../model/records';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import type { NameGroup } from './groupByName';
 import { getKeyInitial } from './nameKeys';
 import { surnameIndex } from './surnameIndex';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 export interface SurnameHeader {
   readonly kind: 'header';

@@ -1,9 +1,9 @@
+import { computeNameKey } from './nameKeys';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../text/compareKeys';
-import { computeNameKey } from './nameKeys';
 
 /** The people whose names differ at most in case, accents and leading punctuation. */
 export interface NameGroup {

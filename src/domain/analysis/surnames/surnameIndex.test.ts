@@ -1,8 +1,8 @@
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { buildSurnameList } from './buildSurnameList';
 import { findSurnameGroup, surnameIndex } from './surnameIndex';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function buildTreeWithSurnames(...surnames: string[]) {
   const entries = surnames.map((surname, index) => [`I${index}`, { name: `Tam /${surname}/` }]);

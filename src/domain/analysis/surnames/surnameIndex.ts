@@ -1,9 +1,9 @@
+import { groupByName, type NameGroup, type NameOrder } from './groupByName';
+import { computeNameKey } from './nameKeys';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { groupByName, type NameGroup, type NameOrder } from './groupByName';
-import { computeNameKey } from './nameKeys';
 
 /** Everyone by surname, then by given name, then in file order. */
 export const nameOrderIndex = defineTreeIndex(sortByName);

@@ -25,9 +25,9 @@ test('keeps a combining accent with its letter', () => {
   expect(markMatches('Rene\u0301e', 'rene')).toBe('[Rene\u0301]e');
 });
 
-test('returns segments that join to the text', () => {
+test('returns segments that join to the text', async () => {
   const anyText = fc.string({ unit: 'grapheme' });
-  fc.assert(
+  await fc.assert(
     fc.property(anyText, anyText, (prefix, query) => {
       const segments = splitAtMatches(prefix + query, splitFoldedWords(query));
 

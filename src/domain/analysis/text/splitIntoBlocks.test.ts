@@ -21,8 +21,8 @@ test('keeps a surrogate pair in one block', () => {
   expect(splitIntoBlocks('abc𠮷d', 4, 2).blocks).toEqual(['abc', '𠮷d']);
 });
 
-test('loses no text', () => {
-  fc.assert(
+test('loses no text', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme', maxLength: 60 }), (text) => {
       expect(splitIntoBlocks(text, 8, Infinity).blocks.join('')).toBe(text);
     }),

@@ -1,0 +1,66 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { buildGedcomText } from '@tests/builders/buildGedcomText';
+
+import {
+  createTextFile,
+  getButton,
+  getHeading,
+  pickFile,
+  selectTab,
+  tapButton,
+} from './support/appActions';
+
+const INITIALS = [...'ABCDEFGHIJ'];
+
+/** Opens 10,000 surnames, from "A000" to "J999": two pages of the list. */
+async function openSurnameIndex(page: Page) {
+  const surnames = INITIALS.flatMap((initial) =>
+    Array.from({ length: 1000 }, (_, index) => initial + String(index).padStart(3, '0')),
+  );
+  const people = Object.fromEntries(surnames.map((name) => [name, { name: `Tam /${name}/` }]));
+  await page.goto('/');
+  await pickFile(page, createTextFile('surnames.ged', buildGedcomText({ people })));
+  await expect(getHeading(page, 'Tree')).toBeVisible();
+  await selectTab(page, 'People');
+  await tapButton(page, 'Surnames');
+}
+
+async function dragAlongIndexBar(page: Page, initials: string[]) {
+  const session = await page.context().newCDPSession(page);
+  for (const [index, initial] of initials.entries()) {
+    const box = await page.getByRole('slider').getByText(initial).first().boundingBox();
+    if (!box) throw new Error(`The index bar has no label ${initial}`);
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a tap on the index bar jumps to its initial', async ({ page }) => {
+  await openSurnameIndex(page);
+
+  await page.getByRole('slider').getByText('C').tap();
+
+  await expect(getButton(page, 'C000')).toBeInViewport();
+});
+
+test('a drag along the index bar reaches an initial beyond the first page', async ({ page }) => {
+  await openSurnameIndex(page);
+
+  await dragAlongIndexBar(page, INITIALS.slice(0, 8));
+
+  await expect(getButton(page, 'H000')).toBeInViewport();
+});
+
+test('the header of a section stays in view while its surnames scroll', async ({ page }) => {
+  await openSurnameIndex(page);
+  await getButton(page, 'A001').hover();
+
+  await page.mouse.wheel(0, 3000);
+
+  await expect(getButton(page, 'A001')).not.toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'A', exact: true }).last()).toBeInViewport();
+});

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FilterChip } from '@/components/FilterChip';
+import { SearchField } from '@/components/SearchField';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SCREEN_MARGIN } from '@/theme/metrics';
+
+import type { SearchOptions } from './usePeopleSearch';
+
+const VIEWS = ['all', 'surnames'] as const;
+
+/** The field and the filters share one line once both have this width, as in landscape. */
+const MIN_COLUMN_WIDTH = 320;
+
+interface SearchControlsProps {
+  readonly options: SearchOptions;
+  readonly onChange: (changes: Partial<SearchOptions>) => void;
+}
+
+export function SearchControls({ options, onChange }: SearchControlsProps): ReactNode {
+  const { t } = useTranslation('people');
+  const { isBroad, isBookmarkedOnly } = options;
+  return (
+    <View style={styles.controls}>
+      <View style={styles.column}>
+        <SearchField
+          placeholder={t(isBroad ? 'broader.placeholder' : 'searchPlaceholder')}
+          value={options.query}
+          onChangeText={(query) => onChange({ query })}
+        />
+      </View>
+      <View style={[styles.column, styles.filters]}>
+        <SegmentedControl
+          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={options.view}
+          onChange={(view) => onChange({ view })}
+          style={styles.viewControl}
+        />
+        <FilterChip
+          label={t('bookmarked')}
+          icon={isBookmarkedOnly ? 'star' : 'star-outline'}
+          isSelected={isBookmarkedOnly}
+          onPress={() => onChange({ isBookmarkedOnly: !isBookmarkedOnly })}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function BroaderSearchChip({
+  options: { isBroad },
+  onChange,
+}: SearchControlsProps): ReactNode {
+  const { t } = useTranslation('people');
+  return (
+    <View style={styles.broaderChip}>
+      <FilterChip
+        label={t('broader.chip')}
+        icon={isBroad ? 'checkmark' : 'telescope-outline'}
+        isSelected={isBroad}
+        onPress={() => onChange({ isBroad: !isBroad })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: 6,
+    marginBottom: 2,
+  },
+  column: { flexBasis: MIN_COLUMN_WIDTH, flexGrow: 1, flexShrink: 1 },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 6,
+  },
+  viewControl: { flexGrow: 1, flexBasis: 144, maxWidth: 184 },
+  broaderChip: { marginRight: 16, paddingVertical: 6 },
+});

@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { typeQuery } from '@tests/support/peopleActions';
+import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
+
+beforeEach(async () => {
+  await renderAppWithFile({
+    people: {
+      ludlow: { name: 'Mary /Smith/', deathDate: '1887', deathPlace: 'Ludlow, England' },
+      clun: { name: 'Mary /Smith/', deathDate: '1887', deathPlace: 'Clun, England' },
+      wife: { name: 'Mary /Jones/' },
+      husband: { name: 'John /Smith/' },
+    },
+    families: [{ husband: 'husband', wife: 'wife' }],
+  });
+  await pressTab('People');
+});
+
+test('a search without matches offers the broader search, whose row says why it matched', async () => {
+  await typeQuery('mary smyth 1887 ludlow');
+  await pressButton('Try a broader search');
+
+  expect(
+    await screen.findByText('Similar spelling: Smith · Death: 1887, Ludlow'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('1 of 4')).toBeOnTheScreen();
+});
+
+test('the chip adds a wife who is recorded under her birth name', async () => {
+  await typeQuery('mary smith');
+  await screen.findByText('2 of 4');
+
+  await pressButton('Broader search');
+
+  expect(await screen.findByText('Spouse of John Smith')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 4')).toBeOnTheScreen();
+});
+
+test('a broader search without matches says so', async () => {
+  await pressButton('Broader search');
+
+  await typeQuery('mary 1066');
+
+  expect(await screen.findByText('No one matches')).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { openPersonDetails, pressText, typeQuery } from '@tests/support/peopleActions';
+import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
+
+const BURIAL_LINES = ['1 BURI', '2 PLAC Old Cemetery, Ludlow, England'];
+
+const TREE: TreeSpec = {
+  people: {
+    ada: { name: 'Ada /Cole/', lines: BURIAL_LINES },
+    john: { name: 'John /Smith/', lines: [...BURIAL_LINES, '2 DATE 1944'] },
+    mary: { name: 'Mary /Venn/', birthPlace: 'Ludlow, England', deathPlace: 'Lyon, France' },
+  },
+};
+
+async function openPlaces(spec = TREE) {
+  await renderAppWithFile(spec);
+  await pressTab('More');
+  await pressText('Places');
+}
+
+test('a searched place lists who is buried there, with or without a date', async () => {
+  await openPlaces();
+
+  await typeQuery('ludl');
+  await screen.findByText('2 places');
+  await pressButton('Ludlow, England · 3 events');
+  await pressButton('Burial · 2');
+
+  expect(screen.getByText('John Smith')).toBeOnTheScreen();
+  expect(screen.getByText('Ada Cole')).toBeOnTheScreen();
+  expect(screen.queryByText('Mary Venn')).not.toBeOnTheScreen();
+});
+
+test('the hierarchy leads from a country to a cemetery', async () => {
+  await openPlaces();
+
+  await pressButton('England · 3 events');
+  await pressButton('Places');
+  await pressButton('Ludlow, England · 3 events');
+  await pressButton('Places');
+
+  expect(
+    await screen.findByLabelText('Old Cemetery, Ludlow, England · 2 events'),
+  ).toBeOnTheScreen();
+});
+
+test('the people of a place open Person details', async () => {
+  await openPlaces();
+
+  await pressButton('France · 1 event');
+  await pressButton('People');
+  await screen.findByText('1 person');
+  await pressText('Mary Venn');
+
+  expect(await screen.findByRole('heading', { name: 'Mary Venn' })).toBeOnTheScreen();
+});
+
+test('a place on Person details opens that place', async () => {
+  await renderAppWithFile(TREE);
+  await openPersonDetails('Ada Cole');
+
+  await pressButton('Old Cemetery');
+
+  expect(await screen.findByText('John Smith')).toBeOnTheScreen();
+});
+
+test('a search without matches offers all places again', async () => {
+  await openPlaces();
+
+  await typeQuery('atlantis');
+  await pressButton('Show all places');
+
+  expect(await screen.findByText('5 places')).toBeOnTheScreen();
+});
+
+test('a file without places says so', async () => {
+  await openPlaces({ people: { ada: {} } });
+
+  expect(await screen.findByText('No places in this file')).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressTab } from './renderApp';
+
+/** Replaces the text of the visible search field. */
+export async function typeQuery(query: string) {
+  await fireEvent.changeText(await screen.findByRole('searchbox'), query);
+}
+
+/** Presses the row that shows `text`. */
+export async function pressText(text: string) {
+  await fireEvent.press(await screen.findByText(text));
+}
+
+/** Opens Person details from the People tab, and waits until the person's record is read. */
+export async function openPersonDetails(fullName: string) {
+  await pressTab('People');
+  await pressText(fullName);
+  await screen.findByText('Raw record');
+}
