@@ -10,7 +10,7 @@ const CITATION_QUALITIES = ['unreliable', 'questionable', 'secondary', 'primary'
 
 export type CitationQuality = (typeof CITATION_QUALITIES)[number];
 
-export interface Citation extends SourceLabel {
+interface Citation extends SourceLabel {
   /** Null when the citation describes its source inline or points to a missing record. */
   readonly sourceXref: string | null;
   readonly repositories: readonly Repository[];

@@ -1,6 +1,6 @@
 import { findChild, getChildValue, type GedNode } from '../../model/GedNode';
 
-export type NameKind =
+type NameKind =
   | 'primary'
   | 'other'
   | 'aka'
