@@ -1,5 +1,5 @@
-import type { Pedigree, Person } from '../model/records';
 import type { Bounds, Point } from './geometry';
+import type { Pedigree, Person } from '../model/records';
 
 type RelationKind = 'parent' | 'child' | 'sibling' | 'spouse';
 

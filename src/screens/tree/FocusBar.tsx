@@ -15,6 +15,8 @@ import { formatPersonName } from '@/i18n/format/formatText';
 import { FLOATING_SHADOW } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
+import { useIsLandscape } from './useIsLandscape';
+
 const BAR_HEIGHT = 64;
 const BAR_MARGIN = 12;
 const BAR_RADIUS = 16;
@@ -22,6 +24,9 @@ const MAX_BAR_WIDTH = 480;
 
 /** The height of the screen's bottom edge that the bar covers. */
 export const FOCUS_BAR_INSET = BAR_HEIGHT + BAR_MARGIN;
+
+/** In landscape, the bar and the fan's controls share a column on the right. */
+export const SIDE_COLUMN_STYLE = { width: 390, maxWidth: '45%' } as const;
 
 /** Two lines at this font scale fill the bar. */
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
@@ -37,6 +42,7 @@ interface FocusBarProps {
 export function FocusBar({ person, previousPerson, onBack }: FocusBarProps): ReactNode {
   const { t } = useTranslation('tree');
   const palette = usePalette();
+  const isLandscape = useIsLandscape();
   const openPerson = useOpenPerson();
   const relationship = useHomeRelationship(person);
   const name = formatPersonName(person);
@@ -46,7 +52,7 @@ export function FocusBar({ person, previousPerson, onBack }: FocusBarProps): Rea
     { backgroundColor: palette.surface, borderColor: palette.outlineVariant },
   ];
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isLandscape && styles.landscapeBar]}>
       {previousPerson && (
         <IconButton
           icon="arrow-undo-outline"
@@ -112,6 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: BAR_MARGIN,
     pointerEvents: 'box-none',
   },
+  landscapeBar: { alignSelf: 'flex-end', ...SIDE_COLUMN_STYLE },
   surface: {
     height: BAR_HEIGHT,
     borderRadius: BAR_RADIUS,

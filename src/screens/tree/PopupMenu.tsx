@@ -43,6 +43,7 @@ export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
               <Menu.Item
                 key={label}
                 title={label}
+                accessibilityLabel={label}
                 leadingIcon={createPaperIcon(icon)}
                 onPress={() => {
                   closeMenu();

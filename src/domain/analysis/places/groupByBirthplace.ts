@@ -1,7 +1,7 @@
+import { splitPlaceParts } from './placeNames';
 import { getBirthPlace } from '../../model/events';
 import type { Person } from '../../model/records';
 import { foldText } from '../text/foldText';
-import { splitPlaceParts } from './placeNames';
 
 /** Fewer groups than this say little, as when all were born in one country. */
 const MIN_GROUP_COUNT = 3;

@@ -1,8 +1,8 @@
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { createChartPrivacy } from './createChartPrivacy';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function getPublicDetails(spec: PersonSpec) {
   const tree = buildTree({ people: { Ada: { sex: 'F', ...spec } } });

@@ -1,9 +1,9 @@
+import { getHiddenPeopleIndex, type HiddenReason } from './hiddenPeopleIndex';
+import { isRestricted } from './restrictions';
 import { forEachRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { getHiddenPeopleIndex, type HiddenReason } from './hiddenPeopleIndex';
-import { isRestricted } from './restrictions';
 
 /** Decides what a chart that leaves the phone says about each of its people. */
 export interface ChartPrivacy {

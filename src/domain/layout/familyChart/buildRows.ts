@@ -1,8 +1,8 @@
-import type { Person } from '../../model/records';
-import { getPrimaryChildLink } from '../../model/relatives';
 import { buildAncestorRow, buildParentGroup } from './buildAncestorRow';
 import { buildDescendantRow, buildFocusRow } from './buildDescendantRows';
 import type { Row, RowNode } from './Row';
+import type { Person } from '../../model/records';
+import { getPrimaryChildLink } from '../../model/relatives';
 
 const FOCUS_ROW_GAP = 28;
 const DEFAULT_GAP = 18;

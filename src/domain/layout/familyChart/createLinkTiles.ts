@@ -5,7 +5,7 @@ import type { FamilyLink, LinkKind } from './FamilyChart';
 /** Room for half of a stroke's width. */
 const STROKE_MARGIN = 2;
 /** Adjacent tiles overlap, so that pixel rounding leaves no seam between them. */
-const TILE_OVERLAP = 0.25;
+const TILE_OVERLAP = 1;
 
 export type LinkPaths = Readonly<Record<LinkKind, string>>;
 
@@ -70,7 +70,7 @@ function getClippedBounds(links: readonly FamilyLink[], left: number, right: num
   const bounds = expandBounds(enclosePoints(links.flatMap((link) => link.points)), STROKE_MARGIN);
   return {
     ...bounds,
-    left: Math.max(bounds.left, left - TILE_OVERLAP),
+    left: Math.max(bounds.left, left),
     right: Math.min(bounds.right, right + TILE_OVERLAP),
   };
 }

@@ -1,5 +1,5 @@
-import type { ChildLink } from '../../model/records';
 import type { RowChild, RowNode } from './Row';
+import type { ChildLink } from '../../model/records';
 
 /** A child is drawn as a birth child only if every recorded parent is a birth parent. */
 export function createRowChild(node: RowNode, link: ChildLink): RowChild {

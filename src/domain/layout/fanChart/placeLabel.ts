@@ -36,10 +36,7 @@ export function placeLabel(
     2 * radius * Math.tan((endAngle - startAngle) / 2);
 
   if (generation > LAST_TANGENTIAL_GENERATION) {
-    const height = Math.min(
-      getWedgeWidth(innerRadius + LABEL_PADDING),
-      depth * MAX_RADIAL_LABEL_HEIGHT,
-    );
+    const height = Math.min(getWedgeWidth(innerRadius), depth * MAX_RADIAL_LABEL_HEIGHT);
     const rotationDegrees = getUprightDegrees(angle - QUARTER_TURN);
     return {
       center: getPolarPoint(angle, innerRadius + depth / 2),

@@ -18,6 +18,7 @@ export function CaptionText({ lines, resolution, detailColor }: CaptionTextProps
   return lines.map(({ part, text, fontSize }) => (
     <Text
       key={part}
+      aria-hidden
       allowFontScaling={false}
       numberOfLines={1}
       style={[

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -24,6 +24,7 @@ import { SceneView } from './SceneView';
 import { useCamera } from './useCamera';
 import { useNodeGestures } from './useNodeGestures';
 import { useScenes, type Scene } from './useScenes';
+import { useStartPose } from './useStartPose';
 import { ZoomControl } from './ZoomControl';
 
 const MAX_INITIAL_SCALE = 2;
@@ -41,7 +42,7 @@ interface ChartCanvasProps<CanvasChart extends Chart> {
   readonly chart: CanvasChart;
   readonly actions: NodeActions;
   readonly bottomInset: number;
-  readonly zoomControlStyle: StyleProp<ViewStyle>;
+  readonly portraitZoomControlStyle: StyleProp<ViewStyle>;
   readonly findNode: (chart: CanvasChart, point: Point) => ChartNode | null;
   /** Returns the pose, in chart coordinates, in which a new chart is shown. */
   readonly getStartPose: (bounds: Bounds, viewport: Viewport, scale: number) => CameraPose;
@@ -53,7 +54,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
   chart,
   actions,
   bottomInset,
-  zoomControlStyle,
+  portraitZoomControlStyle,
   findNode,
   getStartPose,
   renderContent,
@@ -89,15 +90,10 @@ export function ChartCanvas<CanvasChart extends Chart>({
   }
   const { gesture, pressedNode } = useNodeGestures(camera.gesture, findNodeAt, nodeActions);
 
-  function moveToChartPose(pose: CameraPose, isAnimated: boolean): void {
-    camera.moveTo({ ...pose, x: origin.x + pose.x, y: origin.y + pose.y }, isAnimated);
+  function placePose(chartPose: CameraPose): CameraPose {
+    return { ...chartPose, x: origin.x + chartPose.x, y: origin.y + chartPose.y };
   }
-  const moveToStartPose = useEffectEvent((isAnimated: boolean) =>
-    moveToChartPose(getStartPose(chart.bounds, viewport, scale), isAnimated),
-  );
-  useEffect(() => moveToStartPose(true), [scene]);
-  // A new height alone, as from the keyboard or a notice, keeps the user's pose.
-  useEffect(() => moveToStartPose(false), [measuredSize?.width]);
+  useStartPose(camera, placePose(getStartPose(chart.bounds, viewport, scale)), scene.id, viewport);
 
   function renderScene(renderedScene: Scene<CanvasChart>): ReactNode {
     const { id, chart: sceneChart, origin: sceneOrigin } = renderedScene;
@@ -136,8 +132,8 @@ export function ChartCanvas<CanvasChart extends Chart>({
         onZoom={(factor) =>
           camera.moveTo({ ...camera.getPose(), scale: clampScale(scale * factor) }, true)
         }
-        onFit={() => moveToChartPose(getFittingPose(chart.bounds, viewport), true)}
-        style={zoomControlStyle}
+        onFit={() => camera.moveTo(placePose(getFittingPose(chart.bounds, viewport)), true)}
+        portraitStyle={portraitZoomControlStyle}
       />
     </View>
   );

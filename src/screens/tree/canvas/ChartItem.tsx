@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import Svg from 'react-native-svg';
+import { Svg, type SvgProps } from 'react-native-svg';
 
-import { getCenter, getSize, type Bounds, type Point, type Size } from '@/domain/layout/geometry';
+import {
+  getCenter,
+  getSize,
+  roundBoundsOutward,
+  type Bounds,
+  type Point,
+  type Size,
+} from '@/domain/layout/geometry';
 
 /** A drawing still looks sharp when it is magnified by this factor. */
 const MAX_MAGNIFICATION = 1.1;
@@ -50,24 +57,29 @@ interface ChartShapeProps {
 }
 
 export function ChartShape({ bounds, resolution, children }: ChartShapeProps): ReactNode {
-  const size = getSize(bounds);
+  // A native `Svg` truncates its size to an integer, which would distort the drawing.
+  const frame = roundBoundsOutward(bounds);
   return (
     <ChartItem
       aria-hidden
-      center={getCenter(bounds)}
-      size={size}
+      center={getCenter(frame)}
+      size={getSize(frame)}
       resolution={resolution}
       style={styles.shape}
     >
-      <Svg
-        width={size.width * resolution}
-        height={size.height * resolution}
-        viewBox={`${bounds.left} ${bounds.top} ${size.width} ${size.height}`}
-      >
-        {children}
-      </Svg>
+      <Svg {...getSvgFrame(frame, resolution)}>{children}</Svg>
     </ChartItem>
   );
+}
+
+/** Returns the props of an `Svg` that shows `bounds` at `resolution`. */
+export function getSvgFrame(bounds: Bounds, resolution: number): SvgProps {
+  const { width, height } = getSize(bounds);
+  return {
+    width: width * resolution,
+    height: height * resolution,
+    viewBox: `${bounds.left} ${bounds.top} ${width} ${height}`,
+  };
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { applyOpacity } from '@/theme/colors';
 import { MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
+import { useIsLandscape } from '../useIsLandscape';
 import { MAX_SCALE, MIN_SCALE } from './cameraPose';
 
 const ZOOM_FACTOR = 1.5;
@@ -15,18 +16,19 @@ interface ZoomControlProps {
   readonly scale: number;
   readonly onZoom: (factor: number) => void;
   readonly onFit: () => void;
-  readonly style: StyleProp<ViewStyle>;
+  readonly portraitStyle: StyleProp<ViewStyle>;
 }
 
-export function ZoomControl({ scale, onZoom, onFit, style }: ZoomControlProps): ReactNode {
+export function ZoomControl({ scale, onZoom, onFit, portraitStyle }: ZoomControlProps): ReactNode {
   const { t } = useTranslation('tree');
   const palette = usePalette();
+  const isLandscape = useIsLandscape();
   const colors = {
     backgroundColor: palette.surface,
     borderColor: applyOpacity(palette.primary, 0.45),
   };
   return (
-    <View style={[styles.control, colors, style]}>
+    <View style={[styles.control, colors, isLandscape ? styles.landscape : portraitStyle]}>
       <IconButton
         icon="add"
         color="onSurface"
@@ -48,4 +50,5 @@ export function ZoomControl({ scale, onZoom, onFit, style }: ZoomControlProps): 
 
 const styles = StyleSheet.create({
   control: { position: 'absolute', borderWidth: 1, borderRadius: MIN_TOUCH_TARGET_SIZE },
+  landscape: { left: 8, top: 8 },
 });

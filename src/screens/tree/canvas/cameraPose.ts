@@ -11,6 +11,8 @@ const MAX_FIT_SCALE = 2;
 
 /** The focus node may leave the middle by this fraction of the height, to show more rows. */
 const MAX_FOCUS_SHIFT = 0.12;
+/** The distance that the focus node's centre keeps from the bottom inset, in chart units. */
+const FOCUS_CLEARANCE = 72;
 
 /** The point that appears in the middle of the viewport, and the scale. */
 export interface CameraPose extends Point {
@@ -67,5 +69,7 @@ export function getFocusPose(bounds: Bounds, viewport: Viewport, scale: number):
   const centeredY = getCenter(bounds).y + viewport.bottomInset / 2 / scale;
   const topAlignedY = bounds.top + (viewport.height / 2 - 2 * FIT_MARGIN) / scale;
   const maxShift = (MAX_FOCUS_SHIFT * viewport.height) / scale;
-  return { x: 0, y: clamp(Math.min(centeredY, topAlignedY), -maxShift, maxShift), scale };
+  const shiftedY = clamp(Math.min(centeredY, topAlignedY), -maxShift, maxShift);
+  const minY = FOCUS_CLEARANCE - (viewport.height / 2 - viewport.bottomInset) / scale;
+  return { x: 0, y: Math.max(shiftedY, minY), scale };
 }

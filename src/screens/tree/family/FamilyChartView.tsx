@@ -1,7 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { createLinkTiles } from '@/domain/layout/familyChart/createLinkTiles';
 import { NODE_SIZE, type FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { findFamilyNode } from '@/domain/layout/familyChart/findFamilyNode';
@@ -14,6 +16,7 @@ import { ChartCanvas, type ChartContentProps } from '../canvas/ChartCanvas';
 import { getResolution } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { FOCUS_BAR_INSET } from '../FocusBar';
+import { useIsLandscape } from '../useIsLandscape';
 import { FamilyNodeView } from './FamilyNodeView';
 import { LinkTileView } from './LinkTileView';
 
@@ -26,6 +29,8 @@ interface FamilyChartViewProps {
 }
 
 export function FamilyChartView({ chart, actions }: FamilyChartViewProps): ReactNode {
+  const { t } = useTranslation('tree');
+  const isLandscape = useIsLandscape();
   const { background } = usePalette();
   return (
     <>
@@ -33,16 +38,23 @@ export function FamilyChartView({ chart, actions }: FamilyChartViewProps): React
         chart={chart}
         actions={actions}
         bottomInset={FOCUS_BAR_INSET}
-        zoomControlStyle={styles.zoomControl}
+        portraitZoomControlStyle={styles.zoomControl}
         findNode={findFamilyNode}
         getStartPose={getFocusPose}
         renderContent={(props) => <FamilyChartContent {...props} />}
       />
-      <LinearGradient
-        colors={[applyOpacity(background, 0), applyOpacity(background, 0.85), background]}
-        locations={[0, 0.3, 1]}
-        style={styles.focusBarScrim}
-      />
+      {chart.nodes.length === 1 && (
+        <AppText align="center" style={styles.noRelatives}>
+          {t('noRelatives')}
+        </AppText>
+      )}
+      {!isLandscape && (
+        <LinearGradient
+          colors={[applyOpacity(background, 0), applyOpacity(background, 0.85), background]}
+          locations={[0, 0.3, 1]}
+          style={styles.focusBarScrim}
+        />
+      )}
     </>
   );
 }
@@ -79,7 +91,8 @@ function FamilyChartContent({
 
 const styles = StyleSheet.create({
   // Beside the parents, whose row is the narrowest.
-  zoomControl: { right: 8, top: '44%', marginTop: -76, zIndex: 1 },
+  zoomControl: { right: 8, top: '44%', marginTop: -76 },
+  noRelatives: { position: 'absolute', top: 24, left: 32, right: 32 },
   focusBarScrim: {
     position: 'absolute',
     bottom: 0,

@@ -13,7 +13,8 @@ import { usePalette } from '@/theme/themes';
 
 import { CaptionText } from '../canvas/CaptionText';
 import { ChartItem } from '../canvas/ChartItem';
-import { getNodeAccessibilityProps, type NodeActions } from '../canvas/nodeAccessibility';
+import type { NodeActions } from '../canvas/nodeAccessibility';
+import { NodeButton } from '../canvas/NodeButton';
 import { formatNodeLabel } from '../formatNodeLabel';
 import { NodeShape } from './NodeShape';
 import { OccurrenceBadge } from './OccurrenceBadge';
@@ -51,38 +52,39 @@ export const FamilyNodeView = memo(function FamilyNodeView({
     boxShadow: `0px 0px ${28 * resolution}px ${applyOpacity(palette.gold, 0.55)}`,
   };
   return (
-    <>
+    <ChartItem
+      center={node.center}
+      size={NODE_SIZE}
+      resolution={resolution}
+      style={[
+        styles.node,
+        { paddingTop: PADDING * resolution, gap: AVATAR_GAP * resolution },
+        focusStyle,
+      ]}
+    >
       <NodeShape node={node} resolution={resolution} isPressed={isPressed} />
-      <ChartItem
-        center={node.center}
-        size={NODE_SIZE}
-        resolution={resolution}
-        style={[
-          styles.node,
-          { paddingTop: PADDING * resolution, gap: AVATAR_GAP * resolution },
-          focusStyle,
-        ]}
-        aria-label={formatNodeLabel(node, focusPerson, occurrenceText)}
-        accessibilityHint={hasHiddenRelatives ? t('node.hasHiddenRelatives') : undefined}
-        {...getNodeAccessibilityProps(node, actions)}
-      >
-        <PersonAvatar person={person} size={AVATAR_SIZE * resolution} />
-        <View style={styles.caption}>
-          <CaptionText
-            lines={fitCaption(formatCaption(person), LINE_COUNT, TEXT_CONSTRAINTS)}
-            resolution={resolution}
-            detailColor="onSurfaceVariant"
-          />
-        </View>
-        {occurrenceCount > 1 && (
-          <OccurrenceBadge
-            count={occurrenceCount}
-            resolution={resolution}
-            style={[styles.badge, { margin: BADGE_INSET * resolution }]}
-          />
-        )}
-      </ChartItem>
-    </>
+      <PersonAvatar person={person} size={AVATAR_SIZE * resolution} />
+      <View style={styles.caption}>
+        <CaptionText
+          lines={fitCaption(formatCaption(person), LINE_COUNT, TEXT_CONSTRAINTS)}
+          resolution={resolution}
+          detailColor="onSurfaceVariant"
+        />
+      </View>
+      {occurrenceCount > 1 && (
+        <OccurrenceBadge
+          count={occurrenceCount}
+          resolution={resolution}
+          style={[styles.badge, { margin: BADGE_INSET * resolution }]}
+        />
+      )}
+      <NodeButton
+        node={node}
+        label={formatNodeLabel(node, focusPerson, occurrenceText)}
+        hint={hasHiddenRelatives ? t('node.hasHiddenRelatives') : undefined}
+        actions={actions}
+      />
+    </ChartItem>
   );
 });
 

@@ -1,16 +1,21 @@
 import { useId, type ReactNode } from 'react';
-import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import { Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
-import { createBounds, expandBounds, getSize } from '@/domain/layout/geometry';
+import { createBounds, expandBounds, getSize, ORIGIN } from '@/domain/layout/geometry';
 import { FOCUS_OUTLINE_OFFSET, FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';
 import { SEX_COLOR_ROLES } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
-import { ChartShape } from '../canvas/ChartItem';
+import { getSvgFrame } from '../canvas/ChartItem';
 
 /** Room for the focus outline and the markers. */
 const SHAPE_MARGIN = 8;
+
+const NODE_BOUNDS = createBounds(ORIGIN, NODE_SIZE);
+const OUTLINE_BOUNDS = expandBounds(NODE_BOUNDS, FOCUS_OUTLINE_OFFSET);
+const SHAPE_BOUNDS = expandBounds(NODE_BOUNDS, SHAPE_MARGIN);
 
 interface NodeShapeProps {
   readonly node: FamilyNode;
@@ -23,10 +28,12 @@ export function NodeShape({ node, resolution, isPressed }: NodeShapeProps): Reac
   const palette = usePalette();
   const gradientId = useId();
   const color = palette[SEX_COLOR_ROLES[node.person.sex]];
-  const bounds = createBounds(node.center, NODE_SIZE);
-  const outlineBounds = expandBounds(bounds, FOCUS_OUTLINE_OFFSET);
   return (
-    <ChartShape bounds={expandBounds(bounds, SHAPE_MARGIN)} resolution={resolution}>
+    <Svg
+      aria-hidden
+      {...getSvgFrame(SHAPE_BOUNDS, resolution)}
+      style={[styles.shape, { margin: -SHAPE_MARGIN * resolution }]}
+    >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={color} stopOpacity={isPressed ? 0.42 : 0.24} />
@@ -34,8 +41,8 @@ export function NodeShape({ node, resolution, isPressed }: NodeShapeProps): Reac
         </LinearGradient>
       </Defs>
       <Rect
-        x={bounds.left}
-        y={bounds.top}
+        x={NODE_BOUNDS.left}
+        y={NODE_BOUNDS.top}
         {...NODE_SIZE}
         rx={NODE_RADIUS}
         fill={`url(#${gradientId})`}
@@ -44,9 +51,9 @@ export function NodeShape({ node, resolution, isPressed }: NodeShapeProps): Reac
       {node.relation === null && (
         <Rect
           testID="focus-outline"
-          x={outlineBounds.left}
-          y={outlineBounds.top}
-          {...getSize(outlineBounds)}
+          x={OUTLINE_BOUNDS.left}
+          y={OUTLINE_BOUNDS.top}
+          {...getSize(OUTLINE_BOUNDS)}
           rx={NODE_RADIUS + FOCUS_OUTLINE_OFFSET}
           fill="none"
           stroke={palette.primary}
@@ -54,16 +61,16 @@ export function NodeShape({ node, resolution, isPressed }: NodeShapeProps): Reac
         />
       )}
       {node.hasHiddenParents && (
-        <G transform={`translate(${node.center.x} ${bounds.top})`}>
+        <G transform={`translate(0 ${NODE_BOUNDS.top})`}>
           <MoreRelativesMarker color={color} />
         </G>
       )}
       {node.hasHiddenChildren && (
-        <G transform={`translate(${node.center.x} ${bounds.bottom}) scale(1 -1)`}>
+        <G transform={`translate(0 ${NODE_BOUNDS.bottom}) scale(1 -1)`}>
           <MoreRelativesMarker color={color} />
         </G>
       )}
-    </ChartShape>
+    </Svg>
   );
 }
 
@@ -84,3 +91,7 @@ export function MoreRelativesMarker({ color }: { readonly color: string }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  shape: { position: 'absolute', left: 0, top: 0 },
+});

@@ -23,7 +23,7 @@ export function OccurrenceBadge({ count, resolution = 1, style }: OccurrenceBadg
     paddingHorizontal: 4 * resolution,
   };
   return (
-    <Text allowFontScaling={false} style={[styles.badge, badgeStyle, style]}>
+    <Text aria-hidden allowFontScaling={false} style={[styles.badge, badgeStyle, style]}>
       {t('node.occurrenceBadge', { count })}
     </Text>
   );

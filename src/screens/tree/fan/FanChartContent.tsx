@@ -14,7 +14,8 @@ import { usePalette } from '@/theme/themes';
 import { CaptionText } from '../canvas/CaptionText';
 import type { ChartContentProps } from '../canvas/ChartCanvas';
 import { ChartItem, ChartShape, getResolution } from '../canvas/ChartItem';
-import { getNodeAccessibilityProps, type NodeActions } from '../canvas/nodeAccessibility';
+import type { NodeActions } from '../canvas/nodeAccessibility';
+import { NodeButton } from '../canvas/NodeButton';
 import { formatNodeLabel } from '../formatNodeLabel';
 import { findLegendEntry, type FanColorMode, type LegendEntry } from './createFanLegend';
 import { useFanLegend } from './useFanLegend';
@@ -102,13 +103,16 @@ const FanNodeView = memo(function FanNodeView({
         rotationDegrees={node.labelBox.rotationDegrees}
         resolution={resolution}
         style={styles.label}
-        aria-label={formatNodeLabel(node, focusPerson, legendEntry?.label)}
-        {...getNodeAccessibilityProps(node, actions)}
       >
         <CaptionText
           lines={fitFanCaption(formatCaption(node.person), node.labelBox, scale)}
           resolution={resolution}
           detailColor="onSurface"
+        />
+        <NodeButton
+          node={node}
+          label={formatNodeLabel(node, focusPerson, legendEntry?.label)}
+          actions={actions}
         />
       </ChartItem>
     </>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
@@ -11,7 +11,8 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { getFittingPose } from '../canvas/cameraPose';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import type { NodeActions } from '../canvas/nodeAccessibility';
-import { FOCUS_BAR_INSET } from '../FocusBar';
+import { FOCUS_BAR_INSET, SIDE_COLUMN_STYLE } from '../FocusBar';
+import { useIsLandscape } from '../useIsLandscape';
 import { AncestorCountCard } from './AncestorCountCard';
 import { FAN_COLOR_MODES, type FanColorMode } from './createFanLegend';
 import { FanChartContent } from './FanChartContent';
@@ -19,7 +20,7 @@ import { FanLegend } from './FanLegend';
 import { useFanLegend } from './useFanLegend';
 
 /** Most of the zoom control lies in the fan's opening, and this much below it. */
-const ZOOM_CONTROL_INSET = 24;
+const ZOOM_CONTROL_INSET = 32;
 
 interface FanChartViewProps {
   readonly tree: FamilyTree;
@@ -40,22 +41,23 @@ export function FanChartView({
   onGenerationCountChange,
 }: FanChartViewProps): ReactNode {
   const { t } = useTranslation('fan');
-  const { width, height } = useWindowDimensions();
   const legend = useFanLegend(tree, chart, colorMode);
-  const isLandscape = width > height;
-  const layoutStyles = isLandscape ? landscapeStyles : portraitStyles;
+  const isLandscape = useIsLandscape();
   return (
-    <View style={layoutStyles.view}>
+    <View style={[styles.view, isLandscape && styles.landscapeView]}>
       <ChartCanvas
         chart={chart}
         actions={actions}
-        bottomInset={isLandscape ? FOCUS_BAR_INSET : ZOOM_CONTROL_INSET}
-        zoomControlStyle={layoutStyles.zoomControl}
+        bottomInset={isLandscape ? 0 : ZOOM_CONTROL_INSET}
+        portraitZoomControlStyle={styles.zoomControl}
         findNode={findFanNode}
         getStartPose={getFittingPose}
         renderContent={(props) => <FanChartContent tree={tree} colorMode={colorMode} {...props} />}
       />
-      <ScrollView style={layoutStyles.panel} contentContainerStyle={layoutStyles.panelContent}>
+      <ScrollView
+        style={[styles.panel, isLandscape ? SIDE_COLUMN_STYLE : styles.portraitPanel]}
+        contentContainerStyle={styles.panelContent}
+      >
         <ChipRow>
           {FAN_COLOR_MODES.map((mode) => (
             <FilterChip
@@ -77,16 +79,11 @@ export function FanChartView({
   );
 }
 
-const portraitStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   view: { flex: 1 },
-  zoomControl: { flexDirection: 'row', alignSelf: 'center', bottom: 8 },
-  panel: { flexGrow: 0, alignSelf: 'center', width: '100%', maxWidth: 496, maxHeight: '48%' },
-  panelContent: { paddingTop: 4, paddingBottom: FOCUS_BAR_INSET + 12 },
-});
-
-const landscapeStyles = StyleSheet.create({
-  view: { flex: 1, flexDirection: 'row' },
-  zoomControl: { left: 8, top: 8 },
-  panel: { flexGrow: 0, width: 390, maxWidth: '45%' },
-  panelContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: FOCUS_BAR_INSET + 12 },
+  landscapeView: { flexDirection: 'row' },
+  zoomControl: { flexDirection: 'row', alignSelf: 'center', bottom: 4 },
+  panel: { flexGrow: 0, marginBottom: FOCUS_BAR_INSET },
+  portraitPanel: { alignSelf: 'center', width: '100%', maxWidth: 496, maxHeight: '37%' },
+  panelContent: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 4, paddingBottom: 12 },
 });

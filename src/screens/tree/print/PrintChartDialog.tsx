@@ -5,10 +5,10 @@ import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
-import type { FanColorMode } from '../fan/createFanLegend';
-import { useSourcedXrefs } from '../fan/useFanLegend';
 import { createFamilyDrawing } from './createFamilyDrawing';
 import { createFanDrawing } from './createFanDrawing';
+import type { FanColorMode } from '../fan/createFanLegend';
+import { useSourcedXrefs } from '../fan/useFanLegend';
 
 interface PrintChartDialogProps {
   readonly tree: FamilyTree;
