@@ -1,0 +1,142 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { getButton, getHeading, openSampleTree, tapButton } from './support/appActions';
+import { getBox, moveFingers, pinchAround } from './support/touch';
+
+const NODE_WIDTH = 84;
+const SCREEN_CENTER = { x: 195, y: 422 };
+const SCREEN_HEIGHT = 844;
+
+function getFocusNode(page: Page) {
+  return getButton(page, /center of the tree/);
+}
+
+async function getScale(page: Page) {
+  return (await getBox(getFocusNode(page))).width / NODE_WIDTH;
+}
+
+function getLongestSvgSide(page: Page) {
+  return page
+    .getByTestId('chart-viewport')
+    .locator('svg')
+    .evaluateAll((svgs) => Math.max(...svgs.flatMap((svg) => [svg.clientWidth, svg.clientHeight])));
+}
+
+/** Counts commits through the hook by which React reports to its developer tools. */
+async function trackReactCommits(page: Page) {
+  const counter = { commitCount: 0 };
+  await page.exposeFunction('reportCommit', () => counter.commitCount++);
+  await page.addInitScript(`window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    renderers: new Map(),
+    inject: () => 1,
+    onCommitFiberRoot: () => reportCommit(),
+  }`);
+  return counter;
+}
+
+test('a tap moves a grandparent to the centre', async ({ page }) => {
+  await openSampleTree(page);
+
+  await tapButton(page, /^Samuel Ashby, grandfather/);
+
+  await expect(getFocusNode(page)).toHaveAccessibleName(/^Samuel Ashby/);
+  await expect.poll(async () => (await getBox(getFocusNode(page))).x).toBeCloseTo(SCREEN_CENTER.x);
+});
+
+test('a long-press opens Person details and keeps the focus', async ({ page }) => {
+  await openSampleTree(page);
+  const father = await getBox(getButton(page, /^Thomas Ashby, father/));
+
+  await moveFingers(page, [[father, father]], { stepCount: 0, holdMs: 900 });
+
+  await expect(getHeading(page, 'Thomas Ashby')).toBeVisible();
+  await tapButton(page, /^Back$/);
+  await expect(getFocusNode(page)).toHaveAccessibleName(/^Eleanor Ashby/);
+});
+
+test('a pan moves the tree, and momentum carries it beyond the finger', async ({ page }) => {
+  await openSampleTree(page);
+  const start = await getBox(getFocusNode(page));
+  const end = { x: start.x - 100, y: start.y };
+
+  await moveFingers(page, [[start, end]], { stepCount: 10 });
+
+  await expect.poll(async () => (await getBox(getFocusNode(page))).x).toBeLessThan(end.x);
+});
+
+test('a pinch stops at 3×', async ({ page }) => {
+  await openSampleTree(page);
+
+  await pinchAround(page, await getBox(getFocusNode(page)), 40, 360);
+
+  await expect.poll(() => getScale(page)).toBeCloseTo(3);
+});
+
+test('a pinch stops at 0.3×', async ({ page }) => {
+  await openSampleTree(page);
+
+  await pinchAround(page, await getBox(getFocusNode(page)), 360, 40);
+
+  await expect.poll(() => getScale(page)).toBeCloseTo(0.3);
+});
+
+test('a pinch zooms about the fingers and taps nothing', async ({ page }) => {
+  await openSampleTree(page);
+  const grandmother = getButton(page, /^Clara Whitlock, grandmother/);
+  const before = await getBox(grandmother);
+
+  await pinchAround(page, before, 60, 180);
+
+  const after = await getBox(grandmother);
+  expect(after.width).toBeGreaterThan(1.5 * before.width);
+  expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(20);
+});
+
+test('a tap after a pinch hits the node under the finger', async ({ page }) => {
+  await openSampleTree(page);
+  await pinchAround(page, SCREEN_CENTER, 240, 120);
+
+  await tapButton(page, /^Odile Roux, grandmother/);
+
+  await expect(getFocusNode(page)).toHaveAccessibleName(/^Odile Roux/);
+});
+
+test('a pan and a pinch cause no React render per frame', async ({ page }) => {
+  const stepCount = 200;
+  const counter = await trackReactCommits(page);
+  await openSampleTree(page);
+  const start = await getBox(getFocusNode(page));
+  const initialCommitCount = counter.commitCount;
+
+  await moveFingers(page, [[start, { x: 40, y: 300 }]], { stepCount });
+  await pinchAround(page, start, 100, 240);
+
+  expect(initialCommitCount).toBeGreaterThan(0);
+  expect(counter.commitCount - initialCommitCount).toBeLessThan(stepCount / 5);
+});
+
+test('no Svg of a seven-generation fan exceeds the screen at 3×', async ({ page }) => {
+  await openSampleTree(page);
+  await tapButton(page, /^Fan$/);
+  await tapButton(page, '4 generations. Change');
+  await page.getByRole('menuitem', { name: '7 generations' }).tap();
+
+  while (await getButton(page, 'Zoom in').isEnabled()) await tapButton(page, 'Zoom in');
+
+  expect(await getLongestSvgSide(page)).toBeLessThan(SCREEN_HEIGHT);
+});
+
+test('with reduced motion, a tapped node is centred at once', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openSampleTree(page);
+
+  await tapButton(page, /^Samuel Ashby, grandfather/);
+  const centerX = await getButton(page, /^Samuel Ashby, center/).evaluate(async (node) => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
+    const { left, right } = node.getBoundingClientRect();
+    return (left + right) / 2;
+  });
+
+  expect(centerX).toBeCloseTo(SCREEN_CENTER.x);
+});

@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
+import {
+  findFocusNode,
+  findNode,
+  longPressNode,
+  selectMenuItem,
+  tapNode,
+} from '@tests/support/chartActions';
+import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
+
+beforeEach(async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+  await pressButton('Fan');
+});
+
+test('counts the known ancestors of four generations', () => {
+  expect(screen.getByText('3 of 30 ancestors known')).toBeOnTheScreen();
+});
+
+test('shows each unknown ancestor as a gap', () => {
+  expect(screen.getAllByTestId('fan-gap', { includeHiddenElements: true })).toHaveLength(27);
+});
+
+test('extends to seven generations', async () => {
+  await selectMenuItem('4 generations. Change', '7 generations');
+
+  expect(screen.getByText('3 of 254 ancestors known')).toBeOnTheScreen();
+});
+
+test('a tap re-centers, and the family tree shares that focus', async () => {
+  await tapNode('Samuel Ashby');
+
+  await pressButton('Family');
+
+  expect(await findFocusNode()).toHaveAccessibleName(/^Samuel Ashby/);
+});
+
+test('a long-press opens Person details', async () => {
+  await longPressNode('Hélène Marchand');
+
+  expect(await screen.findByRole('heading', { name: 'Hélène Marchand' })).toBeOnTheScreen();
+});
+
+test('a label gains the surname and the years on zooming in', async () => {
+  await pressButton('Zoom out');
+  expect((await findNode('Samuel Ashby')).parent).toHaveTextContent('Samuel');
+
+  await pressButton('Zoom in');
+  await pressButton('Zoom in');
+
+  expect((await findNode('Samuel Ashby')).parent).toHaveTextContent('SamuelAshby1848–1911');
+});
+
+test.each([
+  ['Family line', ['Ashby', 'Marchand']],
+  ['Sex', ['Male', 'Female']],
+  ['Birthplace', ['Ludlow', 'No birthplace']],
+  ['Sources', ['Has sources', 'No sources']],
+])('colouring by %s has a legend', async (modeName, expectedLabels) => {
+  await pressButton(modeName);
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('Legend')).toHaveTextContent(expectedLabels.join('')),
+  );
+});
+
+test('lists where each line ends', async () => {
+  await pressButton('See the 27 still to find');
+
+  expect(
+    await screen.findByLabelText('Thomas Ashby, father, 1875 to 1948, Mother unknown'),
+  ).toBeOnTheScreen();
+});

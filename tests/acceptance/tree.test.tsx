@@ -1,0 +1,148 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
+import {
+  findFocusNode,
+  findNode,
+  longPressNode,
+  selectMenuItem,
+  tapNode,
+} from '@tests/support/chartActions';
+import { pressButton, pressTab, renderApp, renderAppWithFile } from '@tests/support/renderApp';
+
+function findDetailsHeading(fullName: string) {
+  return screen.findByRole('heading', { name: fullName });
+}
+
+async function performAccessibilityAction(fullName: string, actionName: string) {
+  await fireEvent(await findNode(fullName), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+test('without a file, the tab leads to Home', async () => {
+  await renderApp();
+  await pressTab('Tree');
+  expect(await screen.findByText('No file open')).toBeOnTheScreen();
+
+  await pressButton('Go to Home');
+
+  expect(await screen.findByRole('button', { name: 'Open a GEDCOM file' })).toBeOnTheScreen();
+});
+
+test('acceptance check 5: a tapped grandparent becomes the focus with an outline', async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+
+  await tapNode('Samuel Ashby');
+
+  const focusNode = await findFocusNode();
+  expect(focusNode).toHaveAccessibleName(/^Samuel Ashby/);
+  expect(
+    within(focusNode.parent).getByTestId('focus-outline', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+test('re-centering plays one haptic', async () => {
+  const { haptics } = await renderAppWithFile(ELEANOR_FAMILY);
+
+  await tapNode('Thomas Ashby');
+
+  expect(haptics.playLightImpact).toHaveBeenCalledTimes(1);
+});
+
+test('the back button returns through the previous focus people', async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+  await tapNode('Thomas Ashby');
+  await tapNode('Samuel Ashby');
+
+  await pressButton('Back to Thomas Ashby');
+  await pressButton('Back to Eleanor Ashby');
+
+  expect(await findFocusNode()).toHaveAccessibleName(/^Eleanor Ashby/);
+});
+
+if (Platform.OS === 'android') {
+  test('the hardware back button returns to the previous focus', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderAppWithFile(ELEANOR_FAMILY);
+    await tapNode('Thomas Ashby');
+
+    // Android calls the newest listener first.
+    await act(() => addListener.mock.lastCall?.[1]());
+
+    expect(await findFocusNode()).toHaveAccessibleName(/^Eleanor Ashby/);
+  });
+}
+
+test.each([
+  ['a long-press on a relative', () => longPressNode('Thomas Ashby'), 'Thomas Ashby'],
+  ['a tap on the focus node', () => tapNode('Eleanor Ashby'), 'Eleanor Ashby'],
+  ['the bottom bar', () => pressButton('Open details of Eleanor Ashby'), 'Eleanor Ashby'],
+  [
+    'a screen reader action',
+    () => performAccessibilityAction('Ruth Okafor', 'openDetails'),
+    'Ruth Okafor',
+  ],
+])('%s opens Person details', async (_trigger, openDetails, expectedName) => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+
+  await openDetails();
+
+  expect(await findDetailsHeading(expectedName)).toBeOnTheScreen();
+});
+
+test('a screen reader action re-centers, and the labels follow the new focus', async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+
+  await performAccessibilityAction('Thomas Ashby', 'activate');
+
+  expect(await findNode('Samuel Ashby')).toHaveAccessibleName('Samuel Ashby, father, 1848 to 1911');
+});
+
+test('a row of the list re-centers the tree', async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+  await selectMenuItem('More options', 'Show as a list');
+
+  await fireEvent.press(await screen.findByText('1848–1911 · grandfather'));
+
+  expect(await findFocusNode()).toHaveAccessibleName(/^Samuel Ashby/);
+});
+
+test('a search result becomes the focus', async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+  await pressButton('Find a person');
+
+  await fireEvent.press(await screen.findByText('Hélène Marchand'));
+
+  expect(await findFocusNode()).toHaveAccessibleName(/^Hélène Marchand/);
+});
+
+describe('with a home person', () => {
+  beforeEach(async () => {
+    await renderAppWithFile(ELEANOR_FAMILY);
+    await selectMenuItem('More options', 'Find me in this tree');
+    await fireEvent.press(await screen.findByText('Ruth Okafor'));
+    await tapNode('Thomas Ashby');
+  });
+
+  test('the menu jumps to the home person', async () => {
+    await selectMenuItem('More options', 'Center on me');
+
+    expect(await findFocusNode()).toHaveAccessibleName(/^Ruth Okafor/);
+  });
+
+  test('the relationship in the bottom bar opens its path', async () => {
+    await pressButton('Your grandfather');
+
+    expect(await screen.findByText(/^Thomas is Ruth’s grandfather/)).toBeOnTheScreen();
+  });
+});
+
+test('a family of 5,000 children mounts few nodes, also at the smallest scale', async () => {
+  const children = Array.from({ length: 5000 }, (_, index) => `child${index}`);
+  await renderAppWithFile({ families: [{ husband: 'father', children }] });
+
+  await pressButton('Fit to screen');
+
+  await waitFor(() => expect(screen.getByLabelText('Zoom out')).toBeDisabled());
+  expect(screen.getAllByLabelText(/, child$/).length).toBeLessThan(100);
+});

@@ -1,0 +1,47 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { pressButton } from './renderApp';
+
+/** Waits for the chart node of the person named `fullName`. */
+export function findNode(fullName: string) {
+  return screen.findByLabelText(new RegExp(`^${fullName}, `));
+}
+
+export function findFocusNode() {
+  return screen.findByLabelText(/, center of the tree/);
+}
+
+export async function tapNode(fullName: string) {
+  await fireGestureOnNode('chart-tap', fullName);
+}
+
+export async function longPressNode(fullName: string) {
+  await fireGestureOnNode('chart-long-press', fullName);
+}
+
+export async function selectMenuItem(buttonName: string | RegExp, itemName: string) {
+  await pressButton(buttonName);
+  await fireEvent.press(await screen.findByRole('menuitem', { name: itemName }));
+}
+
+/** Waits for any transition to end, and fires the gesture where the node is then drawn. */
+async function fireGestureOnNode(gestureTestId: string, fullName: string) {
+  const item = (await findNode(fullName)).parent;
+  const scene = item?.parent;
+  await waitFor(() => expect(getAnimatedStyle(scene).opacity).toBe(1));
+
+  const [{ translateX }, { translateY }, { scale }] = getAnimatedStyle(scene).transform;
+  const { marginLeft, marginTop, width, height } = StyleSheet.flatten(item?.props.style);
+  // Without a layout event, the chart's viewport has the size of the window.
+  const viewport = Dimensions.get('window');
+  const point = {
+    x: viewport.width / 2 + translateX + (marginLeft + width / 2) * scale,
+    y: viewport.height / 2 + translateY + (marginTop + height / 2) * scale,
+  };
+  const events = [State.BEGAN, State.ACTIVE].map((state) => ({ state, ...point }));
+  await act(() => fireGestureHandler(getByGestureTestId(gestureTestId), events));
+}
