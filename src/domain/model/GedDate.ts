@@ -39,12 +39,6 @@ export function hasGregorianMonths(calendar: Calendar): calendar is 'gregorian' 
   return calendar === 'gregorian' || calendar === 'julian';
 }
 
-/** Orders dates by `sortKey`, with undated values last. */
-export function compareDates(first: GedDate | null, second: GedDate | null): number {
-  if (hasYear(first) && hasYear(second)) return first.sortKey - second.sortKey;
-  return Number(hasYear(second)) - Number(hasYear(first));
-}
-
 const YEAR_KEY_UNIT = 10_000;
 const MONTH_KEY_UNIT = 100;
 

@@ -3,7 +3,7 @@ import { hasYear, type GedDate } from './GedDate';
 import { computeAgeAtDate, getLifeStart } from './lifeSpan';
 import type { GedEvent, Person } from './records';
 
-export interface LifeEvent {
+interface LifeEvent {
   readonly event: GedEvent;
   /** Null for an undated event and for the event from which ages are counted. */
   readonly age: Age | null;

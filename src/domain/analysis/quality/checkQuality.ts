@@ -14,6 +14,7 @@ import {
   checkMissingName,
   checkOldMother,
   checkYoungParent,
+  getPersonDates,
 } from './qualityRules';
 
 const PERSON_BATCH_SIZE = 100;
@@ -47,15 +48,17 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
   }
 
   function checkPerson(person: Person): void {
-    addIssue(checkDeathBeforeBirth(person));
-    addIssue(checkAgeAtDeath(person));
+    const dates = getPersonDates(person);
+    addIssue(checkDeathBeforeBirth(dates));
+    addIssue(checkAgeAtDeath(dates));
     addIssue(checkMissingName(person));
     for (const parent of getBirthParents(person)) {
-      addIssue(checkYoungParent(parent, person));
-      addIssue(checkOldMother(parent, person));
-      addIssue(checkBirthAfterParentDeath(parent, person));
+      const parentDates = getPersonDates(parent);
+      addIssue(checkYoungParent(parentDates, dates));
+      addIssue(checkOldMother(parentDates, dates));
+      addIssue(checkBirthAfterParentDeath(parentDates, dates));
     }
-    for (const family of person.familyAsSpouse) addIssue(checkEarlyMarriage(person, family));
+    for (const family of person.familyAsSpouse) addIssue(checkEarlyMarriage(dates, family));
   }
 
   yield* scaleProgress(forEachInBatches(tree.people, checkPerson, PERSON_BATCH_SIZE), 0, 0.8);
