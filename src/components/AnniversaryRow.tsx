@@ -6,7 +6,8 @@ import type { GedEvent, Person } from '@/domain/model/records';
 import { getEventPeople } from '@/domain/model/relatives';
 import { useHomeRelationship } from '@/hooks/useHomeRelationship';
 import { formatAnniversaryDetails, formatEventHeadline } from '@/i18n/format/formatAnniversary';
-import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { formatShortName } from '@/i18n/format/formatRelationship';
+import { joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING, CARD_RADIUS, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { Badge } from './Badge';
@@ -48,7 +49,7 @@ interface RelationshipLinkProps {
 function RelationshipLink({ person, hasName }: RelationshipLinkProps): ReactNode {
   const relationship = useHomeRelationship(person);
   if (!relationship) return null;
-  const name = hasName ? person.givenName || formatPersonName(person) : null;
+  const name = hasName ? formatShortName(person) : null;
   const label = joinDetails([name, relationship.label]);
   return (
     <Touchable aria-label={label} onPress={relationship.openPath} style={styles.link}>

@@ -14,7 +14,7 @@ import { AppText } from './AppText';
 import { CardSegment } from './Card';
 import { EventRow } from './EventRow';
 
-/** The highest opacity at which each event colour keeps a contrast of 4.5:1 on a card. */
+/** At this opacity, each event colour keeps a contrast of 4.5:1 on a card. */
 const CHIP_TINT_OPACITY = 0.1;
 
 interface EventListRowProps {

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { formatNumber } from '@/i18n/format/formatText';
-import { CARD_PADDING, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { CARD_PADDING, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 
@@ -28,6 +28,7 @@ interface BarChartProps {
 export function BarChart({ bars, color, labelWidth }: BarChartProps): ReactNode {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const isLabelAboveBar = fontScale > MAX_CONTROL_FONT_SCALE;
   const maxValue = getMaxValue(bars);
   const valueWidth = formatNumber(maxValue).length * DIGIT_WIDTH * fontScale;
 
@@ -35,7 +36,7 @@ export function BarChart({ bars, color, labelWidth }: BarChartProps): ReactNode 
     const percent = Math.max(MIN_BAR_PERCENT, (value / maxValue) * 100);
     const content = (
       <>
-        <View style={{ width: labelWidth }}>
+        <View style={{ width: isLabelAboveBar ? '100%' : labelWidth }}>
           <AppText color="onSurface" numberOfLines={2}>
             {label}
           </AppText>
@@ -85,8 +86,10 @@ const styles = StyleSheet.create({
   chart: { paddingHorizontal: 0, paddingVertical: 8 },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    alignContent: 'center',
+    columnGap: 8,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 4,
   },

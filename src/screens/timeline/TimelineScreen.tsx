@@ -10,6 +10,7 @@ import { TaskResult } from '@/components/TaskResult';
 import { buildTimeline } from '@/domain/analysis/timeline/buildTimeline';
 import { EVENT_CATEGORIES, type EventCategory } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useSearchTask } from '@/hooks/useSearchTask';
 
 import { TimelineList } from './TimelineList';
@@ -25,6 +26,7 @@ export function TimelineScreen(): ReactNode {
 
 function FilteredTimeline({ tree }: { readonly tree: FamilyTree }): ReactNode {
   const { t } = useTranslation('timeline');
+  const openTab = useOpenTab();
   const [categories, setCategories] = useState<readonly EventCategory[]>(EVENT_CATEGORIES);
   const task = useSearchTask(
     useCallback(() => buildTimeline(tree, categories), [tree, categories]),
@@ -39,7 +41,14 @@ function FilteredTimeline({ tree }: { readonly tree: FamilyTree }): ReactNode {
   }
 
   if (task.status === 'done' && !task.result.hasDatedEvents) {
-    return <EmptyState icon="time-outline" title={t('empty.title')} message={t('empty.message')} />;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{ label: t('empty.action'), onPress: () => openTab('People') }}
+      />
+    );
   }
   const noMatchState = (
     <EmptyState
