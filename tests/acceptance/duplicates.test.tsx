@@ -22,6 +22,8 @@ function dismissPair() {
   return pressButton('Not a duplicate: Jon Smyth and John Smith');
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('acceptance check 9: a pair appears, and disappears once marked "Not a duplicate"', async () => {
   await runDuplicateFinder();
   expect(await screen.findByText('Jon Smyth')).toBeVisible();
@@ -90,6 +92,31 @@ test('a result of more than 2,000 pairs states the total', async () => {
   );
 
   expect(await screen.findByText(/Showing the best 2,000 of 2,415 pairs/)).toBeVisible();
+});
+
+test('a slow scan lists its first pairs while it is still running', async () => {
+  const undatedPerson = { name: 'Ada /Cole/' };
+  await renderAppWithFile({
+    people: { jon: JON, john: JOHN, ada: undatedPerson, adaCopy: undatedPerson },
+  });
+  let elapsedMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 1000));
+
+  await openDuplicateFinder();
+
+  expect(
+    await screen.findByText('1 possible duplicate so far…', {}, { interval: 1 }),
+  ).toBeVisible();
+  expect(screen.getByText('Jon Smyth')).toBeVisible();
+});
+
+test('More shows the number of possible duplicates after a scan', async () => {
+  await runDuplicateFinder();
+  await screen.findByText('1 possible duplicate');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /Duplicate finder/ })).toHaveTextContent(/1/);
 });
 
 test('a file without similar people shows the empty state', async () => {

@@ -41,7 +41,7 @@ async function openDetailsOfEleanor() {
 }
 
 async function setHomePersonSwitch(isOn: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name: 'This is me' }), 'valueChange', isOn);
+  await fireEvent(await screen.findByLabelText('This is me'), 'valueChange', isOn);
 }
 
 test('Person details says how the person is related to the user and opens the path', async () => {

@@ -193,6 +193,12 @@ describe('sentence', () => {
     );
   });
 
+  test('omits a particle at the end of a given name', () => {
+    expect(
+      formatSentence(buildFamiliesAtDistances(1, 0), { second: { name: 'Orla Mae von /Cole/' } }),
+    ).toBe('Orla Mae is Tam’s parent.');
+  });
+
   test('chains possessives for a link by marriage', () => {
     const families = [{ husband: 'man', wife: 'second' }, ...buildLine('man', 'first', 2)];
 

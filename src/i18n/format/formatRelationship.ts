@@ -35,8 +35,8 @@ export function formatPossessedRelationship(
 export function formatRelationshipSentence(relationship: Relationship): string {
   const { first, second } = relationship;
   const values = {
-    first: formatShortName(first.person, second.person),
-    second: formatShortName(second.person, first.person),
+    first: formatDistinctName(first.person, second.person),
+    second: formatDistinctName(second.person, first.person),
     relationship: formatPossessedRelationship(relationship, Infinity),
   };
   const parent = first.line[1]?.person;
@@ -50,10 +50,14 @@ export function formatRelationshipSentence(relationship: Relationship): string {
   });
 }
 
-/** Returns the given name, unless it is missing or does not distinguish `person` from `other`. */
-function formatShortName(person: Person, other: Person): string {
-  const isDistinct = person.givenName !== '' && person.givenName !== other.givenName;
-  return isDistinct ? person.givenName : formatPersonName(person);
+/** Returns the given name up to a particle such as "von", or else the full name. */
+export function formatShortName(person: Person): string {
+  return person.givenName.split(/ \p{Ll}/u, 1)[0] || formatPersonName(person);
+}
+
+function formatDistinctName(person: Person, other: Person): string {
+  const shortName = formatShortName(person);
+  return shortName === formatShortName(other) ? formatPersonName(person) : shortName;
 }
 
 export function formatKinship(

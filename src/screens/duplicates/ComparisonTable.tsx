@@ -34,7 +34,7 @@ export function ComparisonTable({ pair }: ComparisonTableProps): ReactNode {
             onPress={() => openPerson(person)}
             style={[styles.cell, styles.name]}
           >
-            <AppText variant="rowTitle" numberOfLines={6}>
+            <AppText variant="rowTitle" numberOfLines={6} style={styles.nameText}>
               {formatPersonName(person)}
             </AppText>
           </Touchable>
@@ -79,13 +79,28 @@ function FactRow({
         )}
       </View>
       {[firstValue, secondValue].map((value, index) => (
+        <FactValue key={index} value={value || t('facts.missing')} isDifferent={isDifferent} />
+      ))}
+    </View>
+  );
+}
+
+interface FactValueProps {
+  readonly value: string;
+  readonly isDifferent: boolean;
+}
+
+function FactValue({ value, isDifferent }: FactValueProps): ReactNode {
+  return (
+    <View style={styles.cell}>
+      {value.split('\n').map((line, index) => (
         <AppText
           key={index}
           color={isDifferent ? 'primary' : undefined}
-          numberOfLines={8}
-          style={[styles.cell, styles.value]}
+          numberOfLines={4}
+          style={styles.value}
         >
-          {value || t('facts.missing')}
+          {line}
         </AppText>
       ))}
     </View>
@@ -93,15 +108,16 @@ function FactRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   factRow: { paddingBottom: 8 },
   label: { flexDirection: 'row', gap: 4 },
-  cell: { flex: 1 },
+  cell: { flex: 1, gap: 4 },
   name: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_TARGET_SIZE,
     paddingVertical: 8,
     borderRadius: 8,
   },
+  nameText: { fontSize: 15, lineHeight: 20 },
   value: { lineHeight: 18 },
 });

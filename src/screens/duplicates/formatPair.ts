@@ -6,11 +6,11 @@ import { formatDate } from '@/i18n/format/formatDate';
 import { formatPersonName, formatShortPlace } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
-const MAX_LISTED_NAME_COUNT = 3;
+const MAX_LISTED_NAME_COUNT = 2;
 
 export type PersonPair = Pick<DuplicatePair, 'first' | 'second'>;
 
-/** One fact of both people. A missing value is empty. */
+/** One fact of both people. A missing value is empty, and a list has one line per item. */
 export interface FactComparison {
   readonly label: string;
   readonly firstValue: string;

@@ -5,12 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Section } from '@/components/Section';
 import { Touchable } from '@/components/Touchable';
-import { MAX_BLOOD_RELATIONSHIP_COUNT } from '@/domain/analysis/relationship/findBloodRelationships';
-import {
-  isBloodRelationship,
-  isLineal,
-  type Relationship,
-} from '@/domain/analysis/relationship/Relationship';
+import { isLineal, type Relationship } from '@/domain/analysis/relationship/Relationship';
 import { formatRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { CARD_RADIUS, SCREEN_MARGIN } from '@/theme/metrics';
@@ -30,8 +25,6 @@ export function RelationshipChoices({
 }: RelationshipChoicesProps): ReactNode {
   const { t } = useTranslation('relationship');
   const palette = usePalette();
-  const isAtLimit =
-    relationships.filter(isBloodRelationship).length === MAX_BLOOD_RELATIONSHIP_COUNT;
 
   function formatOrigin(relationship: Relationship): string {
     if (relationship.first.spouse || relationship.second.spouse) return t('list.marriage');
@@ -67,9 +60,7 @@ export function RelationshipChoices({
   }
 
   return (
-    <Section
-      title={t(isAtLimit ? 'list.titleAtLimit' : 'list.title', { count: relationships.length })}
-    >
+    <Section title={t('list.title')}>
       <ScrollView
         horizontal
         role="radiogroup"

@@ -11,7 +11,7 @@ import type { PersonPair } from './PersonPairCard';
 
 export interface RelationshipSearch {
   readonly state: TaskState<RelationshipResult>;
-  /** The blood relationships, then the link by marriage or adoption. */
+  /** The blood relationships, then the link by marriage or adoption; empty for one person twice. */
   readonly relationships: readonly Relationship[];
   /** The relationship whose path is drawn; null while there is none. */
   readonly selectedRelationship: Relationship | null;
@@ -24,7 +24,7 @@ export function useRelationshipSearch({ first, second }: PersonPair): Relationsh
   );
   const [selection, selectRelationship] = useState<Relationship | null>(null);
   const relationships =
-    state.status === 'done'
+    state.status === 'done' && first !== second
       ? state.result.bloodRelationships.concat(state.result.nonBloodRelationship ?? [])
       : [];
   const selectedRelationship =

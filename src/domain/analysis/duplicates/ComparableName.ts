@@ -7,8 +7,10 @@ const MIN_NAME_SIMILARITY = 0.88;
 const MAX_NAME_LENGTH = 255;
 const SPACE_AND_PUNCTUATION = /[\s!-/:-@[-`{-~]+/g;
 
+/** Further occurrences of one character are too rare to tighten the bound. */
 const MASK_COUNT = 8;
-/** The number of set bits in each 11-bit value. */
+
+/** The number of set bits in each 11-bit value; three lookups cover a 32-bit mask. */
 const BIT_COUNTS = [0];
 for (let value = 1; value <= 0x7ff; value++)
   BIT_COUNTS.push((BIT_COUNTS[value >> 1] ?? 0) + (value & 1));

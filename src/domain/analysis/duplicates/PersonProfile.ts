@@ -1,10 +1,11 @@
+import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
+import { memoize } from './memoize';
 import { findEvent } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getChildren, getParents, getPrimaryChildLink, getSpouses } from '../../model/relatives';
+import { splitPlaceParts } from '../places/placeNames';
 import { isPlaceholderName } from '../text/isPlaceholderName';
-import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
-import { memoize } from './memoize';
 
 /** Bounds the cost of comparing two people who have thousands of children. */
 const MAX_COMPARED_RELATIVE_COUNT = 20;
@@ -47,8 +48,8 @@ export interface PersonProfile {
 
 /** Returns a function that builds profiles and caches them. */
 export function createProfileReader(): (person: Person) => PersonProfile {
-  const getPlaceKey = memoize((place: string) =>
-    normalizeName(place.match(/[^,\s][^,]*/)?.[0] ?? ''),
+  const getPlaceKey = memoize((place: string | null) =>
+    normalizeName(splitPlaceParts(place)[0] ?? ''),
   );
   const getNamePart = memoize((namePart: string) =>
     isPlaceholderName({ givenName: namePart, surname: '' }) ? null : createComparableName(namePart),
@@ -71,8 +72,8 @@ export function createProfileReader(): (person: Person) => PersonProfile {
       person,
       birthDate: getDateWithYear(birth),
       deathDate: getDateWithYear(death),
-      birthPlace: getPlaceKey(birth?.place ?? ''),
-      deathPlace: getPlaceKey(death?.place ?? ''),
+      birthPlace: getPlaceKey(birth?.place ?? null),
+      deathPlace: getPlaceKey(death?.place ?? null),
       eraYear:
         findFirstYear([person]) ??
         findFirstYear([...person.familyAsSpouse, ...spouses, ...parents, ...children]),

@@ -1,9 +1,9 @@
 import type { FamilySpec, PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 import type { Contradiction, Evidence } from './DuplicatePair';
 import { findDuplicates } from './findDuplicates';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 const RELATIVES: TreeSpec['people'] = {
   ada: { name: 'Ada /Cole/' },

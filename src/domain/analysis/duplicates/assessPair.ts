@@ -1,4 +1,3 @@
-import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import {
   compareEventDates,
   compareRelatives,
@@ -9,6 +8,7 @@ import {
 import type { Contradiction, DuplicatePair, Evidence } from './DuplicatePair';
 import type { GroupMatch } from './forEachGroupMatch';
 import type { PersonProfile } from './PersonProfile';
+import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 
 const EVIDENCE_POINTS: Readonly<Record<Evidence, number>> = {
   birthDate: 30,

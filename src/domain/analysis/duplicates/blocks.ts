@@ -1,10 +1,10 @@
+import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
+import { memoize } from './memoize';
 import { getBirthDate } from '../../model/events';
 import type { Person, Sex } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { isPlaceholderName } from '../text/isPlaceholderName';
-import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
-import { memoize } from './memoize';
 
 const GROUPING_BATCH_SIZE = 100;
 

@@ -1,6 +1,6 @@
-import { countYearsBetweenKeys, type DateWithYear } from '../../model/GedDate';
 import { matchNames, type ComparableName } from './ComparableName';
 import type { RelativeProfile } from './PersonProfile';
+import { countYearsBetweenKeys, type DateWithYear } from '../../model/GedDate';
 
 const MAX_CLOSE_YEAR_DIFFERENCE = 2;
 const MIN_DISTANT_YEAR_GAP = 5;

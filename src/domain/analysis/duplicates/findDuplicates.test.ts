@@ -4,14 +4,14 @@ import computeOracleSimilarity from 'talisman/metrics/jaro-winkler';
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { getBirthDate } from '../../model/events';
-import type { Person } from '../../model/records';
-import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { isPlaceholderName } from '../text/isPlaceholderName';
 import { normalizeName } from './ComparableName';
 import type { DuplicatePair } from './DuplicatePair';
 import { excludeDismissedPairs, findDuplicates, type ScanOptions } from './findDuplicates';
 import { getCachedDuplicates, loadDuplicates } from './loadDuplicates';
+import { getBirthDate } from '../../model/events';
+import type { Person } from '../../model/records';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { isPlaceholderName } from '../text/isPlaceholderName';
 
 const ADA = { name: 'Ada /Cole/' };
 

@@ -1,11 +1,11 @@
-import type { FamilyTree } from '../../model/FamilyTree';
-import type { ChunkedTask } from '../../task/ChunkedTask';
 import { assessPair } from './assessPair';
 import { createPairRanking } from './createPairRanking';
 import type { DuplicatePair, DuplicateResult } from './DuplicatePair';
 import { forEachGroupMatch, type GroupMatch } from './forEachGroupMatch';
 import { countPairs, forEachRankedPair } from './groupMatchPairs';
 import { createProfileReader } from './PersonProfile';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { ChunkedTask } from '../../task/ChunkedTask';
 
 export const MAX_LISTED_PAIR_COUNT = 2000;
 

@@ -1,7 +1,7 @@
-import type { Person, Sex } from '../../model/records';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { buildBlock, partitionBySurnameInitial, type Block, type PersonGroup } from './blocks';
 import { matchNames } from './ComparableName';
+import type { Person, Sex } from '../../model/records';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 const MAX_BIRTH_YEAR_DIFFERENCE = 2;
 const COMPARISON_BATCH_SIZE = 400;
@@ -41,6 +41,7 @@ function scanDatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<voi
   return scanGroups(block, block.groupsByYear, block.groupsByYear.length, visitMatch);
 }
 
+/** All these groups have `birthYear` 0, so each window extends to the end of the block. */
 function scanUndatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<void> {
   const { undatedGroups, datedGroups } = block;
   return scanGroups(block, undatedGroups.concat(datedGroups), undatedGroups.length, visitMatch);

@@ -1,7 +1,7 @@
-import type { FamilyTree } from '../../model/FamilyTree';
-import type { ChunkedTask } from '../../task/ChunkedTask';
 import type { DuplicateResult } from './DuplicatePair';
 import { findDuplicates, MAX_LISTED_PAIR_COUNT, type ScanOptions } from './findDuplicates';
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { ChunkedTask } from '../../task/ChunkedTask';
 
 /** Further pairs that move into the list as the user dismisses others. */
 const RESERVE_PAIR_COUNT = 500;

@@ -1,11 +1,11 @@
-import type { Person } from '../../model/records';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { collectAncestry } from './collectAncestry';
 import { buildRelationship, findPathPairs, type PathPair } from './pathPairs';
 import type { Relationship } from './Relationship';
+import type { Person } from '../../model/records';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 export const MAX_GENERATION_COUNT = 20;
-export const MAX_BLOOD_RELATIONSHIP_COUNT = 6;
+const MAX_BLOOD_RELATIONSHIP_COUNT = 6;
 
 export interface BloodSearchResult {
   /** Direct lines first, then by the sum of the two distances. */

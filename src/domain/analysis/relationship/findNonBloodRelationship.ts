@@ -1,6 +1,3 @@
-import type { Person } from '../../model/records';
-import { getBirthParents, getParentLinks, getParents, getSpouses } from '../../model/relatives';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { collectAncestry, type Ancestry } from './collectAncestry';
 import { buildRelationship, findPathPairs } from './pathPairs';
 import {
@@ -10,6 +7,9 @@ import {
   type Relationship,
   type RelationshipSide,
 } from './Relationship';
+import type { Person } from '../../model/records';
+import { getBirthParents, getParentLinks, getParents, getSpouses } from '../../model/relatives';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 /**
  * Returns the shortest link by marriage or adoption: a path over parent links of any type, with

@@ -1,5 +1,3 @@
-import type { Person } from '../../model/records';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import {
   findBloodRelationships,
   MAX_GENERATION_COUNT,
@@ -7,6 +5,8 @@ import {
 } from './findBloodRelationships';
 import { findNonBloodRelationship } from './findNonBloodRelationship';
 import { countLinks, reverseRelationship, type Relationship } from './Relationship';
+import type { Person } from '../../model/records';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 /** In an intermarried family every relative is also the spouse of some remote cousin. */
 const MAX_NON_BLOOD_DISTANCE_FOR_BLOOD_RELATIVES = 5;

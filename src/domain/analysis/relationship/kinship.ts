@@ -1,8 +1,8 @@
+import { combinePedigrees, type Relationship } from './Relationship';
 import { findEvent, getBirthDate, getDeathDate } from '../../model/events';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { Pedigree, Person, Sex } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
-import { combinePedigrees, type Relationship } from './Relationship';
 
 export type KinshipTerm =
   | 'self'

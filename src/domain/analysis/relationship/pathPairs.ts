@@ -1,8 +1,8 @@
+import type { AncestorPath, Ancestry } from './collectAncestry';
+import type { LineMember, Relationship, RelationshipSide } from './Relationship';
 import type { ChildLink, Person } from '../../model/records';
 import { getParentLinks } from '../../model/relatives';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
-import type { AncestorPath, Ancestry } from './collectAncestry';
-import type { LineMember, Relationship, RelationshipSide } from './Relationship';
 
 const COUPLE_SIZE = 2;
 

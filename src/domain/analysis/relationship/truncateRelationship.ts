@@ -1,5 +1,5 @@
-import type { Person } from '../../model/records';
 import type { Relationship, RelationshipSide } from './Relationship';
+import type { Person } from '../../model/records';
 
 /** Returns the part of `relationship` from its first person to `person`, who is on its path. */
 export function truncateRelationship(relationship: Relationship, person: Person): Relationship {

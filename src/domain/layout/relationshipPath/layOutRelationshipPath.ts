@@ -8,9 +8,9 @@ import type { Person } from '../../model/records';
 import { getCenter, getSize, translateBounds, type Bounds, type Point } from '../geometry';
 import type { PathLink, PathNode, RelationshipPath } from './RelationshipPath';
 
-export const PATH_NODE_HEIGHT = 72;
+export const PATH_NODE_HEIGHT = 76;
 const COLUMN_GAP = 28;
-const ROW_GAP = 32;
+const ROW_GAP = 28;
 /** Leaves room for the link that forks below the common ancestors. */
 const FORK_ROW_GAP = 48;
 
@@ -44,6 +44,7 @@ export function layOutRelationshipPath(
     const cell = (first.spouse && rightCell) ?? (second.spouse && leftCell) ?? middleCell;
     const origin = getBottomCenter(cell);
     const spouseColumn = cell === rightCell ? leftCell : rightCell;
+    // Two spouses of one person cannot both stand beside them.
     const secondSpouseColumn = first.spouse === second.spouse ? null : spouseColumn;
     return joinParts(relationship, width, [
       layOutSide(first, { cell, origin, topGap: ROW_GAP, spouseColumn }),

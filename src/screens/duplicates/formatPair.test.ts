@@ -1,0 +1,43 @@
+import type { DuplicatePair, Evidence } from '@/domain/analysis/duplicates/DuplicatePair';
+import { buildTree, getPerson } from '@tests/builders/buildTree';
+
+import { formatFactComparisons, formatRankReason } from './formatPair';
+
+const tree = buildTree({
+  people: {
+    jon: { birthDate: 'ABT 1880', birthPlace: 'Ludlow, England' },
+    john: { birthDate: '1881' },
+  },
+  families: [{ husband: 'john', children: ['Ada', 'Hugh', 'Orla', 'Tam'] }],
+});
+const pair: DuplicatePair = {
+  first: getPerson(tree, 'jon'),
+  second: getPerson(tree, 'john'),
+  nameSimilarity: 0.9,
+  score: 90,
+  evidence: [],
+  contradiction: null,
+};
+
+test.each<[Evidence[], string]>([
+  [[], 'Name only'],
+  [['closeBirthYear'], 'Born within 2 years'],
+  [['birthPlace', 'closeBirthYear'], 'Same birthplace'],
+  [['spouse', 'deathYear', 'child'], 'Same spouse and death year'],
+])('describes the evidence %j as "%s"', (evidence, expectedReason) => {
+  expect(formatRankReason({ ...pair, evidence })).toBe(expectedReason);
+});
+
+test('names the contradiction in place of the evidence', () => {
+  expect(formatRankReason({ ...pair, evidence: ['child'], contradiction: 'spouses' })).toBe(
+    'Married to each other',
+  );
+});
+
+test('compares only the facts that at least one person has', () => {
+  expect(formatFactComparisons(pair)).toEqual([
+    { label: 'Born', firstValue: 'c. 1880', secondValue: '1881' },
+    { label: 'Place', firstValue: 'Ludlow', secondValue: '' },
+    { label: 'Children', firstValue: '', secondValue: 'Ada Test\nHugh Test\n+2 more' },
+  ]);
+});
