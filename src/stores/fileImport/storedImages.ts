@@ -2,7 +2,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import {
-  createImageCatalog,
+  buildImageCatalog,
   getImageExtension,
   type ImageCatalog,
 } from '@/domain/analysis/photos/imageCatalog';
@@ -58,9 +58,9 @@ export async function loadImageCatalog(
       entryPath,
       uri: await files.getFileUri(getImagePath(fileHash, fileName)),
     }));
-    return createImageCatalog(await Promise.all(images));
+    return await runChunkedTask(buildImageCatalog(await Promise.all(images)));
   } catch {
-    return createImageCatalog([]);
+    return new Map();
   }
 }
 

@@ -1,9 +1,10 @@
-import { createImageCatalog, findImageUri, getFileName } from './imageCatalog';
+import { buildImageCatalog, findImageUri, getFileName } from './imageCatalog';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 /** Returns the path of the entry that `filePath` matches. */
 function findEntryPath(entryPaths: string[], filePath: string) {
   const images = entryPaths.map((entryPath) => ({ entryPath, uri: entryPath }));
-  return findImageUri(createImageCatalog(images), filePath);
+  return findImageUri(runTaskToCompletion(buildImageCatalog(images)), filePath);
 }
 
 test.each([

@@ -1,25 +1,30 @@
-/** An image that was extracted from an archive. */
-export interface ArchiveImage {
+import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
+
+interface ArchiveImage {
   readonly entryPath: string;
   readonly uri: string;
 }
 
-interface CatalogImage {
-  /** The normalised segments of the entry's path, starting with the file name. */
-  readonly segments: readonly string[];
-  readonly uri: string;
+interface SuffixMatches {
+  /** The images whose entry path ends with the suffix. */
+  readonly uris: string[];
+  /** Those of them whose entry path is the suffix. */
+  readonly exactUris: string[];
 }
 
-/** The images of an archive by normalised file name. It is empty for a plain GEDCOM file. */
-export type ImageCatalog = ReadonlyMap<string, readonly CatalogImage[]>;
+/** The images of an archive, by each suffix of their paths. It is empty for a plain file. */
+export type ImageCatalog = ReadonlyMap<string, SuffixMatches>;
 
 // SVG is left out because it can refer to remote resources.
 const IMAGE_EXTENSION = /\.(jpe?g|jfif|png|gif|webp|bmp|tiff?|hei[cf]|avif)$/i;
 const REMOTE_PATH = /^(?!file:)[a-z][a-z0-9+.-]+:\/\//i;
-/** Starts with a separator, a drive letter or a scheme. */
+/** Starts with a separator, a home directory, a drive letter or a scheme. */
 const ABSOLUTE_PATH = /^([\\/~]|[a-z]+:)/i;
 const PATH_SEPARATOR = /[\\/:]/;
 const PERCENT_ENCODED_BYTES = /(%[0-9a-f]{2})+/gi;
+const IGNORED_SEGMENTS = ['', '.', '..'];
+const MAX_SUFFIX_SEGMENT_COUNT = 8;
+const IMAGE_BATCH_SIZE = 100;
 
 /** Returns the lower-case extension with its dot, or null when `path` does not name an image. */
 export function getImageExtension(path: string): string | null {
@@ -34,52 +39,54 @@ export function getFileName(filePath: string): string {
   return decodePercentEncoding(filePath.split(PATH_SEPARATOR).pop() ?? '');
 }
 
-export function createImageCatalog(images: readonly ArchiveImage[]): ImageCatalog {
-  const catalog = new Map<string, CatalogImage[]>();
-  for (const { entryPath, uri } of images) {
-    const segments = splitPath(entryPath);
-    const [fileName = ''] = segments;
-    const namesakes = catalog.get(fileName) ?? [];
-    namesakes.push({ segments, uri });
-    catalog.set(fileName, namesakes);
+export function* buildImageCatalog(images: readonly ArchiveImage[]): ChunkedTask<ImageCatalog> {
+  const catalog = new Map<string, SuffixMatches>();
+
+  function addImage({ entryPath, uri }: ArchiveImage): void {
+    listPathSuffixes(entryPath).forEach((suffix, index) => {
+      const matches = catalog.get(suffix) ?? { uris: [], exactUris: [] };
+      matches.uris.push(uri);
+      if (index === 0) matches.exactUris.push(uri);
+      catalog.set(suffix, matches);
+    });
   }
+
+  yield* forEachInBatches(images, addImage, IMAGE_BATCH_SIZE);
   return catalog;
 }
 
 /** Returns the URI of the image that the FILE value `filePath` names, or null without one. */
 export function findImageUri(catalog: ImageCatalog, filePath: string): string | null {
   if (isRemotePath(filePath)) return null;
-  return matchPath(catalog, filePath) ?? matchPath(catalog, decodePercentEncoding(filePath));
-}
-
-function matchPath(catalog: ImageCatalog, filePath: string): string | null {
-  const segments = splitPath(filePath);
-  const matches = (catalog.get(segments[0] ?? '') ?? []).map((image) => {
-    const sharedCount = countSharedSegments(segments, image.segments);
-    const isExact = sharedCount === Math.max(segments.length, image.segments.length);
-    const isSuffix = sharedCount === Math.min(segments.length, image.segments.length);
-    return { uri: image.uri, isSuffix, score: isExact ? sharedCount + 1 : sharedCount };
-  });
-  // The directories of an absolute path are those of another computer, so they may differ.
-  const [best, runnerUp] = matches
-    .filter(({ isSuffix }) => isSuffix || ABSOLUTE_PATH.test(filePath))
-    .sort((first, second) => second.score - first.score);
+  const literalUris = listMatchingUris(catalog, filePath);
+  const uris =
+    literalUris.length > 0
+      ? literalUris
+      : listMatchingUris(catalog, decodePercentEncoding(filePath));
   // An ambiguous match could show the wrong person.
-  return best && best.score !== runnerUp?.score ? best.uri : null;
+  return uris.length > 1 ? null : (uris[0] ?? null);
 }
 
-function countSharedSegments(first: readonly string[], second: readonly string[]): number {
-  const differingIndex = first.findIndex((segment, index) => segment !== second[index]);
-  return differingIndex === -1 ? first.length : differingIndex;
+function listMatchingUris(catalog: ImageCatalog, filePath: string): readonly string[] {
+  for (const [index, suffix] of listPathSuffixes(filePath).entries()) {
+    const matches = catalog.get(suffix);
+    if (!matches) continue;
+    if (matches.exactUris.length > 0) return matches.exactUris;
+    // The directories of an absolute path are those of another computer, so they may differ.
+    return index === 0 || ABSOLUTE_PATH.test(filePath) ? matches.uris : [];
+  }
+  return [];
 }
 
-function splitPath(path: string): string[] {
-  return path
+/** Returns `["media/ada.jpg", "ada.jpg"]` for `Media\Ada.jpg`. */
+function listPathSuffixes(path: string): string[] {
+  const segments = path
     .normalize()
     .toLowerCase()
     .split(PATH_SEPARATOR)
-    .filter((segment) => !['', '.', '..'].includes(segment))
-    .reverse();
+    .filter((segment) => !IGNORED_SEGMENTS.includes(segment))
+    .slice(-MAX_SUFFIX_SEGMENT_COUNT);
+  return segments.map((_segment, index) => segments.slice(index).join('/'));
 }
 
 function decodePercentEncoding(path: string): string {

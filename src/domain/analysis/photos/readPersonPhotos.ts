@@ -1,9 +1,9 @@
+import { readCrop, type Crop } from './crop';
+import { findImageUri, getImageExtension, type ImageCatalog } from './imageCatalog';
 import { readRecord, readRecordByXref } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { findChild, findChildren, getChildValue, type GedNode } from '../../model/GedNode';
 import type { Person } from '../../model/records';
-import { readCrop, type Crop } from './crop';
-import { findImageUri, getImageExtension, type ImageCatalog } from './imageCatalog';
 
 /** GEDCOM has no tag for the primary photo; these are the extensions that programs write. */
 const PRIMARY_FLAG_TAGS = ['_PRIM', '_PRIMARY', '_PREF'];
