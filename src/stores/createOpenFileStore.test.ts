@@ -81,6 +81,16 @@ describe('launch', () => {
     expect(app.getState().importFailure).toBeNull();
   });
 
+  test('keeps showing a refusal although the copy of the last file is missing', async () => {
+    const { services } = await launchWithFile();
+    services.storedFiles.clear();
+    services.setLaunchFile('Milk, eggs, flour');
+
+    const app = await launchStores(services);
+
+    expect(app.getState().importFailure?.reason).toBe('notGedcom');
+  });
+
   test('makes a row available again after a temporary read failure', async () => {
     const { services } = await launchWithFile();
     const restoreReading = injectFailure(services.files, 'readFile');

@@ -44,9 +44,8 @@ export function createImportRunner(
       setState({ activeImport: { ...request, progress } });
     }
 
-    // While `lastFileId` is null, a crash cannot make the next launch open the same file again.
-    // The write also lets the progress screen render before the first blocking native call.
-    const isCrashGuardSaved = await settings.getState().updateSettings({ lastFileId: null });
+    // This write also lets the progress screen render before the first blocking native call.
+    const isCrashGuardSaved = await saveLastFileId();
     if (!signal.aborted && !isCrashGuardSaved && request.mode === 'background') cancelImport();
     if (signal.aborted) return false;
 
@@ -81,13 +80,12 @@ export function createImportRunner(
     const reason = getFailureReason(error);
     // The row on Home already reports an unavailable copy.
     const isSilent = mode === 'background' && reason === 'copyUnavailable';
-    setState({ activeImport: null, importFailure: isSilent ? null : { fileName, reason } });
-    await Promise.all([
-      saveLastFileId(),
-      fileHash !== null &&
-        reason === 'copyUnavailable' &&
-        recentFiles.setAvailability(fileHash, false),
-    ]);
+    const importFailure = isSilent ? getState().importFailure : { fileName, reason };
+    setState({ activeImport: null, importFailure });
+    if (fileHash !== null && reason === 'copyUnavailable') {
+      await recentFiles.setAvailability(fileHash, false);
+    }
+    await saveLastFileId();
   }
 
   function startSearchIndex({ tree }: LoadedFile): void {
@@ -97,8 +95,10 @@ export function createImportRunner(
     runChunkedTask(searchIndex.load(tree), indexController).catch(() => undefined);
   }
 
+  /** Saves null during an import, so that a crash cannot make the next launch repeat it. */
   function saveLastFileId(): Promise<boolean> {
-    const lastFileId = getState().openFile?.fileHash ?? null;
+    const { activeImport, openFile } = getState();
+    const lastFileId = openFile && !activeImport ? openFile.fileHash : null;
     return settings.getState().updateSettings({ lastFileId });
   }
 
