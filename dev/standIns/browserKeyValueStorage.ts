@@ -1,6 +1,5 @@
-import { createStore, del, getMany, keys as getKeys, set } from 'idb-keyval';
-
 import type { KeyValueStorage } from '@/services/Services';
+import { createStore, del, getMany, keys as getKeys, set } from 'idb-keyval';
 
 // IndexedDB, because localStorage holds less than the app's storage on a phone.
 const valueStore = createStore('goldbough-values', 'values');

@@ -1,6 +1,5 @@
-import { toHex } from '@exodus/bytes/hex.js';
-
 import type { Services } from '@/services/Services';
+import { toHex } from '@exodus/bytes/hex.js';
 
 import { browserFileService } from './browserFileService';
 import { browserIncomingFileService } from './browserIncomingFileService';

@@ -1,22 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePersonPhotos } from '@/hooks/usePersonPhotos';
-import { CARD_PADDING } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
 import { MenuRow } from '../MenuRow';
 import { Section } from '../Section';
-import { PhotoTile } from './PhotoTile';
+import { PhotoStrip } from './PhotoStrip';
 import { PhotoViewer } from './PhotoViewer';
-
-const TILE_SIZE = 88;
-const MAX_TILE_COUNT = 8;
 
 interface PersonPhotosSectionProps {
   readonly person: Person;
@@ -47,21 +42,7 @@ export function PersonPhotosSection({ person }: PersonPhotosSectionProps): React
         </RowGroup>
       ) : (
         <RowGroup>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.tiles}
-          >
-            {photos.slice(0, MAX_TILE_COUNT).map((photo, index) => (
-              <PhotoTile
-                key={index}
-                photo={photo}
-                index={index}
-                size={TILE_SIZE}
-                onPress={() => setViewedIndex(index)}
-              />
-            ))}
-          </ScrollView>
+          <PhotoStrip photos={photos} onSelect={setViewedIndex} />
           <ListRow
             title={t('openGallery')}
             trailing={
@@ -81,7 +62,3 @@ export function PersonPhotosSection({ person }: PersonPhotosSectionProps): React
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { gap: 8, padding: CARD_PADDING },
-});

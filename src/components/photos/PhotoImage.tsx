@@ -6,6 +6,9 @@ import { computeCropLayout, type ImageFit } from '@/domain/analysis/photos/crop'
 import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
 import type { Size } from '@/domain/layout/geometry';
 
+/** A face is usually near the top of a portrait, so covering trims more from the bottom. */
+const COVER_POSITION = { top: '15%', left: '50%' };
+
 interface PhotoImageProps {
   readonly photo: Photo;
   readonly size: Size;
@@ -52,6 +55,7 @@ function CroppedImage({
           source={{ uri }}
           alt=""
           contentFit={fit}
+          contentPosition={fit === 'cover' ? COVER_POSITION : 'center'}
           allowDownscaling={!isZoomable}
           // A disk cache would keep copies of the photos after their file is deleted.
           cachePolicy="memory"

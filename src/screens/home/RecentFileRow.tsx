@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
-import { ProgressBar } from '@/components/ProgressBar';
 import { joinDetails } from '@/i18n/format/formatText';
 import type { RecentFile } from '@/storage/schemas';
 import { useOpenFileStore, useServices } from '@/stores/StoresContext';
-import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { formatOpenedAt } from './formatOpenedAt';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useRecentFileActions } from './useRecentFileActions';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 interface RecentFileRowProps {
   readonly file: RecentFile;
@@ -25,14 +24,11 @@ export function RecentFileRow({ file }: RecentFileRowProps): ReactNode {
   const currentDate = useServices().clock.getCurrentDate();
   const { openRecentFile, removeRecentFile } = useRecentFileActions(file);
   const isOpen = useOpenFileStore((state) => state.openFile?.fileHash === file.contentHash);
-  const progress = useOpenFileStore(({ activeImport }) =>
-    activeImport?.fileHash === file.contentHash ? activeImport.progress : null,
-  );
   const isUnavailable = file.lastError !== null;
   const details = joinDetails([
     t('common:personCount', { count: file.personCount }),
     t('recents.version', { version: file.version }),
-    formatOpenedAt(new Date(file.openedAt), currentDate),
+    formatOpenedAt(new Date(file.openedAt), currentDate).replaceAll(' ', NO_BREAK_SPACE),
   ]);
   return (
     <SwipeToRemove onRemove={removeRecentFile}>
@@ -50,14 +46,6 @@ export function RecentFileRow({ file }: RecentFileRowProps): ReactNode {
           onAccessibilityAction={removeRecentFile}
         />
       </RowGroup>
-      {progress !== null && (
-        <View style={styles.progress}>
-          <ProgressBar
-            progress={progress}
-            label={t('common:openingFile', { fileName: file.fileName })}
-          />
-        </View>
-      )}
     </SwipeToRemove>
   );
 }
@@ -65,7 +53,3 @@ export function RecentFileRow({ file }: RecentFileRowProps): ReactNode {
 function getFileIcon(isOpen: boolean): 'document-text' | 'document-text-outline' {
   return isOpen ? 'document-text' : 'document-text-outline';
 }
-
-const styles = StyleSheet.create({
-  progress: { position: 'absolute', left: CARD_PADDING, right: CARD_PADDING, bottom: 4 },
-});

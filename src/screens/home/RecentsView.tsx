@@ -1,22 +1,19 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EncodingNotice } from '@/components/EncodingNotice';
-import { HomePersonSuggestion } from '@/components/HomePersonSuggestion';
-import { IconButton } from '@/components/IconButton';
 import { AppButton } from '@/components/AppButton';
+import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { OpenFileButton } from '@/components/OpenFileButton';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { TabScreen } from '@/components/TabScreen';
-import { TodayInHistoryCard } from '@/components/TodayInHistoryCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { RecentFile } from '@/storage/schemas';
-import { useOpenFileStore } from '@/stores/StoresContext';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
+import { OpenFileSections } from './OpenFileSections';
 import { RecentFileRow } from './RecentFileRow';
 import { useOpenSample } from './useOpenSample';
 
@@ -27,7 +24,6 @@ interface RecentsViewProps {
 export function RecentsView({ recentFiles }: RecentsViewProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useAppNavigation();
-  const openFile = useOpenFileStore((state) => state.openFile);
   const openSample = useOpenSample();
   const isSampleListed = recentFiles.some((file) => file.fileName === t('sampleFileName'));
   const helpButton = (
@@ -40,13 +36,7 @@ export function RecentsView({ recentFiles }: RecentsViewProps): ReactNode {
   return (
     <TabScreen title={t('common:appName')} leading={<Logo size={32} />} actions={helpButton}>
       <ScreenScrollView>
-        {openFile && (
-          <Fragment key={openFile.openId}>
-            <EncodingNotice />
-            <TodayInHistoryCard tree={openFile.tree} />
-            <HomePersonSuggestion tree={openFile.tree} />
-          </Fragment>
-        )}
+        <OpenFileSections />
         <Section title={t('recents.title')}>
           {recentFiles.map((file) => (
             <RecentFileRow key={file.id} file={file} />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -19,7 +20,7 @@ interface SwipeToRemoveProps {
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
   return (
     <Swipeable
-      renderRightActions={() => <RemoveIndicator />}
+      renderRightActions={(_progress, translation) => <RemoveIndicator translation={translation} />}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
       onSwipeableOpen={onRemove}
@@ -30,16 +31,24 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
   );
 }
 
-function RemoveIndicator(): ReactNode {
+interface RemoveIndicatorProps {
+  readonly translation: SharedValue<number>;
+}
+
+/** Fades in behind the row, and is opaque from the distance at which a release removes it. */
+function RemoveIndicator({ translation }: RemoveIndicatorProps): ReactNode {
   const { t } = useTranslation('home');
   const backgroundColor = usePalette().error;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(Math.abs(translation.get()) / REMOVE_THRESHOLD, 1),
+  }));
   return (
-    <View style={[styles.indicator, { backgroundColor }]} aria-hidden>
+    <Animated.View style={[styles.indicator, { backgroundColor }, fadeStyle]} aria-hidden>
       <Icon name="trash-outline" color="background" />
       <AppText variant="label" color="background">
         {t('recents.remove')}
       </AppText>
-    </View>
+    </Animated.View>
   );
 }
 
