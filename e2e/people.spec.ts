@@ -64,3 +64,14 @@ test('the header of a section stays in view while its surnames scroll', async ({
   await expect(getButton(page, 'A001')).not.toBeInViewport();
   await expect(page.getByRole('heading', { name: 'A', exact: true }).last()).toBeInViewport();
 });
+
+test('the index keeps its scroll position while a surname is open', async ({ page }) => {
+  await openSurnameIndex(page);
+  await page.getByRole('slider').getByText('C').tap();
+  await tapButton(page, 'C000');
+  await expect(getButton(page, 'Tam C000')).toBeVisible();
+
+  await tapButton(page, 'Back');
+
+  await expect(getButton(page, 'C001')).toBeInViewport();
+});

@@ -7,7 +7,7 @@ import {
 } from '../../model/relatives';
 
 /** `birth` is a full sibling; the other pedigree types join two children of one family. */
-export type SiblingKind = Pedigree | 'half';
+type SiblingKind = Pedigree | 'half';
 
 /**
  * Returns the other children of the families of `person`, then the birth children that a birth

@@ -14,7 +14,7 @@ export interface FileNote {
   readonly text: string;
 }
 
-export interface PersonRecords {
+interface PersonRecords {
   /** The person's notes, then those of their families. */
   readonly notes: readonly FileNote[];
   readonly citationCounts: ReadonlyMap<GedEvent, number>;

@@ -12,7 +12,7 @@ import { nameOrderIndex } from '../surnames/surnameIndex';
 /** One or more events that have the same type. */
 export type EventsOfType = [GedEvent, ...GedEvent[]];
 
-export interface PlaceEvents {
+interface PlaceEvents {
   /** In date order, with the undated events last. */
   readonly events: readonly GedEvent[];
   /** The same events by type. */

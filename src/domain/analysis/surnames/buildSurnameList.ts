@@ -5,7 +5,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
-export interface SurnameHeader {
+interface SurnameHeader {
   readonly kind: 'header';
   readonly initial: string;
   /** Index in `SurnameList.rows`. */

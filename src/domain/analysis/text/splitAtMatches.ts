@@ -1,6 +1,6 @@
 import { foldText } from './foldText';
 
-export interface TextSegment {
+interface TextSegment {
   readonly text: string;
   readonly isMatch: boolean;
 }
