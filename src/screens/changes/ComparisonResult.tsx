@@ -10,8 +10,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { PersonRow } from '@/components/PersonRow';
+import type { RemovedPerson } from '@/domain/analysis/changes/Change';
 import type { VersionComparison } from '@/domain/analysis/changes/compareVersions';
-import type { RecordIdentity } from '@/domain/analysis/matching/readIdentities';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpanFromDates } from '@/i18n/format/formatLifeSpan';
 import { formatPersonCaption } from '@/i18n/format/formatPersonCaption';
@@ -33,7 +33,7 @@ export function ComparisonResult({ comparison, fileName }: ComparisonResultProps
   const [category, setCategory] = useState(
     CHANGE_CATEGORIES.find((name) => comparison[name].length > 0),
   );
-  const [removedPerson, setRemovedPerson] = useState<RecordIdentity | null>(null);
+  const [removedPerson, setRemovedPerson] = useState<RemovedPerson | null>(null);
   const { changed, added, removed } = comparison;
 
   if (!category) {

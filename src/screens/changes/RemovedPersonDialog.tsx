@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { AppDialog } from '@/components/AppDialog';
 import { AppText } from '@/components/AppText';
-import type { RecordIdentity } from '@/domain/analysis/matching/readIdentities';
+import type { RemovedPerson } from '@/domain/analysis/changes/Change';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 interface RemovedPersonDialogProps {
-  readonly person: RecordIdentity;
+  readonly person: RemovedPerson;
   /** The name of the previous file. */
   readonly fileName: string;
   readonly onDismiss: () => void;
@@ -26,9 +26,9 @@ export function RemovedPersonDialog({
   const facts = [
     { label: t('removedPerson.born'), value: formatDate(person.birthDate) },
     { label: t('removedPerson.died'), value: formatDate(person.deathDate) },
-    { label: t('removedPerson.parents'), value: formatNames(person.parents) },
-    { label: t('removedPerson.spouses'), value: formatNames(person.spouses) },
-    { label: t('removedPerson.children'), value: formatNames(person.children) },
+    { label: t('removedPerson.parents'), value: formatNames(person.relativeNames.parents) },
+    { label: t('removedPerson.spouses'), value: formatNames(person.relativeNames.spouses) },
+    { label: t('removedPerson.children'), value: formatNames(person.relativeNames.children) },
   ].filter(({ value }) => value !== '');
   return (
     <AppDialog
@@ -48,6 +48,6 @@ export function RemovedPersonDialog({
   );
 }
 
-function formatNames(people: readonly RecordIdentity[]): string {
-  return people.map(formatPersonName).join(', ');
+function formatNames(fullNames: readonly string[]): string {
+  return fullNames.map((fullName) => formatPersonName({ fullName })).join(', ');
 }

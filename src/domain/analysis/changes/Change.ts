@@ -1,3 +1,4 @@
+import type { GedDate } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
 
 export type EventFacts = Pick<GedEvent, 'type' | 'typeDescription' | 'date' | 'place'>;
@@ -20,4 +21,11 @@ export type Change =
 export interface ChangedPerson {
   readonly person: Person;
   readonly changes: readonly Change[];
+}
+
+/** A person whom only the previous file has. */
+export interface RemovedPerson extends Pick<Person, 'fullName' | 'givenName' | 'surname' | 'sex'> {
+  readonly birthDate: GedDate | null;
+  readonly deathDate: GedDate | null;
+  readonly relativeNames: Readonly<Record<RelativeRole, readonly string[]>>;
 }

@@ -43,6 +43,6 @@ function getEventKey({ type, date, place }: EventFacts): string {
 }
 
 /** Returns a key that is equal for all notations of one date, such as "ABT 1900" and "about 1900". */
-export function getDateKey(date: GedDate | null): string {
+function getDateKey(date: GedDate | null): string {
   return hasYear(date) ? `${date.earliestKey}:${date.latestKey}` : (date?.raw ?? '');
 }

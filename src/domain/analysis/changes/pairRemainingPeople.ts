@@ -1,5 +1,3 @@
-import { getDateKey } from './compareEvents';
-import { hasYear } from '../../model/GedDate';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { findUniquePairs, indexByKeys, type PairingRule } from '../matching/findUniquePairs';
 import { hasConflictingSex, hasContradiction, listEvidenceKeys } from '../matching/Identity';
@@ -20,6 +18,7 @@ const hasCompatibleSex = (first: RecordIdentity, second: RecordIdentity): boolea
 const isConsistent = (first: RecordIdentity, second: RecordIdentity): boolean =>
   !hasContradiction(first, second);
 
+/** The same name and one date or relative, whatever else contradicts. */
 const CORRECTED_FACT_RULE: PairingRule<RecordIdentity> = {
   listKeys: (person) =>
     [...listEvidenceKeys(person), ...listRelativeKeys(person)].map(
@@ -28,15 +27,18 @@ const CORRECTED_FACT_RULE: PairingRule<RecordIdentity> = {
   isMatch: hasCompatibleSex,
 };
 
+/** The same relative, and the same first name or birth date. */
 const CORRECTED_NAME_RULE: PairingRule<RecordIdentity> = {
   listKeys(person) {
-    const facts = [person.givenName, hasYear(person.birthDate) ? getDateKey(person.birthDate) : ''];
-    const relativeKeys = listRelativeKeys(person);
-    return facts.filter(Boolean).flatMap((fact) => relativeKeys.map((key) => `${fact}|${key}`));
+    const [firstName] = person.nameKey.split(' ');
+    const birthKey = Number.isFinite(person.earliestBirthKey) && person.earliestBirthKey;
+    const facts = [firstName, birthKey].filter(Boolean);
+    return listRelativeKeys(person).flatMap((key) => facts.map((fact) => `${fact}|${key}`));
   },
   isMatch: isConsistent,
 };
 
+/** The same name alone. */
 const ADDED_FACT_RULE: PairingRule<RecordIdentity> = {
   listKeys: (person) => (person.isPlaceholder ? [] : [person.nameKey]),
   isMatch: isConsistent,
@@ -56,7 +58,7 @@ export function* pairRemainingPeople({
   const pairs = new Map<RecordIdentity, RecordIdentity>();
   const pairedTargets = new Set<RecordIdentity>();
   let removed = previous.identities;
-  let added = current.identities;
+  let added = current;
 
   function addPair(source: RecordIdentity, target: RecordIdentity | undefined): void {
     if (!target) return;
@@ -97,7 +99,12 @@ function* pairIdenticalPeople(
 }
 
 function getSignature(person: RecordIdentity): string {
-  const dateKeys = [person.birthDate, person.deathDate].map(getDateKey);
+  const dateKeys = [
+    person.earliestBirthKey,
+    person.latestBirthKey,
+    person.earliestDeathKey,
+    person.latestDeathKey,
+  ];
   return [person.nameKey, person.sex, ...dateKeys, ...listRelativeKeys(person).sort()].join('|');
 }
 

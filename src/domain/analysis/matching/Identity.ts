@@ -9,12 +9,18 @@ export interface ComparableName {
   readonly isPlaceholder: boolean;
 }
 
+/** The bounds of the birth and death dates, which take far less memory than two `GedDate`s. */
+interface LifeBounds {
+  readonly earliestBirthKey: number;
+  readonly latestBirthKey: number;
+  readonly earliestDeathKey: number;
+  readonly latestDeathKey: number;
+}
+
 /** The facts that matching compares. */
-export interface Identity extends ComparableName {
+export interface Identity extends ComparableName, LifeBounds {
   readonly uids: readonly string[];
   readonly sex: Sex;
-  readonly birthDate: GedDate | null;
-  readonly deathDate: GedDate | null;
   readonly parents: readonly ComparableName[];
   readonly spouses: readonly ComparableName[];
 }
@@ -23,6 +29,15 @@ export function createComparableName(
   name: Pick<Person, 'fullName' | 'givenName' | 'surname'>,
 ): ComparableName {
   return { nameKey: foldText(name.fullName), isPlaceholder: isPlaceholderName(name) };
+}
+
+export function createLifeBounds(birthDate: GedDate | null, deathDate: GedDate | null): LifeBounds {
+  return {
+    earliestBirthKey: birthDate?.earliestKey ?? -Infinity,
+    latestBirthKey: birthDate?.latestKey ?? Infinity,
+    earliestDeathKey: deathDate?.earliestKey ?? -Infinity,
+    latestDeathKey: deathDate?.latestKey ?? Infinity,
+  };
 }
 
 /**
@@ -39,8 +54,8 @@ export function isConfirmedNamesake(first: Identity, second: Identity): boolean 
 /** Two identities that satisfy `isConfirmedNamesake` have at least one of these keys in common. */
 export function listEvidenceKeys(identity: Identity): (string | number)[] {
   const keys: (string | number)[] = [];
-  if (isFullDate(identity.birthDate)) keys.push(identity.birthDate.sortKey);
-  if (isFullDate(identity.deathDate)) keys.push(identity.deathDate.sortKey);
+  if (hasFullBirthDate(identity)) keys.push(identity.earliestBirthKey);
+  if (hasFullDeathDate(identity)) keys.push(identity.earliestDeathKey);
   for (const relative of identity.parents.concat(identity.spouses)) {
     if (!relative.isPlaceholder) keys.push(relative.nameKey);
   }
@@ -58,8 +73,8 @@ export function hasConflictingSex(first: Identity, second: Identity): boolean {
 export function hasContradiction(first: Identity, second: Identity): boolean {
   return (
     hasConflictingSex(first, second) ||
-    areDatesDisjoint(first.birthDate, second.birthDate) ||
-    areDatesDisjoint(first.deathDate, second.deathDate) ||
+    hasEarlierDate(first, second) ||
+    hasEarlierDate(second, first) ||
     hasConflictingRelatives(first, second)
   );
 }
@@ -74,9 +89,11 @@ function hasConflictingRelatives(first: Identity, second: Identity): boolean {
 }
 
 export function hasCommonFullDate(first: Identity, second: Identity): boolean {
+  const isSameBirth = first.earliestBirthKey === second.earliestBirthKey;
+  const isSameDeath = first.earliestDeathKey === second.earliestDeathKey;
   return (
-    isSameFullDate(first.birthDate, second.birthDate) ||
-    isSameFullDate(first.deathDate, second.deathDate)
+    (isSameBirth && hasFullBirthDate(first) && hasFullBirthDate(second)) ||
+    (isSameDeath && hasFullDeathDate(first) && hasFullDeathDate(second))
   );
 }
 
@@ -86,17 +103,19 @@ export function hasCommonRelative(first: Identity, second: Identity): boolean {
   );
 }
 
-function isFullDate(date: GedDate | null): date is GedDate {
-  return date !== null && date.qualifier === 'exact' && date.year !== null && date.day !== null;
+function hasFullBirthDate(identity: Identity): boolean {
+  return identity.earliestBirthKey === identity.latestBirthKey;
 }
 
-function isSameFullDate(first: GedDate | null, second: GedDate | null): boolean {
-  return isFullDate(first) && isFullDate(second) && first.sortKey === second.sortKey;
+function hasFullDeathDate(identity: Identity): boolean {
+  return identity.earliestDeathKey === identity.latestDeathKey;
 }
 
-function areDatesDisjoint(first: GedDate | null, second: GedDate | null): boolean {
-  if (first === null || second === null) return false;
-  return first.latestKey < second.earliestKey || second.latestKey < first.earliestKey;
+/** Returns whether `first` was certainly born, or certainly died, before `second`. */
+function hasEarlierDate(first: Identity, second: Identity): boolean {
+  return (
+    first.latestBirthKey < second.earliestBirthKey || first.latestDeathKey < second.earliestDeathKey
+  );
 }
 
 type Names = readonly ComparableName[];

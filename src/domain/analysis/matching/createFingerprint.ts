@@ -1,5 +1,6 @@
 import {
   createComparableName,
+  createLifeBounds,
   hasCommonFullDate,
   hasCommonRelative,
   type Identity,
@@ -65,10 +66,9 @@ function listNamesakes(tree: FamilyTree, person: Person): Person[] {
 function createIdentity(person: Person): Identity {
   return {
     ...createComparableName(person),
+    ...createLifeBounds(getBirthDate(person), getDeathDate(person)),
     uids: [],
     sex: person.sex,
-    birthDate: getBirthDate(person),
-    deathDate: getDeathDate(person),
     parents: getParents(person).map(createComparableName),
     spouses: getSpouses(person).map(createComparableName),
   };

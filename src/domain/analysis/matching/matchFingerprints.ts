@@ -1,5 +1,6 @@
 import {
   createComparableName,
+  createLifeBounds,
   hasCommonFullDate,
   hasCommonUid,
   type ComparableName,
@@ -32,7 +33,7 @@ export function* matchFingerprints(
     BATCH_SIZE,
   );
   yield* scaleProgress(conversion, 0, 0.05);
-  const { identities } = yield* scaleProgress(identityIndex.load(tree), 0.05, 0.85);
+  const identities = yield* scaleProgress(identityIndex.load(tree), 0.05, 0.85);
   const matches = yield* scaleProgress(matchIdentities(sources, identities), 0.85, 1);
 
   const peopleByXref = new Map<string, Person>();
@@ -53,12 +54,11 @@ function createStoredIdentity(xref: string, fingerprint: PersonFingerprint): Sto
   const { uids, sex, birthDate, deathDate, namesakeOverlap } = fingerprint;
   return {
     ...createComparableName(fingerprint),
+    ...createLifeBounds(parseDate(birthDate ?? ''), parseDate(deathDate ?? '')),
     xref,
     uids,
     sex,
     namesakeOverlap,
-    birthDate: birthDate === null ? null : parseDate(birthDate),
-    deathDate: deathDate === null ? null : parseDate(deathDate),
     parents: fingerprint.parentNames.map(createRelativeName),
     spouses: fingerprint.spouseNames.map(createRelativeName),
   };

@@ -12,7 +12,7 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 
 export interface VersionMatch {
   readonly previous: FileIdentities;
-  readonly current: FileIdentities;
+  readonly current: readonly RecordIdentity[];
   /** From identities of `previous` to those of `current`. */
   readonly matches: ReadonlyMap<RecordIdentity, RecordIdentity>;
   /** Whether most people of the smaller file are matched. */
@@ -26,12 +26,8 @@ export function* matchVersions(
 ): ChunkedTask<VersionMatch> {
   const current = yield* scaleProgress(identityIndex.load(tree), 0, 0.35);
   const previous = yield* scaleProgress(readIdentities(previousFile), 0.35, 0.7);
-  const matches = yield* scaleProgress(
-    matchIdentities(previous.identities, current.identities),
-    0.7,
-    1,
-  );
-  const smallerCount = Math.min(previous.identities.length, current.identities.length);
+  const matches = yield* scaleProgress(matchIdentities(previous.identities, current), 0.7, 1);
+  const smallerCount = Math.min(previous.identities.length, current.length);
   return { previous, current, matches, isSameTree: matches.size > smallerCount / 2 };
 }
 

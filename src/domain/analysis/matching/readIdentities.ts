@@ -1,4 +1,4 @@
-import { createComparableName, type Identity } from './Identity';
+import { createComparableName, createLifeBounds, type Identity } from './Identity';
 import { LineReader } from '../../gedcom/lines/LineReader';
 import { readUids } from '../../gedcom/readUids';
 import { scanChunks, type ChunkedFile } from '../../gedcom/scanChunks';
@@ -10,13 +10,14 @@ import { defineTreeIndex } from '../../task/TreeIndex';
 
 const BATCH_SIZE = 50;
 const NO_UIDS: readonly string[] = [];
+const NO_RELATIVES: readonly RecordIdentity[] = [];
 
 /** The identity of a person record. It holds no events and no reference to a tree. */
-export interface RecordIdentity
-  extends Identity, Pick<Person, 'index' | 'xref' | 'fullName' | 'givenName' | 'surname'> {
-  readonly parents: RecordIdentity[];
-  readonly spouses: RecordIdentity[];
-  readonly children: RecordIdentity[];
+export interface RecordIdentity extends Identity, Pick<Person, 'index' | 'xref' | 'fullName'> {
+  // Members of one family share these arrays, so linking replaces them and never appends.
+  parents: readonly RecordIdentity[];
+  spouses: readonly RecordIdentity[];
+  children: readonly RecordIdentity[];
 }
 
 export interface FileIdentities {
@@ -32,7 +33,9 @@ interface FamilyMembers {
   readonly childXrefs: string[];
 }
 
-export const identityIndex = defineTreeIndex(readIdentities);
+export const identityIndex = defineTreeIndex(function* listIdentities(tree) {
+  return (yield* readIdentities(tree)).identities;
+});
 
 export function* readIdentities(file: ChunkedFile): ChunkedTask<FileIdentities> {
   const identities: RecordIdentity[] = [];
@@ -65,7 +68,8 @@ export function* readIdentities(file: ChunkedFile): ChunkedTask<FileIdentities> 
   }
 
   function resolveXrefs(xrefs: readonly string[]): RecordIdentity[] {
-    return xrefs.map((xref) => identitiesByXref.get(xref)).filter((member) => member !== undefined);
+    const members = Array.from(new Set(xrefs), (xref) => identitiesByXref.get(xref));
+    return members.filter((member) => member !== undefined);
   }
 
   const scan = scanChunks(file, function* addChunk(chunk) {
@@ -95,23 +99,24 @@ function createRecordIdentity(
   index: number,
   uids: readonly string[],
 ): RecordIdentity {
-  const { xref, fullName, givenName, surname, sex } = person;
+  const { xref, fullName, sex } = person;
   const { nameKey, isPlaceholder } = createComparableName(person);
+  const bounds = createLifeBounds(getBirthDate(person), getDeathDate(person));
   return {
     index,
     xref,
     uids,
     fullName,
-    givenName,
-    surname,
     nameKey,
     isPlaceholder,
     sex,
-    birthDate: getBirthDate(person),
-    deathDate: getDeathDate(person),
-    parents: [],
-    spouses: [],
-    children: [],
+    earliestBirthKey: bounds.earliestBirthKey,
+    latestBirthKey: bounds.latestBirthKey,
+    earliestDeathKey: bounds.earliestDeathKey,
+    latestDeathKey: bounds.latestDeathKey,
+    parents: NO_RELATIVES,
+    spouses: NO_RELATIVES,
+    children: NO_RELATIVES,
   };
 }
 
@@ -119,20 +124,21 @@ function linkFamily(
   listedPartners: readonly RecordIdentity[],
   children: readonly RecordIdentity[],
 ): void {
-  const [first] = listedPartners;
-  const second = listedPartners.find((partner) => partner !== first);
-  if (first && second && !first.spouses.includes(second)) {
-    first.spouses.push(second);
-    second.spouses.push(first);
+  const partners = listedPartners.slice(0, 2);
+  for (const partner of partners) {
+    partner.spouses = mergeRelatives(
+      partner.spouses,
+      partners.filter((other) => other !== partner),
+    );
+    partner.children = mergeRelatives(partner.children, children);
   }
-  for (const child of children) {
-    if (first) linkChild(first, child);
-    if (second) linkChild(second, child);
-  }
+  for (const child of children) child.parents = mergeRelatives(child.parents, partners);
 }
 
-function linkChild(parent: RecordIdentity, child: RecordIdentity): void {
-  if (child.parents.includes(parent)) return;
-  child.parents.push(parent);
-  parent.children.push(child);
+function mergeRelatives(
+  existing: readonly RecordIdentity[],
+  added: readonly RecordIdentity[],
+): readonly RecordIdentity[] {
+  if (added.length === 0) return existing;
+  return existing.length === 0 ? added : Array.from(new Set(existing.concat(added)));
 }
