@@ -82,7 +82,7 @@ export const filePreferencesSchema = z.object({
   chosenEncoding: z.string().nullable().optional(),
   isEncodingNoticeDismissed: z.boolean().optional(),
   isHomePersonSuggestionDismissed: z.boolean().optional(),
-  /** Set once the carry-over offer is answered, or when there was nothing to offer. */
+  /** Set once the search for the file's carry-over offer has started. */
   isCarryOverOfferClosed: z.boolean().optional(),
   /** The xrefs that the user chose for people of other files, keyed by `getPersonRecordId`. */
   assignedXrefs: z.record(z.string(), z.string()).optional(),

@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { findCarryOverOffer, type Offer } from '@/stores/carryOver/findCarryOverOffer';
+import { claimCarryOverOffer } from '@/stores/carryOver/claimCarryOverOffer';
+import type { Offer } from '@/stores/carryOver/findCarryOverOffer';
 import { needsDecision } from '@/stores/carryOver/planCarryOver';
 import type { OpenFile } from '@/stores/OpenFile';
 import {
@@ -19,10 +20,7 @@ import { useCarryOverActions } from './useCarryOverActions';
 /** Offers, once for each file, to copy the annotations of another version of the same tree. */
 export function CarryOverOffer(): ReactNode {
   const openFile = useOpenFileStore((state) => state.openFile);
-  const isClosed = useFilePreferencesStore(
-    ({ records }) => records.get(openFile?.fileHash ?? '')?.isCarryOverOfferClosed,
-  );
-  return openFile && !isClosed && <OfferDialog key={openFile.openId} openFile={openFile} />;
+  return openFile && <OfferDialog key={openFile.openId} openFile={openFile} />;
 }
 
 function OfferDialog({ openFile }: { readonly openFile: OpenFile }): ReactNode {
@@ -32,26 +30,17 @@ function OfferDialog({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const services = useServices();
   const { copyAutomaticPart } = useCarryOverActions(openFile);
   const [offer, setOffer] = useState<Offer | null>(null);
-
-  const closeOffer = useCallback(() => {
-    const { updatePreferences } = stores.filePreferences.getState();
-    void updatePreferences(openFile.fileHash, { isCarryOverOfferClosed: true });
-  }, [stores, openFile]);
+  const isClosed = useFilePreferencesStore(
+    ({ records }) => records.get(openFile.fileHash)?.isCarryOverOfferClosed ?? false,
+  );
 
   useEffect(() => {
-    const controller = new AbortController();
-    findCarryOverOffer(stores, services, openFile, controller.signal)
-      .then((foundOffer) => (foundOffer ? setOffer(foundOffer) : closeOffer()))
-      // An aborted or failed search runs again when the file is next opened.
-      .catch(() => undefined);
-    return () => controller.abort();
-  }, [stores, services, openFile, closeOffer]);
+    if (!isClosed) void claimCarryOverOffer(stores, services, openFile).then(setOffer);
+  }, [isClosed, stores, services, openFile]);
 
   async function acceptOffer({ source, plan }: Offer): Promise<void> {
     setOffer(null);
     await copyAutomaticPart(plan);
-    // The offer closes last, so that it returns after an interrupted copy.
-    closeOffer();
     if (plan.items.some(needsDecision) && stores.openFile.getState().openFile === openFile) {
       navigation.navigate('CarryOver', { sourceFileHash: source.fileHash });
     }
@@ -69,7 +58,7 @@ function OfferDialog({ openFile }: { readonly openFile: OpenFile }): ReactNode {
       confirmLabel={t('copy')}
       cancelLabel={t('offer.decline')}
       onConfirm={() => void acceptOffer(offer)}
-      onDismiss={closeOffer}
+      onDismiss={() => setOffer(null)}
     />
   );
 }

@@ -12,6 +12,7 @@ import { groupAnnotationsByFile } from '../annotations/groupAnnotationsByFile';
 import type { Stores } from '../createStores';
 import type { OpenFile } from '../OpenFile';
 import { applyCarryOver, assignItem } from './applyCarryOver';
+import { claimCarryOverOffer } from './claimCarryOverOffer';
 import { findCarryOverOffer } from './findCarryOverOffer';
 import { needsDecision, selectAutomaticPart } from './planCarryOver';
 
@@ -128,4 +129,34 @@ test('remembers a manual assignment after a restart', async () => {
   await assignItem(getContext(), unmatchedItem, getPerson(newFile.tree, 'I1'));
 
   expect(await findCarryOverOffer(await loadStores(services), services, newFile)).toBeNull();
+});
+
+describe('the search for an offer', () => {
+  async function isOfferClosedInStorage() {
+    const { filePreferences } = await loadStores(services);
+    return filePreferences.getState().records.get(newFile.fileHash)?.isCarryOverOfferClosed;
+  }
+
+  test('is not repeated after a crash while it runs', async () => {
+    const readStart = Promise.withResolvers<void>();
+    jest.spyOn(services.files, 'readFile').mockImplementation(() => {
+      readStart.resolve();
+      return new Promise(() => {});
+    });
+
+    void claimCarryOverOffer(stores, services, newFile);
+    await readStart.promise;
+
+    expect(await isOfferClosedInStorage()).toBe(true);
+  });
+
+  test('is repeated when the file was closed while it ran', async () => {
+    jest.spyOn(services.files, 'readFile').mockImplementation(async (path) => {
+      stores.openFile.getState().closeFile();
+      return services.storedFiles.get(path);
+    });
+
+    expect(await claimCarryOverOffer(stores, services, newFile)).toBeNull();
+    expect(await isOfferClosedInStorage()).toBe(false);
+  });
 });

@@ -1,6 +1,6 @@
 import type { Services } from '@/services/Services';
 
-import { getAnnotations, loadAnnotations } from '../annotations/annotationStores';
+import { getAnnotations } from '../annotations/annotationStores';
 import { groupAnnotationsByFile, type AnnotatedFile } from '../annotations/groupAnnotationsByFile';
 import type { Stores } from '../createStores';
 import type { OpenFile } from '../OpenFile';
@@ -19,8 +19,6 @@ export async function findCarryOverOffer(
   openFile: OpenFile,
   signal?: AbortSignal,
 ): Promise<Offer | null> {
-  if (!(await loadAnnotations(stores))) throw new Error('The stored annotations are unreadable');
-
   for (const source of groupAnnotationsByFile(getAnnotations(stores))) {
     if (source.fileHash === openFile.fileHash) continue;
     const request = { sourceFileHash: source.fileHash, tree: openFile.tree, signal };
