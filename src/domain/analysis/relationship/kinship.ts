@@ -4,7 +4,7 @@ import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { Pedigree, Person, Sex } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
 
-export type KinshipTerm =
+type KinshipTerm =
   | 'self'
   | 'parent'
   | 'grandparent'
