@@ -98,4 +98,3 @@ export type Annotations = z.infer<typeof annotationsSchema>;
 export type RecentFile = z.infer<typeof recentFileSchema>;
 export type StoredSettings = z.infer<typeof settingsSchema>;
 export type FilePreferences = z.infer<typeof filePreferencesSchema>;
-export type ThemeSetting = (typeof THEME_SETTINGS)[number];
