@@ -13,8 +13,6 @@ interface PhotoImageProps {
   readonly photo: Photo;
   readonly size: Size;
   readonly fit?: ImageFit;
-  /** Decodes the image at its full resolution instead of at `size`. */
-  readonly isZoomable?: boolean;
   /** Replaces an image that cannot be decoded. */
   readonly fallback: ReactNode;
 }
@@ -28,7 +26,6 @@ function CroppedImage({
   photo: { uri, crop },
   size,
   fit = 'cover',
-  isZoomable = false,
   fallback,
 }: PhotoImageProps): ReactNode {
   const [imageSize, setImageSize] = useState<Size | null>(null);
@@ -56,7 +53,6 @@ function CroppedImage({
           alt=""
           contentFit={fit}
           contentPosition={fit === 'cover' ? COVER_POSITION : 'center'}
-          allowDownscaling={!isZoomable}
           // A disk cache would keep copies of the photos after their file is deleted.
           cachePolicy="memory"
           onError={() => setHasFailed(true)}

@@ -16,6 +16,11 @@ import { PhotoImage } from './PhotoImage';
 import { usePhotoZoom } from './usePhotoZoom';
 
 const ZOOM_STEP = 2;
+/**
+ * The photo is decoded at this multiple of the viewport, to stay sharp under zoom. Decoding it
+ * at full size instead would exceed Android's bitmap limit for a large scan.
+ */
+const OVERSAMPLING_FACTOR = 2;
 
 interface PhotoViewerProps {
   readonly photos: readonly Photo[];
@@ -61,14 +66,22 @@ export function PhotoViewer({ photos, initialIndex, onDismiss }: PhotoViewerProp
       <GestureHandlerRootView>
         <GestureDetector gesture={gesture}>
           <View style={styles.viewport} onLayout={measureViewport}>
-            <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-              <PhotoImage
-                photo={isCropApplied ? photo : { ...photo, crop: null }}
-                size={viewport}
-                fit="contain"
-                isZoomable
-                fallback={<EmptyState icon="image-outline" title={t('cannotShow')} />}
-              />
+            <Animated.View style={[StyleSheet.absoluteFill, styles.centered, animatedStyle]}>
+              <View style={styles.oversampled}>
+                <PhotoImage
+                  photo={isCropApplied ? photo : { ...photo, crop: null }}
+                  size={{
+                    width: viewport.width * OVERSAMPLING_FACTOR,
+                    height: viewport.height * OVERSAMPLING_FACTOR,
+                  }}
+                  fit="contain"
+                  fallback={
+                    <View style={[styles.fallback, viewport]}>
+                      <EmptyState icon="image-outline" title={t('cannotShow')} />
+                    </View>
+                  }
+                />
+              </View>
             </Animated.View>
           </View>
         </GestureDetector>
@@ -113,6 +126,9 @@ export function PhotoViewer({ photos, initialIndex, onDismiss }: PhotoViewerProp
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  oversampled: { transform: [{ scale: 1 / OVERSAMPLING_FACTOR }] },
+  fallback: { transform: [{ scale: OVERSAMPLING_FACTOR }] },
   footer: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
   controls: { flexDirection: 'row', justifyContent: 'space-between' },
 });
