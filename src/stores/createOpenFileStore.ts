@@ -54,9 +54,13 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       await runner.runImport(request, (context) => loadRecentFile(request, context));
     }
 
+    async function reopenInBackgroundIfIdle(file: RecentFile): Promise<void> {
+      if (!get().openFile && !get().activeImport) await reopenFile(file, 'background');
+    }
+
     async function reopenLastRunFile(): Promise<void> {
       const file = recents.getState().records.get(lastRunFileId ?? '');
-      if (file && !get().openFile && !get().activeImport) await reopenFile(file, 'background');
+      if (file) await reopenInBackgroundIfIdle(file);
     }
 
     async function reopenWithEncoding(encoding: TextEncoding | null): Promise<void> {
@@ -117,8 +121,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
         const restoreRow = recentFiles.removeFile(file, onDeleteFailure);
         return function undoRemoval() {
           restoreRow();
-          if (wasOpen && !get().openFile && !get().activeImport)
-            void reopenFile(file, 'background');
+          if (wasOpen) void reopenInBackgroundIfIdle(file);
         };
       },
       async deleteAllFiles() {

@@ -33,14 +33,11 @@ export interface ImportFailure {
   readonly reason: ImportFailureReason;
 }
 
-export interface ImportState {
+/** An action that opens a file replaces the active import and reports through `importFailure`. */
+export interface OpenFileState {
   readonly openFile: OpenFile | null;
   readonly activeImport: ActiveImport | null;
   readonly importFailure: ImportFailure | null;
-}
-
-/** An action that opens a file replaces the active import and reports through `importFailure`. */
-export interface OpenFileState extends ImportState {
   /** Opens the file that launched the app, or else the last one. Later calls do nothing. */
   handleLaunch(): Promise<void>;
   importFile(file: ExternalFile): Promise<void>;
