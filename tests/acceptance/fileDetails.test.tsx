@@ -43,7 +43,7 @@ describe('the encoding notice', () => {
     const services = await renderAppWithFile(CYRILLIC_FILE);
 
     await pressButton('Text encoding');
-    await fireEvent.press(await screen.findByRole('radio', { name: /Оля Venn/ }));
+    await fireEvent.press(await screen.findByRole('radio', { name: /Оля/ }));
     await waitFor(() =>
       expect(screen.queryByText(LEGACY_CHARSET_NOTICE, { includeHiddenElements: true })).toBeNull(),
     );
@@ -60,7 +60,7 @@ describe('the encoding notice', () => {
     await pressButton('Dismiss');
     await restartApp(services);
     await pressTab('Tree');
-    await screen.findAllByText(/Venn/);
+    await screen.findByLabelText(/Venn, center of the tree/);
 
     expect(screen.queryByText(LEGACY_CHARSET_NOTICE)).toBeNull();
   });

@@ -1,9 +1,9 @@
 import { findCharsetEncoding, findEncodingSignature } from './encoding/declaredEncoding';
 import { decodeChunk } from './encoding/decodeChunk';
 import { GedcomError } from './GedcomError';
+import { findNextRecordOffset } from './lines/findNextRecordOffset';
 import { LineReader } from './lines/LineReader';
 import { readNode } from './lines/readNode';
-import { findNextRecordOffset } from './lines/findNextRecordOffset';
 import type { FamilyTree } from '../model/FamilyTree';
 import { findChild, getChildValue, type GedNode } from '../model/GedNode';
 import type { TextEncoding } from '../model/TextEncoding';
@@ -22,7 +22,6 @@ export interface Header extends Pick<
   | 'declaredEncoding'
   | 'encoding'
   | 'encodingNoticeCause'
-  | 'headerLocation'
 > {
   readonly bomByteCount: number;
 }
@@ -53,7 +52,6 @@ export function readHeader(bytes: Uint8Array, chosenEncoding: TextEncoding | nul
     declaredEncoding,
     encoding,
     encodingNoticeCause: chosenEncoding || signature ? null : getCharsetNoticeCause(knownEncoding),
-    headerLocation: hasHeader ? { chunkIndex: 0, characterOffset: 0 } : null,
     bomByteCount,
   };
 }

@@ -27,8 +27,6 @@ export interface FamilyTree {
   readonly encodingNoticeCause: EncodingNoticeCause | null;
   /** Record-aligned views of the file's bytes, without the BOM. */
   readonly chunks: readonly Uint8Array[];
-  /** Null when the file does not start with HEAD. */
-  readonly headerLocation: RecordLocation | null;
   /** In file order. */
   readonly people: readonly Person[];
   readonly families: readonly Family[];

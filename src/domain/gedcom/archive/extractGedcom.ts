@@ -1,6 +1,6 @@
 import { isArchive, listArchiveEntries } from './listArchiveEntries';
-import type { ArchiveEntry } from './readDirectoryHeader';
 import { readArchiveEntry } from './readArchiveEntry';
+import type { ArchiveEntry } from './readDirectoryHeader';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { assertFileSize, GedcomError } from '../GedcomError';
 

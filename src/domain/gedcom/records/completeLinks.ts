@@ -1,4 +1,3 @@
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import {
   addWarning,
   type FamilyDraft,
@@ -6,6 +5,7 @@ import {
   type PersonDraft,
   type TreeDraft,
 } from './TreeDraft';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 /** Settles what needs both ends of a link: its pedigree types, and a link that only INDI gives. */
 export function* completeLinks(draft: TreeDraft): ChunkedTask<void> {

@@ -1,5 +1,3 @@
-import type { Family, Person } from '../../model/records';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import {
   addWarning,
   PLACEHOLDER_INDEX,
@@ -7,6 +5,8 @@ import {
   type PersonDraft,
   type TreeDraft,
 } from './TreeDraft';
+import type { Family, Person } from '../../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 /** Removes the placeholders that no record has filled, and warns about each link to one. */
 export function* removeMissingRecords(draft: TreeDraft): ChunkedTask<void> {
