@@ -1,15 +1,20 @@
 import assert from 'node:assert/strict';
+import { globSync } from 'node:fs';
 import path from 'node:path';
 
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
 import { checkFamilyChart, checkSearch, runPersonAnalyses, runTreeAnalyses } from './checkAnalyses';
+import { checkCarryOverBetweenExports, checkSelfComparison } from './checkCarryOver';
 import { checkExportRoundTrip } from './checkExportRoundTrip';
 import { readManifest, readRelationshipPairs, type ManifestEntry } from './manifest';
 import { checkCounts, checkRelationshipPair, checkSamples, loadCorpusTree } from './manifestChecks';
+import { loadTree } from '../../dev/inspect/loadTree';
 
 const FOCUS_PERSON_COUNT = 50;
 const EXPORT_ROOT_COUNT = 8;
+/** Files with this suffix are exports of one family from different programs. */
+const SAME_FAMILY_SUFFIX = '-fictional.ged';
 
 /** Throws at the first failed check. Returns a remark for the file's result line. */
 function checkFile(filePath: string, entry: ManifestEntry) {
@@ -22,6 +27,11 @@ function checkFile(filePath: string, entry: ManifestEntry) {
   checkSamples(tree, entry);
   for (const pair of readRelationshipPairs(filePath)) checkRelationshipPair(tree, pair);
   runTreeAnalyses(tree);
+  checkSelfComparison(tree);
+  if (filePath.endsWith(SAME_FAMILY_SUFFIX)) {
+    const exportPaths = globSync(path.join(path.dirname(filePath), `*${SAME_FAMILY_SUFFIX}`));
+    checkCarryOverBetweenExports(exportPaths.map((exportPath) => loadTree(exportPath)));
+  }
   for (const person of samplePeople(tree, FOCUS_PERSON_COUNT)) {
     runPersonAnalyses(tree, person);
     checkSearch(tree, person);

@@ -1,0 +1,51 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { buildGedcomText } from '@tests/builders/buildGedcomText';
+
+const GEDCOM_TEXT = buildGedcomText({
+  people: { tam: { name: 'Tam /Venn/', sex: 'M', birthDate: '3 MAR 1702' } },
+  families: [{ husband: 'tam', children: ['ivo'] }],
+});
+
+function runInspect(command: string, fileText: string, operands: string[] = []) {
+  const directory = mkdtempSync(path.join(tmpdir(), 'goldbough-inspect-'));
+  const filePath = path.join(directory, 'tree.ged');
+  writeFileSync(filePath, fileText);
+  const result = spawnSync(
+    process.execPath,
+    ['--import', 'tsx', path.join(__dirname, 'main.ts'), command, filePath, ...operands],
+    { encoding: 'utf8' },
+  );
+  rmSync(directory, { recursive: true });
+  return result;
+}
+
+test('people prints the named person as JSON', () => {
+  expect(JSON.parse(runInspect('people', GEDCOM_TEXT, ['@tam@']).stdout)).toEqual([
+    {
+      xref: '@tam@',
+      givenName: 'Tam',
+      surname: 'Venn',
+      sex: 'M',
+      birthYear: 1702,
+      deathYear: null,
+      birthSortKey: 17020303,
+    },
+  ]);
+});
+
+test('relationships prints the distances of a pair', () => {
+  expect(JSON.parse(runInspect('relationships', GEDCOM_TEXT, ['@ivo@:@tam@']).stdout)).toEqual([
+    { distanceA: 1, distanceB: 0 },
+  ]);
+});
+
+test('a refused file exits with status 1 and its error code', () => {
+  expect(runInspect('summary', 'Dear Orla')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^notGedcom/),
+  });
+});
