@@ -42,15 +42,13 @@ module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'output/']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@(tests)?/' },
     rules: {
       eqeqeq: 'error',
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@{,tests}/**', group: 'internal' }],
-          distinctGroup: false,
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
