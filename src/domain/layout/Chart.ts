@@ -9,7 +9,7 @@ export interface ChartRelation {
   readonly pedigree: Pedigree;
   /** The number of consecutive birth links of `kind`: 2 for a grandparent or a grandchild. */
   readonly linkCount: number;
-  /** Null for the focus person. */
+  /** Null when the relation is to the focus person. */
   readonly relative: Person | null;
 }
 

@@ -9,7 +9,7 @@ export interface Caption {
   readonly lifeSpan: string;
 }
 
-export type CaptionPart = 'givenName' | 'surname' | 'lifeSpan';
+type CaptionPart = 'givenName' | 'surname' | 'lifeSpan';
 
 export interface CaptionLine extends FittedText {
   readonly part: CaptionPart;

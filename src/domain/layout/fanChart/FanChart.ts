@@ -32,7 +32,7 @@ export interface FanSegment {
 }
 
 /** A rectangle inside a segment, around its `center`. */
-export interface LabelBox extends Size {
+interface LabelBox extends Size {
   /** Clockwise, from -90 to 90, so that no text is upside down. */
   readonly rotationDegrees: number;
 }

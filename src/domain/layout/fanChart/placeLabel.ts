@@ -13,6 +13,7 @@ const LAST_TANGENTIAL_GENERATION = 2;
 /** Fractions of a ring's depth. A straight label fits best slightly inside of the middle. */
 const TANGENTIAL_LABEL_START = 0.18;
 const TANGENTIAL_LABEL_END = 0.82;
+/** A fraction of the ring's depth. */
 const MAX_RADIAL_LABEL_HEIGHT = 0.66;
 
 /** Returns a label box that lies inside `sector`, so that no two labels overlap. */

@@ -12,9 +12,9 @@ import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Point, type Size } from '@/domain/layout/geometry';
 
 import {
-  clampScale,
   convertFromViewport,
   getFittingPose,
+  zoomPoseAtFocus,
   type CameraPose,
   type Viewport,
 } from './cameraPose';
@@ -130,7 +130,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
       <ZoomControl
         scale={scale}
         onZoom={(factor) =>
-          camera.moveTo({ ...camera.getPose(), scale: clampScale(scale * factor) }, true)
+          camera.moveTo(zoomPoseAtFocus(camera.getPose(), scale * factor, origin, viewport), true)
         }
         onFit={() => camera.moveTo(placePose(getFittingPose(chart.bounds, viewport)), true)}
         portraitStyle={portraitZoomControlStyle}

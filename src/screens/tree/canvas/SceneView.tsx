@@ -1,10 +1,18 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import type { Bounds, Point } from '@/domain/layout/geometry';
 
 import { TRANSITION, type AnimatedPose } from './useCamera';
+
+/** Starts faster than the fade-out, so that a node that is in both scenes stays visible. */
+const FADE_IN = { ...TRANSITION, easing: Easing.out(Easing.quad) };
 
 interface SceneViewProps {
   readonly origin: Point;
@@ -26,10 +34,7 @@ export function SceneView({
   const opacity = useSharedValue(0);
 
   useEffect(() => {
-    // The default easing starts slowly, so a node that is in both scenes stays visible.
-    opacity.set(
-      isExiting ? withTiming(0, { duration: TRANSITION.duration }) : withTiming(1, TRANSITION),
-    );
+    opacity.set(isExiting ? withTiming(0, TRANSITION) : withTiming(1, FADE_IN));
   }, [isExiting, opacity]);
 
   const animatedStyle = useAnimatedStyle(() => ({

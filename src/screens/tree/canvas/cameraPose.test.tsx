@@ -6,8 +6,8 @@ const POSE = { x: 30, y: -20, scale: 1 };
 test.each([
   [100, 3],
   [0.01, 0.3],
-])('a zoom by %f stops at scale %f', (factor, expectedScale) => {
-  expect(zoomPose(POSE, factor, POSE).scale).toBe(expectedScale);
+])('a zoom to %f stops at scale %f', (targetScale, expectedScale) => {
+  expect(zoomPose(POSE, targetScale, POSE).scale).toBe(expectedScale);
 });
 
 test('a zoom keeps the point under the fingers in place', () => {

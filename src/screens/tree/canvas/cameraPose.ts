@@ -1,6 +1,14 @@
 import { clamp } from 'react-native-reanimated';
 
-import { getCenter, getSize, type Bounds, type Point, type Size } from '@/domain/layout/geometry';
+import {
+  containsPoint,
+  createBounds,
+  getCenter,
+  getSize,
+  type Bounds,
+  type Point,
+  type Size,
+} from '@/domain/layout/geometry';
 
 export const MIN_SCALE = 0.3;
 export const MAX_SCALE = 3;
@@ -24,7 +32,7 @@ export interface Viewport extends Size {
   readonly bottomInset: number;
 }
 
-export function clampScale(scale: number): number {
+function clampScale(scale: number): number {
   'worklet';
   return clamp(scale, MIN_SCALE, MAX_SCALE);
 }
@@ -38,15 +46,27 @@ export function convertFromViewport(viewportPoint: Point, pose: CameraPose, view
   };
 }
 
-/** Multiplies the scale by `factor`, within its limits, so that `focalPoint` stays in place. */
-export function zoomPose(pose: CameraPose, factor: number, focalPoint: Point): CameraPose {
+/** Changes the scale to `targetScale`, within its limits, so that `focalPoint` stays in place. */
+export function zoomPose(pose: CameraPose, targetScale: number, focalPoint: Point): CameraPose {
   'worklet';
-  const scale = clampScale(pose.scale * factor);
+  const scale = clampScale(targetScale);
   return {
     x: focalPoint.x + ((pose.x - focalPoint.x) * pose.scale) / scale,
     y: focalPoint.y + ((pose.y - focalPoint.y) * pose.scale) / scale,
     scale,
   };
+}
+
+/** Zooms about `focusPoint` while it is visible, and otherwise about the middle of `viewport`. */
+export function zoomPoseAtFocus(
+  pose: CameraPose,
+  targetScale: number,
+  focusPoint: Point,
+  viewport: Size,
+): CameraPose {
+  const visibleSize = { width: viewport.width / pose.scale, height: viewport.height / pose.scale };
+  const isFocusVisible = containsPoint(createBounds(pose, visibleSize), focusPoint);
+  return zoomPose(pose, targetScale, isFocusVisible ? focusPoint : pose);
 }
 
 /** Shows all of `bounds`, or the part around the origin if they are too wide for `MIN_SCALE`. */

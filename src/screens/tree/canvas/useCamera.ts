@@ -8,7 +8,6 @@ import {
 import {
   cancelAnimation,
   clamp,
-  Easing,
   useAnimatedReaction,
   useSharedValue,
   withDecay,
@@ -23,7 +22,7 @@ import { convertFromViewport, zoomPose, type CameraPose } from './cameraPose';
 import { isNearRegionEdge } from './mountedRegion';
 
 /** Reanimated skips timing and decay animations when the system asks for reduced motion. */
-export const TRANSITION = { duration: 300, easing: Easing.out(Easing.cubic) };
+export const TRANSITION = { duration: 300 };
 
 export type AnimatedPose = Readonly<Record<keyof CameraPose, SharedValue<number>>>;
 
@@ -95,7 +94,7 @@ export function useCamera(initialPose: CameraPose, viewport: Size, contentBounds
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       const focalPoint = convertFromViewport({ x: focalX, y: focalY }, getPose(), viewport);
-      const pose = zoomPose(getPose(), scaleChange, focalPoint);
+      const pose = zoomPose(getPose(), scale.get() * scaleChange, focalPoint);
       scale.set(pose.scale);
       setPosition(pose.x, pose.y);
     },
