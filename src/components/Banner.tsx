@@ -23,8 +23,8 @@ interface BannerProps {
 /** An inline notice that does not block the screen. */
 export function Banner({
   message,
-  icon = 'information-circle-outline',
   color = 'primary',
+  icon = color === 'error' ? 'alert-circle-outline' : 'information-circle-outline',
   action,
   onDismiss,
   style,

@@ -6,16 +6,13 @@ import type { GedEvent } from '@/domain/model/records';
 import { formatYearCaption } from '@/i18n/format/formatDate';
 import { formatEventPeople, formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
-import { applyOpacity } from '@/theme/colors';
+import { applyOpacity, TEXT_TINT_OPACITY } from '@/theme/colors';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from './AppText';
 import { CardSegment } from './Card';
 import { EventRow } from './EventRow';
-
-/** At this opacity, each event colour keeps a contrast of 4.5:1 on a card. */
-const CHIP_TINT_OPACITY = 0.1;
 
 interface EventListRowProps {
   readonly event: GedEvent;
@@ -52,7 +49,7 @@ export const EventListRow = memo(function EventListRow({
 
 function EventTypeChip({ event }: Pick<EventListRowProps, 'event'>): ReactNode {
   const category = getEventCategory(event);
-  const backgroundColor = applyOpacity(usePalette()[category], CHIP_TINT_OPACITY);
+  const backgroundColor = applyOpacity(usePalette()[category], TEXT_TINT_OPACITY);
   return (
     <View style={[styles.chip, { backgroundColor }]}>
       <AppText

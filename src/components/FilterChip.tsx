@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 
-import { applyOpacity } from '@/theme/colors';
+import { applyOpacity, TEXT_TINT_OPACITY } from '@/theme/colors';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
@@ -11,9 +11,6 @@ import { Icon, type IconName } from './Icon';
 
 /** Extends the 36-point chip to the minimum touch target. */
 const HIT_SLOP = { top: 6, bottom: 6 };
-
-/** The highest opacity at which each event colour keeps a contrast of 4.5:1 on its own tint. */
-const SELECTED_TINT_OPACITY = 0.08;
 
 interface FilterChipProps {
   readonly label: string;
@@ -36,7 +33,7 @@ export function FilterChip({
   const tint =
     color === 'primary'
       ? palette.primaryContainer
-      : applyOpacity(palette[color], SELECTED_TINT_OPACITY);
+      : applyOpacity(palette[color], TEXT_TINT_OPACITY);
   const colors = isSelected
     ? { backgroundColor: tint, borderColor: applyOpacity(palette[color], 0.35) }
     : { backgroundColor: 'transparent', borderColor: palette.outlineVariant };

@@ -26,7 +26,7 @@ export function IconTile({
     width: size,
     height: size,
     borderRadius: isRound ? size / 2 : CARD_RADIUS,
-    backgroundColor: applyOpacity(palette[color], TINT_OPACITY),
+    backgroundColor: applyOpacity(palette[color === 'primary' ? 'gold' : color], TINT_OPACITY),
   };
   return (
     <View style={[styles.tile, tileStyle]}>

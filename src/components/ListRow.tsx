@@ -12,7 +12,7 @@ import { CARD_PADDING } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
@@ -27,6 +27,8 @@ export interface ListRowProps extends AccessibilityProps {
   readonly onAccessibilityAction?: ViewProps['onAccessibilityAction'];
   /** Defaults to true when the row has `onPress`. */
   readonly hasChevron?: boolean;
+  /** Makes the row a disclosure, whose chevron points down or up. */
+  readonly isExpanded?: boolean;
   readonly disabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -40,6 +42,7 @@ export function ListRow({
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
+  isExpanded,
   disabled,
   style,
   ...accessibilityProps
@@ -58,11 +61,12 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" color="caption" />}
+      {hasChevron && <Icon name={getChevronIcon(isExpanded)} color="caption" />}
     </>
   );
   return onPress ? (
     <Touchable
+      aria-expanded={isExpanded}
       onPress={onPress}
       disabled={disabled}
       style={[styles.row, style]}
@@ -75,6 +79,11 @@ export function ListRow({
       {content}
     </View>
   );
+}
+
+function getChevronIcon(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-forward';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
 }
 
 const styles = StyleSheet.create({

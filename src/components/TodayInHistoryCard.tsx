@@ -16,11 +16,11 @@ import { CARD_PADDING } from '@/theme/metrics';
 
 import { AnniversaryRow } from './AnniversaryRow';
 import { AppText } from './AppText';
-import { Card, RowGroup } from './Card';
-import { ListRow } from './ListRow';
+import { RowGroup } from './Card';
 import { MenuRow } from './MenuRow';
-import { ProgressBar } from './ProgressBar';
 import { Section } from './Section';
+import { ProgressCard } from './ProgressCard';
+import { AppButton } from './AppButton';
 
 const MAX_VISIBLE_EVENT_COUNT = 3;
 
@@ -42,12 +42,7 @@ function CardContent({ tree }: TodayInHistoryCardProps): ReactNode {
   const { t } = useTranslation(['today', 'common']);
   const search = useAnniversaries(tree);
   if (search.status === 'running') {
-    return (
-      <Card style={styles.progressCard}>
-        <AppText>{t('searching')}</AppText>
-        <ProgressBar progress={search.progress} label={t('searching')} />
-      </Card>
-    );
+    return <ProgressCard label={t('searching')} progress={search.progress} />;
   }
   if (search.status === 'failed') {
     return (
@@ -96,14 +91,9 @@ function AnniversaryPreview({
           />
         ))}
         {events.length > MAX_VISIBLE_EVENT_COUNT && (
-          <ListRow
-            title={t('seeAll')}
-            titleColor="primary"
-            trailing={
-              <AppText variant="caption">
-                {t('common:eventCount', { count: events.length })}
-              </AppText>
-            }
+          <AppButton
+            mode="text"
+            label={t('showAll', { count: events.length })}
             onPress={() => navigation.push('TodayInHistory')}
           />
         )}
@@ -114,6 +104,5 @@ function AnniversaryPreview({
 }
 
 const styles = StyleSheet.create({
-  progressCard: { gap: 12 },
   notice: { paddingHorizontal: CARD_PADDING, paddingVertical: 12 },
 });

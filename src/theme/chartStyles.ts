@@ -6,6 +6,8 @@ import type { ColorRole, Palette } from './palettes';
 // The screen and the printed page draw charts with the same values.
 
 export const NODE_RADIUS = 12;
+/** The opacity of the sex colour at the top and the bottom of a node. */
+export const NODE_TINT_OPACITIES = { top: 0.24, bottom: 0.07 };
 export const FOCUS_OUTLINE_WIDTH = 4;
 export const FOCUS_OUTLINE_OFFSET = 3;
 

@@ -2,8 +2,10 @@ import type { Sex } from '@/domain/model/records';
 
 import type { ColorRole } from './palettes';
 
-/** Opacity of a colour when it is the background of text or an icon in the same colour. */
+/** Opacity of a colour behind an icon in the same colour. */
 export const TINT_OPACITY = 0.14;
+/** Opacity of a colour behind text in the same colour, which needs a contrast of 4.5:1. */
+export const TEXT_TINT_OPACITY = 0.09;
 
 export const SEX_COLOR_ROLES: Readonly<Record<Sex, ColorRole>> = {
   M: 'male',

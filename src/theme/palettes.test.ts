@@ -1,45 +1,65 @@
 import { colord, extend } from 'colord';
 import accessibilityPlugin from 'colord/plugins/a11y';
 
-import { DARK_PALETTE, LIGHT_PALETTE } from './palettes';
+import { FAN_SWATCH_OPACITY, NODE_TINT_OPACITIES } from './chartStyles';
+import { TEXT_TINT_OPACITY } from './colors';
+import { DARK_PALETTE, LIGHT_PALETTE, type ColorRole } from './palettes';
 
 extend([accessibilityPlugin]);
 
 const MIN_TEXT_CONTRAST = 4.5;
 
-const NEUTRAL_TEXT_ROLES = ['onSurface', 'onSurfaceVariant', 'caption', 'primary'];
-const COLORED_TEXT_ROLES = [
-  'error',
-  'male',
-  'female',
-  'unknownSex',
-  'birth',
-  'marriage',
-  'death',
-  'other',
-];
+const BASE_ROLES: ColorRole[] = ['background', 'surface'];
+const NEUTRAL_TEXT_ROLES: ColorRole[] = ['onSurface', 'onSurfaceVariant', 'caption', 'primary'];
+const SEX_ROLES: ColorRole[] = ['male', 'female', 'unknownSex'];
+const EVENT_ROLES: ColorRole[] = ['birth', 'marriage', 'death', 'other'];
 
-const combineRoles = (textRoles, backgroundRoles) =>
-  textRoles.flatMap((textRole) =>
-    backgroundRoles.map((backgroundRole) => [textRole, backgroundRole]),
-  );
+function combineRoles(firstRoles: ColorRole[], secondRoles: ColorRole[]) {
+  return firstRoles.flatMap((first) => secondRoles.map((second) => [first, second] as const));
+}
 
-const TEXT_AND_BACKGROUND_ROLES = [
-  ...combineRoles([...NEUTRAL_TEXT_ROLES, ...COLORED_TEXT_ROLES], ['background', 'surface']),
-  ...combineRoles(NEUTRAL_TEXT_ROLES, ['navigationBar', 'surfaceVariant', 'primaryContainer']),
-  ['onGold', 'gold'],
-];
+function compositeTint(tintColor: string, opacity: number, baseColor: string) {
+  const tint = colord(tintColor).toRgb();
+  const base = colord(baseColor).toRgb();
+  const blendChannel = (key: 'r' | 'g' | 'b') => tint[key] * opacity + base[key] * (1 - opacity);
+  return colord({ r: blendChannel('r'), g: blendChannel('g'), b: blendChannel('b') });
+}
 
 describe.each([
   ['dark', DARK_PALETTE],
   ['light', LIGHT_PALETTE],
 ])('the %s palette', (_, palette) => {
-  test.each(TEXT_AND_BACKGROUND_ROLES)(
-    '%s text has enough contrast on %s',
-    (textRole, backgroundRole) => {
-      const contrast = colord(palette[textRole]).contrast(palette[backgroundRole]);
+  test.each([
+    ...combineRoles([...NEUTRAL_TEXT_ROLES, ...SEX_ROLES, ...EVENT_ROLES, 'error'], BASE_ROLES),
+    ...combineRoles(NEUTRAL_TEXT_ROLES, ['navigationBar', 'surfaceVariant', 'primaryContainer']),
+    ...combineRoles(['onGold'], ['gold']),
+  ])('%s text has enough contrast on %s', (textRole, backgroundRole) => {
+    const contrast = colord(palette[textRole]).contrast(palette[backgroundRole]);
 
-      expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each(combineRoles(['male', 'female', ...EVENT_ROLES], BASE_ROLES))(
+    '%s text has enough contrast on its own tint over %s',
+    (role, baseRole) => {
+      const tint = compositeTint(palette[role], TEXT_TINT_OPACITY, palette[baseRole]);
+
+      expect(tint.contrast(palette[role])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
+
+  test.each(SEX_ROLES)('a surname has enough contrast on a %s node', (role) => {
+    const tint = compositeTint(palette[role], NODE_TINT_OPACITIES.top, palette.background);
+
+    expect(tint.contrast(palette.onSurfaceVariant)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each([...SEX_ROLES, ...EVENT_ROLES])(
+    'a name has enough contrast on a %s fan segment',
+    (role) => {
+      const tint = compositeTint(palette[role], FAN_SWATCH_OPACITY, palette.background);
+
+      expect(tint.contrast(palette.onSurface)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     },
   );
 });

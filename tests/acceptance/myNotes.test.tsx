@@ -38,6 +38,7 @@ test('the list is shared as a to-do list', async () => {
   await openMyNotes();
 
   await pressButton('Share as a to-do list');
+  await pressButton('Share…');
 
   expect(services.sharedTexts).toEqual([
     'To do in Cole.ged\n\n[ ] Ada Cole · 1880–?\n    Née in Clun?\n\n[ ] Ben Cole · 1882–? · Bookmarked',

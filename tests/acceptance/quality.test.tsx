@@ -47,10 +47,20 @@ test('"Show all" lists the remaining issues of a rule', async () => {
   expect(screen.getAllByText('Died 1900, born 1950')).toHaveLength(5);
 });
 
+test('a preview warns about living people before the list is shared', async () => {
+  const services = await openQuality(ONE_ISSUE);
+
+  await pressButton('Share the list');
+
+  expect(await screen.findByText(/living people are not hidden/)).toBeOnTheScreen();
+  expect(services.sharedTexts).toEqual([]);
+});
+
 test('the list is shared as text', async () => {
   const services = await openQuality(ONE_ISSUE);
 
   await pressButton('Share the list');
+  await pressButton('Share…');
 
   await waitFor(() =>
     expect(services.sharedTexts).toEqual([
@@ -64,6 +74,7 @@ test('a failed share shows a message', async () => {
   injectFailure(services.sharing, 'shareText');
 
   await pressButton('Share the list');
+  await pressButton('Share…');
 
   expect(await screen.findByText('Could not share the list')).toBeOnTheScreen();
 });

@@ -124,11 +124,7 @@ export function PrintDialog({
       onDismiss={onDismiss}
     >
       {failedDestination && (
-        <Banner
-          icon="alert-circle-outline"
-          color="error"
-          message={t(`destinations.${failedDestination}.failure`)}
-        />
+        <Banner color="error" message={t(`destinations.${failedDestination}.failure`)} />
       )}
       <RowGroup style={{ borderColor: palette.outlineVariant }}>
         <SwitchRow
@@ -143,7 +139,6 @@ export function PrintDialog({
       )}
       {!privacy && privacyTask.status === 'failed' && (
         <Banner
-          icon="alert-circle-outline"
           color="error"
           message={t('checkFailed')}
           action={{ label: t('common:actions.retry'), onPress: privacyTask.retry }}

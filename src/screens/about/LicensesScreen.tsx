@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { VirtualList } from '@/components/VirtualList';
@@ -27,11 +26,7 @@ export function LicensesScreen(): ReactNode {
               <ListRow
                 title={entry.name}
                 subtitle={entry.license}
-                trailing={
-                  <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="caption" />
-                }
-                hasChevron={false}
-                aria-expanded={isExpanded}
+                isExpanded={isExpanded}
                 onPress={() => setExpandedName(isExpanded ? null : entry.name)}
               />
               {isExpanded && (

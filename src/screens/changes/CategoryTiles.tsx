@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
 import type { VersionComparison } from '@/domain/analysis/changes/compareVersions';
 import { formatNumber } from '@/i18n/format/formatText';
-import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
-import { usePalette } from '@/theme/themes';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+import { RadioCard } from '@/components/RadioCard';
 
 export const CHANGE_CATEGORIES = ['changed', 'added', 'removed'] as const;
 
@@ -26,21 +25,18 @@ export function CategoryTiles({
   onSelect,
 }: CategoryTilesProps): ReactNode {
   const { t } = useTranslation('changes');
-  const palette = usePalette();
+
   return (
     <View role="radiogroup" style={styles.tiles}>
       {CHANGE_CATEGORIES.map((category) => {
         const isSelected = category === selectedCategory;
-        const colors = isSelected
-          ? { backgroundColor: palette.primaryContainer, borderColor: palette.primary }
-          : { backgroundColor: palette.surface, borderColor: palette.surfaceBorder };
+
         return (
-          <Touchable
+          <RadioCard
             key={category}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onSelect(category)}
-            style={[styles.tile, colors]}
+            style={styles.tile}
           >
             <AppText variant="title" color={isSelected ? 'primary' : 'onSurface'}>
               {formatNumber(comparison[category].length)}
@@ -52,7 +48,7 @@ export function CategoryTiles({
             >
               {t(category)}
             </AppText>
-          </Touchable>
+          </RadioCard>
         );
       })}
     </View>
@@ -62,11 +58,9 @@ export function CategoryTiles({
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     minWidth: '31%',
-    borderRadius: CARD_RADIUS,
-    borderWidth: 1,
+
     paddingHorizontal: 4,
     paddingVertical: 10,
   },

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { RowGroup } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { VirtualList } from '@/components/VirtualList';
 import type { DuplicatePair, DuplicateResult } from '@/domain/analysis/duplicates/DuplicatePair';
@@ -40,14 +39,8 @@ export const DuplicateList = memo(function DuplicateList({
       <ListRow
         title={t('unlikely.title')}
         subtitle={t('unlikely.subtitle')}
-        aria-expanded={isUnlikelyExpanded}
-        hasChevron={false}
-        trailing={
-          <>
-            <Badge label={formatNumber(result.unlikelyCount)} />
-            <Icon name={isUnlikelyExpanded ? 'chevron-up' : 'chevron-down'} color="caption" />
-          </>
-        }
+        trailing={<Badge label={formatNumber(result.unlikelyCount)} />}
+        isExpanded={isUnlikelyExpanded}
         onPress={() => setIsUnlikelyExpanded(!isUnlikelyExpanded)}
       />
     </RowGroup>

@@ -32,7 +32,7 @@ export function ExportActions({ plan, delivery }: ExportActionsProps): ReactNode
         />
       )}
       {state.status === 'failed' && (
-        <Banner color="error" icon="alert-circle-outline" message={t(`failures.${state.method}`)} />
+        <Banner color="error" message={t(`failures.${state.method}`)} />
       )}
       <AppButton
         icon="download-outline"

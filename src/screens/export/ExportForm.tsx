@@ -83,7 +83,6 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
         {planning.status === 'failed' && (
           <Banner
             color="error"
-            icon="alert-circle-outline"
             message={t('failures.plan')}
             action={{ label: t('common:actions.retry'), onPress: planning.retry }}
           />

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { formatNumber, joinDetails } from '@/i18n/format/formatText';
 import type { OpenFile } from '@/stores/OpenFile';
+import { FigureGrid } from '@/components/FigureGrid';
 
 const SIZE_UNIT_FACTOR = 1024;
 
@@ -40,21 +40,7 @@ export function FileSummary({ openFile }: { readonly openFile: OpenFile }): Reac
         </AppText>
         <Badge label={joinDetails([t('format', { version: tree.version }), size])} />
       </View>
-      <View style={styles.counts}>
-        {counts.map((count) => (
-          <View key={count.label} style={styles.countCell}>
-            <Card
-              accessible
-              role="group"
-              aria-label={t('counts.label', count)}
-              style={styles.count}
-            >
-              <AppText variant="heading">{count.value}</AppText>
-              <AppText variant="caption">{count.label}</AppText>
-            </Card>
-          </View>
-        ))}
-      </View>
+      <FigureGrid figures={counts} columnCount={3} />
     </>
   );
 }
@@ -62,8 +48,4 @@ export function FileSummary({ openFile }: { readonly openFile: OpenFile }): Reac
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: 8 },
   fileName: { alignSelf: 'stretch' },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
-  // A figure that is wider than a third of the screen wraps to the next line.
-  countCell: { flexGrow: 1, minWidth: '33.3%', padding: 4 },
-  count: { alignItems: 'center', paddingHorizontal: 4, paddingVertical: 12 },
 });

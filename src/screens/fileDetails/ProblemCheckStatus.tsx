@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Card, RowGroup } from '@/components/Card';
+import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Section } from '@/components/Section';
 import type { FileProblemGroup } from '@/domain/analysis/fileProblems/fileProblemIndex';
 import type { TaskState } from '@/hooks/useChunkedTask';
+import { ProgressCard } from '@/components/ProgressCard';
 
 interface ProblemCheckStatusProps {
   readonly check: TaskState<readonly FileProblemGroup[]>;
@@ -21,14 +19,10 @@ export function ProblemCheckStatus({ check }: ProblemCheckStatusProps): ReactNod
   return (
     <Section title={t('problems.title')}>
       {check.status === 'running' && (
-        <Card style={styles.progress}>
-          <AppText>{t('problems.checking')}</AppText>
-          <ProgressBar progress={check.progress} label={t('problems.checking')} />
-        </Card>
+        <ProgressCard label={t('problems.checking')} progress={check.progress} />
       )}
       {check.status === 'failed' && (
         <Banner
-          icon="alert-circle-outline"
           color="error"
           message={t('common:taskFailed.message')}
           action={{ label: t('common:actions.retry'), onPress: check.retry }}
@@ -48,7 +42,3 @@ export function ProblemCheckStatus({ check }: ProblemCheckStatusProps): ReactNod
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: 12 },
-});

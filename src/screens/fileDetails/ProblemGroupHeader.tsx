@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { Icon, type IconName } from '@/components/Icon';
+import { type IconName } from '@/components/Icon';
 import { MenuRow } from '@/components/MenuRow';
 import type {
   FileProblemGroup,
@@ -42,14 +42,8 @@ export function ProblemGroupHeader({
         icon={ICONS[kind]}
         iconColor="other"
         title={t(`problemKinds.${kind}.title`)}
-        trailing={
-          <>
-            {kind !== 'missingTrailer' && <Badge label={formatNumber(totalCount)} />}
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="caption" />
-          </>
-        }
-        hasChevron={false}
-        aria-expanded={isExpanded}
+        trailing={kind !== 'missingTrailer' && <Badge label={formatNumber(totalCount)} />}
+        isExpanded={isExpanded}
         onPress={onPress}
       />
       {isExpanded && (

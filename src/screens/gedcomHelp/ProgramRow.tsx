@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { CARD_PADDING } from '@/theme/metrics';
 
@@ -19,9 +18,7 @@ export function ProgramRow({ name, steps, isExpanded, onToggle }: ProgramRowProp
       <ListRow
         title={name}
         titleColor={isExpanded ? 'primary' : undefined}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="caption" />}
-        hasChevron={false}
-        aria-expanded={isExpanded}
+        isExpanded={isExpanded}
         onPress={onToggle}
       />
       {isExpanded && <AppText style={styles.steps}>{steps}</AppText>}

@@ -11,33 +11,24 @@ import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { shareLongText } from '@/services/shareLongText';
-import { useServices } from '@/stores/StoresContext';
 
 import { formatToDoList } from './formatToDoList';
 import { NoteList } from './NoteList';
 import { hasNoteOrBookmark, searchAnnotatedFiles } from './searchAnnotatedFiles';
+import { ShareTextDialog } from '@/components/ShareTextDialog';
 
 export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation('myNotes');
-  const { sharing } = useServices();
-  const showSnackbar = useSnackbar();
   const openTab = useOpenTab();
   const files = useAnnotatedFiles();
   const [query, setQuery] = useState('');
+  const [toDoList, setToDoList] = useState<string | null>(null);
   const debouncedQuery = useDebouncedQuery(query);
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
   const search = useSearchTask(
     useCallback(() => searchAnnotatedFiles(files, words), [files, words]),
   );
   const listedFiles = search.status === 'done' ? search.result : [];
-
-  function shareListedNotes(): void {
-    shareLongText(sharing, formatToDoList(listedFiles), t('share.fileName')).catch(() =>
-      showSnackbar({ message: t('share.failed') }),
-    );
-  }
 
   if (!files.some((file) => file.people.some(hasNoteOrBookmark))) {
     return (
@@ -59,7 +50,7 @@ export function MyNotesScreen(): ReactNode {
           icon="share-outline"
           label={t('share.action')}
           disabled={listedFiles.length === 0}
-          onPress={shareListedNotes}
+          onPress={() => setToDoList(formatToDoList(listedFiles))}
         />
       }
     >
@@ -73,10 +64,14 @@ export function MyNotesScreen(): ReactNode {
               icon="search-outline"
               title={t('noMatches.title')}
               message={t('noMatches.message')}
+              action={{ label: t('noMatches.action'), onPress: () => setQuery('') }}
             />
           )
         }
       </TaskResult>
+      {toDoList !== null && (
+        <ShareTextDialog subject="toDoList" text={toDoList} onDismiss={() => setToDoList(null)} />
+      )}
     </Screen>
   );
 }

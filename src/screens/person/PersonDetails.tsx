@@ -58,7 +58,6 @@ export const PersonDetails = memo(function PersonDetails({
       {state.status === 'failed' && (
         <Banner
           color="error"
-          icon="alert-circle-outline"
           message={t('recordsFailed')}
           action={{ label: t('common:actions.retry'), onPress: state.retry }}
         />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import type { QualityReport } from '@/domain/analysis/quality/checkQuality';
 
-import { useReportSharing } from './useReportSharing';
+import { ShareReportDialog } from './ShareReportDialog';
 
 interface ReportSummaryProps {
   readonly report: QualityReport;
@@ -16,7 +16,7 @@ interface ReportSummaryProps {
 
 export function ReportSummary({ report, fileName }: ReportSummaryProps): ReactNode {
   const { t } = useTranslation('quality');
-  const { isSharing, shareReport } = useReportSharing(report, fileName);
+  const [isSharing, setIsSharing] = useState(false);
   const title = t('issueCount', { count: report.issueCount });
 
   if (report.issueCount === 0) {
@@ -42,9 +42,15 @@ export function ReportSummary({ report, fileName }: ReportSummaryProps): ReactNo
         mode="outlined"
         icon="share-outline"
         label={t('share.action')}
-        isLoading={isSharing}
-        onPress={() => void shareReport()}
+        onPress={() => setIsSharing(true)}
       />
+      {isSharing && (
+        <ShareReportDialog
+          report={report}
+          fileName={fileName}
+          onDismiss={() => setIsSharing(false)}
+        />
+      )}
     </View>
   );
 }

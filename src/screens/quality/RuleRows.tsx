@@ -13,6 +13,7 @@ import type { RuleResult } from '@/domain/analysis/quality/checkQuality';
 import { QUALITY_RULES } from '@/domain/analysis/quality/QualityIssue';
 import { formatNumber, joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING } from '@/theme/metrics';
+import { AppButton } from '@/components/AppButton';
 
 interface RuleHeaderProps {
   readonly result: RuleResult;
@@ -62,11 +63,9 @@ export function ShowAllRow({ result, onPress }: ShowAllRowProps): ReactNode {
   const { t } = useTranslation('quality');
   return (
     <CardSegment isFirst={false} isLast>
-      <ListRow
-        title={t('showAll', { count: result.issues.length })}
-        titleColor="primary"
-        trailing={<Icon name="chevron-down" />}
-        hasChevron={false}
+      <AppButton
+        mode="text"
+        label={t('showAll', { count: result.issues.length })}
         onPress={onPress}
       />
     </CardSegment>

@@ -9,14 +9,13 @@ import { getSize } from '@/domain/layout/geometry';
 import type { PathNode } from '@/domain/layout/relationshipPath/RelationshipPath';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
-import { formatRelationshipLabel } from '@/i18n/format/formatRelationship';
+import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { applyOpacity, SEX_COLOR_ROLES } from '@/theme/colors';
 import { CARD_RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
+import { NODE_TINT_OPACITIES } from '@/theme/chartStyles';
 
-const TOP_TINT_OPACITY = 0.24;
-const BOTTOM_TINT_OPACITY = 0.07;
 const RING_OFFSET = 3;
 
 interface PathNodeViewProps {
@@ -44,7 +43,9 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
 
   const color = palette[SEX_COLOR_ROLES[person.sex]];
   const name = formatPersonName(person);
-  const caption = relationship ? formatRelationshipLabel(relationship) : formatLifeSpan(person);
+  const caption = relationship
+    ? formatCompactRelationshipLabel(relationship)
+    : formatLifeSpan(person);
   return (
     <Touchable
       aria-label={joinDetails([name, caption])}
@@ -53,7 +54,10 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
     >
       {isEndpoint && <View style={[styles.ring, { borderColor: palette.primary }]} />}
       <LinearGradient
-        colors={[applyOpacity(color, TOP_TINT_OPACITY), applyOpacity(color, BOTTOM_TINT_OPACITY)]}
+        colors={[
+          applyOpacity(color, NODE_TINT_OPACITIES.top),
+          applyOpacity(color, NODE_TINT_OPACITIES.bottom),
+        ]}
         style={[styles.content, { borderColor: color }]}
       >
         <AppText variant="label" align="center" numberOfLines={2} style={styles.name}>

@@ -4,12 +4,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Section } from '@/components/Section';
-import { Touchable } from '@/components/Touchable';
 import { isLineal, type Relationship } from '@/domain/analysis/relationship/Relationship';
-import { formatRelationshipLabel } from '@/i18n/format/formatRelationship';
+import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
-import { CARD_RADIUS, SCREEN_MARGIN } from '@/theme/metrics';
-import { usePalette } from '@/theme/themes';
+import { SCREEN_MARGIN } from '@/theme/metrics';
+import { RadioCard } from '@/components/RadioCard';
 
 interface RelationshipChoicesProps {
   readonly relationships: readonly Relationship[];
@@ -24,7 +23,6 @@ export function RelationshipChoices({
   onSelect,
 }: RelationshipChoicesProps): ReactNode {
   const { t } = useTranslation('relationship');
-  const palette = usePalette();
 
   function formatOrigin(relationship: Relationship): string {
     if (relationship.first.spouse || relationship.second.spouse) return t('list.marriage');
@@ -38,24 +36,21 @@ export function RelationshipChoices({
 
   function renderChoice(relationship: Relationship, index: number): ReactNode {
     const isSelected = relationship === selectedRelationship;
-    const colors = isSelected
-      ? { backgroundColor: palette.primaryContainer, borderColor: palette.primary }
-      : { backgroundColor: palette.surface, borderColor: palette.surfaceBorder };
+
     return (
-      <Touchable
+      <RadioCard
         key={index}
-        role="radio"
-        aria-checked={isSelected}
+        isSelected={isSelected}
         onPress={() => onSelect(relationship)}
-        style={[styles.choice, colors]}
+        style={styles.choice}
       >
         <AppText variant="label" color={isSelected ? 'primary' : 'onSurface'}>
-          {formatRelationshipLabel(relationship)}
+          {formatCompactRelationshipLabel(relationship)}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
           {formatOrigin(relationship)}
         </AppText>
-      </Touchable>
+      </RadioCard>
     );
   }
 
@@ -78,11 +73,8 @@ const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SCREEN_MARGIN },
   choices: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN },
   choice: {
-    flexGrow: 1,
     gap: 2,
     width: 156,
     padding: 12,
-    borderWidth: 1,
-    borderRadius: CARD_RADIUS,
   },
 });

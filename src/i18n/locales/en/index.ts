@@ -21,6 +21,7 @@ import print from './print.json';
 import quality from './quality.json';
 import relationship from './relationship.json';
 import settings from './settings.json';
+import share from './share.json';
 import sources from './sources.json';
 import statistics from './statistics.json';
 import storage from './storage.json';
@@ -52,6 +53,7 @@ export const en = {
   quality,
   relationship,
   settings,
+  share,
   sources,
   statistics,
   storage,

@@ -4,12 +4,18 @@ import { Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg
 
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { createBounds, expandBounds, getSize, ORIGIN } from '@/domain/layout/geometry';
-import { FOCUS_OUTLINE_OFFSET, FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';
+import {
+  FOCUS_OUTLINE_OFFSET,
+  FOCUS_OUTLINE_WIDTH,
+  NODE_RADIUS,
+  NODE_TINT_OPACITIES,
+} from '@/theme/chartStyles';
 import { SEX_COLOR_ROLES } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
 import { getSvgFrame } from '../canvas/ChartItem';
 
+const PRESSED_TINT_OPACITIES = { top: 0.42, bottom: 0.26 };
 /** Room for the focus outline and the markers. */
 const SHAPE_MARGIN = 8;
 
@@ -27,6 +33,7 @@ interface NodeShapeProps {
 export function NodeShape({ node, resolution, isPressed }: NodeShapeProps): ReactNode {
   const palette = usePalette();
   const gradientId = useId();
+  const tintOpacities = isPressed ? PRESSED_TINT_OPACITIES : NODE_TINT_OPACITIES;
   const color = palette[SEX_COLOR_ROLES[node.person.sex]];
   return (
     <Svg
@@ -36,8 +43,8 @@ export function NodeShape({ node, resolution, isPressed }: NodeShapeProps): Reac
     >
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={color} stopOpacity={isPressed ? 0.42 : 0.24} />
-          <Stop offset={1} stopColor={color} stopOpacity={isPressed ? 0.26 : 0.07} />
+          <Stop offset={0} stopColor={color} stopOpacity={tintOpacities.top} />
+          <Stop offset={1} stopColor={color} stopOpacity={tintOpacities.bottom} />
         </LinearGradient>
       </Defs>
       <Rect

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSnackbar } from '@/hooks/useSnackbar';
+import { shareLongText } from '@/services/shareLongText';
+import { useServices } from '@/stores/StoresContext';
+import { usePalette } from '@/theme/themes';
+
+import { AppButton } from './AppButton';
+import { AppDialog } from './AppDialog';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+const MAX_PREVIEW_LENGTH = 4000;
+
+interface ShareTextDialogProps {
+  /** Selects the dialog's wording. */
+  readonly subject: 'personSummary' | 'qualityReport' | 'toDoList';
+  readonly text: string;
+  /** Options that change `text`. */
+  readonly children?: ReactNode;
+  readonly onDismiss: () => void;
+}
+
+/** Previews `text` and says what it discloses, before it is shared or copied. */
+export function ShareTextDialog({
+  subject,
+  text,
+  children,
+  onDismiss,
+}: ShareTextDialogProps): ReactNode {
+  const { t } = useTranslation(['share', 'common']);
+  const { sharing } = useServices();
+  const palette = usePalette();
+  const showSnackbar = useSnackbar();
+
+  function shareText(): void {
+    onDismiss();
+    shareLongText(sharing, text, t(`${subject}.fileName`)).catch(() =>
+      showSnackbar({ message: t(`${subject}.shareFailed`) }),
+    );
+  }
+
+  function copyText(): void {
+    onDismiss();
+    sharing.copyText(text).then(
+      () => showSnackbar({ message: t(`${subject}.copied`) }),
+      () => showSnackbar({ message: t(`${subject}.copyFailed`) }),
+    );
+  }
+
+  const actions = (
+    <>
+      <View style={styles.buttons}>
+        <AppButton
+          icon="share-outline"
+          label={t('send')}
+          onPress={shareText}
+          style={styles.button}
+        />
+        <AppButton
+          mode="outlined"
+          icon="copy-outline"
+          label={t(`${subject}.copy`)}
+          onPress={copyText}
+          style={styles.button}
+        />
+      </View>
+      <AppButton mode="text" label={t('common:actions.cancel')} onPress={onDismiss} />
+    </>
+  );
+  return (
+    <AppDialog
+      visible
+      title={t(`${subject}.title`)}
+      message={t(`${subject}.disclosure`)}
+      actions={actions}
+      onDismiss={onDismiss}
+    >
+      {children}
+      <Card style={{ backgroundColor: palette.background }}>
+        <AppText selectable>{text.slice(0, MAX_PREVIEW_LENGTH)}</AppText>
+      </Card>
+      {text.length > MAX_PREVIEW_LENGTH && (
+        <AppText variant="caption">{t('previewTruncated')}</AppText>
+      )}
+    </AppDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, minWidth: 170 },
+});
