@@ -4,6 +4,7 @@ import type { SourceUse } from '@/domain/analysis/evidence/sourceIndex';
 
 import { i18n } from '../i18n';
 import { formatEventType } from './formatEvent';
+import { capitalizeText } from './formatText';
 
 const ROLE_TAG = /^[A-Z]+$/;
 
@@ -30,8 +31,4 @@ export function formatCitedSubjects(uses: readonly SourceUse[]): string {
     return subject === 'name' ? i18n.t('sources:source.nameSubject') : formatEventType(subject);
   });
   return [...new Set(labels)].join(i18n.t('sources:listSeparator'));
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -5,7 +5,11 @@ import {
   listRelationships,
 } from '@tests/builders/buildRelationships';
 
-import { formatRelationshipLabel, formatRelationshipSentence } from './formatRelationship';
+import {
+  formatCompactRelationshipLabel,
+  formatRelationshipLabel,
+  formatRelationshipSentence,
+} from './formatRelationship';
 
 const PEOPLE: TreeSpec['people'] = {
   first: { name: 'Tam /Venn/', sex: 'M' },
@@ -31,8 +35,8 @@ describe('blood relationships', () => {
     [2, 0, 'Grandmother'],
     [3, 0, 'Great-grandmother'],
     [4, 0, 'Great-great-grandmother'],
-    [5, 0, '3rd great-grandmother'],
-    [14, 0, '12th great-grandmother'],
+    [5, 0, 'Great-great-great-grandmother'],
+    [20, 0, `Great-${'great-'.repeat(17)}grandmother`],
     [0, 1, 'Daughter'],
     [0, 2, 'Granddaughter'],
     [0, 3, 'Great-granddaughter'],
@@ -204,4 +208,14 @@ describe('sentence', () => {
 
     expect(formatSentence(families)).toBe('Orla is Tam’s grandson’s wife.');
   });
+});
+
+test.each([
+  [4, 'Great-great-grandparent'],
+  [5, '3rd great-grandparent'],
+  [14, '12th great-grandparent'],
+])('the compact label of an ancestor at distance %d is "%s"', (distance, expectedLabel) => {
+  const relationships = listRelationships({ families: buildFamiliesAtDistances(distance, 0) });
+
+  expect(relationships.map(formatCompactRelationshipLabel)).toEqual([expectedLabel]);
 });

@@ -3,32 +3,29 @@ import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 import type { Person } from '@/domain/model/records';
 
 import { i18n } from '../i18n';
-import { formatPersonName } from './formatText';
+import { capitalizeText, formatPersonName } from './formatText';
 
-/** Above this count a label reads "3rd great-grandfather". A sentence repeats every "great". */
-const MAX_REPEATED_GREAT_COUNT = 2;
+/** Above this count, a compact label reads "3rd great-grandfather". */
+const MAX_COMPACT_GREAT_COUNT = 2;
 
 /** Returns the lower-case name, such as "first cousin" or "wife of first cousin". */
 export function formatRelationshipName(relationship: Relationship): string {
-  return getKinshipChain(relationship)
-    .map((kinship) => formatKinship(kinship))
-    .reduce((owner, relative) => i18n.t('relationship:chainLabel', { owner, relative }));
+  return formatChain(relationship, 'chainLabel', Infinity);
 }
 
-/** Returns the name as a label, such as "First cousin". */
+/** Returns the name as a label, such as "Great-great-great-grandfather". */
 export function formatRelationshipLabel(relationship: Relationship): string {
-  const name = formatRelationshipName(relationship);
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(formatRelationshipName(relationship));
 }
 
-/** Returns the form that follows a possessive such as "your": "first cousin’s wife". */
-export function formatPossessedRelationship(
-  relationship: Relationship,
-  maxRepeatedGreatCount: number = MAX_REPEATED_GREAT_COUNT,
-): string {
-  return getKinshipChain(relationship)
-    .map((kinship) => formatKinship(kinship, maxRepeatedGreatCount))
-    .reduce((owner, relative) => i18n.t('relationship:chainPossessive', { owner, relative }));
+/** Returns the label for a narrow card, such as "3rd great-grandfather". */
+export function formatCompactRelationshipLabel(relationship: Relationship): string {
+  return capitalizeText(formatChain(relationship, 'chainLabel', MAX_COMPACT_GREAT_COUNT));
+}
+
+/** Returns the compact form that follows a possessive such as "your": "first cousin’s wife". */
+export function formatPossessedRelationship(relationship: Relationship): string {
+  return formatChain(relationship, 'chainPossessive', MAX_COMPACT_GREAT_COUNT);
 }
 
 /** Returns, for example, "George is Eleanor’s first cousin, on her father’s side." */
@@ -37,7 +34,7 @@ export function formatRelationshipSentence(relationship: Relationship): string {
   const values = {
     first: formatDistinctName(first.person, second.person),
     second: formatDistinctName(second.person, first.person),
-    relationship: formatPossessedRelationship(relationship, Infinity),
+    relationship: formatChain(relationship, 'chainPossessive', Infinity),
   };
   const parent = first.line[1]?.person;
   if (!parent || parent.sex === 'U' || first.spouse || second.spouse) {
@@ -60,9 +57,19 @@ function formatDistinctName(person: Person, other: Person): string {
   return shortName === formatShortName(other) ? formatPersonName(person) : shortName;
 }
 
+function formatChain(
+  relationship: Relationship,
+  joinKey: 'chainLabel' | 'chainPossessive',
+  maxRepeatedGreatCount: number,
+): string {
+  return getKinshipChain(relationship)
+    .map((kinship) => formatKinship(kinship, maxRepeatedGreatCount))
+    .reduce((owner, relative) => i18n.t(`relationship:${joinKey}`, { owner, relative }));
+}
+
 export function formatKinship(
   kinship: Kinship,
-  maxRepeatedGreatCount: number = MAX_REPEATED_GREAT_COUNT,
+  maxRepeatedGreatCount: number = MAX_COMPACT_GREAT_COUNT,
 ): string {
   const term =
     kinship.term === 'cousin'

@@ -19,3 +19,7 @@ export function joinDetails(parts: readonly (string | null | undefined)[]): stri
 export function formatShortPlace(place: string | null): string | null {
   return place?.match(/[^,\s][^,]*/)?.[0].trim() ?? null;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -17,6 +17,8 @@ import { formatNoBloodRelationship } from './formatNoBloodRelationship';
 
 /** The longest label that fits one line of the narrowest phone in the larger type. */
 const MAX_SHORT_LABEL_LENGTH = 16;
+/** A longer label, which repeats "great" many times, takes the smaller heading type. */
+const MAX_TITLE_LABEL_LENGTH = 48;
 
 interface RelationshipSummaryProps {
   readonly result: RelationshipResult;
@@ -40,7 +42,7 @@ export function RelationshipSummary({
         </AppText>
       )}
       <AppText
-        variant="title"
+        variant={label.length <= MAX_TITLE_LABEL_LENGTH ? 'title' : 'heading'}
         role="heading"
         color="primary"
         align="center"
