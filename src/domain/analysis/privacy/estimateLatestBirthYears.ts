@@ -2,8 +2,10 @@ import { getBirthDate, getDeathDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getKeyYear, type GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
-import { getParentLinks, getPedigreeToParent, getSpouseInFamily } from '../../model/relatives';
+import { getBirthParents, getPedigreeToParent, getSpouseInFamily } from '../../model/relatives';
+import { CENTURY_YEARS } from '../../model/yearPeriods';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { traverseDepthFirst } from '../traverseDepthFirst';
 
 const MIN_PARENT_AGE_YEARS = 12;
 const MIN_MARRIAGE_AGE_YEARS = 12;
@@ -12,8 +14,8 @@ const MAX_FATHER_AGE_YEARS = 80;
 const MAX_POSTHUMOUS_BIRTH_YEARS = 1;
 const MAX_SPOUSE_AGE_GAP_YEARS = 50;
 
-/** Keeps the work linear. Stopping early leaves a later year, which hides more and leaks nothing. */
-const MAX_PROPAGATIONS_PER_PERSON = 32;
+/** One round follows a path up any number of generations and then down any number. */
+const MAX_ROUND_COUNT = 32;
 const BATCH_SIZE = 50;
 
 /** Returns the latest possible birth year at each `Person.index`; Infinity when nothing bounds it. */
@@ -24,8 +26,8 @@ export function* estimateLatestBirthYears(tree: FamilyTree): ChunkedTask<Float64
     (person) => getDirectBounds(person).forEach((year) => applyBound(latestYears, person, year)),
     BATCH_SIZE,
   );
-  yield* scaleProgress(directBounds, 0, 0.6);
-  yield* scaleProgress(propagateBounds(tree.people, latestYears), 0.6, 1);
+  yield* scaleProgress(directBounds, 0, 0.5);
+  yield* scaleProgress(propagateBounds(tree.people, latestYears), 0.5, 1);
   return latestYears;
 }
 
@@ -41,48 +43,75 @@ function getDirectBounds(person: Person): number[] {
       if (event.type === 'MARR') bounds.push(getLatestYear(event.date) - MIN_MARRIAGE_AGE_YEARS);
     }
   }
-  for (const { parent, pedigree } of getParentLinks(person)) {
-    if (pedigree !== 'birth') continue;
+  for (const parent of getBirthParents(person)) {
     bounds.push(getLatestYear(getDeathDate(parent)) + MAX_POSTHUMOUS_BIRTH_YEARS);
   }
   return bounds;
 }
 
 /**
- * Searches breadth-first from each unvisited person, for as long as bounds fall. One search never
- * returns to a person, so an ancestor cycle cannot make a living person older on every turn.
+ * Lowers `latestYears` to their fixed point, by the Bellman-Ford algorithm. Impossible links, such
+ * as a marriage to a distant ancestor, form a negative cycle that lowers bounds without end. A
+ * bound that still falls after `MAX_ROUND_COUNT` rounds therefore reverts to that of the first.
  */
 function* propagateBounds(people: readonly Person[], latestYears: Float64Array): ChunkedTask<void> {
-  const propagationCounts = new Uint8Array(people.length);
-  const lastOriginIndexes = new Int32Array(people.length).fill(-1);
-  let visitCount = 0;
-  for (const origin of people) {
-    const queue = propagationCounts[origin.index] === 0 ? [origin] : [];
-    for (const person of queue) {
-      if (++visitCount % BATCH_SIZE === 0) yield origin.index / people.length;
-      const propagationCount = propagationCounts[person.index] ?? 0;
-      if (propagationCount === MAX_PROPAGATIONS_PER_PERSON) continue;
-      if (lastOriginIndexes[person.index] === origin.index) continue;
-      propagationCounts[person.index] = propagationCount + 1;
-      lastOriginIndexes[person.index] = origin.index;
+  const runRounds = yield* scaleProgress(createRoundRunner(people, latestYears), 0, 0.4);
+  yield* scaleProgress(runRounds(1), 0.4, 0.9);
+  const firstRoundYears = latestYears.slice();
+  yield* scaleProgress(runRounds(MAX_ROUND_COUNT), 0.9, 1);
+  const convergedYears = latestYears.slice();
+  yield* scaleProgress(runRounds(MAX_ROUND_COUNT), 1, 1);
 
-      const latestYear = latestYears[person.index] ?? Infinity;
-      forEachBoundedRelative(person, (relative, offsetYears) => {
-        if (lastOriginIndexes[relative.index] === origin.index) return;
-        if (applyBound(latestYears, relative, latestYear + offsetYears)) queue.push(relative);
-      });
-    }
+  function revertIfDivergent({ index }: Person): void {
+    if (latestYears[index] === convergedYears[index]) return;
+    latestYears[index] = firstRoundYears[index] ?? Infinity;
   }
+  yield* scaleProgress(forEachInBatches(people, revertIfDivergent), 1, 1);
 }
 
-/** Visits each relative who was born at most `offsetYears` after `person`. */
-function forEachBoundedRelative(
+function* createRoundRunner(
+  people: readonly Person[],
+  latestYears: Float64Array,
+): ChunkedTask<(maxRoundCount: number) => ChunkedTask<void>> {
+  const ancestorsFirst: Person[] = [];
+  const ranks = new Uint32Array(people.length);
+  yield* traverseDepthFirst(people, getBirthParents, (person) => {
+    ranks[person.index] = ancestorsFirst.length;
+    ancestorsFirst.push(person);
+  });
+  const roundOrder = ancestorsFirst.slice().reverse().concat(ancestorsFirst);
+  const isPending = new Uint8Array(people.length).fill(1);
+
+  function lowerBound(relative: Person, year: number): void {
+    if (applyBound(latestYears, relative, year)) isPending[relative.index] = 1;
+  }
+
+  function propagateBound(person: Person): void {
+    if (!isPending[person.index]) return;
+    isPending[person.index] = 0;
+    const latestYear = latestYears[person.index] ?? Infinity;
+    for (const parent of getBirthParents(person)) {
+      const closesAncestorCycle = (ranks[parent.index] ?? 0) >= (ranks[person.index] ?? 0);
+      if (!closesAncestorCycle) lowerBound(parent, latestYear - MIN_PARENT_AGE_YEARS);
+    }
+    forEachSpouseAndChild(person, (relative, offsetYears) =>
+      lowerBound(relative, latestYear + offsetYears),
+    );
+  }
+
+  return function* runRounds(maxRoundCount) {
+    for (let index = 0; index < maxRoundCount && isPending.includes(1); index++) {
+      const round = forEachInBatches(roundOrder, propagateBound, BATCH_SIZE);
+      yield* scaleProgress(round, index / maxRoundCount, (index + 1) / maxRoundCount);
+    }
+  };
+}
+
+/** Each visited relative was born at most `offsetYears` after `person`. */
+function forEachSpouseAndChild(
   person: Person,
   visitRelative: (relative: Person, offsetYears: number) => void,
 ): void {
-  for (const { parent, pedigree } of getParentLinks(person)) {
-    if (pedigree === 'birth') visitRelative(parent, -MIN_PARENT_AGE_YEARS);
-  }
   const maxParentAge = person.sex === 'F' ? MAX_MOTHER_AGE_YEARS : MAX_FATHER_AGE_YEARS;
   for (const family of person.familyAsSpouse) {
     const spouse = getSpouseInFamily(person, family);
@@ -109,5 +138,10 @@ function getEarliestBirthYear(person: Person): number {
 }
 
 function getLatestYear(date: GedDate | null): number {
-  return getKeyYear(date?.latestKey ?? Infinity);
+  return date === null || mayLackCentury(date) ? Infinity : getKeyYear(date.latestKey);
+}
+
+/** "15 MAR 85" is more often 1985 than a date of the first century. */
+function mayLackCentury({ year, month, era }: GedDate): boolean {
+  return era === 'CE' && month !== null && year !== null && year < CENTURY_YEARS;
 }

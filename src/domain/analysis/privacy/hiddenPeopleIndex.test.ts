@@ -1,4 +1,5 @@
 import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
+import { buildLine } from '@tests/builders/buildRelationships';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { getHiddenPeopleIndex } from './hiddenPeopleIndex';
@@ -132,6 +133,23 @@ test('does not age a person repeatedly around an ancestor cycle', () => {
   });
 
   expect(reason).toBe('living');
+});
+
+test('does not age a person repeatedly through a marriage to a distant ancestor', () => {
+  const reason = getHiddenReason({
+    people: { child: { birthDate: '1990' } },
+    families: [
+      ...buildLine('subject', 'ancestor', 6),
+      { husband: 'ancestor', wife: 'subject' },
+      { wife: 'subject', children: ['child'] },
+    ],
+  });
+
+  expect(reason).toBe('living');
+});
+
+test.each(['15 MAR 85', 'MAR 85'])('takes "%s" for a year without its century', (birthDate) => {
+  expect(getReasonForPerson({ birthDate })).toBe('living');
 });
 
 test('propagates a bound through 20,000 generations', () => {
