@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@/services/Services';
-import { createStore, del, getMany, keys as getKeys, set } from 'idb-keyval';
+import { createStore, delMany, getMany, keys as getKeys, setMany } from 'idb-keyval';
 
 // IndexedDB, because localStorage holds less than the app's storage on a phone.
 const valueStore = createStore('goldbough-values', 'values');
@@ -9,7 +9,11 @@ export const browserKeyValueStorage: KeyValueStorage = {
     const values = await getMany<string | undefined>([...keys], valueStore);
     return keys.map((key, index) => [key, values[index] ?? null]);
   },
-  setItem: (key, value) => set(key, value, valueStore),
-  removeItem: (key) => del(key, valueStore),
+  setItems: (entries) =>
+    setMany(
+      entries.map(([key, value]) => [key, value]),
+      valueStore,
+    ),
+  removeItems: (keys) => delMany([...keys], valueStore),
   listKeys: () => getKeys<string>(valueStore),
 };

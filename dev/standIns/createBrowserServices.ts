@@ -16,6 +16,7 @@ export function createBrowserServices(): Services {
     sharing: browserSharingService,
     printing: browserPrintingService,
     haptics: { playLightImpact: () => undefined },
+    appearance: { setColorScheme: () => undefined },
     clock: { getCurrentDate: () => new Date() },
   };
 }

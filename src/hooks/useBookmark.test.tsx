@@ -3,17 +3,15 @@ import type { PropsWithChildren } from 'react';
 
 import { StoresProvider } from '@/stores/StoresContext';
 import { getPerson } from '@tests/builders/buildTree';
-import { createTestServices } from '@tests/support/createTestServices';
-import { importContent, loadStores } from '@tests/support/loadStores';
+import { launchStores } from '@tests/support/launchStores';
 
 import { useBookmark } from './useBookmark';
 
 jest.useRealTimers();
 
 test('a bookmark re-renders only the component of its person', async () => {
-  const services = createTestServices();
-  const stores = await loadStores(services);
-  const { tree } = await importContent(stores, services, { people: { ada: {}, ben: {} } });
+  const { services, stores, openContent } = await launchStores();
+  const { tree } = await openContent({ people: { ada: {}, ben: {} } });
   const wrapper = ({ children }: PropsWithChildren) => (
     <StoresProvider stores={stores} services={services}>
       {children}

@@ -1,10 +1,12 @@
 import type { FileService, IncomingFileService } from './FileService';
 
+/** The calls take batches, because iOS rewrites one file of all short values on every write. */
 export interface KeyValueStorage {
   /** Returns one `[key, value]` entry for each of `keys`, in their order. */
   getItems(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
+  /** `entries` must not be empty. */
+  setItems(entries: readonly (readonly [string, string])[]): Promise<void>;
+  removeItems(keys: readonly string[]): Promise<void>;
   listKeys(): Promise<readonly string[]>;
 }
 
@@ -48,6 +50,11 @@ export interface HapticsService {
   playLightImpact(): void;
 }
 
+export interface AppearanceService {
+  /** Sets the theme of what the system draws for the app, such as the keyboard and text menus. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface Clock {
   getCurrentDate(): Date;
 }
@@ -61,5 +68,6 @@ export interface Services {
   readonly sharing: SharingService;
   readonly printing: PrintingService;
   readonly haptics: HapticsService;
+  readonly appearance: AppearanceService;
   readonly clock: Clock;
 }

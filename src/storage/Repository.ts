@@ -4,19 +4,25 @@ export interface StoredRecord {
 
 export type DataProblem = 'corrupt' | 'newerVersion';
 
+/** The reason why a value is not written although the storage works. */
+export type WriteRefusal = 'newerVersion' | 'valueTooLarge';
+
 export interface LoadResult<Item> {
   /** The valid records, also when `problem` is set. */
   readonly records: readonly Item[];
   readonly problem: DataProblem | null;
 }
 
-/** The persisted records of one type. */
+/** The persisted records of one type. Both methods reject when the key-value storage fails. */
 export interface Repository<Item extends StoredRecord> {
-  /** Rejects when the key-value storage cannot be read. */
   load(): Promise<LoadResult<Item>>;
   /**
    * Makes the storage hold `records`, which differ from it at `changedIds`. It requires a
-   * successful `load`, without which it would overwrite data that it has not seen.
+   * successful `load`, without which it would overwrite data that it has not seen. A refused value
+   * does not block the others.
    */
-  save(records: ReadonlyMap<string, Item>, changedIds: readonly string[]): Promise<void>;
+  save(
+    records: ReadonlyMap<string, Item>,
+    changedIds: readonly string[],
+  ): Promise<WriteRefusal | null>;
 }

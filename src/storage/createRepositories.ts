@@ -1,6 +1,5 @@
-import { createNoteRepository } from './createNoteRepository';
-import type { StorageServices } from './createRecordStorage';
-import { createSingleKeyRepository } from './createSingleKeyRepository';
+import { createRepository, type StorageServices } from './createRepository';
+import { getFileHashOfRecordId } from './recordIds';
 import type { Repository } from './Repository';
 import {
   bookmarkSchema,
@@ -9,6 +8,7 @@ import {
   homePersonSchema,
   recentFileSchema,
   settingsSchema,
+  userNoteSchema,
   type Bookmark,
   type DismissedDuplicate,
   type FilePreferences,
@@ -30,16 +30,19 @@ interface Repositories {
 
 export function createRepositories(services: StorageServices): Repositories {
   return {
-    recents: createSingleKeyRepository(services, 'recentFiles', recentFileSchema),
-    settings: createSingleKeyRepository(services, 'settings', settingsSchema),
-    filePreferences: createSingleKeyRepository(services, 'filePreferences', filePreferencesSchema),
-    notes: createNoteRepository(services),
-    bookmarks: createSingleKeyRepository(services, 'bookmarks', bookmarkSchema),
-    dismissedDuplicates: createSingleKeyRepository(
+    recents: createRepository(services, 'recentFiles', recentFileSchema),
+    settings: createRepository(services, 'settings', settingsSchema),
+    filePreferences: createRepository(services, 'filePreferences', filePreferencesSchema),
+    // One value holds only about 400 full notes.
+    notes: createRepository(services, 'note', userNoteSchema, (id) => id),
+    // Each carry-over copies these records, so one value for all files would fill within months.
+    bookmarks: createRepository(services, 'bookmarks', bookmarkSchema, getFileHashOfRecordId),
+    dismissedDuplicates: createRepository(
       services,
       'dismissedDuplicates',
       dismissedDuplicateSchema,
+      getFileHashOfRecordId,
     ),
-    homePeople: createSingleKeyRepository(services, 'homePeople', homePersonSchema),
+    homePeople: createRepository(services, 'homePeople', homePersonSchema),
   };
 }

@@ -1,6 +1,6 @@
 import { getPerson } from '@tests/builders/buildTree';
 import { createTestServices } from '@tests/support/createTestServices';
-import { importContent, loadStores } from '@tests/support/loadStores';
+import { launchStores } from '@tests/support/launchStores';
 
 const FAMILY = {
   people: { isolated: {} },
@@ -8,11 +8,12 @@ const FAMILY = {
 };
 
 async function openFamily(services = createTestServices()) {
-  const stores = await loadStores(services);
-  const file = await importContent(stores, services, FAMILY);
+  const { stores, openContent } = await launchStores(services);
+  const file = await openContent(FAMILY);
   return {
     services,
     stores,
+    openContent,
     getFocusXref: () => stores.focus.getState().focusPerson?.xref,
     setFocus: (id: string) => stores.focus.getState().setFocusPerson(getPerson(file.tree, id)),
     setHomePerson: (id: string) =>
@@ -53,7 +54,7 @@ test('returns to the previous focus', async () => {
 
 test('ignores a person of a file that is no longer open', async () => {
   const app = await openFamily();
-  await importContent(app.stores, app.services, { people: { zoe: {} } });
+  await app.openContent({ people: { zoe: {} } });
 
   app.setFocus('ivy');
 

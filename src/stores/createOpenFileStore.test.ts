@@ -1,6 +1,6 @@
 import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import { injectFailure, type TestServices } from '@tests/support/createTestServices';
-import { launchStores } from '@tests/support/launchStores';
+import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 
 import { UNDO_PERIOD_MS } from './fileImport/createRecentFileManager';
 
@@ -43,7 +43,7 @@ describe('launch', () => {
 
   test('reopens nothing when the crash guard cannot be saved', async () => {
     const { services } = await launchWithFile();
-    injectFailure(services.keyValueStorage, 'setItem');
+    injectFailure(services.keyValueStorage, 'setItems');
 
     const app = await launchStores(services);
 
@@ -139,8 +139,7 @@ describe('reopenWithEncoding', () => {
 });
 
 describe('removeRecentFile', () => {
-  function removeFile(app: Awaited<ReturnType<typeof launchStores>>) {
-    jest.useFakeTimers({ advanceTimers: true });
+  function removeFile(app: LaunchedApp) {
     const onDeleteFailure = jest.fn();
     const undoRemoval = app
       .getState()
@@ -148,6 +147,7 @@ describe('removeRecentFile', () => {
     return { undoRemoval, onDeleteFailure };
   }
 
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
   afterEach(() => jest.useRealTimers());
 
   test('closes the file', async () => {
@@ -167,7 +167,7 @@ describe('removeRecentFile', () => {
     expect(app.services.storedFiles.size).toBe(0);
   });
 
-  test('keeps the file for good after Undo', async () => {
+  test('keeps the file beyond the Undo period after Undo', async () => {
     const app = await launchWithFile();
 
     removeFile(app).undoRemoval();
@@ -186,6 +186,19 @@ describe('removeRecentFile', () => {
     expect(app.services.storedFiles.has(sourceUri)).toBe(true);
   });
 
+  test('gives a file that is imported and removed again a full Undo period', async () => {
+    const app = await launchStores();
+    await app.importContent({ people: { ben: {} } });
+    removeFile(app);
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS - 2000);
+    await app.importContent({ people: { ben: {} } });
+
+    removeFile(app);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(app.services.storedFiles.size).toBe(1);
+  });
+
   test('deletes the copy at the next launch when the app ends within the Undo period', async () => {
     const app = await launchWithFile();
     removeFile(app);
@@ -199,8 +212,8 @@ describe('removeRecentFile', () => {
 
   test('keeps the copy when the removal cannot be saved', async () => {
     const app = await launchWithFile();
-    const restoreWriting = injectFailure(app.services.keyValueStorage, 'setItem');
-    const restoreRemoving = injectFailure(app.services.keyValueStorage, 'removeItem');
+    const restoreWriting = injectFailure(app.services.keyValueStorage, 'setItems');
+    const restoreRemoving = injectFailure(app.services.keyValueStorage, 'removeItems');
     removeFile(app);
     await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS);
     restoreWriting();

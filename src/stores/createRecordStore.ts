@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { DataProblem, Repository, StoredRecord } from '@/storage/Repository';
+import type { DataProblem, Repository, StoredRecord, WriteRefusal } from '@/storage/Repository';
 
 export type ReadProblem = DataProblem | 'readError';
+export type SaveProblem = WriteRefusal | 'writeError';
 
 /**
  * The records of one type. An edit appears in `records` at once and stays there when its write
@@ -11,6 +12,8 @@ export type ReadProblem = DataProblem | 'readError';
 export interface RecordState<Item> {
   readonly records: ReadonlyMap<string, Item>;
   readonly readProblem: ReadProblem | null;
+  /** The cause of the last write's failure, or null when it succeeded. */
+  readonly saveProblem: SaveProblem | null;
   /** The number of consecutive failed writes. */
   readonly saveFailureCount: number;
   /** Reads the storage, unless a read has already succeeded. Resolves to false on a read error. */
@@ -71,23 +74,21 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
       return true;
     }
 
-    async function write(): Promise<boolean> {
+    async function write(): Promise<SaveProblem | null> {
       const changedIds = [...unsavedIds];
       unsavedIds.clear();
-      try {
-        await repository.save(get().records, changedIds);
-        return true;
-      } catch {
-        for (const id of changedIds) unsavedIds.add(id);
-        return false;
-      }
+      const problem = await repository
+        .save(get().records, changedIds)
+        .catch((): SaveProblem => 'writeError');
+      if (problem) for (const id of changedIds) unsavedIds.add(id);
+      return problem;
     }
 
     async function save(): Promise<boolean> {
       if (unsavedIds.size === 0) return true;
-      const isSaved = (await load()) && (await write());
-      updateState({ saveFailureCount: isSaved ? 0 : get().saveFailureCount + 1 });
-      return isSaved;
+      const saveProblem = (await load()) ? await write() : 'writeError';
+      updateState({ saveProblem, saveFailureCount: saveProblem ? get().saveFailureCount + 1 : 0 });
+      return saveProblem === null;
     }
 
     function stageChanges(
@@ -108,13 +109,19 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
     function unload(): void {
       isLoaded = false;
       unsavedIds.clear();
-      updateState({ records: new Map(), readProblem: null, saveFailureCount: 0 });
+      updateState({
+        records: new Map(),
+        readProblem: null,
+        saveProblem: null,
+        saveFailureCount: 0,
+      });
     }
 
     return {
       ...createActions(get),
       records: new Map(),
       readProblem: null,
+      saveProblem: null,
       saveFailureCount: 0,
       loadRecords: () => enqueue(load),
       unloadRecords: () => enqueue(unload),

@@ -10,7 +10,7 @@ export async function deleteAllAppData(
   await stores.openFile.getState().deleteAllFiles();
   await Promise.all(stores.persistedStores.map((store) => store.getState().unloadRecords()));
   try {
-    for (const key of await keyValueStorage.listKeys()) await keyValueStorage.removeItem(key);
+    await keyValueStorage.removeItems(await keyValueStorage.listKeys());
   } finally {
     await stores.loadPersistedState();
   }

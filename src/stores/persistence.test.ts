@@ -4,13 +4,14 @@ import {
   injectFailure,
   type TestServices,
 } from '@tests/support/createTestServices';
-import { loadStores } from '@tests/support/loadStores';
+import { loadStores } from '@tests/support/launchStores';
 
 import { getAnnotations } from './annotations/annotationStores';
 import { selectSettings } from './createSettingsStore';
 import type { Stores } from './createStores';
 
 const NOTE_KEY = 'note:hash:@I1@';
+const BOOKMARKS_KEY = 'bookmarks:hash';
 const NEWER_VALUE = JSON.stringify({ version: 2, entries: {} });
 
 let services: TestServices;
@@ -95,7 +96,7 @@ describe('a corrupt value', () => {
   test.each(['{"version":1,"rec', 'null', '[]', '{"version":1}'])(
     '%s starts empty and is reported',
     async (value) => {
-      services.storedValues.set('bookmarks', value);
+      services.storedValues.set(BOOKMARKS_KEY, value);
 
       const { bookmarks } = await loadStores(services);
 
@@ -104,7 +105,7 @@ describe('a corrupt value', () => {
   );
 
   test('is copied to a backup key before the next write', async () => {
-    services.storedValues.set('bookmarks', '{broken');
+    services.storedValues.set(BOOKMARKS_KEY, '{broken');
 
     await saveBookmark(await loadStores(services), '@I1@');
 
@@ -113,16 +114,16 @@ describe('a corrupt value', () => {
   });
 
   test('is not replaced when its backup fails', async () => {
-    services.storedValues.set('bookmarks', '{broken');
-    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    services.storedValues.set(BOOKMARKS_KEY, '{broken');
+    jest.spyOn(services.keyValueStorage, 'setItems').mockRejectedValueOnce(new Error('Disk full'));
 
     expect(await saveBookmark(await loadStores(services), '@I1@')).toBe(false);
-    expect(services.storedValues.get('bookmarks')).toBe('{broken');
+    expect(services.storedValues.get(BOOKMARKS_KEY)).toBe('{broken');
   });
 
   test('with one invalid record still gives the valid ones', async () => {
     const records = [buildBookmark('@I1@'), { id: 7 }, buildBookmark('@I3@')];
-    services.storedValues.set('bookmarks', JSON.stringify({ version: 1, records }));
+    services.storedValues.set(BOOKMARKS_KEY, JSON.stringify({ version: 1, records }));
 
     const stores = await loadStores(services);
 
@@ -142,16 +143,16 @@ describe('a corrupt value', () => {
 
 describe('a value of a newer format version', () => {
   test('is reported', async () => {
-    services.storedValues.set('bookmarks', NEWER_VALUE);
+    services.storedValues.set(BOOKMARKS_KEY, NEWER_VALUE);
 
     expect((await loadStores(services)).bookmarks.getState().readProblem).toBe('newerVersion');
   });
 
   test('is never replaced', async () => {
-    services.storedValues.set('bookmarks', NEWER_VALUE);
+    services.storedValues.set(BOOKMARKS_KEY, NEWER_VALUE);
 
     expect(await saveBookmark(await loadStores(services), '@I1@')).toBe(false);
-    expect(services.storedValues.get('bookmarks')).toBe(NEWER_VALUE);
+    expect(services.storedValues.get(BOOKMARKS_KEY)).toBe(NEWER_VALUE);
   });
 
   test('in one note does not block the other notes', async () => {
@@ -170,7 +171,7 @@ describe('a failed write', () => {
   async function failNoteEdit() {
     const stores = await loadStores(services);
     await saveNote(stores, '@I1@', 'Earlier');
-    const restoreWrites = injectFailure(services.keyValueStorage, 'setItem');
+    const restoreWrites = injectFailure(services.keyValueStorage, 'setItems');
     await saveNote(stores, '@I1@', 'Edited');
     restoreWrites();
     return stores;
@@ -194,7 +195,7 @@ describe('a failed write', () => {
   test('of a removal can be retried', async () => {
     const stores = await loadStores(services);
     await saveNote(stores, '@I1@', 'Earlier');
-    const restoreRemovals = injectFailure(services.keyValueStorage, 'removeItem');
+    const restoreRemovals = injectFailure(services.keyValueStorage, 'removeItems');
     expect(await stores.notes.getState().removeRecords(['hash:@I1@'])).toBe(false);
     restoreRemovals();
 
@@ -207,11 +208,13 @@ describe('a failed write', () => {
 test('a slow write does not overwrite a later edit', async () => {
   const stores = await loadStores(services);
   const writeStart = Promise.withResolvers<void>();
-  jest.spyOn(services.keyValueStorage, 'setItem').mockImplementationOnce(async (key, value) => {
-    writeStart.resolve();
-    await new Promise((resolve) => setTimeout(resolve, 10));
-    services.storedValues.set(key, value);
-  });
+  jest
+    .spyOn(services.keyValueStorage, 'setItems')
+    .mockImplementationOnce(async ([[key, value]]) => {
+      writeStart.resolve();
+      await new Promise((resolve) => setTimeout(resolve, 10));
+      services.storedValues.set(key, value);
+    });
 
   const slowSave = saveNote(stores, '@I1@', 'First');
   await writeStart.promise;
@@ -239,11 +242,36 @@ test('2,000 full-length notes save and load', async () => {
   expect(getAnnotations(await loadStores(services)).notes).toEqual(notes);
 });
 
-test('refuses a value that Android could not read back', async () => {
-  const stores = await loadStores(services);
-  await saveBookmark(stores, '@I1@');
-  const bookmarks = Array.from({ length: 10_000 }, (_, index) => buildBookmark(`@X${index}@`));
+test('300 bookmarks in each of 50 exports save and load', async () => {
+  const bookmarks = Array.from({ length: 300 * 50 }, (_, index) =>
+    buildBookmark(`@I${index % 300}@`, `hash${Math.floor(index / 300)}`),
+  );
 
-  expect(await stores.bookmarks.getState().putRecords(bookmarks)).toBe(false);
-  expect(getBookmarkedXrefs(await loadStores(services))).toEqual(['@I1@']);
+  await (await loadStores(services)).bookmarks.getState().putRecords(bookmarks);
+
+  expect(getBookmarkedXrefs(await loadStores(services))).toHaveLength(bookmarks.length);
+});
+
+describe('a value that Android could not read back', () => {
+  async function exceedValueLimit() {
+    const stores = await loadStores(services);
+    await saveBookmark(stores, '@I1@');
+    const bookmarks = Array.from({ length: 10_000 }, (_, index) => buildBookmark(`@X${index}@`));
+    await stores.bookmarks.getState().putRecords(bookmarks);
+    return stores;
+  }
+
+  test('is not written', async () => {
+    await exceedValueLimit();
+
+    expect(getBookmarkedXrefs(await loadStores(services))).toEqual(['@I1@']);
+  });
+
+  test('does not block the bookmarks of another file', async () => {
+    const stores = await exceedValueLimit();
+
+    await stores.bookmarks.getState().putRecords([buildBookmark('@I2@', 'otherHash')]);
+
+    expect(getBookmarkedXrefs(await loadStores(services))).toEqual(['@I1@', '@I2@']);
+  });
 });

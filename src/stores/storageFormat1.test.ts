@@ -1,7 +1,7 @@
 import backup from '@tests/fixtures/storageFormat1/backup.json';
 import device from '@tests/fixtures/storageFormat1/device.json';
 import { createTestServices } from '@tests/support/createTestServices';
-import { loadStores } from '@tests/support/loadStores';
+import { loadStores } from '@tests/support/launchStores';
 
 import { getAnnotations } from './annotations/annotationStores';
 import { restoreBackup } from './annotations/backup';

@@ -68,7 +68,7 @@ test('a dismissal survives a restart and can then be reversed', async () => {
 
 test('a dismissal that cannot be stored is reported as a failure', async () => {
   const services = await runDuplicateFinder();
-  injectFailure(services.keyValueStorage, 'setItem');
+  injectFailure(services.keyValueStorage, 'setItems');
 
   await dismissPair();
 

@@ -64,7 +64,7 @@ test('a note is limited to 5,000 characters', async () => {
 
 test('a note whose write fails stays on screen and can be saved again', async () => {
   const services = await typeNoteOnAda();
-  const restoreWrites = injectFailure(services.keyValueStorage, 'setItem');
+  const restoreWrites = injectFailure(services.keyValueStorage, 'setItems');
   await screen.findByText('Could not save');
   expect(await findNoteInput()).toHaveDisplayValue(NOTE_TEXT);
   restoreWrites();

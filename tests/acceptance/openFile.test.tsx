@@ -98,7 +98,7 @@ test('the progress screen can be cancelled', async () => {
 
 test('a file opens although its row cannot be saved', async () => {
   const services = await renderApp();
-  injectFailure(services.keyValueStorage, 'setItem');
+  injectFailure(services.keyValueStorage, 'setItems');
 
   await openFile(services, ADA_TREE);
 

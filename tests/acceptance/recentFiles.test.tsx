@@ -97,8 +97,8 @@ describe('removal', () => {
 
   test('reports a failed save', async () => {
     const services = await renderHomeWithFile();
-    injectFailure(services.keyValueStorage, 'setItem');
-    injectFailure(services.keyValueStorage, 'removeItem');
+    injectFailure(services.keyValueStorage, 'setItems');
+    injectFailure(services.keyValueStorage, 'removeItems');
 
     await removeRow();
 

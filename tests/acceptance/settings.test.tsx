@@ -9,7 +9,7 @@ import {
   injectFailure,
   type TestServices,
 } from '@tests/support/createTestServices';
-import { loadStores } from '@tests/support/loadStores';
+import { loadStores } from '@tests/support/launchStores';
 import { pressButton, pressTab, renderApp, restartApp } from '@tests/support/renderApp';
 
 const STORED_NOTES = [['Cole.ged', 'Ada Cole', 'About Ada']];
@@ -83,7 +83,7 @@ describe('deleting all app data', () => {
   });
 
   test('reports a failure and still shows what is left', async () => {
-    injectFailure(services.keyValueStorage, 'removeItem');
+    injectFailure(services.keyValueStorage, 'removeItems');
 
     await pressButton('Delete everything');
 

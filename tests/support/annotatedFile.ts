@@ -1,8 +1,7 @@
 import { getAnnotations } from '@/stores/annotations/annotationStores';
-import { getPerson } from '@tests/builders/buildTree';
 
-import { createTestServices, type TestServices } from './createTestServices';
-import { importContent, loadStores, saveNote } from './loadStores';
+import type { TestServices } from './createTestServices';
+import { launchStores, loadStores } from './launchStores';
 
 export const ADA = { name: 'Ada /Cole/', birthDate: '2 MAY 1880', birthPlace: 'Clun' };
 export const BEN = { name: 'Ben /Cole/', birthDate: '9 JUL 1882' };
@@ -11,20 +10,14 @@ export const THOMAS = { name: 'Thomas /Howard/' };
 
 /** Returns services whose last file, Cole.ged, has a bookmark on Ben and `notesByPersonId`. */
 export async function createServicesWithNotes(notesByPersonId: Record<string, string>) {
-  const services = createTestServices();
-  const stores = await loadStores(services);
-  const importing = importContent(
-    stores,
-    services,
-    { people: { ada: ADA, ben: BEN, thomas: THOMAS } },
-    'Cole.ged',
-  );
+  const app = await launchStores();
+  const opening = app.openContent({ people: { ada: ADA, ben: BEN, thomas: THOMAS } }, 'Cole.ged');
   await jest.runAllTimersAsync();
-  const file = await importing;
+  const file = await opening;
   for (const [personId, text] of Object.entries(notesByPersonId))
-    await saveNote(stores, file, personId, text);
-  await stores.bookmarks.getState().toggleBookmark(file, getPerson(file.tree, 'ben'));
-  return services;
+    await app.saveNote(file, personId, text);
+  await app.toggleBookmark(file, 'ben');
+  return app.services;
 }
 
 /** Returns the notes that a restart would load, as `[fileName, fullName, text]`. */

@@ -35,6 +35,7 @@ export function createTestServices() {
       sharePdf: async (page, fileName) => void sharedPdfs.push({ page, fileName }),
     },
     haptics: { playLightImpact: jest.fn() },
+    appearance: { setColorScheme: jest.fn() },
     clock: { getCurrentDate: () => currentDate },
   } satisfies Services;
 
@@ -71,8 +72,8 @@ export function injectFailure<Service extends object>(service: Service, methodNa
 function createInMemoryStorage(values: Map<string, string>): KeyValueStorage {
   return {
     getItems: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
+    setItems: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
+    removeItems: async (keys) => keys.forEach((key) => values.delete(key)),
     listKeys: async () => [...values.keys()],
   };
 }

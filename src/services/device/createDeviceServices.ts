@@ -1,4 +1,5 @@
 import type { Services } from '../Services';
+import { deviceAppearanceService } from './deviceAppearanceService';
 import { deviceFileService } from './deviceFileService';
 import { deviceHapticsService } from './deviceHapticsService';
 import { deviceHashingService } from './deviceHashingService';
@@ -16,6 +17,7 @@ export function createDeviceServices(): Services {
     sharing: deviceSharingService,
     printing: devicePrintingService,
     haptics: deviceHapticsService,
+    appearance: deviceAppearanceService,
     clock: { getCurrentDate: () => new Date() },
   };
 }

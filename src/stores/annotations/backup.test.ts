@@ -1,7 +1,7 @@
 import type { Annotations } from '@/storage/schemas';
 import { buildAnnotations, buildBookmark, buildNote } from '@tests/builders/buildAnnotations';
 import { createTestServices, injectFailure } from '@tests/support/createTestServices';
-import { loadStores } from '@tests/support/loadStores';
+import { loadStores } from '@tests/support/launchStores';
 
 import { addAnnotations, getAnnotations } from './annotationStores';
 import { restoreBackup, saveBackup } from './backup';

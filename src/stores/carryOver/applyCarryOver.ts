@@ -27,7 +27,10 @@ export async function applyCarryOver(
   plan: CarryOverPlan,
 ): Promise<boolean> {
   const copying = createCopies(openFile, plan, clock.getCurrentDate().toISOString());
-  return addAnnotations(stores, await runChunkedTask(copying));
+  const copies = await runChunkedTask(copying);
+  // Deleting all app data closes the file, and the copies must not outlast the deletion.
+  if (stores.openFile.getState().openFile === null) return false;
+  return addAnnotations(stores, copies);
 }
 
 /** Copies one item to the `target` that the user chose, and remembers the choice. */

@@ -1,8 +1,7 @@
 import * as fc from 'fast-check';
 
 import type { FamilySpec, PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
-import { createTestServices } from '@tests/support/createTestServices';
-import { importContent, loadStores, saveNote } from '@tests/support/loadStores';
+import { launchStores, loadStores } from '@tests/support/launchStores';
 
 import { applyCarryOver } from './applyCarryOver';
 import { matchSourceFile } from './matchSourceFile';
@@ -103,19 +102,10 @@ async function runCarryOver({ people, uidMode, isOldFileGone }: Scenario) {
     regenerated: ['A', 'B'],
   }[uidMode];
 
-  const services = createTestServices();
-  const stores = await loadStores(services);
-  const oldFile = await importContent(
-    stores,
-    services,
-    buildExport(oldPeople, oldUidPrefix, 'old'),
-  );
-  for (const id of notedIds) await saveNote(stores, oldFile, `I${id}`, String(id));
-  const openFile = await importContent(
-    stores,
-    services,
-    buildExport(newPeople, newUidPrefix, 'new'),
-  );
+  const { services, stores, openContent, saveNote } = await launchStores();
+  const oldFile = await openContent(buildExport(oldPeople, oldUidPrefix, 'old'));
+  for (const id of notedIds) await saveNote(oldFile, `I${id}`, String(id));
+  const openFile = await openContent(buildExport(newPeople, newUidPrefix, 'new'));
   if (isOldFileGone) await stores.recents.getState().removeRecords([oldFile.fileHash]);
 
   const { peopleBySourceXref } = await matchSourceFile(stores, services, {

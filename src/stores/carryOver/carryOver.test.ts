@@ -1,11 +1,7 @@
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { getPerson } from '@tests/builders/buildTree';
-import {
-  createTestServices,
-  injectFailure,
-  type TestServices,
-} from '@tests/support/createTestServices';
-import { importContent, loadStores, saveNote } from '@tests/support/loadStores';
+import { injectFailure, type TestServices } from '@tests/support/createTestServices';
+import { launchStores, loadStores, type LaunchedApp } from '@tests/support/launchStores';
 
 import { getAnnotations } from '../annotations/annotationStores';
 import { groupAnnotationsByFile } from '../annotations/groupAnnotationsByFile';
@@ -22,21 +18,22 @@ const THOMAS = { name: 'Thomas /Howard/' };
 const OLD_EXPORT: TreeSpec = { people: { I1: ADA, I2: BEN, I3: THOMAS } };
 const NEW_EXPORT: TreeSpec = { people: { I1: THOMAS, I2: ADA, I3: BEN } };
 
+let app: LaunchedApp;
 let services: TestServices;
 let stores: Stores;
 let oldFile: OpenFile;
 let newFile: OpenFile;
 
 beforeEach(async () => {
-  services = createTestServices();
-  stores = await loadStores(services);
-  oldFile = await importContent(stores, services, OLD_EXPORT);
+  app = await launchStores();
+  ({ services, stores } = app);
+  oldFile = await app.openContent(OLD_EXPORT);
   const [ada, ben] = [getPerson(oldFile.tree, 'I1'), getPerson(oldFile.tree, 'I2')];
-  await saveNote(stores, oldFile, 'I1', 'About Ada');
-  await stores.bookmarks.getState().toggleBookmark(oldFile, ada);
+  await app.saveNote(oldFile, 'I1', 'About Ada');
+  await app.toggleBookmark(oldFile, 'I1');
   await stores.homePeople.getState().setHomePerson(oldFile, ben);
   await stores.dismissedDuplicates.getState().dismissPair(oldFile, ada, ben);
-  newFile = await importContent(stores, services, NEW_EXPORT);
+  newFile = await app.openContent(NEW_EXPORT);
 });
 
 const getContext = () => ({ stores, clock: services.clock, openFile: newFile });
@@ -91,7 +88,7 @@ test('leaves the originals untouched', async () => {
 });
 
 test('never overwrites an existing note', async () => {
-  await saveNote(stores, newFile, 'I2', 'Newer');
+  await app.saveNote(newFile, 'I2', 'Newer');
 
   const undecidedItems = await acceptOffer();
 
@@ -106,16 +103,16 @@ test('offers nothing once everything is copied', async () => {
 });
 
 test('offers nothing for an unrelated file', async () => {
-  const unrelatedFile = await importContent(stores, services, { people: { I1: {}, I2: {} } });
+  const unrelatedFile = await app.openContent({ people: { I1: {}, I2: {} } });
 
   expect(await findCarryOverOffer(stores, services, unrelatedFile)).toBeNull();
 });
 
 test('completes a carry-over that a restart interrupted', async () => {
-  jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('Interrupted'));
+  jest.spyOn(services.keyValueStorage, 'setItems').mockRejectedValueOnce(new Error('Interrupted'));
   await acceptOffer();
   expect(await readStoredAnnotations(newFile)).not.toMatchObject(EXPECTED_COPIES);
-  stores = await loadStores(services);
+  ({ stores } = await launchStores(services));
 
   await acceptOffer();
 
@@ -123,7 +120,7 @@ test('completes a carry-over that a restart interrupted', async () => {
 });
 
 test('remembers a manual assignment after a restart', async () => {
-  await saveNote(stores, oldFile, 'I3', 'About Thomas');
+  await app.saveNote(oldFile, 'I3', 'About Thomas');
   const [unmatchedItem] = await acceptOffer();
 
   await assignItem(getContext(), unmatchedItem, getPerson(newFile.tree, 'I1'));

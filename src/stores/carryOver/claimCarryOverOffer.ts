@@ -6,7 +6,7 @@ import type { Stores } from '../createStores';
 import type { OpenFile } from '../OpenFile';
 
 /**
- * Uses up the one offer of `openFile` and returns it. The offer is marked as closed before the
+ * Consumes the one offer of `openFile` and returns it. The offer is marked as closed before the
  * search, which can need much memory, so that a crash during the search does not repeat at launch.
  */
 export async function claimCarryOverOffer(
@@ -29,6 +29,9 @@ export async function claimCarryOverOffer(
   unsubscribe();
 
   if (!controller.signal.aborted) return offer;
-  await updatePreferences(openFile.fileHash, { isCarryOverOfferClosed: false });
+  // The preferences are gone when the file was closed by deleting all app data.
+  if (stores.filePreferences.getState().records.has(openFile.fileHash)) {
+    await updatePreferences(openFile.fileHash, { isCarryOverOfferClosed: false });
+  }
   return null;
 }

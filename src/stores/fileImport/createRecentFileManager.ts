@@ -23,7 +23,8 @@ export function createRecentFileManager(
   { services, recents }: OpenFileDependencies,
   isWritingCopy: () => boolean,
 ): RecentFileManager {
-  const restorableHashes = new Set<string>();
+  /** Holds the files whose removal can still be undone. */
+  const deletionTimersByHash = new Map<string, ReturnType<typeof setTimeout>>();
 
   async function recordOpenedFile({ fileHash, fileName, tree }: LoadedFile): Promise<void> {
     await recents.getState().saveRecentFile({
@@ -52,18 +53,23 @@ export function createRecentFileManager(
   }
 
   function removeFile(file: RecentFile, onDeleteFailure: () => void): () => void {
-    restorableHashes.add(file.contentHash);
     void recents.getState().removeRecords([file.id]);
+    clearDeletionTimer(file.contentHash);
     const timer = setTimeout(() => {
-      restorableHashes.delete(file.contentHash);
+      clearDeletionTimer(file.contentHash);
       deleteUnlistedCopies().catch(onDeleteFailure);
     }, UNDO_PERIOD_MS);
+    deletionTimersByHash.set(file.contentHash, timer);
 
     return function restoreFile() {
-      clearTimeout(timer);
-      restorableHashes.delete(file.contentHash);
+      clearDeletionTimer(file.contentHash);
       void recents.getState().saveRecentFile(file);
     };
+  }
+
+  function clearDeletionTimer(fileHash: string): void {
+    clearTimeout(deletionTimersByHash.get(fileHash));
+    deletionTimersByHash.delete(fileHash);
   }
 
   function isCopyInUse(fileHash: string): boolean {
@@ -71,7 +77,10 @@ export function createRecentFileManager(
     // After a failed read or write, the stored list may have rows that `records` lacks.
     const isListComplete = readProblem === null && saveFailureCount === 0;
     return (
-      !isListComplete || isWritingCopy() || records.has(fileHash) || restorableHashes.has(fileHash)
+      !isListComplete ||
+      isWritingCopy() ||
+      records.has(fileHash) ||
+      deletionTimersByHash.has(fileHash)
     );
   }
 

@@ -6,7 +6,7 @@ import { MAX_FILE_BYTES } from '@/domain/gedcom/limits';
 import { buildGedcomText, type TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import { computeSha256, injectFailure } from '@tests/support/createTestServices';
-import { launchStores } from '@tests/support/launchStores';
+import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 
 const ADA_TREE: TreeSpec = { people: { ada: {} } };
 const BEN_TREE: TreeSpec = { people: { ben: {} } };
@@ -171,7 +171,7 @@ describe('during a parse', () => {
   const LARGE_FILE = `0 HEAD\n${'0 INDI\n1 NAME Ada /Cole/\n'.repeat(20_000)}0 TRLR\n`;
 
   /** Starts an import and resolves at its first progress report. */
-  async function startLargeImport(app: Awaited<ReturnType<typeof launchStores>>) {
+  async function startLargeImport(app: LaunchedApp) {
     // Each time slice ends after one step, however fast the machine is.
     let timeMs = 0;
     jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += 10));
