@@ -121,6 +121,7 @@ describe('close relatives', () => {
     ['the text of a cited source', ['1 SOUR @S1@'], ['0 @S1@ SOUR', '1 TEXT SECRET']],
     ['inline media', ['1 OBJE', '2 FILE SECRET.jpg'], []],
     ['a media record', ['1 _PHOTO @M1@'], ['0 @M1@ OBJE', '1 FILE SECRET.jpg']],
+    ['a description with her given name', ['1 EVEN SECRET daughter Zoë', '2 TYPE Obituary'], []],
     ['a custom tag', ['1 _OBIT SECRET'], []],
     ['a dated research task', ['1 _TODO SECRET', '2 DATE 2020'], []],
   ])('a parent loses %s', (_description, father, records) => {
@@ -132,6 +133,10 @@ describe('close relatives', () => {
     const text = exportFamily({ father, records: ['0 @S1@ SOUR', '1 TITL Muster roll'] });
 
     expect(text).toContain(father.join('\n'));
+  });
+
+  test('a parent keeps a description that names no hidden person', () => {
+    expect(exportFamily({ father: ['1 EVEN Sailed to Perth'] })).toContain('Sailed to Perth');
   });
 
   test('a parent loses notes also when the hidden child is outside the branch', () => {
@@ -167,6 +172,7 @@ describe('distant relatives', () => {
     ['a note with her middle name', ['1 NOTE Known as Ann Quill'], []],
     ['a note record', ['1 NOTE @N1@'], ['0 @N1@ NOTE Quill, Zoë: born 1980']],
     ['a media file name', ['1 OBJE @M1@'], ['0 @M1@ OBJE', '1 FILE C:\\zoe_quill_1985.jpg']],
+    ['a file name in camel case', ['1 OBJE', '2 FILE ZoeQuill.jpg'], []],
     ['a custom tag', ['1 _HEIR Zoë Quill'], []],
     ['an event value', ['1 EVEN Visited Zoë Quill', '2 DATE 1999'], []],
     ['a citation page', ['1 SOUR @S1@', '2 PAGE Told to Zoë Quill'], ['0 @S1@ SOUR']],
@@ -178,6 +184,17 @@ describe('distant relatives', () => {
     ],
   ])('do not name a hidden person in %s', (_description, grandfather, records) => {
     expect(exportFamily({ grandfather, records })).not.toMatch(/zo[eë&]|quill/i);
+  });
+
+  test.each([
+    ['Tess Marlin', '1 NAME Tess /Marlin/'],
+    ['Zozo Quill', '1 _AKA Zozo'],
+    ['Zoë Marlin', '1 _MARNM Marlin'],
+    ['王秀英', '1 NAME /王/秀英'],
+  ])('lose a note about "%s" when the hidden person has "%s"', (name, nameLine) => {
+    const text = exportFamily({ living: [nameLine], grandfather: [`1 NOTE Raised ${name}`] });
+
+    expect(text).not.toContain(name);
   });
 
   test('keep a note about an exported namesake of a hidden person', () => {
@@ -203,11 +220,16 @@ describe('personal data', () => {
     ['an address', ['1 RESI', '2 ADDR SECRET'], []],
     ['a telephone number', ['1 RESI', '2 PHON SECRET'], []],
     ['a mail address', ['1 _EMAIL SECRET'], []],
+    ['the user name of an editor', ['1 CHAN', '2 _WT_USER SECRET'], []],
     ['a personal web address', ['1 RESI', '2 WWW SECRET'], []],
   ];
 
   test.each(CASES)('%s is dropped', (_description, grandfather, records) => {
     expect(exportFamily({ grandfather, records })).not.toContain('SECRET');
+  });
+
+  test('the address of a cemetery is kept', () => {
+    expect(exportFamily({ father: ['1 BURI', '2 ADDR Arnos Vale'] })).toContain('Arnos Vale');
   });
 
   test.each(CASES)('%s is kept with the switch off', (_description, living, records) => {

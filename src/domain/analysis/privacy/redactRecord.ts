@@ -2,7 +2,12 @@ import type { HiddenReason } from './hiddenPeopleIndex';
 import type { NameSet } from './NameSet';
 import type { RedactionIndex } from './redactionIndex';
 import { isRestricted } from './restrictions';
-import { isFreeText, isPersonalData } from './sensitiveStructures';
+import {
+  hasEventDescription,
+  isFreeText,
+  isPersonalData,
+  isPublicAddress,
+} from './sensitiveStructures';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { isEventTag } from '../../gedcom/records/eventTags';
 import { createNode, mapChildren } from '../../model/editNodes';
@@ -66,19 +71,24 @@ export function redactSupportingRecord(
 }
 
 function redactChildren(node: GedNode, context: NodeContext): GedNode {
-  return mapChildren(node, (child) => redactNode(child, context));
+  return mapChildren(node, (child) =>
+    isPersonalData(child) && !isPublicAddress(child, node) ? null : redactNode(child, context),
+  );
 }
 
 function redactNode(node: GedNode, context: NodeContext): GedNode | null {
   const { redaction, isClose, isInSource } = context;
-  if (isRestricted(node) || isPersonalData(node)) return null;
+  if (isRestricted(node)) return null;
   if (!isInSource && isWebAddress(node)) return null;
   if (pointsToHiddenPerson(node, redaction)) return null;
   if (isFreeText(node) && (isClose || containsSensitiveValue(node, redaction))) return null;
 
   const childContext = node.tag === 'SOUR' ? { ...context, isInSource: true } : context;
   const redactedNode = redactChildren(node, childContext);
-  if (!hasSensitiveValue(node, redaction)) return redactedNode;
+  // A close relative's obituary or will calls a hidden person by their given name alone.
+  const describesHiddenPerson =
+    isClose && hasEventDescription(node) && redaction.hiddenNames.hasGivenNameIn(node.value);
+  if (!describesHiddenPerson && !hasSensitiveValue(node, redaction)) return redactedNode;
   return isInSource ? redactSourceValue(redactedNode) : redactPersonalValue(redactedNode);
 }
 
@@ -106,10 +116,14 @@ function containsSensitiveValue(node: GedNode, redaction: Redaction): boolean {
   );
 }
 
-function hasSensitiveValue({ tag, value }: GedNode, redaction: Redaction): boolean {
-  if (value === '' || UNSCANNED_TAGS.has(tag)) return false;
-  if (SOCIAL_SECURITY_NUMBER.test(value)) return true;
-  // Markup can split or escape a name, and can also hold one in an attribute.
-  const text = /[<&]/.test(value) ? `${value}\n${convertToPlainText(value)}` : value;
-  return redaction.hiddenNames.isMentionedIn(text, redaction.visibleNames);
+function hasSensitiveValue(node: GedNode, { hiddenNames, visibleNames }: Redaction): boolean {
+  if (node.value === '' || UNSCANNED_TAGS.has(node.tag)) return false;
+  if (SOCIAL_SECURITY_NUMBER.test(node.value)) return true;
+  return listTextVariants(node).some((text) => hiddenNames.isMentionedIn(text, visibleNames));
+}
+
+/** A path can join the words of a name in camel case, and markup can split or escape them. */
+function listTextVariants({ tag, value }: GedNode): string[] {
+  if (tag === 'FILE') return [value, value.replace(/([a-z])(?:%20)?([A-Z])/g, '$1 $2')];
+  return /[<&]/.test(value) ? [value, convertToPlainText(value)] : [value];
 }

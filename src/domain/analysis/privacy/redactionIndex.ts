@@ -1,12 +1,13 @@
 import { getHiddenPeopleIndex, type HiddenPeople } from './hiddenPeopleIndex';
 import { NameSet } from './NameSet';
 import { findRestrictedRecords } from './restrictions';
-import { readRecordText } from '../../gedcom/readRecord';
+import { readRecord, readRecordText } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
+import { readNames } from '../evidence/readNames';
 
 const POINTER = /@[^@\n]+@/g;
 const BATCH_SIZE = 50;
@@ -47,9 +48,11 @@ function* buildRedactionIndex(tree: FamilyTree, currentYear: number): ChunkedTas
 function* collectNames(tree: FamilyTree, hiddenPeople: HiddenPeople): ChunkedTask<NameSet> {
   const names = new NameSet();
   function addNames(person: Person): void {
-    if (hiddenPeople.has(person)) names.addPerson(person);
+    if (!hiddenPeople.has(person)) return;
+    const otherNames = readNames(readRecord(tree, person)).filter(({ kind }) => kind !== 'primary');
+    names.addPerson(person, otherNames);
   }
-  yield* forEachInBatches(tree.people, addNames, BATCH_SIZE);
+  yield* forEachInBatches(tree.people, addNames, RECORD_BATCH_SIZE);
   return names;
 }
 
