@@ -1,5 +1,5 @@
 import { CALENDAR_SYSTEMS, convertJulianDayToKey, type KnownCalendar } from './calendars';
-import type { DateExpression } from './readDateExpression';
+import { getLastWrittenDate, type DateExpression } from './readDateExpression';
 import { MAX_DAY, type WrittenDate } from './WrittenDate';
 import {
   createDateKey,
@@ -38,10 +38,8 @@ export function convertWrittenDate(raw: string, written: WrittenDate): GedDate {
   return calendar === 'gregorian' ? date : convertToGregorian(date, calendar);
 }
 
-/** Returns the last date of a range or period, or the only date of any other expression. */
-export function convertLastDate(raw: string, { start, end }: DateExpression): GedDate {
-  const last = end ?? start;
-  return convertWrittenDate(raw, { ...last, year: last.endYear ?? last.year });
+export function convertLastDate(raw: string, expression: DateExpression): GedDate {
+  return convertWrittenDate(raw, getLastWrittenDate(expression));
 }
 
 export function createUndatedValue(raw: string): GedDate {

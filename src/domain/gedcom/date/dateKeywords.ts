@@ -68,6 +68,10 @@ const KEYWORD_ENTRIES: readonly KeywordEntry[] = [
   ['', { kind: 'ignored' }],
   // Ordinal suffixes, articles, prepositions and words for "year".
   ['st|nd|rd|th|er|º|the|of|on|in|am|im|den|le|du|an|de|del|el|il|r|г|года', { kind: 'ignored' }],
+  ['年|月|日', { kind: 'ignored' }],
+  ['monday|tuesday|wednesday|thursday|friday|saturday|sunday', { kind: 'ignored' }],
+  // Family Tree Maker writes "WFT Est. 1700-1750".
+  ['wft', { kind: 'ignored' }],
   // These narrow a date in a way that its bounds do not record.
   ['early|mid|late|soon|shortly|spring|summer|autumn|fall|winter', { kind: 'description' }],
   // Programs write these in place of a date.

@@ -35,3 +35,15 @@ export const HEBREW_MONTH_NAMES =
 
 export const FRENCH_REPUBLICAN_MONTH_NAMES =
   'vend|vendémiaire brum|brumaire frim|frimaire nivo|nivôse pluv|pluviôse vent|ventôse germ|germinal flor|floréal prai|prairial mess|messidor ther|thermidor fruc|fructidor comp';
+
+/** GEDCOM's own month codes, which are the first spellings. */
+export const MONTH_CODES = {
+  gregorian: listMonthCodes(GREGORIAN_MONTH_NAMES.english),
+  julian: listMonthCodes(GREGORIAN_MONTH_NAMES.english),
+  hebrew: listMonthCodes(HEBREW_MONTH_NAMES),
+  frenchRepublican: listMonthCodes(FRENCH_REPUBLICAN_MONTH_NAMES),
+};
+
+function listMonthCodes(monthNames: string): string[] {
+  return monthNames.replace(/\|\S+/g, '').toUpperCase().split(' ');
+}

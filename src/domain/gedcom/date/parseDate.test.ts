@@ -51,17 +51,25 @@ describe('a single date', () => {
     '1902/03/23',
     '1902-03-23T10:30:00',
     '19020323',
+    'Sunday, 23 March 1902',
+    '1902年3月23日',
     '23\u00a0MAR\t1902',
   ])('"%s" is 23 March 1902', (raw) => {
     expect(parseDate(raw)).toMatchObject({ qualifier: 'exact', sortKey: 1902_03_23 });
   });
 
-  test.each(['1902-03', '03/1902', '3.1902', '00.03.1902', '00 MAR 1902', '19020300'])(
-    '"%s" is March 1902',
-    (raw) => {
-      expect(parseDate(raw)).toMatchObject({ qualifier: 'exact', sortKey: 1902_03_00 });
-    },
-  );
+  test.each([
+    '1902-03',
+    '03/1902',
+    '3.1902',
+    '00.03.1902',
+    '00 MAR 1902',
+    '?? MAR 1902',
+    '__.03.1902',
+    '19020300',
+  ])('"%s" is March 1902', (raw) => {
+    expect(parseDate(raw)).toMatchObject({ qualifier: 'exact', sortKey: 1902_03_00 });
+  });
 
   test.each(['03/04/1902', '3.4.1902'])('the ambiguous "%s" gives its year only', (raw) => {
     expect(parseDate(raw)).toMatchObject({ year: 1902, month: null, day: null });
@@ -116,6 +124,8 @@ describe('qualifiers', () => {
     ['~1702', 'abt'],
     ['EST 1702', 'est'],
     ['CAL 1702', 'est'],
+    ['<1702>', 'est'],
+    ['WFT Est. 1702', 'est'],
     ['INT 1702 (aged 40 in 1742)', 'est'],
   ])('"%s" widens the bounds by 2 years', (raw, qualifier) => {
     expect(parseDate(raw)).toMatchObject({
@@ -130,7 +140,14 @@ describe('qualifiers', () => {
     expect(parseDate('ABT 1').earliestKey).toBe(parseDate('2 BC').earliestKey);
   });
 
-  test.each(['BEF 1702', 'TO 1702', '<1702', 'BEF ABT 1702'])('"%s" has an open start', (raw) => {
+  test.each([
+    'BEF 1702',
+    'TO 1702',
+    '<1702',
+    'BEF ABT 1702',
+    'not after 1702',
+    'before Easter 1702',
+  ])('"%s" has an open start', (raw) => {
     expect(parseDate(raw)).toMatchObject({
       qualifier: 'bef',
       earliestKey: -Infinity,
@@ -138,7 +155,14 @@ describe('qualifiers', () => {
     });
   });
 
-  test.each(['AFT 1702', 'FROM 1702', 'FROM 1702/03', '>1702'])('"%s" has an open end', (raw) => {
+  test.each([
+    'AFT 1702',
+    'FROM 1702',
+    'FROM 1702/03',
+    '>1702',
+    'not before 1702',
+    'nach Ostern 1702',
+  ])('"%s" has an open end', (raw) => {
     expect(parseDate(raw)).toMatchObject({
       qualifier: 'aft',
       earliestKey: 1702_01_01,
@@ -154,6 +178,7 @@ describe('ranges and periods', () => {
     ['FROM 1702 TO 1710', 1702_01_01, 1710_12_31],
     ['Bet. 1702–1710', 1702_01_01, 1710_12_31],
     ['from 1702-1710', 1702_01_01, 1710_12_31],
+    ['AFT 1702 BEF 1710', 1702_01_01, 1710_12_31],
     ['1914-18', 1914_01_01, 1918_12_31],
     ['BET MAR AND MAY 1702', 1702_03_01, 1702_05_31],
     ['Mar-May 1702', 1702_03_01, 1702_05_31],
@@ -213,6 +238,7 @@ describe('free text', () => {
     '18--',
     '19928',
     '03/04/02',
+    '3-Mar-02',
     '0',
   ])('"%s" is undated', (raw) => {
     expect(parseDate(raw)).toMatchObject({

@@ -1,5 +1,5 @@
 import { convertLastDate, convertWrittenDate, createUndatedValue } from './convertWrittenDate';
-import type { WrittenQualifier } from './dateKeywords';
+import { DATE_KEYWORDS, removeDiacritics, type WrittenQualifier } from './dateKeywords';
 import { readDateExpression, type DateExpression } from './readDateExpression';
 import { MAX_DATE_LENGTH } from './tokenizeDate';
 import { addYearsToKey, hasYear, type DateQualifier, type GedDate } from '../../model/GedDate';
@@ -64,13 +64,19 @@ function copyWithBounds(
 }
 
 /**
- * Reads the only four-digit number of "Easter 1902" as an estimate. A phrase is excluded, since
- * its year may belong to another event: "(ten years after the fire of 1666)".
+ * Reads the only four-digit number of "Easter 1902" as an estimate, and that of "after Easter 1902"
+ * as a bound. The year of a phrase may belong to another event: "(after the fire of 1666)".
  */
 function readLoneYear(raw: string): DateExpression | null {
   if (raw.length > MAX_DATE_LENGTH) return null;
   if (raw.includes('(') || CALENDAR_OR_ERA_PATTERN.test(raw)) return null;
   const years = raw.match(/\d{4,}/g);
   if (years?.length !== 1 || Number(years[0]) > MAX_LONE_YEAR) return null;
-  return readDateExpression(`EST ${years[0]}`);
+  const qualifiers = removeDiacritics(raw.toUpperCase()).split(/[ .]/).filter(isOpenBoundQualifier);
+  return readDateExpression(`EST ${qualifiers.join(' ')} ${years[0]}`);
+}
+
+function isOpenBoundQualifier(word: string): boolean {
+  const keyword = DATE_KEYWORDS.get(word);
+  return keyword?.kind === 'qualifier' && ['bef', 'aft'].includes(keyword.qualifier);
 }

@@ -35,6 +35,12 @@ export function readDateExpression(raw: string): DateExpression | null {
   return isSmallNumber && raw.trimStart().startsWith('(') ? null : expression;
 }
 
+/** Returns the last date of a range or period, or the only date of any other expression. */
+export function getLastWrittenDate({ start, end }: DateExpression): WrittenDate {
+  const last = end ?? start;
+  return { ...last, year: last.endYear ?? last.year };
+}
+
 function readTokenSequence(tokens: readonly DateToken[]): DateExpression | null {
   let qualifier: WrittenQualifier | null = null;
   let connector: DateToken | null = null;
@@ -50,6 +56,9 @@ function readTokenSequence(tokens: readonly DateToken[]): DateExpression | null 
     } else if (token.kind === 'qualifier' && token.qualifier === 'to' && hasStart) {
       connector = token;
       qualifier ??= 'from';
+    } else if (token.kind === 'qualifier' && token.qualifier === 'bef' && qualifier === 'aft') {
+      connector = token;
+      qualifier = 'bet';
     } else if (token.kind === 'qualifier' && !hasDirection(qualifier)) {
       // In "BEF ABT 1702" and "probably before 1702", the open bound is what matters.
       qualifier = token.qualifier;

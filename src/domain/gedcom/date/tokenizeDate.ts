@@ -5,13 +5,23 @@ export type DateToken = number | DateKeyword;
 /** A longer text is prose, and is not searched for a date. */
 export const MAX_DATE_LENGTH = 120;
 
-/** B.C., B.C.E., v. Chr., f. Kr., av. J.-C. and a.C. */
-const BCE_PATTERN = /\b(?:B\. ?C(?:\.E)?|V\.? ?CHR|F\.? ?KR|AV\.? J\.?-?C|A\. ?C)\b/g;
-const CE_PATTERN = /\b(?:A\. ?D|C\.E|N\.? ?CHR|E\.? ?KR|APR?\.? J\.?-?C|D\. ?C)\b/g;
-const NEGATIVE_YEAR_PATTERN = /(^| )-(\d+)(?= |$)/g;
-const TIME_OF_DAY_PATTERN = /[T ]\d\d?:\d\d.*/;
-/** A calendar escape, a year with missing digits (185?, 18--), a number, a word or a symbol. */
-const WORD_PATTERN = /@#[^@]*@|\d{1,3}(?:\?|--)|\d+|[\p{L}_]+|[-–—/<>~?&]/gu;
+/** Notations that span several words or symbols, each with its equivalent in keywords. */
+const REWRITE_RULES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
+  // A time of day
+  [/[T ]\d\d?:\d\d.*/, ''],
+  // B.C., B.C.E., v. Chr., f. Kr., av. J.-C. and a.C.
+  [/\b(?:B\. ?C(?:\.E)?|V\.? ?CHR|F\.? ?KR|AV\.? J\.?-?C|A\. ?C)\b/g, ' BCE '],
+  [/\b(?:A\. ?D|C\.E|N\.? ?CHR|E\.? ?KR|APR?\.? J\.?-?C|D\. ?C)\b/g, ' CE '],
+  [/(^| )-(\d+)(?= |$)/g, ' $2 BCE'],
+  // Ancestral File and PAF put an estimate in angle brackets.
+  [/^<(.*)>$/, 'EST $1'],
+  // An unknown day or month, as in "?? MAR 1902"
+  [/(^|\D)(?:\?\?+|__+)(?=.*\d)/g, '$1 0 '],
+  [/^NOT (?:BEF|EARLIER THAN)\w*/, 'AFT'],
+  [/^NOT (?:AFT|LATER THAN)\w*/, 'BEF'],
+];
+/** A calendar escape, an incomplete year (185?, 18--, 3-MAR-85), a number, a word or a symbol. */
+const WORD_PATTERN = /@#[^@]*@|\d{1,3}(?:\?|--)|^\d\d?-[A-Z]+-\d\d$|\d+|[\p{L}_]+|[-–—/<>~?&]/gu;
 const DIGITS_PATTERN = /^\d+$/;
 
 const UNKNOWN_WORD: DateKeyword = { kind: 'unknown' };
@@ -44,10 +54,9 @@ function buildTokenTable(): ReadonlyMap<string, DateToken> {
 }
 
 function splitPunctuatedText(text: string): string[] {
-  const normalizedText = removeDiacritics(text)
-    .replace(TIME_OF_DAY_PATTERN, '')
-    .replace(BCE_PATTERN, ' BCE ')
-    .replace(CE_PATTERN, ' CE ')
-    .replace(NEGATIVE_YEAR_PATTERN, ' $2 BCE');
+  const normalizedText = REWRITE_RULES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    removeDiacritics(text),
+  );
   return normalizedText.match(WORD_PATTERN) ?? [];
 }

@@ -5,7 +5,7 @@ import {
   redactSupportingRecord,
   type Redaction,
 } from '../../analysis/privacy/redactRecord';
-import { mapChildren } from '../../model/editNodes';
+import { createNode, mapChildren } from '../../model/editNodes';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
@@ -76,6 +76,7 @@ function normalizeSex(node: GedNode, person: Person): GedNode {
   return mapChildren(node, (child) => {
     if (child.tag !== 'SEX' || child.value === person.sex) return child;
     const isLossy = person.sex === 'U' && child.value !== '';
-    return { ...child, value: person.sex, children: isLossy ? [{ ...child, tag: '_SEX' }] : [] };
+    const extensions = isLossy ? [createNode('_SEX', child.value)] : [];
+    return createNode('SEX', person.sex, [...extensions, ...child.children]);
   });
 }

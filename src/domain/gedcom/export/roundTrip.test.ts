@@ -25,6 +25,8 @@ const dateArbitrary = fc.constantFrom(
   'BET 1800 AND 1810',
   'JULIAN 1 JAN 1700',
   '70 BCE',
+  'vor 3. März 1702',
+  '03/04/1902',
 );
 const idArbitrary = fc.nat(PERSON_COUNT - 1).map((index) => `I${index}`);
 

@@ -54,7 +54,7 @@ test('keeps names, facts, notes and extensions as written', () => {
     '1 NAME Ada /Cole/',
     '2 NICK Addie',
     '1 _MILT Nurse',
-    '2 DATE Abt. 1917',
+    '2 DATE ABT 1917',
     '1 NOTE Text',
   ];
 
@@ -107,6 +107,10 @@ test('leaves out the original submitter', () => {
 
 test('turns an undefined tag into an extension', () => {
   expect(exportRootLines(['1 MILI Navy'])).toEqual(['1 _MILI Navy']);
+});
+
+test('keeps the citation of a SEX value that it normalises', () => {
+  expect(exportRootLines(['1 SEX Female', '2 SOUR Census'])).toEqual(['1 SEX F', '2 SOUR Census']);
 });
 
 test('replaces an xref that 5.5.1 does not allow', () => {

@@ -1,15 +1,14 @@
 import { TextEncoder } from '@exodus/bytes/encoding-lite.js';
 
 import { assignXrefs, SUBMITTER_XREF } from './assignXrefs';
-import { normalizeTags } from './normalizeTags';
+import { normalizeNode } from './normalizeNode';
 import type { ExportPlan } from './planExport';
 import { mapPointers, prepareRecord, type ExportRecord } from './prepareRecord';
 import { serializeRecord } from './serializeRecord';
 import { createNode, createPointerNode } from '../../model/editNodes';
 import type { GedNode } from '../../model/GedNode';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-
-const MONTH_CODES = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
+import { MONTH_CODES } from '../date/monthNames';
 
 /** Returns the UTF-8 bytes of the GEDCOM 5.5.1 file that `plan` describes. */
 export function* writeExport(plan: ExportPlan): ChunkedTask<Uint8Array> {
@@ -28,7 +27,7 @@ export function* writeExport(plan: ExportPlan): ChunkedTask<Uint8Array> {
     const node = prepareRecord(plan, record);
     if (node === null) throw new Error(`plan.records holds the omitted record ${record.xref}`);
     const linkedNode = mapPointers(plan.tree, node, (target) => xrefs.get(target) ?? null);
-    writeNode(normalizeTags({ ...linkedNode, pointer: null }), xrefs.get(record));
+    writeNode(normalizeNode({ ...linkedNode, pointer: null }), xrefs.get(record));
   }
 
   writeNode(createHeader(plan.request.currentDate));
@@ -39,9 +38,10 @@ export function* writeExport(plan: ExportPlan): ChunkedTask<Uint8Array> {
 }
 
 function createHeader(date: Date): GedNode {
+  const monthCode = MONTH_CODES.gregorian[date.getMonth()];
   return createNode('HEAD', '', [
     createNode('SOUR', 'GOLDBOUGH', [createNode('NAME', 'Goldbough')]),
-    createNode('DATE', `${date.getDate()} ${MONTH_CODES[date.getMonth()]} ${date.getFullYear()}`),
+    createNode('DATE', `${date.getDate()} ${monthCode} ${date.getFullYear()}`),
     createPointerNode('SUBM', SUBMITTER_XREF),
     createNode('GEDC', '', [createNode('VERS', '5.5.1'), createNode('FORM', 'LINEAGE-LINKED')]),
     createNode('CHAR', 'UTF-8'),

@@ -1,13 +1,5 @@
 const DAYS_PER_WEEK = 7;
 
-const DATE_WORDS: ReadonlyMap<string, string> = new Map([
-  ['GREGORIAN', '@#DGREGORIAN@'],
-  ['JULIAN', '@#DJULIAN@'],
-  ['HEBREW', '@#DHEBREW@'],
-  ['FRENCH_R', '@#DFRENCH R@'],
-  ['BCE', 'B.C.'],
-]);
-
 const FORMATS_BY_MEDIA_SUBTYPE: ReadonlyMap<string, string> = new Map([
   ['jpeg', 'jpg'],
   ['tiff', 'tif'],
@@ -16,13 +8,6 @@ const FORMATS_BY_MEDIA_SUBTYPE: ReadonlyMap<string, string> = new Map([
 
 /** From the most restrictive to the least. */
 const RESTRICTION_NOTICES = ['confidential', 'privacy', 'locked'];
-
-/** A date in an extension calendar becomes a date phrase. */
-export function convertDateValue(value: string): string {
-  const words = value.trim().split(/\s+/);
-  if (words.some((word) => word.startsWith('_'))) return `(${value})`;
-  return words.map((word) => DATE_WORDS.get(word) ?? word).join(' ');
-}
 
 /** 5.5.1 has no weeks. */
 export function convertAgeValue(value: string): string {

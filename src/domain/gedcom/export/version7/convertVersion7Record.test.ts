@@ -18,6 +18,12 @@ test.each([
   ['an extension calendar', '1 BIRT|2 DATE _MAYAN 12', '1 BIRT|2 DATE (_MAYAN 12)'],
   ['a phrase without a date', '1 BIRT|2 DATE|3 PHRASE in winter', '1 BIRT|2 DATE (in winter)'],
   ['the time of an event', '1 BIRT|2 DATE 1900|3 TIME 8:30', '1 BIRT|2 DATE 1900|3 _TIME 8:30'],
+  [
+    'a change time in UTC',
+    '1 CHAN|2 DATE 1 MAY 2020|3 TIME 8:30Z',
+    '1 CHAN|2 DATE 1 MAY 2020|3 TIME 8:30',
+  ],
+  ['an ordinance status', '1 BAPL|2 STAT PRE_1970', '1 BAPL|2 STAT PRE-1970'],
   ['an age in weeks', '1 DEAT|2 AGE 1y 2w 3d', '1 DEAT|2 AGE 1y 17d'],
   ['a name type', '1 NAME Ada|2 TYPE MAIDEN', '1 NAME Ada|2 TYPE maiden'],
   ['a name type phrase', '1 NAME Ada|2 TYPE OTHER|3 PHRASE Pen name', '1 NAME Ada|2 TYPE Pen name'],

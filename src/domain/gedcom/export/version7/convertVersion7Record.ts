@@ -1,9 +1,4 @@
-import {
-  convertAgeValue,
-  convertDateValue,
-  convertMediaType,
-  convertRestrictionList,
-} from './convertValues';
+import { convertAgeValue, convertMediaType, convertRestrictionList } from './convertValues';
 import { createNode, mapChildren } from '../../../model/editNodes';
 import { findChildren, getChildValue, VOID_POINTER, type GedNode } from '../../../model/GedNode';
 
@@ -22,6 +17,11 @@ const ROLE_DESCRIPTIONS: ReadonlyMap<string, string> = new Map([
   ['WITN', 'witness'],
 ]);
 
+const ORDINANCE_STATUSES: ReadonlyMap<string, string> = new Map([
+  ['DNS_CAN', 'DNS/CAN'],
+  ['PRE_1970', 'PRE-1970'],
+]);
+
 /** These structures can repeat, so each of their translations becomes a sibling. */
 const REPEATABLE_TAGS: ReadonlySet<string> = new Set(['NAME', 'NOTE', 'FILE']);
 
@@ -31,7 +31,7 @@ const CONVERTERS: ReadonlyMap<string, NodeConverter> = new Map<string, NodeConve
   ['ASSO', (node) => convertAssociation(node, '_ASSO')],
   ['INDI.ASSO', (node) => convertAssociation(node, 'ASSO')],
   ['ASSO.ROLE', convertRole],
-  ['CHAN.DATE', (node) => node],
+  ['CHAN.DATE', (node) => mapChildren(node, removeUtcSuffix)],
   ['CREA.DATE', (node) => node],
   ['DATE', convertDate],
   ['EXID', (node) => ({ ...node, tag: 'REFN' })],
@@ -48,6 +48,7 @@ const CONVERTERS: ReadonlyMap<string, NodeConverter> = new Map<string, NodeConve
   ['OBJE', (node) => renameChildren(node, 'TITL', '_TITL')],
   ['RESN', (node) => ({ ...node, value: convertRestrictionList(node.value) })],
   ['SOUR', convertCitation],
+  ['STAT', (node) => ({ ...node, value: ORDINANCE_STATUSES.get(node.value) ?? node.value })],
 ]);
 
 /** Rewrites the 7.0 structures of `node` as their closest 5.5.1 equivalents. */
@@ -70,10 +71,12 @@ function expandTranslations(node: GedNode): GedNode[] {
 function convertDate(node: GedNode): GedNode {
   const date = renameChildren(node, 'TIME', '_TIME');
   const phrase = getChildValue(node, 'PHRASE');
-  if (phrase !== null && node.value.trim() === '') {
-    return { ...removeChildren(date, ['PHRASE']), value: `(${phrase})` };
-  }
-  return { ...date, value: convertDateValue(node.value) };
+  if (phrase === null || node.value.trim() !== '') return date;
+  return { ...removeChildren(date, ['PHRASE']), value: `(${phrase})` };
+}
+
+function removeUtcSuffix(node: GedNode): GedNode {
+  return node.tag === 'TIME' ? { ...node, value: node.value.replace(/Z$/, '') } : node;
 }
 
 /** 5.5.1 writes enumerations in lower case, and free text in place of OTHER. */

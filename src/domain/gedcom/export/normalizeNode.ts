@@ -1,3 +1,4 @@
+import { normalizeDate } from './normalizeDate';
 import { mapChildren } from '../../model/editNodes';
 import type { GedNode } from '../../model/GedNode';
 import { STANDARD_TAGS } from '../lines/standardTags';
@@ -11,12 +12,14 @@ const OTHER_VERSION_TAGS: ReadonlySet<string> = new Set(
   ),
 );
 
-/** Turns each tag that 5.5.1 does not define into an extension tag, so that its data survives. */
-export function normalizeTags(node: GedNode): GedNode {
+/** Returns `node` with the tags and the date syntax of 5.5.1 at every depth. */
+export function normalizeNode(node: GedNode): GedNode {
+  if (node.tag === 'DATE') return mapChildren(normalizeDate(node), normalizeNode);
   const tag = normalizeTag(node.tag);
-  return mapChildren(tag === node.tag ? node : { ...node, tag }, normalizeTags);
+  return mapChildren(tag === node.tag ? node : { ...node, tag }, normalizeNode);
 }
 
+/** A tag that 5.5.1 does not define becomes an extension tag, so that its data survives. */
 function normalizeTag(tag: string): string {
   if (tag === 'SNOTE') return 'NOTE';
   if (STANDARD_TAGS.has(tag) && !OTHER_VERSION_TAGS.has(tag)) return tag;
