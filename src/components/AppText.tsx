@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
@@ -10,6 +9,13 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
   body: 'onSurfaceVariant',
   caption: 'caption',
   sectionTitle: 'primary',
+};
+
+/** Large type grows less than body text, so that it keeps its rank and its words stay whole. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.7,
 };
 
 interface AppTextProps extends TextProps {
@@ -21,15 +27,15 @@ interface AppTextProps extends TextProps {
 export function AppText({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'onSurface',
-  align,
+  align = 'left',
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
-  const isLarge = variant === 'display' || variant === 'title';
+
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? MAX_CONTROL_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -37,8 +37,15 @@ export function Banner({
         <Icon name={icon} color={color} />
       </View>
       <View style={styles.body}>
-        <AppText style={[styles.message, action && styles.messageAboveAction]}>{message}</AppText>
-        {action && <AppButton mode="text" label={action.label} onPress={action.onPress} />}
+        <AppText style={styles.message}>{message}</AppText>
+        {action && (
+          <AppButton
+            mode="text"
+            label={action.label}
+            onPress={action.onPress}
+            style={styles.action}
+          />
+        )}
       </View>
       {onDismiss && (
         <IconButton icon="close" color="caption" label={t('actions.dismiss')} onPress={onDismiss} />
@@ -50,7 +57,15 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', padding: 0 },
   icon: { paddingLeft: 16, paddingTop: 14 },
-  body: { flex: 1, alignItems: 'flex-start' },
-  message: { paddingHorizontal: 12, paddingVertical: 14 },
-  messageAboveAction: { paddingBottom: 0 },
+  // The action stands beside the message where both fit, and below it otherwise.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: 14,
+    paddingVertical: 14,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
+  action: { marginVertical: -14 },
 });

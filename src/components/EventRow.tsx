@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 
 const DATE_COLUMN_WIDTH = 58;
 /** `trailing` wraps below a title that it would leave narrower than this. */
-const MIN_TITLE_WIDTH = 112;
+const MIN_TITLE_WIDTH = 92;
 const ICON_SIZE = 30;
 const ICON_TOP_OFFSET = 10;
 /** Centres the first line of text on the icon. */

@@ -51,11 +51,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
+        <AppText variant="rowTitle" color={titleColor} numberOfLines={6}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color={subtitleColor} numberOfLines={4}>
+          <AppText variant="caption" color={subtitleColor} numberOfLines={10}>
             {subtitle}
           </AppText>
         )}

@@ -4,28 +4,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 interface ScreenFrameProps {
   readonly children: ReactNode;
-  /** False above the tab bar, which covers the bottom inset itself. */
-  readonly hasBottomInset?: boolean;
+  /** The tab bar covers the inset on its own side. */
+  readonly hasTabBar?: boolean;
   readonly isFullWidth?: boolean;
 }
 
 /** Keeps `children` inside the safe area, above the keyboard and at a readable width. */
 export function ScreenFrame({
   children,
-  hasBottomInset = true,
+  hasTabBar = false,
   isFullWidth = false,
 }: ScreenFrameProps): ReactNode {
   const backgroundColor = usePalette().background;
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  const paddingLeft = hasTabBar && isLandscape ? 0 : insets.left;
   const contentStyle = {
-    maxWidth: isFullWidth ? undefined : MAX_CONTENT_WIDTH + insets.left + insets.right,
+    maxWidth: isFullWidth ? undefined : MAX_CONTENT_WIDTH + paddingLeft + insets.right,
     paddingTop: insets.top,
-    paddingLeft: insets.left,
+    paddingLeft,
     paddingRight: insets.right,
-    paddingBottom: hasBottomInset ? insets.bottom : 0,
+    paddingBottom: hasTabBar && !isLandscape ? 0 : insets.bottom,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor }]}>

@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value extends string> {
   readonly options: readonly { readonly value: Value; readonly label: string }[];
   readonly value: Value;
   readonly onChange: (value: Value) => void;
-  /** The segments share the width equally; set `width` inside a row. */
+  /** The segments share the spare width equally; set `width` inside a row. */
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  segment: { minWidth: 56 },
+  segment: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', flex: undefined, minWidth: 48 },
   // Reclaims most of Paper's fixed padding, so that three labels fit a 320-point screen.
   label: { marginHorizontal: -14, maxWidth: 240 },
 });

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_RADIUS } from '@/theme/metrics';
+import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { ListRow } from './ListRow';
 
 interface StepperRowProps {
   readonly title: string;
@@ -20,32 +19,42 @@ interface StepperRowProps {
 export function StepperRow({ title, value, min, max, onChange }: StepperRowProps): ReactNode {
   const { t } = useTranslation();
   const buttonStyle = [styles.button, { backgroundColor: usePalette().primaryContainer }];
-  const stepper = (
-    <View style={styles.stepper}>
-      <IconButton
-        icon="remove"
-        label={t('actions.decrease', { label: title })}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
-        style={buttonStyle}
-      />
-      <AppText variant="heading" align="center" aria-live="polite" style={styles.value}>
-        {value}
-      </AppText>
-      <IconButton
-        icon="add"
-        label={t('actions.increase', { label: title })}
-        disabled={value >= max}
-        onPress={() => onChange(value + 1)}
-        style={buttonStyle}
-      />
+  return (
+    <View style={styles.row}>
+      <AppText variant="rowTitle">{title}</AppText>
+      <View style={styles.stepper}>
+        <IconButton
+          icon="remove"
+          label={t('actions.decrease', { label: title })}
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+          style={buttonStyle}
+        />
+        <AppText variant="heading" align="center" aria-live="polite" style={styles.value}>
+          {value}
+        </AppText>
+        <IconButton
+          icon="add"
+          label={t('actions.increase', { label: title })}
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+          style={buttonStyle}
+        />
+      </View>
     </View>
   );
-  return <ListRow title={title} trailing={stepper} style={styles.row} />;
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 8 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 8,
+  },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   button: { borderRadius: CARD_RADIUS },
   value: { minWidth: 40 },

@@ -25,7 +25,7 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactNode {
   return (
-    <ScreenFrame hasBottomInset={false} isFullWidth={isFullWidth}>
+    <ScreenFrame hasTabBar isFullWidth={isFullWidth}>
       <View style={styles.header}>
         {leading}
         <View style={styles.texts}>

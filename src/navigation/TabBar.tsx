@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { BottomNavigation } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { BottomNavigation, Drawer } from 'react-native-paper';
 
 import { createPaperIcon } from '@/components/Icon';
 import { usePalette } from '@/theme/themes';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 const TABS = [
   { name: 'Home', icon: 'home' },
@@ -14,9 +15,11 @@ const TABS = [
   { name: 'More', icon: 'grid' },
 ] as const;
 
+/** A bar at the bottom, or a rail on the left in landscape, where the height is scarce. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isLandscape = useIsLandscape();
   const routes = TABS.map(({ name, icon }) => ({
     key: name,
     title: t(`tabs.${name}`),
@@ -24,6 +27,26 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     focusedIcon: createPaperIcon(icon),
     unfocusedIcon: createPaperIcon(`${icon}-outline`),
   }));
+  const colors = { backgroundColor: palette.navigationBar, borderColor: palette.outlineVariant };
+
+  if (isLandscape) {
+    const theme = { colors: { onSurface: palette.primary, onSurfaceVariant: palette.caption } };
+    return (
+      <View style={[styles.rail, colors, { paddingLeft: insets.left }]}>
+        {routes.map(({ key, title, ...itemProps }, index) => (
+          <Drawer.CollapsedItem
+            key={key}
+            label={title}
+            active={index === state.index}
+            labelMaxFontSizeMultiplier={1}
+            theme={theme}
+            onPress={() => navigation.navigate(key)}
+            {...itemProps}
+          />
+        ))}
+      </View>
+    );
+  }
   return (
     <BottomNavigation.Bar
       navigationState={{ index: state.index, routes }}
@@ -32,14 +55,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       keyboardHidesNavigationBar={false}
       activeColor={palette.primary}
       inactiveColor={palette.caption}
-      style={[
-        styles.bar,
-        { backgroundColor: palette.navigationBar, borderTopColor: palette.outlineVariant },
-      ]}
+      style={[styles.bar, colors]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
+  rail: { justifyContent: 'center', borderRightWidth: 1 },
 });

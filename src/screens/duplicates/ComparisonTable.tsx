@@ -9,6 +9,7 @@ import { formatPersonName } from '@/i18n/format/formatText';
 import { MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { formatFactComparisons, type FactComparison, type PersonPair } from './formatPair';
+import { Icon } from '@/components/Icon';
 
 const LABEL_WIDTH = 64;
 /** Below this window width, in units of the font scale, each label stands above its values. */
@@ -37,6 +38,7 @@ export function ComparisonTable({ pair }: ComparisonTableProps): ReactNode {
             <AppText variant="rowTitle" numberOfLines={6} style={styles.nameText}>
               {formatPersonName(person)}
             </AppText>
+            <Icon name="chevron-forward" size={14} color="caption" />
           </Touchable>
         ))}
       </View>
@@ -113,11 +115,12 @@ const styles = StyleSheet.create({
   label: { flexDirection: 'row', gap: 4 },
   cell: { flex: 1, gap: 4 },
   name: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     minHeight: MIN_TOUCH_TARGET_SIZE,
     paddingVertical: 8,
     borderRadius: 8,
   },
-  nameText: { fontSize: 15, lineHeight: 20 },
+  nameText: { flexShrink: 1, fontSize: 15, lineHeight: 20 },
   value: { lineHeight: 18 },
 });

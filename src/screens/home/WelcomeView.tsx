@@ -21,7 +21,7 @@ export function WelcomeView(): ReactNode {
   const navigation = useAppNavigation();
   const openSample = useOpenSample();
   return (
-    <ScreenFrame hasBottomInset={false}>
+    <ScreenFrame hasTabBar>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <WelcomeHeader />
         <View style={styles.buttons}>

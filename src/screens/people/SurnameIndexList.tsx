@@ -69,11 +69,13 @@ export function SurnameIndexList({
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
-      <IndexBar
-        initials={initials}
-        currentIndex={Math.max(0, initials.indexOf(currentInitial))}
-        onSelect={jumpToSection}
-      />
+      {initials.length > 1 && (
+        <IndexBar
+          initials={initials}
+          currentIndex={Math.max(0, initials.indexOf(currentInitial))}
+          onSelect={jumpToSection}
+        />
+      )}
     </View>
   );
 }

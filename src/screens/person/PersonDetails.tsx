@@ -1,4 +1,4 @@
-import { memo, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { memo, useCallback, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -26,6 +26,8 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 interface PersonDetailsProps {
   readonly tree: FamilyTree;
   readonly person: Person;
+  readonly scrollViewRef: Ref<ComponentRef<typeof ScrollView>>;
+  readonly onScrollToUserNote: () => void;
   /** Called while scrolling, so that the app bar can show the name in place of the header. */
   readonly onNameVisibilityChange: (isNameVisible: boolean) => void;
 }
@@ -33,11 +35,12 @@ interface PersonDetailsProps {
 export const PersonDetails = memo(function PersonDetails({
   tree,
   person,
+  scrollViewRef,
+  onScrollToUserNote,
   onNameVisibilityChange,
 }: PersonDetailsProps): ReactNode {
   const { t } = useTranslation(['person', 'common']);
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scrollToUserNote = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
+
   const state = useChunkedTask(useCallback(() => readPersonRecords(tree, person), [tree, person]));
   const records = state.status === 'done' ? state.result : null;
 
@@ -68,7 +71,7 @@ export const PersonDetails = memo(function PersonDetails({
       </RowGroup>
       {/* The note is last, so that scrolling to the end puts it right above the keyboard. */}
       <Section title={t('sections.userNote')}>
-        <UserNoteEditor person={person} onKeyboardShown={scrollToUserNote} />
+        <UserNoteEditor person={person} onKeyboardShown={onScrollToUserNote} />
       </Section>
     </ScreenScrollView>
   );

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 
 import { BookmarkButton } from '@/components/BookmarkButton';
 import { IconButton } from '@/components/IconButton';
@@ -12,6 +12,7 @@ import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { PersonDetails } from './PersonDetails';
 import { ShareSummaryDialog } from './ShareSummaryDialog';
+import { UserNoteButton } from './UserNoteButton';
 
 export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const { xref } = route.params;
@@ -19,6 +20,8 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const barPerson = useOpenFileStore((state) => state.openFile?.tree.peopleByXref.get(xref));
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [isSharing, setIsSharing] = useState(false);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollToUserNote = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
 
   function openShareDialog(): void {
     Keyboard.dismiss();
@@ -27,6 +30,7 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
 
   const actions = barPerson && (
     <>
+      <UserNoteButton person={barPerson} onPress={scrollToUserNote} />
       <BookmarkButton person={barPerson} outlineColor="primary" />
       <IconButton icon="share-outline" label={t('share.open')} onPress={openShareDialog} />
     </>
@@ -43,6 +47,8 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
               key={person.xref}
               tree={tree}
               person={person}
+              scrollViewRef={scrollViewRef}
+              onScrollToUserNote={scrollToUserNote}
               onNameVisibilityChange={setIsNameVisible}
             />
             {isSharing && (

@@ -46,6 +46,7 @@ export function DataSection(): ReactNode {
           icon="star-half-outline"
           iconColor="error"
           title={t('deleteAnnotations.title')}
+          titleColor="error"
           subtitle={
             openFile ? t('deleteAnnotations.subtitle', fileValues) : t('common:noFile.title')
           }

@@ -39,12 +39,8 @@ export function BarChart({ bars, color, labelWidth }: BarChartProps): ReactNode 
         <View style={{ width: isLabelAboveBar ? '100%' : labelWidth }}>
           <AppText color="onSurface" numberOfLines={2}>
             {label}
+            {detail !== undefined && <AppText variant="caption">{detail}</AppText>}
           </AppText>
-          {detail !== undefined && (
-            <AppText variant="caption" numberOfLines={1}>
-              {detail}
-            </AppText>
-          )}
         </View>
         <View style={styles.bar}>
           <Svg width="100%" height={BAR_HEIGHT}>

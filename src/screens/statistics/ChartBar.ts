@@ -1,6 +1,6 @@
 export interface ChartBar {
   readonly label: string;
-  /** Secondary text under the label, such as the region of a town. */
+  /** Secondary text after the label, such as the region of a town. */
   readonly detail?: string;
   readonly value: number;
   /** Unique in its chart. */

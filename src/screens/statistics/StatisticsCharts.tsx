@@ -51,12 +51,12 @@ export function SurnameChart({ surnames }: { readonly surnames: readonly NameGro
 export function PlaceChart({ places }: { readonly places: readonly Place[] }): ReactNode {
   const { t } = useTranslation('statistics');
   const navigation = useAppNavigation();
-  const bars = places.map(({ name, fullName, parent, events }) => ({
+  const bars = places.map(({ name, fullName, events }) => ({
     label: name,
-    detail: parent?.fullName,
+    detail: fullName.slice(name.length),
     value: events.length,
     accessibilityLabel: t('places.bar', { label: fullName, count: events.length }),
     onPress: () => navigation.push('Place', { name: fullName }),
   }));
-  return <BarChart bars={bars} color="marriage" labelWidth="44%" />;
+  return <BarChart bars={bars} color="marriage" labelWidth="100%" />;
 }

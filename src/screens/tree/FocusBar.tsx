@@ -12,10 +12,10 @@ import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useHomeRelationship } from '@/hooks/useHomeRelationship';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName } from '@/i18n/format/formatText';
-import { FLOATING_SHADOW } from '@/theme/metrics';
+import { FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { useIsLandscape } from './useIsLandscape';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 const BAR_HEIGHT = 64;
 const BAR_MARGIN = 12;
@@ -29,7 +29,7 @@ export const FOCUS_BAR_INSET = BAR_HEIGHT + BAR_MARGIN;
 export const SIDE_COLUMN_STYLE = { width: 390, maxWidth: '45%' } as const;
 
 /** Two lines at this font scale fill the bar. */
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 const RELATIONSHIP_HIT_SLOP = { top: 4, bottom: 14, left: 8, right: 16 };
 
 interface FocusBarProps {

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import { EncodingNotice } from '@/components/EncodingNotice';
@@ -80,7 +80,9 @@ function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenPro
 
   return (
     <TabScreen title={t('title')} actions={headerActions} isFullWidth>
-      <EncodingNotice style={styles.notice} />
+      <ScrollView style={styles.noticeArea}>
+        <EncodingNotice style={styles.notice} />
+      </ScrollView>
       <Divider />
       <View style={styles.content}>
         {chart.kind === 'family' ? (
@@ -103,6 +105,7 @@ function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenPro
 
 const styles = StyleSheet.create({
   chartKindControl: { width: 128, marginRight: 4 },
+  noticeArea: { flexGrow: 0, maxHeight: '36%' },
   notice: { marginHorizontal: 12, marginBottom: 12 },
   content: { flex: 1 },
 });

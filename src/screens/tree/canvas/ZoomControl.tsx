@@ -7,7 +7,7 @@ import { applyOpacity } from '@/theme/colors';
 import { MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { useIsLandscape } from '../useIsLandscape';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { MAX_SCALE, MIN_SCALE } from './cameraPose';
 
 const ZOOM_FACTOR = 1.5;

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { createLinkTiles } from '@/domain/layout/familyChart/createLinkTiles';
@@ -16,12 +16,16 @@ import { ChartCanvas, type ChartContentProps } from '../canvas/ChartCanvas';
 import { getResolution } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { FOCUS_BAR_INSET } from '../FocusBar';
-import { useIsLandscape } from '../useIsLandscape';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { FamilyNodeView } from './FamilyNodeView';
 import { LinkTileView } from './LinkTileView';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 
 /** In points, at any resolution. */
 const LINK_TILE_WIDTH = 360;
+
+/** In a shorter window, a zoom control beside the parents would reach the focus person's row. */
+const MIN_HEIGHT_FOR_SIDE_ZOOM_CONTROL = 720;
 
 interface FamilyChartViewProps {
   readonly chart: FamilyChart;
@@ -31,23 +35,25 @@ interface FamilyChartViewProps {
 export function FamilyChartView({ chart, actions }: FamilyChartViewProps): ReactNode {
   const { t } = useTranslation('tree');
   const isLandscape = useIsLandscape();
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_SIDE_ZOOM_CONTROL;
   const { background } = usePalette();
   return (
     <>
-      <ChartCanvas
-        chart={chart}
-        actions={actions}
-        bottomInset={FOCUS_BAR_INSET}
-        portraitZoomControlStyle={styles.zoomControl}
-        findNode={findFamilyNode}
-        getStartPose={getFocusPose}
-        renderContent={(props) => <FamilyChartContent {...props} />}
-      />
       {chart.nodes.length === 1 && (
         <AppText align="center" style={styles.noRelatives}>
           {t('noRelatives')}
         </AppText>
       )}
+      <ChartCanvas
+        chart={chart}
+        actions={actions}
+        bottomInset={FOCUS_BAR_INSET}
+        portraitZoomControlStyle={isShortWindow ? styles.cornerZoomControl : styles.zoomControl}
+        findNode={findFamilyNode}
+        getStartPose={getFocusPose}
+        renderContent={(props) => <FamilyChartContent {...props} />}
+      />
+
       {!isLandscape && (
         <LinearGradient
           colors={[applyOpacity(background, 0), applyOpacity(background, 0.85), background]}
@@ -91,8 +97,9 @@ function FamilyChartContent({
 
 const styles = StyleSheet.create({
   // Beside the parents, whose row is the narrowest.
-  zoomControl: { right: 8, top: '44%', marginTop: -76 },
-  noRelatives: { position: 'absolute', top: 24, left: 32, right: 32 },
+  zoomControl: { right: 4, bottom: '50%' },
+  cornerZoomControl: { right: 4, top: 4 },
+  noRelatives: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
   focusBarScrim: {
     position: 'absolute',
     bottom: 0,

@@ -56,11 +56,7 @@ export const FamilyNodeView = memo(function FamilyNodeView({
       center={node.center}
       size={NODE_SIZE}
       resolution={resolution}
-      style={[
-        styles.node,
-        { paddingTop: PADDING * resolution, gap: AVATAR_GAP * resolution },
-        focusStyle,
-      ]}
+      style={[styles.node, { gap: AVATAR_GAP * resolution }, focusStyle]}
     >
       <NodeShape node={node} resolution={resolution} isPressed={isPressed} />
       <PersonAvatar person={person} size={AVATAR_SIZE * resolution} />
@@ -89,7 +85,7 @@ export const FamilyNodeView = memo(function FamilyNodeView({
 });
 
 const styles = StyleSheet.create({
-  node: { alignItems: 'center' },
+  node: { alignItems: 'center', justifyContent: 'center' },
   caption: { alignSelf: 'stretch' },
   badge: { position: 'absolute', top: 0, right: 0 },
 });
