@@ -10,10 +10,11 @@ const SPACE_AND_PUNCTUATION = /[\s!-/:-@[-`{-~]+/g;
 /** Further occurrences of one character are too rare to tighten the bound. */
 const MASK_COUNT = 8;
 
-/** The number of set bits in each 11-bit value; three lookups cover a 32-bit mask. */
-const BIT_COUNTS = [0];
-for (let value = 1; value <= 0x7ff; value++)
-  BIT_COUNTS.push((BIT_COUNTS[value >> 1] ?? 0) + (value & 1));
+/** The number of set bits in each 16-bit value; two lookups cover a 32-bit mask. */
+const BIT_COUNTS = new Uint8Array(0x10000);
+for (let value = 1; value < BIT_COUNTS.length; value++) {
+  BIT_COUNTS[value] = (BIT_COUNTS[value >> 1] ?? 0) + (value & 1);
+}
 
 const ROUNDING_TOLERANCE = 1e-9;
 const MIN_MATCH_SHARE_WITH_PREFIX = computeMinMatchShare(MAX_PREFIX_LENGTH);
@@ -25,7 +26,7 @@ export interface ComparableName {
   readonly length: number;
   readonly initialCode: number;
   /** Mask `n` has bit `code % 32` set when `text` has more than `n` characters with such a code. */
-  readonly occurrenceMasks: readonly number[];
+  readonly occurrenceMasks: Int32Array;
 }
 
 export function normalizeName(name: string): string {
@@ -34,7 +35,7 @@ export function normalizeName(name: string): string {
 
 export function createComparableName(name: string): ComparableName {
   const text = normalizeName(name);
-  const occurrenceMasks: number[] = [];
+  const occurrenceMasks = new Int32Array(MASK_COUNT);
   for (let index = 0; index < text.length; index++) {
     const bit = 1 << (text.charCodeAt(index) % 32);
     let maskIndex = 0;
@@ -60,9 +61,8 @@ export function matchNames(first: ComparableName, second: ComparableName): numbe
 
   let unmatchedCount = 0;
   for (let maskIndex = 0; maskIndex < MASK_COUNT; maskIndex++) {
-    unmatchedCount += countBits(
-      (first.occurrenceMasks[maskIndex] ?? 0) ^ (second.occurrenceMasks[maskIndex] ?? 0),
-    );
+    const mask = (first.occurrenceMasks[maskIndex] ?? 0) ^ (second.occurrenceMasks[maskIndex] ?? 0);
+    unmatchedCount += (BIT_COUNTS[mask & 0xffff] ?? 0) + (BIT_COUNTS[mask >>> 16] ?? 0);
     if (unmatchedCount > maxUnmatchedCount) return null;
   }
 
@@ -78,12 +78,4 @@ function computeMinMatchShare(prefixLength: number): number {
   const prefixBonus = prefixLength * PREFIX_WEIGHT;
   const minJaroSimilarity = (MIN_NAME_SIMILARITY - prefixBonus) / (1 - prefixBonus);
   return 3 * minJaroSimilarity - 1 - ROUNDING_TOLERANCE;
-}
-
-function countBits(mask: number): number {
-  return (
-    (BIT_COUNTS[mask & 0x7ff] ?? 0) +
-    (BIT_COUNTS[(mask >>> 11) & 0x7ff] ?? 0) +
-    (BIT_COUNTS[mask >>> 22] ?? 0)
-  );
 }
