@@ -3,6 +3,7 @@ import { LineReader } from './lines/LineReader';
 import { parseRecord } from './records/parseRecord';
 import { createTreeDraft } from './records/TreeDraft';
 import type { FamilyTree } from '../model/FamilyTree';
+import type { GedDate } from '../model/GedDate';
 import type { Family, Person } from '../model/records';
 import { scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
@@ -20,10 +21,11 @@ export function* scanChunks(
   { chunks, encoding, majorVersion }: ChunkedFile,
   visitChunk: (chunk: ScannedChunk) => ChunkedTask<void>,
 ): ChunkedTask<void> {
+  const datesByText = new Map<string, GedDate>();
   for (const [chunkIndex, chunk] of chunks.entries()) {
     const text = decodeChunk(chunk, encoding);
     const reader = new LineReader(text, majorVersion);
-    const draft = createTreeDraft();
+    const draft = { ...createTreeDraft(), datesByText };
     while (reader.hasLine()) parseRecord(reader, draft, chunkIndex);
 
     const progress = (chunkIndex + 1) / chunks.length;

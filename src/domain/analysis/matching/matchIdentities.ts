@@ -2,6 +2,7 @@ import { findUniquePairs, indexByKeys, type PairingRule } from './findUniquePair
 import { hasCommonUid, isConfirmedNamesake, listEvidenceKeys, type Identity } from './Identity';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
+const NAME_BATCH_SIZE = 100;
 const UID_RULE: PairingRule<Identity> = { listKeys: ({ uids }) => uids, isMatch: hasCommonUid };
 
 /**
@@ -32,13 +33,24 @@ export function* matchIdentities<Source extends Identity, Target extends Identit
   let finishedNameCount = 0;
   for (const [nameKey, sourceGroup] of sourcesByName) {
     const progress = 0.4 + (0.6 * finishedNameCount++) / sourcesByName.size;
-    yield progress;
+    if (finishedNameCount % NAME_BATCH_SIZE === 0) yield progress;
     const targetGroup = targetsByName.get(nameKey);
     if (!targetGroup || sourceGroup.every((source) => matches.has(source))) continue;
-    const nameMatching = findUniquePairs(sourceGroup, targetGroup, nameRule, addNameMatch);
-    yield* scaleProgress(nameMatching, progress, progress);
+    const source = getOnlyItem(sourceGroup);
+    const target = getOnlyItem(targetGroup);
+    if (source && target) {
+      // Most names are unique in both lists, so no namesake has to be ruled out.
+      if (nameRule.isMatch(source, target)) addNameMatch(source, target);
+    } else {
+      const nameMatching = findUniquePairs(sourceGroup, targetGroup, nameRule, addNameMatch);
+      yield* scaleProgress(nameMatching, progress, progress);
+    }
   }
   return matches;
+}
+
+function getOnlyItem<Item>(items: readonly Item[]): Item | undefined {
+  return items.length === 1 ? items[0] : undefined;
 }
 
 function listNameKeys({ nameKey }: Identity): string[] {
