@@ -6,13 +6,13 @@ import { decodeChunk } from './encoding/decodeChunk';
 import { readRecord } from './readRecord';
 
 /**
- * Parses the records that may match `pattern`, and skips every chunk that does not match it.
+ * Parses the records that may have one of the upper-case `tags`, and skips the chunks without any.
  * `locations` must be in file order.
  */
 export function* forEachMatchingRecord<Location extends RecordLocation>(
   tree: FamilyTree,
   locations: readonly Location[],
-  pattern: RegExp,
+  tags: readonly string[],
   visitRecord: (node: GedNode, location: Location) => void,
 ): ChunkedTask<void> {
   let currentChunk: Uint8Array | undefined;
@@ -22,7 +22,8 @@ export function* forEachMatchingRecord<Location extends RecordLocation>(
     const chunk = tree.chunks[location.chunkIndex];
     if (chunk && chunk !== currentChunk) {
       currentChunk = chunk;
-      isMatchingChunk = pattern.test(decodeChunk(chunk, tree.encoding));
+      const text = decodeChunk(chunk, tree.encoding).toUpperCase();
+      isMatchingChunk = tags.some((tag) => text.includes(tag));
       yield visitedCount / locations.length;
     }
     visitedCount += 1;

@@ -9,10 +9,12 @@ export function* forEachInBatches<Item>(
   visitItem: (item: Item) => void,
   batchSize: number = DEFAULT_BATCH_SIZE,
 ): ChunkedTask<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
-    const endIndex = Math.min(startIndex + batchSize, items.length);
-    for (const item of items.slice(startIndex, endIndex)) visitItem(item);
-    yield endIndex / items.length;
+  let visitedCount = 0;
+  for (const item of items) {
+    visitItem(item);
+    visitedCount += 1;
+    const isBatchEnd = visitedCount % batchSize === 0 || visitedCount === items.length;
+    if (isBatchEnd) yield visitedCount / items.length;
   }
 }
 

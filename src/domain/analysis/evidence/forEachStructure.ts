@@ -7,8 +7,12 @@ export function forEachStructure(
   record: Person | Family,
   visitStructure: (node: GedNode, event: GedEvent | null) => void,
 ): void {
-  const eventsByNodeIndex = new Map(record.events.map((event) => [event.nodeIndex, event]));
-  recordNode.children.forEach((node, index) => {
-    visitStructure(node, eventsByNodeIndex.get(index) ?? null);
+  // The events are in file order, like the children.
+  let eventIndex = 0;
+  recordNode.children.forEach((node, nodeIndex) => {
+    const nextEvent = record.events[eventIndex];
+    const event = nextEvent?.nodeIndex === nodeIndex ? nextEvent : null;
+    if (event) eventIndex += 1;
+    visitStructure(node, event);
   });
 }

@@ -13,7 +13,6 @@ import { compareKeys } from '../text/compareKeys';
 import { filterByWords } from '../text/filterByWords';
 import { foldText } from '../text/foldText';
 
-const CITATION_POINTER = /SOUR\s+@/i;
 const LEADING_PUNCTUATION = /^[\s"'([]+/;
 /** Sorts after every title. */
 const UNTITLED_KEY = '\uffff';
@@ -76,9 +75,9 @@ function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
   const supportingRecords = [...tree.supportingRecordsByXref.values()];
   yield* scaleProgress(forEachInBatches(supportingRecords, addEntry, RECORD_BATCH_SIZE), 0, 0.1);
   if (entriesByXref.size > 0) {
-    const peopleScan = forEachMatchingRecord(tree, tree.people, CITATION_POINTER, addUses);
+    const peopleScan = forEachMatchingRecord(tree, tree.people, ['SOUR'], addUses);
     yield* scaleProgress(peopleScan, 0.1, 0.8);
-    const familyScan = forEachMatchingRecord(tree, tree.families, CITATION_POINTER, addUses);
+    const familyScan = forEachMatchingRecord(tree, tree.families, ['SOUR'], addUses);
     yield* scaleProgress(familyScan, 0.8, 0.95);
   }
   const sorting = sortInChunks([...entriesByXref.values()], compareKeys);

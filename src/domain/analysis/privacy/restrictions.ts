@@ -4,7 +4,7 @@ import type { GedNode } from '../../model/GedNode';
 import type { RecordLocation } from '../../model/RecordLocation';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
-const RESTRICTION_TAG = /RESN|_PRIV/i;
+const RESTRICTION_TAGS = ['RESN', '_PRIV'];
 const RESTRICTING_NOTICE = /confidential|privacy/i;
 
 /** Returns whether RESN, or the `_PRIV` flag of some programs, marks `node` as not to be shared. */
@@ -22,7 +22,7 @@ export function* findRestrictedRecords<Location extends RecordLocation>(
   records: readonly Location[],
 ): ChunkedTask<Set<Location>> {
   const restrictedRecords = new Set<Location>();
-  yield* forEachMatchingRecord(tree, records, RESTRICTION_TAG, (node, record) => {
+  yield* forEachMatchingRecord(tree, records, RESTRICTION_TAGS, (node, record) => {
     if (isRestricted(node)) restrictedRecords.add(record);
   });
   return restrictedRecords;

@@ -1,4 +1,5 @@
 import type { FamilyTree } from '../../model/FamilyTree';
+import { hasYear } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { getBirthParents } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -48,10 +49,11 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
   }
 
   function checkPerson(person: Person): void {
+    addIssue(checkMissingName(person));
     const dates = getPersonDates(person);
+    if (!hasYear(dates.birthDate)) return;
     addIssue(checkDeathBeforeBirth(dates));
     addIssue(checkAgeAtDeath(dates));
-    addIssue(checkMissingName(person));
     for (const parent of getBirthParents(person)) {
       const parentDates = getPersonDates(parent);
       addIssue(checkYoungParent(parentDates, dates));

@@ -32,12 +32,13 @@ function* findCandidates(tree: FamilyTree): ChunkedTask<Person[]> {
     if (chunk && chunk !== currentChunk) {
       currentChunk = chunk;
       chunkText = decodeChunk(chunk, tree.encoding);
-      tagsInChunk = OTHER_NAME_TAGS.filter((tag) => chunkText.includes(tag));
+      const upperCaseText = chunkText.toUpperCase();
+      tagsInChunk = OTHER_NAME_TAGS.filter((tag) => upperCaseText.includes(tag));
     }
     const nextPerson = tree.people[person.index + 1];
     const endOffset =
       nextPerson?.chunkIndex === person.chunkIndex ? nextPerson.characterOffset : chunkText.length;
-    const text = chunkText.slice(person.characterOffset, endOffset);
+    const text = chunkText.slice(person.characterOffset, endOffset).toUpperCase();
     if (!containsOnce(text, 'NAME') || tagsInChunk.some((tag) => text.includes(tag))) {
       candidates.push(person);
     }

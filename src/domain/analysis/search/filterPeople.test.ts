@@ -24,6 +24,7 @@ describe('broader search', () => {
   test.each<[string, PersonSpec, string]>([
     ['a second name', { lines: ['1 NAME Mary /Venn/'] }, 'venn'],
     ['a nickname', { lines: ['2 NICK Polly'] }, 'polly'],
+    ['a nickname with a lower-case tag', { lines: ['2 nick Polly'] }, 'polly'],
     ['a married name', { lines: ['2 _MARNM Venn'] }, 'venn'],
     ['a similar surname', { name: 'Mary /Smith/' }, 'smyth'],
     ['a similar name with another initial', { name: 'Catherine /Cole/' }, 'katherine'],

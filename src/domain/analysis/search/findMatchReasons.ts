@@ -1,5 +1,5 @@
 import { scoreTerm } from './scoreTerm';
-import { listSearchTerms, type SearchTerm } from './searchTerms';
+import { forEachSearchTerm, type SearchTerm } from './searchTerms';
 import type { TermIndex } from './termIndex';
 import type { GedEvent, Person } from '../../model/records';
 import { foldText } from '../text/foldText';
@@ -21,8 +21,10 @@ export function findMatchReasons(
   person: Person,
   words: readonly string[],
 ): MatchReason[] {
-  const terms = listSearchTerms(person, index.otherNamesByPerson.get(person) ?? []);
-  const matches = terms.flatMap((term) => matchTerm(term, words));
+  const matches: MatchReason[] = [];
+  forEachSearchTerm(person, index.otherNamesByPerson.get(person) ?? [], (term) => {
+    matches.push(...matchTerm(term, words));
+  });
 
   const matchCountsByEvent = new Map<GedEvent, number>();
   function countEventMatches(term: SearchTerm): number {

@@ -1,4 +1,4 @@
-import { getKeyYear, hasYear, type DateWithYear } from '../../model/GedDate';
+import { getKeyYear, hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
 
@@ -15,41 +15,41 @@ export type SearchTerm = { readonly text: string } & (
 
 export type SearchTermKind = SearchTerm['kind'];
 
-export function listSearchTerms(person: Person, otherNames: readonly string[]): SearchTerm[] {
-  const terms: SearchTerm[] = [];
-  for (const text of splitName(person.fullName)) terms.push({ kind: 'name', text });
+type TermVisitor = (term: SearchTerm) => void;
+
+export function forEachSearchTerm(
+  person: Person,
+  otherNames: readonly string[],
+  visitTerm: TermVisitor,
+): void {
+  for (const text of splitName(person.fullName)) visitTerm({ kind: 'name', text });
   for (const name of otherNames) {
-    for (const text of splitName(name)) terms.push({ kind: 'otherName', text, name });
+    for (const text of splitName(name)) visitTerm({ kind: 'otherName', text, name });
   }
-  for (const event of person.events) addEventTerms(terms, event);
+  for (const event of person.events) forEachEventTerm(event, visitTerm);
   for (const family of person.familyAsSpouse) {
-    for (const event of family.events) addEventTerms(terms, event);
+    for (const event of family.events) forEachEventTerm(event, visitTerm);
     const spouse = getSpouseInFamily(person, family);
     if (!spouse) continue;
     for (const text of splitName(spouse.surname))
-      terms.push({ kind: 'spouseSurname', text, spouse });
+      visitTerm({ kind: 'spouseSurname', text, spouse });
   }
-  return terms;
 }
 
 function splitName(name: string): string[] {
   return name.replaceAll('_', ' ').split(' ');
 }
 
-function addEventTerms(terms: SearchTerm[], event: GedEvent): void {
+function forEachEventTerm(event: GedEvent, visitTerm: TermVisitor): void {
   const { date, place } = event;
-  if (place !== null) terms.push({ kind: 'place', text: place, event });
+  if (place !== null) visitTerm({ kind: 'place', text: place, event });
   if (!hasYear(date)) return;
-  terms.push({ kind: 'year', text: String(Math.abs(date.year)), event });
+  visitTerm({ kind: 'year', text: String(Math.abs(date.year)), event });
   if (date.qualifier === 'exact') return;
-  for (const year of listPossibleYears(date)) {
-    terms.push({ kind: 'possibleYear', text: String(Math.abs(year)), event });
+  const firstYear = getKeyYear(date.earliestKey);
+  const lastYear = getKeyYear(date.latestKey);
+  if (lastYear - firstYear > MAX_POSSIBLE_YEAR_SPAN) return;
+  for (let year = firstYear; year <= lastYear; year++) {
+    visitTerm({ kind: 'possibleYear', text: String(Math.abs(year)), event });
   }
-}
-
-function listPossibleYears({ earliestKey, latestKey }: DateWithYear): number[] {
-  const firstYear = getKeyYear(earliestKey);
-  const span = getKeyYear(latestKey) - firstYear;
-  if (span > MAX_POSSIBLE_YEAR_SPAN) return [];
-  return Array.from({ length: span + 1 }, (_, offset) => firstYear + offset);
 }

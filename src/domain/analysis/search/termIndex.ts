@@ -1,5 +1,5 @@
 import { collectOtherNames } from './collectOtherNames';
-import { listSearchTerms, type SearchTerm, type SearchTermKind } from './searchTerms';
+import { forEachSearchTerm, type SearchTerm, type SearchTermKind } from './searchTerms';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -25,7 +25,7 @@ export interface TermIndex {
 export const termIndex = defineTreeIndex(buildTermIndex);
 
 function* buildTermIndex(tree: FamilyTree): ChunkedTask<TermIndex> {
-  const otherNamesByPerson = yield* scaleProgress(collectOtherNames(tree), 0, 0.5);
+  const otherNamesByPerson = yield* scaleProgress(collectOtherNames(tree), 0, 0.3);
   const entries: TermEntry[] = [];
   const entriesByKind: Record<SearchTermKind, Map<string, TermEntry>> = {
     name: new Map(),
@@ -44,12 +44,12 @@ function* buildTermIndex(tree: FamilyTree): ChunkedTask<TermIndex> {
   }
 
   function addPerson(person: Person): void {
-    for (const term of listSearchTerms(person, otherNamesByPerson.get(person) ?? [])) {
+    forEachSearchTerm(person, otherNamesByPerson.get(person) ?? [], (term) => {
       const entry = entriesByKind[term.kind].get(term.text) ?? addEntry(term);
       entry.personIndices.push(person.index);
-    }
+    });
   }
 
-  yield* scaleProgress(forEachInBatches(tree.people, addPerson, PERSON_BATCH_SIZE), 0.5, 1);
+  yield* scaleProgress(forEachInBatches(tree.people, addPerson, PERSON_BATCH_SIZE), 0.3, 1);
   return { entries, otherNamesByPerson };
 }
