@@ -43,7 +43,9 @@ function splitAtSlashes(text: string): PersonalName {
   };
 }
 
-function addSurname(text: string, surname: string): PersonalName {
+function addSurname(text: string, surnamePiece: string): PersonalName {
+  // SURN separates several surnames with commas.
+  const surname = surnamePiece.replace(/, ?/g, ' ');
   const surnameIndex = ` ${text} `.toLowerCase().lastIndexOf(` ${surname.toLowerCase()} `);
   if (surnameIndex < 0) return { givenName: text, surname, fullName: joinWords(text, surname) };
   const givenName = text.slice(0, surnameIndex) || text.slice(surname.length);

@@ -30,6 +30,8 @@ describe('a value', () => {
     '2 sons survived',
     '0 children',
     '12 MAR 1900',
+    '1 JAN 1900 he left',
+    '10 DOWNING ST',
     '1900',
   ])('takes the line without a level %j as a new line', (line) => {
     expect(readLines(['1 NOTE First', line, '1 SEX F'])).toMatchObject([

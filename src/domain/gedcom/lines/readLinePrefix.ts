@@ -1,4 +1,5 @@
 import { STANDARD_TAGS } from './standardTags';
+import { MONTH_CODES } from '../date/monthNames';
 
 /** The `level [@xref@] TAG` at the start of a line. */
 export interface LinePrefix {
@@ -9,7 +10,7 @@ export interface LinePrefix {
   /** With any blank lines before it and the one delimiter after the tag. */
   readonly length: number;
   readonly isContinuation: boolean;
-  /** True when the line could as well be prose, such as "12 MAR 1900". */
+  /** True when the line could as well be prose, such as "10 DOWNING ST". */
   readonly isAmbiguous: boolean;
 }
 
@@ -42,7 +43,7 @@ function matchLinePrefix(text: string, offset: number): LinePrefix | null {
   const writtenTag = match[3] ?? '';
   const tag = writtenTag.toUpperCase();
   const isAmbiguous = xref === null && !STANDARD_TAGS.has(tag) && !tag.startsWith('_');
-  if (isAmbiguous && !/^[A-Z][A-Z\d_]+$/.test(writtenTag)) return null;
+  if (isAmbiguous && isProseWord(writtenTag)) return null;
   const isContinuation = tag === 'CONC' || tag === 'CONT';
   return {
     level: Number(match[1]),
@@ -52,4 +53,8 @@ function matchLinePrefix(text: string, offset: number): LinePrefix | null {
     isContinuation,
     isAmbiguous,
   };
+}
+
+function isProseWord(word: string): boolean {
+  return !/^[A-Z][A-Z\d_]+$/.test(word) || MONTH_CODES.gregorian.includes(word);
 }

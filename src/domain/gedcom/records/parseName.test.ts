@@ -39,6 +39,12 @@ test.each([
   });
 });
 
+test('finds the comma-separated surnames of SURN in the NAME', () => {
+  const person = buildPerson({ name: 'Tam Ruiz Soler', lines: ['2 SURN Ruiz, Soler'] });
+
+  expect(person).toMatchObject({ givenName: 'Tam', fullName: 'Tam Ruiz Soler' });
+});
+
 test('prefers the text between slashes to SURN', () => {
   expect(buildPerson({ name: 'Tam /de Venne/', lines: ['2 SURN Venne'] }).surname).toBe('de Venne');
 });
