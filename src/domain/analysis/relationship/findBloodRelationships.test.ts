@@ -106,6 +106,17 @@ describe('half relationships', () => {
       'one mother, of whom one is a stepchild of her husband,',
       [{ husband: 'a', wife: 'b', children: ['first', 'second'], lines: ['2 _FREL Step'] }],
     ],
+    [
+      'one mother and two fathers, adopted into one family,',
+      [
+        { husband: 'a', wife: 'b', children: ['first'] },
+        { husband: 'c', wife: 'b', children: ['second'] },
+        {
+          wife: 'd',
+          lines: ['1 CHIL @first@', '2 PEDI adopted', '1 CHIL @second@', '2 PEDI adopted'],
+        },
+      ],
+    ],
   ])('children of %s are half-siblings', (_, families) => {
     expect(findByBlood(families).map(({ isHalf }) => isHalf)).toEqual([true]);
   });

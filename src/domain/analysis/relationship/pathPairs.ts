@@ -1,6 +1,6 @@
 import type { AncestorPath, Ancestry } from './collectAncestry';
 import type { LineMember, Relationship, RelationshipSide } from './Relationship';
-import type { ChildLink, Person } from '../../model/records';
+import type { Family, Person } from '../../model/records';
 import { getParentLinks } from '../../model/relatives';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 
@@ -54,8 +54,7 @@ export function buildRelationship(
   const commonAncestors = getParentsOnLine(firstChild)
     .filter((parent) => secondParents.includes(parent) && !sidePeople.includes(parent))
     .slice(0, COUPLE_SIZE);
-  const isHalf =
-    commonAncestors.length < COUPLE_SIZE && !shareFamily(firstChild.person, secondChild.person);
+  const isHalf = commonAncestors.length < COUPLE_SIZE && !shareFamily(firstChild, secondChild);
   return { first, second, commonAncestors, isHalf };
 }
 
@@ -80,14 +79,14 @@ function getParentsOnLine({ person, pedigree }: LineMember): Person[] {
   return [...new Set(links.map((link) => link.parent))];
 }
 
-function shareFamily(first: Person, second: Person): boolean {
-  const families = first.familyAsChild.filter(isChildOfBothPartners).map((link) => link.family);
-  return second.familyAsChild.some(
-    (link) => isChildOfBothPartners(link) && families.includes(link.family),
-  );
+function shareFamily(first: LineMember, second: LineMember): boolean {
+  const secondFamilies = getFamiliesOnLine(second);
+  return getFamiliesOnLine(first).some((family) => secondFamilies.includes(family));
 }
 
-/** False for the birth child of one partner who is, for example, the stepchild of the other. */
-function isChildOfBothPartners(link: ChildLink): boolean {
-  return link.husbandPedigree === link.wifePedigree;
+/** Omits a family in which one partner is, for example, a birth parent and the other a stepparent. */
+function getFamiliesOnLine({ person, pedigree }: LineMember): Family[] {
+  return person.familyAsChild
+    .filter((link) => link.husbandPedigree === pedigree && link.wifePedigree === pedigree)
+    .map((link) => link.family);
 }
