@@ -114,7 +114,11 @@ function hasFullDeathDate(identity: Identity): boolean {
 /** Returns whether `first` was certainly born, or certainly died, before `second`. */
 function hasEarlierDate(first: Identity, second: Identity): boolean {
   return (
-    first.latestBirthKey < second.earliestBirthKey || first.latestDeathKey < second.earliestDeathKey
+    first.latestBirthKey < second.earliestBirthKey ||
+    first.latestDeathKey < second.earliestDeathKey ||
+    // A death before the person's own birth is a mistyped date, which both files may have.
+    (first.latestDeathKey < second.earliestBirthKey &&
+      first.latestDeathKey >= first.earliestBirthKey)
   );
 }
 

@@ -125,6 +125,18 @@ describe.each([
     families: [{ husband: 'henry', wife: mother, children: ['old'] }],
   });
 
+  test('rejects a sibling who was born after the person died', () => {
+    const previous = buildChildOf('frances', { ...THOMAS, deathDate: '1530' });
+
+    expect(findMatch(previous, buildChildOf('frances', DATED_THOMAS))).toBeNull();
+  });
+
+  test('accepts a person whose death precedes their birth in both files', () => {
+    const tree = buildChildOf('frances', { ...DATED_THOMAS, deathDate: '1530' });
+
+    expect(findMatch(tree, tree)).toBe('@old@');
+  });
+
   test('rejects an undated person with another mother', () => {
     expect(findMatch(buildChildOf('frances', THOMAS), buildChildOf('anne', THOMAS))).toBeNull();
   });
