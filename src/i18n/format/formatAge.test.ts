@@ -9,6 +9,7 @@ test.each<[Age, string]>([
   [{ kind: 'atMost', years: 23 }, 'age ≤ 23'],
   [{ kind: 'range', years: 23, maxYears: 31 }, 'age 23–31'],
   [{ kind: 'exact', years: 0 }, 'under 1'],
+  [{ kind: 'approximate', years: 0 }, 'age c. 0'],
 ])('shows %j as "%s"', (age, expectedText) => {
   expect(formatAge(age)).toBe(expectedText);
 });

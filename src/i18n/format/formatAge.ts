@@ -20,5 +20,5 @@ function formatAgeYears(age: Age): string {
 }
 
 function isInfant(age: Age): boolean {
-  return age.years === 0 && age.kind !== 'range';
+  return age.years === 0 && (age.kind === 'exact' || age.kind === 'atMost');
 }
