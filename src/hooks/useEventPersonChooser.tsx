@@ -5,8 +5,8 @@ import { AppButton } from '@/components/AppButton';
 import { AppDialog } from '@/components/AppDialog';
 import { RowGroup } from '@/components/Card';
 import { PersonRow } from '@/components/PersonRow';
-import { getEventSubjects } from '@/domain/model/getEventSubjects';
 import type { GedEvent, Person } from '@/domain/model/records';
+import { getRecordSubjects } from '@/domain/model/relatives';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
@@ -27,7 +27,7 @@ export function useEventPersonChooser(): EventPersonChooser {
 
   const openEventPerson = useCallback(
     (event: GedEvent) => {
-      const [person, partner] = getEventSubjects(event);
+      const [person, partner] = getRecordSubjects(event.owner);
       if (person && !partner) openPerson(person);
       else setFamilyEvent(event);
     },
@@ -43,7 +43,7 @@ export function useEventPersonChooser(): EventPersonChooser {
     openPerson(person);
   }
 
-  const people = familyEvent ? getEventSubjects(familyEvent) : [];
+  const people = familyEvent ? getRecordSubjects(familyEvent.owner) : [];
   const chooserDialog = familyEvent && (
     <AppDialog
       visible

@@ -6,7 +6,7 @@ import { parseBytes } from '@tests/builders/parseLines';
 
 import { extractGedcom } from './archive/extractGedcom';
 import { GedcomError } from './GedcomError';
-import { readEventNode, readRecord, readRecordText } from './readRecord';
+import { readRecord, readRecordText } from './readRecord';
 import type { FamilyTree } from '../model/FamilyTree';
 import { getPartners } from '../model/relatives';
 import { runTaskToCompletion } from '../task/ChunkedTask';
@@ -88,7 +88,8 @@ function expectConsistentTree(tree: FamilyTree) {
         (link) => tree.families.includes(link.family) && link.family.childLinks.includes(link),
       ),
     ).toBe(true);
-    for (const event of person.events) expect(readEventNode(tree, event).tag).toBe(event.type);
+    const { children } = readRecord(tree, person);
+    for (const event of person.events) expect(children[event.nodeIndex].tag).toBe(event.type);
   }
   for (const family of tree.families) {
     const members = [...getPartners(family), ...family.childLinks.map((link) => link.child)];

@@ -1,5 +1,5 @@
 import { convertToPlainText } from './convertToPlainText';
-import { readRecordByXref } from './readRecord';
+import { resolveNode } from './readRecord';
 import type { FamilyTree } from '../model/FamilyTree';
 import type { GedNode } from '../model/GedNode';
 
@@ -7,7 +7,7 @@ import type { GedNode } from '../model/GedNode';
 export function readNotes(tree: FamilyTree, node: GedNode): string[] {
   return node.children
     .filter((child) => child.tag === 'NOTE' || child.tag === 'SNOTE')
-    .map((note) => (note.pointer === null ? note : readRecordByXref(tree, note.pointer)))
+    .map((note) => resolveNode(tree, note))
     .map((note) => convertToPlainText(note?.value ?? ''))
     .filter((text) => text !== '');
 }

@@ -1,13 +1,8 @@
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
 import { parseBytes, parseLines } from '@tests/builders/parseLines';
 
-import {
-  forEachRecord,
-  readEventNode,
-  readRecord,
-  readRecordByXref,
-  readRecordText,
-} from './readRecord';
+import { forEachRecord, readRecord, readRecordText, resolveNode } from './readRecord';
+import { createPointerNode } from '../model/editNodes';
 import { getChildValue } from '../model/GedNode';
 import { runTaskToCompletion } from '../task/ChunkedTask';
 
@@ -19,14 +14,16 @@ test('readRecord keeps unknown tags', () => {
   ]);
 });
 
-test('readEventNode distinguishes events of one type', () => {
+test('nodeIndex distinguishes events of one type', () => {
   const tree = parseLines('0 @I1@ INDI', 'stray text', '1 OCCU Smith', '1 _UID 1', '1 OCCU Miller');
 
-  expect(readEventNode(tree, tree.people[0].events[1]).value).toBe('Miller');
+  const { owner, nodeIndex } = tree.people[0].events[1];
+
+  expect(readRecord(tree, owner).children[nodeIndex].value).toBe('Miller');
 });
 
-test('readRecordByXref returns null for a missing record', () => {
-  expect(readRecordByXref(parseLines('0 @I1@ INDI'), '@S1@')).toBeNull();
+test('resolveNode returns null for a missing record', () => {
+  expect(resolveNode(parseLines('0 @I1@ INDI'), createPointerNode('SOUR', '@S1@'))).toBeNull();
 });
 
 test('readRecordText returns the lines of one record as written', () => {

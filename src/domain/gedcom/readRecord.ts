@@ -1,10 +1,10 @@
 import { decodeChunk } from './encoding/decodeChunk';
 import { LineReader } from './lines/LineReader';
 import { readNode } from './lines/readNode';
-import type { FamilyTree } from '../model/FamilyTree';
+import type { FamilyTree, SupportingRecord } from '../model/FamilyTree';
 import type { GedNode } from '../model/GedNode';
 import type { RecordLocation } from '../model/RecordLocation';
-import type { GedEvent } from '../model/records';
+import type { Family, Person } from '../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
 const MAX_CACHED_CHUNK_COUNT = 16;
@@ -17,24 +17,23 @@ export function readRecord(tree: FamilyTree, location: RecordLocation): GedNode 
   return readNode(createLineReader(tree, location));
 }
 
-export function readRecordByXref(tree: FamilyTree, xref: string): GedNode | null {
-  const location = findRecordLocation(tree, xref);
+/** Returns the record that `node` points to, null if it is missing, or an inline `node` itself. */
+export function resolveNode(tree: FamilyTree, node: GedNode): GedNode | null {
+  if (node.pointer === null) return node;
+  const location = findRecordLocation(tree, node.pointer);
   return location && readRecord(tree, location);
 }
 
-export function findRecordLocation(tree: FamilyTree, xref: string): RecordLocation | null {
+export function findRecordLocation(
+  tree: FamilyTree,
+  xref: string,
+): SupportingRecord | Person | Family | null {
   return (
     tree.supportingRecordsByXref.get(xref) ??
     tree.peopleByXref.get(xref) ??
     tree.familiesByXref.get(xref) ??
     null
   );
-}
-
-export function readEventNode(tree: FamilyTree, { owner, nodeIndex }: GedEvent): GedNode {
-  const node = readRecord(tree, owner).children[nodeIndex];
-  if (!node) throw new RangeError(`Record ${owner.xref} has no child at nodeIndex ${nodeIndex}`);
-  return node;
 }
 
 /** Returns the lines of the record as the file has them, separated by LF. */

@@ -9,7 +9,7 @@ export interface SupportingRecord extends RecordLocation {
   readonly tag: string;
 }
 
-export type EncodingNoticeCause = 'legacyCharset' | 'unknownCharset' | 'undecodableBytes';
+type EncodingNoticeCause = 'legacyCharset' | 'unknownCharset' | 'undecodableBytes';
 
 export interface FamilyTree {
   /** HEAD.GEDC.VERS for display: 7.0.x is "7.0", and a missing version is "5.5.1". */

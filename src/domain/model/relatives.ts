@@ -12,9 +12,20 @@ export function getPartners(family: Family): Person[] {
   return [family.husband, family.wife].filter((partner) => partner !== null);
 }
 
-/** Returns the event's person, or the partners of the event's family. */
+/** Returns the person, or the partners of the family. */
+export function getRecordPeople(record: Person | Family): Person[] {
+  return record.kind === 'person' ? [record] : getPartners(record);
+}
+
 export function getEventPeople(event: GedEvent): Person[] {
-  return event.owner.kind === 'person' ? [event.owner] : getPartners(event.owner);
+  return getRecordPeople(event.owner);
+}
+
+/** Returns the people to open for `record`. A family without partners gives its first child. */
+export function getRecordSubjects(record: Person | Family): Person[] {
+  const people = [...new Set(getRecordPeople(record))];
+  if (people.length > 0 || record.kind === 'person') return people;
+  return record.childLinks.slice(0, 1).map((link) => link.child);
 }
 
 /** Returns the other partner of `family`, in which `person` is a partner. */

@@ -1,7 +1,7 @@
 import { sourceIndex, type SourceUse } from './sourceIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { getRecordPeople } from '../../model/getRecordPeople';
 import type { Person } from '../../model/records';
+import { getRecordPeople } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../text/compareKeys';

@@ -1,16 +1,11 @@
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
-import { readRecordByXref } from '../../gedcom/readRecord';
+import { resolveNode } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { findChild, findChildren, type GedNode } from '../../model/GedNode';
 
 const ADDRESS_PART_TAGS = ['ADR1', 'ADR2', 'ADR3', 'CITY', 'STAE', 'POST', 'CTRY'];
 const WEB_ADDRESS_TAG = /^_?(?:WWW|WEB|URL|LINK)$/;
 const REMOTE_FILE = /^https?:/i;
-
-/** Returns the record that `node` points to, null if it is missing, or an inline `node` itself. */
-export function resolveNode(tree: FamilyTree, node: GedNode): GedNode | null {
-  return node.pointer === null ? node : readRecordByXref(tree, node.pointer);
-}
 
 /** Returns the distinct, non-empty values of the children with `tag`, without markup. */
 export function getPlainTexts(node: GedNode, tag: string): string[] {

@@ -1,6 +1,7 @@
-import { getAddress, getPlainTexts, readWebAddresses, resolveNode } from './readFields';
+import { getAddress, getPlainTexts, readWebAddresses } from './readFields';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { readNotes } from '../../gedcom/readNotes';
+import { resolveNode } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { findChildren, getChildValue, type GedNode } from '../../model/GedNode';
 

@@ -2,6 +2,7 @@ import { findDateProblem } from '../../gedcom/date/findDateProblem';
 import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, GedEvent, Person } from '../../model/records';
+import { getRecordSubjects } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { appendToGroup } from '../appendToGroup';
@@ -55,7 +56,7 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     record: Person | Family | null,
     event: GedEvent | null = null,
   ): void {
-    const person = record?.kind === 'family' ? getFirstMember(record) : record;
+    const person = record && getRecordSubjects(record)[0];
     const isFull = problemsByKind.get(kind)?.length === MAX_WARNINGS_PER_KIND;
     if (person && !isFull) appendToGroup(problemsByKind, kind, { person, event });
   }
@@ -89,8 +90,4 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     totalCount: totalCounts[kind],
     problems: problemsByKind.get(kind) ?? [],
   }));
-}
-
-function getFirstMember(family: Family): Person | null {
-  return family.husband ?? family.wife ?? family.childLinks[0]?.child ?? null;
 }

@@ -1,6 +1,6 @@
 import { readCrop, type Crop } from './crop';
 import { findImageUri, getImageExtension, type ImageCatalog } from './imageCatalog';
-import { readRecord, readRecordByXref } from '../../gedcom/readRecord';
+import { readRecord, resolveNode } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { findChild, findChildren, getChildValue, type GedNode } from '../../model/GedNode';
 import type { Person } from '../../model/records';
@@ -96,7 +96,7 @@ function readReferences(tree: FamilyTree, link: GedNode): PhotoReference[] {
 
 /** A link either points to a multimedia record or holds its substructures itself. */
 function readMedia(tree: FamilyTree, link: GedNode): GedNode {
-  return (link.pointer === null ? null : readRecordByXref(tree, link.pointer)) ?? link;
+  return resolveNode(tree, link) ?? link;
 }
 
 function isImageFile(file: GedNode, media: GedNode): boolean {

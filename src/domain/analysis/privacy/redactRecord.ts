@@ -81,10 +81,12 @@ function redactNode(node: GedNode, context: NodeContext): GedNode | null {
   if (isRestricted(node)) return null;
   if (!isInSource && isWebAddress(node)) return null;
   if (pointsToHiddenPerson(node, redaction)) return null;
-  if (isFreeText(node) && (isClose || containsSensitiveValue(node, redaction))) return null;
+  const isText = isFreeText(node);
+  if (isText && (isClose || containsSensitiveValue(node, redaction))) return null;
 
   const childContext = node.tag === 'SOUR' ? { ...context, isInSource: true } : context;
   const redactedNode = redactChildren(node, childContext);
+  if (isText) return redactedNode;
   // A close relative's obituary or will calls a hidden person by their given name alone.
   const describesHiddenPerson =
     isClose && hasEventDescription(node) && redaction.hiddenNames.hasGivenNameIn(node.value);

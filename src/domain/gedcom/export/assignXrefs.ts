@@ -1,6 +1,6 @@
 import type { ExportPlan } from './planExport';
 import type { ExportRecord } from './prepareRecord';
-import { getRecordPeople } from '../../model/getRecordPeople';
+import { getRecordPeople } from '../../model/relatives';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 
 export const SUBMITTER_XREF = '@SUBMITTER@';

@@ -9,7 +9,7 @@ import { createNode, mapChildren } from '../../model/editNodes';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
-import { readRecord } from '../readRecord';
+import { findRecordLocation, readRecord } from '../readRecord';
 import { replaceFamilyLinks } from './replaceFamilyLinks';
 import { convertVersion7Record } from './version7/convertVersion7Record';
 
@@ -55,14 +55,10 @@ export function mapPointers(
 }
 
 /** The tag decides, because some files give the same xref to records of different types. */
-function findPointerTarget(tree: FamilyTree, tag: string, xref: string): ExportRecord | undefined {
-  if (PERSON_POINTER_TAGS.has(tag)) return tree.peopleByXref.get(xref);
-  if (FAMILY_POINTER_TAGS.has(tag)) return tree.familiesByXref.get(xref);
-  return (
-    tree.supportingRecordsByXref.get(xref) ??
-    tree.peopleByXref.get(xref) ??
-    tree.familiesByXref.get(xref)
-  );
+function findPointerTarget(tree: FamilyTree, tag: string, xref: string): ExportRecord | null {
+  if (PERSON_POINTER_TAGS.has(tag)) return tree.peopleByXref.get(xref) ?? null;
+  if (FAMILY_POINTER_TAGS.has(tag)) return tree.familiesByXref.get(xref) ?? null;
+  return findRecordLocation(tree, xref);
 }
 
 function redactRecord(node: GedNode, record: ExportRecord, redaction: Redaction): GedNode | null {

@@ -61,15 +61,9 @@ export function routeChildLinks(
       return { kind, points: start.concat({ x, y: laneY }, { x, y: childRowY - HALF_HEIGHT }) };
     });
 
-  return routeChildren(
-    'birth',
-    children.filter((child) => child.isBirthChild),
-  ).concat(
-    routeChildren(
-      'nonBirth',
-      children.filter((child) => !child.isBirthChild),
-    ),
-  );
+  const birthChildren = children.filter((child) => child.isBirthChild);
+  const otherChildren = children.filter((child) => !child.isBirthChild);
+  return routeChildren('birth', birthChildren).concat(routeChildren('nonBirth', otherChildren));
 }
 
 function getStemPoints(rowFamily: RowFamily, rowY: number, laneY: number): Point[] {

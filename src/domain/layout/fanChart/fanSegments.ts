@@ -2,7 +2,7 @@ import { arc } from 'd3-shape';
 
 import type { Bounds } from '../geometry';
 import type { FanGenerationCount, FanSegment, Sector } from './FanChart';
-import { placeLabel } from './placeLabel';
+import { layOutLabel } from './layOutLabel';
 import { getSectorBounds } from './polarGeometry';
 
 const FAN_ANGLE = (250 / 180) * Math.PI;
@@ -63,7 +63,7 @@ function createSegment(id: number, generationCount: FanGenerationCount): FanSegm
     path: createSectorPath(sector) ?? '',
     bounds: getSectorBounds(sector),
     lineIndex: generation === 0 ? null : Math.floor((indexInRing / ringSize) * LINE_COUNT),
-    ...placeLabel(generation, sector),
+    ...layOutLabel(generation, sector),
   };
 }
 

@@ -75,7 +75,7 @@ export function layOutRelationshipPath(
   ]);
 }
 
-interface SidePlacement {
+interface SidePosition {
   /** The cell of the top row under which the line descends. */
   readonly cell: Bounds;
   /** Where the link from the common ancestors starts. */
@@ -88,14 +88,14 @@ interface SidePlacement {
 /** Returns the boxes from the top down. */
 function layOutSide(
   side: RelationshipSide,
-  { cell, origin, topGap, spouseColumn }: SidePlacement,
+  { cell, origin, topGap, spouseColumn }: SidePosition,
 ): Part {
   const boxes: Box[] = [];
   const links: PathLink[] = [];
   let previousBounds = cell;
   for (const { person, pedigree } of [...side.line].reverse()) {
     const isTop = previousBounds === cell;
-    const bounds = placeBelow(previousBounds, isTop ? topGap : ROW_GAP);
+    const bounds = getBoundsBelow(previousBounds, isTop ? topGap : ROW_GAP);
     const start = isTop ? origin : getBottomCenter(previousBounds);
     const end = { x: getCenter(bounds).x, y: bounds.top };
     const forkY = bounds.top - topGap / 2;
@@ -116,7 +116,7 @@ function layOutSide(
   if (side.spouse) {
     const bounds = spouseColumn
       ? translateBounds(spouseColumn, 0, previousBounds.top)
-      : placeBelow(previousBounds, ROW_GAP);
+      : getBoundsBelow(previousBounds, ROW_GAP);
     boxes.push({ person: side.person, bounds });
     links.push(linkSpouses(previousBounds, bounds));
   }
@@ -162,7 +162,7 @@ function linkSpouses(first: Bounds, second: Bounds): PathLink {
   return { kind: 'spouse', points };
 }
 
-function placeBelow(bounds: Bounds, gap: number): Bounds {
+function getBoundsBelow(bounds: Bounds, gap: number): Bounds {
   return translateBounds(bounds, 0, getSize(bounds).height + gap);
 }
 

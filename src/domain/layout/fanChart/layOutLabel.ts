@@ -17,7 +17,7 @@ const TANGENTIAL_LABEL_END = 0.82;
 const MAX_RADIAL_LABEL_HEIGHT = 0.66;
 
 /** Returns a label box that lies inside `sector`, so that no two labels overlap. */
-export function placeLabel(
+export function layOutLabel(
   generation: number,
   sector: Sector,
 ): Pick<FanSegment, 'center' | 'labelBox'> {
