@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import type { Person } from '@/domain/model/records';
 import { useUserNoteEditing } from '@/hooks/useUserNoteEditing';
@@ -18,26 +18,23 @@ const FOCUSED_HEIGHT_FRACTION = 0.25;
 
 interface UserNoteEditorProps {
   readonly person: Person;
-  /** Called once the keyboard has opened for the editor, so that the screen can scroll to it. */
-  readonly onKeyboardShown?: () => void;
+  readonly isFocused: boolean;
+  readonly onFocusChange: (isFocused: boolean) => void;
 }
 
-export function UserNoteEditor({ person, onKeyboardShown }: UserNoteEditorProps): ReactNode {
+export function UserNoteEditor({
+  person,
+  isFocused,
+  onFocusChange,
+}: UserNoteEditorProps): ReactNode {
   const { t } = useTranslation('myNotes');
   const palette = usePalette();
   const windowHeight = useWindowDimensions().height;
   const { text, hasSaveFailed, editText, saveText } = useUserNoteEditing(person);
-  const [isFocused, setIsFocused] = useState(false);
   const statusColor = hasSaveFailed ? 'error' : 'caption';
 
-  useEffect(() => {
-    if (!isFocused || !onKeyboardShown) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () => onKeyboardShown());
-    return () => subscription.remove();
-  }, [isFocused, onKeyboardShown]);
-
   function handleBlur(): void {
-    setIsFocused(false);
+    onFocusChange(false);
     saveText();
   }
 
@@ -49,11 +46,12 @@ export function UserNoteEditor({ person, onKeyboardShown }: UserNoteEditorProps)
         placeholder={t('editor.placeholder')}
         placeholderTextColor={palette.caption}
         cursorColor={palette.primary}
+        selectionHandleColor={palette.primary}
         value={text}
         // The native input truncates its value to maxLength, and a merged note can be longer.
         maxLength={Math.max(MAX_NOTE_LENGTH, text.length)}
         onChangeText={editText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => onFocusChange(true)}
         onBlur={handleBlur}
         style={[
           styles.input,

@@ -1,4 +1,4 @@
-import { memo, useCallback, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { memo, useCallback, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -43,10 +43,18 @@ export const PersonDetails = memo(function PersonDetails({
 
   const state = useChunkedTask(useCallback(() => readPersonRecords(tree, person), [tree, person]));
   const records = state.status === 'done' ? state.result : null;
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+
+  /** The keyboard shrinks the scroll view, and each new line of the note extends its content. */
+  function keepFocusedNoteVisible(): void {
+    if (isNoteFocused) onScrollToUserNote();
+  }
 
   return (
     <ScreenScrollView
       ref={scrollViewRef}
+      onLayout={keepFocusedNoteVisible}
+      onContentSizeChange={keepFocusedNoteVisible}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onScroll={({ nativeEvent }) =>
         onNameVisibilityChange(nativeEvent.contentOffset.y < NAME_END_OFFSET)
@@ -71,7 +79,11 @@ export const PersonDetails = memo(function PersonDetails({
       </RowGroup>
       {/* The note is last, so that scrolling to the end puts it right above the keyboard. */}
       <Section title={t('sections.userNote')}>
-        <UserNoteEditor person={person} onKeyboardShown={onScrollToUserNote} />
+        <UserNoteEditor
+          person={person}
+          isFocused={isNoteFocused}
+          onFocusChange={setIsNoteFocused}
+        />
       </Section>
     </ScreenScrollView>
   );
