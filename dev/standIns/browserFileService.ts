@@ -1,11 +1,12 @@
+import { Asset } from 'expo-asset';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
+
 import {
   assertByteCountWithinLimit,
   type ExternalFile,
   type FileService,
   type PickerFilter,
 } from '@/services/FileService';
-import { Asset } from 'expo-asset';
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 import sampleAssetId from '../../assets/sample/ashby-family.ged';
 

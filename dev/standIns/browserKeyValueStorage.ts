@@ -1,5 +1,6 @@
-import type { KeyValueStorage } from '@/services/Services';
 import { createStore, delMany, getMany, keys as getKeys, setMany } from 'idb-keyval';
+
+import type { KeyValueStorage } from '@/services/Services';
 
 // IndexedDB, because localStorage holds less than the app's storage on a phone.
 const valueStore = createStore('goldbough-values', 'values');

@@ -1,5 +1,6 @@
-import type { Services } from '@/services/Services';
 import { toHex } from '@exodus/bytes/hex.js';
+
+import type { Services } from '@/services/Services';
 
 import { browserFileService } from './browserFileService';
 import { browserIncomingFileService } from './browserIncomingFileService';

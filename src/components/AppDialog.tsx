@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
+import { useOverlay } from '@/hooks/useOverlay';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
@@ -27,6 +28,7 @@ export function AppDialog({
   onDismiss,
 }: AppDialogProps): ReactNode {
   const borderColor = applyOpacity(usePalette().gold, 0.3);
+  useOverlay(visible);
   if (!visible) return null;
   return (
     <Portal>
@@ -34,7 +36,7 @@ export function AppDialog({
         <AppText variant="heading" role="heading" align="center" style={styles.title}>
           {title}
         </AppText>
-        <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
           {message !== undefined && <AppText align="center">{message}</AppText>}
           {children}
         </ScrollView>

@@ -5,11 +5,12 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useSettingsStore } from '@/stores/StoresContext';
+import { useServices, useSettingsStore } from '@/stores/StoresContext';
 import { DARK_THEME, LIGHT_THEME } from '@/theme/themes';
 
-/** Applies the theme setting to Paper, the status bar and the native root view. */
+/** Applies the theme setting to Paper, the status bar, the root view and the native controls. */
 export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const { appearance } = useServices();
   const themeSetting = useSettingsStore((state) => state.theme);
   const systemColorScheme = useColorScheme();
   const isMotionReduced = useReducedMotion();
@@ -21,6 +22,8 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
     }),
     [isDark, isMotionReduced],
   );
+
+  useEffect(() => appearance.setColorScheme(themeSetting), [appearance, themeSetting]);
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.palette.background);

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 
 import { AppBar } from './AppBar';
-import { ScreenFrame } from './ScreenFrame';
+import { FullScreenOverlay } from './FullScreenOverlay';
 
 interface FullScreenModalProps {
   readonly title: string;
@@ -10,21 +9,12 @@ interface FullScreenModalProps {
   readonly children: ReactNode;
 }
 
-/** Covers the app, for as long as it is mounted, with an app bar above `children`. */
+/** A `FullScreenOverlay` with an app bar above `children`. */
 export function FullScreenModal({ title, onDismiss, children }: FullScreenModalProps): ReactNode {
   return (
-    <Modal
-      aria-label={title}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onDismiss}
-    >
-      <ScreenFrame>
-        <AppBar title={title} onBack={onDismiss} />
-        {children}
-      </ScreenFrame>
-    </Modal>
+    <FullScreenOverlay label={title} onDismiss={onDismiss}>
+      <AppBar title={title} onBack={onDismiss} />
+      {children}
+    </FullScreenOverlay>
   );
 }

@@ -29,6 +29,8 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       aria-label={props.placeholder}
       autoCapitalize="none"
       autoCorrect={false}
+      // In landscape, Android would otherwise cover the results with a full-screen editor.
+      disableFullscreenUI
       icon={SEARCH_ICON}
       clearIcon={CLEAR_ICON}
       iconColor={palette.caption}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { SnackbarContext, type SnackbarRequest } from '@/hooks/useSnackbar';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { CARD_RADIUS, MAX_CONTENT_WIDTH } from '@/theme/metrics';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -24,6 +25,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   const showSnackbar = useCallback((nextRequest: SnackbarRequest) => {
     setState((state) => ({ request: nextRequest, requestCount: state.requestCount + 1 }));
   }, []);
+  useVoiceOverAnnouncement(request?.message);
 
   function dismissSnackbar(): void {
     // The action's handler runs first and may have shown another snackbar.

@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
+import { OverlayHost } from '@/components/OverlayHost';
 import { CarryOverOffer } from '@/screens/carryOver/CarryOverOffer';
 import { FileImportOverlay } from '@/screens/fileImport/FileImportOverlay';
 import { StorageNotices } from '@/screens/storageNotices/StorageNotices';
@@ -15,12 +16,12 @@ export function AppNavigator(): ReactNode {
   const theme = useMemo(() => createNavigationTheme(appTheme), [appTheme]);
   return (
     <NavigationContainer theme={theme}>
-      <Portal.Host>
+      <OverlayHost>
         <RootStack />
         <FileImportOverlay />
         <CarryOverOffer />
-        <StorageNotices />
-      </Portal.Host>
+      </OverlayHost>
+      <StorageNotices />
     </NavigationContainer>
   );
 }

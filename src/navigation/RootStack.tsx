@@ -45,7 +45,12 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Evidence" component={EvidenceScreen} />
       <Stack.Screen name="RawRecord" component={RawRecordScreen} />
       <Stack.Screen name="Gallery" component={GalleryScreen} />
-      <Stack.Screen name="Timeline" component={TimelineScreen} />
+      <Stack.Screen
+        name="Timeline"
+        component={TimelineScreen}
+        // From iOS 26 a swipe anywhere goes back, which would compete with the histogram.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
       <Stack.Screen name="Place" component={PlaceScreen} />

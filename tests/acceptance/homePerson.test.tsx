@@ -115,6 +115,7 @@ test('another file with the same xrefs has no home person', async () => {
   const services = await renderAppWithHomePerson();
 
   await openFile(services, { ...FAMILY, version: '7.0' }, 'Other.ged');
+  await pressButton('Not now');
   await pressTab('Home');
 
   expect(await screen.findByText(SUGGESTION_ACTION)).toBeOnTheScreen();

@@ -1,30 +1,25 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { ADA, BEN, readStoredNotes } from '@tests/support/annotatedFile';
-import { changeAppState } from '@tests/support/changeAppState';
-import { createTestServices, injectFailure } from '@tests/support/createTestServices';
+import { injectFailure } from '@tests/support/createTestServices';
+import { openPersonDetails } from '@tests/support/peopleActions';
 import {
   pressButton,
-  pressTab,
-  renderApp,
   renderAppWithFile,
   restartApp,
   waitForTreeTab,
 } from '@tests/support/renderApp';
+import { changeAppState } from '@tests/support/systemEvents';
 
 const NOTE_TEXT = 'Order the certificate';
 const SAVED_NOTES = [[expect.any(String), 'Ada Cole', NOTE_TEXT]];
 
 const findNoteInput = () => screen.findByLabelText('Your note');
 
-async function openPerson(name: string) {
-  await pressTab('People');
-  await fireEvent.press(await screen.findByText(name));
-}
-
 async function typeNoteOnAda() {
   const services = await renderAppWithFile({ people: { I1: ADA } });
-  await openPerson('Ada Cole');
+  await openPersonDetails('Ada Cole');
   await fireEvent.changeText(await findNoteInput(), NOTE_TEXT);
   return services;
 }
@@ -35,7 +30,7 @@ test('acceptance check 6: a bookmark and a note persist after a restart', async 
   await pressButton('Bookmark Ada Cole');
 
   await restartApp(services);
-  await openPerson('Ada Cole');
+  await openPersonDetails('Ada Cole');
 
   expect(await findNoteInput()).toHaveDisplayValue(NOTE_TEXT);
   expect(screen.getByRole('button', { name: 'Remove bookmark from Ada Cole' })).toBeOnTheScreen();
@@ -53,6 +48,19 @@ test.each([
   await triggerSave();
 
   expect(await readStoredNotes(services)).toEqual(SAVED_NOTES);
+});
+
+test.each([
+  ['the keyboard shrinks the screen', 'layout'],
+  ['it grows by a line', 'contentSizeChange'],
+])('a focused note is scrolled into view when %s', async (_description, eventName) => {
+  await typeNoteOnAda();
+  await fireEvent(await findNoteInput(), 'focus');
+  const scrollToEnd = jest.spyOn(ScrollView.prototype, 'scrollToEnd').mockClear();
+
+  await fireEvent(await findNoteInput(), eventName);
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 test('a note is limited to 5,000 characters', async () => {
@@ -80,30 +88,8 @@ test('a note that is being typed stays with its own file when another file arriv
 
   await act(() => services.sendIncomingFile({ people: { I1: BEN } }, 'Other.ged'));
   await waitForTreeTab();
-  await openPerson('Ben Cole');
+  await openPersonDetails('Ben Cole');
 
   expect(await findNoteInput()).toHaveDisplayValue('');
   expect(await readStoredNotes(services)).toEqual(SAVED_NOTES);
-});
-
-test('corrupt JSON gives a notice, and the app starts empty', async () => {
-  const services = createTestServices();
-  services.storedValues.set('recentFiles', '{broken');
-
-  await renderApp(services);
-
-  expect(screen.getByText('Some saved data was damaged and could not be read.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open a GEDCOM file' })).toBeOnTheScreen();
-});
-
-test('the notice of a read error disappears after a successful retry', async () => {
-  const services = createTestServices();
-  const restoreReads = injectFailure(services.keyValueStorage, 'getItems');
-  await renderApp(services);
-  await screen.findByText(/could not be read/);
-  restoreReads();
-
-  await pressButton('Try again');
-
-  await waitFor(() => expect(screen.queryByText(/could not be read/)).toBeNull());
 });

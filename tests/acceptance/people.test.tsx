@@ -84,7 +84,7 @@ test('a person without a surname is indexed under "(No surname)"', async () => {
 test('a screen reader steps through the initials of the index bar', async () => {
   await openPeopleTab();
   await pressButton('Surnames');
-  const indexBar = await screen.findByRole('slider', { name: 'Jump to a letter' });
+  const indexBar = await screen.findByRole('adjustable', { name: 'Jump to a letter' });
 
   await fireEvent(indexBar, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -22,6 +22,10 @@ beforeEach(async () => {
 
 async function openSettings(appServices = services) {
   await renderApp(appServices);
+  await navigateToSettings();
+}
+
+async function navigateToSettings() {
   await pressTab('More');
   await pressButton(/Settings/);
 }
@@ -33,6 +37,14 @@ test('the theme persists after a restart', async () => {
   await restartApp(services);
 
   expect(await screen.findByText('Recent files')).toHaveStyle({ color: DARK_PALETTE.primary });
+});
+
+test('the theme applies to the keyboard and the other native controls', async () => {
+  await openSettings();
+
+  await pressButton('Dark');
+
+  expect(services.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('clearing the recent files deletes their copies and keeps the notes', async () => {
@@ -50,7 +62,10 @@ test('clearing the recent files deletes their copies and keeps the notes', async
 
 test('deleting the bookmarks and notes of the current file keeps those of other files', async () => {
   await (await loadStores(services)).notes.getState().putRecords([buildNote('@I1@', 'Elsewhere')]);
-  await openSettings();
+  await renderApp(services);
+  // The other file's note is on a person of this file, so its carry-over is offered.
+  await pressButton('Not now');
+  await navigateToSettings();
   await screen.findByText('1 note and 1 bookmark in Cole.ged');
 
   await pressButton(/Delete all bookmarks and notes/);
@@ -71,7 +86,7 @@ describe('deleting all app data', () => {
 
     await pressButton('Delete everything');
 
-    await screen.findByText('All app data deleted.');
+    await screen.findByText('All app data deleted');
     expect([...services.storedValues.keys(), ...services.storedFiles.keys()]).toEqual([]);
     expect(services.files.deleteTemporaryFiles).toHaveBeenCalled();
   });
@@ -87,7 +102,7 @@ describe('deleting all app data', () => {
 
     await pressButton('Delete everything');
 
-    await screen.findByText('Could not delete everything.');
+    await screen.findByText('Could not delete everything');
     expect(screen.getByText('1 note and 1 bookmark')).toBeOnTheScreen();
   });
 });
@@ -95,7 +110,7 @@ describe('deleting all app data', () => {
 test('a backup restores the notes on a new phone', async () => {
   await openSettings();
   await pressButton(/Back up notes and bookmarks/);
-  await screen.findByText(/^Saved Goldbough backup/);
+  await screen.findByText(/^Saved as “Goldbough backup/);
   await screen.unmount();
   const newPhone = createTestServices();
   newPhone.setPickedFile(services.savedFiles[0].bytes);
@@ -103,7 +118,7 @@ test('a backup restores the notes on a new phone', async () => {
   await openSettings(newPhone);
   await pressButton(/Restore/);
 
-  await screen.findByText('Restored 1 note and 1 bookmark.');
+  await screen.findByText('Restored 1 note and 1 bookmark');
   expect(await readStoredNotes(newPhone)).toEqual(STORED_NOTES);
 });
 
@@ -114,6 +129,16 @@ test('a backup that cannot be written is reported', async () => {
   await pressButton(/Back up notes and bookmarks/);
 
   expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+});
+
+test('a double tap on Restore opens one picker', async () => {
+  const pickFile = jest.spyOn(services.files, 'pickFile').mockReturnValue(new Promise(() => {}));
+  await openSettings();
+
+  await pressButton(/Restore/);
+  await pressButton(/Restore/);
+
+  expect(pickFile).toHaveBeenCalledTimes(1);
 });
 
 test('restoring a file that is not a backup says why', async () => {

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
-import { changeAppState } from '@tests/support/changeAppState';
 import { createTestServices } from '@tests/support/createTestServices';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
+import { changeAppState } from '@tests/support/systemEvents';
 
 const JUNE_15_NOON = new Date(2026, 5, 15, 12);
 const JUNE_16_MIDNIGHT = new Date(2026, 5, 16);

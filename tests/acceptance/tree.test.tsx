@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
@@ -10,6 +10,7 @@ import {
   tapNode,
 } from '@tests/support/chartActions';
 import { pressButton, pressTab, renderApp, renderAppWithFile } from '@tests/support/renderApp';
+import { pressAndroidBackButton } from '@tests/support/systemEvents';
 
 function findDetailsHeading(fullName: string) {
   return screen.findByRole('heading', { name: fullName });
@@ -62,12 +63,10 @@ test('the back button returns through the previous focus people', async () => {
 
 if (Platform.OS === 'android') {
   test('the hardware back button returns to the previous focus', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderAppWithFile(ELEANOR_FAMILY);
     await tapNode('Thomas Ashby');
 
-    // Android calls the newest listener first.
-    await act(() => addListener.mock.lastCall?.[1]());
+    await pressAndroidBackButton();
 
     expect(await findFocusNode()).toHaveAccessibleName(/^Eleanor Ashby/);
   });

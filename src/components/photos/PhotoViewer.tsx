@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
@@ -62,30 +62,27 @@ export function PhotoViewer({ photos, initialIndex, onDismiss }: PhotoViewerProp
       title={t('viewer.position', { number: index + 1, count: photos.length })}
       onDismiss={onDismiss}
     >
-      {/* On Android a modal is outside the app's root view, so it needs its own. */}
-      <GestureHandlerRootView>
-        <GestureDetector gesture={gesture}>
-          <View style={styles.viewport} onLayout={measureViewport}>
-            <Animated.View style={[StyleSheet.absoluteFill, styles.centered, animatedStyle]}>
-              <View style={styles.oversampled}>
-                <PhotoImage
-                  photo={isCropApplied ? photo : { ...photo, crop: null }}
-                  size={{
-                    width: viewport.width * OVERSAMPLING_FACTOR,
-                    height: viewport.height * OVERSAMPLING_FACTOR,
-                  }}
-                  fit="contain"
-                  fallback={
-                    <View style={[styles.fallback, viewport]}>
-                      <EmptyState icon="image-outline" title={t('cannotShow')} />
-                    </View>
-                  }
-                />
-              </View>
-            </Animated.View>
-          </View>
-        </GestureDetector>
-      </GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View style={styles.viewport} onLayout={measureViewport}>
+          <Animated.View style={[StyleSheet.absoluteFill, styles.centered, animatedStyle]}>
+            <View style={styles.oversampled}>
+              <PhotoImage
+                photo={isCropApplied ? photo : { ...photo, crop: null }}
+                size={{
+                  width: viewport.width * OVERSAMPLING_FACTOR,
+                  height: viewport.height * OVERSAMPLING_FACTOR,
+                }}
+                fit="contain"
+                fallback={
+                  <View style={[styles.fallback, viewport]}>
+                    <EmptyState icon="image-outline" title={t('cannotShow')} />
+                  </View>
+                }
+              />
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
       <View style={styles.footer}>
         {photo.caption !== null && (
           <AppText color="onSurface" align="center" numberOfLines={4} aria-live="polite">

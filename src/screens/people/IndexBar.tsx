@@ -62,7 +62,8 @@ export function IndexBar({ initials, currentIndex, onSelect }: IndexBarProps): R
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // The slider role lacks the trait with which VoiceOver changes the value.
+          accessibilityRole="adjustable"
           aria-label={t('indexBar')}
           aria-valuemin={0}
           aria-valuemax={initials.length - 1}

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { BookmarkButton } from '@/components/BookmarkButton';
 import { IconButton } from '@/components/IconButton';
@@ -23,16 +23,11 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrollToUserNote = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
 
-  function openShareDialog(): void {
-    Keyboard.dismiss();
-    setIsSharing(true);
-  }
-
   const actions = barPerson && (
     <>
       <UserNoteButton person={barPerson} onPress={scrollToUserNote} />
       <BookmarkButton person={barPerson} outlineColor="primary" />
-      <IconButton icon="share-outline" label={t('share.open')} onPress={openShareDialog} />
+      <IconButton icon="share-outline" label={t('share.open')} onPress={() => setIsSharing(true)} />
     </>
   );
   return (

@@ -22,8 +22,11 @@ export function BackupSection(): ReactNode {
   const files = useAnnotatedFiles();
   const counts = formatAnnotationCounts(countAnnotations(files.flatMap((file) => file.people)));
   const [restoreProblem, setRestoreProblem] = useState<RestoreProblem | null>(null);
+  // The native picker rejects a second call, such as that of a double tap.
+  const [isBusy, setIsBusy] = useState(false);
 
   async function handleBackUp(): Promise<void> {
+    setIsBusy(true);
     try {
       const suggestedName = t('backup.fileName', { date: services.clock.getCurrentDate() });
       const fileName = await saveBackup(stores, services, suggestedName);
@@ -32,11 +35,14 @@ export function BackupSection(): ReactNode {
       const action = { label: t('common:actions.retry'), onPress: () => void handleBackUp() };
       showSnackbar({ message: t('common:couldNotSave'), action });
     }
+    setIsBusy(false);
   }
 
   async function handleRestore(): Promise<void> {
     setRestoreProblem(null);
+    setIsBusy(true);
     const result = await restoreBackup(stores, services);
+    setIsBusy(false);
     if (result.status === 'refused') setRestoreProblem(result.problem);
     if (result.status === 'merged' && result.isSaved) confirmRestore(result.annotations);
   }
@@ -58,13 +64,14 @@ export function BackupSection(): ReactNode {
           icon="download-outline"
           title={t('backup.title')}
           subtitle={files.length > 0 ? counts : t('backup.empty')}
-          disabled={files.length === 0}
+          disabled={isBusy || files.length === 0}
           onPress={() => void handleBackUp()}
         />
         <MenuRow
           icon="refresh-outline"
           title={t('restore.title')}
           subtitle={t('restore.subtitle')}
+          disabled={isBusy}
           onPress={() => void handleRestore()}
         />
       </RowGroup>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/Banner';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { ReadProblem } from '@/stores/createRecordStore';
 import { useStores } from '@/stores/StoresContext';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH } from '@/theme/metrics';
@@ -18,30 +19,33 @@ export function StorageNotices(): ReactNode {
   const top = useSafeAreaInsets().top + TOP_OFFSET;
   return (
     <View style={[styles.container, { top }]}>
-      {saveFailureCount > 0 && <SaveFailureNotice failureCount={saveFailureCount} />}
+      {saveFailureCount > 0 && <SaveFailureNotice />}
       {readProblem && <ReadProblemNotice key={readProblem} problem={readProblem} />}
     </View>
   );
 }
 
 /** Once dismissed, the notice returns with the next failure. */
-function SaveFailureNotice({ failureCount }: { readonly failureCount: number }): ReactNode {
-  const { t } = useTranslation();
+function SaveFailureNotice(): ReactNode {
+  const { t } = useTranslation(['storage', 'common']);
+  const { saveFailureCount, isValueTooLarge } = useStorageStatus();
   const { persistedStores } = useStores();
   const [dismissedFailureCount, setDismissedFailureCount] = useState(0);
+  const message = t(isValueTooLarge ? 'valueTooLarge' : 'common:couldNotSave');
+  useVoiceOverAnnouncement(message);
 
   function retrySaving(): void {
     for (const store of persistedStores) void store.getState().saveChanges();
   }
 
-  if (failureCount === dismissedFailureCount) return null;
+  if (saveFailureCount === dismissedFailureCount) return null;
   return (
     <Banner
       icon="alert-circle-outline"
       color="error"
-      message={t('couldNotSave')}
-      action={{ label: t('actions.retry'), onPress: retrySaving }}
-      onDismiss={() => setDismissedFailureCount(failureCount)}
+      message={message}
+      action={{ label: t('common:actions.retry'), onPress: retrySaving }}
+      onDismiss={() => setDismissedFailureCount(saveFailureCount)}
       style={styles.notice}
     />
   );
@@ -51,6 +55,8 @@ function ReadProblemNotice({ problem }: { readonly problem: ReadProblem }): Reac
   const { t } = useTranslation(['storage', 'common']);
   const stores = useStores();
   const [isDismissed, setIsDismissed] = useState(false);
+  const message = t(`readProblems.${problem}`);
+  useVoiceOverAnnouncement(message);
   const retryAction = {
     label: t('common:actions.retry'),
     onPress: () => void stores.loadPersistedState(),
@@ -60,7 +66,7 @@ function ReadProblemNotice({ problem }: { readonly problem: ReadProblem }): Reac
   return (
     <Banner
       icon="warning-outline"
-      message={t(`readProblems.${problem}`)}
+      message={message}
       action={problem === 'readError' ? retryAction : undefined}
       onDismiss={() => setIsDismissed(true)}
       style={styles.notice}

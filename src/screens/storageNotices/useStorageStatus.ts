@@ -6,6 +6,7 @@ import { useStores } from '@/stores/StoresContext';
 interface StorageStatus {
   readonly readProblem: ReadProblem | null;
   readonly saveFailureCount: number;
+  readonly isValueTooLarge: boolean;
 }
 
 /** Returns the first read problem and the total of the failed writes of the persisted stores. */
@@ -27,5 +28,8 @@ export function useStorageStatus(): StorageStatus {
   const saveFailureCount = useSyncExternalStore(subscribe, () =>
     persistedStores.reduce((total, store) => total + store.getState().saveFailureCount, 0),
   );
-  return { readProblem, saveFailureCount };
+  const isValueTooLarge = useSyncExternalStore(subscribe, () =>
+    persistedStores.some((store) => store.getState().saveProblem === 'valueTooLarge'),
+  );
+  return { readProblem, saveFailureCount, isValueTooLarge };
 }

@@ -61,7 +61,8 @@ export function Histogram({ bins, currentYear, onSelect }: HistogramProps): Reac
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // The slider role lacks the trait with which VoiceOver changes the value.
+        accessibilityRole="adjustable"
         aria-label={t('histogram')}
         aria-valuemin={0}
         aria-valuemax={bins.length - 1}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { createPaperIcon, type IconName } from '@/components/Icon';
+import { useOverlay } from '@/hooks/useOverlay';
 import { CARD_RADIUS, FLOATING_SHADOW } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -22,6 +23,7 @@ export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
+  useOverlay(isOpen);
   // Paper adds another back button listener whenever one of these changes while the menu opens.
   const closeMenu = useCallback(() => setIsOpen(false), []);
   const menuAnchor = useMemo(() => <View style={styles.menuAnchor} />, []);
@@ -39,18 +41,20 @@ export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
             contentStyle={[styles.menu, { borderColor: palette.outlineVariant }]}
             onDismiss={closeMenu}
           >
-            {items.map(({ label, icon, onPress }) => (
-              <Menu.Item
-                key={label}
-                title={label}
-                accessibilityLabel={label}
-                leadingIcon={createPaperIcon(icon)}
-                onPress={() => {
-                  closeMenu();
-                  onPress();
-                }}
-              />
-            ))}
+            <View role="menu">
+              {items.map(({ label, icon, onPress }) => (
+                <Menu.Item
+                  key={label}
+                  title={label}
+                  accessibilityLabel={label}
+                  leadingIcon={createPaperIcon(icon)}
+                  onPress={() => {
+                    closeMenu();
+                    onPress();
+                  }}
+                />
+              ))}
+            </View>
           </Menu>
         </View>
       )}

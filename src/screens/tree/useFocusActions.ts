@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 import type { Person } from '@/domain/model/records';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useFocusPerson } from '@/hooks/useFocusPerson';
 import { useServices } from '@/stores/StoresContext';
@@ -36,16 +36,7 @@ export function useFocusActions(): FocusActions {
     };
   }, [haptics, openPerson, setFocusPerson, returnToPreviousFocus]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !previousPerson) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        actions.goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [actions, previousPerson]),
-  );
+  useAndroidBackButton(actions.goBack, useIsFocused() && previousPerson !== null);
 
   return actions;
 }

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, DeviceEventEmitter, type AppStateStatus } from 'react-native';
 
 /** Calls every listener that was added to the Jest preset's mock of `AppState`. */
 export async function changeAppState(status: AppStateStatus) {
@@ -7,4 +7,8 @@ export async function changeAppState(status: AppStateStatus) {
   await act(() => {
     for (const [eventType, listener] of calls) if (eventType === 'change') listener(status);
   });
+}
+
+export async function pressAndroidBackButton() {
+  await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
