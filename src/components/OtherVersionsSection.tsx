@@ -15,11 +15,14 @@ import { RowGroup } from './Card';
 import type { IconName } from './Icon';
 import { MenuRow } from './MenuRow';
 import { Section } from './Section';
+import { formatOpenedAt } from '@/i18n/format/formatOpenedAt';
+import { useServices } from '@/stores/StoresContext';
 
 /** Links to "What changed" and to the carry-over. It renders nothing without another file. */
 export function OtherVersionsSection({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation(['carryOver', 'common']);
   const navigation = useAppNavigation();
+  const { clock } = useServices();
   const recentFiles = useRecentFiles().filter(({ id }) => id !== openFile.fileHash);
   const annotatedFiles = useAnnotatedFiles().filter(
     ({ fileHash }) => fileHash !== openFile.fileHash,
@@ -29,7 +32,7 @@ export function OtherVersionsSection({ openFile }: { readonly openFile: OpenFile
   function createChoice(fileHash: string, fileName: string, content: string): FileChoice {
     const openedAt = recentFiles.find(({ id }) => id === fileHash)?.openedAt;
     const status = openedAt
-      ? t('versions.openedAt', { date: new Date(openedAt) })
+      ? formatOpenedAt(new Date(openedAt), clock.getCurrentDate())
       : t('versions.removed');
     return { fileHash, fileName, details: joinDetails([content, status]) };
   }

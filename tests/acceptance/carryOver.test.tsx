@@ -32,7 +32,7 @@ test('accepting the offer copies the notes to the newer export', async () => {
 
   await pressButton('Bring over');
 
-  await screen.findByText('Brought over 1 note and 1 bookmark.');
+  await screen.findByText('Brought over 1 note and 1 bookmark');
   expect(await readStoredNotes(services)).toContainEqual(['Cole 2.ged', 'Ada Cole', 'About Ada']);
 });
 

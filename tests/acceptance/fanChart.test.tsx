@@ -70,6 +70,6 @@ test('lists where each line ends', async () => {
   await pressButton('See the 27 still to find');
 
   expect(
-    await screen.findByLabelText('Thomas Ashby, father, 1875 to 1948, Mother unknown'),
+    await screen.findByRole('button', { name: /Thomas Ashby 1875–1948 · father\s+Mother unknown/ }),
   ).toBeOnTheScreen();
 });

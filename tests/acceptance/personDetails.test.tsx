@@ -140,6 +140,15 @@ describe('sharing', () => {
     expect(sharedTexts).toEqual([expect.stringContaining('My note\nAsk about the locket')]);
   });
 
+  test('a tap on the label of the note switch turns it on', async () => {
+    await openAda();
+    await pressButton('Share');
+
+    await fireEvent.press(screen.getByText('Include my note'));
+
+    expect(screen.getByLabelText('Include my note')).toBeChecked();
+  });
+
   test('"Copy summary" copies the text and confirms it', async () => {
     const { copiedTexts } = await openAda();
 

@@ -25,7 +25,7 @@ test('a searched place lists who is buried there, with or without a date', async
 
   await typeQuery('ludl');
   await screen.findByText('2 places');
-  await pressButton('Ludlow, England · 3 events');
+  await pressButton('Ludlow · Old Cemetery · 3 events');
   await pressButton('Burial · 2');
 
   expect(screen.getByText('John Smith')).toBeOnTheScreen();
@@ -41,9 +41,7 @@ test('the hierarchy leads from a country to a cemetery', async () => {
   await pressButton('Ludlow, England · 3 events');
   await pressButton('Places');
 
-  expect(
-    await screen.findByLabelText('Old Cemetery, Ludlow, England · 2 events'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Old Cemetery · 2 events')).toBeOnTheScreen();
 });
 
 test('the people of a place open Person details', async () => {

@@ -34,13 +34,23 @@ test('each century has a labelled bar', async () => {
   expect(screen.getByLabelText('1900s: 1 birth')).toBeVisible();
 });
 
-test('a file that spans 30 centuries from BCE shows every one', async () => {
-  const years = Array.from({ length: 30 }, (_, index) => index * 100 - 950);
-  const entries = years.map((year, index) => [`I${index}`, { birthDate: String(year) }]);
+describe('a file that spans 30 centuries from BCE', () => {
+  beforeEach(async () => {
+    const years = Array.from({ length: 30 }, (_, index) => index * 100 - 950);
+    const entries = years.map((year, index) => [`I${index}`, { birthDate: String(year) }]);
+    await openStatistics({ people: Object.fromEntries(entries) });
+  });
 
-  await openStatistics({ people: Object.fromEntries(entries) });
+  test('starts with the latest eight', async () => {
+    expect(await screen.findAllByLabelText(/: 1 birth$/)).toHaveLength(8);
+    expect(screen.getByLabelText('1900s: 1 birth')).toBeVisible();
+  });
 
-  expect(await screen.findAllByLabelText(/: 1 birth$/)).toHaveLength(30);
+  test('shows every one on request', async () => {
+    await pressButton('Show 22 earlier centuries');
+
+    expect(screen.getAllByLabelText(/: 1 birth$/)).toHaveLength(30);
+  });
 });
 
 test('a surname opens its people', async () => {

@@ -50,7 +50,7 @@ function CroppedImage({
         <Image
           testID="photo"
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           contentFit={fit}
           contentPosition={fit === 'cover' ? COVER_POSITION : 'center'}
           // A disk cache would keep copies of the photos after their file is deleted.

@@ -8,7 +8,7 @@ import type { RecentFile } from '@/storage/schemas';
 import { useOpenFileStore, useServices } from '@/stores/StoresContext';
 import { usePalette } from '@/theme/themes';
 
-import { formatOpenedAt } from './formatOpenedAt';
+import { formatOpenedAt } from '@/i18n/format/formatOpenedAt';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useRecentFileActions } from './useRecentFileActions';
 

@@ -17,6 +17,8 @@ import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 
 import { formatLifeEventTitle } from './formatLifeEventTitle';
 import { PlaceChips } from './PlaceChips';
+import { hasYear } from '@/domain/model/GedDate';
+import { formatDate, formatYear } from '@/i18n/format/formatDate';
 
 const INITIAL_EVENT_COUNT = 30;
 
@@ -49,7 +51,7 @@ export function LifeEventsSection({ person, citationCounts }: LifeEventsSectionP
             key={getEventId(event)}
             event={event}
             title={formatLifeEventTitle(person, event)}
-            subtitle={formatDateAndPlace(event)}
+            subtitle={formatSubtitle(event)}
             dateCaption={age && formatAge(age)}
             trailing={<CitationCount count={citationCounts?.get(event) ?? 0} />}
             isFirst={index === 0}
@@ -64,6 +66,13 @@ export function LifeEventsSection({ person, citationCounts }: LifeEventsSectionP
       <PlaceChips events={visibleItems.map(({ event }) => event)} />
     </Section>
   );
+}
+
+/** Leaves out a date that would only repeat the year column. */
+function formatSubtitle(event: GedEvent): string {
+  const { date } = event;
+  const isYearOnly = hasYear(date) && formatDate(date) === formatYear(date.year);
+  return formatDateAndPlace(isYearOnly ? { ...event, date: null } : event);
 }
 
 const styles = StyleSheet.create({

@@ -17,16 +17,19 @@ export function PlaceRow({ place, ...rowProps }: PlaceRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { name, fullName, children, totalEventCount } = place;
   const largestChildName = children[0]?.name;
+  const childSummary =
+    children.length > 1
+      ? t('andMore', { name: largestChildName, count: children.length - 1 })
+      : largestChildName;
+  // Voice control needs the label to contain the visible text.
+  const description =
+    rowProps.subtitle === undefined ? joinDetails([name, childSummary]) : fullName;
   return (
     <ListRow
       title={name}
-      subtitle={
-        children.length > 1
-          ? t('andMore', { name: largestChildName, count: children.length - 1 })
-          : largestChildName
-      }
+      subtitle={childSummary}
       trailing={<AppText variant="caption">{formatNumber(totalEventCount)}</AppText>}
-      aria-label={joinDetails([fullName, t('common:eventCount', { count: totalEventCount })])}
+      aria-label={joinDetails([description, t('common:eventCount', { count: totalEventCount })])}
       onPress={() => navigation.push('Place', { name: fullName })}
       {...rowProps}
     />

@@ -8,9 +8,10 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PersonRow } from '@/components/PersonRow';
 import type { Person } from '@/domain/model/records';
-import { formatPersonName } from '@/i18n/format/formatText';
+import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 
 const POSITIONS = ['first', 'second'] as const;
 
@@ -35,7 +36,10 @@ export function PersonPairCard({ pair, onChoose, onSwap }: PersonPairCardProps):
       <PersonRow
         key={position}
         person={person}
-        aria-label={t(`pickers.${position}.change`, { name: formatPersonName(person) })}
+        aria-label={joinDetails([
+          t(`pickers.${position}.change`, { name: formatPersonName(person) }),
+          formatLifeSpan(person),
+        ])}
         {...rowProps}
       />
     ) : (

@@ -24,9 +24,17 @@ export function RelationshipChoices({
 }: RelationshipChoicesProps): ReactNode {
   const { t } = useTranslation('relationship');
 
+  /** Names the ancestor's child, which tells most lines to one ancestor apart. */
+  function formatDirectLine({ first, second }: Relationship): string {
+    const child = [...first.line.slice(1), ...second.line.slice(1)].pop();
+    return child
+      ? t('list.ancestor', { first: formatPersonName(child.person) })
+      : t('path.directLine');
+  }
+
   function formatOrigin(relationship: Relationship): string {
     if (relationship.first.spouse || relationship.second.spouse) return t('list.marriage');
-    if (isLineal(relationship)) return t('path.directLine');
+    if (isLineal(relationship)) return formatDirectLine(relationship);
     const [first, second] = relationship.commonAncestors.map(formatPersonName);
     if (first === undefined) return t('path.unrecordedParents');
     return second === undefined

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -11,8 +11,11 @@ import { CARD_PADDING, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics'
 
 import { BarChart } from './BarChart';
 import { ColumnChart } from './ColumnChart';
+import { AppButton } from '@/components/AppButton';
 
 const MIN_COLUMN_WIDTH = 48;
+/** A few ancient births would otherwise push the other charts off the screen. */
+const INITIAL_CENTURY_COUNT = 8;
 
 /** Draws columns while their labels fit side by side, and one row for each century otherwise. */
 export function CenturyChart({
@@ -22,17 +25,33 @@ export function CenturyChart({
 }): ReactNode {
   const { t } = useTranslation('statistics');
   const { width, fontScale } = useWindowDimensions();
-  const bars = centuries.map((century) => {
+  const [hiddenCount, setHiddenCount] = useState(
+    Math.max(centuries.length - INITIAL_CENTURY_COUNT, 0),
+  );
+  const visibleCenturies = centuries.slice(hiddenCount);
+  const bars = visibleCenturies.map((century) => {
     const label = formatDecadeOrCentury(century);
     const count = century.birthCount;
     return { label, value: count, accessibilityLabel: t('centuries.bar', { label, count }) };
   });
   const chartWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_MARGIN + CARD_PADDING);
-  const hasBceLabel = centuries.some((century) => century.startYear < 0);
-  return !hasBceLabel && bars.length * MIN_COLUMN_WIDTH * fontScale <= chartWidth ? (
-    <ColumnChart bars={bars} color="birth" />
-  ) : (
-    <BarChart bars={bars} color="birth" labelWidth="30%" />
+  const hasBceLabel = visibleCenturies.some((century) => century.startYear < 0);
+  const fitsColumns = !hasBceLabel && bars.length * MIN_COLUMN_WIDTH * fontScale <= chartWidth;
+  return (
+    <>
+      {fitsColumns ? (
+        <ColumnChart bars={bars} color="birth" />
+      ) : (
+        <BarChart bars={bars} color="birth" labelWidth="30%" />
+      )}
+      {hiddenCount > 0 && (
+        <AppButton
+          mode="text"
+          label={t('centuries.showEarlier', { count: hiddenCount })}
+          onPress={() => setHiddenCount(0)}
+        />
+      )}
+    </>
   );
 }
 

@@ -12,7 +12,7 @@ import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { joinDetails } from '@/i18n/format/formatText';
 
 import { getNodeAccessibilityProps, type NodeActions } from './canvas/nodeAccessibility';
-import { formatNodeLabel, formatRelation } from './formatNodeLabel';
+import { formatRelation } from './formatNodeLabel';
 
 interface ChartListModalProps<Node extends ChartNode> {
   readonly title: string;
@@ -63,7 +63,7 @@ export function ChartListModal<Node extends ChartNode>({
       <PersonRow
         person={node.person}
         subtitle={subtitle}
-        aria-label={formatNodeLabel(node, focusPerson, detail)}
+
         onPress={() => rowActions.activateNode(node)}
         style={styles.row}
         {...getNodeAccessibilityProps(node, rowActions)}

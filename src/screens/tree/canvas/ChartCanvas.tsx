@@ -42,7 +42,7 @@ interface ChartCanvasProps<CanvasChart extends Chart> {
   readonly chart: CanvasChart;
   readonly actions: NodeActions;
   readonly bottomInset: number;
-  readonly portraitZoomControlStyle: StyleProp<ViewStyle>;
+  readonly zoomControlStyle: StyleProp<ViewStyle>;
   readonly findNode: (chart: CanvasChart, point: Point) => ChartNode | null;
   /** Returns the pose, in chart coordinates, in which a new chart is shown. */
   readonly getStartPose: (bounds: Bounds, viewport: Viewport, scale: number) => CameraPose;
@@ -54,7 +54,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
   chart,
   actions,
   bottomInset,
-  portraitZoomControlStyle,
+  zoomControlStyle,
   findNode,
   getStartPose,
   renderContent,
@@ -133,7 +133,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
           camera.moveTo(zoomPoseAtFocus(camera.getPose(), scale * factor, origin, viewport), true)
         }
         onFit={() => camera.moveTo(placePose(getFittingPose(chart.bounds, viewport)), true)}
-        portraitStyle={portraitZoomControlStyle}
+        style={zoomControlStyle}
       />
     </View>
   );

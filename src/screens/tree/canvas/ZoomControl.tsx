@@ -7,7 +7,6 @@ import { applyOpacity } from '@/theme/colors';
 import { MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { MAX_SCALE, MIN_SCALE } from './cameraPose';
 
 const ZOOM_FACTOR = 1.5;
@@ -16,19 +15,20 @@ interface ZoomControlProps {
   readonly scale: number;
   readonly onZoom: (factor: number) => void;
   readonly onFit: () => void;
-  readonly portraitStyle: StyleProp<ViewStyle>;
+  readonly style: StyleProp<ViewStyle>;
 }
 
-export function ZoomControl({ scale, onZoom, onFit, portraitStyle }: ZoomControlProps): ReactNode {
+export function ZoomControl({ scale, onZoom, onFit, style }: ZoomControlProps): ReactNode {
   const { t } = useTranslation('tree');
   const palette = usePalette();
-  const isLandscape = useIsLandscape();
+
   const colors = {
     backgroundColor: palette.surface,
     borderColor: applyOpacity(palette.primary, 0.45),
   };
   return (
-    <View style={[styles.control, colors, isLandscape ? styles.landscape : portraitStyle]}>
+    <View style={[styles.control, style]}>
+      <View style={[styles.pill, colors]} />
       <IconButton
         icon="add"
         color="onSurface"
@@ -49,6 +49,7 @@ export function ZoomControl({ scale, onZoom, onFit, portraitStyle }: ZoomControl
 }
 
 const styles = StyleSheet.create({
-  control: { position: 'absolute', borderWidth: 1, borderRadius: MIN_TOUCH_TARGET_SIZE },
-  landscape: { left: 8, top: 8 },
+  control: { position: 'absolute' },
+  // Narrower than the touch targets, to cover less of the chart.
+  pill: { position: 'absolute', inset: 4, borderWidth: 1, borderRadius: MIN_TOUCH_TARGET_SIZE },
 });

@@ -48,7 +48,7 @@ export function FamilyChartView({ chart, actions }: FamilyChartViewProps): React
         chart={chart}
         actions={actions}
         bottomInset={FOCUS_BAR_INSET}
-        portraitZoomControlStyle={isShortWindow ? styles.cornerZoomControl : styles.zoomControl}
+        zoomControlStyle={isShortWindow ? styles.cornerZoomControl : styles.zoomControl}
         findNode={findFamilyNode}
         getStartPose={getFocusPose}
         renderContent={(props) => <FamilyChartContent {...props} />}
@@ -97,8 +97,8 @@ function FamilyChartContent({
 
 const styles = StyleSheet.create({
   // Beside the parents, whose row is the narrowest.
-  zoomControl: { right: 4, bottom: '50%' },
-  cornerZoomControl: { right: 4, top: 4 },
+  zoomControl: { right: 0, bottom: '46%' },
+  cornerZoomControl: { right: 0, top: 4 },
   noRelatives: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
   focusBarScrim: {
     position: 'absolute',

@@ -48,8 +48,8 @@ export function FanChartView({
       <ChartCanvas
         chart={chart}
         actions={actions}
-        bottomInset={isLandscape ? 0 : ZOOM_CONTROL_INSET}
-        portraitZoomControlStyle={styles.zoomControl}
+        bottomInset={ZOOM_CONTROL_INSET}
+        zoomControlStyle={styles.zoomControl}
         findNode={findFanNode}
         getStartPose={getFittingPose}
         renderContent={(props) => <FanChartContent tree={tree} colorMode={colorMode} {...props} />}

@@ -1,5 +1,5 @@
-import { formatDayAndMonth } from '@/i18n/format/formatDate';
-import { i18n } from '@/i18n/i18n';
+import { i18n } from '../i18n';
+import { formatDayAndMonth } from './formatDate';
 
 const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;

@@ -1,0 +1,176 @@
+import { openSampleTree } from '../support/appActions';
+
+import {
+  DAMAGED_FILE,
+  LONG_NAME_FILE,
+  NEWER_SAMPLE_FILE,
+  NON_GEDCOM_FILE,
+  ONE_PERSON_FILE,
+} from './fixtures';
+import {
+  deleteStoredFiles,
+  failStorageWrites,
+  fillField,
+  goBack,
+  keepMenuOpen,
+  launchApp,
+  openFile,
+  pickFile,
+  scrollToHeading,
+  selectMenuItem,
+  selectTab,
+  suspendHashing,
+  suspendSnackbarTimeouts,
+  tapButton,
+  waitForText,
+  type PickedFile,
+  type Step,
+} from './steps';
+
+/** Maps each scene's name to the steps that reach it from the previous scene. */
+export type SceneGroup = Record<string, Step[]>;
+
+const openFocusPerson = tapButton(/^Open details of/);
+const openTreeMenu = tapButton('More options');
+
+function pickPerson(name: string) {
+  return [fillField('Search people', name), tapButton(new RegExp(`^${name} `))];
+}
+
+/** The main screens, by steps that work for any file. */
+export function createFileScenes(file: PickedFile): SceneGroup {
+  return {
+    tree: [openFile(file)],
+    fan: [tapButton(/^Fan$/)],
+    person: [openFocusPerson],
+    people: [goBack, selectTab('People')],
+    surnames: [tapButton('Surnames')],
+    timeline: [selectTab('More'), tapButton(/^Timeline/)],
+    statistics: [goBack, tapButton(/^Statistics/)],
+    places: [goBack, tapButton(/^Places/)],
+    sources: [goBack, tapButton(/^Sources/)],
+    quality: [goBack, tapButton(/^Data quality/)],
+    duplicates: [goBack, tapButton(/^Duplicate finder/)],
+    export: [goBack, tapButton(/^Export/)],
+    'file-details': [goBack, tapButton(/^File details/)],
+    home: [goBack, selectTab('Home')],
+  };
+}
+
+export const SCENE_GROUPS: Record<string, SceneGroup> = {
+  'no-file': {
+    welcome: [launchApp, waitForText('What is a .ged file?')],
+    help: [tapButton('How to get yours')],
+    tree: [goBack, selectTab('Tree')],
+    people: [selectTab('People')],
+    tool: [selectTab('More'), tapButton(/^Timeline/)],
+    'my-notes': [goBack, tapButton(/^My notes/)],
+    settings: [goBack, tapButton(/^Settings/)],
+    about: [tapButton(/^About/)],
+    licenses: [tapButton(/^Open-source/)],
+  },
+  problems: {
+    'import-progress': [launchApp, suspendHashing, pickFile(ONE_PERSON_FILE), waitForText('%')],
+    'import-failure': [launchApp, pickFile(NON_GEDCOM_FILE), waitForText('not a GEDCOM file')],
+    'encoding-notice': [openFile(DAMAGED_FILE)],
+    'file-details': [selectTab('More'), tapButton(/^File details/), tapButton(/^Invalid dates/)],
+    'encoding-picker': [tapButton(/^Text encoding/)],
+    'save-failure': [
+      goBack,
+      goBack,
+      selectTab('People'),
+      failStorageWrites,
+      tapButton(/^Bookmark /),
+    ],
+    'file-unavailable': [deleteStoredFiles, launchApp, waitForText('File unavailable')],
+  },
+  tree: {
+    family: [openSampleTree],
+    list: [openTreeMenu, selectMenuItem('Show as a list')],
+    key: [goBack, openTreeMenu, selectMenuItem('How to read the tree')],
+    print: [tapButton(/^Close$/), openTreeMenu, selectMenuItem('Print or share')],
+    fan: [tapButton('Cancel'), tapButton(/^Fan$/)],
+    'fan-birthplaces': [tapButton('Birthplace'), tapButton('Change'), selectMenuItem('7')],
+    'line-ends': [tapButton('still to find')],
+    home: [goBack, selectTab('Home')],
+    'person-picker': [tapButton('Find me in this tree')],
+    'home-person': [suspendSnackbarTimeouts, ...pickPerson('Karin Lind')],
+    menu: [launchApp, selectTab('Tree'), keepMenuOpen('More options')],
+  },
+  people: {
+    all: [openSampleTree, selectTab('People')],
+    'no-bookmarks': [tapButton(/^Bookmarked$/)],
+    surnames: [tapButton('Show everyone'), tapButton('Surnames')],
+    surname: [tapButton(/^Ashby/)],
+    search: [goBack, tapButton(/^All$/), fillField('Search people', 'ash')],
+    'no-results': [fillField('Search people', 'mary smyth ludlow')],
+    'broader-search': [tapButton('Try a broader search')],
+  },
+  person: {
+    header: [openSampleTree, openFocusPerson],
+    relatives: [scrollToHeading('Parents')],
+    note: [tapButton('Add a note'), fillField('Your note', 'Ask Ruth about the letters.')],
+    share: [tapButton(/^Share$/)],
+    citations: [tapButton('Cancel'), tapButton('Sources for this person')],
+    'raw-record': [goBack, tapButton('Raw record')],
+    evidence: [goBack, tapButton(/^1904 Birth/)],
+    'relationship-empty': [goBack, tapButton('Relate to')],
+    relationship: [tapButton('Choose the second person'), ...pickPerson('George Barlow')],
+    'in-law': [tapButton('Change the second person'), ...pickPerson('Herbert Tudge')],
+    unrelated: [tapButton('Change the second person'), ...pickPerson('Louisa Faure')],
+    'conflicting-facts': [
+      goBack,
+      goBack,
+      tapButton(/^Clara Whitlock/),
+      openFocusPerson,
+      tapButton(/ Birth/),
+    ],
+  },
+  explore: {
+    timeline: [openSampleTree, selectTab('More'), tapButton(/^Timeline/)],
+    'choose-partner': [tapButton(/^Birth$/), tapButton(/ & /)],
+    statistics: [tapButton(/^Close$/), goBack, tapButton(/^Statistics/)],
+    'top-places': [scrollToHeading('Top places')],
+    places: [goBack, tapButton(/^Places/)],
+    'places-no-results': [fillField('Search places', 'atlantis')],
+    place: [fillField('Search places', 'ludlow'), tapButton(/^Ludlow/)],
+    sources: [goBack, goBack, tapButton(/^Sources/)],
+    source: [tapButton(/citations/)],
+    'sources-no-results': [goBack, fillField('Search titles and authors', 'atlantis')],
+  },
+  tools: {
+    export: [openSampleTree, selectTab('More'), tapButton(/^Export/)],
+    'export-saved': [tapButton('Save file'), waitForText('Saved as')],
+    quality: [goBack, tapButton(/^Data quality/)],
+    'quality-share': [tapButton('Share the list')],
+    duplicates: [tapButton('Cancel'), goBack, tapButton(/^Duplicate finder/)],
+    more: [goBack],
+    'dismissed-pairs': [
+      tapButton(/^Duplicate finder/),
+      suspendSnackbarTimeouts,
+      tapButton(/^Not a duplicate/),
+      tapButton('Dismissed pairs'),
+    ],
+  },
+  notes: {
+    'my-notes': [
+      ...[openSampleTree, openFocusPerson, fillField('Your note', 'Ask Ruth about the letters.')],
+      ...[tapButton(/^Arthur Ashby/), tapButton('Bookmark Arthur Ashby'), goBack, goBack],
+      ...[selectTab('More'), tapButton(/^My notes/)],
+    ],
+    settings: [goBack, tapButton(/^Settings/)],
+    'delete-all': [tapButton('Delete all app data')],
+    'carry-over-offer': [launchApp, pickFile(NEWER_SAMPLE_FILE), waitForText('Not now')],
+    'file-details': [tapButton('Not now'), selectTab('More'), tapButton(/^File details/)],
+    changes: [tapButton('What changed')],
+    'removed-person': [(page) => page.getByRole('radio').last().tap(), tapButton(/^Arthur Ashby/)],
+    'carry-over': [tapButton(/^Close$/), goBack, tapButton('Bring over notes')],
+  },
+  'long-names': {
+    ...createFileScenes(LONG_NAME_FILE),
+    'today-in-history': [tapButton('Show all')],
+    gallery: [goBack, selectTab('Tree'), openFocusPerson, tapButton('Open gallery')],
+    photo: [tapButton('The family emblem')],
+  },
+  'one-person': createFileScenes(ONE_PERSON_FILE),
+};
