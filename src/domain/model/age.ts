@@ -36,10 +36,7 @@ export function computeMinimumAgeYears(
   birthDate: GedDate | null,
   date: GedDate | null,
 ): number | null {
-  if (!hasYear(birthDate) || !hasYear(date)) return null;
-  return isUnqualified(birthDate) && isUnqualified(date)
-    ? countYearsAtCoarserPrecision(birthDate, date)
-    : countYearsBetweenKeys(birthDate.latestKey, date.earliestKey);
+  return computeAgeLimitYears(birthDate, date, 'min');
 }
 
 /** The counterpart of `computeMinimumAgeYears`. It is negative when `date` must be the earlier. */
@@ -47,15 +44,26 @@ export function computeMaximumAgeYears(
   birthDate: GedDate | null,
   date: GedDate | null,
 ): number | null {
+  return computeAgeLimitYears(birthDate, date, 'max');
+}
+
+function computeAgeLimitYears(
+  birthDate: GedDate | null,
+  date: GedDate | null,
+  limit: 'min' | 'max',
+): number | null {
   if (!hasYear(birthDate) || !hasYear(date)) return null;
-  return isUnqualified(birthDate) && isUnqualified(date)
-    ? countYearsAtCoarserPrecision(birthDate, date)
+  if (areDirectlyComparable(birthDate, date)) return countYearsAtCoarserPrecision(birthDate, date);
+  return limit === 'min'
+    ? countYearsBetweenKeys(birthDate.latestKey, date.earliestKey)
     : countYearsBetweenKeys(birthDate.earliestKey, date.latestKey);
 }
 
-/** A Hebrew or French Republican year or month is a range in the Gregorian calendar. */
-function isUnqualified({ qualifier, calendar, day }: GedDate): boolean {
-  return qualifier === 'exact' && (day !== null || hasGregorianMonths(calendar));
+/** A year or month of one calendar is a range in every other. */
+function areDirectlyComparable(first: GedDate, second: GedDate): boolean {
+  if (first.qualifier !== 'exact' || second.qualifier !== 'exact') return false;
+  if (first.day !== null && second.day !== null) return true;
+  return first.calendar === second.calendar && hasGregorianMonths(first.calendar);
 }
 
 function countYearsAtCoarserPrecision(start: DateWithYear, end: DateWithYear): number {
