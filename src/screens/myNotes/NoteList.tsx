@@ -36,7 +36,15 @@ export function NoteList({ files, words }: NoteListProps): ReactNode {
       resetKey={words}
       renderItem={({ item: { file, isOpen, person, index } }) => (
         <View>
-          {index === 0 && <FileHeader file={file} isOpen={isOpen} isFiltered={words.length > 0} />}
+          {/* The key stops a recycled row from moving an open confirmation to another file. */}
+          {index === 0 && (
+            <FileHeader
+              key={file.fileHash}
+              file={file}
+              isOpen={isOpen}
+              isFiltered={words.length > 0}
+            />
+          )}
           <CardSegment isFirst={index === 0} isLast={index === file.people.length - 1}>
             <AnnotatedPersonRow
               person={person}
