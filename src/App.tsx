@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -30,6 +31,15 @@ export function App({ services }: AppProps): ReactNode {
 
   useEffect(() => {
     void stores.loadPersistedState().then(() => setIsStateLoaded(true));
+  }, [stores]);
+
+  // The OS can end a background app without notice.
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      () => void stores.savePersistedState(),
+    );
+    return () => subscription.remove();
   }, [stores]);
 
   if (!isStateLoaded || !(areFontsLoaded || fontError)) return null;

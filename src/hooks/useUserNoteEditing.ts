@@ -1,5 +1,4 @@
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import type { Person } from '@/domain/model/records';
 import { useNotesStore, useOpenFileStore, useStores } from '@/stores/StoresContext';
@@ -15,10 +14,7 @@ interface UserNoteEditing {
   readonly saveText: () => void;
 }
 
-/**
- * Edits the note on `person`. Besides `saveText`, it saves after a pause in typing, on unmount and
- * when the app leaves the foreground, because the OS can end the app with the field focused.
- */
+/** Edits the note on `person`. Besides `saveText`, a pause in typing and an unmount save it. */
 export function useUserNoteEditing(person: Person): UserNoteEditing {
   const { notes } = useStores();
   const file = useOpenFileStore((state) => state.openFile);
@@ -32,11 +28,7 @@ export function useUserNoteEditing(person: Person): UserNoteEditing {
   }, [text, saveText]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', saveText);
-    return () => {
-      subscription.remove();
-      saveText();
-    };
+    return () => saveText();
   }, [saveText]);
 
   function editText(nextText: string): void {

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { findTextEncoding, type TextEncoding } from '@/domain/model/TextEncoding';
 import type { Repository } from '@/storage/Repository';
 import type { FilePreferences } from '@/storage/schemas';
 
@@ -24,4 +25,11 @@ export function createFilePreferencesStore(
       },
     }),
   });
+}
+
+export function selectChosenEncoding(
+  { records }: FilePreferencesState,
+  fileHash: string,
+): TextEncoding | null {
+  return findTextEncoding(records.get(fileHash)?.chosenEncoding ?? null);
 }

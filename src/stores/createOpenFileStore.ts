@@ -28,7 +28,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
     const recentFiles = createRecentFileManager(dependencies, isImportingNewFile);
     const runner = createImportRunner(dependencies, recentFiles, store);
     let isLaunchHandled = false;
-    /** The file of the previous run. It reopens if the import that displaced it opens nothing. */
+    /** The file that was open before this launch. It reopens when another import opens nothing. */
     let lastRunFileId: string | null = null;
 
     function isImportingNewFile(): boolean {
@@ -49,13 +49,13 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       return importContent(file.fileName, () => files.readExternalFile(file, MAX_FILE_BYTES));
     }
 
-    async function reopenFile(file: RecentFile, mode: ImportRequest['mode']): Promise<void> {
+    async function reopenInMode(file: RecentFile, mode: ImportRequest['mode']): Promise<void> {
       const request = { mode, fileName: file.fileName, fileHash: file.contentHash };
       await runner.runImport(request, (context) => loadRecentFile(request, context));
     }
 
     async function reopenInBackgroundIfIdle(file: RecentFile): Promise<void> {
-      if (!get().openFile && !get().activeImport) await reopenFile(file, 'background');
+      if (!get().openFile && !get().activeImport) await reopenInMode(file, 'background');
     }
 
     async function reopenLastRunFile(): Promise<void> {
@@ -108,7 +108,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       importSample: (fileName) =>
         importContent(fileName, async () => ({ fileName, bytes: await files.readSampleFile() })),
       async reopenFile(file) {
-        await reopenFile(file, 'foreground');
+        await reopenInMode(file, 'foreground');
         if (file.id !== lastRunFileId) await reopenLastRunFile();
       },
       reopenWithEncoding,

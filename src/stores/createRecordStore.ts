@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DataProblem, Repository, StoredRecord, WriteRefusal } from '@/storage/Repository';
 
 export type ReadProblem = DataProblem | 'readError';
-export type SaveProblem = WriteRefusal | 'writeError';
+type SaveProblem = WriteRefusal | 'writeError';
 
 /**
  * The records of one type. An edit appears in `records` at once and stays there when its write

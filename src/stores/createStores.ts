@@ -35,6 +35,8 @@ export interface Stores {
   readonly persistedStores: readonly RecordStore<StoredRecord>[];
   /** Never rejects: a store whose read fails starts empty and sets its `readProblem`. */
   loadPersistedState(): Promise<void>;
+  /** Writes the staged edits and those whose write has failed. Never rejects. */
+  savePersistedState(): Promise<void>;
 }
 
 export function createStores(services: Services): Stores {
@@ -59,6 +61,9 @@ export function createStores(services: Services): Stores {
     persistedStores,
     async loadPersistedState() {
       await Promise.all(persistedStores.map((store) => store.getState().loadRecords()));
+    },
+    async savePersistedState() {
+      await Promise.all(persistedStores.map((store) => store.getState().saveChanges()));
     },
   };
 }

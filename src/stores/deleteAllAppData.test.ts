@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { launchStores } from '@tests/support/launchStores';
+import { shortenTimeSlices } from '@tests/support/shortenTimeSlices';
 
 import { getAnnotations } from './annotations/annotationStores';
 import { applyCarryOver } from './carryOver/applyCarryOver';
@@ -14,12 +15,6 @@ async function launchWithNewerExport() {
   const app = await launchStores();
   await app.saveNote(await app.openContent({ people: { I1: ADA } }), 'I1', 'About Ada');
   return { ...app, openFile: await app.openContent({ people: { I2: ADA } }) };
-}
-
-/** Ends each time slice after one step, so that a chunked task outlasts the deletion. */
-function shortenTimeSlices() {
-  let timeMs = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += 1000));
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -2,7 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { createTestServices, injectFailure } from '@tests/support/createTestServices';
+import { loadStores } from '@tests/support/launchStores';
 import { pressButton, pressTab, renderApp, renderAppWithFile } from '@tests/support/renderApp';
+import { changeAppState } from '@tests/support/systemEvents';
 
 test('corrupt JSON gives a notice, and the app starts empty', async () => {
   const services = createTestServices();
@@ -46,6 +48,19 @@ test('a failed write is reported above a modal', async () => {
   await pressButton('Bookmark Ada Cole');
 
   expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+});
+
+test('a failed write is repeated when the app goes to the background', async () => {
+  const services = await renderAppWithFile({ people: { ada: { name: 'Ada /Cole/' } } });
+  await pressTab('People');
+  const restoreWrites = injectFailure(services.keyValueStorage, 'setItems');
+  await pressButton('Bookmark Ada Cole');
+  await screen.findByText('Could not save');
+  restoreWrites();
+
+  await changeAppState('background');
+
+  expect((await loadStores(services)).bookmarks.getState().records.size).toBe(1);
 });
 
 if (Platform.OS === 'ios') {

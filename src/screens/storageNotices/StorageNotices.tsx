@@ -7,7 +7,7 @@ import { Banner } from '@/components/Banner';
 import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { ReadProblem } from '@/stores/createRecordStore';
 import { useStores } from '@/stores/StoresContext';
-import { FLOATING_SHADOW, MAX_CONTENT_WIDTH } from '@/theme/metrics';
+import { FLOATING_SHADOW, MAX_FLOATING_WIDTH } from '@/theme/metrics';
 
 import { useStorageStatus } from './useStorageStatus';
 
@@ -29,14 +29,10 @@ export function StorageNotices(): ReactNode {
 function SaveFailureNotice(): ReactNode {
   const { t } = useTranslation(['storage', 'common']);
   const { saveFailureCount, isValueTooLarge } = useStorageStatus();
-  const { persistedStores } = useStores();
+  const stores = useStores();
   const [dismissedFailureCount, setDismissedFailureCount] = useState(0);
   const message = t(isValueTooLarge ? 'valueTooLarge' : 'common:couldNotSave');
   useVoiceOverAnnouncement(message);
-
-  function retrySaving(): void {
-    for (const store of persistedStores) void store.getState().saveChanges();
-  }
 
   if (saveFailureCount === dismissedFailureCount) return null;
   return (
@@ -44,7 +40,7 @@ function SaveFailureNotice(): ReactNode {
       icon="alert-circle-outline"
       color="error"
       message={message}
-      action={{ label: t('common:actions.retry'), onPress: retrySaving }}
+      action={{ label: t('common:actions.retry'), onPress: () => void stores.savePersistedState() }}
       onDismiss={() => setDismissedFailureCount(saveFailureCount)}
       style={styles.notice}
     />
@@ -80,7 +76,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 8,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: MAX_FLOATING_WIDTH,
     paddingHorizontal: 12,
     pointerEvents: 'box-none',
   },

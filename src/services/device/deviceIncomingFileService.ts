@@ -8,25 +8,25 @@ const LOCAL_FILE_URI = /^(content|file):/;
 const SHARE_INTENT_URL = /^[^:]+:\/\/expo-sharing$/;
 
 export const deviceIncomingFileService: IncomingFileService = {
-  getLaunchFile: async () => takeFile(await Linking.getInitialURL()),
+  getLaunchFile: async () => consumeFile(await Linking.getInitialURL()),
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => {
-      const file = takeFile(url);
+      const file = consumeFile(url);
       if (file) listener(file);
     });
     return () => subscription.remove();
   },
 };
 
-function takeFile(url: string | null | undefined): ExternalFile | null {
+function consumeFile(url: string | null | undefined): ExternalFile | null {
   if (!url) return null;
   // On iOS, `getSharedPayloads` throws in an app without a share extension.
   const isShareIntent = Platform.OS === 'android' && SHARE_INTENT_URL.test(url);
-  const uri = isShareIntent ? takeSharedUri() : url;
+  const uri = isShareIntent ? consumeSharedUri() : url;
   return uri !== undefined && LOCAL_FILE_URI.test(uri) ? { uri, fileName: null } : null;
 }
 
-function takeSharedUri(): string | undefined {
+function consumeSharedUri(): string | undefined {
   const [payload] = getSharedPayloads();
   clearSharedPayloads();
   return payload?.value;

@@ -1,9 +1,9 @@
 import { createChunkedFile } from '@/domain/gedcom/createChunkedFile';
 import type { ChunkedFile } from '@/domain/gedcom/scanChunks';
-import { findTextEncoding } from '@/domain/model/TextEncoding';
 import { runChunkedTask } from '@/domain/task/runChunkedTask';
 import type { Services } from '@/services/Services';
 
+import { selectChosenEncoding } from '../createFilePreferencesStore';
 import type { Stores } from '../createStores';
 import { readStoredGedcom } from '../fileImport/importedCopies';
 
@@ -16,7 +16,6 @@ export async function readRecentFile(
   if (!stores.recents.getState().records.has(fileHash)) return null;
   const bytes = await readStoredGedcom(services, fileHash).catch(() => null);
   if (!bytes) return null;
-  const preferences = stores.filePreferences.getState().records.get(fileHash);
-  const encoding = findTextEncoding(preferences?.chosenEncoding ?? null);
+  const encoding = selectChosenEncoding(stores.filePreferences.getState(), fileHash);
   return runChunkedTask(createChunkedFile(bytes, encoding));
 }

@@ -1,13 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { searchIndex } from '@/domain/analysis/search/searchIndex';
-import { findTextEncoding, type TextEncoding } from '@/domain/model/TextEncoding';
+import type { TextEncoding } from '@/domain/model/TextEncoding';
 import { runChunkedTask } from '@/domain/task/runChunkedTask';
 
 import type { RecentFileManager } from './createRecentFileManager';
 import { getFailureReason } from './ImportError';
 import type { LoadContext, LoadedFile } from './LoadContext';
 import type { ImportRequest, OpenFileDependencies, OpenFileState } from './OpenFileState';
+import { selectChosenEncoding } from '../createFilePreferencesStore';
 
 /** Progress causes a render, so smaller increments are not published. */
 const MIN_PROGRESS_INCREMENT = 0.02;
@@ -61,8 +62,7 @@ export function createImportRunner(
   }
 
   function getChosenEncoding(fileHash: string): TextEncoding | null {
-    const preferences = filePreferences.getState().records.get(fileHash);
-    return findTextEncoding(preferences?.chosenEncoding ?? null);
+    return selectChosenEncoding(filePreferences.getState(), fileHash);
   }
 
   async function handleSuccess(file: LoadedFile): Promise<void> {

@@ -7,6 +7,7 @@ import { buildGedcomText, type TreeSpec } from '@tests/builders/buildGedcomText'
 import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import { computeSha256, injectFailure } from '@tests/support/createTestServices';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
+import { shortenTimeSlices } from '@tests/support/shortenTimeSlices';
 
 const ADA_TREE: TreeSpec = { people: { ada: {} } };
 const BEN_TREE: TreeSpec = { people: { ben: {} } };
@@ -43,7 +44,7 @@ describe('a valid file', () => {
     expect(loadIndex.mock.lastCall?.[0]).toBe(app.getState().openFile?.tree);
   });
 
-  test('replaces a damaged copy', async () => {
+  test('replaces a corrupt copy', async () => {
     const app = await launchWithAdaFile();
     app.services.storedFiles.set(`imports/${ADA_HASH}/tree.ged`, strToU8('0 HEAD'));
 
@@ -172,9 +173,7 @@ describe('during a parse', () => {
 
   /** Starts an import and resolves at its first progress report. */
   async function startLargeImport(app: LaunchedApp) {
-    // Each time slice ends after one step, however fast the machine is.
-    let timeMs = 0;
-    jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += 10));
+    shortenTimeSlices();
     const completion = app.importContent(LARGE_FILE, 'large.ged');
     await new Promise<void>((resolve) => {
       app.stores.openFile.subscribe(({ activeImport }) => activeImport?.progress && resolve());
