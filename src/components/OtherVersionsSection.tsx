@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatAnnotationCounts } from '@/i18n/format/formatAnnotations';
+import { formatOpenedAt } from '@/i18n/format/formatOpenedAt';
 import { joinDetails } from '@/i18n/format/formatText';
 import { countAnnotations } from '@/stores/annotations/groupAnnotationsByFile';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useRecentFiles } from '@/stores/StoresContext';
+import { useRecentFiles, useServices } from '@/stores/StoresContext';
 
 import { AppButton } from './AppButton';
 import { AppDialog } from './AppDialog';
@@ -15,8 +16,6 @@ import { RowGroup } from './Card';
 import type { IconName } from './Icon';
 import { MenuRow } from './MenuRow';
 import { Section } from './Section';
-import { formatOpenedAt } from '@/i18n/format/formatOpenedAt';
-import { useServices } from '@/stores/StoresContext';
 
 /** Links to "What changed" and to the carry-over. It renders nothing without another file. */
 export function OtherVersionsSection({ openFile }: { readonly openFile: OpenFile }): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 interface ScreenFrameProps {
   readonly children: ReactNode;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { shareLongText } from '@/services/shareLongText';
@@ -52,21 +51,14 @@ export function ShareTextDialog({
 
   const actions = (
     <>
-      <View style={styles.buttons}>
-        <AppButton
-          icon="share-outline"
-          label={t('send')}
-          onPress={shareText}
-          style={styles.button}
-        />
-        <AppButton
-          mode="outlined"
-          icon="copy-outline"
-          label={t(`${subject}.copy`)}
-          onPress={copyText}
-          style={styles.button}
-        />
-      </View>
+      <AppButton icon="share-outline" label={t('send')} onPress={shareText} />
+      <AppButton
+        mode="outlined"
+        icon="copy-outline"
+        label={t(`${subject}.copy`)}
+        onPress={copyText}
+      />
+
       <AppButton mode="text" label={t('common:actions.cancel')} onPress={onDismiss} />
     </>
   );
@@ -88,8 +80,3 @@ export function ShareTextDialog({
     </AppDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: 170 },
-});

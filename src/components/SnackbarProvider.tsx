@@ -1,14 +1,22 @@
-import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { SnackbarContext, type SnackbarRequest } from '@/hooks/useSnackbar';
 import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
-import { CARD_RADIUS, MAX_CONTENT_WIDTH } from '@/theme/metrics';
+import { CARD_RADIUS, MAX_FLOATING_WIDTH } from '@/theme/metrics';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
-const TAB_BAR_HEIGHT = 80;
+
+/** Sets the height of the controls at the bottom of the screen, which a snackbar must not cover. */
+export const SnackbarOffsetContext = createContext<(offset: number) => void>(() => undefined);
 
 interface SnackbarState {
   readonly request: SnackbarRequest | null;
@@ -22,6 +30,8 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
     requestCount: 0,
   });
 
+  const [offset, setOffset] = useState(0);
+
   const showSnackbar = useCallback((nextRequest: SnackbarRequest) => {
     setState((state) => ({ request: nextRequest, requestCount: state.requestCount + 1 }));
   }, []);
@@ -34,7 +44,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <SnackbarOffsetContext value={setOffset}>{children}</SnackbarOffsetContext>
       {request && (
         <Snackbar
           key={requestCount}
@@ -42,7 +52,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
           action={request.action}
           duration={request.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
           onDismiss={dismissSnackbar}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, { bottom: offset }]}
           style={styles.snackbar}
         >
           {request.message}
@@ -53,6 +63,6 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: TAB_BAR_HEIGHT, alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
+  wrapper: { alignSelf: 'center', maxWidth: MAX_FLOATING_WIDTH },
   snackbar: { marginHorizontal: 12, borderRadius: CARD_RADIUS },
 });

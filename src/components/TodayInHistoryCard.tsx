@@ -15,12 +15,12 @@ import { formatDayAndMonth } from '@/i18n/format/formatDate';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { AnniversaryRow } from './AnniversaryRow';
+import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { RowGroup } from './Card';
 import { MenuRow } from './MenuRow';
-import { Section } from './Section';
 import { ProgressCard } from './ProgressCard';
-import { AppButton } from './AppButton';
+import { Section } from './Section';
 
 const MAX_VISIBLE_EVENT_COUNT = 3;
 

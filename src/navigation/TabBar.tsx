@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { BottomNavigation, Drawer } from 'react-native-paper';
 
 import { createPaperIcon } from '@/components/Icon';
-import { usePalette } from '@/theme/themes';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { usePalette } from '@/theme/themes';
 
 const TABS = [
   { name: 'Home', icon: 'home' },

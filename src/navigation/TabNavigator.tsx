@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { use, useCallback, type ReactNode } from 'react';
 
+import { SnackbarOffsetContext } from '@/components/SnackbarProvider';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
@@ -8,12 +11,25 @@ import { TreeScreen } from '@/screens/tree/TreeScreen';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+
+const TAB_BAR_HEIGHT = 80;
+/** The height of the tree's focus bar and of the button at the bottom of Home. */
+const FOOTER_HEIGHT = 76;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
-  const tabBarPosition = useIsLandscape() ? 'left' : 'bottom';
+  const isLandscape = useIsLandscape();
+  const tabBarPosition = isLandscape ? 'left' : 'bottom';
+  const setSnackbarOffset = use(SnackbarOffsetContext);
+
+  useFocusEffect(
+    useCallback(() => {
+      setSnackbarOffset(FOOTER_HEIGHT + (isLandscape ? 0 : TAB_BAR_HEIGHT));
+      return () => setSnackbarOffset(0);
+    }, [isLandscape, setSnackbarOffset]),
+  );
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition }}

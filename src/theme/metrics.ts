@@ -6,6 +6,9 @@ export const MIN_TOUCH_TARGET_SIZE = 48;
 /** Lists and forms are centred at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 720;
 
+/** The widest snackbar, floating notice or dialog. */
+export const MAX_FLOATING_WIDTH = 560;
+
 /** Limit of the system font scale for text in controls of a fixed size. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;
 

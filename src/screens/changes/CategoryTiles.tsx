@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { RadioCard } from '@/components/RadioCard';
 import type { VersionComparison } from '@/domain/analysis/changes/compareVersions';
 import { formatNumber } from '@/i18n/format/formatText';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
-import { RadioCard } from '@/components/RadioCard';
 
 export const CHANGE_CATEGORIES = ['changed', 'added', 'removed'] as const;
 

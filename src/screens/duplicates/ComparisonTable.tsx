@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { formatFactComparisons, type FactComparison, type PersonPair } from './formatPair';
-import { Icon } from '@/components/Icon';
 
 const LABEL_WIDTH = 64;
 /** Below this window width, in units of the font scale, each label stands above its values. */

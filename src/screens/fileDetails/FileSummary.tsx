@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { FigureGrid } from '@/components/FigureGrid';
 import { IconTile } from '@/components/IconTile';
 import { formatNumber, joinDetails } from '@/i18n/format/formatText';
 import type { OpenFile } from '@/stores/OpenFile';
-import { FigureGrid } from '@/components/FigureGrid';
 
 const SIZE_UNIT_FACTOR = 1024;
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
+import { ProgressCard } from '@/components/ProgressCard';
 import { Section } from '@/components/Section';
 import type { FileProblemGroup } from '@/domain/analysis/fileProblems/fileProblemIndex';
 import type { TaskState } from '@/hooks/useChunkedTask';
-import { ProgressCard } from '@/components/ProgressCard';
 
 interface ProblemCheckStatusProps {
   readonly check: TaskState<readonly FileProblemGroup[]>;

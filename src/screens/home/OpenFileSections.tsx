@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EncodingNotice } from '@/components/EncodingNotice';
 import { HomePersonSuggestion } from '@/components/HomePersonSuggestion';
+import { ProgressCard } from '@/components/ProgressCard';
 import { TodayInHistoryCard } from '@/components/TodayInHistoryCard';
 import { useOpenFileStore } from '@/stores/StoresContext';
-import { ProgressCard } from '@/components/ProgressCard';
 
 /** The part of Home that needs the open file, or the progress of its background reopen. */
 export function OpenFileSections(): ReactNode {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
+import { formatOpenedAt } from '@/i18n/format/formatOpenedAt';
 import { joinDetails } from '@/i18n/format/formatText';
 import type { RecentFile } from '@/storage/schemas';
 import { useOpenFileStore, useServices } from '@/stores/StoresContext';
 import { usePalette } from '@/theme/themes';
 
-import { formatOpenedAt } from '@/i18n/format/formatOpenedAt';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useRecentFileActions } from './useRecentFileActions';
 

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { TaskResult } from '@/components/TaskResult';
 import { splitFoldedWords } from '@/domain/analysis/text/foldText';
 import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
@@ -15,7 +16,6 @@ import { useSearchTask } from '@/hooks/useSearchTask';
 import { formatToDoList } from './formatToDoList';
 import { NoteList } from './NoteList';
 import { hasNoteOrBookmark, searchAnnotatedFiles } from './searchAnnotatedFiles';
-import { ShareTextDialog } from '@/components/ShareTextDialog';
 
 export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation('myNotes');

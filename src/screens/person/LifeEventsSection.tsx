@@ -8,17 +8,17 @@ import { CitationCount } from '@/components/CitationCount';
 import { EventRow } from '@/components/EventRow';
 import { Section } from '@/components/Section';
 import { getEventId } from '@/domain/model/events';
+import { hasYear } from '@/domain/model/GedDate';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useExpandableList } from '@/hooks/useExpandableList';
 import { formatAge } from '@/i18n/format/formatAge';
+import { formatDate, formatYear } from '@/i18n/format/formatDate';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 
 import { formatLifeEventTitle } from './formatLifeEventTitle';
 import { PlaceChips } from './PlaceChips';
-import { hasYear } from '@/domain/model/GedDate';
-import { formatDate, formatYear } from '@/i18n/format/formatDate';
 
 const INITIAL_EVENT_COUNT = 30;
 

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BookmarkButton } from '@/components/BookmarkButton';
 import { IconButton } from '@/components/IconButton';
@@ -21,7 +22,11 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [isSharing, setIsSharing] = useState(false);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const scrollToUserNote = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
+  const isMotionReduced = useReducedMotion();
+  const scrollToUserNote = useCallback(
+    () => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
 
   const actions = barPerson && (
     <>

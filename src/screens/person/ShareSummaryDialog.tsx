@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
@@ -9,7 +10,6 @@ import { useUserNoteText } from '@/hooks/useUserNoteText';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { appendUserNote, formatPersonSummary } from './formatPersonSummary';
-import { ShareTextDialog } from '@/components/ShareTextDialog';
 
 interface ShareSummaryDialogProps {
   readonly tree: FamilyTree;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { CardSegment, RowGroup } from '@/components/Card';
@@ -13,7 +14,6 @@ import type { RuleResult } from '@/domain/analysis/quality/checkQuality';
 import { QUALITY_RULES } from '@/domain/analysis/quality/QualityIssue';
 import { formatNumber, joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING } from '@/theme/metrics';
-import { AppButton } from '@/components/AppButton';
 
 interface RuleHeaderProps {
   readonly result: RuleResult;

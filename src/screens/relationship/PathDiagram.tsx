@@ -17,7 +17,7 @@ import {
 } from '@/domain/layout/relationshipPath/layOutRelationshipPath';
 import type { PathLink } from '@/domain/layout/relationshipPath/RelationshipPath';
 import { getLinkStyle } from '@/theme/chartStyles';
-import { SCREEN_MARGIN } from '@/theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { PathNodeView } from './PathNodeView';
@@ -35,7 +35,7 @@ export function PathDiagram({ relationship }: PathDiagramProps): ReactNode {
   const { width, height, nodes, links } = layOutRelationshipPath(
     relationship,
     Math.min(windowWidth - 2 * SCREEN_MARGIN, MAX_DIAGRAM_WIDTH),
-    PATH_NODE_HEIGHT * Math.max(fontScale, 1),
+    PATH_NODE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE),
   );
 
   function formatTitle(): string {

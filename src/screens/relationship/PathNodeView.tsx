@@ -11,10 +11,10 @@ import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
-import { applyOpacity, SEX_COLOR_ROLES } from '@/theme/colors';
-import { CARD_RADIUS } from '@/theme/metrics';
-import { usePalette } from '@/theme/themes';
 import { NODE_TINT_OPACITIES } from '@/theme/chartStyles';
+import { applyOpacity, SEX_COLOR_ROLES } from '@/theme/colors';
+import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
 
 const RING_OFFSET = 3;
 
@@ -33,7 +33,7 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
     return (
       <View style={[styles.node, frame]}>
         <View style={[styles.content, styles.unrecorded, { borderColor: palette.outline }]}>
-          <AppText variant="caption" align="center">
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} align="center">
             {t('path.unrecordedParents')}
           </AppText>
         </View>
@@ -60,11 +60,22 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
         ]}
         style={[styles.content, { borderColor: color }]}
       >
-        <AppText variant="label" align="center" numberOfLines={2} style={styles.name}>
+        <AppText
+          variant="label"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.name}
+        >
           {name}
         </AppText>
         {caption !== '' && (
-          <AppText align="center" numberOfLines={2} style={styles.caption}>
+          <AppText
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.caption}
+          >
             {caption}
           </AppText>
         )}

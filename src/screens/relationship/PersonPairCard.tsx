@@ -8,10 +8,10 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PersonRow } from '@/components/PersonRow';
 import type { Person } from '@/domain/model/records';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
-import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 
 const POSITIONS = ['first', 'second'] as const;
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { RadioCard } from '@/components/RadioCard';
 import { Section } from '@/components/Section';
 import { isLineal, type Relationship } from '@/domain/analysis/relationship/Relationship';
 import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { SCREEN_MARGIN } from '@/theme/metrics';
-import { RadioCard } from '@/components/RadioCard';
 
 interface RelationshipChoicesProps {
   readonly relationships: readonly Relationship[];

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { AppButton } from '@/components/AppButton';
 import type { Place } from '@/domain/analysis/places/placeIndex';
 import type { CenturyBirths } from '@/domain/analysis/statistics/statisticsIndex';
 import type { NameGroup } from '@/domain/analysis/surnames/groupByName';
@@ -11,7 +12,6 @@ import { CARD_PADDING, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics'
 
 import { BarChart } from './BarChart';
 import { ColumnChart } from './ColumnChart';
-import { AppButton } from '@/components/AppButton';
 
 const MIN_COLUMN_WIDTH = 48;
 /** A few ancient births would otherwise push the other charts off the screen. */

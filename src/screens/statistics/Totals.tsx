@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FigureGrid } from '@/components/FigureGrid';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { YearRange } from '@/domain/model/yearPeriods';
 import { formatNumber } from '@/i18n/format/formatText';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
-import { FigureGrid } from '@/components/FigureGrid';
 
 interface TotalsProps {
   readonly tree: FamilyTree;

@@ -10,12 +10,11 @@ import { Touchable } from '@/components/Touchable';
 import type { Person } from '@/domain/model/records';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useHomeRelationship } from '@/hooks/useHomeRelationship';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
-
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 const BAR_HEIGHT = 64;
 const BAR_MARGIN = 12;

@@ -8,7 +8,9 @@ import { createLinkTiles } from '@/domain/layout/familyChart/createLinkTiles';
 import { NODE_SIZE, type FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { findFamilyNode } from '@/domain/layout/familyChart/findFamilyNode';
 import { containsPoint, expandBounds } from '@/domain/layout/geometry';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { applyOpacity } from '@/theme/colors';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { getFocusPose } from '../canvas/cameraPose';
@@ -16,10 +18,8 @@ import { ChartCanvas, type ChartContentProps } from '../canvas/ChartCanvas';
 import { getResolution } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { FOCUS_BAR_INSET } from '../FocusBar';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { FamilyNodeView } from './FamilyNodeView';
 import { LinkTileView } from './LinkTileView';
-import { SCREEN_MARGIN } from '@/theme/metrics';
 
 /** In points, at any resolution. */
 const LINK_TILE_WIDTH = 360;
@@ -98,7 +98,7 @@ function FamilyChartContent({
 const styles = StyleSheet.create({
   // Beside the parents, whose row is the narrowest.
   zoomControl: { right: 0, bottom: '46%' },
-  cornerZoomControl: { right: 0, top: 4 },
+  cornerZoomControl: { left: 0, top: 4 },
   noRelatives: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
   focusBarScrim: {
     position: 'absolute',

@@ -44,7 +44,11 @@ export function AncestorCountCard({
   return (
     <Card style={styles.card}>
       <View style={styles.summaryLine}>
-        <AppText variant="rowTitle" style={styles.summary}>
+        <AppText
+          variant="rowTitle"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.summary}
+        >
           {summary}
         </AppText>
         <PopupMenu

@@ -7,12 +7,12 @@ import { FilterChip } from '@/components/FilterChip';
 import type { FanChart, FanGenerationCount } from '@/domain/layout/fanChart/FanChart';
 import { findFanNode } from '@/domain/layout/fanChart/layOutFanChart';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { getFittingPose } from '../canvas/cameraPose';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { FOCUS_BAR_INSET, SIDE_COLUMN_STYLE } from '../FocusBar';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { AncestorCountCard } from './AncestorCountCard';
 import { FAN_COLOR_MODES, type FanColorMode } from './createFanLegend';
 import { FanChartContent } from './FanChartContent';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FAN_SWATCH_OPACITY } from '@/theme/chartStyles';
 import { applyOpacity } from '@/theme/colors';
-import { SCREEN_MARGIN } from '@/theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import type { LegendEntry } from './createFanLegend';
@@ -30,6 +30,7 @@ export function FanLegend({ legend }: { readonly legend: readonly LegendEntry[] 
             variant="smallLabel"
             color="onSurfaceVariant"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.label}
           >
             {label}
