@@ -81,7 +81,7 @@ test('the calculator starts with the home person', async () => {
 
   await pressButton(/Relationship calculator/);
 
-  expect(await screen.findByLabelText('Change the first person, Karin Lind')).toBeVisible();
+  expect(await screen.findByHintText('Changes the first person')).toHaveTextContent(/Karin Lind/);
 });
 
 test('"This is me" replaces the home person, with Undo', async () => {

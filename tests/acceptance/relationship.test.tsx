@@ -64,7 +64,9 @@ test('"Relate to…" prefills the first person', async () => {
 
   await pressButton(/Relate to…/);
 
-  expect(await screen.findByLabelText('Change the first person, Eleanor Ashby')).toBeVisible();
+  expect(await screen.findByHintText('Changes the first person')).toHaveTextContent(
+    /Eleanor Ashby/,
+  );
 });
 
 test('selecting the second relationship of double cousins draws its path', async () => {

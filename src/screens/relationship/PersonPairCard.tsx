@@ -8,8 +8,6 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { PersonRow } from '@/components/PersonRow';
 import type { Person } from '@/domain/model/records';
-import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
-import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -36,10 +34,7 @@ export function PersonPairCard({ pair, onChoose, onSwap }: PersonPairCardProps):
       <PersonRow
         key={position}
         person={person}
-        aria-label={joinDetails([
-          t(`pickers.${position}.change`, { name: formatPersonName(person) }),
-          formatLifeSpan(person),
-        ])}
+        accessibilityHint={t(`pickers.${position}.change`)}
         {...rowProps}
       />
     ) : (
