@@ -1,5 +1,3 @@
-import { openSampleTree } from '../support/appActions';
-
 import {
   DAMAGED_FILE,
   LONG_NAME_FILE,
@@ -26,11 +24,14 @@ import {
   type PickedFile,
   type Step,
 } from './steps';
+import { openSampleTree } from '../support/appActions';
 
 /** Maps each scene's name to the steps that reach it from the previous scene. */
 export type SceneGroup = Record<string, Step[]>;
 
 const openFocusPerson = tapButton(/^Open details of/);
+const closeDialog = tapButton(/^Close$/);
+const writeNote = fillField('Your note', 'Ask Ruth about the letters.');
 const openTreeMenu = tapButton('More options');
 
 function pickPerson(name: string) {
@@ -66,7 +67,8 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     tool: [selectTab('More'), tapButton(/^Timeline/)],
     'my-notes': [goBack, tapButton(/^My notes/)],
     settings: [goBack, tapButton(/^Settings/)],
-    about: [tapButton(/^About/)],
+    'restore-failure': [pickFile(NON_GEDCOM_FILE, 'Restore'), waitForText('Nothing was restored')],
+    about: [closeDialog, tapButton(/^About/)],
     licenses: [tapButton(/^Open-source/)],
   },
   problems: {
@@ -88,7 +90,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     family: [openSampleTree],
     list: [openTreeMenu, selectMenuItem('Show as a list')],
     key: [goBack, openTreeMenu, selectMenuItem('How to read the tree')],
-    print: [tapButton(/^Close$/), openTreeMenu, selectMenuItem('Print or share')],
+    print: [closeDialog, openTreeMenu, selectMenuItem('Print or share')],
     fan: [tapButton('Cancel'), tapButton(/^Fan$/)],
     'fan-birthplaces': [tapButton('Birthplace'), tapButton('Change'), selectMenuItem('7')],
     'line-ends': [tapButton('still to find')],
@@ -109,15 +111,15 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   person: {
     header: [openSampleTree, openFocusPerson],
     relatives: [scrollToHeading('Parents')],
-    note: [tapButton('Add a note'), fillField('Your note', 'Ask Ruth about the letters.')],
+    note: [tapButton('Add a note'), writeNote],
     share: [tapButton(/^Share$/)],
     citations: [tapButton('Cancel'), tapButton('Sources for this person')],
     'raw-record': [goBack, tapButton('Raw record')],
     evidence: [goBack, tapButton(/^1904 Birth/)],
     'relationship-empty': [goBack, tapButton('Relate to')],
     relationship: [tapButton('Choose the second person'), ...pickPerson('George Barlow')],
-    'in-law': [tapButton('Change the second person'), ...pickPerson('Herbert Tudge')],
-    unrelated: [tapButton('Change the second person'), ...pickPerson('Louisa Faure')],
+    'in-law': [tapButton(/^George Barlow/), ...pickPerson('Herbert Tudge')],
+    unrelated: [tapButton(/^Herbert Tudge/), ...pickPerson('Louisa Faure')],
     'conflicting-facts': [
       goBack,
       goBack,
@@ -129,7 +131,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   explore: {
     timeline: [openSampleTree, selectTab('More'), tapButton(/^Timeline/)],
     'choose-partner': [tapButton(/^Birth$/), tapButton(/ & /)],
-    statistics: [tapButton(/^Close$/), goBack, tapButton(/^Statistics/)],
+    statistics: [closeDialog, goBack, tapButton(/^Statistics/)],
     'top-places': [scrollToHeading('Top places')],
     places: [goBack, tapButton(/^Places/)],
     'places-no-results': [fillField('Search places', 'atlantis')],
@@ -153,18 +155,23 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     ],
   },
   notes: {
-    'my-notes': [
-      ...[openSampleTree, openFocusPerson, fillField('Your note', 'Ask Ruth about the letters.')],
-      ...[tapButton(/^Arthur Ashby/), tapButton('Bookmark Arthur Ashby'), goBack, goBack],
-      ...[selectTab('More'), tapButton(/^My notes/)],
+    bookmark: [
+      openSampleTree,
+      openFocusPerson,
+      writeNote,
+      tapButton(/^Arthur Ashby/),
+      tapButton(/^Bookmark /),
     ],
+    'my-notes': [goBack, goBack, selectTab('More'), tapButton(/^My notes/)],
+    'no-results': [fillField('Search names and notes', 'atlantis')],
     settings: [goBack, tapButton(/^Settings/)],
     'delete-all': [tapButton('Delete all app data')],
     'carry-over-offer': [launchApp, pickFile(NEWER_SAMPLE_FILE), waitForText('Not now')],
     'file-details': [tapButton('Not now'), selectTab('More'), tapButton(/^File details/)],
     changes: [tapButton('What changed')],
     'removed-person': [(page) => page.getByRole('radio').last().tap(), tapButton(/^Arthur Ashby/)],
-    'carry-over': [tapButton(/^Close$/), goBack, tapButton('Bring over notes')],
+    'carry-over': [closeDialog, goBack, tapButton('Bring over notes')],
+    assignment: [tapButton('Choose a person'), ...pickPerson('Walter Ashby')],
   },
   'long-names': {
     ...createFileScenes(LONG_NAME_FILE),

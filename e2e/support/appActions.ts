@@ -23,10 +23,14 @@ export async function openSampleTree(page: Page) {
   await expect(getHeading(page, 'Tree')).toBeVisible();
 }
 
-/** Picks `file` from Home, without waiting for the import. */
-export async function pickFile(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
+/** Picks `file` in the picker that a button opens, without waiting for the import. */
+export async function pickFile(
+  page: Page,
+  file: Parameters<FileChooser['setFiles']>[0],
+  buttonName = 'Open a GEDCOM file',
+) {
   const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Open a GEDCOM file');
+  await tapButton(page, buttonName);
   await (await fileChooser).setFiles(file);
 }
 

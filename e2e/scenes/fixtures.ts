@@ -1,0 +1,71 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { strToU8, zipSync } from 'fflate';
+
+import { buildGedcomText } from '@tests/builders/buildGedcomText';
+
+import { createTextFile } from '../support/appActions';
+
+const ASSET_DIRECTORY = path.join(__dirname, '../../assets');
+const LONG_PLACE = 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch, Anglesey, Wales';
+
+export const NON_GEDCOM_FILE = createTextFile('Shopping list.txt', 'Milk\nBread\n');
+
+export const ONE_PERSON_FILE = createTextFile(
+  'One person.ged',
+  buildGedcomText({ people: { ada: { name: 'Ada' } } }),
+);
+
+export const DAMAGED_FILE = createTextFile(
+  'Damaged.ged',
+  buildGedcomText({
+    people: { zoe: { name: 'Zoé /Müller/', birthDate: '31 FEB 1900', lines: ['1 FAMC @F9@'] } },
+  })
+    .replace('UTF-8', 'ANSI')
+    .replace('0 TRLR\n', ''),
+);
+
+/** The sample with Eleanor's death date corrected and her brother Arthur replaced. */
+export const NEWER_SAMPLE_FILE = createTextFile(
+  'Ashby family, March.ged',
+  readFileSync(path.join(ASSET_DIRECTORY, 'sample/ashby-family.ged'), 'utf8')
+    .replace('2 NOV 1989', '3 NOV 1989')
+    .replace(/Arthur \/Ashby\/.*?(?=\n0 )/s, 'Edmund /Ashby/'),
+);
+
+/** Every date is the same day of the year, so Today in history lists them on any date. */
+const LONG_NAME_TEXT = buildGedcomText({
+  people: {
+    focus: {
+      name: 'Maria Theresia Walburga Amalia Christina /von Habsburg-Lothringen-Este/',
+      sex: 'F',
+      birthDate: '13 MAY 1717',
+      birthPlace: LONG_PLACE,
+      deathDate: '13 MAY 1780',
+      lines: [
+        ...['1 OBJE', '2 FILE emblem.png', '2 TITL The family emblem, from the cover of a Bible'],
+        ...['1 OBJE', '2 FILE missing.jpg', '2 TITL Wedding'],
+      ],
+    },
+    father: { name: 'Константин Константинович /Багратион-Мухранский/', birthDate: '13 MAY 1710' },
+    mother: { name: '/孛兒只斤/ 忽都魯揭里迷失', sex: 'F', birthDate: '13 MAY 1691' },
+    spouse: { name: 'عبد الرحمن بن محمد /بن خلدون الحضرمي/', sex: 'M' },
+    namesake: { name: 'Maria Theresa Walburga Amalia Christina /von Habsburg-Lothringen-Este/' },
+  },
+  families: [
+    { husband: 'father', wife: 'mother', children: ['focus'] },
+    { husband: 'spouse', wife: 'focus', marriageDate: '13 MAY 1736', marriagePlace: LONG_PLACE },
+  ],
+});
+
+export const LONG_NAME_FILE = {
+  name: 'Habsburg-Lothringen and related families, complete export with photos.gdz',
+  mimeType: 'application/zip',
+  buffer: Buffer.from(
+    zipSync({
+      'gedcom.ged': strToU8(LONG_NAME_TEXT),
+      'emblem.png': readFileSync(path.join(ASSET_DIRECTORY, 'images/icon.png')),
+    }),
+  ),
+};
