@@ -1,9 +1,9 @@
 import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
-import { memoize } from './memoize';
 import { findEvent } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getChildren, getParents, getPrimaryChildLink, getSpouses } from '../../model/relatives';
+import { memoize } from '../memoize';
 import { splitPlaceParts } from '../places/placeNames';
 import { isPlaceholderName } from '../text/isPlaceholderName';
 

@@ -7,6 +7,7 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { appendToGroup } from '../appendToGroup';
 import { forEachEvent } from '../forEachEvent';
+import { memoize } from '../memoize';
 import { findAncestorCycles } from './findAncestorCycles';
 import { forEachDanglingPointer } from './forEachDanglingPointer';
 
@@ -50,6 +51,8 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     unreadableDate: 0,
   };
   const problemsByKind = new Map<FileProblemKind, FileProblem[]>();
+  // Events with the same DATE value share one date.
+  const getDateProblem = memoize(findDateProblem);
 
   function storeProblem(
     kind: FileProblemKind,
@@ -71,7 +74,7 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
   }
 
   function checkDate(event: GedEvent): void {
-    const dateProblem = event.date && findDateProblem(event.date);
+    const dateProblem = event.date && getDateProblem(event.date);
     if (dateProblem) addProblem(`${dateProblem}Date`, event.owner, event);
   }
 
