@@ -7,6 +7,9 @@ import { SCREEN_MARGIN } from '@/theme/metrics';
 /** Filtering replaces the data, so the list must not stay anchored to a previously visible row. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** The length of the rows mounted beyond each edge. Every search result renders them again. */
+const DRAW_DISTANCE = 250;
+
 interface VirtualListProps<Item> extends FlashListProps<Item> {
   readonly ref?: Ref<FlashListRef<Item>>;
 }
@@ -18,6 +21,7 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactNode {
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

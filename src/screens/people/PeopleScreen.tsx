@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoFileState } from '@/components/RequireFile';
@@ -36,9 +36,9 @@ function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode
   const [options, setOptions] = useState(INITIAL_OPTIONS);
   const search = usePeopleSearch(openFile, options);
 
-  function changeOptions(changes: Partial<SearchOptions>): void {
+  const changeOptions = useCallback((changes: Partial<SearchOptions>) => {
     setOptions((currentOptions) => ({ ...currentOptions, ...changes }));
-  }
+  }, []);
 
   return (
     <TabScreen

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,11 @@ interface SearchControlsProps {
   readonly onChange: (changes: Partial<SearchOptions>) => void;
 }
 
-export function SearchControls({ options, onChange }: SearchControlsProps): ReactNode {
+/** Memoised, so that the start and the end of a search do not render the field again. */
+export const SearchControls = memo(function SearchControls({
+  options,
+  onChange,
+}: SearchControlsProps): ReactNode {
   const { t } = useTranslation('people');
   const { isBroad, isBookmarkedOnly } = options;
   return (
@@ -47,7 +51,7 @@ export function SearchControls({ options, onChange }: SearchControlsProps): Reac
       </View>
     </View>
   );
-}
+});
 
 export function BroaderSearchChip({
   options: { isBroad },
