@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '@/components/AppButton';
 import { AppDialog } from '@/components/AppDialog';
 import { RowGroup } from '@/components/Card';
-import { PersonRow } from '@/components/PersonRow';
+import { PersonRow } from '@/components/people/PersonRow';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getRecordSubjects } from '@/domain/model/relatives';
 import { formatDate } from '@/i18n/format/formatDate';

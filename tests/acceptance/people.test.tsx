@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import * as bookmarkButtonModule from '@/components/BookmarkButton';
+import * as bookmarkButtonModule from '@/components/people/BookmarkButton';
 import { typeQuery } from '@tests/support/peopleActions';
 import { pressButton, pressTab, renderApp, renderAppWithFile } from '@tests/support/renderApp';
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
-import { PersonPickerModal } from '@/components/PersonPickerModal';
+import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { getParents, getSpouses } from '@/domain/model/relatives';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnnotatedPersonRow } from '@/components/AnnotatedPersonRow';
 import { AppButton } from '@/components/AppButton';
 import { RowGroup } from '@/components/Card';
+import { AnnotatedPersonRow } from '@/components/people/AnnotatedPersonRow';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { needsDecision, type CarryOverItem } from '@/stores/carryOver/planCarryOver';

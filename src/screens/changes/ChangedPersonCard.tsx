@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
-import { PersonRow } from '@/components/PersonRow';
+import { PersonRow } from '@/components/people/PersonRow';
 import type { ChangedPerson } from '@/domain/analysis/changes/Change';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { CARD_PADDING } from '@/theme/metrics';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/AppButton';
 import { EmptyState } from '@/components/EmptyState';
+import { RequireFile } from '@/components/file/RequireFile';
 import { ProgressState } from '@/components/ProgressState';
-import { RequireFile } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { compareVersions } from '@/domain/analysis/changes/compareVersions';

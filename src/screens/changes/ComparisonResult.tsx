@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { CardSegment } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
-import { PersonRow } from '@/components/PersonRow';
+import { Avatar } from '@/components/people/Avatar';
+import { PersonRow } from '@/components/people/PersonRow';
 import type { RemovedPerson } from '@/domain/analysis/changes/Change';
 import type { VersionComparison } from '@/domain/analysis/changes/compareVersions';
 import { useOpenPerson } from '@/hooks/useAppNavigation';

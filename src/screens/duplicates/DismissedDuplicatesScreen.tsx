@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
-import { RequireFile } from '@/components/RequireFile';
+import { RequireFile } from '@/components/file/RequireFile';
 import { Screen } from '@/components/Screen';
 import { VirtualList } from '@/components/VirtualList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

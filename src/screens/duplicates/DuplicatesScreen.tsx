@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
+import { RequireFile } from '@/components/file/RequireFile';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
-import { RequireFile } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

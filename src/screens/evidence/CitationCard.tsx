@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { RowGroup } from '@/components/Card';
-import { createFields, FieldList } from '@/components/FieldList';
+import { createFields, FieldList } from '@/components/evidence/FieldList';
 import type { IconName } from '@/components/Icon';
 import { MenuRow } from '@/components/MenuRow';
 import { readCitation, type CitationQuality } from '@/domain/analysis/evidence/readCitation';

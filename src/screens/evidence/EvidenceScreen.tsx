@@ -2,9 +2,9 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
-import { EventIcon } from '@/components/EventIcon';
-import { PersonAvatar } from '@/components/PersonAvatar';
-import { RequirePerson } from '@/components/RequirePerson';
+import { EventIcon } from '@/components/events/EventIcon';
+import { RequirePerson } from '@/components/file/RequirePerson';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { readEventEvidence } from '@/domain/analysis/evidence/readEventEvidence';

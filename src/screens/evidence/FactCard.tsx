@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AssociationRow } from '@/components/AssociationRow';
 import { RowGroup } from '@/components/Card';
-import { createFields, FieldList } from '@/components/FieldList';
+import { AssociationRow } from '@/components/evidence/AssociationRow';
+import { createFields, FieldList } from '@/components/evidence/FieldList';
 import { MenuRow } from '@/components/MenuRow';
 import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
 import { normalizePlaceName } from '@/domain/analysis/places/placeNames';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
-import { CitationCount } from '@/components/CitationCount';
+import { CitationCount } from '@/components/evidence/CitationCount';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
-import { PersonPickerModal } from '@/components/PersonPickerModal';
-import { PersonRow } from '@/components/PersonRow';
+import { PersonPickerModal } from '@/components/people/PersonPickerModal';
+import { PersonRow } from '@/components/people/PersonRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { selectBranch } from '@/domain/analysis/branch/selectBranch';

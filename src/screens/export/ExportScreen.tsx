@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequirePerson } from '@/components/RequirePerson';
+import { RequirePerson } from '@/components/file/RequirePerson';
 import { Screen } from '@/components/Screen';
 import { useFocusPerson } from '@/hooks/useFocusPerson';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/Card';
-import { OtherVersionsSection } from '@/components/OtherVersionsSection';
-import { PersonRow } from '@/components/PersonRow';
-import { RequireFile } from '@/components/RequireFile';
+import { RequireFile } from '@/components/file/RequireFile';
+import { PersonRow } from '@/components/people/PersonRow';
 import { Screen } from '@/components/Screen';
 import { VirtualList } from '@/components/VirtualList';
 import {
@@ -23,6 +22,7 @@ import { CARD_PADDING } from '@/theme/metrics';
 import { buildProblemRows, type ProblemRow } from './buildProblemRows';
 import { FileSummary } from './FileSummary';
 import { OriginSection } from './OriginSection';
+import { OtherVersionsSection } from './OtherVersionsSection';
 import { ProblemCheckStatus } from './ProblemCheckStatus';
 import { ProblemGroupHeader } from './ProblemGroupHeader';
 

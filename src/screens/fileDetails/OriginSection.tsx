@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
-import { EncodingPicker } from '@/components/EncodingPicker';
+import { EncodingPicker } from '@/components/file/EncodingPicker';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
 import type { FamilyTree } from '@/domain/model/FamilyTree';

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { RequirePerson } from '@/components/file/RequirePerson';
 import { PhotoTile } from '@/components/photos/PhotoTile';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { RequirePerson } from '@/components/RequirePerson';
 import { Screen } from '@/components/Screen';
 import { VirtualList } from '@/components/VirtualList';
 import type { Person } from '@/domain/model/records';

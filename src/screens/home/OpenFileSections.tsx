@@ -1,11 +1,12 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EncodingNotice } from '@/components/EncodingNotice';
-import { HomePersonSuggestion } from '@/components/HomePersonSuggestion';
+import { EncodingNotice } from '@/components/file/EncodingNotice';
 import { ProgressCard } from '@/components/ProgressCard';
-import { TodayInHistoryCard } from '@/components/TodayInHistoryCard';
 import { useOpenFileStore } from '@/stores/StoresContext';
+
+import { HomePersonSuggestion } from './HomePersonSuggestion';
+import { TodayInHistoryCard } from './TodayInHistoryCard';
 
 /** The part of Home that needs the open file, or the progress of its background reopen. */
 export function OpenFileSections(): ReactNode {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
+import { OpenFileButton } from '@/components/file/OpenFileButton';
 import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
-import { OpenFileButton } from '@/components/OpenFileButton';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { TabScreen } from '@/components/TabScreen';

@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AnnotatedPersonRow } from '@/components/AnnotatedPersonRow';
 import { CardSegment } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
+import { AnnotatedPersonRow } from '@/components/people/AnnotatedPersonRow';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import type { AnnotatedFile } from '@/stores/annotations/groupAnnotationsByFile';
 import { useOpenFileStore } from '@/stores/StoresContext';

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-import { PeopleList } from '@/components/PeopleList';
+import { PeopleList } from '@/components/people/PeopleList';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatMatchReasons } from '@/i18n/format/formatMatchReasons';
 

@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoFileState } from '@/components/RequireFile';
+import { NoFileState } from '@/components/file/RequireFile';
 import { TabScreen } from '@/components/TabScreen';
 import { TaskResult } from '@/components/TaskResult';
 import { i18n } from '@/i18n/i18n';

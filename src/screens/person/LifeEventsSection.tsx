@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { CitationCount } from '@/components/CitationCount';
-import { EventRow } from '@/components/EventRow';
+import { EventRow } from '@/components/events/EventRow';
+import { CitationCount } from '@/components/evidence/CitationCount';
 import { Section } from '@/components/Section';
 import { getEventId } from '@/domain/model/events';
 import { hasYear } from '@/domain/model/GedDate';

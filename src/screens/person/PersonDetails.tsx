@@ -4,22 +4,22 @@ import type { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
-import { HomePersonRow } from '@/components/HomePersonRow';
-import { PersonEvidenceSections } from '@/components/PersonEvidenceSections';
 import { PersonPhotosSection } from '@/components/photos/PersonPhotosSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
-import { UserNoteEditor } from '@/components/UserNoteEditor';
 import { readPersonRecords } from '@/domain/analysis/person/readPersonRecords';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
 
 import { FileNotesSection } from './FileNotesSection';
+import { HomePersonRow } from './HomePersonRow';
 import { LifeEventsSection } from './LifeEventsSection';
 import { PersonActions } from './PersonActions';
+import { PersonEvidenceSections } from './PersonEvidenceSections';
 import { NAME_END_OFFSET, PersonHeader } from './PersonHeader';
 import { RelativesSections } from './RelativesSections';
+import { UserNoteEditor } from './UserNoteEditor';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { HomeRelationshipBadge } from '@/components/HomeRelationshipBadge';
-import { PersonAvatar } from '@/components/PersonAvatar';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { computeAgeAtDeath } from '@/domain/model/lifeSpan';
 import type { Person } from '@/domain/model/records';
 import { formatAgeAtDeath } from '@/i18n/format/formatAge';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+
+import { HomeRelationshipBadge } from './HomeRelationshipBadge';
 
 const AVATAR_SIZE = 84;
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { BookmarkButton } from '@/components/BookmarkButton';
+import { RequirePerson } from '@/components/file/RequirePerson';
 import { IconButton } from '@/components/IconButton';
-import { RequirePerson } from '@/components/RequirePerson';
+import { BookmarkButton } from '@/components/people/BookmarkButton';
 import { Screen } from '@/components/Screen';
 import { formatPersonName } from '@/i18n/format/formatText';
 import type { RootScreenProps } from '@/navigation/routes';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { PersonRow } from '@/components/PersonRow';
+import { PersonRow } from '@/components/people/PersonRow';
 import type { Person } from '@/domain/model/records';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';

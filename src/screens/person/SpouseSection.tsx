@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
-import { EventIcon } from '@/components/EventIcon';
+import { EventIcon } from '@/components/events/EventIcon';
 import { Section } from '@/components/Section';
 import { findEvent } from '@/domain/model/events';
 import type { Family, GedEvent, Person } from '@/domain/model/records';

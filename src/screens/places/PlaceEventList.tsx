@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EventListRow } from '@/components/EventListRow';
+import { EventListRow } from '@/components/events/EventListRow';
 import { PagedList } from '@/components/PagedList';
 import type { Place } from '@/domain/analysis/places/placeIndex';
 import { PART_SEPARATOR, splitPlaceParts } from '@/domain/analysis/places/placeNames';

@@ -2,7 +2,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
-import { PeopleList } from '@/components/PeopleList';
+import { PeopleList } from '@/components/people/PeopleList';
 import { TaskResult } from '@/components/TaskResult';
 import { collectEventPeople } from '@/domain/analysis/places/placeEvents';
 import type { FamilyTree } from '@/domain/model/FamilyTree';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
-import { RequireFile } from '@/components/RequireFile';
+import { RequireFile } from '@/components/file/RequireFile';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TaskResult } from '@/components/TaskResult';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequireFile } from '@/components/RequireFile';
+import { RequireFile } from '@/components/file/RequireFile';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { getQualityIndex } from '@/domain/analysis/quality/checkQuality';

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { CardSegment } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
-import { PersonRow } from '@/components/PersonRow';
+import { PersonRow } from '@/components/people/PersonRow';
 import type { QualityReport } from '@/domain/analysis/quality/checkQuality';
 import type { QualityRule } from '@/domain/analysis/quality/QualityIssue';
 import { useOpenPerson } from '@/hooks/useAppNavigation';

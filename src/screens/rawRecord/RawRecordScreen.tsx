@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CardSegment } from '@/components/Card';
+import { RequireRecord } from '@/components/file/RequireRecord';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
-import { RequireRecord } from '@/components/RequireRecord';
 import { Screen } from '@/components/Screen';
 import { readRawLines } from '@/domain/gedcom/readRawLines';
 import { findRecordLocation, readRecordText } from '@/domain/gedcom/readRecord';

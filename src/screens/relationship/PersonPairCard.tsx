@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { PersonRow } from '@/components/PersonRow';
+import { PersonRow } from '@/components/people/PersonRow';
 import type { Person } from '@/domain/model/records';
 import { CARD_PADDING, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';

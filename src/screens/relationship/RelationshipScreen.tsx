@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PersonPickerModal } from '@/components/PersonPickerModal';
+import { NoFileState } from '@/components/file/RequireFile';
+import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import { PrintRelationshipButton } from '@/components/print/PrintRelationshipButton';
-import { NoFileState } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import type { FamilyTree } from '@/domain/model/FamilyTree';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
-import { createFields, FieldList } from '@/components/FieldList';
+import { createFields, FieldList } from '@/components/evidence/FieldList';
 import { IconTile } from '@/components/IconTile';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card, CardSegment } from '@/components/Card';
-import { CitationCount } from '@/components/CitationCount';
+import { CitationCount } from '@/components/evidence/CitationCount';
+import { RequireRecord } from '@/components/file/RequireRecord';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
-import { PersonRow } from '@/components/PersonRow';
-import { RequireRecord } from '@/components/RequireRecord';
+import { PersonRow } from '@/components/people/PersonRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TaskResult } from '@/components/TaskResult';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/components/Card';
-import { CitationCount } from '@/components/CitationCount';
 import { EmptyState } from '@/components/EmptyState';
+import { CitationCount } from '@/components/evidence/CitationCount';
+import { RequireFile } from '@/components/file/RequireFile';
 import { HighlightedText } from '@/components/HighlightedText';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
-import { RequireFile } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Section } from '@/components/Section';

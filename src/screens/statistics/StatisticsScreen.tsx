@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { RequireFile } from '@/components/RequireFile';
+import { RequireFile } from '@/components/file/RequireFile';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';

@@ -2,8 +2,8 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
-import { PeopleList } from '@/components/PeopleList';
-import { RequireFile } from '@/components/RequireFile';
+import { RequireFile } from '@/components/file/RequireFile';
+import { PeopleList } from '@/components/people/PeopleList';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { findSurnameGroup } from '@/domain/analysis/surnames/surnameIndex';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { EventListRow } from '@/components/EventListRow';
+import { EventListRow } from '@/components/events/EventListRow';
 import { PagedList } from '@/components/PagedList';
 import { buildHistogram } from '@/domain/analysis/timeline/buildHistogram';
 import {

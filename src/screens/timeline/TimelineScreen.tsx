@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
+import { RequireFile } from '@/components/file/RequireFile';
 import { FilterChip } from '@/components/FilterChip';
-import { RequireFile } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { buildTimeline } from '@/domain/analysis/timeline/buildTimeline';

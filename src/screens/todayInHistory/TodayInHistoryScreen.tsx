@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnniversaryRow } from '@/components/AnniversaryRow';
 import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { AnniversaryRow } from '@/components/events/AnniversaryRow';
+import { RequireFile } from '@/components/file/RequireFile';
 import { PagedList } from '@/components/PagedList';
-import { RequireFile } from '@/components/RequireFile';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import type { Anniversaries } from '@/domain/analysis/anniversaries/findNextAnniversaries';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import { FullScreenModal } from '@/components/FullScreenModal';
 import { PagedList } from '@/components/PagedList';
-import { PersonRow } from '@/components/PersonRow';
+import { PersonRow } from '@/components/people/PersonRow';
 import type { ChartNode } from '@/domain/layout/Chart';
 import type { Person } from '@/domain/model/records';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';

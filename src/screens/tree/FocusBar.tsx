@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { PersonAvatar } from '@/components/PersonAvatar';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Touchable } from '@/components/Touchable';
 import type { Person } from '@/domain/model/records';
 import { useOpenPerson } from '@/hooks/useAppNavigation';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
-import { PersonPickerModal } from '@/components/PersonPickerModal';
+import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import type { ChartNode } from '@/domain/layout/Chart';
 import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/Divider';
-import { EncodingNotice } from '@/components/EncodingNotice';
-import { NoFileState } from '@/components/RequireFile';
+import { EncodingNotice } from '@/components/file/EncodingNotice';
+import { NoFileState } from '@/components/file/RequireFile';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabScreen } from '@/components/TabScreen';
 import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PersonAvatar } from '@/components/PersonAvatar';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { fitCaption } from '@/domain/layout/fitCaption';
 import type { Person } from '@/domain/model/records';

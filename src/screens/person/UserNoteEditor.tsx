@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import type { Person } from '@/domain/model/records';
 import { useUserNoteEditing } from '@/hooks/useUserNoteEditing';
 import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
-
-import { AppText } from './AppText';
-import { Card } from './Card';
-import { Icon } from './Icon';
 
 const MAX_NOTE_LENGTH = 5000;
 const MIN_INPUT_HEIGHT = 96;

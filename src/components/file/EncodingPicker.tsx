@@ -9,14 +9,14 @@ import { useChunkedTask } from '@/hooks/useChunkedTask';
 import { joinDetails } from '@/i18n/format/formatText';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
-import { AppText } from './AppText';
-import { RowGroup } from './Card';
-import { FullScreenModal } from './FullScreenModal';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
-import { ScreenScrollView } from './ScreenScrollView';
-import { Section } from './Section';
-import { TaskResult } from './TaskResult';
+import { AppText } from '../AppText';
+import { RowGroup } from '../Card';
+import { FullScreenModal } from '../FullScreenModal';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { ScreenScrollView } from '../ScreenScrollView';
+import { Section } from '../Section';
+import { TaskResult } from '../TaskResult';
 
 interface EncodingPickerProps {
   readonly tree: FamilyTree;

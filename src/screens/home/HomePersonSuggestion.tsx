@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
+import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
 import { useFilePreferencesStore, useOpenFileStore } from '@/stores/StoresContext';
-
-import { Banner } from './Banner';
-import { PersonPickerModal } from './PersonPickerModal';
 
 interface HomePersonSuggestionProps {
   readonly tree: FamilyTree;

@@ -10,8 +10,8 @@ import { applyOpacity, TEXT_TINT_OPACITY } from '@/theme/colors';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { AppText } from './AppText';
-import { CardSegment } from './Card';
+import { AppText } from '../AppText';
+import { CardSegment } from '../Card';
 import { EventRow } from './EventRow';
 
 interface EventListRowProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePickFile } from '@/hooks/usePickFile';
 
-import { AppButton } from './AppButton';
+import { AppButton } from '../AppButton';
 
 export function OpenFileButton(): ReactNode {
   const { t } = useTranslation('home');

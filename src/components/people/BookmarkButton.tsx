@@ -6,7 +6,7 @@ import { useBookmark } from '@/hooks/useBookmark';
 import { formatPersonName } from '@/i18n/format/formatText';
 import type { ColorRole } from '@/theme/palettes';
 
-import { IconButton } from './IconButton';
+import { IconButton } from '../IconButton';
 
 interface BookmarkButtonProps {
   readonly person: Person;

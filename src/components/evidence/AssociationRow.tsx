@@ -8,9 +8,9 @@ import { formatRole } from '@/i18n/format/formatEvidence';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { joinDetails } from '@/i18n/format/formatText';
 
-import { IconTile } from './IconTile';
-import { ListRow } from './ListRow';
-import { PersonRow } from './PersonRow';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { PersonRow } from '../people/PersonRow';
 
 interface AssociationRowProps {
   readonly association: Association;

@@ -11,11 +11,11 @@ import type { AnnotatedPerson } from '@/stores/annotations/groupAnnotationsByFil
 import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import { Avatar } from './Avatar';
-import { HighlightedText } from './HighlightedText';
-import { Icon, type IconName } from './Icon';
-import { ListRow } from './ListRow';
+import { HighlightedText } from '../HighlightedText';
+import { Icon, type IconName } from '../Icon';
+import { ListRow } from '../ListRow';
 
 interface AnnotatedPersonRowProps {
   readonly person: AnnotatedPerson;

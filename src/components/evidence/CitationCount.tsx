@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@/i18n/format/formatText';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 
 interface CitationCountProps {
   readonly count: number;

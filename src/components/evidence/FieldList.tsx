@@ -6,8 +6,8 @@ import type sources from '@/i18n/locales/en/sources.json';
 import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { AppText } from './AppText';
-import { ExpandableText } from './ExpandableText';
+import { AppText } from '../AppText';
+import { ExpandableText } from '../ExpandableText';
 
 type FieldName = keyof typeof sources.fields;
 

@@ -7,11 +7,11 @@ import { formatPersonCaption } from '@/i18n/format/formatPersonCaption';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import { BookmarkButton } from './BookmarkButton';
-import { Divider } from './Divider';
-import { HighlightedText } from './HighlightedText';
-import { PagedList } from './PagedList';
+import { Divider } from '../Divider';
+import { HighlightedText } from '../HighlightedText';
+import { PagedList } from '../PagedList';
 import { PersonRow } from './PersonRow';
 
 const NO_WORDS: readonly string[] = [];

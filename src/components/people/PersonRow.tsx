@@ -4,7 +4,7 @@ import type { Person } from '@/domain/model/records';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName } from '@/i18n/format/formatText';
 
-import { ListRow, type ListRowProps } from './ListRow';
+import { ListRow, type ListRowProps } from '../ListRow';
 import { PersonAvatar } from './PersonAvatar';
 
 interface PersonRowProps extends Partial<Omit<ListRowProps, 'leading'>> {

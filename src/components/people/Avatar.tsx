@@ -8,7 +8,7 @@ import { applyOpacity, SEX_COLOR_ROLES, TEXT_TINT_OPACITY } from '@/theme/colors
 import { usePalette } from '@/theme/themes';
 import { SERIF_FONT_FAMILY } from '@/theme/typography';
 
-import { PhotoImage } from './photos/PhotoImage';
+import { PhotoImage } from '../photos/PhotoImage';
 
 const MIN_SIZE_FOR_THICK_RING = 64;
 

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Touchable } from '@/components/Touchable';
 import type { Person } from '@/domain/model/records';
 import { useHomePerson } from '@/hooks/useHomePerson';
 import { useHomeRelationshipResult } from '@/hooks/useHomeRelationship';
 import { MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
-
-import { AppText } from './AppText';
-import { Badge } from './Badge';
-import { Touchable } from './Touchable';
 
 interface HomeRelationshipBadgeProps {
   readonly person: Person;

@@ -9,11 +9,11 @@ import type { Person } from '@/domain/model/records';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
 
-import { EmptyState } from './EmptyState';
-import { FullScreenModal } from './FullScreenModal';
+import { EmptyState } from '../EmptyState';
+import { FullScreenModal } from '../FullScreenModal';
 import { PeopleList } from './PeopleList';
-import { SearchField } from './SearchField';
-import { TaskResult } from './TaskResult';
+import { SearchField } from '../SearchField';
+import { TaskResult } from '../TaskResult';
 
 interface PersonSearchProps {
   readonly tree: FamilyTree;

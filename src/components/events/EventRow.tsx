@@ -7,9 +7,9 @@ import { formatYear } from '@/i18n/format/formatDate';
 import { CARD_PADDING, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { AppText } from './AppText';
+import { AppText } from '../AppText';
 import { EventIcon } from './EventIcon';
-import { Touchable } from './Touchable';
+import { Touchable } from '../Touchable';
 
 const DATE_COLUMN_WIDTH = 58;
 /** `trailing` wraps below a title that it would leave narrower than this. */

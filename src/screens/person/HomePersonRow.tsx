@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SwitchRow } from '@/components/SwitchRow';
 import type { Person } from '@/domain/model/records';
 import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
 import { formatPersonName } from '@/i18n/format/formatText';
-
-import { SwitchRow } from './SwitchRow';
 
 interface HomePersonRowProps {
   readonly person: Person;

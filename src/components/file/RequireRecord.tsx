@@ -5,7 +5,7 @@ import { findRecordLocation } from '@/domain/gedcom/readRecord';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { RecordLocation } from '@/domain/model/RecordLocation';
 
-import { EmptyState } from './EmptyState';
+import { EmptyState } from '../EmptyState';
 import { RequireFile } from './RequireFile';
 
 interface RequireRecordProps {

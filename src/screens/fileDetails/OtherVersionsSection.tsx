@@ -1,6 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppButton } from '@/components/AppButton';
+import { AppDialog } from '@/components/AppDialog';
+import { RowGroup } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { MenuRow } from '@/components/MenuRow';
+import { Section } from '@/components/Section';
 import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatAnnotationCounts } from '@/i18n/format/formatAnnotations';
@@ -9,13 +15,6 @@ import { joinDetails } from '@/i18n/format/formatText';
 import { countAnnotations } from '@/stores/annotations/groupAnnotationsByFile';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useRecentFiles, useServices } from '@/stores/StoresContext';
-
-import { AppButton } from './AppButton';
-import { AppDialog } from './AppDialog';
-import { RowGroup } from './Card';
-import type { IconName } from './Icon';
-import { MenuRow } from './MenuRow';
-import { Section } from './Section';
 
 /** Links to "What changed" and to the carry-over. It renders nothing without another file. */
 export function OtherVersionsSection({ openFile }: { readonly openFile: OpenFile }): ReactNode {

@@ -2,6 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppButton } from '@/components/AppButton';
+import { AppText } from '@/components/AppText';
+import { RowGroup } from '@/components/Card';
+import { AnniversaryRow } from '@/components/events/AnniversaryRow';
+import { MenuRow } from '@/components/MenuRow';
+import { ProgressCard } from '@/components/ProgressCard';
+import { Section } from '@/components/Section';
 import type { Anniversaries } from '@/domain/analysis/anniversaries/findNextAnniversaries';
 import { getEventId } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
@@ -13,14 +20,6 @@ import { useTodayKey } from '@/hooks/useTodayKey';
 import { formatNextAnniversaryNotice } from '@/i18n/format/formatAnniversary';
 import { formatDayAndMonth } from '@/i18n/format/formatDate';
 import { CARD_PADDING } from '@/theme/metrics';
-
-import { AnniversaryRow } from './AnniversaryRow';
-import { AppButton } from './AppButton';
-import { AppText } from './AppText';
-import { RowGroup } from './Card';
-import { MenuRow } from './MenuRow';
-import { ProgressCard } from './ProgressCard';
-import { Section } from './Section';
 
 const MAX_VISIBLE_EVENT_COUNT = 3;
 

@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useFilePreferencesStore, useOpenFileStore } from '@/stores/StoresContext';
 
-import { Banner } from './Banner';
+import { Banner } from '../Banner';
 import { EncodingPicker } from './EncodingPicker';
 
 const MAX_CHARSET_LENGTH = 24;

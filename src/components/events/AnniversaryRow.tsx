@@ -10,10 +10,10 @@ import { formatShortName } from '@/i18n/format/formatRelationship';
 import { joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING, CARD_RADIUS, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
-import { Badge } from './Badge';
+import { Badge } from '../Badge';
 import { EventIcon } from './EventIcon';
-import { ListRow } from './ListRow';
-import { Touchable } from './Touchable';
+import { ListRow } from '../ListRow';
+import { Touchable } from '../Touchable';
 
 /** The offset of a `ListRow` title: the padding, the icon and the gap. */
 const TITLE_OFFSET = CARD_PADDING + 40 + 12;

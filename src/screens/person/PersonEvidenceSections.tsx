@@ -1,6 +1,13 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RowGroup } from '@/components/Card';
+import { AssociationRow } from '@/components/evidence/AssociationRow';
+import { CitationCount } from '@/components/evidence/CitationCount';
+import { ListRow } from '@/components/ListRow';
+import { MenuRow } from '@/components/MenuRow';
+import { Section } from '@/components/Section';
+import { TaskResult } from '@/components/TaskResult';
 import { findCitationNodes } from '@/domain/analysis/evidence/findCitationNodes';
 import {
   readPersonEvidence,
@@ -12,14 +19,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
 import { useExpandableList } from '@/hooks/useExpandableList';
 import { formatNameKind } from '@/i18n/format/formatEvidence';
-
-import { AssociationRow } from './AssociationRow';
-import { RowGroup } from './Card';
-import { CitationCount } from './CitationCount';
-import { ListRow } from './ListRow';
-import { MenuRow } from './MenuRow';
-import { Section } from './Section';
-import { TaskResult } from './TaskResult';
 
 const INITIAL_ROW_COUNT = 6;
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { getEventCategory } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
 
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
 
 const ICONS_BY_TYPE: Partial<Record<string, IconName>> = {
   BIRT: 'sunny-outline',

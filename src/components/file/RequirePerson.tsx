@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Person } from '@/domain/model/records';
 import type { OpenFile } from '@/stores/OpenFile';
 
-import { EmptyState } from './EmptyState';
+import { EmptyState } from '../EmptyState';
 import { RequireFile } from './RequireFile';
 
 interface RequirePersonProps {

@@ -5,8 +5,8 @@ import { useOpenTab } from '@/hooks/useAppNavigation';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
-import { EmptyState } from './EmptyState';
-import { ProgressState } from './ProgressState';
+import { EmptyState } from '../EmptyState';
+import { ProgressState } from '../ProgressState';
 
 interface RequireFileProps {
   readonly children: (openFile: OpenFile) => ReactNode;
