@@ -17,6 +17,8 @@ const fingerprintSchema: z.ZodType<PersonFingerprint> = z.object({
   sex: z.enum(['M', 'F', 'U']),
   birthDate: z.string().nullable(),
   deathDate: z.string().nullable(),
+  baptismDate: z.string().nullable(),
+  burialDate: z.string().nullable(),
   parentNames: z.array(z.string()),
   spouseNames: z.array(z.string()),
   namesakeOverlap: z.enum(['date', 'relative', 'none']),

@@ -12,6 +12,8 @@ const FINGERPRINT: PersonFingerprint = {
   sex: 'F',
   birthDate: '2 MAY 1880',
   deathDate: null,
+  baptismDate: null,
+  burialDate: null,
   parentNames: [],
   spouseNames: [],
   namesakeOverlap: 'none',

@@ -1,4 +1,4 @@
-import type { GedDate } from '../../model/GedDate';
+import type { LifeBounds } from './LifeBounds';
 import type { Person, Sex } from '../../model/records';
 import { foldText } from '../text/foldText';
 import { isPlaceholderName } from '../text/isPlaceholderName';
@@ -7,14 +7,6 @@ export interface ComparableName {
   /** The folded full name. */
   readonly nameKey: string;
   readonly isPlaceholder: boolean;
-}
-
-/** The bounds of the birth and death dates, which take far less memory than two `GedDate`s. */
-interface LifeBounds {
-  readonly earliestBirthKey: number;
-  readonly latestBirthKey: number;
-  readonly earliestDeathKey: number;
-  readonly latestDeathKey: number;
 }
 
 /** The facts that matching compares. */
@@ -29,15 +21,6 @@ export function createComparableName(
   name: Pick<Person, 'fullName' | 'givenName' | 'surname'>,
 ): ComparableName {
   return { nameKey: foldText(name.fullName), isPlaceholder: isPlaceholderName(name) };
-}
-
-export function createLifeBounds(birthDate: GedDate | null, deathDate: GedDate | null): LifeBounds {
-  return {
-    earliestBirthKey: birthDate?.earliestKey ?? -Infinity,
-    latestBirthKey: birthDate?.latestKey ?? Infinity,
-    earliestDeathKey: deathDate?.earliestKey ?? -Infinity,
-    latestDeathKey: deathDate?.latestKey ?? Infinity,
-  };
 }
 
 /**

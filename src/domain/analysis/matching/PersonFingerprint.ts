@@ -10,6 +10,9 @@ export interface PersonFingerprint {
   /** The DATE value as the file has it. */
   readonly birthDate: string | null;
   readonly deathDate: string | null;
+  /** These two are set only where the birth or the death is undated. */
+  readonly baptismDate: string | null;
+  readonly burialDate: string | null;
   /** Placeholder names are left out. */
   readonly parentNames: readonly string[];
   readonly spouseNames: readonly string[];

@@ -1,14 +1,13 @@
 import {
   createComparableName,
-  createLifeBounds,
   hasCommonFullDate,
   hasCommonRelative,
   type Identity,
 } from './Identity';
+import { createLifeBounds, getLifeDates } from './LifeBounds';
 import type { PersonFingerprint } from './PersonFingerprint';
 import { createLineReader } from '../../gedcom/readRecord';
 import { readUids } from '../../gedcom/readUids';
-import { getBirthDate, getDeathDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getParents, getSpouses } from '../../model/relatives';
@@ -20,14 +19,17 @@ import { isPlaceholderName } from '../text/isPlaceholderName';
 const MAX_COMPARED_NAMESAKE_COUNT = 200;
 
 export function createFingerprint(tree: FamilyTree, person: Person): PersonFingerprint {
+  const { birthDate, deathDate, baptismDate, burialDate } = getLifeDates(person);
   return {
     uids: readUids(createLineReader(tree, person)),
     fullName: person.fullName,
     givenName: person.givenName,
     surname: person.surname,
     sex: person.sex,
-    birthDate: getBirthDate(person)?.raw ?? null,
-    deathDate: getDeathDate(person)?.raw ?? null,
+    birthDate: birthDate?.raw ?? null,
+    deathDate: deathDate?.raw ?? null,
+    baptismDate: baptismDate?.raw ?? null,
+    burialDate: burialDate?.raw ?? null,
     parentNames: listKnownNames(getParents(person)),
     spouseNames: listKnownNames(getSpouses(person)),
     namesakeOverlap: findNamesakeOverlap(tree, person),
@@ -66,7 +68,7 @@ function listNamesakes(tree: FamilyTree, person: Person): Person[] {
 function createIdentity(person: Person): Identity {
   return {
     ...createComparableName(person),
-    ...createLifeBounds(getBirthDate(person), getDeathDate(person)),
+    ...createLifeBounds(getLifeDates(person)),
     uids: [],
     sex: person.sex,
     parents: getParents(person).map(createComparableName),

@@ -1,16 +1,17 @@
 import {
   createComparableName,
-  createLifeBounds,
   hasCommonFullDate,
   hasCommonUid,
   type ComparableName,
   type Identity,
 } from './Identity';
+import { createLifeBounds } from './LifeBounds';
 import { matchIdentities } from './matchIdentities';
 import type { PersonFingerprint } from './PersonFingerprint';
 import { identityIndex } from './readIdentities';
 import { parseDate } from '../../gedcom/date/parseDate';
 import type { FamilyTree } from '../../model/FamilyTree';
+import type { GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { foldText } from '../text/foldText';
@@ -51,10 +52,15 @@ function excludesNamesakes(source: StoredIdentity, target: Identity): boolean {
 }
 
 function createStoredIdentity(xref: string, fingerprint: PersonFingerprint): StoredIdentity {
-  const { uids, sex, birthDate, deathDate, namesakeOverlap } = fingerprint;
+  const { uids, sex, namesakeOverlap } = fingerprint;
   return {
     ...createComparableName(fingerprint),
-    ...createLifeBounds(parseDate(birthDate ?? ''), parseDate(deathDate ?? '')),
+    ...createLifeBounds({
+      birthDate: parseStoredDate(fingerprint.birthDate),
+      deathDate: parseStoredDate(fingerprint.deathDate),
+      baptismDate: parseStoredDate(fingerprint.baptismDate),
+      burialDate: parseStoredDate(fingerprint.burialDate),
+    }),
     xref,
     uids,
     sex,
@@ -62,6 +68,10 @@ function createStoredIdentity(xref: string, fingerprint: PersonFingerprint): Sto
     parents: fingerprint.parentNames.map(createRelativeName),
     spouses: fingerprint.spouseNames.map(createRelativeName),
   };
+}
+
+function parseStoredDate(text: string | null): GedDate | null {
+  return text === null ? null : parseDate(text);
 }
 
 function createRelativeName(fullName: string): ComparableName {

@@ -131,6 +131,20 @@ describe.each([
     expect(findMatch(previous, buildChildOf('frances', DATED_THOMAS))).toBeNull();
   });
 
+  test.each(['CHR', 'BAPM', 'BURI'])('rejects a sibling with another %s date', (tag) => {
+    const buildChild = (date: string) =>
+      buildChildOf('frances', { ...THOMAS, lines: [`1 ${tag}`, `2 DATE ${date}`] });
+
+    expect(findMatch(buildChild('12 MAR 1536'), buildChild('3 MAY 1538'))).toBeNull();
+  });
+
+  test('accepts a birth date that is added shortly before a known baptism', () => {
+    const lines = ['1 CHR', '2 DATE 12 MAR 1536'];
+    const previous = buildChildOf('frances', { ...THOMAS, lines });
+
+    expect(findMatch(previous, buildChildOf('frances', { ...DATED_THOMAS, lines }))).toBe('@old@');
+  });
+
   test('accepts a person whose death precedes their birth in both files', () => {
     const tree = buildChildOf('frances', { ...DATED_THOMAS, deathDate: '1530' });
 

@@ -1,8 +1,8 @@
-import { createComparableName, createLifeBounds, type Identity } from './Identity';
+import { createComparableName, type Identity } from './Identity';
+import { createLifeBounds, getLifeDates } from './LifeBounds';
 import { LineReader } from '../../gedcom/lines/LineReader';
 import { readUids } from '../../gedcom/readUids';
 import { scanChunks, type ChunkedFile } from '../../gedcom/scanChunks';
-import { getBirthDate, getDeathDate } from '../../model/events';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -101,7 +101,7 @@ function createRecordIdentity(
 ): RecordIdentity {
   const { xref, fullName, sex } = person;
   const { nameKey, isPlaceholder } = createComparableName(person);
-  const bounds = createLifeBounds(getBirthDate(person), getDeathDate(person));
+  const bounds = createLifeBounds(getLifeDates(person));
   return {
     index,
     xref,
