@@ -1,5 +1,4 @@
 import { createRepository, type StorageServices } from './createRepository';
-import { getFileHashOfRecordId } from './recordIds';
 import type { Repository } from './Repository';
 import {
   bookmarkSchema,
@@ -34,14 +33,12 @@ export function createRepositories(services: StorageServices): Repositories {
     settings: createRepository(services, 'settings', settingsSchema),
     filePreferences: createRepository(services, 'filePreferences', filePreferencesSchema),
     // One value holds only about 400 full notes.
-    notes: createRepository(services, 'note', userNoteSchema, (id) => id),
-    // Each carry-over copies these records, so one value for all files would fill within months.
-    bookmarks: createRepository(services, 'bookmarks', bookmarkSchema, getFileHashOfRecordId),
+    notes: createRepository(services, 'note', userNoteSchema, 'keyPerRecord'),
+    bookmarks: createRepository(services, 'bookmarks', bookmarkSchema),
     dismissedDuplicates: createRepository(
       services,
       'dismissedDuplicates',
       dismissedDuplicateSchema,
-      getFileHashOfRecordId,
     ),
     homePeople: createRepository(services, 'homePeople', homePersonSchema),
   };

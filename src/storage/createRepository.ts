@@ -8,7 +8,7 @@ import { isValueTooLarge, parseRecords, serializeRecords } from './storedValue';
 export type StorageServices = Pick<Services, 'keyValueStorage' | 'clock'>;
 
 /**
- * Stores the records under the key `name`, or under `name:partition` when `getPartition` is given.
+ * Stores the records under the key `name`, or each under `name:id` for `keyPerRecord`.
  * It copies a corrupt value to a backup key before replacing it, and never replaces a value of a
  * newer format version.
  */
@@ -16,17 +16,17 @@ export function createRepository<Item extends StoredRecord>(
   { keyValueStorage, clock }: StorageServices,
   name: string,
   recordSchema: z.ZodType<Item>,
-  getPartition?: (id: string) => string,
+  keyLayout: 'singleKey' | 'keyPerRecord' = 'singleKey',
 ): Repository<Item> {
   const corruptValuesByKey = new Map<string, string>();
   const newerVersionKeys = new Set<string>();
 
   function getKey(id: string): string {
-    return getPartition ? `${name}:${getPartition(id)}` : name;
+    return keyLayout === 'singleKey' ? name : `${name}:${id}`;
   }
 
   async function listKeys(): Promise<string[]> {
-    if (!getPartition) return [name];
+    if (keyLayout === 'singleKey') return [name];
     return (await keyValueStorage.listKeys()).filter((key) => key.startsWith(`${name}:`));
   }
 

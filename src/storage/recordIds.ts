@@ -7,8 +7,3 @@ export function getPersonRecordId(fileHash: string, xref: string): string {
 export function getPairRecordId(fileHash: string, xrefA: string, xrefB: string): string {
   return xrefA < xrefB ? `${fileHash}:${xrefA}:${xrefB}` : `${fileHash}:${xrefB}:${xrefA}`;
 }
-
-/** Returns the `fileHash` from which one of the ids above was made. */
-export function getFileHashOfRecordId(id: string): string {
-  return id.slice(0, id.indexOf(':'));
-}
