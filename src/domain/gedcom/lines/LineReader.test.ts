@@ -66,6 +66,7 @@ describe('a structure', () => {
     ['lower-case tags', ['1 birt', '2 Date 1702']],
     ['several spaces after the level', ['1   BIRT', '2  DATE 1702']],
     ['tabs as delimiters', ['1\tBIRT', '2\tDATE\t1702']],
+    ['no-break spaces as delimiters', ['1\u00a0BIRT', '2\u00a0DATE\u00a01702']],
     ['leading zeros', ['01 BIRT', '02 DATE 1702']],
     ['a skipped level', ['1 BIRT', '3 DATE 1702']],
   ])('is read despite %s', (_description, lines) => {

@@ -14,7 +14,8 @@ export interface LinePrefix {
   readonly isAmbiguous: boolean;
 }
 
-const LINE_PREFIX = /\s*(\d+)[ \t]+(?:(@[^@\n]+@)[ \t]*)?(_[^\0- ]*|\w+)[\0- ]/y;
+// Text that was copied from a web page has no-break spaces (A0) as delimiters.
+const LINE_PREFIX = /\s*(\d+)[ \t\xa0]+(?:(@[^@\n]+@)[ \t\xa0]*)?(_[^\0- \xa0]*|\w+)[\0- \xa0]/y;
 
 // Nearly every line starts like an earlier one, and on Hermes a lookup is far cheaper than a match.
 const prefixCache = new Map<string, LinePrefix>();
