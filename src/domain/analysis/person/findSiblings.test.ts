@@ -52,6 +52,12 @@ test('treats a child of the family with one birth parent in it as a half-sibling
   expect(listSiblingsOfAda({ people: { bea: {} }, families })).toEqual([['@bea@', 'half']]);
 });
 
+test('treats a birth child of one unrecorded parent as a half-sibling', () => {
+  const families = [{ children: ['ada'], lines: ['1 CHIL @bea@', '2 _FREL Step'] }];
+
+  expect(listSiblingsOfAda({ people: { bea: {} }, families })).toEqual([['@bea@', 'half']]);
+});
+
 test.each(['ada', 'bea'])('names an adoptive sibling when %s is adopted', (adoptedId) => {
   const people = { [adoptedId]: { lines: ['1 FAMC @F1@', '2 PEDI adopted'] } };
   const families = [{ husband: 'father', wife: 'mother', children: ['ada', 'bea'] }];

@@ -3,6 +3,7 @@ import {
   getBirthParents,
   getChildLinksInBirthOrder,
   getFamiliesInMarriageOrder,
+  getPartners,
   getPedigreeToParent,
 } from '../../model/relatives';
 
@@ -31,13 +32,23 @@ export function findSiblings(person: Person): Person[] {
 export function getSiblingKind(person: Person, sibling: Person): SiblingKind {
   const siblingParents = getBirthParents(sibling);
   const sharedParents = getBirthParents(person).filter((parent) => siblingParents.includes(parent));
-  const familyPedigrees = person.familyAsChild.flatMap((link) =>
+  const familyKinds = person.familyAsChild.flatMap((link) =>
     sibling.familyAsChild
       .filter(({ family }) => family === link.family)
-      .map((siblingLink) => findNonBirthPedigree(siblingLink) ?? findNonBirthPedigree(link)),
+      .map((siblingLink) => getKindInFamily(link, siblingLink)),
   );
-  if (sharedParents.length >= 2 || familyPedigrees.includes(null)) return 'birth';
-  return sharedParents.length === 1 ? 'half' : (familyPedigrees[0] ?? 'other');
+  if (sharedParents.length >= 2 || familyKinds.includes('birth')) return 'birth';
+  return sharedParents.length === 1 ? 'half' : (familyKinds[0] ?? 'other');
+}
+
+function getKindInFamily(link: ChildLink, siblingLink: ChildLink): SiblingKind {
+  const pedigree = findNonBirthPedigree(siblingLink) ?? findNonBirthPedigree(link);
+  if (pedigree === null) return 'birth';
+  const sharesUnrecordedParent =
+    getPartners(link.family).length === 0 &&
+    ((link.husbandPedigree === 'birth' && siblingLink.husbandPedigree === 'birth') ||
+      (link.wifePedigree === 'birth' && siblingLink.wifePedigree === 'birth'));
+  return sharesUnrecordedParent ? 'half' : pedigree;
 }
 
 function findNonBirthPedigree({ husbandPedigree, wifePedigree }: ChildLink): Pedigree | null {
