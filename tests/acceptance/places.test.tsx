@@ -25,7 +25,7 @@ test('a searched place lists who is buried there, with or without a date', async
 
   await typeQuery('ludl');
   await screen.findByText('2 places');
-  await pressButton('Ludlow · Old Cemetery · 3 events');
+  await pressButton('Ludlow, England · 3 events');
   await pressButton('Burial · 2');
 
   expect(screen.getByText('John Smith')).toBeOnTheScreen();
@@ -38,7 +38,7 @@ test('the hierarchy leads from a country to a cemetery', async () => {
 
   await pressButton('England · 3 events');
   await pressButton('Places');
-  await pressButton('Ludlow, England · 3 events');
+  await pressButton('Ludlow · Old Cemetery · 3 events');
   await pressButton('Places');
 
   expect(await screen.findByLabelText('Old Cemetery · 2 events')).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { Menu } from 'react-native-paper';
 
 import { createPaperIcon, type IconName } from '@/components/Icon';
 import { useOverlay } from '@/hooks/useOverlay';
-import { CARD_RADIUS, FLOATING_SHADOW } from '@/theme/metrics';
+import { CARD_RADIUS, FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 export interface PopupMenuItem {
@@ -46,6 +46,7 @@ export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
                 <Menu.Item
                   key={label}
                   title={label}
+                  titleMaxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                   accessibilityLabel={label}
                   leadingIcon={createPaperIcon(icon)}
                   onPress={() => {

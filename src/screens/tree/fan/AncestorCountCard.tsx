@@ -80,7 +80,7 @@ export function AncestorCountCard({
       </View>
       {unknownCount > 0 ? (
         <Touchable onPress={() => setAreLineEndsVisible(true)} style={styles.footer}>
-          <AppText variant="label" color="primary">
+          <AppText variant="label" color="primary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {t('showLineEnds', { count: unknownCount })}
           </AppText>
         </Touchable>
