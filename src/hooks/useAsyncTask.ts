@@ -1,9 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { RunOptions } from '@/domain/task/runChunkedTask';
-
-/** Progress causes a render, so it is reported at most once in this interval. */
-const PROGRESS_INTERVAL_MS = 100;
+import { throttleProgress } from '@/domain/task/throttleProgress';
 
 type TaskOutcome<Result> =
   | { readonly status: 'running'; readonly progress: number }
@@ -29,19 +27,13 @@ export function useAsyncTask<Result>(runTask: AsyncTask<Result>): TaskState<Resu
 
   useEffect(() => {
     const controller = new AbortController();
-    let nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
 
     function setOutcome(outcome: TaskOutcome<Result>): void {
       if (!controller.signal.aborted) setRun({ runTask, outcome });
     }
 
-    function reportProgress(progress: number): void {
-      if (performance.now() < nextProgressTime) return;
-      nextProgressTime = performance.now() + PROGRESS_INTERVAL_MS;
-      setOutcome({ status: 'running', progress });
-    }
-
-    runTask({ signal: controller.signal, onProgress: reportProgress }).then(
+    const onProgress = throttleProgress((progress) => setOutcome({ status: 'running', progress }));
+    runTask({ signal: controller.signal, onProgress }).then(
       (result) => setOutcome({ status: 'done', result }),
       (error: unknown) => setOutcome({ status: 'failed', error }),
     );

@@ -3,14 +3,13 @@ import { useEffect, useRef, useState } from 'react';
 import type { ExportPlan } from '@/domain/gedcom/export/planExport';
 import { writeExport } from '@/domain/gedcom/export/writeExport';
 import { runChunkedTask, TaskAbortedError } from '@/domain/task/runChunkedTask';
+import { throttleProgress } from '@/domain/task/throttleProgress';
 import { useServices } from '@/stores/StoresContext';
 
 import { formatExportFileName } from './formatExportFileName';
 
 /** Android knows no GEDCOM type, and more apps accept the generic one from the share sheet. */
 const GEDCOM_MIME_TYPE = 'application/octet-stream';
-/** Progress causes a render, so it moves in this many steps. */
-const PROGRESS_STEP_COUNT = 50;
 
 export type DeliveryMethod = 'save' | 'send';
 
@@ -39,12 +38,9 @@ export function useExportDelivery(): ExportDelivery {
     method: DeliveryMethod,
     signal: AbortSignal,
   ): Promise<Uint8Array> {
-    let reportedProgress = 0;
-    function onProgress(progress: number): void {
-      if (progress - reportedProgress < 1 / PROGRESS_STEP_COUNT) return;
-      reportedProgress = progress;
-      setState({ status: 'writing', method, progress });
-    }
+    const onProgress = throttleProgress((progress) =>
+      setState({ status: 'writing', method, progress }),
+    );
     setState({ status: 'writing', method, progress: 0 });
     return runChunkedTask(writeExport(plan), { signal, onProgress });
   }

@@ -3,15 +3,13 @@ import type { StoreApi } from 'zustand/vanilla';
 import { searchIndex } from '@/domain/analysis/search/searchIndex';
 import type { TextEncoding } from '@/domain/model/TextEncoding';
 import { runChunkedTask } from '@/domain/task/runChunkedTask';
+import { throttleProgress } from '@/domain/task/throttleProgress';
 
 import type { RecentFileManager } from './createRecentFileManager';
 import { getFailureReason } from './ImportError';
 import type { LoadContext, LoadedFile } from './LoadContext';
 import type { ImportRequest, OpenFileDependencies, OpenFileState } from './OpenFileState';
 import { selectChosenEncoding } from '../createFilePreferencesStore';
-
-/** Progress causes a render, so smaller increments are not published. */
-const MIN_PROGRESS_INCREMENT = 0.02;
 
 type FileLoader = (context: LoadContext) => Promise<LoadedFile>;
 
@@ -39,11 +37,9 @@ export function createImportRunner(
     setState({ activeImport: { ...request, progress: 0 } });
     if (request.mode !== 'background') setState({ importFailure: null });
 
-    function onProgress(progress: number): void {
-      const publishedProgress = getState().activeImport?.progress ?? 0;
-      if (signal.aborted || progress - publishedProgress < MIN_PROGRESS_INCREMENT) return;
-      setState({ activeImport: { ...request, progress } });
-    }
+    const onProgress = throttleProgress((progress) => {
+      if (!signal.aborted) setState({ activeImport: { ...request, progress } });
+    });
 
     // This write also lets the progress screen render before the first blocking native call.
     const isCrashGuardSaved = await saveLastFileId();
