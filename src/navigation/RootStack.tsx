@@ -28,6 +28,7 @@ import { SurnameScreen } from '@/screens/surname/SurnameScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { TodayInHistoryScreen } from '@/screens/todayInHistory/TodayInHistoryScreen';
 
+import { ignoreDuplicatePush } from './ignoreDuplicatePush';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -36,7 +37,10 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation }}
+      UNSTABLE_router={ignoreDuplicatePush}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="GedcomHelp" component={GedcomHelpScreen} />
       <Stack.Screen name="TodayInHistory" component={TodayInHistoryScreen} />
