@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { injectFailure } from '@tests/support/createTestServices';
 import { pressButton, pressTab, renderAppWithFile, restartApp } from '@tests/support/renderApp';
+import { shortenTimeSlices } from '@tests/support/shortenTimeSlices';
 
 const JON = { name: 'Jon /Smyth/', birthDate: '1880', deathDate: '1944' };
 const JOHN = { name: 'John /Smith/', birthDate: '1881', deathDate: '1944' };
@@ -99,8 +100,7 @@ test('a slow scan lists its first pairs while it is still running', async () => 
   await renderAppWithFile({
     people: { jon: JON, john: JOHN, ada: undatedPerson, adaCopy: undatedPerson },
   });
-  let elapsedMs = 0;
-  jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 1000));
+  shortenTimeSlices();
 
   await openDuplicateFinder();
 
