@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { TaskState } from '@/hooks/useChunkedTask';
 
+import { AppButton } from './AppButton';
 import { EmptyState } from './EmptyState';
 import { ProgressState } from './ProgressState';
 
 interface TaskResultProps<Result> {
   readonly state: TaskState<Result>;
   readonly progressLabel: string;
+  /** Adds a Cancel button below the progress bar. */
+  readonly onCancel?: () => void;
   readonly children: (result: Result) => ReactNode;
 }
 
@@ -16,6 +19,7 @@ interface TaskResultProps<Result> {
 export function TaskResult<Result>({
   state,
   progressLabel,
+  onCancel,
   children,
 }: TaskResultProps<Result>): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +27,13 @@ export function TaskResult<Result>({
     case 'running':
       // A task that ends before its first progress report shows no progress at all.
       return (
-        state.progress > 0 && <ProgressState label={progressLabel} progress={state.progress} />
+        state.progress > 0 && (
+          <ProgressState label={progressLabel} progress={state.progress}>
+            {onCancel && (
+              <AppButton mode="outlined" label={t('actions.cancel')} onPress={onCancel} />
+            )}
+          </ProgressState>
+        )
       );
     case 'failed':
       return (

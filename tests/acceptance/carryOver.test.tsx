@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import * as comparisonModule from '@/domain/analysis/changes/compareVersions';
 import {
   ADA,
   BEN,
@@ -9,6 +10,7 @@ import {
 } from '@tests/support/annotatedFile';
 import { injectFailure } from '@tests/support/createTestServices';
 import { openFile, pressButton, pressTab, renderApp, restartApp } from '@tests/support/renderApp';
+import { shortenTimeSlices } from '@tests/support/shortenTimeSlices';
 
 const NEW_EXPORT = {
   people: { I1: THOMAS, I2: BEN, I3: { ...ADA, birthPlace: 'Ludlow' }, I4: { name: 'Zoe /Cole/' } },
@@ -82,6 +84,8 @@ describe('What changed', () => {
     await pressInFileDetails(/What changed/);
   }
 
+  afterEach(() => jest.restoreAllMocks());
+
   test('shows a changed place with before and after', async () => {
     await openNewExport();
 
@@ -100,6 +104,32 @@ describe('What changed', () => {
     await pressButton(/Zoe Cole/);
 
     expect(await screen.findByRole('heading', { name: 'Zoe Cole' })).toBeOnTheScreen();
+  });
+
+  describe('Cancel', () => {
+    const runStep = jest.fn(() => 0.4);
+
+    beforeEach(async () => {
+      await openNewExport();
+      shortenTimeSlices();
+      jest.spyOn(comparisonModule, 'compareVersions').mockImplementation(function* () {
+        for (;;) yield runStep();
+      });
+      await openChanges();
+      await pressButton('Cancel');
+    });
+
+    test('returns to File details', () => {
+      expect(screen.getByRole('heading', { name: 'File details' })).toBeVisible();
+    });
+
+    test('aborts the comparison', async () => {
+      runStep.mockClear();
+
+      await act(() => jest.advanceTimersByTimeAsync(100));
+
+      expect(runStep).not.toHaveBeenCalled();
+    });
   });
 
   test('reports that the other file is unreadable', async () => {

@@ -1,10 +1,8 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '@/components/AppButton';
 import { EmptyState } from '@/components/EmptyState';
 import { RequireFile } from '@/components/file/RequireFile';
-import { ProgressState } from '@/components/ProgressState';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { compareVersions } from '@/domain/analysis/changes/compareVersions';
@@ -47,21 +45,13 @@ function Comparison({ tree, previousFileHash }: ComparisonProps): ReactNode {
     [stores, services, previousFileHash, tree],
   );
   const state = useAsyncTask(compareFiles);
-  const progressLabel = t('comparing', { fileName });
 
-  if (state.status === 'running' && state.progress > 0) {
-    return (
-      <ProgressState label={progressLabel} progress={state.progress}>
-        <AppButton
-          mode="outlined"
-          label={t('common:actions.cancel')}
-          onPress={() => navigation.goBack()}
-        />
-      </ProgressState>
-    );
-  }
   return (
-    <TaskResult state={state} progressLabel={progressLabel}>
+    <TaskResult
+      state={state}
+      progressLabel={t('comparing', { fileName })}
+      onCancel={() => navigation.goBack()}
+    >
       {(comparison) =>
         comparison ? (
           <ComparisonResult comparison={comparison} fileName={fileName} />
