@@ -45,7 +45,8 @@ export function PeopleList({
         <PersonRow
           person={person}
           title={<HighlightedText text={formatPersonName(person)} words={words} />}
-          subtitle={renderSubtitle(formatPersonCaption(person), formatReason?.(person))}
+          subtitle={formatPersonCaption(person)}
+          reason={formatReason?.(person)}
           hasChevron={false}
           onPress={() => onSelect(person)}
           style={styles.row}
@@ -69,18 +70,6 @@ export function PeopleList({
       ItemSeparatorComponent={Separator}
       contentContainerStyle={styles.content}
     />
-  );
-}
-
-function renderSubtitle(caption: string, reason: string | undefined): ReactNode {
-  if (!reason) return caption;
-  return (
-    <>
-      {caption && `${caption}\n`}
-      <AppText variant="caption" color="primary">
-        {reason}
-      </AppText>
-    </>
   );
 }
 

@@ -19,8 +19,8 @@ interface ChartListModalProps<Node extends ChartNode> {
   readonly message?: string;
   readonly nodes: readonly Node[];
   readonly focusPerson: Person;
-  /** Returns a further line for the row of `node`. */
-  readonly formatDetail?: (node: Node) => string;
+  /** Returns the `reason` of the `PersonRow` of `node`. */
+  readonly formatReason?: (node: Node) => string;
   readonly actions: NodeActions;
   readonly onDismiss: () => void;
 }
@@ -31,7 +31,7 @@ export function ChartListModal<Node extends ChartNode>({
   message,
   nodes,
   focusPerson,
-  formatDetail,
+  formatReason,
   actions,
   onDismiss,
 }: ChartListModalProps<Node>): ReactNode {
@@ -47,23 +47,11 @@ export function ChartListModal<Node extends ChartNode>({
   };
 
   function renderRow({ item: node }: { item: Node }): ReactElement {
-    const detail = formatDetail?.(node);
-    const summary = joinDetails([formatLifeSpan(node.person), formatRelation(node, focusPerson)]);
-    const subtitle = detail ? (
-      <>
-        {summary.concat('\n')}
-        <AppText variant="caption" color="primary">
-          {detail}
-        </AppText>
-      </>
-    ) : (
-      summary
-    );
     return (
       <PersonRow
         person={node.person}
-        subtitle={subtitle}
-
+        subtitle={joinDetails([formatLifeSpan(node.person), formatRelation(node, focusPerson)])}
+        reason={formatReason?.(node)}
         onPress={() => rowActions.activateNode(node)}
         style={styles.row}
         {...getNodeAccessibilityProps(node, rowActions)}

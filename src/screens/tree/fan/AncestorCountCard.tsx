@@ -95,7 +95,7 @@ export function AncestorCountCard({
           message={t('lineEnds.message')}
           nodes={chart.lineEnds}
           focusPerson={chart.focusPerson}
-          formatDetail={({ missingParent }) => t(`lineEnds.${missingParent}`)}
+          formatReason={({ missingParent }) => t(`lineEnds.${missingParent}`)}
           actions={actions}
           onDismiss={() => setAreLineEndsVisible(false)}
         />
