@@ -63,7 +63,7 @@ test('the Bookmarked chip narrows the list to starred people', async () => {
   expect(getListedNames()).toEqual(['Mary Smith']);
 });
 
-test('the Bookmarked chip without bookmarks offers a way back to everyone', async () => {
+test('the Bookmarked chip without bookmarks offers to clear the filter', async () => {
   await openPeopleTab();
 
   await pressButton('Bookmarked');

@@ -41,7 +41,7 @@ async function writeUserNote(text: string) {
   await fireEvent(input, 'blur');
 }
 
-test('shows the life of the person', async () => {
+test('shows the life span, the events and the notes of the person', async () => {
   await openAda();
 
   expect(screen.getByText('Female · 1880–1950 · aged 70')).toBeOnTheScreen();

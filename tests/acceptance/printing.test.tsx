@@ -105,7 +105,7 @@ test('a failure is shown in the dialog', async () => {
   expect(await screen.findByText('Could not create the PDF. Please try again.')).toBeOnTheScreen();
 });
 
-test('a tree that is too wide for any page is refused with a way forward', async () => {
+test('a tree that exceeds the largest page shows a message and disables sharing', async () => {
   const children = Array.from({ length: 300 }, (_, index) => `child${index}`);
   await renderAppWithFile({ families: [{ husband: 'father', children }] });
 

@@ -56,7 +56,7 @@ test('an event with a citation count opens where the fact comes from', async () 
   expect(screen.getByText('https://example.org/31')).toHaveProp('selectable', true);
 });
 
-test('conflicting births stand together', async () => {
+test('conflicting births are listed on one screen', async () => {
   await openClara();
 
   await pressButton(/c\. 1854/);

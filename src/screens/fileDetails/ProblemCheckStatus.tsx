@@ -13,7 +13,7 @@ interface ProblemCheckStatusProps {
   readonly check: TaskState<readonly FileProblemGroup[]>;
 }
 
-/** The title above the problem rows, and what stands in for them while there are none. */
+/** The title above the problem rows, with the progress, failure or empty state of `check`. */
 export function ProblemCheckStatus({ check }: ProblemCheckStatusProps): ReactNode {
   const { t } = useTranslation(['fileDetails', 'common']);
   return (

@@ -25,10 +25,10 @@ export function IndexBar({ initials, currentIndex, onSelect }: IndexBarProps): R
   const palette = usePalette();
   const [availableHeight, setAvailableHeight] = useState(0);
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
-  const { barHeight, labelledIndices } = layOutIndexBar(initials.length, availableHeight);
+  const { barHeight, labeledIndices } = layOutIndexBar(initials.length, availableHeight);
   const activeIndex = touchedIndex ?? currentIndex;
   const activeFraction = (activeIndex + 0.5) / initials.length;
-  const activeLabelIndex = findSectionIndex(activeFraction, labelledIndices.length);
+  const activeLabelIndex = findSectionIndex(activeFraction, labeledIndices.length);
 
   function selectSectionAt({ y }: { y: number }): void {
     const index = findSectionIndex(y / barHeight, initials.length);
@@ -73,7 +73,7 @@ export function IndexBar({ initials, currentIndex, onSelect }: IndexBarProps): R
           onAccessibilityAction={selectAdjacentSection}
           style={[styles.bar, { height: barHeight }]}
         >
-          {labelledIndices.map((sectionIndex, labelIndex) => (
+          {labeledIndices.map((sectionIndex, labelIndex) => (
             <AppText
               key={sectionIndex}
               variant="smallLabel"

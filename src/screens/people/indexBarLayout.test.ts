@@ -1,11 +1,11 @@
 import { findSectionIndex, layOutIndexBar } from './indexBarLayout';
 
 test('labels every section when all initials fit', () => {
-  expect(layOutIndexBar(3, 500).labelledIndices).toEqual([0, 1, 2]);
+  expect(layOutIndexBar(3, 500).labeledIndices).toEqual([0, 1, 2]);
 });
 
 test('labels evenly spaced sections when the initials do not fit', () => {
-  expect(layOutIndexBar(400, 64)).toEqual({ barHeight: 64, labelledIndices: [50, 150, 250, 350] });
+  expect(layOutIndexBar(400, 64)).toEqual({ barHeight: 64, labeledIndices: [50, 150, 250, 350] });
 });
 
 test.each([

@@ -4,7 +4,7 @@ const MAX_LABEL_HEIGHT = 28;
 interface IndexBarLayout {
   readonly barHeight: number;
   /** The indices of the sections whose initial is shown, from top to bottom. */
-  readonly labelledIndices: readonly number[];
+  readonly labeledIndices: readonly number[];
 }
 
 /** When not every initial fits, each label names the section that a touch on its centre selects. */
@@ -12,7 +12,7 @@ export function layOutIndexBar(sectionCount: number, availableHeight: number): I
   const labelCount = Math.min(sectionCount, Math.floor(availableHeight / MIN_LABEL_HEIGHT));
   return {
     barHeight: Math.min(availableHeight, labelCount * MAX_LABEL_HEIGHT),
-    labelledIndices: Array.from({ length: labelCount }, (_, labelIndex) =>
+    labeledIndices: Array.from({ length: labelCount }, (_, labelIndex) =>
       findSectionIndex((labelIndex + 0.5) / labelCount, sectionCount),
     ),
   };

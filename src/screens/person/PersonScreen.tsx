@@ -18,7 +18,7 @@ import { UserNoteButton } from './UserNoteButton';
 export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const { xref } = route.params;
   const { t } = useTranslation('person');
-  const barPerson = useOpenFileStore((state) => state.openFile?.tree.peopleByXref.get(xref));
+  const appBarPerson = useOpenFileStore((state) => state.openFile?.tree.peopleByXref.get(xref));
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [isSharing, setIsSharing] = useState(false);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -28,16 +28,16 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
     [isMotionReduced],
   );
 
-  const actions = barPerson && (
+  const actions = appBarPerson && (
     <>
-      <UserNoteButton person={barPerson} onPress={scrollToUserNote} />
-      <BookmarkButton person={barPerson} outlineColor="primary" />
+      <UserNoteButton person={appBarPerson} onPress={scrollToUserNote} />
+      <BookmarkButton person={appBarPerson} outlineColor="primary" />
       <IconButton icon="share-outline" label={t('share.open')} onPress={() => setIsSharing(true)} />
     </>
   );
   return (
     <Screen
-      title={barPerson && !isNameVisible ? formatPersonName(barPerson) : undefined}
+      title={appBarPerson && !isNameVisible ? formatPersonName(appBarPerson) : undefined}
       actions={actions}
     >
       <RequirePerson xref={xref}>

@@ -37,14 +37,15 @@ export function ReportList({ report, header }: ReportListProps): ReactNode {
     if (row.kind === 'passedRules') return <PassedRules results={row.results} />;
 
     const { rule } = row.result;
-    const expand = (): void => setExpandedRules([...expandedRules, rule]);
-    const collapse = (): void => setExpandedRules(expandedRules.filter((other) => other !== rule));
+    const expandRule = (): void => setExpandedRules([...expandedRules, rule]);
+    const collapseRule = (): void =>
+      setExpandedRules(expandedRules.filter((other) => other !== rule));
     return row.kind === 'showAll' ? (
-      <ShowAllRow result={row.result} onPress={expand} />
+      <ShowAllRow result={row.result} onPress={expandRule} />
     ) : (
       <RuleHeader
         result={row.result}
-        onCollapse={expandedRules.includes(rule) ? collapse : undefined}
+        onCollapse={expandedRules.includes(rule) ? collapseRule : undefined}
       />
     );
   }

@@ -40,14 +40,15 @@ export function TreeActions({ tree, chart, colorMode, actions }: TreeActionsProp
   function selectPerson(person: Person): void {
     if (overlay === 'homePersonPicker') setHomePerson(person);
     closeOverlay();
-    actions.recenter(person);
+    actions.recenterChart(person);
   }
 
   const menuItems: PopupMenuItem[] = [
     {
       label: homePerson ? t('menu.goToHomePerson') : t('homePerson:suggestion.action'),
       icon: 'person-circle-outline',
-      onPress: () => (homePerson ? actions.recenter(homePerson) : setOverlay('homePersonPicker')),
+      onPress: () =>
+        homePerson ? actions.recenterChart(homePerson) : setOverlay('homePersonPicker'),
     },
     { label: t('menu.showList'), icon: 'list-outline', onPress: () => setOverlay('list') },
     { label: t('menu.print'), icon: 'print-outline', onPress: () => setOverlay('print') },

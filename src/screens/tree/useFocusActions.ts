@@ -10,7 +10,7 @@ import { useServices } from '@/stores/StoresContext';
 import type { NodeActions } from './canvas/nodeAccessibility';
 
 export interface FocusActions extends NodeActions {
-  readonly recenter: (person: Person) => void;
+  readonly recenterChart: (person: Person) => void;
   readonly goBack: () => void;
 }
 
@@ -21,17 +21,18 @@ export function useFocusActions(): FocusActions {
   const { previousPerson, setFocusPerson, returnToPreviousFocus } = useFocusPerson();
 
   const actions = useMemo((): FocusActions => {
-    function recenter(person: Person): void {
+    function recenterChart(person: Person): void {
       haptics.playLightImpact();
       setFocusPerson(person);
     }
     return {
-      recenter,
+      recenterChart,
       goBack() {
         haptics.playLightImpact();
         returnToPreviousFocus();
       },
-      activateNode: ({ person, relation }) => (relation ? recenter(person) : openPerson(person)),
+      activateNode: ({ person, relation }) =>
+        relation ? recenterChart(person) : openPerson(person),
       openDetails: ({ person }) => openPerson(person),
     };
   }, [haptics, openPerson, setFocusPerson, returnToPreviousFocus]);

@@ -90,10 +90,15 @@ export function ChartCanvas<CanvasChart extends Chart>({
   }
   const { gesture, pressedNode } = useNodeGestures(camera.gesture, findNodeAt, nodeActions);
 
-  function placePose(chartPose: CameraPose): CameraPose {
+  function translatePoseToScene(chartPose: CameraPose): CameraPose {
     return { ...chartPose, x: origin.x + chartPose.x, y: origin.y + chartPose.y };
   }
-  useStartPose(camera, placePose(getStartPose(chart.bounds, viewport, scale)), scene.id, viewport);
+  useStartPose(
+    camera,
+    translatePoseToScene(getStartPose(chart.bounds, viewport, scale)),
+    scene.id,
+    viewport,
+  );
 
   function renderScene(renderedScene: Scene<CanvasChart>): ReactNode {
     const { id, chart: sceneChart, origin: sceneOrigin } = renderedScene;
@@ -132,7 +137,9 @@ export function ChartCanvas<CanvasChart extends Chart>({
         onZoom={(factor) =>
           camera.moveTo(zoomPoseAtFocus(camera.getPose(), scale * factor, origin, viewport), true)
         }
-        onFit={() => camera.moveTo(placePose(getFittingPose(chart.bounds, viewport)), true)}
+        onFit={() =>
+          camera.moveTo(translatePoseToScene(getFittingPose(chart.bounds, viewport)), true)
+        }
         style={zoomControlStyle}
       />
     </View>

@@ -12,7 +12,7 @@ import type { Point } from '@/domain/layout/geometry';
 import type { NodeActions } from './nodeAccessibility';
 
 const LONG_PRESS_DURATION_MS = 450;
-const MAX_TOUCH_DRIFT = 12;
+const MAX_TOUCH_DISTANCE = 12;
 
 interface NodeGestures {
   readonly gesture: ComposedGesture;
@@ -33,7 +33,7 @@ export function useNodeGestures(
   const tap = useTapGesture({
     testID: 'chart-tap',
     disableReanimated: true,
-    maxDistance: MAX_TOUCH_DRIFT,
+    maxDistance: MAX_TOUCH_DISTANCE,
     onBegin: (event) => setPressedNode(findNodeAt(event)),
     onActivate: (event) => {
       const node = findNodeAt(event);
@@ -45,7 +45,7 @@ export function useNodeGestures(
   const longPress = useLongPressGesture({
     testID: 'chart-long-press',
     disableReanimated: true,
-    maxDistance: MAX_TOUCH_DRIFT,
+    maxDistance: MAX_TOUCH_DISTANCE,
     minDuration: LONG_PRESS_DURATION_MS,
     onActivate: (event) => {
       const node = findNodeAt(event);
