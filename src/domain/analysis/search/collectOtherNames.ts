@@ -6,7 +6,8 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { NAME_TAGS, readNames } from '../evidence/readNames';
 
 const PERSON_BATCH_SIZE = 50;
-const OTHER_NAME_TAGS = NAME_TAGS.filter((tag) => tag !== 'NAME');
+/** The delimiters keep TRAN and ALIA from matching "transcript" and "Australia". */
+const OTHER_NAME_TAGS = NAME_TAGS.filter((tag) => tag !== 'NAME').map((tag) => ` ${tag} `);
 
 /** Reads the further names and nicknames of everyone who has any. */
 export function* collectOtherNames(tree: FamilyTree): ChunkedTask<Map<Person, string[]>> {
@@ -39,7 +40,7 @@ function* findCandidates(tree: FamilyTree): ChunkedTask<Person[]> {
     const endOffset =
       nextPerson?.chunkIndex === person.chunkIndex ? nextPerson.characterOffset : chunkText.length;
     const text = chunkText.slice(person.characterOffset, endOffset).toUpperCase();
-    if (!containsOnce(text, 'NAME') || tagsInChunk.some((tag) => text.includes(tag))) {
+    if (!containsOnce(text, ' NAME') || tagsInChunk.some((tag) => text.includes(tag))) {
       candidates.push(person);
     }
   }
