@@ -16,7 +16,7 @@ export const TOOLS = {
   Timeline: { text: /^Jump to a period$/ },
   Statistics: { text: /^Births by century$/ },
   Places: { text: /^[\d,]+ places?$/ },
-  Sources: { text: /^[\d,]+ sources?$|^No sources in this file$/ },
+  Sources: { text: /^All sources$|^No sources in this file$/ },
   'Relationship calculator': { text: /^Choose the first person$/ },
   'Data quality': { text: /^[\d,]+ issues?$|^No issues found$/ },
   'Duplicate finder': { text: /possible duplicate|^No duplicates found$/, allowsProgressBar: true },
