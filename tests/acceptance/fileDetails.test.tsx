@@ -22,7 +22,7 @@ describe('File details', () => {
     expect(screen.getByText('Kinbook')).toBeOnTheScreen();
     expect(screen.getByText('GEDCOM 7.0 · 1 KB')).toBeOnTheScreen();
     expect(screen.getByText('Unicode (UTF-8)')).toBeOnTheScreen();
-    expect(screen.getByLabelText('People: 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Person: 1')).toBeOnTheScreen();
   });
 
   test('opens the person of a problem', async () => {

@@ -22,7 +22,7 @@ test('the totals describe the file', async () => {
   await openStatistics(FAMILY);
 
   expect(await screen.findByLabelText('People: 3')).toBeVisible();
-  expect(screen.getByLabelText('Families: 1')).toBeVisible();
+  expect(screen.getByLabelText('Family: 1')).toBeVisible();
   expect(screen.getByLabelText('Events: 4')).toBeVisible();
   expect(screen.getByLabelText('Years covered: 1875–1961')).toBeVisible();
 });

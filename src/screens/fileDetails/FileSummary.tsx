@@ -6,7 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { FigureGrid } from '@/components/FigureGrid';
 import { IconTile } from '@/components/IconTile';
-import { formatNumber, joinDetails } from '@/i18n/format/formatText';
+import { joinDetails } from '@/i18n/format/formatText';
+import { formatTreeTotals } from '@/i18n/format/formatTreeTotals';
 import type { OpenFile } from '@/stores/OpenFile';
 
 const SIZE_UNIT_FACTOR = 1024;
@@ -20,11 +21,6 @@ export function FileSummary({ openFile }: { readonly openFile: OpenFile }): Reac
     kilobyteCount < SIZE_UNIT_FACTOR
       ? t('kilobytes', { value: kilobyteCount })
       : t('megabytes', { value: kilobyteCount / SIZE_UNIT_FACTOR });
-  const counts = [
-    { label: t('counts.people'), value: formatNumber(tree.people.length) },
-    { label: t('counts.families'), value: formatNumber(tree.families.length) },
-    { label: t('counts.events'), value: formatNumber(tree.eventCount) },
-  ];
   return (
     <>
       <View style={styles.header}>
@@ -40,7 +36,7 @@ export function FileSummary({ openFile }: { readonly openFile: OpenFile }): Reac
         </AppText>
         <Badge label={joinDetails([t('format', { version: tree.version }), size])} />
       </View>
-      <FigureGrid figures={counts} columnCount={3} />
+      <FigureGrid figures={formatTreeTotals(tree)} columnCount={3} />
     </>
   );
 }

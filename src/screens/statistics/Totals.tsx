@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FigureGrid } from '@/components/FigureGrid';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { YearRange } from '@/domain/model/yearPeriods';
-import { formatNumber } from '@/i18n/format/formatText';
+import { formatTreeTotals } from '@/i18n/format/formatTreeTotals';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
 
 interface TotalsProps {
@@ -15,9 +15,7 @@ interface TotalsProps {
 export function Totals({ tree, yearRange }: TotalsProps): ReactNode {
   const { t } = useTranslation('statistics');
   const totals = [
-    { label: t('totals.people'), value: formatNumber(tree.people.length) },
-    { label: t('totals.families'), value: formatNumber(tree.families.length) },
-    { label: t('totals.events'), value: formatNumber(tree.eventCount) },
+    ...formatTreeTotals(tree),
     {
       label: t('totals.years'),
       value: yearRange ? formatYearRange(yearRange) : t('totals.noYears'),
