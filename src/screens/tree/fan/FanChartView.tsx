@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
@@ -21,6 +21,8 @@ import { useFanLegend } from './useFanLegend';
 
 /** Most of the zoom control lies in the fan's opening, and this much below it. */
 const ZOOM_CONTROL_INSET = 32;
+/** In a shorter portrait window, the panel shrinks and scrolls so that the fan stays legible. */
+const MIN_HEIGHT_FOR_FULL_PANEL = 720;
 
 interface FanChartViewProps {
   readonly tree: FamilyTree;
@@ -43,6 +45,8 @@ export function FanChartView({
   const { t } = useTranslation('fan');
   const legend = useFanLegend(tree, chart, colorMode);
   const isLandscape = useIsLandscape();
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PANEL;
+  const portraitPanelStyle = [styles.portraitPanel, isShortWindow && styles.shortPanel];
   return (
     <View style={[styles.view, isLandscape && styles.landscapeView]}>
       <ChartCanvas
@@ -55,7 +59,7 @@ export function FanChartView({
         renderContent={(props) => <FanChartContent tree={tree} colorMode={colorMode} {...props} />}
       />
       <ScrollView
-        style={[styles.panel, isLandscape ? SIDE_COLUMN_STYLE : styles.portraitPanel]}
+        style={[styles.panel, isLandscape ? SIDE_COLUMN_STYLE : portraitPanelStyle]}
         contentContainerStyle={styles.panelContent}
       >
         <ChipRow>
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
   zoomControl: { flexDirection: 'row', alignSelf: 'center', bottom: 4 },
   panel: { flexGrow: 0, marginBottom: FOCUS_BAR_INSET },
   portraitPanel: { alignSelf: 'center', width: '100%', maxWidth: 496, maxHeight: '37%' },
+  shortPanel: { maxHeight: '28%' },
   panelContent: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: 4, paddingBottom: 12 },
 });
