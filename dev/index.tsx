@@ -1,9 +1,10 @@
 import '@expo/metro-runtime';
 
-import { App } from '@/App';
-import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
 
 import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout';
 import { createBrowserServices } from './standIns/createBrowserServices';

@@ -1,5 +1,5 @@
-import type { FamilyTree } from '../model/FamilyTree';
 import type { ChunkedTask } from './ChunkedTask';
+import type { FamilyTree } from '../model/FamilyTree';
 
 /** A value derived from a tree, built once and released with the tree. */
 export interface TreeIndex<Value> {
@@ -9,26 +9,24 @@ export interface TreeIndex<Value> {
   readonly getCached: (tree: FamilyTree) => Value | null;
 }
 
-interface Build<Value> {
-  readonly task: ChunkedTask<Value>;
-  readonly lastStep: IteratorResult<number, Value>;
-}
-
 /** Concurrent loads advance one shared build, so aborting one of them discards no work. */
 export function defineTreeIndex<Value>(
   buildValue: (tree: FamilyTree) => ChunkedTask<Value>,
 ): TreeIndex<Value> {
-  const builds = new WeakMap<FamilyTree, Build<Value>>();
+  // On Hermes a finished generator retains its local variables, so only unfinished ones are kept.
+  const unfinishedBuilds = new WeakMap<FamilyTree, ChunkedTask<Value>>();
+  const results = new WeakMap<FamilyTree, IteratorReturnResult<Value>>();
 
   function advanceBuild(tree: FamilyTree): IteratorResult<number, Value> {
-    const build = builds.get(tree);
-    if (build?.lastStep.done) return build.lastStep;
-    const task = build?.task ?? buildValue(tree);
+    const result = results.get(tree);
+    if (result) return result;
+    const build = unfinishedBuilds.get(tree) ?? buildValue(tree);
     // A step that throws leaves no entry, so the next load starts a new build.
-    builds.delete(tree);
-    const lastStep = task.next();
-    builds.set(tree, { task, lastStep });
-    return lastStep;
+    unfinishedBuilds.delete(tree);
+    const step = build.next();
+    if (step.done) results.set(tree, step);
+    else unfinishedBuilds.set(tree, build);
+    return step;
   }
 
   function* load(tree: FamilyTree): ChunkedTask<Value> {
@@ -41,8 +39,7 @@ export function defineTreeIndex<Value>(
   }
 
   function getCached(tree: FamilyTree): Value | null {
-    const lastStep = builds.get(tree)?.lastStep;
-    return lastStep?.done ? lastStep.value : null;
+    return results.get(tree)?.value ?? null;
   }
 
   return { load, getCached };
