@@ -17,6 +17,10 @@ const SAVED_NOTES = [[expect.any(String), 'Ada Cole', NOTE_TEXT]];
 
 const findNoteInput = () => screen.findByLabelText('Your note');
 
+function getEnclosingScrollView({ parent }) {
+  return parent.type === 'RCTScrollView' ? parent : getEnclosingScrollView(parent);
+}
+
 async function typeNoteOnAda() {
   const services = await renderAppWithFile({ people: { I1: ADA } });
   await openPersonDetails('Ada Cole');
@@ -58,7 +62,7 @@ test.each([
   await fireEvent(await findNoteInput(), 'focus');
   const scrollToEnd = jest.spyOn(ScrollView.prototype, 'scrollToEnd').mockClear();
 
-  await fireEvent(await findNoteInput(), eventName);
+  await fireEvent(getEnclosingScrollView(await findNoteInput()), eventName);
 
   expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });

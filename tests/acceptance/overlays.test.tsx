@@ -38,7 +38,7 @@ test("the system's back action closes a modal and keeps the tree's focus", async
   await openModal();
 
   if (Platform.OS === 'android') await pressAndroidBackButton();
-  else await fireEvent(screen.getByRole('searchbox'), 'accessibilityEscape');
+  else await fireEvent(screen.getByLabelText('Find a person'), 'accessibilityEscape');
 
   expect(await findFocusNode()).toHaveAccessibleName(/^Thomas Ashby/);
 });
