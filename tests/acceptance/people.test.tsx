@@ -37,6 +37,15 @@ test('acceptance check 4: only names containing "smi" remain, within 300 ms', as
   expect(screen.getByText('3 of 5')).toBeOnTheScreen();
 });
 
+test('the list is unchanged until the 150 ms debounce has passed', async () => {
+  await openPeopleTab();
+
+  await typeQuery('smi');
+  await act(() => jest.advanceTimersByTimeAsync(140));
+
+  expect(getListedNames()).toHaveLength(5);
+});
+
 test('a row shows the life span and the birthplace', async () => {
   await openPeopleTab();
 

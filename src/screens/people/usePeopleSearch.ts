@@ -32,8 +32,8 @@ export function usePeopleSearch(
   { tree, fileHash }: OpenFile,
   options: SearchOptions,
 ): TaskState<SearchResult> {
-  const { view, isBroad, isBookmarkedOnly } = options;
-  const query = useDebouncedQuery(options.query);
+  const { query, view, isBroad, isBookmarkedOnly } = options;
+  const isDebouncing = useDebouncedQuery(query) !== query;
   // Null while the filter is off, so that a bookmark change re-renders only its own star.
   const xrefs = useBookmarksStore(
     useShallow((state) =>
@@ -44,7 +44,7 @@ export function usePeopleSearch(
     () => buildSearchResult(tree, { query, isBroad, xrefs }, view),
     [tree, query, isBroad, xrefs, view],
   );
-  return useSearchTask(createTask);
+  return useSearchTask(createTask, isDebouncing);
 }
 
 function* buildSearchResult(
