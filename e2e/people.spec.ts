@@ -10,6 +10,7 @@ import {
   selectTab,
   tapButton,
 } from './support/appActions';
+import { getBox, moveFingers } from './support/touch';
 
 const INITIALS = [...'ABCDEFGHIJ'];
 
@@ -26,17 +27,9 @@ async function openSurnameIndex(page: Page) {
   await tapButton(page, 'Surnames');
 }
 
-async function dragAlongIndexBar(page: Page, initials: string[]) {
-  const session = await page.context().newCDPSession(page);
-  for (const [index, initial] of initials.entries()) {
-    const box = await page.getByRole('slider').getByText(initial).first().boundingBox();
-    if (!box) throw new Error(`The index bar has no label ${initial}`);
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+async function dragAlongIndexBar(page: Page, startInitial: string, endInitial: string) {
+  const getLabelBox = (initial: string) => getBox(page.getByRole('slider').getByText(initial));
+  await moveFingers(page, [[await getLabelBox(startInitial), await getLabelBox(endInitial)]]);
 }
 
 test('a tap on the index bar jumps to its initial', async ({ page }) => {
@@ -50,7 +43,7 @@ test('a tap on the index bar jumps to its initial', async ({ page }) => {
 test('a drag along the index bar reaches an initial beyond the first page', async ({ page }) => {
   await openSurnameIndex(page);
 
-  await dragAlongIndexBar(page, INITIALS.slice(0, 8));
+  await dragAlongIndexBar(page, 'A', 'H');
 
   await expect(getButton(page, 'H000')).toBeInViewport();
 });
