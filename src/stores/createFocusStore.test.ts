@@ -25,6 +25,14 @@ test('starts on the first person who has a family link', async () => {
   expect((await openFamily()).getFocusXref()).toBe('@hugh@');
 });
 
+test('does not start on the only member of a family', async () => {
+  const app = await openFamily();
+
+  await app.openContent({ families: [{ wife: 'zoe' }, { husband: 'ben', wife: 'eve' }] });
+
+  expect(app.getFocusXref()).toBe('@ben@');
+});
+
 test('starts on the home person when there is one', async () => {
   const app = await openFamily();
 

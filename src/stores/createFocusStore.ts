@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Person } from '@/domain/model/records';
+import { getPartners } from '@/domain/model/relatives';
 
 import type { HomePeopleState } from './annotations/createHomePeopleStore';
 import type { FilePreferencesState } from './createFilePreferencesStore';
@@ -71,6 +72,8 @@ export function createFocusStore({
   });
 }
 
+/** A family whose only member is `person` links them to nobody. */
 function hasFamilyLink(person: Person): boolean {
-  return person.familyAsChild.length > 0 || person.familyAsSpouse.length > 0;
+  const families = [...person.familyAsSpouse, ...person.familyAsChild.map((link) => link.family)];
+  return families.some((family) => getPartners(family).length + family.childLinks.length > 1);
 }
