@@ -175,7 +175,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   },
   'long-names': {
     ...createFileScenes(LONG_NAME_FILE),
-    'today-in-history': [tapButton('Show all')],
+    'today-in-history': [tapButton('See all')],
     gallery: [goBack, selectTab('Tree'), openFocusPerson, tapButton('Open gallery')],
     photo: [tapButton('The family emblem')],
   },

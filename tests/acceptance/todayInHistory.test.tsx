@@ -76,12 +76,12 @@ test('the card follows the local date when the app resumes', async () => {
   expect(await screen.findByText('Tam Venn died')).toBeVisible();
 });
 
-test('"Show all" lists the events that the card omits', async () => {
+test('"See all" lists the events that the card omits', async () => {
   const entries = [...'abcde'].map((id) => [id, { birthDate: '15 JUN 1904' }]);
   await openHome({ people: Object.fromEntries(entries) });
   expect(await screen.findAllByText(/was born$/)).toHaveLength(3);
 
-  await pressButton(/Show all/);
+  await pressButton(/See all/);
 
   expect(await screen.findAllByText(/was born$/)).toHaveLength(5);
 });

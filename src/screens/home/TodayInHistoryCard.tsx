@@ -92,7 +92,7 @@ function AnniversaryPreview({
         {events.length > MAX_VISIBLE_EVENT_COUNT && (
           <AppButton
             mode="text"
-            label={t('showAll', { count: events.length })}
+            label={t('seeAll', { count: events.length })}
             onPress={() => navigation.push('TodayInHistory')}
           />
         )}
