@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TaskState } from '@/hooks/useChunkedTask';
+import type { TaskState } from '@/hooks/useAsyncTask';
 
 import { AppButton } from './AppButton';
 import { EmptyState } from './EmptyState';

@@ -6,7 +6,8 @@ import {
 } from '@/domain/analysis/anniversaries/findNextAnniversaries';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
-import { useChunkedTask, type TaskState } from './useChunkedTask';
+import type { TaskState } from './useAsyncTask';
+import { useChunkedTask } from './useChunkedTask';
 import { useTodayKey } from './useTodayKey';
 
 /** Finds the anniversaries of the local date, or the next ones when it has none. */

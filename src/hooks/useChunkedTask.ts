@@ -5,8 +5,6 @@ import { runChunkedTask } from '@/domain/task/runChunkedTask';
 
 import { useAsyncTask, type TaskState } from './useAsyncTask';
 
-export type { TaskState };
-
 /** Runs the task of the memoised `createTask` until it ends, changes or is unmounted. */
 export function useChunkedTask<Result>(createTask: () => ChunkedTask<Result>): TaskState<Result> {
   return useAsyncTask(

@@ -8,7 +8,8 @@ import { selectFileRecords } from '@/stores/annotations/selectFileRecords';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useDismissedDuplicatesStore, useOpenFileStore, useStores } from '@/stores/StoresContext';
 
-import { useChunkedTask, type TaskState } from './useChunkedTask';
+import type { TaskState } from './useAsyncTask';
+import { useChunkedTask } from './useChunkedTask';
 
 /** Each partial result may reorder the list that the user is reading. */
 const PARTIAL_RESULT_INTERVAL_MS = 1500;

@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import type { ChunkedTask } from '@/domain/task/ChunkedTask';
 
-import { useChunkedTask, type TaskState } from './useChunkedTask';
+import type { TaskState } from './useAsyncTask';
+import { useChunkedTask } from './useChunkedTask';
 
 const PREVIOUS_RESULT_TIMEOUT_MS = 500;
 

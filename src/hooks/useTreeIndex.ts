@@ -3,7 +3,8 @@ import { useCallback } from 'react';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { TreeIndex } from '@/domain/task/TreeIndex';
 
-import { useChunkedTask, type TaskState } from './useChunkedTask';
+import type { TaskState } from './useAsyncTask';
+import { useChunkedTask } from './useChunkedTask';
 
 /** Loads `index` for `tree`. A cached value is returned on the first render. */
 export function useTreeIndex<Value>(index: TreeIndex<Value>, tree: FamilyTree): TaskState<Value> {

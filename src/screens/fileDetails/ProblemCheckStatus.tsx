@@ -7,7 +7,7 @@ import { MenuRow } from '@/components/MenuRow';
 import { ProgressCard } from '@/components/ProgressCard';
 import { Section } from '@/components/Section';
 import type { FileProblemGroup } from '@/domain/analysis/fileProblems/fileProblemIndex';
-import type { TaskState } from '@/hooks/useChunkedTask';
+import type { TaskState } from '@/hooks/useAsyncTask';
 
 interface ProblemCheckStatusProps {
   readonly check: TaskState<readonly FileProblemGroup[]>;

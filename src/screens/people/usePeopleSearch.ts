@@ -9,7 +9,7 @@ import {
 import { buildSurnameList, type SurnameList } from '@/domain/analysis/surnames/buildSurnameList';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
-import type { TaskState } from '@/hooks/useChunkedTask';
+import type { TaskState } from '@/hooks/useAsyncTask';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
 import { selectFileRecords } from '@/stores/annotations/selectFileRecords';

@@ -5,7 +5,8 @@ import {
   type RelationshipResult,
 } from '@/domain/analysis/relationship/findRelationships';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
-import { useChunkedTask, type TaskState } from '@/hooks/useChunkedTask';
+import type { TaskState } from '@/hooks/useAsyncTask';
+import { useChunkedTask } from '@/hooks/useChunkedTask';
 
 import type { PersonPair } from './PersonPairCard';
 
