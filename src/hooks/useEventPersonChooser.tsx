@@ -5,6 +5,7 @@ import { AppButton } from '@/components/AppButton';
 import { AppDialog } from '@/components/AppDialog';
 import { RowGroup } from '@/components/Card';
 import { PersonRow } from '@/components/people/PersonRow';
+import { getEventDate } from '@/domain/model/events';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getRecordSubjects } from '@/domain/model/relatives';
 import { formatDate } from '@/i18n/format/formatDate';
@@ -50,7 +51,7 @@ export function useEventPersonChooser(): EventPersonChooser {
       title={formatEventType(familyEvent)}
       message={
         people.length > 0
-          ? joinDetails([formatDate(familyEvent.date), familyEvent.place]) || undefined
+          ? joinDetails([formatDate(getEventDate(familyEvent)), familyEvent.place]) || undefined
           : t('events:noFamilyMembers')
       }
       actions={<AppButton mode="text" label={t('actions.close')} onPress={closeDialog} />}

@@ -4,6 +4,7 @@ import { fileProblemIndex } from '@/domain/analysis/fileProblems/fileProblemInde
 import { DEFAULT_EXPORT_OPTIONS, planExport } from '@/domain/gedcom/export/planExport';
 import { writeExport } from '@/domain/gedcom/export/writeExport';
 import { parseGedcom } from '@/domain/gedcom/parseGedcom';
+import { getEventDate } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
@@ -38,11 +39,11 @@ function getFacts({ fullName, sex, events }: Person) {
   return {
     fullName,
     sex,
-    events: events.map(({ type, date, place }) => ({
+    events: events.map((event) => ({
       // A 7.0 tag that 5.5.1 lacks is written as an extension tag.
-      type: type.replace(/^_/, ''),
-      sortKey: date?.sortKey,
-      place,
+      type: event.type.replace(/^_/, ''),
+      sortKey: getEventDate(event)?.sortKey,
+      place: event.place,
     })),
   };
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEventCategory } from '@/domain/model/events';
+import { getEventCategory, getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
 import { formatYearCaption } from '@/i18n/format/formatDate';
 import { formatEventPeople, formatEventType } from '@/i18n/format/formatEvent';
@@ -37,7 +37,7 @@ export const EventListRow = memo(function EventListRow({
         event={event}
         title={formatEventPeople(event)}
         subtitle={subtitle}
-        dateCaption={formatYearCaption(event.date)}
+        dateCaption={formatYearCaption(getEventDate(event))}
         trailing={<EventTypeChip event={event} />}
         isFirst={isFirst}
         isLast={isLast}

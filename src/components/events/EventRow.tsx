@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getEventDate } from '@/domain/model/events';
 import { hasYear } from '@/domain/model/GedDate';
 import type { GedEvent } from '@/domain/model/records';
 import { formatYear } from '@/i18n/format/formatDate';
@@ -80,9 +81,10 @@ export function EventRow({
 }
 
 function DateColumn({
-  event: { date },
+  event,
   dateCaption,
 }: Pick<EventRowProps, 'event' | 'dateCaption'>): ReactNode {
+  const date = getEventDate(event);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
   const textProps = { align: 'right', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE } as const;
   return (

@@ -108,7 +108,7 @@ function serializeTree(tree: FamilyTree | null) {
     ]),
     people: tree.people.map(({ fullName, events }) => [
       fullName,
-      events.map(({ type, date, place }) => [type, date, place]),
+      events.map(({ type, dateText, place }) => [type, dateText, place]),
     ]),
     families: tree.families.map(({ husband, wife, childLinks }) => [
       husband?.xref,

@@ -3,7 +3,6 @@ import { LineReader } from './lines/LineReader';
 import { parseRecord } from './records/parseRecord';
 import { createTreeDraft } from './records/TreeDraft';
 import type { FamilyTree } from '../model/FamilyTree';
-import type { GedDate } from '../model/GedDate';
 import type { Family, Person } from '../model/records';
 import { scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
@@ -21,11 +20,11 @@ export function* scanChunks(
   { chunks, encoding, majorVersion }: ChunkedFile,
   visitChunk: (chunk: ScannedChunk) => ChunkedTask<void>,
 ): ChunkedTask<void> {
-  const datesByText = new Map<string, GedDate>();
+  const { parseDate } = createTreeDraft();
   for (const [chunkIndex, chunk] of chunks.entries()) {
     const text = decodeChunk(chunk, encoding);
     const reader = new LineReader(text, majorVersion);
-    const draft = { ...createTreeDraft(), datesByText };
+    const draft = { ...createTreeDraft(), parseDate };
     while (reader.hasLine()) parseRecord(reader, draft, chunkIndex);
 
     const progress = (chunkIndex + 1) / chunks.length;

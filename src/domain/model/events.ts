@@ -23,6 +23,13 @@ export function getEventId(event: GedEvent): string {
   return `${event.owner.kind}:${event.owner.index}:${event.nodeIndex}`;
 }
 
+/** Parses the date on first use, because the first screen needs few dates. */
+export function getEventDate(event: GedEvent | null): GedDate | null {
+  if (event === null || event.dateText === null) return null;
+  event.cachedDate ??= event.parseDate(event.dateText);
+  return event.cachedDate;
+}
+
 /** Returns the first event of `type`, which GEDCOM defines as the preferred one. */
 export function findEvent(owner: Person | Family, type: string): GedEvent | null {
   for (const event of owner.events) {
@@ -32,7 +39,7 @@ export function findEvent(owner: Person | Family, type: string): GedEvent | null
 }
 
 export function getBirthDate(person: Person): GedDate | null {
-  return findEvent(person, 'BIRT')?.date ?? null;
+  return getEventDate(findEvent(person, 'BIRT'));
 }
 
 export function getBirthPlace(person: Person): string | null {
@@ -40,9 +47,9 @@ export function getBirthPlace(person: Person): string | null {
 }
 
 export function getDeathDate(person: Person): GedDate | null {
-  return findEvent(person, 'DEAT')?.date ?? null;
+  return getEventDate(findEvent(person, 'DEAT'));
 }
 
 export function getMarriageDate(family: Family): GedDate | null {
-  return findEvent(family, 'MARR')?.date ?? null;
+  return getEventDate(findEvent(family, 'MARR'));
 }

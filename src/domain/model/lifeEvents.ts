@@ -1,4 +1,5 @@
 import type { Age } from './age';
+import { getEventDate } from './events';
 import { hasYear, type GedDate } from './GedDate';
 import { computeAgeAtDate, getLifeStart } from './lifeSpan';
 import type { GedEvent, Person } from './records';
@@ -34,11 +35,11 @@ interface SortEntry {
  */
 export function getLifeEvents(person: Person): LifeEvent[] {
   const events = person.events.concat(person.familyAsSpouse.flatMap((family) => family.events));
-  const undatedEvents = events.filter((event) => !hasYear(event.date));
+  const undatedEvents = events.filter((event) => !hasYear(getEventDate(event)));
   const start = getLifeStart(person);
   return insertByStage(sortDatedEvents(events), undatedEvents).map((event) => {
     const isStart = event.type === 'BIRT' || event.type === start?.type;
-    return { event, age: isStart ? null : computeAgeAtDate(start, event.date) };
+    return { event, age: isStart ? null : computeAgeAtDate(start, getEventDate(event)) };
   });
 }
 
@@ -48,7 +49,7 @@ function sortDatedEvents(events: readonly GedEvent[]): GedEvent[] {
   for (const stage of Object.values(STAGES)) {
     const earlierEntries = [...entries];
     for (const event of events) {
-      const { date } = event;
+      const date = getEventDate(event);
       if (getStage(event) !== stage || !hasYear(date)) continue;
       const sortKey = computeSortKey(date, earlierEntries);
       entries.push({ event, earliestKey: date.earliestKey, sortKey });

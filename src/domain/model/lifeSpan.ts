@@ -1,5 +1,5 @@
 import { computeAge, type Age } from './age';
-import { findEvent } from './events';
+import { findEvent, getEventDate } from './events';
 import { hasYear, type DateWithYear, type GedDate } from './GedDate';
 import type { Person } from './records';
 
@@ -43,7 +43,7 @@ function markApproximate(age: Age | null): Age | null {
 
 function findBound(person: Person, types: readonly LifeSpanBound['type'][]): LifeSpanBound | null {
   for (const type of types) {
-    const date = findEvent(person, type)?.date ?? null;
+    const date = getEventDate(findEvent(person, type));
     if (hasYear(date)) return { type, date };
   }
   return null;

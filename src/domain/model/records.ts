@@ -55,6 +55,11 @@ export interface GedEvent {
   readonly typeDescription: string | null;
   /** The line value, such as "Blacksmith"; null for the bare assertion "Y". */
   readonly value: string | null;
-  readonly date: GedDate | null;
+  /** The DATE value as written. `getEventDate` parses it. */
+  readonly dateText: string | null;
   readonly place: string | null;
+  /** The tree's date parser, which returns one shared date for equal texts. */
+  readonly parseDate: (dateText: string) => GedDate;
+  /** For `getEventDate` only. */
+  cachedDate: GedDate | null;
 }

@@ -1,5 +1,5 @@
 import type { Anniversaries } from '@/domain/analysis/anniversaries/findNextAnniversaries';
-import { getEventCategory } from '@/domain/model/events';
+import { getEventCategory, getEventDate } from '@/domain/model/events';
 import {
   countYearsBetweenKeys,
   createDateKey,
@@ -29,8 +29,13 @@ export function formatEventHeadline(event: GedEvent): string {
 }
 
 /** Returns "1852 · Ludlow · 175 years ago". */
-export function formatAnniversaryDetails({ date, place }: GedEvent, day: AnniversaryDay): string {
-  return joinDetails([formatDateYear(date), formatShortPlace(place), formatYearCount(date, day)]);
+export function formatAnniversaryDetails(event: GedEvent, day: AnniversaryDay): string {
+  const date = getEventDate(event);
+  return joinDetails([
+    formatDateYear(date),
+    formatShortPlace(event.place),
+    formatYearCount(date, day),
+  ]);
 }
 
 export function formatNextAnniversaryNotice({ dateKey, daysAhead }: AnniversaryDay): string {

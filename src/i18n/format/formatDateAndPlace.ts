@@ -1,9 +1,10 @@
 import { normalizePlaceName } from '@/domain/analysis/places/placeNames';
+import { getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
 
 import { formatDate } from './formatDate';
 import { joinDetails } from './formatText';
 
-export function formatDateAndPlace({ date, place }: GedEvent): string {
-  return joinDetails([formatDate(date), normalizePlaceName(place)]);
+export function formatDateAndPlace(event: GedEvent): string {
+  return joinDetails([formatDate(getEventDate(event)), normalizePlaceName(event.place)]);
 }

@@ -1,6 +1,7 @@
 import { splitPlaceParts } from '@/domain/analysis/places/placeNames';
 import type { MatchReason } from '@/domain/analysis/search/findMatchReasons';
 import { foldText } from '@/domain/analysis/text/foldText';
+import { getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
 
 import { i18n } from '../i18n';
@@ -41,6 +42,6 @@ function formatEventReason(event: GedEvent, words: readonly string[]): string {
   );
   return i18n.t('people:broader.reasons.event', {
     type: formatEventType(event),
-    details: [formatDateYear(event.date), ...placeParts].filter(Boolean).join(', '),
+    details: [formatDateYear(getEventDate(event)), ...placeParts].filter(Boolean).join(', '),
   });
 }

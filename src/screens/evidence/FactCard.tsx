@@ -7,6 +7,7 @@ import { createFields, FieldList } from '@/components/evidence/FieldList';
 import { MenuRow } from '@/components/MenuRow';
 import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
 import { normalizePlaceName } from '@/domain/analysis/places/placeNames';
+import { getEventDate } from '@/domain/model/events';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
@@ -32,8 +33,8 @@ export function FactCard({ version }: { readonly version: FactVersion }): ReactN
     <RowGroup>
       <MenuRow
         icon="calendar-clear-outline"
-        title={formatDate(event.date) || t('evidence.noDate')}
-        titleColor={event.date ? 'onSurface' : 'caption'}
+        title={formatDate(getEventDate(event)) || t('evidence.noDate')}
+        titleColor={event.dateText ? 'onSurface' : 'caption'}
       />
       {placeName !== '' && (
         <MenuRow

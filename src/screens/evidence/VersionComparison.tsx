@@ -8,6 +8,7 @@ import { CitationCount } from '@/components/evidence/CitationCount';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
+import { getEventDate } from '@/domain/model/events';
 import { useExpandableList } from '@/hooks/useExpandableList';
 import { formatDate } from '@/i18n/format/formatDate';
 
@@ -36,7 +37,7 @@ export function VersionComparison({
                 {index + 1}
               </AppText>
             }
-            title={formatDate(event.date) || t('evidence.noDate')}
+            title={formatDate(getEventDate(event)) || t('evidence.noDate')}
             subtitle={event.place}
             trailing={<CitationCount count={citationNodes.length} />}
           />

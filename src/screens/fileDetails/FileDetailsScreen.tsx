@@ -90,8 +90,8 @@ function ProblemPersonRow({ problem }: { readonly problem: FileProblem }): React
   const { t } = useTranslation('fileDetails');
   const openPerson = useOpenPerson();
   const { person, event } = problem;
-  const subtitle = event?.date
-    ? t('problems.eventDate', { event: formatEventType(event), date: event.date.raw })
+  const subtitle = event?.dateText
+    ? t('problems.eventDate', { event: formatEventType(event), date: event.dateText })
     : undefined;
   return <PersonRow person={person} subtitle={subtitle} onPress={() => openPerson(person)} />;
 }

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { EventRow } from '@/components/events/EventRow';
 import { CitationCount } from '@/components/evidence/CitationCount';
 import { Section } from '@/components/Section';
-import { getEventId } from '@/domain/model/events';
+import { getEventDate, getEventId } from '@/domain/model/events';
 import { hasYear } from '@/domain/model/GedDate';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
 import type { GedEvent, Person } from '@/domain/model/records';
@@ -70,9 +70,9 @@ export function LifeEventsSection({ person, citationCounts }: LifeEventsSectionP
 
 /** Leaves out a date that would only repeat the year column. */
 function formatSubtitle(event: GedEvent): string {
-  const { date } = event;
+  const date = getEventDate(event);
   const isYearOnly = hasYear(date) && formatDate(date) === formatYear(date.year);
-  return formatDateAndPlace(isYearOnly ? { ...event, date: null } : event);
+  return formatDateAndPlace(isYearOnly ? { ...event, dateText: null } : event);
 }
 
 const styles = StyleSheet.create({

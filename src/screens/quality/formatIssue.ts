@@ -1,6 +1,6 @@
 import type { QualityIssue } from '@/domain/analysis/quality/QualityIssue';
 import { computeAge } from '@/domain/model/age';
-import { getBirthDate, getDeathDate, getMarriageDate } from '@/domain/model/events';
+import { getBirthDate, getDeathDate, getEventDate, getMarriageDate } from '@/domain/model/events';
 import type { GedDate } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { getChildren, getParents, getSpouses } from '@/domain/model/relatives';
@@ -44,7 +44,7 @@ export function formatIssue(issue: QualityIssue): string {
     case 'futureEvent':
       return i18n.t('quality:messages.futureEvent', {
         type: formatEventType(issue.event),
-        date: formatDate(issue.event.date),
+        date: formatDate(getEventDate(issue.event)),
       });
     case 'missingName':
       return joinDetails([

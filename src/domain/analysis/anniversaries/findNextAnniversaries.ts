@@ -1,4 +1,4 @@
-import { getEventCategory } from '../../model/events';
+import { getEventCategory, getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { createDateKey, createLocalDateKey, splitDateKey } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
@@ -44,7 +44,7 @@ export function* findNextAnniversaries(
 function* groupEventsByMonthAndDay(tree: FamilyTree): ChunkedTask<ReadonlyMap<number, GedEvent[]>> {
   const groups = new Map<number, GedEvent[]>();
   yield* forEachEvent(tree, (event) => {
-    const { date } = event;
+    const date = getEventDate(event);
     if (date?.qualifier !== 'exact' || date.month === null || date.day === null) return;
     appendToGroup(groups, createDateKey(0, date.month, date.day), event);
   });
@@ -55,8 +55,8 @@ function compareEvents(first: GedEvent, second: GedEvent): number {
   return getRank(first) - getRank(second) || getSortKey(second) - getSortKey(first);
 }
 
-function getSortKey({ date }: GedEvent): number {
-  return date?.sortKey ?? 0;
+function getSortKey(event: GedEvent): number {
+  return getEventDate(event)?.sortKey ?? 0;
 }
 
 function getRank(event: GedEvent): number {

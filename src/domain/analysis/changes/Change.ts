@@ -1,7 +1,9 @@
 import type { GedDate } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
 
-export type EventFacts = Pick<GedEvent, 'type' | 'typeDescription' | 'date' | 'place'>;
+export interface EventFacts extends Pick<GedEvent, 'type' | 'typeDescription' | 'place'> {
+  readonly date: GedDate | null;
+}
 
 export type RelativeRole = 'parents' | 'spouses' | 'children';
 

@@ -1,4 +1,5 @@
 import type { Change, EventFacts } from './Change';
+import { getEventDate } from '../../model/events';
 import { hasYear, type GedDate } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
 
@@ -22,16 +23,21 @@ function isWrittenAlike(first: GedEvent, second: GedEvent | undefined): boolean 
   return (
     first.type === second?.type &&
     first.place === second.place &&
-    first.date?.raw === second.date?.raw
+    first.dateText === second.dateText
   );
 }
 
-/** Returns copies, because an event refers to its owner and so to all records of its chunk. */
 function subtractEvents(events: readonly GedEvent[], others: readonly GedEvent[]): EventFacts[] {
-  const otherKeys = new Set(others.map(getEventKey));
+  const otherKeys = new Set(others.map(copyFacts).map(getEventKey));
   return events
-    .filter((event) => (event.date ?? event.place) !== null && !otherKeys.has(getEventKey(event)))
-    .map(({ type, typeDescription, date, place }) => ({ type, typeDescription, date, place }));
+    .map(copyFacts)
+    .filter((facts) => (facts.date ?? facts.place) !== null && !otherKeys.has(getEventKey(facts)));
+}
+
+/** A change holds a copy, because an event refers to its owner and so to all records of its chunk. */
+function copyFacts(event: GedEvent): EventFacts {
+  const { type, typeDescription, place } = event;
+  return { type, typeDescription, date: getEventDate(event), place };
 }
 
 function getEventName({ type, typeDescription }: EventFacts): string | null {

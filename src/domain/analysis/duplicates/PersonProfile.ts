@@ -1,9 +1,9 @@
 import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
-import { findEvent } from '../../model/events';
+import { memoize } from '../../memoize';
+import { findEvent, getEventDate } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getChildren, getParents, getPrimaryChildLink, getSpouses } from '../../model/relatives';
-import { memoize } from '../memoize';
 import { splitPlaceParts } from '../places/placeNames';
 import { isPlaceholderName } from '../text/isPlaceholderName';
 
@@ -88,7 +88,7 @@ export function createProfileReader(): (person: Person) => PersonProfile {
 }
 
 function getDateWithYear(event: GedEvent | null): DateWithYear | null {
-  const date = event?.date ?? null;
+  const date = getEventDate(event);
   return hasYear(date) ? date : null;
 }
 

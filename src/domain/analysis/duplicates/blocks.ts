@@ -1,9 +1,9 @@
 import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
+import { memoize } from '../../memoize';
 import { getBirthDate } from '../../model/events';
 import type { Person, Sex } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { memoize } from '../memoize';
 import { isPlaceholderName } from '../text/isPlaceholderName';
 
 const GROUPING_BATCH_SIZE = 100;

@@ -1,6 +1,7 @@
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { readEventEvidence } from './readEventEvidence';
+import { getEventDate } from '../../model/events';
 
 function readLastEventEvidence(lines: string[]) {
   const tree = buildTree({ people: { ada: { lines } } });
@@ -21,7 +22,7 @@ test('reads the cause, address and notes of the event', () => {
 test('returns every birth with the preferred one first', () => {
   const { versions } = readLastEventEvidence(['1 BIRT', '2 DATE 1854', '1 BIRT', '2 DATE 1852']);
 
-  expect(versions.map(({ event }) => event.date?.year)).toEqual([1854, 1852]);
+  expect(versions.map(({ event }) => getEventDate(event)?.year)).toEqual([1854, 1852]);
 });
 
 test('does not group events that can recur', () => {

@@ -3,6 +3,7 @@ import { readAssociations, type Association } from './readAssociations';
 import { getAddress, readWebAddresses } from './readFields';
 import { readNotes } from '../../gedcom/readNotes';
 import { readRecord } from '../../gedcom/readRecord';
+import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import { getChildValue, type GedNode } from '../../model/GedNode';
@@ -59,7 +60,8 @@ function readFactVersion(tree: FamilyTree, event: GedEvent, node: GedNode): Fact
 }
 
 function hasConflict(events: readonly GedEvent[]): boolean {
-  const dateKeys = new Set(events.flatMap(({ date }) => (hasYear(date) ? [date.sortKey] : [])));
+  const dates = events.map(getEventDate).filter(hasYear);
+  const dateKeys = new Set(dates.map((date) => date.sortKey));
   const places = new Set(events.flatMap(({ place }) => (place === null ? [] : [foldText(place)])));
   return dateKeys.size > 1 || places.size > 1;
 }

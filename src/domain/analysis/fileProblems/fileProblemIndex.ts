@@ -1,5 +1,9 @@
+import { findAncestorCycles } from './findAncestorCycles';
+import { forEachDanglingPointer } from './forEachDanglingPointer';
 import { findDateProblem } from '../../gedcom/date/findDateProblem';
 import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
+import { memoize } from '../../memoize';
+import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getRecordSubjects } from '../../model/relatives';
@@ -7,9 +11,6 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { appendToGroup } from '../appendToGroup';
 import { forEachEvent } from '../forEachEvent';
-import { memoize } from '../memoize';
-import { findAncestorCycles } from './findAncestorCycles';
-import { forEachDanglingPointer } from './forEachDanglingPointer';
 
 /** Most serious first. */
 const FILE_PROBLEM_KINDS = [
@@ -74,7 +75,8 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
   }
 
   function checkDate(event: GedEvent): void {
-    const dateProblem = event.date && getDateProblem(event.date);
+    const date = getEventDate(event);
+    const dateProblem = date && getDateProblem(date);
     if (dateProblem) addProblem(`${dateProblem}Date`, event.owner, event);
   }
 

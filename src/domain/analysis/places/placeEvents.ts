@@ -1,4 +1,5 @@
 import type { Place } from './placeIndex';
+import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
@@ -67,7 +68,7 @@ function* collectSortEntries(place: Place): ChunkedTask<SortEntry[]> {
   for (const { events, children } of placeQueue) {
     for (const child of children) placeQueue.push(child);
     for (const event of events) {
-      const { date } = event;
+      const date = getEventDate(event);
       entries.push({ event, sortKey: hasYear(date) ? date.sortKey : UNDATED_SORT_KEY });
       if (entries.length % EVENT_BATCH_SIZE === 0) yield entries.length / place.totalEventCount;
     }

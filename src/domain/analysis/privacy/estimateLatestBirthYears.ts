@@ -1,4 +1,4 @@
-import { getBirthDate, getDeathDate } from '../../model/events';
+import { getBirthDate, getDeathDate, getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getKeyYear, type GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
@@ -37,10 +37,11 @@ function getDirectBounds(person: Person): number[] {
   const latestBirthYear = getLatestYear(getBirthDate(person));
   if (latestBirthYear === getEarliestBirthYear(person)) return [latestBirthYear];
 
-  const bounds = person.events.map((event) => getLatestYear(event.date));
+  const bounds = person.events.map((event) => getLatestYear(getEventDate(event)));
   for (const family of person.familyAsSpouse) {
     for (const event of family.events) {
-      if (event.type === 'MARR') bounds.push(getLatestYear(event.date) - MIN_MARRIAGE_AGE_YEARS);
+      if (event.type === 'MARR')
+        bounds.push(getLatestYear(getEventDate(event)) - MIN_MARRIAGE_AGE_YEARS);
     }
   }
   for (const parent of getBirthParents(person)) {

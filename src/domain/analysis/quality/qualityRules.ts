@@ -1,6 +1,6 @@
 import type { QualityIssue } from './QualityIssue';
 import { computeMaximumAgeYears, computeMinimumAgeYears } from '../../model/age';
-import { getBirthDate, getDeathDate, getMarriageDate } from '../../model/events';
+import { getBirthDate, getDeathDate, getEventDate, getMarriageDate } from '../../model/events';
 import { hasYear, type GedDate } from '../../model/GedDate';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { Family, GedEvent, Person } from '../../model/records';
@@ -75,7 +75,7 @@ export function checkEarlyMarriage(
 }
 
 export function checkFutureEvent(event: GedEvent, todayKey: number): QualityIssue | null {
-  const { date } = event;
+  const date = getEventDate(event);
   if (!hasYear(date) || date.earliestKey <= todayKey) return null;
   const [person] = getRecordSubjects(event.owner);
   return person ? { rule: 'futureEvent', person, event } : null;

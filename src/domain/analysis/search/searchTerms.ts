@@ -1,3 +1,4 @@
+import { getEventDate } from '../../model/events';
 import { getKeyYear, hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
@@ -41,7 +42,8 @@ function splitName(name: string): string[] {
 }
 
 function forEachEventTerm(event: GedEvent, visitTerm: TermVisitor): void {
-  const { date, place } = event;
+  const { place } = event;
+  const date = getEventDate(event);
   if (place !== null) visitTerm({ kind: 'place', text: place, event });
   if (!hasYear(date)) return;
   visitTerm({ kind: 'year', text: String(Math.abs(date.year)), event });

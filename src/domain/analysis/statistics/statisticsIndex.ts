@@ -1,4 +1,4 @@
-import { getBirthDate } from '../../model/events';
+import { getBirthDate, getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import {
@@ -51,7 +51,8 @@ function* computeStatistics(tree: FamilyTree): ChunkedTask<Statistics> {
 function* findYearRange(tree: FamilyTree): ChunkedTask<YearRange | null> {
   let startYear = Infinity;
   let endYear = -Infinity;
-  yield* forEachEvent(tree, ({ date }) => {
+  yield* forEachEvent(tree, (event) => {
+    const date = getEventDate(event);
     if (!hasYear(date)) return;
     if (date.year < startYear) startYear = date.year;
     if (date.year > endYear) endYear = date.year;

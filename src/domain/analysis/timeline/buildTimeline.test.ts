@@ -19,7 +19,7 @@ const FAMILY: TreeSpec = {
 /** Returns the first year of each decade header and the DATE value of each event. */
 function listRows(spec: TreeSpec, categories: readonly EventCategory[] = EVENT_CATEGORIES) {
   const { rows } = runTaskToCompletion(buildTimeline(buildTree(spec), categories));
-  return rows.map((row) => (isDecadeRow(row) ? row.startYear : row.date?.raw));
+  return rows.map((row) => (isDecadeRow(row) ? row.startYear : row.dateText));
 }
 
 function buildSpecWithDates(dates: string[]): TreeSpec {

@@ -1,3 +1,4 @@
+import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getKeyYear, hasYear } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
@@ -16,8 +17,8 @@ export interface YearGroup {
 export const timelineIndex = defineTreeIndex(sortEventsByYear);
 
 /** Returns the Gregorian year of a dated event, which a Julian date may write differently. */
-export function getSortYear({ date }: GedEvent): number {
-  return getKeyYear(date?.sortKey ?? 0);
+export function getSortYear(event: GedEvent): number {
+  return getKeyYear(getEventDate(event)?.sortKey ?? 0);
 }
 
 /** A bucket sort: it compares only the years, and the few hundred distinct keys within a year. */
@@ -27,7 +28,7 @@ function* sortEventsByYear(tree: FamilyTree): ChunkedTask<readonly YearGroup[]> 
   const groups: YearGroup[] = [];
 
   function addEvent(event: GedEvent): void {
-    const { date } = event;
+    const date = getEventDate(event);
     if (!hasYear(date)) return;
     const events = eventsBySortKey.get(date.sortKey);
     if (events) {

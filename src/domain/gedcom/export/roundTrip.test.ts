@@ -5,6 +5,7 @@ import { buildTree, parseGedcomText } from '@tests/builders/buildTree';
 import { exportTree, planTreeExport, readExportedRecords } from '@tests/support/exportGedcom';
 
 import { BRANCH_SCOPES } from '../../analysis/branch/selectBranch';
+import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
 import { getParentLinks } from '../../model/relatives';
@@ -77,12 +78,11 @@ const optionsArbitrary = fc.record({
 });
 
 function describeRecord(tree: FamilyTree, record: Person | Family) {
-  const events = record.events.map(({ type, value, date, place }) => ({
-    type,
-    value,
-    place,
-    date: date && { ...date, raw: null },
-  }));
+  const events = record.events.map((event) => {
+    const { type, value, place } = event;
+    const date = getEventDate(event);
+    return { type, value, place, date: date && { ...date, raw: null } };
+  });
   return { events, notes: readNotes(tree, readRecord(tree, record)) };
 }
 

@@ -1,7 +1,8 @@
+import { memoize } from '../../memoize';
 import type { SupportingRecord } from '../../model/FamilyTree';
-import type { GedDate } from '../../model/GedDate';
 import type { ParseWarning, ParseWarningKind } from '../../model/ParseWarning';
 import type { ChildLink, Family, GedEvent, Pedigree, Person } from '../../model/records';
+import { parseDate } from '../date/parseDate';
 import { MAX_WARNINGS_PER_KIND } from '../limits';
 
 /** The `index` of a placeholder: a record that a pointer names and that has not been read. */
@@ -46,8 +47,7 @@ export interface TreeDraft {
   readonly pedigreeOverrides: PedigreeOverride[];
   /** Equal PLAC values share one string. */
   readonly internedPlaces: Map<string, string>;
-  /** Equal DATE values share one date. The events fill this map after the parse. */
-  readonly datesByText: Map<string, GedDate>;
+  readonly parseDate: GedEvent['parseDate'];
   readonly warnings: ParseWarning[];
   readonly warningCounts: Record<ParseWarningKind, number>;
   eventCount: number;
@@ -65,7 +65,7 @@ export function createTreeDraft(): TreeDraft {
     recordsWithoutUniqueXref: [],
     pedigreeOverrides: [],
     internedPlaces: new Map(),
-    datesByText: new Map(),
+    parseDate: memoize(parseDate),
     warnings: [],
     warningCounts: { missingRecord: 0, duplicateXref: 0, extraPartner: 0, missingTrailer: 0 },
     eventCount: 0,

@@ -1,11 +1,11 @@
 import { buildPerson, buildTree } from '@tests/builders/buildTree';
 
 function parseEvents(...lines: string[]) {
-  return buildPerson({ lines }).events.map(({ type, typeDescription, value, date, place }) => ({
+  return buildPerson({ lines }).events.map(({ type, typeDescription, value, dateText, place }) => ({
     type,
     typeDescription,
     value,
-    dateText: date?.raw ?? null,
+    dateText,
     place,
   }));
 }

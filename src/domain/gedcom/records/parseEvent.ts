@@ -1,5 +1,4 @@
 import { isEventTag, isUnknownTag } from './eventTags';
-import { LazyDateEvent } from './LazyDateEvent';
 import { parseAdoptiveFamily } from './parseLinks';
 import type { FamilyDraft, PersonDraft, TreeDraft } from './TreeDraft';
 import type { LineReader } from '../lines/LineReader';
@@ -35,18 +34,17 @@ export function parseEvent(
   if (dateText === null && place === null && (!isKnownEvent || lineValue === 'N')) return;
 
   const value = lineValue === '' || lineValue === 'Y' || lineValue === 'y' ? null : lineValue;
-  owner.events.push(
-    new LazyDateEvent(
-      owner,
-      nodeIndex,
-      type,
-      typeDescription,
-      value,
-      dateText,
-      place,
-      draft.datesByText,
-    ),
-  );
+  owner.events.push({
+    owner,
+    nodeIndex,
+    type,
+    typeDescription,
+    value,
+    dateText,
+    place,
+    parseDate: draft.parseDate,
+    cachedDate: null,
+  });
   draft.eventCount += 1;
 }
 
