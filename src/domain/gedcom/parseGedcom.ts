@@ -51,6 +51,9 @@ export function* parseGedcom(
     peopleByXref: draft.peopleByXref,
     familiesByXref: draft.familiesByXref,
     supportingRecordsByXref: draft.supportingRecordsByXref,
+    restrictionOwners: draft.restrictionOwners,
+    uidOwners: draft.uidOwners,
+    uidValues: draft.uidValues,
     warnings: draft.warnings,
     warningCounts: draft.warningCounts,
   };

@@ -34,6 +34,12 @@ export interface FamilyTree {
   readonly peopleByXref: ReadonlyMap<string, Person>;
   readonly familiesByXref: ReadonlyMap<string, Family>;
   readonly supportingRecordsByXref: ReadonlyMap<string, SupportingRecord>;
+  /** The people whose record has a RESN or _PRIV line, in file order and once for each line. */
+  readonly restrictionOwners: readonly Person[];
+  /** The people whose record has a UID or _UID line, in file order and once for each line. */
+  readonly uidOwners: readonly Person[];
+  /** The value of that line for each of `uidOwners`, as written. */
+  readonly uidValues: readonly string[];
   /** At most `MAX_WARNINGS_PER_KIND` of each kind; `warningCounts` has the totals. */
   readonly warnings: readonly ParseWarning[];
   readonly warningCounts: Readonly<Record<ParseWarningKind, number>>;

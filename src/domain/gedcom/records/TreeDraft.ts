@@ -41,6 +41,9 @@ export interface TreeDraft {
   readonly peopleByXref: Map<string, PersonDraft>;
   readonly familiesByXref: Map<string, FamilyDraft>;
   readonly supportingRecordsByXref: Map<string, SupportingRecord>;
+  readonly restrictionOwners: Person[];
+  readonly uidOwners: Person[];
+  readonly uidValues: string[];
   /** The records that started as placeholders. */
   readonly forwardReferences: (PersonDraft | FamilyDraft)[];
   readonly recordsWithoutUniqueXref: (PersonDraft | FamilyDraft | SupportingRecord)[];
@@ -61,6 +64,9 @@ export function createTreeDraft(): TreeDraft {
     peopleByXref: new Map(),
     familiesByXref: new Map(),
     supportingRecordsByXref: new Map(),
+    restrictionOwners: [],
+    uidOwners: [],
+    uidValues: [],
     forwardReferences: [],
     recordsWithoutUniqueXref: [],
     pedigreeOverrides: [],

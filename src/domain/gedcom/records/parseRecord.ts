@@ -58,12 +58,19 @@ function parsePerson(reader: LineReader, draft: TreeDraft, person: PersonDraft):
   reader.skipLine();
   for (let nodeIndex = 0; reader.skipToSubstructure(); nodeIndex++) {
     const { tag } = reader;
+    if (tag === 'RESN' || tag === '_PRIV') draft.restrictionOwners.push(person);
     if (tag === 'NAME' && person.fullName === '') parseName(reader, person);
     else if (tag === 'SEX') person.sex = parseSex(reader.readStructureValue());
     else if (tag === 'FAMC') parseFamilyAsChild(reader, draft, person);
     else if (tag === 'FAMS') parseFamilyAsSpouse(reader, draft, person);
+    else if (tag === 'UID' || tag === '_UID') parseUid(reader, draft, person);
     else parseEvent(reader, draft, person, nodeIndex);
   }
+}
+
+function parseUid(reader: LineReader, draft: TreeDraft, person: PersonDraft): void {
+  draft.uidOwners.push(person);
+  draft.uidValues.push(reader.readStructureValue());
 }
 
 function parseFamily(reader: LineReader, draft: TreeDraft, family: FamilyDraft): void {
