@@ -30,7 +30,7 @@ export function checkCarryOverBetweenExports(trees: readonly FamilyTree[]) {
 
 function matchWithFile(source: FamilyTree, target: FamilyTree) {
   const versionMatch = runTaskToCompletion(matchVersions(source, target));
-  return runTaskToCompletion(indexPeopleByPreviousXref(versionMatch, target));
+  return runTaskToCompletion(indexPeopleByPreviousXref(versionMatch));
 }
 
 function matchWithoutFile(source: FamilyTree, target: FamilyTree) {

@@ -7,11 +7,11 @@ import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { compareVersions } from '@/domain/analysis/changes/compareVersions';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import { runChunkedTask, type RunOptions } from '@/domain/task/runChunkedTask';
+import type { RunOptions } from '@/domain/task/runChunkedTask';
 import { useAppNavigation, useOpenTab } from '@/hooks/useAppNavigation';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import type { RootScreenProps } from '@/navigation/routes';
-import { readRecentFile } from '@/stores/carryOver/readRecentFile';
+import { runOnRecentTree } from '@/stores/carryOver/runOnRecentTree';
 import { useRecentsStore, useServices, useStores } from '@/stores/StoresContext';
 
 import { ComparisonResult } from './ComparisonResult';
@@ -38,10 +38,12 @@ function Comparison({ tree, previousFileHash }: ComparisonProps): ReactNode {
   const services = useServices();
   const fileName = useRecentsStore(({ records }) => records.get(previousFileHash)?.fileName ?? '');
   const compareFiles = useCallback(
-    async (runOptions: RunOptions) => {
-      const previousFile = await readRecentFile(stores, services, previousFileHash);
-      return previousFile && runChunkedTask(compareVersions(previousFile, tree), runOptions);
-    },
+    (runOptions: RunOptions) =>
+      runOnRecentTree(stores, services, {
+        ...runOptions,
+        fileHash: previousFileHash,
+        createTask: (previousTree) => compareVersions(previousTree, tree),
+      }),
     [stores, services, previousFileHash, tree],
   );
   const state = useAsyncTask(compareFiles);

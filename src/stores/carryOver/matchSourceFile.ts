@@ -3,12 +3,13 @@ import { indexPeopleByPreviousXref, matchVersions } from '@/domain/analysis/matc
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
+import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import { runChunkedTask, type RunOptions } from '@/domain/task/runChunkedTask';
 import type { Services } from '@/services/Services';
 
 import { getAnnotations } from '../annotations/annotationStores';
 import type { Stores } from '../createStores';
-import { readRecentFile } from './readRecentFile';
+import { runOnRecentTree } from './runOnRecentTree';
 
 interface SourceMatch {
   /** The people of the tree, keyed by their xrefs in the source file. */
@@ -22,7 +23,7 @@ interface MatchRequest extends RunOptions {
   readonly tree: FamilyTree;
 }
 
-/** The offer and the screen that follows it need the same match, which reads two whole files. */
+/** The offer and the screen that follows it need the same match, which parses the source file. */
 const lastMatches = new WeakMap<FamilyTree, SourceMatch & { readonly sourceFileHash: string }>();
 
 /** Matches from the source file itself, or from the stored fingerprints when it is gone. */
@@ -34,18 +35,25 @@ export async function matchSourceFile(
   const lastMatch = lastMatches.get(tree);
   if (lastMatch?.sourceFileHash === sourceFileHash) return lastMatch;
 
-  const sourceFile = await readRecentFile(stores, services, sourceFileHash);
-  if (!sourceFile) {
-    const matching = matchFingerprints(collectFingerprints(stores, sourceFileHash), tree);
-    const peopleBySourceXref = await runChunkedTask(matching, runOptions);
-    return { peopleBySourceXref, isRelated: peopleBySourceXref.size > 0 };
+  const match = await runOnRecentTree(stores, services, {
+    ...runOptions,
+    fileHash: sourceFileHash,
+    createTask: (sourceTree) => matchTrees(sourceTree, tree),
+  });
+  if (match) {
+    lastMatches.set(tree, { ...match, sourceFileHash });
+    return match;
   }
 
-  const versionMatch = await runChunkedTask(matchVersions(sourceFile, tree), runOptions);
-  const peopleBySourceXref = await runChunkedTask(indexPeopleByPreviousXref(versionMatch, tree));
-  const match = { sourceFileHash, peopleBySourceXref, isRelated: versionMatch.isSameTree };
-  lastMatches.set(tree, match);
-  return match;
+  const matching = matchFingerprints(collectFingerprints(stores, sourceFileHash), tree);
+  const peopleBySourceXref = await runChunkedTask(matching, runOptions);
+  return { peopleBySourceXref, isRelated: peopleBySourceXref.size > 0 };
+}
+
+function* matchTrees(sourceTree: FamilyTree, tree: FamilyTree): ChunkedTask<SourceMatch> {
+  const versionMatch = yield* scaleProgress(matchVersions(sourceTree, tree), 0, 0.95);
+  const peopleBySourceXref = yield* scaleProgress(indexPeopleByPreviousXref(versionMatch), 0.95, 1);
+  return { peopleBySourceXref, isRelated: versionMatch.isSameTree };
 }
 
 function collectFingerprints(stores: Stores, fileHash: string): Map<string, PersonFingerprint> {

@@ -34,7 +34,7 @@ function subtractEvents(events: readonly GedEvent[], others: readonly GedEvent[]
     .filter((facts) => (facts.date ?? facts.place) !== null && !otherKeys.has(getEventKey(facts)));
 }
 
-/** A change holds a copy, because an event refers to its owner and so to all records of its chunk. */
+/** A change holds a copy, because an event refers to its owner and so to its whole tree. */
 function copyFacts(event: GedEvent): EventFacts {
   const { type, typeDescription, place } = event;
   return { type, typeDescription, date: getEventDate(event), place };

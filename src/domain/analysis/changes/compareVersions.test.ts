@@ -1,14 +1,8 @@
-import {
-  buildGedcomText,
-  type FamilySpec,
-  type PersonSpec,
-  type TreeSpec,
-} from '@tests/builders/buildGedcomText';
+import type { FamilySpec, PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
 import type { EventFacts } from './Change';
 import { compareVersions } from './compareVersions';
-import { createChunkedFile } from '../../gedcom/createChunkedFile';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 const NO_CHANGES = { added: [], removed: [], changed: [] };
@@ -29,11 +23,8 @@ function describeValue(value: string | EventFacts | null) {
 }
 
 function compareSpecs(previous: TreeSpec, current: TreeSpec) {
-  const previousFile = runTaskToCompletion(
-    createChunkedFile(new TextEncoder().encode(buildGedcomText(previous)), null),
-  );
   const { added, removed, changed } = runTaskToCompletion(
-    compareVersions(previousFile, buildTree(current)),
+    compareVersions(buildTree(previous), buildTree(current)),
   );
   return {
     added: added.map(({ givenName }) => givenName),
@@ -130,7 +121,7 @@ test('does not report unedited namesakes whom matching cannot tell apart', () =>
   ).toEqual(NO_CHANGES);
 });
 
-test('ignores the order of 5,000 children across many chunks', () => {
+test('ignores the order of 5,000 children', () => {
   const children = Array.from({ length: 5000 }, (_, index) => `Ben${index}`);
 
   expect(

@@ -1,7 +1,6 @@
 import type { ChangedPerson, RemovedPerson } from './Change';
 import { findDifferences } from './findDifferences';
 import { pairRemainingPeople } from './pairRemainingPeople';
-import type { ChunkedFile } from '../../gedcom/scanChunks';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -18,16 +17,15 @@ export interface VersionComparison {
   readonly isSameTree: boolean;
 }
 
-/** Compares another file with `tree`. It reads that file chunk by chunk and never builds its tree. */
 export function* compareVersions(
-  previousFile: ChunkedFile,
+  previousTree: FamilyTree,
   tree: FamilyTree,
 ): ChunkedTask<VersionComparison> {
-  const match = yield* scaleProgress(matchVersions(previousFile, tree), 0, 0.7);
-  const pairing = yield* scaleProgress(pairRemainingPeople(match), 0.7, 0.75);
+  const match = yield* scaleProgress(matchVersions(previousTree, tree), 0, 0.7);
+  const pairing = yield* scaleProgress(pairRemainingPeople(match), 0.7, 0.8);
   const { changesByPerson, removed } = yield* scaleProgress(
-    findDifferences(previousFile, match.previous, pairing, tree),
-    0.75,
+    findDifferences(previousTree, pairing),
+    0.8,
     1,
   );
 

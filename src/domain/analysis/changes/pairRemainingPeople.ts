@@ -1,83 +1,89 @@
+import type { FamilyTree } from '../../model/FamilyTree';
+import type { Person } from '../../model/records';
+import { getChildren } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { findUniquePairs, indexByKeys, type PairingRule } from '../matching/findUniquePairs';
-import { hasConflictingSex, hasContradiction, listEvidenceKeys } from '../matching/Identity';
+import { filterInBatches } from '../../task/filterInBatches';
+import { findUniquePairs, indexByKeys } from '../matching/findUniquePairs';
+import { identityIndex } from '../matching/identityIndex';
 import type { VersionMatch } from '../matching/matchVersions';
-import type { RecordIdentity } from '../matching/readIdentities';
+import { EDIT_RULES, getSignature, type RecordIdentity } from './pairingRules';
+
+const IDENTITY_BATCH_SIZE = 100;
 
 type Identities = readonly RecordIdentity[];
 
 export interface Pairing {
-  /** From identities of the previous file to those of the current one. */
-  readonly pairs: ReadonlyMap<RecordIdentity, RecordIdentity>;
-  readonly removed: Identities;
-  readonly added: Identities;
+  /** Returns the person of the current tree who is paired with one of the previous tree. */
+  readonly getCounterpart: (previousPerson: Person) => Person | undefined;
+  readonly added: readonly Person[];
 }
-
-const hasCompatibleSex = (first: RecordIdentity, second: RecordIdentity): boolean =>
-  !hasConflictingSex(first, second);
-const isConsistent = (first: RecordIdentity, second: RecordIdentity): boolean =>
-  !hasContradiction(first, second);
-
-/** The same name and one date or relative, whatever else contradicts. */
-const CORRECTED_FACT_RULE: PairingRule<RecordIdentity> = {
-  listKeys: (person) =>
-    [...listEvidenceKeys(person), ...listRelativeKeys(person)].map(
-      (key) => `${person.nameKey}|${key}`,
-    ),
-  isMatch: hasCompatibleSex,
-};
-
-/** The same relative, and the same first name or birth date. */
-const CORRECTED_NAME_RULE: PairingRule<RecordIdentity> = {
-  listKeys(person) {
-    const [firstName] = person.nameKey.split(' ');
-    const birthKey = Number.isFinite(person.earliestBirthKey) && person.earliestBirthKey;
-    const facts = [firstName, birthKey].filter(Boolean);
-    return listRelativeKeys(person).flatMap((key) => facts.map((fact) => `${fact}|${key}`));
-  },
-  isMatch: isConsistent,
-};
-
-/** The same name alone. */
-const ADDED_FACT_RULE: PairingRule<RecordIdentity> = {
-  listKeys: (person) => (person.isPlaceholder ? [] : [person.nameKey]),
-  isMatch: isConsistent,
-};
-
-const EDIT_RULES = [CORRECTED_FACT_RULE, CORRECTED_NAME_RULE, ADDED_FACT_RULE];
 
 /**
  * Extends the certain matches with probable ones, so that an unedited or corrected person is not
  * reported as removed and added. These pairs only describe changes; no note follows them.
  */
 export function* pairRemainingPeople({
-  previous,
-  current,
+  previousTree,
+  tree,
   matches,
 }: VersionMatch): ChunkedTask<Pairing> {
-  const pairs = new Map<RecordIdentity, RecordIdentity>();
-  const pairedTargets = new Set<RecordIdentity>();
-  let removed = previous.identities;
-  let added = current;
+  const probablePairs = new Map<Person, Person>();
+  const isTargetPaired = new Uint8Array(tree.people.length);
+  const getCounterpart = (source: Person): Person | undefined =>
+    matches.get(source) ?? probablePairs.get(source);
+  const isRemoved = (source: Person): boolean => !getCounterpart(source);
+  const isAdded = (target: Person): boolean => !isTargetPaired[target.index];
 
   function addPair(source: RecordIdentity, target: RecordIdentity | undefined): void {
     if (!target) return;
-    pairs.set(source, target);
-    pairedTargets.add(target);
+    probablePairs.set(source.owner, target.owner);
+    isTargetPaired[target.owner.index] = 1;
   }
 
+  const marking = forEachInBatches(previousTree.people, (source) => {
+    const target = matches.get(source);
+    if (target) isTargetPaired[target.index] = 1;
+  });
+  yield* scaleProgress(marking, 0, 0.1);
+  let sources = yield* scaleProgress(listIdentities(previousTree, isRemoved), 0.1, 0.3);
+  let targets = yield* scaleProgress(listIdentities(tree, isAdded), 0.3, 0.5);
+
   const stages: (() => ChunkedTask<void>)[] = [
-    () => forEachInBatches(removed, (source) => addPair(source, matches.get(source))),
-    () => pairIdenticalPeople(removed, added, addPair),
-    ...EDIT_RULES.map((rule) => () => findUniquePairs(removed, added, rule, addPair)),
+    () => pairIdenticalPeople(sources, targets, addPair),
+    ...EDIT_RULES.map((rule) => () => findUniquePairs(sources, targets, rule, addPair)),
   ];
-  for (const [index, createStage] of stages.entries()) {
-    const progress = (index + 1) / stages.length;
-    yield* scaleProgress(createStage(), index / stages.length, progress);
-    removed = yield* scaleProgress(listUnpaired(removed, pairs), progress, progress);
-    added = yield* scaleProgress(listUnpaired(added, pairedTargets), progress, progress);
+  function* runStage(stage: ChunkedTask<void>): ChunkedTask<void> {
+    yield* stage;
+    sources = yield* scaleProgress(
+      filterInBatches(sources, ({ owner }) => isRemoved(owner)),
+      1,
+      1,
+    );
+    targets = yield* scaleProgress(
+      filterInBatches(targets, ({ owner }) => isAdded(owner)),
+      1,
+      1,
+    );
   }
-  return { pairs, removed, added };
+  const getProgress = (stageCount: number): number => 0.5 + (0.5 * stageCount) / stages.length;
+  for (const [index, createStage] of stages.entries()) {
+    yield* scaleProgress(runStage(createStage()), getProgress(index), getProgress(index + 1));
+  }
+  return { getCounterpart, added: targets.map(({ owner }) => owner) };
+}
+
+function* listIdentities(
+  tree: FamilyTree,
+  isIncluded: (person: Person) => boolean,
+): ChunkedTask<Identities> {
+  const { getIdentity, getName } = yield* scaleProgress(identityIndex.load(tree), 0, 0);
+  const identities: RecordIdentity[] = [];
+  function addIdentity(person: Person): void {
+    if (!isIncluded(person)) return;
+    identities.push({ ...getIdentity(person), children: getChildren(person).map(getName) });
+  }
+  yield* forEachInBatches(tree.people, addIdentity, IDENTITY_BATCH_SIZE);
+  return identities;
 }
 
 /** Pairs people with equal names, dates and relatives in file order, since nothing else differs. */
@@ -96,33 +102,4 @@ function* pairIdenticalPeople(
     );
     yield* scaleProgress(pairing, 1, 1);
   }
-}
-
-function getSignature(person: RecordIdentity): string {
-  const dateKeys = [
-    person.earliestBirthKey,
-    person.latestBirthKey,
-    person.earliestDeathKey,
-    person.latestDeathKey,
-  ];
-  return [person.nameKey, person.sex, ...dateKeys, ...listRelativeKeys(person).sort()].join('|');
-}
-
-function listRelativeKeys({ parents, spouses, children }: RecordIdentity): string[] {
-  return [
-    ...parents.map(({ nameKey }) => `parent:${nameKey}`),
-    ...spouses.map(({ nameKey }) => `spouse:${nameKey}`),
-    ...children.map(({ nameKey }) => `child:${nameKey}`),
-  ];
-}
-
-function* listUnpaired(
-  people: Identities,
-  paired: Pick<ReadonlySet<RecordIdentity>, 'has'>,
-): ChunkedTask<Identities> {
-  const unpaired: RecordIdentity[] = [];
-  yield* forEachInBatches(people, (person) => {
-    if (!paired.has(person)) unpaired.push(person);
-  });
-  return unpaired;
 }

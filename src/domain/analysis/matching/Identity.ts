@@ -3,23 +3,23 @@ import type { Person, Sex } from '../../model/records';
 import { foldText } from '../text/foldText';
 import { isPlaceholderName } from '../text/isPlaceholderName';
 
-export interface ComparableName {
+export interface FoldedName {
   /** The folded full name. */
   readonly nameKey: string;
   readonly isPlaceholder: boolean;
 }
 
 /** The facts that matching compares. */
-export interface Identity extends ComparableName, LifeBounds {
+export interface Identity extends FoldedName, LifeBounds {
   readonly uids: readonly string[];
   readonly sex: Sex;
-  readonly parents: readonly ComparableName[];
-  readonly spouses: readonly ComparableName[];
+  readonly parents: readonly FoldedName[];
+  readonly spouses: readonly FoldedName[];
 }
 
-export function createComparableName(
+export function createFoldedName(
   name: Pick<Person, 'fullName' | 'givenName' | 'surname'>,
-): ComparableName {
+): FoldedName {
   return { nameKey: foldText(name.fullName), isPlaceholder: isPlaceholderName(name) };
 }
 
@@ -45,7 +45,10 @@ export function listEvidenceKeys(identity: Identity): (string | number)[] {
   return keys;
 }
 
-export function hasCommonUid(first: Identity, second: Identity): boolean {
+export function hasCommonUid(
+  first: Pick<Identity, 'uids'>,
+  second: Pick<Identity, 'uids'>,
+): boolean {
   return first.uids.some((uid) => second.uids.includes(uid));
 }
 
@@ -53,11 +56,14 @@ export function hasConflictingSex(first: Identity, second: Identity): boolean {
   return first.sex !== second.sex && first.sex !== 'U' && second.sex !== 'U';
 }
 
+export function hasConflictingDates(first: Identity, second: Identity): boolean {
+  return hasEarlierDate(first, second) || hasEarlierDate(second, first);
+}
+
 export function hasContradiction(first: Identity, second: Identity): boolean {
   return (
     hasConflictingSex(first, second) ||
-    hasEarlierDate(first, second) ||
-    hasEarlierDate(second, first) ||
+    hasConflictingDates(first, second) ||
     hasConflictingRelatives(first, second)
   );
 }
@@ -105,9 +111,9 @@ function hasEarlierDate(first: Identity, second: Identity): boolean {
   );
 }
 
-type Names = readonly ComparableName[];
+type Names = readonly FoldedName[];
 
-function hasCommonName(first: Names, second: Names): boolean {
+export function hasCommonName(first: Names, second: Names): boolean {
   return first.some((name) => !name.isPlaceholder && includesName(second, name));
 }
 
@@ -120,6 +126,6 @@ function hasAdditionalName(names: Names, otherNames: Names): boolean {
   return names.some((name) => !name.isPlaceholder && !includesName(otherNames, name));
 }
 
-function includesName(names: Names, { nameKey }: ComparableName): boolean {
+function includesName(names: Names, { nameKey }: FoldedName): boolean {
   return names.some((name) => name.nameKey === nameKey);
 }

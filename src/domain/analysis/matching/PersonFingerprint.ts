@@ -2,6 +2,7 @@ import type { Sex } from '../../model/records';
 
 /** The facts that identify a person without an xref, which programs renumber on export. */
 export interface PersonFingerprint {
+  /** `createFingerprint` omits a UID that two people have, but a stored one may hold such a UID. */
   readonly uids: readonly string[];
   readonly fullName: string;
   readonly givenName: string;

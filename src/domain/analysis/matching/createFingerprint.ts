@@ -1,13 +1,8 @@
-import {
-  createComparableName,
-  hasCommonFullDate,
-  hasCommonRelative,
-  type Identity,
-} from './Identity';
-import { createLifeBounds, getLifeDates } from './LifeBounds';
+import { createFoldedName, hasCommonFullDate, hasCommonRelative, type Identity } from './Identity';
+import { createIdentity } from './identityIndex';
+import { getLifeDates } from './LifeBounds';
 import type { PersonFingerprint } from './PersonFingerprint';
-import { createLineReader } from '../../gedcom/readRecord';
-import { readUids } from '../../gedcom/readUids';
+import { readUniqueUids } from './readUids';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getParents, getSpouses } from '../../model/relatives';
@@ -21,7 +16,7 @@ const MAX_COMPARED_NAMESAKE_COUNT = 200;
 export function createFingerprint(tree: FamilyTree, person: Person): PersonFingerprint {
   const { birthDate, deathDate, baptismDate, burialDate } = getLifeDates(person);
   return {
-    uids: readUids(createLineReader(tree, person)),
+    uids: readUniqueUids(tree, person),
     fullName: person.fullName,
     givenName: person.givenName,
     surname: person.surname,
@@ -46,8 +41,8 @@ function findNamesakeOverlap(
 ): PersonFingerprint['namesakeOverlap'] {
   const namesakes = listNamesakes(tree, person);
   if (namesakes.length > MAX_COMPARED_NAMESAKE_COUNT) return 'date';
-  const identity = createIdentity(person);
-  const others = namesakes.map(createIdentity);
+  const identity = createIdentityWithoutUids(person);
+  const others = namesakes.map(createIdentityWithoutUids);
   if (others.some((other) => hasCommonFullDate(identity, other))) return 'date';
   return others.some((other) => hasCommonRelative(identity, other)) ? 'relative' : 'none';
 }
@@ -55,7 +50,7 @@ function findNamesakeOverlap(
 function listNamesakes(tree: FamilyTree, person: Person): Person[] {
   // The search index is built right after parsing, so this normally returns the cached value.
   const { people, keys } = runTaskToCompletion(searchIndex.load(tree));
-  const { nameKey } = createComparableName(person);
+  const { nameKey } = createFoldedName(person);
   const namesakes: Person[] = [];
   for (let index = keys.indexOf(nameKey); index >= 0; index = keys.indexOf(nameKey, index + 1)) {
     const other = people[index];
@@ -64,14 +59,7 @@ function listNamesakes(tree: FamilyTree, person: Person): Person[] {
   return namesakes;
 }
 
-/** The UIDs are omitted: they do not tell namesakes apart in an export of another program. */
-function createIdentity(person: Person): Identity {
-  return {
-    ...createComparableName(person),
-    ...createLifeBounds(getLifeDates(person)),
-    uids: [],
-    sex: person.sex,
-    parents: getParents(person).map(createComparableName),
-    spouses: getSpouses(person).map(createComparableName),
-  };
+/** UIDs do not tell namesakes apart in an export of another program. */
+function createIdentityWithoutUids(person: Person): Identity {
+  return createIdentity(person, [], createFoldedName);
 }

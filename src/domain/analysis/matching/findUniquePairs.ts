@@ -1,4 +1,5 @@
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { appendToGroup } from '../appendToGroup';
 
 /** A key that more items share is ignored: it identifies none of them, and costs quadratic time. */
 const MAX_ITEMS_PER_KEY = 100;
@@ -62,11 +63,7 @@ export function* indexByKeys<Item>(
   const itemsByKey = new Map<Key, Item[]>();
 
   function addItem(item: Item): void {
-    for (const key of listKeys(item)) {
-      const group = itemsByKey.get(key);
-      if (group) group.push(item);
-      else itemsByKey.set(key, [item]);
-    }
+    for (const key of listKeys(item)) appendToGroup(itemsByKey, key, item);
   }
 
   yield* forEachInBatches(items, addItem, INDEX_BATCH_SIZE);

@@ -1,22 +1,26 @@
+import { compareFacts } from './compareFacts';
 import {
-  createComparableName,
+  createFoldedName,
   hasCommonFullDate,
   hasCommonUid,
-  type ComparableName,
+  isConfirmedNamesake,
+  type FoldedName,
   type Identity,
 } from './Identity';
+import { identityIndex, type IdentityIndex } from './identityIndex';
 import { createLifeBounds } from './LifeBounds';
 import { matchIdentities } from './matchIdentities';
 import type { PersonFingerprint } from './PersonFingerprint';
-import { identityIndex } from './readIdentities';
+import type { OwnedUids } from './readUids';
 import { parseDate } from '../../gedcom/date/parseDate';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { appendToGroup } from '../appendToGroup';
 import { foldText } from '../text/foldText';
 
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 20;
 
 interface StoredIdentity extends Identity, Pick<PersonFingerprint, 'namesakeOverlap'> {
   readonly xref: string;
@@ -27,34 +31,67 @@ export function* matchFingerprints(
   fingerprintsByXref: ReadonlyMap<string, PersonFingerprint>,
   tree: FamilyTree,
 ): ChunkedTask<Map<string, Person>> {
-  const sources: StoredIdentity[] = [];
-  const conversion = forEachInBatches(
-    [...fingerprintsByXref],
-    ([xref, fingerprint]) => sources.push(createStoredIdentity(xref, fingerprint)),
-    BATCH_SIZE,
-  );
-  yield* scaleProgress(conversion, 0, 0.05);
-  const identities = yield* scaleProgress(identityIndex.load(tree), 0.05, 0.85);
-  const matches = yield* scaleProgress(matchIdentities(sources, identities), 0.85, 1);
+  const sources = yield* scaleProgress(indexFingerprints(fingerprintsByXref), 0, 0.05);
+  const targets = yield* scaleProgress(identityIndex.load(tree), 0.05, 0.85);
+  const matches = yield* scaleProgress(matchIdentities(sources, targets), 0.85, 0.95);
 
   const peopleByXref = new Map<string, Person>();
-  for (const [source, target] of matches) {
-    const person = tree.people[target.index];
-    if (person && excludesNamesakes(source, target)) peopleByXref.set(source.xref, person);
+  function addIfCertain([source, person]: [StoredIdentity, Person]): void {
+    const target = targets.getIdentity(person);
+    const isCertain = hasCommonUid(source, target)
+      ? isUidMatchPlausible(source, target, targets)
+      : excludesNamesakes(source, target);
+    if (isCertain) peopleByXref.set(source.xref, person);
   }
+  yield* scaleProgress(forEachInBatches([...matches], addIfCertain, BATCH_SIZE), 0.95, 1);
   return peopleByXref;
+}
+
+/** The file that is gone may have given the UID to two people, of whom `target` is the other. */
+function isUidMatchPlausible(
+  source: StoredIdentity,
+  target: Identity,
+  { ownersByNameKey, getIdentity }: IdentityIndex<Person>,
+): boolean {
+  const comparison = compareFacts(source, target);
+  if (comparison !== 'corrected') return comparison === 'consistent';
+  // It is no correction when the uncorrected person is still in the file.
+  return !ownersByNameKey.get(source.nameKey)?.some((person) => {
+    const namesake = getIdentity(person);
+    return (
+      !hasCommonUid(source, namesake) &&
+      isConfirmedNamesake(source, namesake) &&
+      excludesNamesakes(source, namesake)
+    );
+  });
 }
 
 /** Returns whether `target` agrees in something that no namesake of `source` had. */
 function excludesNamesakes(source: StoredIdentity, target: Identity): boolean {
-  if (source.namesakeOverlap === 'none' || hasCommonUid(source, target)) return true;
+  if (source.namesakeOverlap === 'none') return true;
   return source.namesakeOverlap === 'relative' && hasCommonFullDate(source, target);
+}
+
+function* indexFingerprints(
+  fingerprintsByXref: ReadonlyMap<string, PersonFingerprint>,
+): ChunkedTask<IdentityIndex<StoredIdentity>> {
+  const uidEntries: OwnedUids<StoredIdentity>[] = [];
+  const ownersByNameKey = new Map<string, StoredIdentity[]>();
+
+  function addFingerprint([xref, fingerprint]: [string, PersonFingerprint]): void {
+    const identity = createStoredIdentity(xref, fingerprint);
+    uidEntries.push({ owner: identity, uids: identity.uids });
+    appendToGroup(ownersByNameKey, identity.nameKey, identity);
+  }
+
+  yield* forEachInBatches([...fingerprintsByXref], addFingerprint, BATCH_SIZE);
+  return { uidEntries, ownersByNameKey, getIdentity: (owner) => ({ ...owner, owner }) };
 }
 
 function createStoredIdentity(xref: string, fingerprint: PersonFingerprint): StoredIdentity {
   const { uids, sex, namesakeOverlap } = fingerprint;
   return {
-    ...createComparableName(fingerprint),
+    ...createFoldedName(fingerprint),
     ...createLifeBounds({
       birthDate: parseStoredDate(fingerprint.birthDate),
       deathDate: parseStoredDate(fingerprint.deathDate),
@@ -74,6 +111,6 @@ function parseStoredDate(text: string | null): GedDate | null {
   return text === null ? null : parseDate(text);
 }
 
-function createRelativeName(fullName: string): ComparableName {
+function createRelativeName(fullName: string): FoldedName {
   return { nameKey: foldText(fullName), isPlaceholder: false };
 }

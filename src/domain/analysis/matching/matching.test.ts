@@ -13,7 +13,7 @@ const withUid = (person: PersonSpec, uid: string) => ({ ...person, lines: [`1 _U
 
 function matchWithFile(previous: FamilyTree, current: FamilyTree) {
   const versionMatch = runTaskToCompletion(matchVersions(previous, current));
-  return runTaskToCompletion(indexPeopleByPreviousXref(versionMatch, current));
+  return runTaskToCompletion(indexPeopleByPreviousXref(versionMatch));
 }
 
 function matchWithoutFile(previous: FamilyTree, current: FamilyTree) {
@@ -34,11 +34,7 @@ describe.each([
   }
 
   test.each<[string, PersonSpec, PersonSpec]>([
-    [
-      'a UID whatever else changed',
-      withUid(DATED_THOMAS, 'AB'),
-      withUid({ birthDate: '1700' }, 'AB'),
-    ],
+    ['a UID', withUid(THOMAS, 'AB'), withUid(THOMAS, 'AB')],
     ['the name and a full birth date', DATED_THOMAS, DATED_THOMAS],
     [
       'the name and a full death date',
@@ -199,6 +195,13 @@ describe.each([
     expect(findMatch({ people: { old: withUid(THOMAS, 'AB') } }, current)).toBeNull();
   });
 
+  test('rejects a UID that the previous file also gave to a namesake', () => {
+    const namesake = withUid({ ...THOMAS, birthDate: '1561' }, 'AB');
+    const previous = { people: { old: withUid(DATED_THOMAS, 'AB'), namesake } };
+
+    expect(findMatch(previous, { people: { namesake } })).toBeNull();
+  });
+
   test('finds one of 50,000 namesakes', () => {
     const namesakes = Array.from({ length: 50_000 }, (_, index) => [
       `I${index}`,
@@ -210,6 +213,22 @@ describe.each([
 
     expect([...matchPeople(tree, tree).keys()]).toEqual(['@old@']);
   });
+});
+
+test('with the previous file, a unique UID matches whatever else changed', () => {
+  const previous = buildTree({ people: { old: withUid(DATED_THOMAS, 'AB') } });
+  const current = buildTree({ people: { current: withUid({ birthDate: '1700' }, 'AB') } });
+
+  expect(matchWithFile(previous, current).get('@old@')?.xref).toBe('@current@');
+});
+
+test('matches a person whose xref is repeated', () => {
+  const tree = buildTree({
+    people: { first: {} },
+    recordLines: ['0 @first@ INDI', '1 NAME Ada /Cole/', '1 BIRT', '2 DATE 2 MAY 1880'],
+  });
+
+  expect(matchWithFile(tree, tree).get('@GEN1@')?.fullName).toBe('Ada Cole');
 });
 
 test('a differing UID is a contradiction when the files share other UIDs', () => {

@@ -1,13 +1,15 @@
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { createLineReader } from './readRecord';
-import { readUids } from './readUids';
+import { readUids, readUniqueUids } from './readUids';
+import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 const GUID = 'C2159006AAAA414987DB36E5F6D08A37';
 
 function readUidsOfLines(lines: string[]) {
   const tree = buildTree({ people: { ada: { lines }, next: { lines: ['1 _UID NEXT'] } } });
-  return readUids(createLineReader(tree, getPerson(tree, 'ada')));
+  return (
+    runTaskToCompletion(readUids(tree)).find(({ owner }) => owner.xref === '@ada@')?.uids ?? []
+  );
 }
 
 test.each([
@@ -15,7 +17,7 @@ test.each([
   `1 _UID ${GUID}68A3`,
   '1 _UID {C2159006-AAAA-4149-87DB-36E5F6D08A37}',
   '1 UID c2159006-aaaa-4149-87db-36e5f6d08a37',
-])('normalises %s', (line) => {
+])('normalizes %s', (line) => {
   expect(readUidsOfLines([line])).toEqual([GUID]);
 });
 
@@ -28,4 +30,16 @@ test.each(['1 _UID', '1 _UID 17', '1 _UID I17', `1 _UID ${'0'.repeat(36)}`])(
 
 test('ignores the UID of an event', () => {
   expect(readUidsOfLines(['1 BIRT', `2 UID ${GUID}`])).toEqual([]);
+});
+
+test('readUniqueUids omits the UIDs that an earlier or a later person has too', () => {
+  const tree = buildTree({
+    people: {
+      earlier: { lines: ['1 _UID AB'] },
+      ada: { lines: ['1 _UID AB', '1 _UID cd', '1 _UID EF'] },
+      later: { lines: ['1 _UID EF'] },
+    },
+  });
+
+  expect(readUniqueUids(tree, getPerson(tree, 'ada'))).toEqual(['CD']);
 });
