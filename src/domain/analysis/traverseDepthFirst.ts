@@ -3,33 +3,42 @@ import type { ChunkedTask } from '../task/ChunkedTask';
 
 const STEPS_PER_YIELD = 1000;
 
+interface StackFrame {
+  readonly person: Person;
+  /** Followed from the last to the first. */
+  readonly neighbors: readonly Person[];
+  remainingCount: number;
+  readonly previous: StackFrame | null;
+}
+
 /** Visits each of `people` once, in post-order, with the root from which they were reached. */
 export function* traverseDepthFirst(
   people: readonly Person[],
-  getNeighbors: (person: Person) => Person[],
+  getNeighbors: (person: Person) => readonly Person[],
   visitPerson: (person: Person, root: Person) => void,
 ): ChunkedTask<void> {
   const isDiscovered = new Uint8Array(people.length);
-  const stack: { person: Person; remainingNeighbors: Person[] }[] = [];
   let discoveredCount = 0;
   let stepCount = 0;
 
-  function discoverPerson(person: Person): void {
-    if (isDiscovered[person.index]) return;
+  /** Returns the new top of the stack. */
+  function pushIfUndiscovered(person: Person, top: StackFrame | null): StackFrame | null {
+    if (isDiscovered[person.index]) return top;
     isDiscovered[person.index] = 1;
     discoveredCount += 1;
-    stack.push({ person, remainingNeighbors: getNeighbors(person) });
+    const neighbors = getNeighbors(person);
+    return { person, neighbors, remainingCount: neighbors.length, previous: top };
   }
 
   for (const root of people) {
-    discoverPerson(root);
-    for (let frame = stack.at(-1); frame; frame = stack.at(-1)) {
-      const neighbor = frame.remainingNeighbors.pop();
+    let frame = pushIfUndiscovered(root, null);
+    while (frame) {
+      const neighbor = frame.remainingCount > 0 && frame.neighbors[--frame.remainingCount];
       if (neighbor) {
-        discoverPerson(neighbor);
+        frame = pushIfUndiscovered(neighbor, frame);
       } else {
-        stack.pop();
         visitPerson(frame.person, root);
+        frame = frame.previous;
       }
       if (++stepCount % STEPS_PER_YIELD === 0) yield discoveredCount / people.length;
     }

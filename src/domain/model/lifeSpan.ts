@@ -22,7 +22,10 @@ export function getLifeEnd(person: Person): LifeSpanBound | null {
 
 /** Returns whether `person` has a death, burial or cremation, dated or not. */
 export function hasDeathRecord(person: Person): boolean {
-  return END_TYPES.some((type) => findEvent(person, type) !== null);
+  for (const type of END_TYPES) {
+    if (findEvent(person, type)) return true;
+  }
+  return false;
 }
 
 /** Returns the age at `date` of a life that began at `start`. An age from a baptism is inexact. */

@@ -8,8 +8,10 @@ export interface ParentLink {
   readonly pedigree: Pedigree;
 }
 
-export function getPartners(family: Family): Person[] {
-  return [family.husband, family.wife].filter((partner) => partner !== null);
+export function getPartners({ husband, wife }: Family): Person[] {
+  if (husband && wife) return [husband, wife];
+  const partner = husband ?? wife;
+  return partner ? [partner] : [];
 }
 
 /** Returns the person, or the partners of the family. */
@@ -23,7 +25,7 @@ export function getEventPeople(event: GedEvent): Person[] {
 
 /** Returns the people to open for `record`. A family without partners gives its first child. */
 export function getRecordSubjects(record: Person | Family): Person[] {
-  const people = [...new Set(getRecordPeople(record))];
+  const people = removeDuplicates(getRecordPeople(record));
   if (people.length > 0 || record.kind === 'person') return people;
   return record.childLinks.slice(0, 1).map((link) => link.child);
 }
@@ -34,8 +36,12 @@ export function getSpouseInFamily(person: Person, family: Family): Person | null
 }
 
 export function getSpouses(person: Person): Person[] {
-  const spouses = person.familyAsSpouse.map((family) => getSpouseInFamily(person, family));
-  return [...new Set(spouses.filter((spouse) => spouse !== null))];
+  const spouses: Person[] = [];
+  for (const family of person.familyAsSpouse) {
+    const spouse = getSpouseInFamily(person, family);
+    if (spouse) spouses.push(spouse);
+  }
+  return removeDuplicates(spouses);
 }
 
 /** Returns one link for each recorded parent in each family of which `person` is a child. */
@@ -50,22 +56,31 @@ export function getParentLinks(person: Person): ParentLink[] {
 
 /** Returns the parents of every pedigree type. */
 export function getParents(person: Person): Person[] {
-  return [...new Set(getParentLinks(person).map((link) => link.parent))];
+  const parents: Person[] = [];
+  for (const { family } of person.familyAsChild) {
+    if (family.husband) parents.push(family.husband);
+    if (family.wife) parents.push(family.wife);
+  }
+  return removeDuplicates(parents);
 }
 
 /** Returns the blood parents. A parent who is linked through two families is returned once. */
 export function getBirthParents(person: Person): Person[] {
   const parents: Person[] = [];
-  for (const { parent, pedigree } of getParentLinks(person)) {
-    if (pedigree === 'birth' && !parents.includes(parent)) parents.push(parent);
+  for (const { family, husbandPedigree, wifePedigree } of person.familyAsChild) {
+    if (family.husband && husbandPedigree === 'birth') parents.push(family.husband);
+    if (family.wife && wifePedigree === 'birth') parents.push(family.wife);
   }
-  return parents;
+  return removeDuplicates(parents);
 }
 
 /** Returns the children of every pedigree type. */
 export function getChildren(person: Person): Person[] {
-  const links = person.familyAsSpouse.flatMap((family) => family.childLinks);
-  return [...new Set(links.map((link) => link.child))];
+  const children: Person[] = [];
+  for (const family of person.familyAsSpouse) {
+    for (const link of family.childLinks) children.push(link.child);
+  }
+  return removeDuplicates(children);
 }
 
 /** Returns the pedigree type between the link's child and `parent`, a partner of its family. */
@@ -75,12 +90,11 @@ export function getPedigreeToParent(link: ChildLink, parent: Person): Pedigree {
 
 /** Returns the link that charts draw: most birth parents, then most parents, then file order. */
 export function getPrimaryChildLink(person: Person): ChildLink | null {
-  const rankedLinks = [...person.familyAsChild].sort(
-    (first, second) =>
-      countBirthParents(second) - countBirthParents(first) ||
-      getPartners(second.family).length - getPartners(first.family).length,
-  );
-  return rankedLinks[0] ?? null;
+  let primaryLink: ChildLink | null = null;
+  for (const link of person.familyAsChild) {
+    if (primaryLink === null || compareChildLinks(link, primaryLink) < 0) primaryLink = link;
+  }
+  return primaryLink;
 }
 
 export function getFamiliesInMarriageOrder(person: Person): Family[] {
@@ -89,6 +103,19 @@ export function getFamiliesInMarriageOrder(person: Person): Family[] {
 
 export function getChildLinksInBirthOrder(family: Family): ChildLink[] {
   return sortByDate(family.childLinks, (link) => getBirthDate(link.child));
+}
+
+/** Most lists have at most two people, and need no set. */
+function removeDuplicates(people: Person[]): Person[] {
+  const isDistinct = people.length < 2 || (people.length === 2 && people[0] !== people[1]);
+  return isDistinct ? people : [...new Set(people)];
+}
+
+function compareChildLinks(first: ChildLink, second: ChildLink): number {
+  return (
+    countBirthParents(second) - countBirthParents(first) ||
+    getPartners(second.family).length - getPartners(first.family).length
+  );
 }
 
 function countBirthParents(link: ChildLink): number {
