@@ -3,6 +3,19 @@ export type ChunkedTask<Result> = Generator<number, Result, void>;
 
 const DEFAULT_BATCH_SIZE = 500;
 
+/** Splits the indices below `itemCount` into ranges of `batchSize`, and yields after each. */
+export function* forEachBatch(
+  itemCount: number,
+  batchSize: number,
+  visitBatch: (startIndex: number, endIndex: number) => void,
+): ChunkedTask<void> {
+  for (let startIndex = 0; startIndex < itemCount; startIndex += batchSize) {
+    const endIndex = Math.min(startIndex + batchSize, itemCount);
+    visitBatch(startIndex, endIndex);
+    yield endIndex / itemCount;
+  }
+}
+
 /** Calls `visitItem` for each item and yields after every `batchSize` items. */
 export function* forEachInBatches<Item>(
   items: readonly Item[],

@@ -1,4 +1,4 @@
-import { scaleProgress, type ChunkedTask } from './ChunkedTask';
+import { forEachBatch, scaleProgress, type ChunkedTask } from './ChunkedTask';
 
 const MAX_NATIVE_SORT_LENGTH = 512;
 const MERGE_BATCH_SIZE = 4096;
@@ -23,20 +23,21 @@ function* mergeSorted<Item extends DefinedValue>(
   right: readonly Item[],
   compare: Comparator<Item>,
 ): ChunkedTask<Item[]> {
-  const merged: Item[] = [];
+  const merged = left.concat(right);
   let leftIndex = 0;
-  let rightIndex = 0;
-  let leftItem = left[0];
-  let rightItem = right[0];
-  while (leftItem !== undefined && rightItem !== undefined) {
-    if (merged.length % MERGE_BATCH_SIZE === 0) yield merged.length / (left.length + right.length);
-    if (compare(leftItem, rightItem) <= 0) {
-      merged.push(leftItem);
-      leftItem = left[++leftIndex];
-    } else {
-      merged.push(rightItem);
-      rightItem = right[++rightIndex];
+  yield* forEachBatch(merged.length, MERGE_BATCH_SIZE, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const leftItem = left[leftIndex];
+      // Once `left` is exhausted, the rest of `right` is already in position.
+      if (leftItem === undefined) return;
+      const rightItem = right[index - leftIndex];
+      if (rightItem === undefined || compare(leftItem, rightItem) <= 0) {
+        merged[index] = leftItem;
+        leftIndex += 1;
+      } else {
+        merged[index] = rightItem;
+      }
     }
-  }
-  return merged.concat(left.slice(leftIndex), right.slice(rightIndex));
+  });
+  return merged;
 }
