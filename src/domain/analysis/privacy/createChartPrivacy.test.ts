@@ -4,12 +4,11 @@ import { buildTree, getPerson } from '@tests/builders/buildTree';
 import { createChartPrivacy } from './createChartPrivacy';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
+const PLACEHOLDER_NAMES = { living: 'Living', private: 'Private' };
+
 function getPublicDetails(spec: PersonSpec) {
   const tree = buildTree({ people: { Ada: { sex: 'F', ...spec } } });
-  const task = createChartPrivacy(tree, tree.people, 2026, {
-    living: 'Living',
-    private: 'Private',
-  });
+  const task = createChartPrivacy(tree, tree.people, 2026, PLACEHOLDER_NAMES);
   const { fullName, surname, sex, events } = runTaskToCompletion(task).getPublicPerson(
     getPerson(tree, 'Ada'),
   );
@@ -44,4 +43,12 @@ test('removes only the restricted facts of a dead person', () => {
     sex: 'F',
     eventTypes: ['BIRT'],
   });
+});
+
+test('hides a person who is not among the checked people', () => {
+  const tree = buildTree({ people: { Ada: { birthDate: '1990' } } });
+
+  const privacy = runTaskToCompletion(createChartPrivacy(tree, [], 2026, PLACEHOLDER_NAMES));
+
+  expect(privacy.getPublicPerson(getPerson(tree, 'Ada')).fullName).toBe('Private');
 });

@@ -1,4 +1,4 @@
-import { getHiddenPeopleIndex, type HiddenReason } from './hiddenPeopleIndex';
+import { findHiddenPeople, type HiddenReason } from './hiddenPeopleIndex';
 import { isRestricted } from './restrictions';
 import { forEachRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
@@ -17,14 +17,17 @@ export const NO_CHART_PRIVACY: ChartPrivacy = {
   getPublicPerson: (person) => person,
 };
 
-/** Applies the export's rules to `people`. A hidden person is named by `placeholderNames`. */
+/**
+ * Applies the export's rules to `people`, and hides everyone else. A hidden person is named by
+ * `placeholderNames`.
+ */
 export function* createChartPrivacy(
   tree: FamilyTree,
   people: readonly Person[],
   currentYear: number,
   placeholderNames: Readonly<Record<HiddenReason, string>>,
 ): ChunkedTask<ChartPrivacy> {
-  const hiddenPeople = yield* scaleProgress(getHiddenPeopleIndex(currentYear).load(tree), 0, 0.9);
+  const hiddenPeople = yield* scaleProgress(findHiddenPeople(tree, people, currentYear), 0, 0.9);
 
   const publicEvents = new Map<Person, Person['events']>();
   const visiblePeople = people.filter((person) => !hiddenPeople.has(person));
@@ -38,10 +41,10 @@ export function* createChartPrivacy(
   yield* scaleProgress(eventScan, 0.9, 1);
 
   function getPublicPerson(person: Person): Person {
-    const reason = hiddenPeople.get(person);
-    if (!reason) return { ...person, events: publicEvents.get(person) ?? [] };
-    const name = placeholderNames[reason];
+    const events = publicEvents.get(person);
+    if (events) return { ...person, events };
+    const name = placeholderNames[hiddenPeople.get(person) ?? 'private'];
     return { ...person, givenName: name, surname: '', fullName: name, sex: 'U', events: [] };
   }
-  return { isHidden: (person) => hiddenPeople.has(person), getPublicPerson };
+  return { isHidden: (person) => !publicEvents.has(person), getPublicPerson };
 }

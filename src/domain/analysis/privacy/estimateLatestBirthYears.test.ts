@@ -67,9 +67,23 @@ test('reaches the fixed point of the rules on a consistent tree in any record or
   const property = fc.property(treeSpecArbitrary, (spec) => {
     const tree = buildTree(spec);
 
-    const latestYears = runTaskToCompletion(estimateLatestBirthYears(tree));
+    const latestYears = runTaskToCompletion(estimateLatestBirthYears(tree, tree.people));
 
     expect([...latestYears]).toEqual(computeFixedPoint(tree.people));
+  });
+
+  await fc.assert(property, { seed: 110, numRuns: 100 });
+});
+
+test('reaches the same fixed point when only one person is asked for', async () => {
+  const property = fc.property(treeSpecArbitrary, (spec) => {
+    const tree = buildTree(spec);
+
+    const latestYears = tree.people.map(
+      (person) => runTaskToCompletion(estimateLatestBirthYears(tree, [person]))[person.index],
+    );
+
+    expect(latestYears).toEqual(computeFixedPoint(tree.people));
   });
 
   await fc.assert(property, { seed: 110, numRuns: 100 });

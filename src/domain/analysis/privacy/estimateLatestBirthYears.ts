@@ -1,53 +1,98 @@
-import { getBirthDate, getDeathDate, getEventDate } from '../../model/events';
+import { getDirectUpperBound, getEarliestBirthYear, getExactBirthYear } from './birthYearBounds';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { getKeyYear, type GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { getBirthParents, getPedigreeToParent, getSpouseInFamily } from '../../model/relatives';
-import { CENTURY_YEARS } from '../../model/yearPeriods';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { traverseDepthFirst } from '../traverseDepthFirst';
+import { filterInBatches } from '../../task/filterInBatches';
+import { ancestorOrderIndex } from '../ancestorOrderIndex';
 
 const MIN_PARENT_AGE_YEARS = 12;
-const MIN_MARRIAGE_AGE_YEARS = 12;
 const MAX_MOTHER_AGE_YEARS = 60;
 const MAX_FATHER_AGE_YEARS = 80;
-const MAX_POSTHUMOUS_BIRTH_YEARS = 1;
 const MAX_SPOUSE_AGE_GAP_YEARS = 50;
 
 /** One round follows a path up any number of generations and then down any number. */
 const MAX_ROUND_COUNT = 32;
 const BATCH_SIZE = 50;
 
-/** Returns the latest possible birth year at each `Person.index`; Infinity when nothing bounds it. */
-export function* estimateLatestBirthYears(tree: FamilyTree): ChunkedTask<Float64Array> {
-  const latestYears = new Float64Array(tree.people.length).fill(Infinity);
-  const directBounds = forEachInBatches(
-    tree.people,
-    (person) => getDirectBounds(person).forEach((year) => applyBound(latestYears, person, year)),
-    BATCH_SIZE,
+type RoundRunner = (maxRoundCount: number) => ChunkedTask<void>;
+
+/**
+ * Returns the latest possible birth year of each of `people`, at their `Person.index`. It is
+ * Infinity when nothing bounds it.
+ */
+export function* estimateLatestBirthYears(
+  tree: FamilyTree,
+  people: readonly Person[],
+): ChunkedTask<Float64Array> {
+  const { ancestorsFirst, closesCycle } = yield* scaleProgress(
+    ancestorOrderIndex.load(tree),
+    0,
+    0.3,
   );
-  yield* scaleProgress(directBounds, 0, 0.5);
-  yield* scaleProgress(propagateBounds(tree.people, latestYears), 0.5, 1);
+  const isRelevant = yield* scaleProgress(markRelevantPeople(tree, people), 0.3, 0.4);
+  const filtering = filterInBatches(ancestorsFirst, ({ index }) => isRelevant[index] === 1);
+  const relevantPeople = yield* scaleProgress(filtering, 0.4, 0.45);
+
+  const latestYears = new Float64Array(tree.people.length).fill(Infinity);
+  const isPending = isRelevant.slice();
+  const roundOrder = relevantPeople.slice().reverse().concat(relevantPeople);
+
+  function setDirectBound(person: Person): void {
+    latestYears[person.index] = getDirectUpperBound(person);
+  }
+
+  function lowerBound(person: Person, year: number): void {
+    const isLower = isRelevant[person.index] && year < (latestYears[person.index] ?? Infinity);
+    if (!isLower || year < getEarliestBirthYear(person)) return;
+    latestYears[person.index] = year;
+    isPending[person.index] = 1;
+  }
+
+  function propagateBound(person: Person): void {
+    if (!isPending[person.index]) return;
+    isPending[person.index] = 0;
+    const latestYear = latestYears[person.index] ?? Infinity;
+    for (const parent of getBirthParents(person)) {
+      if (!closesCycle(person, parent)) lowerBound(parent, latestYear - MIN_PARENT_AGE_YEARS);
+    }
+    forEachSpouseAndChild(person, (relative, offsetYears) =>
+      lowerBound(relative, latestYear + offsetYears),
+    );
+  }
+
+  function* runRounds(maxRoundCount: number): ChunkedTask<void> {
+    for (let index = 0; index < maxRoundCount && isPending.includes(1); index++) {
+      const round = forEachInBatches(roundOrder, propagateBound, BATCH_SIZE);
+      yield* scaleProgress(round, index / maxRoundCount, (index + 1) / maxRoundCount);
+    }
+  }
+
+  yield* scaleProgress(forEachInBatches(relevantPeople, setDirectBound, BATCH_SIZE), 0.45, 0.7);
+  yield* scaleProgress(findFixedPoint(relevantPeople, latestYears, runRounds), 0.7, 1);
   return latestYears;
 }
 
-/** Returns the upper bounds on the birth year that follow from a date without any estimate. */
-function getDirectBounds(person: Person): number[] {
-  // No other date can change an exact birth year, so none needs to be parsed.
-  const latestBirthYear = getLatestYear(getBirthDate(person));
-  if (latestBirthYear === getEarliestBirthYear(person)) return [latestBirthYear];
+/** Marks `people` and everyone whose bound can reach them. None passes an exact birth year. */
+function* markRelevantPeople(tree: FamilyTree, people: readonly Person[]): ChunkedTask<Uint8Array> {
+  const isRelevant = new Uint8Array(tree.people.length);
+  const queue: Person[] = [];
 
-  const bounds = person.events.map((event) => getLatestYear(getEventDate(event)));
-  for (const family of person.familyAsSpouse) {
-    for (const event of family.events) {
-      if (event.type === 'MARR')
-        bounds.push(getLatestYear(getEventDate(event)) - MIN_MARRIAGE_AGE_YEARS);
-    }
+  function markPerson(person: Person): void {
+    if (isRelevant[person.index]) return;
+    isRelevant[person.index] = 1;
+    queue.push(person);
   }
-  for (const parent of getBirthParents(person)) {
-    bounds.push(getLatestYear(getDeathDate(parent)) + MAX_POSTHUMOUS_BIRTH_YEARS);
+
+  yield* scaleProgress(forEachInBatches(people, markPerson), 0, 0);
+  let visitedCount = 0;
+  for (const person of queue) {
+    if (++visitedCount % BATCH_SIZE === 0) yield visitedCount / tree.people.length;
+    if (getExactBirthYear(person) !== null) continue;
+    getBirthParents(person).forEach(markPerson);
+    forEachSpouseAndChild(person, markPerson);
   }
-  return bounds;
+  return isRelevant;
 }
 
 /**
@@ -55,9 +100,12 @@ function getDirectBounds(person: Person): number[] {
  * as a marriage to a distant ancestor, form a negative cycle that lowers bounds without end. A
  * bound that still falls after `MAX_ROUND_COUNT` rounds therefore reverts to that of the first.
  */
-function* propagateBounds(people: readonly Person[], latestYears: Float64Array): ChunkedTask<void> {
-  const runRounds = yield* scaleProgress(createRoundRunner(people, latestYears), 0, 0.4);
-  yield* scaleProgress(runRounds(1), 0.4, 0.9);
+function* findFixedPoint(
+  people: readonly Person[],
+  latestYears: Float64Array,
+  runRounds: RoundRunner,
+): ChunkedTask<void> {
+  yield* scaleProgress(runRounds(1), 0, 0.9);
   const firstRoundYears = latestYears.slice();
   yield* scaleProgress(runRounds(MAX_ROUND_COUNT), 0.9, 1);
   const convergedYears = latestYears.slice();
@@ -68,44 +116,6 @@ function* propagateBounds(people: readonly Person[], latestYears: Float64Array):
     latestYears[index] = firstRoundYears[index] ?? Infinity;
   }
   yield* scaleProgress(forEachInBatches(people, revertIfDivergent), 1, 1);
-}
-
-function* createRoundRunner(
-  people: readonly Person[],
-  latestYears: Float64Array,
-): ChunkedTask<(maxRoundCount: number) => ChunkedTask<void>> {
-  const ancestorsFirst: Person[] = [];
-  const ranks = new Uint32Array(people.length);
-  yield* traverseDepthFirst(people, getBirthParents, (person) => {
-    ranks[person.index] = ancestorsFirst.length;
-    ancestorsFirst.push(person);
-  });
-  const roundOrder = ancestorsFirst.slice().reverse().concat(ancestorsFirst);
-  const isPending = new Uint8Array(people.length).fill(1);
-
-  function lowerBound(relative: Person, year: number): void {
-    if (applyBound(latestYears, relative, year)) isPending[relative.index] = 1;
-  }
-
-  function propagateBound(person: Person): void {
-    if (!isPending[person.index]) return;
-    isPending[person.index] = 0;
-    const latestYear = latestYears[person.index] ?? Infinity;
-    for (const parent of getBirthParents(person)) {
-      const closesAncestorCycle = (ranks[parent.index] ?? 0) >= (ranks[person.index] ?? 0);
-      if (!closesAncestorCycle) lowerBound(parent, latestYear - MIN_PARENT_AGE_YEARS);
-    }
-    forEachSpouseAndChild(person, (relative, offsetYears) =>
-      lowerBound(relative, latestYear + offsetYears),
-    );
-  }
-
-  return function* runRounds(maxRoundCount) {
-    for (let index = 0; index < maxRoundCount && isPending.includes(1); index++) {
-      const round = forEachInBatches(roundOrder, propagateBound, BATCH_SIZE);
-      yield* scaleProgress(round, index / maxRoundCount, (index + 1) / maxRoundCount);
-    }
-  };
 }
 
 /** Each visited relative was born at most `offsetYears` after `person`. */
@@ -121,28 +131,4 @@ function forEachSpouseAndChild(
       if (getPedigreeToParent(link, person) === 'birth') visitRelative(link.child, maxParentAge);
     }
   }
-}
-
-/**
- * Lowers the person's bound to `year` and returns whether it did. A `year` before the recorded
- * birth comes from a wrong link or a mistyped date, and must not expose the person.
- */
-function applyBound(latestYears: Float64Array, person: Person, year: number): boolean {
-  if (year >= (latestYears[person.index] ?? Infinity)) return false;
-  if (year < getEarliestBirthYear(person)) return false;
-  latestYears[person.index] = year;
-  return true;
-}
-
-function getEarliestBirthYear(person: Person): number {
-  return getKeyYear(getBirthDate(person)?.earliestKey ?? -Infinity);
-}
-
-function getLatestYear(date: GedDate | null): number {
-  return date === null || mayLackCentury(date) ? Infinity : getKeyYear(date.latestKey);
-}
-
-/** "15 MAR 85" is more often 1985 than a date of the first century. */
-function mayLackCentury({ year, month, era }: GedDate): boolean {
-  return era === 'CE' && month !== null && year !== null && year < CENTURY_YEARS;
 }
