@@ -75,7 +75,7 @@ export function createLineReader(tree: FamilyTree, location: RecordLocation): Li
 }
 
 /** Decodes a chunk through a least-recently-used cache, which is released with the tree. */
-function getChunkText(tree: FamilyTree, chunkIndex: number): string {
+export function getChunkText(tree: FamilyTree, chunkIndex: number): string {
   const chunk = tree.chunks[chunkIndex];
   if (!chunk) {
     throw new RangeError(`chunkIndex must be below ${tree.chunks.length}, got ${chunkIndex}`);

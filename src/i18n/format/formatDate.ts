@@ -77,7 +77,7 @@ function readLastYear({ raw, year }: DateWithYear): number {
 function isFullyUnderstood(date: GedDate, expression: DateExpression): boolean {
   const { start, end, hasDescription } = expression;
   if (hasDescription || start.isAmbiguous || end?.isAmbiguous) return false;
-  return (date.year !== null || date.month !== null) && findDateProblem(date) === null;
+  return (date.year !== null || date.month !== null) && findDateProblem(date.raw) === null;
 }
 
 function formatExpression({ qualifier, start, end }: DateExpression): string {

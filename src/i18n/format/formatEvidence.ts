@@ -1,6 +1,6 @@
+import type { SourceUse } from '@/domain/analysis/evidence/forEachSourceUse';
 import type { PersonName } from '@/domain/analysis/evidence/readNames';
 import type { SourceLabel } from '@/domain/analysis/evidence/readSource';
-import type { SourceUse } from '@/domain/analysis/evidence/sourceIndex';
 
 import { i18n } from '../i18n';
 import { formatEventType } from './formatEvent';

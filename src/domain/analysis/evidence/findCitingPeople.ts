@@ -1,4 +1,5 @@
-import { sourceIndex, type SourceUse } from './sourceIndex';
+import type { SourceUse } from './forEachSourceUse';
+import { sourceIndex } from './sourceIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getRecordPeople } from '../../model/relatives';

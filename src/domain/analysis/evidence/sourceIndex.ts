@@ -1,11 +1,10 @@
-import { findCitationNodes } from './findCitationNodes';
-import { forEachStructure } from './forEachStructure';
+import { forEachSourceUse, type SourceUse } from './forEachSourceUse';
 import { getSourceLabel, type SourceLabel } from './readSource';
 import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
+import type { LineReader } from '../../gedcom/lines/LineReader';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
-import type { GedNode } from '../../model/GedNode';
-import type { Family, GedEvent, Person } from '../../model/records';
+import type { Family, Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { defineTreeIndex } from '../../task/TreeIndex';
@@ -17,12 +16,6 @@ const LEADING_PUNCTUATION = /^[\s"'([]+/;
 /** Sorts after every title. */
 const UNTITLED_KEY = '\uffff';
 const RECORD_BATCH_SIZE = 5;
-
-/** What one citation supports. */
-export interface SourceUse {
-  readonly record: Person | Family;
-  readonly subject: GedEvent | 'name' | 'record';
-}
 
 export interface SourceEntry extends SourceLabel {
   readonly xref: string;
@@ -63,13 +56,10 @@ function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
     });
   }
 
-  function addUses(recordNode: GedNode, record: Person | Family): void {
-    forEachStructure(recordNode, record, (node, event) => {
-      for (const { pointer } of findCitationNodes(node)) {
-        const subject = event ?? (node.tag === 'NAME' ? 'name' : 'record');
-        entriesByXref.get(pointer ?? '')?.uses.push({ record, subject });
-      }
-    });
+  function addUses(reader: LineReader, record: Person | Family): void {
+    forEachSourceUse(reader, record, (sourceXref, use) =>
+      entriesByXref.get(sourceXref)?.uses.push(use),
+    );
   }
 
   const supportingRecords = [...tree.supportingRecordsByXref.values()];

@@ -38,6 +38,20 @@ test('attributes the problem of a family to its first member', () => {
   ).toMatchObject([{ xrefs: ['@orla@'] }]);
 });
 
+test('attributes a dangling pointer that follows chunks without one', () => {
+  const people = Object.fromEntries(Array.from({ length: 3000 }, (_, index) => [`I${index}`, {}]));
+
+  expect(findProblems({ people: { ...people, tam: { lines: ['1 NOTE @N9@'] } } })).toMatchObject([
+    { xrefs: ['@tam@'] },
+  ]);
+});
+
+test('finds a dangling pointer after an unpaired at sign', () => {
+  const tam = { lines: ['1 NOTE tam@example.org', '1 NOTE @N9@'] };
+
+  expect(findProblems({ people: { tam } })).toMatchObject([{ kind: 'danglingPointer' }]);
+});
+
 test('counts a problem that concerns no person', () => {
   expect(
     findProblems({ people: { tam: {} }, recordLines: ['0 @S1@ SOUR', '1 REPO @R9@'] }),

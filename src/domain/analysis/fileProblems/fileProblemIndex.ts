@@ -3,7 +3,6 @@ import { forEachDanglingPointer } from './forEachDanglingPointer';
 import { findDateProblem } from '../../gedcom/date/findDateProblem';
 import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
 import { memoize } from '../../memoize';
-import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getRecordSubjects } from '../../model/relatives';
@@ -52,7 +51,6 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     unreadableDate: 0,
   };
   const problemsByKind = new Map<FileProblemKind, FileProblem[]>();
-  // Events with the same DATE value share one date.
   const getDateProblem = memoize(findDateProblem);
 
   function storeProblem(
@@ -75,13 +73,12 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
   }
 
   function checkDate(event: GedEvent): void {
-    const date = getEventDate(event);
-    const dateProblem = date && getDateProblem(date);
+    const dateProblem = event.dateText === null ? null : getDateProblem(event.dateText);
     if (dateProblem) addProblem(`${dateProblem}Date`, event.owner, event);
   }
 
   for (const { kind, record } of tree.warnings) storeProblem(kind, record);
-  const cycleMembers = yield* scaleProgress(findAncestorCycles(tree.people), 0, 0.2);
+  const cycleMembers = yield* scaleProgress(findAncestorCycles(tree), 0, 0.2);
   const listing = forEachInBatches(cycleMembers, (person) => addProblem('ancestorCycle', person));
   yield* scaleProgress(listing, 0.2, 0.2);
   const pointerCheck = forEachDanglingPointer(tree, (record) =>

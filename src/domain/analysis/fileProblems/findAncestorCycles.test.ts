@@ -5,7 +5,7 @@ import { findAncestorCycles } from './findAncestorCycles';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 function findCycleXrefs(families: FamilySpec[]) {
-  const members = runTaskToCompletion(findAncestorCycles(buildTree({ families }).people));
+  const members = runTaskToCompletion(findAncestorCycles(buildTree({ families })));
   return members.map((person) => person.xref).sort();
 }
 

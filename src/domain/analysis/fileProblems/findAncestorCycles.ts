@@ -1,23 +1,31 @@
+import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getBirthParents, getPedigreeToParent } from '../../model/relatives';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { filterInBatches } from '../../task/filterInBatches';
+import { ancestorOrderIndex } from '../ancestorOrderIndex';
 import { traverseDepthFirst } from '../traverseDepthFirst';
 
 /**
  * Returns the people who are their own ancestor by birth. They are the members of the strongly
  * connected components of the parent graph, which Kosaraju's algorithm finds in two traversals.
  */
-export function* findAncestorCycles(people: readonly Person[]): ChunkedTask<Person[]> {
-  const postOrder: Person[] = [];
-  const upwardTraversal = traverseDepthFirst(people, getBirthParents, (person) =>
-    postOrder.push(person),
+export function* findAncestorCycles(tree: FamilyTree): ChunkedTask<Person[]> {
+  const { ancestorsFirst, closesCycle } = yield* scaleProgress(
+    ancestorOrderIndex.load(tree),
+    0,
+    0.5,
   );
-  yield* scaleProgress(upwardTraversal, 0, 0.5);
+  const cycleSearch = filterInBatches(tree.people, (person) =>
+    getBirthParents(person).some((parent) => closesCycle(person, parent)),
+  );
+  const closingPeople = yield* scaleProgress(cycleSearch, 0.5, 0.7);
+  if (closingPeople.length === 0) return [];
 
   const cycleMembers: Person[] = [];
   let previousRoot: Person | null = null;
   const downwardTraversal = traverseDepthFirst(
-    postOrder.reverse(),
+    ancestorsFirst.slice().reverse(),
     getBirthChildren,
     (person, root) => {
       // Each root reaches exactly its own component, and is the last of it in post-order.
@@ -27,7 +35,7 @@ export function* findAncestorCycles(people: readonly Person[]): ChunkedTask<Pers
       previousRoot = root;
     },
   );
-  yield* scaleProgress(downwardTraversal, 0.5, 1);
+  yield* scaleProgress(downwardTraversal, 0.7, 1);
   return cycleMembers;
 }
 

@@ -1,4 +1,4 @@
-import { createLineReader, findRecordLocation } from '../../gedcom/readRecord';
+import { createLineReader, findRecordLocation, getChunkText } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { VOID_POINTER } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
@@ -20,15 +20,40 @@ export function* forEachDanglingPointer(
     return recordTag === 'FAM' ? (tree.families[familyIndex++] ?? null) : null;
   }
 
-  for (const chunkIndex of tree.chunks.keys()) {
+  function skipOwnersBefore(chunkIndex: number): void {
+    while ((tree.people[personIndex]?.chunkIndex ?? Infinity) < chunkIndex) personIndex += 1;
+    while ((tree.families[familyIndex]?.chunkIndex ?? Infinity) < chunkIndex) familyIndex += 1;
+  }
+
+  function checkChunk(chunkIndex: number): void {
+    skipOwnersBefore(chunkIndex);
     const reader = createLineReader(tree, { chunkIndex, characterOffset: 0 });
     let owner: Person | Family | null = null;
     while (reader.hasLine()) {
       if (reader.level === 0) owner = getNextOwner(reader.tag);
       const xref = POINTER_TAGS.has(reader.tag) ? reader.getPointer() : null;
-      if (xref && xref !== VOID_POINTER && !findRecordLocation(tree, xref)) visitOwner(owner);
+      if (xref && isMissing(tree, xref)) visitOwner(owner);
       reader.skipLine();
     }
+  }
+
+  for (const chunkIndex of tree.chunks.keys()) {
+    if (mayHoldMissingXref(tree, getChunkText(tree, chunkIndex))) checkChunk(chunkIndex);
     yield chunkIndex / tree.chunks.length;
   }
+}
+
+/** Takes each pair of at signs for an xref, which costs far less than reading the lines. */
+function mayHoldMissingXref(tree: FamilyTree, text: string): boolean {
+  let startOffset = text.indexOf('@');
+  while (startOffset >= 0) {
+    const endOffset = text.indexOf('@', startOffset + 1);
+    if (endOffset < 0 || isMissing(tree, text.slice(startOffset, endOffset + 1))) return true;
+    startOffset = text.indexOf('@', endOffset + 1);
+  }
+  return false;
+}
+
+function isMissing(tree: FamilyTree, xref: string): boolean {
+  return !findRecordLocation(tree, xref) && xref !== VOID_POINTER;
 }

@@ -1,4 +1,5 @@
 import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
+import { readNode } from '../../gedcom/lines/readNode';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { RecordLocation } from '../../model/RecordLocation';
@@ -22,8 +23,8 @@ export function* findRestrictedRecords<Location extends RecordLocation>(
   records: readonly Location[],
 ): ChunkedTask<Set<Location>> {
   const restrictedRecords = new Set<Location>();
-  yield* forEachMatchingRecord(tree, records, RESTRICTION_TAGS, (node, record) => {
-    if (isRestricted(node)) restrictedRecords.add(record);
+  yield* forEachMatchingRecord(tree, records, RESTRICTION_TAGS, (reader, record) => {
+    if (isRestricted(readNode(reader))) restrictedRecords.add(record);
   });
   return restrictedRecords;
 }

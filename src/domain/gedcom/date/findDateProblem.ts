@@ -10,7 +10,7 @@ const FREE_TEXT_PATTERN = /^\s*\(|(?:^|\s)_[A-Z]|@#D(?:ROMAN|UNKNOWN)@/i;
  * `invalid` is a date that does not exist, such as 31 February, or a range that ends before it
  * starts. `unreadable` is text that is not understood in full.
  */
-export function findDateProblem({ raw }: GedDate): 'invalid' | 'unreadable' | null {
+export function findDateProblem(raw: string): 'invalid' | 'unreadable' | null {
   const expression = readDateExpression(raw);
   if (expression === null) return FREE_TEXT_PATTERN.test(raw) ? null : 'unreadable';
   return isValidExpression(raw, expression) ? null : 'invalid';

@@ -1,0 +1,42 @@
+import type { LineReader } from '../../gedcom/lines/LineReader';
+import type { Family, GedEvent, Person } from '../../model/records';
+
+/** What one citation supports. */
+export interface SourceUse {
+  readonly record: Person | Family;
+  readonly subject: GedEvent | 'name' | 'record';
+}
+
+/**
+ * Consumes `record` and visits each of its citations that points to a source. It builds no nodes,
+ * which would double the time of a pass over the whole file.
+ */
+export function forEachSourceUse(
+  reader: LineReader,
+  record: Person | Family,
+  visitUse: (sourceXref: string, use: SourceUse) => void,
+): void {
+  let eventIndex = 0;
+
+  function takeSubject(nodeIndex: number): SourceUse['subject'] {
+    const nextEvent = record.events[eventIndex];
+    if (nextEvent?.nodeIndex !== nodeIndex) return reader.tag === 'NAME' ? 'name' : 'record';
+    eventIndex += 1;
+    return nextEvent;
+  }
+
+  reader.skipLine();
+  for (let nodeIndex = 0; reader.skipToSubstructure(); nodeIndex++) {
+    const { level } = reader;
+    const subject = takeSubject(nodeIndex);
+    do {
+      if (reader.tag === 'SOUR') {
+        const sourceXref = reader.getPointer();
+        if (sourceXref !== null) visitUse(sourceXref, { record, subject });
+        reader.skipStructure();
+      } else {
+        reader.skipLine();
+      }
+    } while (reader.level > level);
+  }
+}
