@@ -10,7 +10,10 @@ function* createSlowTask(stepCount: number, onStep = () => {}) {
   return 'result';
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  Reflect.deleteProperty(globalThis, 'requestIdleCallback');
+});
 
 test('resolves with the return value of the task', async () => {
   await expect(runChunkedTask(createSlowTask(3))).resolves.toBe('result');
@@ -31,6 +34,20 @@ test('lets a timer run between two time slices', async () => {
   await runChunkedTask(createSlowTask(2, () => log.push('step')));
 
   expect(log).toEqual(['step', 'timer', 'step']);
+});
+
+test('starts the next time slice in an idle callback where the runtime has them', async () => {
+  const log: string[] = [];
+  globalThis.requestIdleCallback = jest.fn().mockImplementation((callback) =>
+    setTimeout(() => {
+      log.push('idle');
+      callback();
+    }, 20),
+  );
+
+  await runChunkedTask(createSlowTask(2, () => log.push('step')));
+
+  expect(log).toEqual(['step', 'idle', 'step', 'idle']);
 });
 
 test('runs no further step after an abort', async () => {

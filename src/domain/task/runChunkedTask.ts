@@ -1,6 +1,8 @@
 import type { ChunkedTask } from './ChunkedTask';
 
 const TIME_SLICE_MS = 8;
+/** The next slice is due at once, and must not wait for an idle period. 0 would mean no timeout. */
+const IDLE_CALLBACK_TIMEOUT_MS = 1;
 
 export class TaskAbortedError extends Error {
   constructor() {
@@ -23,14 +25,24 @@ export async function runChunkedTask<Result>(
   { signal, onProgress }: RunOptions = {},
 ): Promise<Result> {
   while (!signal?.aborted) {
-    // The timer starts before the slice, so that its minimum delay overlaps with the work.
-    const nextMacrotask = new Promise((resolve) => setTimeout(resolve, 0));
+    // Requested before the slice, so that any delay overlaps with the work.
+    const nextMacrotask = new Promise<void>(scheduleMacrotask);
     const step = runTimeSlice(task);
     if (step.done) return step.value;
     onProgress?.(step.value);
     await nextMacrotask;
   }
   throw new TaskAbortedError();
+}
+
+/**
+ * React Native runs an idle callback as soon as no input or render is pending. It fires a timer
+ * only on the next frame, and then ahead of pending renders, so a timer is only the fallback for
+ * runtimes without idle callbacks.
+ */
+function scheduleMacrotask(callback: () => void): void {
+  if (typeof requestIdleCallback === 'undefined') setTimeout(callback, 0);
+  else requestIdleCallback(callback, { timeout: IDLE_CALLBACK_TIMEOUT_MS });
 }
 
 function runTimeSlice<Result>(task: ChunkedTask<Result>): IteratorResult<number, Result> {
