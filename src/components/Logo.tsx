@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 
 import { usePalette } from '@/theme/themes';
@@ -21,7 +21,8 @@ interface LogoProps {
   readonly size: number;
 }
 
-export function Logo({ size }: LogoProps): ReactNode {
+/** Memoized, because it stands above a progress bar that renders many times a second. */
+export const Logo = memo(function Logo({ size }: LogoProps): ReactNode {
   const { gold } = usePalette();
   return (
     <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
@@ -31,4 +32,4 @@ export function Logo({ size }: LogoProps): ReactNode {
       ))}
     </Svg>
   );
-}
+});

@@ -10,14 +10,25 @@ interface ProgressBarProps {
   readonly label: string;
 }
 
+/**
+ * Paper restarts a fade animation at each change of its `progress` prop, so the bar gets only
+ * `animatedValue`, and the outer view reports the value to screen readers.
+ */
 export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
   const palette = usePalette();
   return (
-    <View style={styles.bar}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(progress * 100)}
+      style={styles.bar}
+    >
       <PaperProgressBar
+        aria-hidden
         animatedValue={progress}
-        progress={progress}
-        aria-label={label}
         color={palette.gold}
         style={styles.bar}
       />
