@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCopyText } from '@/hooks/useCopyText';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { shareLongText } from '@/services/shareLongText';
 import { useServices } from '@/stores/StoresContext';
@@ -33,30 +34,31 @@ export function ShareTextDialog({
   const { sharing } = useServices();
   const palette = usePalette();
   const showSnackbar = useSnackbar();
+  const copyText = useCopyText();
 
-  function shareText(): void {
+  function handleShare(): void {
     onDismiss();
     shareLongText(sharing, text, t(`${subject}.fileName`)).catch(() =>
       showSnackbar({ message: t(`${subject}.shareFailed`) }),
     );
   }
 
-  function copyText(): void {
+  function handleCopy(): void {
     onDismiss();
-    sharing.copyText(text).then(
-      () => showSnackbar({ message: t(`${subject}.copied`) }),
-      () => showSnackbar({ message: t(`${subject}.copyFailed`) }),
-    );
+    copyText(text, {
+      successMessage: t(`${subject}.copied`),
+      failureMessage: t(`${subject}.copyFailed`),
+    });
   }
 
   const actions = (
     <>
-      <AppButton icon="share-outline" label={t('send')} onPress={shareText} />
+      <AppButton icon="share-outline" label={t('send')} onPress={handleShare} />
       <AppButton
         mode="outlined"
         icon="copy-outline"
         label={t(`${subject}.copy`)}
-        onPress={copyText}
+        onPress={handleCopy}
       />
 
       <AppButton mode="text" label={t('common:actions.cancel')} onPress={onDismiss} />

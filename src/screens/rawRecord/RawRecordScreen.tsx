@@ -11,9 +11,9 @@ import { readRawLines } from '@/domain/gedcom/readRawLines';
 import { findRecordLocation, readRecordText } from '@/domain/gedcom/readRecord';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { RecordLocation } from '@/domain/model/RecordLocation';
-import { useSnackbar } from '@/hooks/useSnackbar';
+import { useCopyText } from '@/hooks/useCopyText';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useOpenFileStore, useServices } from '@/stores/StoresContext';
+import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { RawLineRow } from './RawLineRow';
 
@@ -36,24 +36,20 @@ export function RawRecordScreen({ route }: RootScreenProps<'RawRecord'>): ReactN
 
 function CopyRecordButton({ xref }: { readonly xref: string }): ReactNode {
   const { t } = useTranslation('sources');
-  const { sharing } = useServices();
-  const showSnackbar = useSnackbar();
+  const copyText = useCopyText();
   const tree = useOpenFileStore((state) => state.openFile?.tree);
   const location = tree && findRecordLocation(tree, xref);
-
-  function copyText(text: string): void {
-    sharing.copyText(text).then(
-      () => showSnackbar({ message: t('rawRecord.copied') }),
-      () => showSnackbar({ message: t('rawRecord.copyFailed') }),
-    );
-  }
+  const messages = {
+    successMessage: t('rawRecord.copied'),
+    failureMessage: t('rawRecord.copyFailed'),
+  };
 
   if (!tree || !location) return null;
   return (
     <IconButton
       icon="copy-outline"
       label={t('rawRecord.copy')}
-      onPress={() => copyText(readRecordText(tree, location))}
+      onPress={() => copyText(readRecordText(tree, location), messages)}
     />
   );
 }
