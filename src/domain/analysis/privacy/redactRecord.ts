@@ -1,5 +1,5 @@
+import type { NearbyGivenNames } from './findNearbyGivenNames';
 import type { HiddenReason } from './hiddenPeopleIndex';
-import type { NameSet } from './NameSet';
 import type { RedactionIndex } from './redactionIndex';
 import { isRestricted } from './restrictions';
 import {
@@ -8,7 +8,7 @@ import {
   isPersonalData,
   isPublicAddress,
 } from './sensitiveStructures';
-import { convertToPlainText } from '../../gedcom/convertToPlainText';
+import { containsSensitiveValue, hasSensitiveValue, type FullNames } from './sensitiveValues';
 import { isEventTag } from '../../gedcom/records/eventTags';
 import { createNode, mapChildren } from '../../model/editNodes';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
@@ -21,22 +21,18 @@ const PLACEHOLDER_NAMES: Readonly<Record<HiddenReason, string>> = {
   living: 'Living',
   private: 'Private',
 };
-const SOCIAL_SECURITY_NUMBER = /(?:^|[^\w-])\d{3}-\d{2}-\d{4}(?![\w-])/;
-/** A place can be named like a person, and the other values hold no prose. */
-const UNSCANNED_TAGS: ReadonlySet<string> = new Set(
-  'PLAC GIVN SURN TIME SEX QUAY UID _UID _FREL _MREL'.split(' '),
-);
 
-export interface Redaction extends RedactionIndex {
+export interface Redaction extends RedactionIndex, FullNames {
   readonly tree: FamilyTree;
-  /** The names of the visible people in the export. Text that holds one is taken to mean them. */
-  readonly visibleNames: NameSet;
+  readonly nearbyGivenNames: NearbyGivenNames;
 }
 
 interface NodeContext {
   readonly redaction: Redaction;
   /** Whether the record is close to a hidden person, so that any of its text may describe them. */
   readonly isClose: boolean;
+  /** The given names that may mean a hidden person in the record's prose. */
+  readonly givenNames: ReadonlySet<string> | undefined;
   readonly isInSource: boolean;
 }
 
@@ -45,14 +41,16 @@ export function redactPerson(node: GedNode, person: Person, redaction: Redaction
   const reason = redaction.hiddenPeople.get(person);
   if (reason) return createNode(node.tag, '', [createNode('NAME', PLACEHOLDER_NAMES[reason])]);
   const isClose = redaction.closeRecords.has(person);
-  return redactChildren(node, { redaction, isClose, isInSource: false });
+  const givenNames = redaction.nearbyGivenNames.get(person);
+  return redactChildren(node, { redaction, isClose, givenNames, isInSource: false });
 }
 
 export function redactFamily(node: GedNode, family: Family, redaction: Redaction): GedNode {
   const hasHiddenPartner = getPartners(family).some((person) => redaction.hiddenPeople.has(person));
   if (hasHiddenPartner || isRestricted(node)) return createNode(node.tag);
   const isClose = redaction.closeRecords.has(family);
-  return redactChildren(node, { redaction, isClose, isInSource: false });
+  const givenNames = redaction.nearbyGivenNames.get(family);
+  return redactChildren(node, { redaction, isClose, givenNames, isInSource: false });
 }
 
 /** Returns null when the whole record must be left out. */
@@ -62,12 +60,19 @@ export function redactSupportingRecord(
   redaction: Redaction,
 ): GedNode | null {
   const isClose = redaction.closeSupportingRecords.has(record);
+  const givenNames = redaction.nearbyGivenNames.get(record);
   const isBibliographic = node.tag === 'SOUR' || node.tag === 'REPO';
-  if (!isBibliographic && (isClose || containsSensitiveValue(node, redaction))) return null;
+  if (!isBibliographic && (isClose || containsSensitiveValue(node, redaction, givenNames)))
+    return null;
   // Older programs put the text of a source in the line value of its record.
   const value =
-    isClose || (isBibliographic && hasSensitiveValue(node, redaction)) ? '' : node.value;
-  return redactChildren({ ...node, value }, { redaction, isClose, isInSource: isBibliographic });
+    isClose || (isBibliographic && hasSensitiveValue(node, redaction, givenNames))
+      ? ''
+      : node.value;
+  return redactChildren(
+    { ...node, value },
+    { redaction, isClose, givenNames, isInSource: isBibliographic },
+  );
 }
 
 function redactChildren(node: GedNode, context: NodeContext): GedNode {
@@ -77,21 +82,28 @@ function redactChildren(node: GedNode, context: NodeContext): GedNode {
 }
 
 function redactNode(node: GedNode, context: NodeContext): GedNode | null {
-  const { redaction, isClose, isInSource } = context;
+  const { redaction, isClose, givenNames, isInSource } = context;
   if (isRestricted(node)) return null;
   if (!isInSource && isWebAddress(node)) return null;
   if (pointsToHiddenPerson(node, redaction)) return null;
   const isText = isFreeText(node);
-  if (isText && (isClose || containsSensitiveValue(node, redaction))) return null;
+  if (isText && (isClose || containsSensitiveValue(node, redaction, givenNames))) return null;
 
   const childContext = node.tag === 'SOUR' ? { ...context, isInSource: true } : context;
   const redactedNode = redactChildren(node, childContext);
-  if (isText) return redactedNode;
-  // A close relative's obituary or will calls a hidden person by their given name alone.
-  const describesHiddenPerson =
-    isClose && hasEventDescription(node) && redaction.hiddenNames.hasGivenNameIn(node.value);
-  if (!describesHiddenPerson && !hasSensitiveValue(node, redaction)) return redactedNode;
+  if (isText || !mustRedactValue(node, context)) return redactedNode;
   return isInSource ? redactSourceValue(redactedNode) : redactPersonalValue(redactedNode);
+}
+
+/** Examines the line value of a structure that is not free text. */
+function mustRedactValue(node: GedNode, context: NodeContext): boolean {
+  const { redaction, isClose, givenNames, isInSource } = context;
+  // Outside a source, a NAME is that of the record's own person.
+  if (node.tag === 'NAME' && !isInSource) return false;
+  if (!hasEventDescription(node)) return hasSensitiveValue(node, redaction);
+  // A relative's obituary or will calls a hidden person by their given name alone.
+  if (isClose && redaction.hiddenNames.hasGivenNameIn(node.value)) return true;
+  return hasSensitiveValue(node, redaction, givenNames);
 }
 
 /** A source needs its TITL, and a repository its NAME. */
@@ -99,9 +111,8 @@ function redactSourceValue({ tag }: GedNode): GedNode | null {
   return tag === 'TITL' || tag === 'NAME' ? createNode(tag, PLACEHOLDER_NAMES.private) : null;
 }
 
-/** A NAME is that of the record's own person, and an event keeps its date and place. */
+/** An event keeps its date and place. */
 function redactPersonalValue(node: GedNode): GedNode | null {
-  if (node.tag === 'NAME') return node;
   return isEventTag(node.tag) ? { ...node, value: '' } : null;
 }
 
@@ -109,23 +120,4 @@ function redactPersonalValue(node: GedNode): GedNode | null {
 function pointsToHiddenPerson({ pointer }: GedNode, { tree, hiddenPeople }: Redaction): boolean {
   const person = pointer === null ? undefined : tree.peopleByXref.get(pointer);
   return person !== undefined && hiddenPeople.has(person);
-}
-
-function containsSensitiveValue(node: GedNode, redaction: Redaction): boolean {
-  return (
-    hasSensitiveValue(node, redaction) ||
-    node.children.some((child) => containsSensitiveValue(child, redaction))
-  );
-}
-
-function hasSensitiveValue(node: GedNode, { hiddenNames, visibleNames }: Redaction): boolean {
-  if (node.value === '' || UNSCANNED_TAGS.has(node.tag)) return false;
-  if (SOCIAL_SECURITY_NUMBER.test(node.value)) return true;
-  return listTextVariants(node).some((text) => hiddenNames.isMentionedIn(text, visibleNames));
-}
-
-/** A path can join the words of a name in camel case, and markup can split or escape them. */
-function listTextVariants({ tag, value }: GedNode): string[] {
-  if (tag === 'FILE') return [value, value.replace(/([a-z])(?:%20)?([A-Z])/g, '$1 $2')];
-  return /[<&]/.test(value) ? [value, convertToPlainText(value)] : [value];
 }

@@ -1,5 +1,6 @@
 import { getHiddenPeopleIndex, type HiddenPeople } from './hiddenPeopleIndex';
 import { NameSet } from './NameSet';
+import { getNameParts, type NameParts } from './nameWords';
 import { findRestrictedRecords } from './restrictions';
 import { readRecord, readRecordText } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
@@ -18,6 +19,8 @@ const RECORD_BATCH_SIZE = 8;
 export interface RedactionIndex {
   readonly hiddenPeople: HiddenPeople;
   readonly hiddenNames: NameSet;
+  /** The further names and nicknames of the hidden people who have any. */
+  readonly otherNames: ReadonlyMap<Person, readonly NameParts[]>;
   /** Hidden people, their parents, spouses, siblings and children, and those people's families. */
   readonly closeRecords: ReadonlySet<Person | Family>;
   /** The supporting records that one of `closeRecords` points to. */
@@ -30,7 +33,11 @@ export const getRedactionIndex = defineKeyedTreeIndex(buildRedactionIndex);
 
 function* buildRedactionIndex(tree: FamilyTree, currentYear: number): ChunkedTask<RedactionIndex> {
   const hiddenPeople = yield* scaleProgress(getHiddenPeopleIndex(currentYear).load(tree), 0, 0.6);
-  const hiddenNames = yield* scaleProgress(collectNames(tree, hiddenPeople), 0.6, 0.7);
+  const { hiddenNames, otherNames } = yield* scaleProgress(
+    collectNames(tree, hiddenPeople),
+    0.6,
+    0.7,
+  );
   const closeRecords = yield* scaleProgress(findCloseRecords(tree, hiddenPeople), 0.7, 0.75);
   const pointerScan = findPointerTargets(tree, closeRecords);
   const closeSupportingRecords = yield* scaleProgress(pointerScan, 0.75, 0.95);
@@ -39,21 +46,27 @@ function* buildRedactionIndex(tree: FamilyTree, currentYear: number): ChunkedTas
   return {
     hiddenPeople,
     hiddenNames,
+    otherNames,
     closeRecords,
     closeSupportingRecords,
     restrictedSupportingRecords,
   };
 }
 
-function* collectNames(tree: FamilyTree, hiddenPeople: HiddenPeople): ChunkedTask<NameSet> {
-  const names = new NameSet();
+function* collectNames(
+  tree: FamilyTree,
+  hiddenPeople: HiddenPeople,
+): ChunkedTask<Pick<RedactionIndex, 'hiddenNames' | 'otherNames'>> {
+  const hiddenNames = new NameSet();
+  const otherNames = new Map<Person, NameParts[]>();
   function addNames(person: Person): void {
     if (!hiddenPeople.has(person)) return;
-    const otherNames = readNames(readRecord(tree, person)).filter(({ kind }) => kind !== 'primary');
-    names.addPerson(person, otherNames);
+    const names = readNames(readRecord(tree, person)).filter(({ kind }) => kind !== 'primary');
+    if (names.length > 0) otherNames.set(person, names.map(getNameParts));
+    hiddenNames.addPerson(person, otherNames.get(person));
   }
   yield* forEachInBatches(tree.people, addNames, RECORD_BATCH_SIZE);
-  return names;
+  return { hiddenNames, otherNames };
 }
 
 function* findCloseRecords(

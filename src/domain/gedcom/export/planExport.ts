@@ -1,6 +1,7 @@
 import { listExportRecords } from './listExportRecords';
 import type { ExportContext, ExportRecord } from './prepareRecord';
 import { selectBranch, type Branch, type BranchOptions } from '../../analysis/branch/selectBranch';
+import { findNearbyGivenNames } from '../../analysis/privacy/findNearbyGivenNames';
 import type { HiddenReason } from '../../analysis/privacy/hiddenPeopleIndex';
 import { NameSet } from '../../analysis/privacy/NameSet';
 import { getRedactionIndex } from '../../analysis/privacy/redactionIndex';
@@ -64,12 +65,22 @@ function* createRedaction(
   currentDate: Date,
 ): ChunkedTask<Redaction> {
   const indexing = getRedactionIndex(currentDate.getFullYear()).load(tree);
-  const index = yield* scaleProgress(indexing, 0, 0.95);
+  const index = yield* scaleProgress(indexing, 0, 0.9);
+
+  const visiblePeople: Person[] = [];
   const visibleNames = new NameSet();
-  function addVisibleName(person: Person): void {
-    if (branch.people.has(person) && !index.hiddenPeople.has(person))
-      visibleNames.addPerson(person);
+  function addIfVisible(person: Person): void {
+    if (index.hiddenPeople.has(person)) return;
+    visiblePeople.push(person);
+    visibleNames.addPerson(person);
   }
-  yield* scaleProgress(forEachInBatches(tree.people, addVisibleName, NAME_BATCH_SIZE), 0.95, 1);
-  return { ...index, tree, visibleNames };
+  yield* scaleProgress(
+    forEachInBatches([...branch.people], addIfVisible, NAME_BATCH_SIZE),
+    0.9,
+    0.92,
+  );
+
+  const nameSearch = findNearbyGivenNames(tree, [...visiblePeople, ...branch.families], index);
+  const nearbyGivenNames = yield* scaleProgress(nameSearch, 0.92, 1);
+  return { ...index, tree, visibleNames, nearbyGivenNames };
 }
