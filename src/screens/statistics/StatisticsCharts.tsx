@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import type { Place } from '@/domain/analysis/places/placeIndex';
 import type { CenturyBirths } from '@/domain/analysis/statistics/statisticsIndex';
-import type { NameGroup } from '@/domain/analysis/surnames/groupByName';
+import type { NameGroup } from '@/domain/analysis/surnames/surnameIndex';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDecadeOrCentury } from '@/i18n/format/formatYearRange';
 import { CARD_PADDING, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';

@@ -11,8 +11,7 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { forEachEvent } from '../forEachEvent';
 import { placeIndex, type Place } from '../places/placeIndex';
-import type { NameGroup } from '../surnames/groupByName';
-import { surnameIndex } from '../surnames/surnameIndex';
+import { surnameIndex, type NameGroup } from '../surnames/surnameIndex';
 
 const TOP_ITEM_COUNT = 10;
 const LETTER_PATTERN = /\p{L}/u;

@@ -1,6 +1,5 @@
-import type { NameGroup } from './groupByName';
 import { getKeyInitial } from './nameKeys';
-import { surnameIndex } from './surnameIndex';
+import { surnameIndex, type NameGroup } from './surnameIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';

@@ -1,4 +1,4 @@
-import { foldText } from '../text/foldText';
+import { foldText, foldTexts } from '../text/foldText';
 
 const LETTER = /\p{L}/u;
 
@@ -6,11 +6,15 @@ const LETTER = /\p{L}/u;
 const NO_LETTER_PREFIX = '\ufffe';
 const EMPTY_NAME_KEY = '\uffff';
 
-/** Returns the key for sorting and grouping: the folded `name` from its first letter. */
-export function computeNameKey(name: string): string {
-  if (name === '') return EMPTY_NAME_KEY;
-  const letterOffset = name.search(LETTER);
-  return letterOffset < 0 ? NO_LETTER_PREFIX + name : foldText(name.slice(letterOffset));
+/** Returns the keys for sorting and grouping: each of `names`, folded, from its first letter. */
+export function computeNameKeys(names: readonly string[]): string[] {
+  const foldedNames = foldTexts(names);
+  return names.map((name, index) => {
+    if (name === '') return EMPTY_NAME_KEY;
+    const letterOffset = name.search(LETTER);
+    if (letterOffset < 0) return NO_LETTER_PREFIX + name;
+    return letterOffset === 0 ? (foldedNames[index] ?? '') : foldText(name.slice(letterOffset));
+  });
 }
 
 /** Returns the upper-case first letter of a name's `key`, or "#" for a name without letters. */

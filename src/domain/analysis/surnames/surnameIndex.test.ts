@@ -24,6 +24,12 @@ describe('surnameIndex', () => {
     expect(groups.map(({ name, people }) => [name, people.length])).toEqual([['Brontë', 3]]);
   });
 
+  test('names a group by the spelling that first reaches the highest count', () => {
+    const tree = buildTreeWithSurnames('BRONTE', 'Brontë', 'Brontë', 'BRONTE');
+
+    expect(runTaskToCompletion(surnameIndex.load(tree))).toMatchObject([{ name: 'Brontë' }]);
+  });
+
   test('keeps a surname of underscores apart from a missing one', () => {
     const groups = runTaskToCompletion(surnameIndex.load(buildTreeWithSurnames('', '_____')));
 

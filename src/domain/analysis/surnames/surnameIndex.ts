@@ -1,9 +1,35 @@
-import { groupByName, type NameGroup, type NameOrder } from './groupByName';
-import { computeNameKey } from './nameKeys';
+import { computeNameKeys } from './nameKeys';
+import { rankNames, type NameRanking } from './rankNames';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import type { Person } from '../../model/records';
+import {
+  forEachBatch,
+  forEachInBatches,
+  scaleProgress,
+  type ChunkedTask,
+} from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
+import { sortIndicesByKeys } from '../../task/sortIndicesByKeys';
 import { defineTreeIndex } from '../../task/TreeIndex';
+
+const PERSON_BATCH_SIZE = 10_000;
+
+/** The people whose surnames differ at most in case, accents and leading punctuation. */
+export interface NameGroup {
+  /** The most frequent spelling; empty for the people without a surname. */
+  readonly name: string;
+  /** See `computeNameKeys`. */
+  readonly key: string;
+  readonly people: readonly Person[];
+}
+
+interface NameOrder {
+  readonly people: readonly Person[];
+  /** The position of each person in `people`, at `Person.index`. */
+  readonly positions: Int32Array;
+  /** In alphabetical order. */
+  readonly groups: readonly NameGroup[];
+}
 
 /** Everyone by surname, then by given name, then in file order. */
 export const nameOrderIndex = defineTreeIndex(sortByName);
@@ -16,7 +42,7 @@ export function* findSurnameGroup(
   tree: FamilyTree,
   surname: string,
 ): ChunkedTask<NameGroup | null> {
-  const key = computeNameKey(surname);
+  const [key] = computeNameKeys([surname]);
   const groups = yield* scaleProgress(surnameIndex.load(tree), 0, 0.9);
   const selectGroups = filterInBatches(groups, (group) => group.key === key);
   const [group = null] = yield* scaleProgress(selectGroups, 0.9, 1);
@@ -24,8 +50,41 @@ export function* findSurnameGroup(
 }
 
 function* sortByName(tree: FamilyTree): ChunkedTask<NameOrder> {
-  const { people } = yield* scaleProgress(groupByName(tree, tree.people, 'givenName'), 0, 0.5);
-  return yield* scaleProgress(groupByName(tree, people, 'surname'), 0.5, 1);
+  const givenNames = yield* scaleProgress(rankNames(tree.people, 'givenName'), 0, 0.5);
+  const surnames = yield* scaleProgress(rankNames(tree.people, 'surname'), 0.5, 0.8);
+  const sortIndices = sortIndicesByKeys(
+    { keys: surnames.ranks, keyCount: surnames.names.length },
+    { keys: givenNames.ranks, keyCount: givenNames.names.length },
+  );
+  const personIndices = yield* scaleProgress(sortIndices, 0.8, 0.9);
+
+  const people = tree.people.concat();
+  const positions = new Int32Array(people.length);
+  const reorderPeople = forEachBatch(people.length, PERSON_BATCH_SIZE, (start, end) => {
+    for (let position = start; position < end; position++) {
+      const personIndex = personIndices[position] ?? 0;
+      const person = tree.people[personIndex];
+      if (person) people[position] = person;
+      positions[personIndex] = position;
+    }
+  });
+  yield* scaleProgress(reorderPeople, 0.9, 0.95);
+  const groups = yield* scaleProgress(splitIntoGroups(people, surnames), 0.95, 1);
+  return { people, positions, groups };
+}
+
+function* splitIntoGroups(
+  sortedPeople: readonly Person[],
+  surnames: NameRanking,
+): ChunkedTask<NameGroup[]> {
+  const groups: NameGroup[] = [];
+  let position = 0;
+  yield* forEachInBatches(surnames.names, ({ mostFrequentSpelling, personCount }) => {
+    const { name, key } = mostFrequentSpelling;
+    groups.push({ name, key, people: sortedPeople.slice(position, position + personCount) });
+    position += personCount;
+  });
+  return groups;
 }
 
 function* loadSurnameGroups(tree: FamilyTree): ChunkedTask<readonly NameGroup[]> {

@@ -1,4 +1,4 @@
-import { foldText, splitFoldedWords } from './foldText';
+import { foldText, foldTexts, splitFoldedWords } from './foldText';
 
 describe('foldText', () => {
   test.each([
@@ -17,6 +17,16 @@ describe('foldText', () => {
 
   test('keeps Devanagari vowel signs, which are letters and not accents', () => {
     expect(foldText('सीता')).toBe('सीता');
+  });
+});
+
+describe('foldTexts', () => {
+  test('folds each text, including an empty one', () => {
+    expect(foldTexts(['Væßen', '', 'Zoë'])).toEqual(['vaessen', '', 'zoe']);
+  });
+
+  test('returns an empty list for no texts', () => {
+    expect(foldTexts([])).toEqual([]);
   });
 });
 

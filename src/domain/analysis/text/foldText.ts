@@ -29,12 +29,20 @@ const FOLDABLE_CHARACTER = new RegExp(
 /** Chinese and Japanese names are typed without spaces, so each Han character is a word. */
 const WORD = /[\u3400-\u9fff]|[^\s,\u3400-\u9fff]+/g;
 
+/** A line terminator of GEDCOM, which no parsed value contains. */
+const TEXT_SEPARATOR = '\r';
+
 /** Returns `text` in lower case and without accents, for comparison: "Væßen" gives "vaessen". */
 export function foldText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(FOLDABLE_CHARACTER, (character) => FOLDING_TABLE[character] ?? '');
+}
+
+/** Folds parsed values as one text, which takes half the time of one call for each. */
+export function foldTexts(texts: readonly string[]): string[] {
+  return texts.length === 0 ? [] : foldText(texts.join(TEXT_SEPARATOR)).split(TEXT_SEPARATOR);
 }
 
 /** Returns the folded words of `text`, which white space and commas separate. */
