@@ -7,6 +7,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getParents, getSpouses } from '../../model/relatives';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { findNamesakes } from '../search/findNamesakes';
 import { searchIndex } from '../search/searchIndex';
 import { isPlaceholderName } from '../text/isPlaceholderName';
 
@@ -39,24 +40,14 @@ function findNamesakeOverlap(
   tree: FamilyTree,
   person: Person,
 ): PersonFingerprint['namesakeOverlap'] {
-  const namesakes = listNamesakes(tree, person);
+  // The search index is built right after parsing, so this normally returns the cached value.
+  const index = runTaskToCompletion(searchIndex.load(tree));
+  const namesakes = findNamesakes(index, person);
   if (namesakes.length > MAX_COMPARED_NAMESAKE_COUNT) return 'date';
   const identity = createIdentityWithoutUids(person);
   const others = namesakes.map(createIdentityWithoutUids);
   if (others.some((other) => hasCommonFullDate(identity, other))) return 'date';
   return others.some((other) => hasCommonRelative(identity, other)) ? 'relative' : 'none';
-}
-
-function listNamesakes(tree: FamilyTree, person: Person): Person[] {
-  // The search index is built right after parsing, so this normally returns the cached value.
-  const { people, keys } = runTaskToCompletion(searchIndex.load(tree));
-  const { nameKey } = createFoldedName(person);
-  const namesakes: Person[] = [];
-  for (let index = keys.indexOf(nameKey); index >= 0; index = keys.indexOf(nameKey, index + 1)) {
-    const other = people[index];
-    if (other && other !== person) namesakes.push(other);
-  }
-  return namesakes;
 }
 
 /** UIDs do not tell namesakes apart in an export of another program. */

@@ -1,6 +1,5 @@
 import { findMatchReasons, type MatchReason } from './findMatchReasons';
 import { searchBroadly } from './searchBroadly';
-import { searchIndex } from './searchIndex';
 import { searchPeople } from './searchPeople';
 import { termIndex } from './termIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
@@ -45,10 +44,9 @@ function* findNameMatches(tree: FamilyTree, words: readonly string[]): ChunkedTa
 }
 
 function* findBroadMatches(tree: FamilyTree, words: readonly string[]): ChunkedTask<Matches> {
-  const { people } = yield* scaleProgress(searchIndex.load(tree), 0, 0.05);
-  const index = yield* scaleProgress(termIndex.load(tree), 0.05, 0.95);
+  const index = yield* scaleProgress(termIndex.load(tree), 0, 0.95);
   return {
-    people: yield* scaleProgress(searchBroadly(index, people, words), 0.95, 1),
+    people: yield* scaleProgress(searchBroadly(index, words), 0.95, 1),
     explainMatch: (person) => findMatchReasons(index, person, words),
   };
 }

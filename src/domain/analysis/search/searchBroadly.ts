@@ -1,52 +1,71 @@
 import { scoreTerm } from './scoreTerm';
-import type { TermEntry, TermIndex } from './termIndex';
+import type { InvertedIndex } from './InvertedIndex';
 import type { Person } from '../../model/records';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import {
+  forEachBatch,
+  forEachInBatches,
+  scaleProgress,
+  type ChunkedTask,
+} from '../../task/ChunkedTask';
+
+const PERSON_BATCH_SIZE = 5000;
 
 /**
  * Returns the people who have a matching term for each of the folded `words`, with the highest
- * total score first. `people` is everyone in the tree, in the order for equal scores.
+ * total score first. Equal scores are in name order.
  */
 export function* searchBroadly(
-  index: TermIndex,
-  people: readonly Person[],
+  index: InvertedIndex,
   words: readonly string[],
 ): ChunkedTask<Person[]> {
   const scoresByWord: Uint8Array[] = [];
   const progressStep = 1 / (words.length + 1);
   for (const word of words) {
     const progress = scoresByWord.length * progressStep;
-    const scoreWord = scorePeople(index.entries, word, people.length);
+    const scoreWord = scorePeople(index, word);
     scoresByWord.push(yield* scaleProgress(scoreWord, progress, progress + progressStep));
   }
 
-  const peopleByScore: Person[][] = [];
-  function addPersonIfMatched(person: Person): void {
-    let totalScore = 0;
-    for (const scores of scoresByWord) {
-      const score = scores[person.index];
-      if (!score) return;
-      totalScore += score;
-    }
-    (peopleByScore[totalScore] ??= []).push(person);
-  }
+  return yield* scaleProgress(rankPeople(index.people, scoresByWord), 1 - progressStep, 1);
+}
 
-  yield* scaleProgress(forEachInBatches(people, addPersonIfMatched), 1 - progressStep, 1);
+function* rankPeople(
+  people: readonly Person[],
+  scoresByWord: readonly Uint8Array[],
+): ChunkedTask<Person[]> {
+  const peopleByScore: Person[][] = [];
+  yield* forEachBatch(people.length, PERSON_BATCH_SIZE, (start, end) => {
+    const [firstScores] = scoresByWord;
+    for (let position = start; position < end; position++) {
+      // The first word rejects most people.
+      if (firstScores?.[position] === 0) continue;
+      const totalScore = sumScores(scoresByWord, position);
+      const person = people[position];
+      if (person && totalScore !== null) (peopleByScore[totalScore] ??= []).push(person);
+    }
+  });
   return peopleByScore.reduceRight((ranking, tiedPeople) => ranking.concat(tiedPeople), []);
 }
 
-/** Returns each person's best score for `word`, at `Person.index`. */
-function* scorePeople(
-  entries: readonly TermEntry[],
-  word: string,
-  personCount: number,
-): ChunkedTask<Uint8Array> {
-  const scores = new Uint8Array(personCount);
-  yield* forEachInBatches(entries, ({ kind, key, personIndices }) => {
+/** Returns null when a word does not match the person at `position`. */
+function sumScores(scoresByWord: readonly Uint8Array[], position: number): number | null {
+  let totalScore = 0;
+  for (const scores of scoresByWord) {
+    const score = scores[position];
+    if (!score) return null;
+    totalScore += score;
+  }
+  return totalScore;
+}
+
+/** Returns each person's best score for `word`, at their position in the name order. */
+function* scorePeople({ people, entries }: InvertedIndex, word: string): ChunkedTask<Uint8Array> {
+  const scores = new Uint8Array(people.length);
+  yield* forEachInBatches(entries, ({ kind, key, positions }) => {
     const score = scoreTerm(kind, key, word);
     if (score === 0) return;
-    for (const personIndex of personIndices) {
-      if (score > (scores[personIndex] ?? 0)) scores[personIndex] = score;
+    for (const position of positions) {
+      if (score > (scores[position] ?? 0)) scores[position] = score;
     }
   });
   return scores;

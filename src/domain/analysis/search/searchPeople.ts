@@ -1,14 +1,53 @@
-import { searchIndex } from './searchIndex';
+import { searchIndex, type SearchIndex } from './searchIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { filterByWords } from '../text/filterByWords';
+import {
+  forEachBatch,
+  forEachInBatches,
+  scaleProgress,
+  type ChunkedTask,
+} from '../../task/ChunkedTask';
+
+const PERSON_BATCH_SIZE = 10_000;
 
 /** Returns the people whose name contains all of `foldedWords`, by surname and given name. */
 export function* searchPeople(
   tree: FamilyTree,
   foldedWords: readonly string[],
 ): ChunkedTask<readonly Person[]> {
-  const { people, keys } = yield* scaleProgress(searchIndex.load(tree), 0, 0.95);
-  return yield* scaleProgress(filterByWords(people, keys, foldedWords), 0.95, 1);
+  const index = yield* scaleProgress(searchIndex.load(tree), 0, 0.95);
+  const { people } = index;
+  if (foldedWords.length === 0) return people;
+  const matchedWordCounts = yield* scaleProgress(countMatchedWords(index, foldedWords), 0.95, 0.95);
+
+  // On Hermes, overwriting a copy is several times faster than `push`.
+  const matches = people.concat();
+  let matchCount = 0;
+  const collectMatches = forEachBatch(people.length, PERSON_BATCH_SIZE, (start, end) => {
+    const requiredCount = foldedWords.length;
+    for (let position = start; position < end; position++) {
+      const person = matchedWordCounts[position] === requiredCount && people[position];
+      if (person) matches[matchCount++] = person;
+    }
+  });
+  yield* scaleProgress(collectMatches, 0.95, 1);
+  matches.length = matchCount;
+  return matches;
+}
+
+/** Returns, for each position, how many of `words` the name contains before the first it lacks. */
+function* countMatchedWords(
+  { people, entries }: SearchIndex,
+  words: readonly string[],
+): ChunkedTask<Int32Array> {
+  const matchedWordCounts = new Int32Array(people.length);
+  for (const [wordIndex, word] of words.entries()) {
+    yield* forEachInBatches(entries, ({ key, positions }) => {
+      if (!key.includes(word)) return;
+      for (const position of positions) {
+        if (matchedWordCounts[position] === wordIndex) matchedWordCounts[position] = wordIndex + 1;
+      }
+    });
+  }
+  return matchedWordCounts;
 }

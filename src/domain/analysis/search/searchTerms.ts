@@ -16,32 +16,42 @@ export type SearchTerm = { readonly text: string } & (
 
 export type SearchTermKind = SearchTerm['kind'];
 
-type TermVisitor = (term: SearchTerm) => void;
+/** A term that the name search does not cover. */
+type BroadTerm = Exclude<SearchTerm, { kind: 'name' }>;
 
 export function forEachSearchTerm(
   person: Person,
   otherNames: readonly string[],
-  visitTerm: TermVisitor,
+  visitTerm: (term: SearchTerm) => void,
 ): void {
-  for (const text of splitName(person.fullName)) visitTerm({ kind: 'name', text });
+  for (const text of splitIntoWords(person.fullName)) visitTerm({ kind: 'name', text });
+  forEachBroadTerm(person, otherNames, visitTerm);
+}
+
+export function forEachBroadTerm(
+  person: Person,
+  otherNames: readonly string[],
+  visitTerm: (term: BroadTerm) => void,
+): void {
   for (const name of otherNames) {
-    for (const text of splitName(name)) visitTerm({ kind: 'otherName', text, name });
+    for (const text of splitIntoWords(name)) visitTerm({ kind: 'otherName', text, name });
   }
   for (const event of person.events) forEachEventTerm(event, visitTerm);
   for (const family of person.familyAsSpouse) {
     for (const event of family.events) forEachEventTerm(event, visitTerm);
     const spouse = getSpouseInFamily(person, family);
     if (!spouse) continue;
-    for (const text of splitName(spouse.surname))
+    for (const text of splitIntoWords(spouse.surname))
       visitTerm({ kind: 'spouseSurname', text, spouse });
   }
 }
 
-function splitName(name: string): string[] {
-  return name.replaceAll('_', ' ').split(' ');
+/** Splits at spaces and underscores. A regular expression costs three times as much as a string. */
+export function splitIntoWords(name: string): string[] {
+  return name.split(name.includes('_') ? /[ _]/ : ' ');
 }
 
-function forEachEventTerm(event: GedEvent, visitTerm: TermVisitor): void {
+function forEachEventTerm(event: GedEvent, visitTerm: (term: BroadTerm) => void): void {
   const { place } = event;
   const date = getEventDate(event);
   if (place !== null) visitTerm({ kind: 'place', text: place, event });
