@@ -4,9 +4,7 @@ import { createDateKey, createLocalDateKey, splitDateKey } from '../../model/Ged
 import type { GedEvent } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { defineTreeIndex } from '../../task/TreeIndex';
-import { appendToGroup } from '../appendToGroup';
-import { forEachEvent } from '../forEachEvent';
+import { eventDateIndex, type EventDateIndex } from '../eventDateIndex';
 
 /** The longest interval between two leap days is 8 years. */
 const MAX_DAYS_AHEAD = 8 * 366;
@@ -20,35 +18,35 @@ export interface Anniversaries {
   readonly events: readonly GedEvent[];
 }
 
-const anniversaryIndex = defineTreeIndex(groupEventsByMonthAndDay);
-
 /** Returns the events of today's month and day, else those of the next day that has any. */
 export function* findNextAnniversaries(
   tree: FamilyTree,
   todayKey: number,
 ): ChunkedTask<Anniversaries | null> {
-  const eventsByMonthAndDay = yield* scaleProgress(anniversaryIndex.load(tree), 0, 0.9);
-  if (eventsByMonthAndDay.size === 0) return null;
+  const index = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.95);
+  if (!index.hasAnniversary.includes(1)) return null;
   const today = splitDateKey(todayKey);
   for (let daysAhead = 0; daysAhead <= MAX_DAYS_AHEAD; daysAhead += 1) {
     const date = new Date(today.year, today.month - 1, today.day + daysAhead);
-    const matches = eventsByMonthAndDay.get(createDateKey(0, date.getMonth() + 1, date.getDate()));
-    if (matches) {
-      const events = yield* scaleProgress(sortInChunks(matches, compareEvents), 0.9, 1);
+    const anniversaryKey = createDateKey(0, date.getMonth() + 1, date.getDate());
+    if (index.hasAnniversary[anniversaryKey]) {
+      const matches = selectEvents(index, anniversaryKey);
+      const events = yield* scaleProgress(sortInChunks(matches, compareEvents), 0.95, 1);
       return { dateKey: createLocalDateKey(date), daysAhead, events };
     }
   }
   return null;
 }
 
-function* groupEventsByMonthAndDay(tree: FamilyTree): ChunkedTask<ReadonlyMap<number, GedEvent[]>> {
-  const groups = new Map<number, GedEvent[]>();
-  yield* forEachEvent(tree, (event) => {
-    const date = getEventDate(event);
-    if (date?.qualifier !== 'exact' || date.month === null || date.day === null) return;
-    appendToGroup(groups, createDateKey(0, date.month, date.day), event);
-  });
-  return groups;
+function selectEvents({ events, anniversaryKeys }: EventDateIndex, key: number): GedEvent[] {
+  const matches: GedEvent[] = [];
+  let index = anniversaryKeys.indexOf(key);
+  while (index >= 0) {
+    const event = events[index];
+    if (event) matches.push(event);
+    index = anniversaryKeys.indexOf(key, index + 1);
+  }
+  return matches;
 }
 
 function compareEvents(first: GedEvent, second: GedEvent): number {

@@ -1,9 +1,13 @@
-import { timelineIndex, type YearGroup } from './timelineIndex';
-import { getEventCategory, type EventCategory } from '../../model/events';
+import { timelineIndex } from './timelineIndex';
+import { EVENT_CATEGORIES, getEventCategory, type EventCategory } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
+import { createDateKey, getKeyYear } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
 import { getDecadeYears, type YearRange } from '../../model/yearPeriods';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { eventDateIndex } from '../eventDateIndex';
+
+const EVENT_BATCH_SIZE = 2000;
 
 export interface Decade extends YearRange {
   /** Index in `Timeline.rows` of the decade's header. */
@@ -35,15 +39,24 @@ export function* buildTimeline(
   tree: FamilyTree,
   categories: readonly EventCategory[],
 ): ChunkedTask<Timeline> {
-  const yearGroups = yield* scaleProgress(timelineIndex.load(tree), 0, 0.85);
+  const { events, sortKeys } = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.65);
+  const sortedIndices = yield* scaleProgress(timelineIndex.load(tree), 0.65, 0.8);
+  const isFiltered = EVENT_CATEGORIES.some((category) => !categories.includes(category));
   const rows: TimelineRow[] = [];
   const decades: Decade[] = [];
   let decade: MutableDecade | null = null;
+  let nextDecadeKey = -Infinity;
+  let hasDatedEvents = false;
 
-  function addEvent(event: GedEvent, year: number): void {
-    if (!categories.includes(getEventCategory(event))) return;
-    if (decade === null || year > decade.endYear) {
-      decade = { ...getDecadeYears(year), rowIndex: rows.length, eventCount: 0 };
+  function addEvent(eventIndex: number): void {
+    const event = events[eventIndex];
+    const sortKey = sortKeys[eventIndex];
+    if (!event || !sortKey) return;
+    hasDatedEvents = true;
+    if (isFiltered && !categories.includes(getEventCategory(event))) return;
+    if (decade === null || sortKey >= nextDecadeKey) {
+      decade = { ...getDecadeYears(getKeyYear(sortKey)), rowIndex: rows.length, eventCount: 0 };
+      nextDecadeKey = createDateKey(decade.endYear + 1, 0, 0);
       decades.push(decade);
       rows.push(decade);
     }
@@ -51,16 +64,9 @@ export function* buildTimeline(
     rows.push(event);
   }
 
-  yield* scaleProgress(forEachYearEvent(yearGroups, addEvent), 0.85, 1);
-  return { rows, decades, hasDatedEvents: yearGroups.length > 0 };
-}
-
-function* forEachYearEvent(
-  groups: readonly YearGroup[],
-  visitEvent: (event: GedEvent, year: number) => void,
-): ChunkedTask<void> {
-  for (const [index, { year, events }] of groups.entries()) {
-    const visitGroup = forEachInBatches(events, (event) => visitEvent(event, year));
-    yield* scaleProgress(visitGroup, index / groups.length, (index + 1) / groups.length);
-  }
+  const addEvents = forEachBatch(events.length, EVENT_BATCH_SIZE, (startOffset, endOffset) => {
+    sortedIndices.subarray(startOffset, endOffset).forEach(addEvent);
+  });
+  yield* scaleProgress(addEvents, 0.8, 1);
+  return { rows, decades, hasDatedEvents };
 }

@@ -1,57 +1,42 @@
 import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { getKeyYear, hasYear } from '../../model/GedDate';
+import { getKeyYear } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { sortInChunks } from '../../task/sortInChunks';
+import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { sortIndicesByKeys } from '../../task/sortIndicesByKeys';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { appendToGroup } from '../appendToGroup';
-import { forEachEvent } from '../forEachEvent';
+import { eventDateIndex } from '../eventDateIndex';
 
-export interface YearGroup {
-  readonly year: number;
-  readonly events: readonly GedEvent[];
-}
+const EVENT_BATCH_SIZE = 10_000;
 
-/** All dated events in ascending order, grouped by `getSortYear`. */
-export const timelineIndex = defineTreeIndex(sortEventsByYear);
+/** The radix sort takes two digits of this size, which hold the keys of years up to ±13,000. */
+const DIGIT_BIT_COUNT = 14;
+const RADIX = 2 ** DIGIT_BIT_COUNT;
+const SORT_KEY_OFFSET = RADIX ** 2 / 2;
+
+/** The row indices of `eventDateIndex`, in ascending order of the sort key. */
+export const timelineIndex = defineTreeIndex(sortEventsByDate);
 
 /** Returns the Gregorian year of a dated event, which a Julian date may write differently. */
 export function getSortYear(event: GedEvent): number {
   return getKeyYear(getEventDate(event)?.sortKey ?? 0);
 }
 
-/** A bucket sort: it compares only the years, and the few hundred distinct keys within a year. */
-function* sortEventsByYear(tree: FamilyTree): ChunkedTask<readonly YearGroup[]> {
-  const eventsBySortKey = new Map<number, GedEvent[]>();
-  const sortKeysByYear = new Map<number, number[]>();
-  const groups: YearGroup[] = [];
-
-  function addEvent(event: GedEvent): void {
-    const date = getEventDate(event);
-    if (!hasYear(date)) return;
-    const events = eventsBySortKey.get(date.sortKey);
-    if (events) {
-      events.push(event);
-    } else {
-      eventsBySortKey.set(date.sortKey, [event]);
-      appendToGroup(sortKeysByYear, getSortYear(event), date.sortKey);
+function* sortEventsByDate(tree: FamilyTree): ChunkedTask<Int32Array> {
+  const { sortKeys } = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.8);
+  const highDigits = new Int32Array(sortKeys.length);
+  const lowDigits = new Int32Array(sortKeys.length);
+  const splitKeys = forEachBatch(sortKeys.length, EVENT_BATCH_SIZE, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const unsignedKey = (sortKeys[index] ?? 0) + SORT_KEY_OFFSET;
+      highDigits[index] = unsignedKey >> DIGIT_BIT_COUNT;
+      lowDigits[index] = unsignedKey & (RADIX - 1);
     }
-  }
-
-  function addYearGroup(year: number): void {
-    const sortKeys = (sortKeysByYear.get(year) ?? []).sort(compareNumbers);
-    const buckets = sortKeys.map((sortKey) => eventsBySortKey.get(sortKey) ?? []);
-    groups.push({ year, events: Array.of<GedEvent>().concat(...buckets) });
-  }
-
-  yield* scaleProgress(forEachEvent(tree, addEvent), 0, 0.8);
-  const sortYears = sortInChunks([...sortKeysByYear.keys()], compareNumbers);
-  const years = yield* scaleProgress(sortYears, 0.8, 0.85);
-  yield* scaleProgress(forEachInBatches(years, addYearGroup, 1), 0.85, 1);
-  return groups;
-}
-
-function compareNumbers(first: number, second: number): number {
-  return first - second;
+  });
+  yield* scaleProgress(splitKeys, 0.8, 0.85);
+  const sortIndices = sortIndicesByKeys(
+    { keys: highDigits, keyCount: RADIX },
+    { keys: lowDigits, keyCount: RADIX },
+  );
+  return yield* scaleProgress(sortIndices, 0.85, 1);
 }
