@@ -74,18 +74,18 @@ export function createLineReader(tree: FamilyTree, location: RecordLocation): Li
   return new LineReader(chunkText, tree.majorVersion, location.characterOffset);
 }
 
-/** Decodes a chunk through a least-recently-used cache, which is released with the tree. */
+/** Decodes a chunk through a first-in, first-out cache, which is released with the tree. */
 export function getChunkText(tree: FamilyTree, chunkIndex: number): string {
+  const cache = chunkTextCaches.get(tree) ?? new Map<number, string>();
+  const cachedText = cache.get(chunkIndex);
+  if (cachedText !== undefined) return cachedText;
+
   const chunk = tree.chunks[chunkIndex];
   if (!chunk) {
     throw new RangeError(`chunkIndex must be below ${tree.chunks.length}, got ${chunkIndex}`);
   }
-  const cache = chunkTextCaches.get(tree) ?? new Map<number, string>();
-  chunkTextCaches.set(tree, cache);
-
-  const text = cache.get(chunkIndex) ?? decodeChunk(chunk, tree.encoding);
-  cache.delete(chunkIndex);
-  cache.set(chunkIndex, text);
+  const text = decodeChunk(chunk, tree.encoding);
+  chunkTextCaches.set(tree, cache.set(chunkIndex, text));
   for (const oldestChunkIndex of cache.keys()) {
     if (cache.size <= MAX_CACHED_CHUNK_COUNT) break;
     cache.delete(oldestChunkIndex);

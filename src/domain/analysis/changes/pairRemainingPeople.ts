@@ -1,3 +1,4 @@
+import { EDIT_RULES, getSignature, type RecordIdentity } from './pairingRules';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getChildren } from '../../model/relatives';
@@ -6,7 +7,6 @@ import { filterInBatches } from '../../task/filterInBatches';
 import { findUniquePairs, indexByKeys } from '../matching/findUniquePairs';
 import { identityIndex } from '../matching/identityIndex';
 import type { VersionMatch } from '../matching/matchVersions';
-import { EDIT_RULES, getSignature, type RecordIdentity } from './pairingRules';
 
 const IDENTITY_BATCH_SIZE = 100;
 

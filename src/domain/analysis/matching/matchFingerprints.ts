@@ -51,19 +51,26 @@ export function* matchFingerprints(
 function isUidMatchPlausible(
   source: StoredIdentity,
   target: Identity,
-  { ownersByNameKey, getIdentity }: IdentityIndex<Person>,
+  targets: IdentityIndex<Person>,
 ): boolean {
   const comparison = compareFacts(source, target);
-  if (comparison !== 'corrected') return comparison === 'consistent';
-  // It is no correction when the uncorrected person is still in the file.
-  return !ownersByNameKey.get(source.nameKey)?.some((person) => {
-    const namesake = getIdentity(person);
-    return (
-      !hasCommonUid(source, namesake) &&
-      isConfirmedNamesake(source, namesake) &&
-      excludesNamesakes(source, namesake)
+  return comparison === 'corrected'
+    ? !hasUncorrectedPerson(source, targets)
+    : comparison === 'consistent';
+}
+
+/** Returns whether someone without the UID of `source` is certainly that person by other facts. */
+function hasUncorrectedPerson(source: StoredIdentity, targets: IdentityIndex<Person>): boolean {
+  if (source.namesakeOverlap === 'date') return false;
+  const namesakes = targets.ownersByNameKey.get(source.nameKey) ?? [];
+  return namesakes
+    .map(targets.getIdentity)
+    .some(
+      (namesake) =>
+        !hasCommonUid(source, namesake) &&
+        isConfirmedNamesake(source, namesake) &&
+        excludesNamesakes(source, namesake),
     );
-  });
 }
 
 /** Returns whether `target` agrees in something that no namesake of `source` had. */

@@ -11,6 +11,8 @@ import { isPlaceholderName } from '../text/isPlaceholderName';
 
 /** The families on a path: 2 lead to a grandchild, and 3 to a great-grandchild or a cousin. */
 const MAX_FAMILY_DISTANCE = 3;
+/** More children or marriages mark a record that groups unrelated people, and cost quadratic time. */
+const MAX_LINK_COUNT = 100;
 const BATCH_SIZE = 20;
 
 type FileRecord = Person | Family | SupportingRecord;
@@ -49,6 +51,7 @@ function createFamilyLookup(
   const getCloserNames = distance > 1 ? createFamilyLookup(index, distance - 1) : null;
   return memoize((family) => {
     const names = new Set<string>();
+    if (family.childLinks.length > MAX_LINK_COUNT) return names;
     const members = getPartners(family).concat(family.childLinks.map((link) => link.child));
     if (getCloserNames) {
       for (const other of new Set(members.flatMap(listFamilies)))
@@ -85,6 +88,7 @@ function* copyAlongPointers(
 }
 
 function listFamilies(person: Person): Family[] {
+  if (person.familyAsChild.length + person.familyAsSpouse.length > MAX_LINK_COUNT) return [];
   return person.familyAsChild.map((link) => link.family).concat(person.familyAsSpouse);
 }
 

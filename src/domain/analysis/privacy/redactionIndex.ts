@@ -110,6 +110,8 @@ function* findPointerTargets(
   records: ReadonlySet<Person | Family>,
 ): ChunkedTask<Set<SupportingRecord>> {
   const targets = new Set<SupportingRecord>();
+  if (tree.supportingRecordsByXref.size === 0) return targets;
+
   function addTargets(record: Person | Family): void {
     if (!records.has(record)) return;
     for (const xref of readRecordText(tree, record).match(POINTER) ?? []) {

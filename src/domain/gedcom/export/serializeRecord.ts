@@ -21,6 +21,8 @@ function appendLines(lines: string[], node: GedNode, level: number, label: strin
   const prefix = `${level} ${label}`;
   if (node.pointer !== null) {
     lines.push(`${prefix} ${node.pointer}`);
+  } else if (node.value === '') {
+    lines.push(prefix);
   } else {
     escapeValue(node)
       .split(LINE_BREAK)
