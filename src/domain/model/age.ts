@@ -36,7 +36,10 @@ export function computeMinimumAgeYears(
   birthDate: GedDate | null,
   date: GedDate | null,
 ): number | null {
-  return computeAgeLimitYears(birthDate, date, 'min');
+  if (!hasYear(birthDate) || !hasYear(date)) return null;
+  return areDirectlyComparable(birthDate, date)
+    ? countYearsAtCoarserPrecision(birthDate, date)
+    : countYearsBetweenKeys(birthDate.latestKey, date.earliestKey);
 }
 
 /** The counterpart of `computeMinimumAgeYears`. It is negative when `date` must be the earlier. */
@@ -44,18 +47,9 @@ export function computeMaximumAgeYears(
   birthDate: GedDate | null,
   date: GedDate | null,
 ): number | null {
-  return computeAgeLimitYears(birthDate, date, 'max');
-}
-
-function computeAgeLimitYears(
-  birthDate: GedDate | null,
-  date: GedDate | null,
-  limit: 'min' | 'max',
-): number | null {
   if (!hasYear(birthDate) || !hasYear(date)) return null;
-  if (areDirectlyComparable(birthDate, date)) return countYearsAtCoarserPrecision(birthDate, date);
-  return limit === 'min'
-    ? countYearsBetweenKeys(birthDate.latestKey, date.earliestKey)
+  return areDirectlyComparable(birthDate, date)
+    ? countYearsAtCoarserPrecision(birthDate, date)
     : countYearsBetweenKeys(birthDate.earliestKey, date.latestKey);
 }
 

@@ -1,4 +1,5 @@
 import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from './placeNames';
+import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedEvent } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -52,7 +53,6 @@ export function findPlace(index: PlaceIndex, text: string): Place | null {
 
 function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
   const placesByKey = new Map<string, MutablePlace>();
-  const placesByText = new Map<string, MutablePlace | null>();
   const unsortedPlaces: MutablePlace[] = [];
 
   function findOrAddPlace(parent: MutablePlace | null, name: string): MutablePlace {
@@ -68,18 +68,14 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
     return place;
   }
 
-  function addEvent(event: GedEvent): void {
-    if (event.place === null) return;
-    let place = placesByText.get(event.place);
-    if (place === undefined) {
-      place = splitPlaceParts(event.place).reduceRight<MutablePlace | null>(findOrAddPlace, null);
-      placesByText.set(event.place, place);
-    }
-    place?.events.push(event);
-    for (let level = place; level; level = level.parent) level.totalEventCount += 1;
-  }
-
-  yield* scaleProgress(forEachEvent(tree, addEvent), 0, 0.75);
+  const getPlace = memoize((text: string) =>
+    splitPlaceParts(text).reduceRight<MutablePlace | null>(findOrAddPlace, null),
+  );
+  const addEvents = forEachEvent(tree, (event) => {
+    if (event.place !== null) getPlace(event.place)?.events.push(event);
+  });
+  yield* scaleProgress(addEvents, 0, 0.75);
+  yield* scaleProgress(forEachInBatches(unsortedPlaces, addToTotalEventCounts), 0.75, 0.75);
   const places = yield* scaleProgress(sortInChunks(unsortedPlaces, comparePlaces), 0.75, 0.95);
 
   const keys: string[] = [];
@@ -90,6 +86,12 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
   });
   yield* scaleProgress(linkPlaces, 0.95, 1);
   return { places, keys, topLevelPlaces, placesByKey };
+}
+
+function addToTotalEventCounts(place: MutablePlace): void {
+  for (let level: MutablePlace | null = place; level; level = level.parent) {
+    level.totalEventCount += place.events.length;
+  }
 }
 
 function comparePlaces(first: Place, second: Place): number {

@@ -1,10 +1,16 @@
+import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { hasYear } from '../../model/GedDate';
-import type { Person } from '../../model/records';
+import { createDateKey, getKeyYear, hasYear } from '../../model/GedDate';
+import type { GedEvent, Person } from '../../model/records';
 import { getBirthParents } from '../../model/relatives';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import {
+  forEachBatch,
+  forEachInBatches,
+  scaleProgress,
+  type ChunkedTask,
+} from '../../task/ChunkedTask';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
-import { forEachEvent } from '../forEachEvent';
+import { eventDateIndex, type EventDateIndex } from '../eventDateIndex';
 import { QUALITY_RULES, type QualityIssue, type QualityRule } from './QualityIssue';
 import {
   checkAgeAtDeath,
@@ -18,7 +24,8 @@ import {
   getPersonDates,
 } from './qualityRules';
 
-const PERSON_BATCH_SIZE = 100;
+const PERSON_BATCH_SIZE = 250;
+const EVENT_BATCH_SIZE = 2000;
 
 export interface RuleResult {
   readonly rule: QualityRule;
@@ -37,9 +44,11 @@ export interface QualityReport {
 export const getQualityIndex = defineKeyedTreeIndex(checkQuality);
 
 export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<QualityReport> {
+  const dateIndex = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.45);
   const issuesByRule = new Map<QualityRule, QualityIssue[]>(
     QUALITY_RULES.map((rule) => [rule, []]),
   );
+  const getParentDates = memoize(getPersonDates);
   let issueCount = 0;
 
   function addIssue(issue: QualityIssue | null): void {
@@ -55,7 +64,7 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
     addIssue(checkDeathBeforeBirth(dates));
     addIssue(checkAgeAtDeath(dates));
     for (const parent of getBirthParents(person)) {
-      const parentDates = getPersonDates(parent);
+      const parentDates = getParentDates(parent);
       addIssue(checkYoungParent(parentDates, dates));
       addIssue(checkOldMother(parentDates, dates));
       addIssue(checkBirthAfterParentDeath(parentDates, dates));
@@ -63,9 +72,11 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
     for (const family of person.familyAsSpouse) addIssue(checkEarlyMarriage(dates, family));
   }
 
-  yield* scaleProgress(forEachInBatches(tree.people, checkPerson, PERSON_BATCH_SIZE), 0, 0.8);
-  const checkEvents = forEachEvent(tree, (event) => addIssue(checkFutureEvent(event, todayKey)));
-  yield* scaleProgress(checkEvents, 0.8, 1);
+  yield* scaleProgress(forEachInBatches(tree.people, checkPerson, PERSON_BATCH_SIZE), 0.45, 0.95);
+  const checkEvents = forEachEventSince(dateIndex, getKeyYear(todayKey), (event) =>
+    addIssue(checkFutureEvent(event, todayKey)),
+  );
+  yield* scaleProgress(checkEvents, 0.95, 1);
 
   const ruleResults = [...issuesByRule].map(([rule, issues], index) => ({
     rule,
@@ -73,4 +84,19 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
     issues,
   }));
   return { ruleResults, issueCount };
+}
+
+/** Visits a superset of the events whose earliest possible day is in `year` or later. */
+function forEachEventSince(
+  { events, sortKeys }: EventDateIndex,
+  year: number,
+  visitEvent: (event: GedEvent) => void,
+): ChunkedTask<void> {
+  const minSortKey = createDateKey(year, 0, 0);
+  return forEachBatch(events.length, EVENT_BATCH_SIZE, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const event = (sortKeys[index] ?? 0) >= minSortKey && events[index];
+      if (event) visitEvent(event);
+    }
+  });
 }

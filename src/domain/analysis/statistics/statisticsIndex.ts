@@ -1,4 +1,4 @@
-import { getBirthDate, getEventDate } from '../../model/events';
+import { getBirthDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import {
@@ -9,7 +9,7 @@ import {
 } from '../../model/yearPeriods';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { forEachEvent } from '../forEachEvent';
+import { eventDateIndex } from '../eventDateIndex';
 import { placeIndex, type Place } from '../places/placeIndex';
 import { surnameIndex, type NameGroup } from '../surnames/surnameIndex';
 
@@ -34,7 +34,7 @@ export interface Statistics {
 export const statisticsIndex = defineTreeIndex(computeStatistics);
 
 function* computeStatistics(tree: FamilyTree): ChunkedTask<Statistics> {
-  const yearRange = yield* scaleProgress(findYearRange(tree), 0, 0.35);
+  const { yearRange } = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.35);
   const centuries = yield* scaleProgress(countBirthsByCentury(tree), 0.35, 0.45);
   const surnames = yield* scaleProgress(surnameIndex.load(tree), 0.45, 0.7);
   const { places } = yield* scaleProgress(placeIndex.load(tree), 0.7, 0.9);
@@ -45,18 +45,6 @@ function* computeStatistics(tree: FamilyTree): ChunkedTask<Statistics> {
   const rankPlaces = selectTopItems(places, (place) => place.events.length);
   const topPlaces = yield* scaleProgress(rankPlaces, 0.95, 1);
   return { yearRange, centuries, topSurnames, topPlaces };
-}
-
-function* findYearRange(tree: FamilyTree): ChunkedTask<YearRange | null> {
-  let startYear = Infinity;
-  let endYear = -Infinity;
-  yield* forEachEvent(tree, (event) => {
-    const date = getEventDate(event);
-    if (!hasYear(date)) return;
-    if (date.year < startYear) startYear = date.year;
-    if (date.year > endYear) endYear = date.year;
-  });
-  return startYear <= endYear ? { startYear, endYear } : null;
 }
 
 function* countBirthsByCentury(tree: FamilyTree): ChunkedTask<CenturyBirths[]> {
