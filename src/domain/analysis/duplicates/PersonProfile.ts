@@ -1,4 +1,4 @@
-import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
+import { createMaskedName, normalizeName, type MaskedName } from './MaskedName';
 import { memoize } from '../../memoize';
 import { findEvent, getEventDate } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
@@ -23,8 +23,8 @@ const VITAL_EVENT_TYPES: ReadonlySet<string> = new Set([
 export interface RelativeProfile {
   readonly person: Person;
   /** Null when missing or a placeholder. */
-  readonly givenName: ComparableName | null;
-  readonly surname: ComparableName | null;
+  readonly givenName: MaskedName | null;
+  readonly surname: MaskedName | null;
   readonly birthDate: DateWithYear | null;
 }
 
@@ -52,7 +52,7 @@ export function createProfileReader(): (person: Person) => PersonProfile {
     normalizeName(splitPlaceParts(place)[0] ?? ''),
   );
   const getNamePart = memoize((namePart: string) =>
-    isPlaceholderName({ givenName: namePart, surname: '' }) ? null : createComparableName(namePart),
+    isPlaceholderName({ givenName: namePart, surname: '' }) ? null : createMaskedName(namePart),
   );
   const getRelativeProfile = memoize((person: Person): RelativeProfile => ({
     person,

@@ -1,4 +1,4 @@
-import { createComparableName, normalizeName, type ComparableName } from './ComparableName';
+import { createMaskedName, normalizeName, type MaskedName } from './MaskedName';
 import { memoize } from '../../memoize';
 import { getBirthDate } from '../../model/events';
 import type { Person, Sex } from '../../model/records';
@@ -10,7 +10,7 @@ const GROUPING_BATCH_SIZE = 100;
 
 /** People whom the candidate rule cannot tell apart, so that it is evaluated once for them all. */
 export interface PersonGroup {
-  readonly name: ComparableName;
+  readonly name: MaskedName;
   readonly sex: Sex;
   /** The common birth year in `Block.groupsByYear`; 0 elsewhere. */
   readonly birthYear: number;
@@ -24,7 +24,7 @@ export interface Block {
   /** The same people, grouped by name and sex only. */
   readonly datedGroups: readonly PersonGroup[];
   readonly undatedGroups: readonly PersonGroup[];
-  /** The number of people by `ComparableName.text`. */
+  /** The number of people by `MaskedName.text`. */
   readonly nameFrequencies: ReadonlyMap<string, number>;
 }
 
@@ -45,7 +45,7 @@ export function* partitionBySurnameInitial(people: readonly Person[]): ChunkedTa
 
 /** Groups `people`, leaving out those with a placeholder name. */
 export function* buildBlock(people: readonly Person[]): ChunkedTask<Block> {
-  const getComparableName = memoize(createComparableName);
+  const getMaskedName = memoize(createMaskedName);
   const groupsByYear = new Map<string, PersonGroup>();
   const datedGroups = new Map<string, PersonGroup>();
   const undatedGroups = new Map<string, PersonGroup>();
@@ -53,7 +53,7 @@ export function* buildBlock(people: readonly Person[]): ChunkedTask<Block> {
 
   function addPerson(person: Person): void {
     if (isPlaceholderName(person)) return;
-    const name = getComparableName(person.fullName);
+    const name = getMaskedName(person.fullName);
     const year = getBirthDate(person)?.year ?? null;
     nameFrequencies.set(name.text, (nameFrequencies.get(name.text) ?? 0) + 1);
     addToGroup(year === null ? undatedGroups : datedGroups, person, name, 0);
@@ -77,7 +77,7 @@ export function* buildBlock(people: readonly Person[]): ChunkedTask<Block> {
 function addToGroup(
   groups: Map<string, PersonGroup>,
   person: Person,
-  name: ComparableName,
+  name: MaskedName,
   birthYear: number,
 ): void {
   const key = `${birthYear}${person.sex}${name.text}`;

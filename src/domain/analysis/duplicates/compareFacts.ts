@@ -1,4 +1,5 @@
-import { matchNames, type ComparableName } from './ComparableName';
+import type { MaskedName } from './MaskedName';
+import { matchNames } from './matchNames';
 import type { RelativeProfile } from './PersonProfile';
 import { countYearsBetweenKeys, type DateWithYear } from '../../model/GedDate';
 
@@ -51,7 +52,7 @@ export function haveSameRelative(
 }
 
 /** "John" and "John William" neither confirm nor contradict each other. */
-function compareNameParts(first: ComparableName | null, second: ComparableName | null): Agreement {
+function compareNameParts(first: MaskedName | null, second: MaskedName | null): Agreement {
   if (!first || !second) return 'unknown';
   if (matchNames(first, second) !== null) return 'same';
   return first.text.includes(second.text) || second.text.includes(first.text)

@@ -4,7 +4,7 @@ import computeOracleSimilarity from 'talisman/metrics/jaro-winkler';
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { normalizeName } from './ComparableName';
+import { normalizeName } from './MaskedName';
 import type { DuplicatePair } from './DuplicatePair';
 import { excludeDismissedPairs, findDuplicates, type ScanOptions } from './findDuplicates';
 import { getCachedDuplicates, loadDuplicates } from './loadDuplicates';

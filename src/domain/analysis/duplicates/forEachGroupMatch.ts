@@ -1,5 +1,5 @@
 import { buildBlock, partitionBySurnameInitial, type Block, type PersonGroup } from './blocks';
-import { matchNames } from './ComparableName';
+import { matchNames } from './matchNames';
 import type { Person, Sex } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 

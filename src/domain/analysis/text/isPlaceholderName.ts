@@ -11,14 +11,18 @@ const PLACEHOLDER_WORDS: ReadonlySet<string> = new Set([
   ...['неизвестно', 'неизвестный', 'неизвестная'],
 ]);
 
-/** White space, digits, ASCII punctuation, dashes and the ellipsis. */
-const WORD_SEPARATOR = /[\s!-@[-`{-~–—…]+/;
+/** A run without white space, digits, ASCII punctuation, dashes and the ellipsis. */
+const WORD = /[^\s!-@[-`{-~–—…]+/g;
 
 /**
  * Returns whether the name identifies nobody, such as "", "? /Venn/", "Unknown //" or
  * "Son_2 /Tudor/". The surname is examined only when there is no given name.
  */
 export function isPlaceholderName(name: Pick<Person, 'givenName' | 'surname'>): boolean {
-  const words = (name.givenName || name.surname).toLowerCase().split(WORD_SEPARATOR);
-  return words.every((word) => word === '' || PLACEHOLDER_WORDS.has(word));
+  const text = (name.givenName || name.surname).toLowerCase();
+  WORD.lastIndex = 0;
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    if (!PLACEHOLDER_WORDS.has(match[0])) return false;
+  }
+  return true;
 }

@@ -26,8 +26,8 @@ function matchCharacters(
   second: string,
   maxOffset: number,
 ): { matchCount: number; transpositionCount: number } {
+  const isMatchedInFirst = new Uint8Array(first.length);
   const isMatchedInSecond = new Uint8Array(second.length);
-  const matchedCharacters = new Array<string>(first.length);
   let matchCount = 0;
   for (let firstIndex = 0; firstIndex < first.length; firstIndex++) {
     const character = first[firstIndex] ?? '';
@@ -36,17 +36,19 @@ function matchCharacters(
       secondIndex = second.indexOf(character, secondIndex + 1);
     }
     if (secondIndex !== -1 && secondIndex <= firstIndex + maxOffset) {
+      isMatchedInFirst[firstIndex] = 1;
       isMatchedInSecond[secondIndex] = 1;
-      matchedCharacters[matchCount++] = character;
+      matchCount++;
     }
   }
 
   let outOfOrderCount = 0;
-  let matchIndex = 0;
-  for (let secondIndex = 0; matchIndex < matchCount; secondIndex++) {
-    if (!isMatchedInSecond[secondIndex]) continue;
-    if (second[secondIndex] !== matchedCharacters[matchIndex]) outOfOrderCount++;
-    matchIndex++;
+  let firstIndex = 0;
+  let secondIndex = 0;
+  for (let matchIndex = 0; matchIndex < matchCount; matchIndex++) {
+    while (!isMatchedInFirst[firstIndex]) firstIndex++;
+    while (!isMatchedInSecond[secondIndex]) secondIndex++;
+    if (first[firstIndex++] !== second[secondIndex++]) outOfOrderCount++;
   }
   return { matchCount, transpositionCount: Math.floor(outOfOrderCount / 2) };
 }

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import computeOracleSimilarity from 'talisman/metrics/jaro-winkler';
 
-import { createComparableName, matchNames, normalizeName } from './ComparableName';
+import { createMaskedName, normalizeName } from './MaskedName';
+import { matchNames } from './matchNames';
 
 // The codes of "a" and "с", and of "q" and "1", share a mask bit.
 const characterArbitrary = fc.constantFrom(...'aaeennrstlmoq1ся文 ');
@@ -22,7 +23,7 @@ const similarNamesArbitrary = fc
       const offset = position % (text.length + 1);
       return text.slice(0, offset) + insertedText + text.slice(offset + deletedCount);
     }, name);
-    return [createComparableName(name), createComparableName(editedName)];
+    return [createMaskedName(name), createMaskedName(editedName)];
   });
 
 test('normalises case, accents and punctuation', () => {
@@ -41,5 +42,5 @@ test('the upper bound rejects no pair that reaches 0.88', async () => {
 });
 
 test('compares at most 255 characters of a name', () => {
-  expect(createComparableName('a'.repeat(1_000_000)).text).toHaveLength(255);
+  expect(createMaskedName('a'.repeat(1_000_000)).text).toHaveLength(255);
 });
