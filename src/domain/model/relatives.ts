@@ -126,10 +126,15 @@ function countBirthParents(link: ChildLink): number {
 /** File order is chronological by convention, so an undated item stays after its predecessor. */
 function sortByDate<Item>(items: readonly Item[], getDate: (item: Item) => GedDate | null): Item[] {
   let sortKey = Number.MIN_SAFE_INTEGER;
+  let isSorted = true;
   const entries = items.map((item) => {
     const date = getDate(item);
-    if (hasYear(date)) sortKey = date.sortKey;
+    if (hasYear(date)) {
+      if (date.sortKey < sortKey) isSorted = false;
+      sortKey = date.sortKey;
+    }
     return { item, sortKey };
   });
-  return entries.sort((first, second) => first.sortKey - second.sortKey).map(({ item }) => item);
+  if (!isSorted) entries.sort((first, second) => first.sortKey - second.sortKey);
+  return entries.map(({ item }) => item);
 }
