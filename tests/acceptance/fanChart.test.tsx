@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import * as sourcesModule from '@/domain/analysis/evidence/findSourcedXrefs';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
   findFocusNode,
@@ -64,6 +65,31 @@ test.each([
   await waitFor(() =>
     expect(screen.getByLabelText('Legend')).toHaveTextContent(expectedLabels.join('')),
   );
+});
+
+describe('when the sources cannot be read', () => {
+  beforeEach(async () => {
+    jest.spyOn(sourcesModule, 'findSourcedXrefs').mockImplementation(function* () {
+      yield 0;
+      throw new Error('Injected task failure');
+    });
+    await pressButton('Sources');
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a message replaces the legend', async () => {
+    expect(await screen.findByText('Could not read the sources.')).toBeVisible();
+  });
+
+  test('"Try again" colors the fan', async () => {
+    await screen.findByText('Could not read the sources.');
+    jest.restoreAllMocks();
+
+    await pressButton('Try again');
+
+    expect(await screen.findAllByRole('button', { name: /Has sources$/ })).not.toHaveLength(0);
+  });
 });
 
 test('lists where each line ends', async () => {

@@ -36,7 +36,7 @@ export function FanChartContent({
   pressedNode,
   actions,
 }: FanChartContentProps): ReactNode {
-  const legend = useFanLegend(tree, chart, colorMode);
+  const { legend } = useFanLegend(tree, chart, colorMode);
   const isInRegion = (segment: FanSegment): boolean => intersectsBounds(segment.bounds, region);
   return (
     <>

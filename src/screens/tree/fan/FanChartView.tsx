@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -17,7 +17,6 @@ import { AncestorCountCard } from './AncestorCountCard';
 import { FAN_COLOR_MODES, type FanColorMode } from './createFanLegend';
 import { FanChartContent } from './FanChartContent';
 import { FanLegend } from './FanLegend';
-import { useFanLegend } from './useFanLegend';
 
 /** Most of the zoom control lies in the fan's opening, and this much below it. */
 const ZOOM_CONTROL_INSET = 32;
@@ -43,7 +42,8 @@ export function FanChartView({
   onGenerationCountChange,
 }: FanChartViewProps): ReactNode {
   const { t } = useTranslation('fan');
-  const legend = useFanLegend(tree, chart, colorMode);
+  // The key of the fan and of its legend, which each read the sources again when they remount.
+  const [retryCount, setRetryCount] = useState(0);
   const isLandscape = useIsLandscape();
   const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_PANEL;
   const portraitPanelStyle = [styles.portraitPanel, isShortWindow && styles.shortPanel];
@@ -56,7 +56,9 @@ export function FanChartView({
         zoomControlStyle={styles.zoomControl}
         findNode={findFanNode}
         getStartPose={getFittingPose}
-        renderContent={(props) => <FanChartContent tree={tree} colorMode={colorMode} {...props} />}
+        renderContent={(props) => (
+          <FanChartContent key={retryCount} tree={tree} colorMode={colorMode} {...props} />
+        )}
       />
       <ScrollView
         style={[styles.panel, isLandscape ? SIDE_COLUMN_STYLE : portraitPanelStyle]}
@@ -72,7 +74,13 @@ export function FanChartView({
             />
           ))}
         </ChipRow>
-        <FanLegend legend={legend} />
+        <FanLegend
+          key={retryCount}
+          tree={tree}
+          chart={chart}
+          colorMode={colorMode}
+          onRetry={() => setRetryCount(retryCount + 1)}
+        />
         <AncestorCountCard
           chart={chart}
           actions={actions}

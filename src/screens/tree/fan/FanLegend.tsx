@@ -3,16 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import type { FanChart } from '@/domain/layout/fanChart/FanChart';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { FAN_SWATCH_OPACITY } from '@/theme/chartStyles';
 import { applyOpacity } from '@/theme/colors';
 import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import type { LegendEntry } from './createFanLegend';
+import type { FanColorMode } from './createFanLegend';
+import { useFanLegend } from './useFanLegend';
 
-export function FanLegend({ legend }: { readonly legend: readonly LegendEntry[] }): ReactNode {
-  const { t } = useTranslation('fan');
+interface FanLegendProps {
+  readonly tree: FamilyTree;
+  readonly chart: FanChart;
+  readonly colorMode: FanColorMode;
+  readonly onRetry: () => void;
+}
+
+export function FanLegend({ tree, chart, colorMode, onRetry }: FanLegendProps): ReactNode {
+  const { t } = useTranslation(['fan', 'common']);
   const palette = usePalette();
+  const { legend, hasFailed } = useFanLegend(tree, chart, colorMode);
+  if (hasFailed) {
+    return (
+      <Banner
+        color="error"
+        message={t('sourcesFailed')}
+        action={{ label: t('common:actions.retry'), onPress: onRetry }}
+        style={styles.banner}
+      />
+    );
+  }
   return (
     <View role="list" aria-label={t('legend.label')} style={styles.legend}>
       {legend.map(({ label, color }) => (
@@ -53,6 +75,7 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  banner: { marginHorizontal: 12, marginBottom: 8 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
   label: { flexShrink: 1 },

@@ -8,25 +8,41 @@ import { useChunkedTask } from '@/hooks/useChunkedTask';
 
 import { createFanLegend, type FanColorMode, type LegendEntry } from './createFanLegend';
 
+interface FanLegendState {
+  readonly legend: readonly LegendEntry[];
+  /** Whether `legend` is empty because the sources could not be read. */
+  readonly hasFailed: boolean;
+}
+
+interface SourcedXrefsState {
+  /** Null until the records are read, and without a chart. */
+  readonly sourcedXrefs: ReadonlySet<string> | null;
+  readonly hasFailed: boolean;
+}
+
 export function useFanLegend(
   tree: FamilyTree,
   chart: FanChart,
   colorMode: FanColorMode,
-): LegendEntry[] {
-  const sourcedXrefs = useSourcedXrefs(tree, colorMode === 'sources' ? chart : null);
-  return useMemo(
+): FanLegendState {
+  const { sourcedXrefs, hasFailed } = useSourcedXrefs(tree, colorMode === 'sources' ? chart : null);
+  const legend = useMemo(
     () => createFanLegend(chart.nodes, colorMode, sourcedXrefs),
     [chart, colorMode, sourcedXrefs],
   );
+  return { legend, hasFailed };
 }
 
-/** Reads the records of the people in `chart`. Returns null meanwhile, and without a chart. */
-export function useSourcedXrefs(tree: FamilyTree, chart: Chart | null): ReadonlySet<string> | null {
+/** Reads the records of the people in `chart`. */
+export function useSourcedXrefs(tree: FamilyTree, chart: Chart | null): SourcedXrefsState {
   const task = useChunkedTask(
     useCallback(
       () => findSourcedXrefs(tree, chart?.nodes.map((node) => node.person) ?? []),
       [tree, chart],
     ),
   );
-  return chart && task.status === 'done' ? task.result : null;
+  return {
+    sourcedXrefs: chart && task.status === 'done' ? task.result : null,
+    hasFailed: task.status === 'failed',
+  };
 }

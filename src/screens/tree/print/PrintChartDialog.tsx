@@ -26,7 +26,7 @@ export function PrintChartDialog({
 }: PrintChartDialogProps): ReactNode {
   const people = useMemo(() => chart.nodes.map((node) => node.person), [chart]);
   const showsSources = chart.kind === 'fan' && colorMode === 'sources';
-  const sourcedXrefs = useSourcedXrefs(tree, showsSources ? chart : null);
+  const { sourcedXrefs } = useSourcedXrefs(tree, showsSources ? chart : null);
   return (
     <PrintDialog
       tree={tree}
