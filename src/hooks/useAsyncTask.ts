@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 import type { RunOptions } from '@/domain/task/runChunkedTask';
 import { throttleProgress } from '@/domain/task/throttleProgress';
@@ -29,7 +29,8 @@ export function useAsyncTask<Result>(runTask: AsyncTask<Result>): TaskState<Resu
     const controller = new AbortController();
 
     function setOutcome(outcome: TaskOutcome<Result>): void {
-      if (!controller.signal.aborted) setRun({ runTask, outcome });
+      // A transition renders a large result in time slices.
+      if (!controller.signal.aborted) startTransition(() => setRun({ runTask, outcome }));
     }
 
     const onProgress = throttleProgress((progress) => setOutcome({ status: 'running', progress }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,11 @@ import { useAppNavigation, useOpenTab } from '@/hooks/useAppNavigation';
 import { useFocusStore } from '@/stores/StoresContext';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 
-export function PersonActions({ person }: { readonly person: Person }): ReactNode {
+export const PersonActions = memo(function PersonActions({
+  person,
+}: {
+  readonly person: Person;
+}): ReactNode {
   const { t } = useTranslation('person');
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
@@ -37,7 +41,7 @@ export function PersonActions({ person }: { readonly person: Person }): ReactNod
       />
     </View>
   );
-}
+});
 
 interface ActionTileProps {
   readonly icon: IconName;

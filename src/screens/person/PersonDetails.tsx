@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { PersonPhotosSection } from '@/components/photos/PersonPhotosSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
@@ -63,28 +64,30 @@ export const PersonDetails = memo(function PersonDetails({
       <PersonHeader person={person} />
       <PersonActions person={person} />
       <LifeEventsSection person={person} citationCounts={records?.citationCounts} />
-      <PersonPhotosSection person={person} />
-      <RelativesSections person={person} />
-      {records && <FileNotesSection person={person} notes={records.notes} />}
-      {state.status === 'failed' && (
-        <Banner
-          color="error"
-          message={t('recordsFailed')}
-          action={{ label: t('common:actions.retry'), onPress: state.retry }}
-        />
-      )}
-      <PersonEvidenceSections tree={tree} person={person} />
-      <RowGroup>
-        <HomePersonRow person={person} />
-      </RowGroup>
-      {/* The note is last, so that scrolling to the end puts it right above the keyboard. */}
-      <Section title={t('sections.userNote')}>
-        <UserNoteEditor
-          person={person}
-          isFocused={isNoteFocused}
-          onFocusChange={setIsNoteFocused}
-        />
-      </Section>
+      <Deferred>
+        <PersonPhotosSection person={person} />
+        <RelativesSections person={person} />
+        {records && <FileNotesSection person={person} notes={records.notes} />}
+        {state.status === 'failed' && (
+          <Banner
+            color="error"
+            message={t('recordsFailed')}
+            action={{ label: t('common:actions.retry'), onPress: state.retry }}
+          />
+        )}
+        <PersonEvidenceSections tree={tree} person={person} />
+        <RowGroup>
+          <HomePersonRow person={person} />
+        </RowGroup>
+        {/* The note is last, so that scrolling to the end puts it right above the keyboard. */}
+        <Section title={t('sections.userNote')}>
+          <UserNoteEditor
+            person={person}
+            isFocused={isNoteFocused}
+            onFocusChange={setIsNoteFocused}
+          />
+        </Section>
+      </Deferred>
     </ScreenScrollView>
   );
 });

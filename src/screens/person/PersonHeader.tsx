@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,11 @@ const AVATAR_SIZE = 84;
 /** The scroll offset at which the first line of the name has left the screen. */
 export const NAME_END_OFFSET = AVATAR_SIZE + 44;
 
-export function PersonHeader({ person }: { readonly person: Person }): ReactNode {
+export const PersonHeader = memo(function PersonHeader({
+  person,
+}: {
+  readonly person: Person;
+}): ReactNode {
   const { t } = useTranslation('person');
   const ageAtDeath = computeAgeAtDeath(person);
   return (
@@ -36,7 +40,7 @@ export function PersonHeader({ person }: { readonly person: Person }): ReactNode
       <HomeRelationshipBadge person={person} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', marginBottom: -8 },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Touchable } from '@/components/Touchable';
 import type { Person } from '@/domain/model/records';
+import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useHomeRelationship } from '@/hooks/useHomeRelationship';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -29,11 +31,13 @@ export const SIDE_COLUMN_STYLE = { width: 390, maxWidth: '45%' } as const;
 
 /** Two lines at this font scale fill the bar. */
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
-const RELATIONSHIP_HIT_SLOP = { top: 4, bottom: 14, left: 8, right: 16 };
+/** Extends the 18-point link to the minimum touch target, within the bar. */
+const RELATIONSHIP_HIT_SLOP = { top: 18, bottom: 12, left: 8, right: 16 };
 
 interface FocusBarProps {
   readonly person: Person;
   readonly previousPerson: Person | null;
+  /** Android's back button also calls it while there is a `previousPerson`. */
   readonly onBack: () => void;
 }
 
@@ -44,6 +48,7 @@ export function FocusBar({ person, previousPerson, onBack }: FocusBarProps): Rea
   const isLandscape = useIsLandscape();
   const openPerson = useOpenPerson();
   const relationship = useHomeRelationship(person);
+  useAndroidBackButton(onBack, useIsFocused() && previousPerson !== null);
   const name = formatPersonName(person);
   const lifeSpan = formatLifeSpan(person);
   const surfaceStyle = [

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { EncodingNotice } from '@/components/file/EncodingNotice';
 import { NoFileState } from '@/components/file/RequireFile';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabScreen } from '@/components/TabScreen';
 import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
 import { DEFAULT_FAN_GENERATION_COUNT } from '@/domain/layout/fanChart/FanChart';
@@ -15,14 +14,13 @@ import type { Person } from '@/domain/model/records';
 import { useFocusPerson } from '@/hooks/useFocusPerson';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
+import { ChartKindControl, type ChartKind } from './ChartKindControl';
 import { FamilyChartView } from './family/FamilyChartView';
 import type { FanColorMode } from './fan/createFanLegend';
 import { FanChartView } from './fan/FanChartView';
 import { FocusBar } from './FocusBar';
 import { TreeActions } from './TreeActions';
 import { useFocusActions } from './useFocusActions';
-
-const CHART_KINDS = ['family', 'fan'] as const;
 
 export function TreeScreen(): ReactNode {
   const { t } = useTranslation('tree');
@@ -54,7 +52,7 @@ interface OpenTreeScreenProps {
 function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenProps): ReactNode {
   const { t } = useTranslation('tree');
   const actions = useFocusActions();
-  const [chartKind, setChartKind] = useState<(typeof CHART_KINDS)[number]>('family');
+  const [chartKind, setChartKind] = useState<ChartKind>('family');
   const [generationCount, setGenerationCount] = useState(DEFAULT_FAN_GENERATION_COUNT);
   const [colorMode, setColorMode] = useState<FanColorMode>('line');
 
@@ -68,12 +66,7 @@ function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenPro
 
   const headerActions = (
     <>
-      <SegmentedControl
-        options={CHART_KINDS.map((kind) => ({ value: kind, label: t(`chartKinds.${kind}`) }))}
-        value={chartKind}
-        onChange={setChartKind}
-        style={styles.chartKindControl}
-      />
+      <ChartKindControl value={chartKind} onChange={setChartKind} />
       <TreeActions tree={tree} chart={chart} colorMode={colorMode} actions={actions} />
     </>
   );
@@ -104,7 +97,6 @@ function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenPro
 }
 
 const styles = StyleSheet.create({
-  chartKindControl: { width: 128, marginRight: 4 },
   noticeArea: { flexGrow: 0, maxHeight: '36%' },
   notice: { marginHorizontal: 12, marginBottom: 12 },
   content: { flex: 1 },

@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import type { Person } from '@/domain/model/records';
-import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useFocusPerson } from '@/hooks/useFocusPerson';
 import { useServices } from '@/stores/StoresContext';
@@ -14,13 +12,13 @@ export interface FocusActions extends NodeActions {
   readonly goBack: () => void;
 }
 
-/** Returns stable actions. Android's back button also goes back while there is a previous focus. */
+/** Returns stable actions. */
 export function useFocusActions(): FocusActions {
   const { haptics } = useServices();
   const openPerson = useOpenPerson();
-  const { previousPerson, setFocusPerson, returnToPreviousFocus } = useFocusPerson();
+  const { setFocusPerson, returnToPreviousFocus } = useFocusPerson();
 
-  const actions = useMemo((): FocusActions => {
+  return useMemo((): FocusActions => {
     function recenterChart(person: Person): void {
       haptics.playLightImpact();
       setFocusPerson(person);
@@ -36,8 +34,4 @@ export function useFocusActions(): FocusActions {
       openDetails: ({ person }) => openPerson(person),
     };
   }, [haptics, openPerson, setFocusPerson, returnToPreviousFocus]);
-
-  useAndroidBackButton(actions.goBack, useIsFocused() && previousPerson !== null);
-
-  return actions;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { Deferred } from '@/components/Deferred';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Point, type Size } from '@/domain/layout/geometry';
 
@@ -51,7 +52,7 @@ interface ChartCanvasProps<CanvasChart extends Chart> {
 
 /** Shows `chart` with pan, zoom, tap and long-press, and animates from one chart to the next. */
 export function ChartCanvas<CanvasChart extends Chart>({
-  chart,
+  chart: requestedChart,
   actions,
   bottomInset,
   zoomControlStyle,
@@ -59,6 +60,8 @@ export function ChartCanvas<CanvasChart extends Chart>({
   getStartPose,
   renderContent,
 }: ChartCanvasProps<CanvasChart>): ReactNode {
+  // A new chart renders in time slices, while the previous one stays on the screen.
+  const chart = useDeferredValue(requestedChart);
   const { width, height, fontScale } = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const viewport = { width, height, ...measuredSize, bottomInset };
@@ -129,7 +132,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
             if (layout.width > 0) setMeasuredSize({ width: layout.width, height: layout.height });
           }}
         >
-          {(exitingScene ? [exitingScene, scene] : [scene]).map(renderScene)}
+          <Deferred>{(exitingScene ? [exitingScene, scene] : [scene]).map(renderScene)}</Deferred>
         </View>
       </GestureDetector>
       <ZoomControl
