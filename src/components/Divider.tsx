@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/theme/themes';
@@ -7,9 +7,9 @@ interface DividerProps {
   readonly inset?: number;
 }
 
-export function Divider({ inset = 0 }: DividerProps): ReactNode {
+export const Divider = memo(function Divider({ inset = 0 }: DividerProps): ReactNode {
   const palette = usePalette();
   return (
     <View style={{ height: 1, marginHorizontal: inset, backgroundColor: palette.outlineVariant }} />
   );
-}
+});

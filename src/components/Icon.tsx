@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
@@ -13,10 +13,14 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({ name, size = 20, color = 'primary' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'primary',
+}: IconProps): ReactNode {
   const palette = usePalette();
   return <Ionicons name={name} size={size} color={palette[color]} aria-hidden />;
-}
+});
 
 /** Returns the `icon` prop for a Paper component, which chooses the size and the colour. */
 export function createPaperIcon(

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomNavigation, Drawer } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createPaperIcon } from '@/components/Icon';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -15,10 +16,15 @@ const TABS = [
   { name: 'More', icon: 'grid' },
 ] as const;
 
+interface TabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
+  readonly selectedIndex: number;
+}
+
 /** A bar at the bottom, or a rail on the left in landscape, where the height is scarce. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export const TabBar = memo(function TabBar({ selectedIndex, navigation }: TabBarProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const routes = TABS.map(({ name, icon }) => ({
     key: name,
@@ -37,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           <Drawer.CollapsedItem
             key={key}
             label={title}
-            active={index === state.index}
+            active={index === selectedIndex}
             labelMaxFontSizeMultiplier={1}
             theme={theme}
             onPress={() => navigation.navigate(key)}
@@ -49,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
   return (
     <BottomNavigation.Bar
-      navigationState={{ index: state.index, routes }}
+      navigationState={{ index: selectedIndex, routes }}
       onTabPress={({ route }) => navigation.navigate(route.key)}
       safeAreaInsets={insets}
       keyboardHidesNavigationBar={false}
@@ -58,7 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={[styles.bar, colors]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },

@@ -33,7 +33,9 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={({ state, navigation }) => (
+        <TabBar selectedIndex={state.index} navigation={navigation} />
+      )}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Tree" component={TreeScreen} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/Badge';
@@ -44,7 +44,6 @@ const MENU_SECTIONS = [
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation(['more', 'common']);
-  const navigation = useAppNavigation();
   const fileName = useOpenFileStore((state) => state.openFile?.fileName);
   const resultCounts = useToolResultCounts();
   return (
@@ -53,21 +52,9 @@ export function MoreScreen(): ReactNode {
         {MENU_SECTIONS.map(({ name, items }) => (
           <Section key={name} title={t(`sections.${name}`)}>
             <RowGroup>
-              {items.map(({ route, icon }) => {
-                const resultCount = resultCounts[route];
-                return (
-                  <MenuRow
-                    key={route}
-                    icon={icon}
-                    title={t(`${route}.title`)}
-                    subtitle={t(`${route}.subtitle`)}
-                    trailing={
-                      resultCount !== undefined && <Badge label={formatNumber(resultCount)} />
-                    }
-                    onPress={() => navigation.navigate(route)}
-                  />
-                );
-              })}
+              {items.map((item) => (
+                <ToolRow key={item.route} item={item} resultCount={resultCounts[item.route]} />
+              ))}
             </RowGroup>
           </Section>
         ))}
@@ -75,3 +62,26 @@ export function MoreScreen(): ReactNode {
     </TabScreen>
   );
 }
+
+interface ToolRowProps {
+  readonly item: (typeof MENU_SECTIONS)[number]['items'][number];
+  readonly resultCount: number | undefined;
+}
+
+/** Memoized, because the screen renders again whenever a tool opens or closes. */
+const ToolRow = memo(function ToolRow({
+  item: { route, icon },
+  resultCount,
+}: ToolRowProps): ReactNode {
+  const { t } = useTranslation('more');
+  const navigation = useAppNavigation();
+  return (
+    <MenuRow
+      icon={icon}
+      title={t(`${route}.title`)}
+      subtitle={t(`${route}.subtitle`)}
+      trailing={resultCount !== undefined && <Badge label={formatNumber(resultCount)} />}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+});

@@ -47,7 +47,7 @@ function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode
         search.status === 'done' ? search.result : null,
         openFile.tree.people.length,
       )}
-      actions={<BroaderSearchChip options={options} onChange={changeOptions} />}
+      actions={<BroaderSearchChip isBroad={options.isBroad} onChange={changeOptions} />}
     >
       <SearchControls options={options} onChange={changeOptions} />
       <TaskResult

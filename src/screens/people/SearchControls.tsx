@@ -19,13 +19,17 @@ interface SearchControlsProps {
   readonly onChange: (changes: Partial<SearchOptions>) => void;
 }
 
-/** Memoised, so that the start and the end of a search do not render the field again. */
+/** A memoized control receives only its own options, so that a keystroke does not render it. */
+type OptionControlProps<Name extends keyof SearchOptions> = Pick<SearchOptions, Name> &
+  Pick<SearchControlsProps, 'onChange'>;
+
+/** Memoized, so that the start and the end of a search do not render the field again. */
 export const SearchControls = memo(function SearchControls({
   options,
   onChange,
 }: SearchControlsProps): ReactNode {
   const { t } = useTranslation('people');
-  const { isBroad, isBookmarkedOnly } = options;
+  const { view, isBroad, isBookmarkedOnly } = options;
   return (
     <View style={styles.controls}>
       <View style={styles.column}>
@@ -35,28 +39,39 @@ export const SearchControls = memo(function SearchControls({
           onChangeText={(query) => onChange({ query })}
         />
       </View>
-      <View style={[styles.column, styles.filters]}>
-        <SegmentedControl
-          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
-          value={options.view}
-          onChange={(view) => onChange({ view })}
-          style={styles.viewControl}
-        />
-        <FilterChip
-          label={t('bookmarked')}
-          icon={isBookmarkedOnly ? 'star' : 'star-outline'}
-          isSelected={isBookmarkedOnly}
-          onPress={() => onChange({ isBookmarkedOnly: !isBookmarkedOnly })}
-        />
-      </View>
+      <SearchFilters view={view} isBookmarkedOnly={isBookmarkedOnly} onChange={onChange} />
     </View>
   );
 });
 
-export function BroaderSearchChip({
-  options: { isBroad },
+const SearchFilters = memo(function SearchFilters({
+  view,
+  isBookmarkedOnly,
   onChange,
-}: SearchControlsProps): ReactNode {
+}: OptionControlProps<'view' | 'isBookmarkedOnly'>): ReactNode {
+  const { t } = useTranslation('people');
+  return (
+    <View style={[styles.column, styles.filters]}>
+      <SegmentedControl
+        options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+        value={view}
+        onChange={(newView) => onChange({ view: newView })}
+        style={styles.viewControl}
+      />
+      <FilterChip
+        label={t('bookmarked')}
+        icon={isBookmarkedOnly ? 'star' : 'star-outline'}
+        isSelected={isBookmarkedOnly}
+        onPress={() => onChange({ isBookmarkedOnly: !isBookmarkedOnly })}
+      />
+    </View>
+  );
+});
+
+export const BroaderSearchChip = memo(function BroaderSearchChip({
+  isBroad,
+  onChange,
+}: OptionControlProps<'isBroad'>): ReactNode {
   const { t } = useTranslation('people');
   return (
     <View style={styles.broaderChip}>
@@ -68,7 +83,7 @@ export function BroaderSearchChip({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {
