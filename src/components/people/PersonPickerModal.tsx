@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { searchPeople } from '@/domain/analysis/search/searchPeople';
 import { splitFoldedWords } from '@/domain/analysis/text/foldText';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
+import type { ChunkedTask } from '@/domain/task/ChunkedTask';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
 
@@ -52,9 +53,9 @@ function PersonSearch({
 }: PersonSearchProps): ReactNode {
   const { t } = useTranslation('people');
   const [query, setQuery] = useState(initialQuery);
-  const debouncedQuery = useDebouncedQuery(query);
-  const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
-  const search = useSearchTask(useCallback(() => searchPeople(tree, words), [tree, words]));
+  const isDebouncing = useDebouncedQuery(query) !== query;
+  const createTask = useCallback(() => findNameMatches(tree, query), [tree, query]);
+  const search = useSearchTask(createTask, isDebouncing);
 
   return (
     <View style={styles.content}>
@@ -65,7 +66,7 @@ function PersonSearch({
         onChangeText={setQuery}
       />
       <TaskResult state={search} progressLabel={t('preparing')}>
-        {(people) =>
+        {({ people, words }) =>
           people.length > 0 ? (
             <PeopleList
               people={people}
@@ -84,6 +85,16 @@ function PersonSearch({
       </TaskResult>
     </View>
   );
+}
+
+interface NameMatches {
+  readonly people: readonly Person[];
+  readonly words: readonly string[];
+}
+
+function* findNameMatches(tree: FamilyTree, query: string): ChunkedTask<NameMatches> {
+  const words = splitFoldedWords(query);
+  return { people: yield* searchPeople(tree, words), words };
 }
 
 const styles = StyleSheet.create({
