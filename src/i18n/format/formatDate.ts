@@ -64,7 +64,7 @@ export function formatDayAndMonth(
   namesKey: MonthNamesKey = 'months',
 ): string {
   if (month === null) return '';
-  const monthName = i18n.t(`dates:${namesKey}`, { returnObjects: true })[month - 1] ?? '';
+  const monthName = i18n.t(`dates:${namesKey}.${month - 1}`, { defaultValue: '' });
   return day === null ? monthName : i18n.t('dates:dayAndMonth', { day, month: monthName });
 }
 
