@@ -1,4 +1,4 @@
-import type { Person } from '../../model/records';
+import type { ChildLink, Family, Person } from '../../model/records';
 import { enclosePoints, expandBounds } from '../geometry';
 import { buildRows } from './buildRows';
 import { NODE_SIZE, type FamilyChart, type FamilyLink, type FamilyNode } from './FamilyChart';
@@ -22,11 +22,17 @@ export function layOutFamilyChart(focusPerson: Person): FamilyChart {
 
 function createNodes(rows: readonly StackedRow[]): FamilyNode[] {
   const occurrenceCounts = new Map<Person, number>();
-  for (const { person } of rows.flatMap((row) => row.nodes)) {
-    occurrenceCounts.set(person, (occurrenceCounts.get(person) ?? 0) + 1);
+  for (const row of rows) {
+    for (const { person } of row.nodes) {
+      occurrenceCounts.set(person, (occurrenceCounts.get(person) ?? 0) + 1);
+    }
   }
   const isHidden = (person: Person | null): boolean =>
     person !== null && !occurrenceCounts.has(person);
+  const hasHiddenParent = ({ family }: ChildLink): boolean =>
+    isHidden(family.husband) || isHidden(family.wife);
+  const hasHiddenChild = (family: Family): boolean =>
+    family.childLinks.some((link) => isHidden(link.child));
 
   const nodes: FamilyNode[] = [];
   for (const row of rows) {
@@ -37,14 +43,9 @@ function createNodes(rows: readonly StackedRow[]): FamilyNode[] {
         relation,
         center: { x, y: row.centerY },
         occurrenceCount: occurrenceCounts.get(person) ?? 1,
-        hasHiddenParents: person.familyAsChild.some(
-          ({ family }) => isHidden(family.husband) || isHidden(family.wife),
-        ),
+        hasHiddenParents: person.familyAsChild.some(hasHiddenParent),
         hasHiddenChildren:
-          relation?.kind !== 'parent' &&
-          person.familyAsSpouse.some((family) =>
-            family.childLinks.some((link) => isHidden(link.child)),
-          ),
+          relation?.kind !== 'parent' && person.familyAsSpouse.some(hasHiddenChild),
       });
     }
   }

@@ -57,8 +57,11 @@ export function routeChildLinks(
       const isOutermost = index === 0 || index === childrenOfKind.length - 1;
       const isBelowStem = Math.abs(x - stemX) < 2 * CORNER_RADIUS;
       const branchPoint = { x: x - Math.sign(x - stemX) * CORNER_RADIUS, y: laneY };
-      const start = isOutermost || isBelowStem ? stem : [branchPoint];
-      return { kind, points: start.concat({ x, y: laneY }, { x, y: childRowY - HALF_HEIGHT }) };
+      const corner = { x, y: laneY };
+      const end = { x, y: childRowY - HALF_HEIGHT };
+      const points =
+        isOutermost || isBelowStem ? [...stem, corner, end] : [branchPoint, corner, end];
+      return { kind, points };
     });
 
   const birthChildren = children.filter((child) => child.isBirthChild);
