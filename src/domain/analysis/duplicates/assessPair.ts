@@ -6,8 +6,8 @@ import {
   type DateAgreement,
 } from './compareFacts';
 import type { Contradiction, DuplicatePair, Evidence } from './DuplicatePair';
-import type { GroupMatch } from './forEachGroupMatch';
 import type { PersonProfile } from './PersonProfile';
+import type { GroupMatch } from './scanGroups';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 
 const EVIDENCE_POINTS: Readonly<Record<Evidence, number>> = {

@@ -4,10 +4,10 @@ import computeOracleSimilarity from 'talisman/metrics/jaro-winkler';
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { normalizeName } from './MaskedName';
 import type { DuplicatePair } from './DuplicatePair';
 import { excludeDismissedPairs, findDuplicates, type ScanOptions } from './findDuplicates';
 import { getCachedDuplicates, loadDuplicates } from './loadDuplicates';
+import { normalizeName } from './MaskedName';
 import { getBirthDate } from '../../model/events';
 import type { Person } from '../../model/records';
 import { runTaskToCompletion } from '../../task/ChunkedTask';

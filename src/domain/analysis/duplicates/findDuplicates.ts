@@ -1,9 +1,10 @@
 import { assessPair } from './assessPair';
 import { createPairRanking } from './createPairRanking';
 import type { DuplicatePair, DuplicateResult } from './DuplicatePair';
-import { forEachGroupMatch, type GroupMatch } from './forEachGroupMatch';
+import { forEachGroupMatch } from './forEachGroupMatch';
 import { countPairs, forEachRankedPair } from './groupMatchPairs';
 import { createProfileReader } from './PersonProfile';
+import type { GroupMatch } from './scanGroups';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 

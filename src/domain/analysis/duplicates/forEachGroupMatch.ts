@@ -1,22 +1,7 @@
-import { buildBlock, partitionBySurnameInitial, type Block, type PersonGroup } from './blocks';
-import { matchNames } from './matchNames';
-import type { Person, Sex } from '../../model/records';
+import { buildBlock, partitionBySurnameInitial, type Block } from './blocks';
+import { scanGroups, type MatchVisitor } from './scanGroups';
+import type { Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-
-const MAX_BIRTH_YEAR_DIFFERENCE = 2;
-const COMPARISON_BATCH_SIZE = 400;
-const CONFLICTING_SEXES: Readonly<Record<Sex, Sex | null>> = { M: 'F', F: 'M', U: null };
-
-/** Two groups, or one group twice, all of whose pairs of people satisfy the candidate rule. */
-export interface GroupMatch {
-  readonly first: PersonGroup;
-  readonly second: PersonGroup;
-  readonly nameSimilarity: number;
-  /** The number of people who have the more frequent of the two names. */
-  readonly nameFrequency: number;
-}
-
-type MatchVisitor = (match: GroupMatch) => ChunkedTask<void>;
 
 /** Applies the candidate rule. Pairs with two birth years, the best evidence, come first. */
 export function* forEachGroupMatch(
@@ -45,53 +30,6 @@ function scanDatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<voi
 function scanUndatedPairs(block: Block, visitMatch: MatchVisitor): ChunkedTask<void> {
   const { undatedGroups, datedGroups } = block;
   return scanGroups(block, undatedGroups.concat(datedGroups), undatedGroups.length, visitMatch);
-}
-
-/** Compares each of the first `groupCount` groups with the later ones in its birth-year window. */
-function* scanGroups(
-  block: Block,
-  groups: readonly PersonGroup[],
-  groupCount: number,
-  visitMatch: MatchVisitor,
-): ChunkedTask<void> {
-  let windowEndIndex = 0;
-  for (const [index, group] of groups.slice(0, groupCount).entries()) {
-    const lastYear = group.birthYear + MAX_BIRTH_YEAR_DIFFERENCE;
-    while ((groups[windowEndIndex]?.birthYear ?? Infinity) <= lastYear) windowEndIndex++;
-    const progress = index / groupCount;
-    let startIndex = group.people.length > 1 ? index : index + 1;
-    do {
-      const endIndex = Math.min(startIndex + COMPARISON_BATCH_SIZE, windowEndIndex);
-      for (const match of findMatches(block, group, groups, startIndex, endIndex)) {
-        yield* scaleProgress(visitMatch(match), progress, progress);
-      }
-      yield progress;
-      startIndex = endIndex;
-    } while (startIndex < windowEndIndex);
-  }
-}
-
-function findMatches(
-  { nameFrequencies }: Block,
-  first: PersonGroup,
-  groups: readonly PersonGroup[],
-  startIndex: number,
-  endIndex: number,
-): GroupMatch[] {
-  const matches: GroupMatch[] = [];
-  const conflictingSex = CONFLICTING_SEXES[first.sex];
-  for (let index = startIndex; index < endIndex; index++) {
-    const second = groups[index];
-    if (!second || second.sex === conflictingSex) continue;
-    const nameSimilarity = matchNames(first.name, second.name);
-    if (nameSimilarity === null) continue;
-    const nameFrequency = Math.max(
-      nameFrequencies.get(first.name.text) ?? 0,
-      nameFrequencies.get(second.name.text) ?? 0,
-    );
-    matches.push({ first, second, nameSimilarity, nameFrequency });
-  }
-  return matches;
 }
 
 interface WeightedTask {

@@ -1,5 +1,5 @@
 import type { PersonGroup } from './blocks';
-import type { GroupMatch } from './forEachGroupMatch';
+import type { GroupMatch } from './scanGroups';
 import { getBirthDate, getBirthPlace, getDeathDate } from '../../model/events';
 import type { Person } from '../../model/records';
 import { getParents, getSpouses } from '../../model/relatives';
