@@ -1,6 +1,7 @@
 import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
+  useDeferredValue,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -17,6 +18,12 @@ import { VirtualList } from './VirtualList';
 
 /** Layout coordinates are 32-bit floats, which cannot address every pixel of a much longer list. */
 const PAGE_SIZE = 5000;
+
+/**
+ * FlashList positions every row from the heights that it has measured so far. With a whole page in
+ * its first render, that render is slow, and the first jump renders several wrong positions.
+ */
+const FIRST_RENDER_PAGE_SIZE = 100;
 
 /** A page that a jump opens starts this many rows before the target, to allow scrolling back. */
 const ROWS_BEFORE_JUMP_TARGET = 200;
@@ -64,7 +71,9 @@ export function PagedList<Item>({
   const { startIndex, scrollIndex } = page;
   const isPageValid = page.resetKey === resetKey && startIndex < data.length;
   if (!isPageValid && scrollIndex > 0) setPage({ resetKey, ...FIRST_PAGE });
-  const endIndex = Math.min(startIndex + PAGE_SIZE, data.length);
+  const isFirstRender = useDeferredValue(false, true) && scrollIndex === 0;
+  const pageSize = isFirstRender ? FIRST_RENDER_PAGE_SIZE : PAGE_SIZE;
+  const endIndex = Math.min(startIndex + pageSize, data.length);
 
   const rows = useMemo(() => data.slice(startIndex, endIndex), [data, startIndex, endIndex]);
   const stickyHeaderIndices = useMemo(() => {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/theme/metrics';
@@ -7,10 +7,14 @@ import { SCREEN_MARGIN } from '@/theme/metrics';
 /** Filtering replaces the data, so the list must not stay anchored to a previously visible row. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-/** The length of the rows mounted beyond each edge. Every search result renders them again. */
-const DRAW_DISTANCE = 250;
+/**
+ * The length of the rows mounted beyond each edge. Every search result renders them again, so a
+ * list has few of them until it is first scrolled.
+ */
+const INITIAL_DRAW_DISTANCE = 60;
+const SCROLLED_DRAW_DISTANCE = 250;
 
-interface VirtualListProps<Item> extends FlashListProps<Item> {
+interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> {
   readonly ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -19,9 +23,11 @@ export function VirtualList<Item>({
   contentContainerStyle,
   ...listProps
 }: VirtualListProps<Item>): ReactNode {
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <FlashList
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={hasScrolled ? undefined : () => setHasScrolled(true)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -10,7 +10,8 @@ import { SCREEN_MARGIN } from '@/theme/metrics';
 import { IndexBar } from './IndexBar';
 import { InitialHeader, SurnameRow } from './SurnameRows';
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
+/** `minimumViewTime` excludes the rows that a jump only passes. */
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 50 };
 
 interface SurnameIndexListProps {
   readonly list: SurnameList;
