@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,8 +52,8 @@ function PersonSearch({
   formatReason,
 }: PersonSearchProps): ReactNode {
   const { t } = useTranslation('people');
-  const [query, setQuery] = useState(initialQuery);
-  const isDebouncing = useDebouncedQuery(query) !== query;
+  const { query, debouncedQuery, setQuery } = useDebouncedQuery(initialQuery);
+  const isDebouncing = debouncedQuery !== query;
   const createTask = useCallback(() => findNameMatches(tree, query), [tree, query]);
   const search = useSearchTask(createTask, isDebouncing);
 

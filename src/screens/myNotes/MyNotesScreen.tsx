@@ -21,9 +21,8 @@ export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation('myNotes');
   const openTab = useOpenTab();
   const files = useAnnotatedFiles();
-  const [query, setQuery] = useState('');
+  const { query, debouncedQuery, setQuery } = useDebouncedQuery();
   const [toDoList, setToDoList] = useState<string | null>(null);
-  const debouncedQuery = useDebouncedQuery(query);
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
   const search = useSearchTask(
     useCallback(() => searchAnnotatedFiles(files, words), [files, words]),

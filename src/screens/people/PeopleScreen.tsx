@@ -1,9 +1,10 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoFileState } from '@/components/file/RequireFile';
 import { TabScreen } from '@/components/TabScreen';
 import { TaskResult } from '@/components/TaskResult';
+import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { i18n } from '@/i18n/i18n';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useOpenFileStore } from '@/stores/StoresContext';
@@ -13,8 +14,7 @@ import { PeopleResults } from './PeopleResults';
 import { BroaderSearchChip, SearchControls } from './SearchControls';
 import { usePeopleSearch, type SearchOptions, type SearchResult } from './usePeopleSearch';
 
-const INITIAL_OPTIONS: SearchOptions = {
-  query: '',
+const INITIAL_FILTERS: Omit<SearchOptions, 'query'> = {
   view: 'all',
   isBroad: false,
   isBookmarkedOnly: false,
@@ -33,12 +33,19 @@ export function PeopleScreen(): ReactNode {
 
 function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation(['people', 'common']);
-  const [options, setOptions] = useState(INITIAL_OPTIONS);
-  const search = usePeopleSearch(openFile, options);
+  const { query, debouncedQuery, setQuery } = useDebouncedQuery();
+  const [filters, setFilters] = useState(INITIAL_FILTERS);
+  const options = useMemo(() => ({ ...filters, query }), [filters, query]);
+  const isDebouncing = debouncedQuery !== query;
+  const search = usePeopleSearch(openFile, options, isDebouncing);
 
-  const changeOptions = useCallback((changes: Partial<SearchOptions>) => {
-    setOptions((currentOptions) => ({ ...currentOptions, ...changes }));
-  }, []);
+  const changeOptions = useCallback(
+    ({ query: newQuery, ...filterChanges }: Partial<SearchOptions>) => {
+      if (newQuery !== undefined) setQuery(newQuery);
+      setFilters((currentFilters) => ({ ...currentFilters, ...filterChanges }));
+    },
+    [setQuery],
+  );
 
   return (
     <TabScreen

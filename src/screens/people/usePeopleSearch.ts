@@ -10,7 +10,6 @@ import { buildSurnameList, type SurnameList } from '@/domain/analysis/surnames/b
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import type { TaskState } from '@/hooks/useAsyncTask';
-import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
 import { selectFileRecords } from '@/stores/annotations/selectFileRecords';
 import type { OpenFile } from '@/stores/OpenFile';
@@ -31,9 +30,9 @@ export interface SearchResult extends FilteredPeople {
 export function usePeopleSearch(
   { tree, fileHash }: OpenFile,
   options: SearchOptions,
+  isDebouncing: boolean,
 ): TaskState<SearchResult> {
   const { query, view, isBroad, isBookmarkedOnly } = options;
-  const isDebouncing = useDebouncedQuery(query) !== query;
   // Null while the filter is off, so that a bookmark change re-renders only its own star.
   const xrefs = useBookmarksStore(
     useShallow((state) =>

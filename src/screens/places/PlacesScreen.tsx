@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,9 +31,8 @@ function PlaceBrowser({ tree }: { readonly tree: FamilyTree }): ReactNode {
   const { t } = useTranslation('places');
   const openTab = useOpenTab();
   const state = useTreeIndex(placeIndex, tree);
-  const [query, setQuery] = useState('');
-  const debouncedQuery = useDebouncedQuery(query);
-  const clearQuery = useCallback(() => setQuery(''), []);
+  const { query, debouncedQuery, setQuery } = useDebouncedQuery();
+  const clearQuery = useCallback(() => setQuery(''), [setQuery]);
   return (
     <TaskResult state={state} progressLabel={t('preparing')}>
       {(index) =>

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -63,8 +63,7 @@ function SourcesContent({ tree }: TreeProps): ReactNode {
 
 function SourceSearch({ tree }: TreeProps): ReactNode {
   const { t } = useTranslation('sources');
-  const [query, setQuery] = useState('');
-  const debouncedQuery = useDebouncedQuery(query);
+  const { query, debouncedQuery, setQuery } = useDebouncedQuery();
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
   const search = useSearchTask(useCallback(() => searchSources(tree, words), [tree, words]));
   return (
