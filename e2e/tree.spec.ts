@@ -127,6 +127,18 @@ test('no Svg of a seven-generation fan exceeds the screen at 3×', async ({ page
   expect(await getLongestSvgSide(page)).toBeLessThan(SCREEN_HEIGHT);
 });
 
+test('the bar of known ancestors empties for a person without any', async ({ page }) => {
+  await openSampleTree(page);
+  await tapButton(page, /^Fan$/);
+  const fill = page.getByTestId('progress-bar-fill');
+  await expect(fill).toBeInViewport({ ratio: 0.5 });
+
+  await tapButton(page, /^Hugh /);
+
+  await expect(page.getByText('0 of 30 ancestors known')).toBeVisible();
+  await expect(fill).not.toBeInViewport({ ratio: 0.01 });
+});
+
 test('with reduced motion, a tapped node is centred at once', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openSampleTree(page);

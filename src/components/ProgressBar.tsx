@@ -4,6 +4,9 @@ import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
 import { usePalette } from '@/theme/themes';
 
+/** Paper ignores an `animatedValue` of 0, and would keep showing the previous value. */
+const MIN_ANIMATED_VALUE = Number.EPSILON;
+
 interface ProgressBarProps {
   /** Between 0 and 1. */
   readonly progress: number;
@@ -28,7 +31,7 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
     >
       <PaperProgressBar
         aria-hidden
-        animatedValue={progress}
+        animatedValue={Math.max(progress, MIN_ANIMATED_VALUE)}
         color={palette.gold}
         style={styles.bar}
       />
