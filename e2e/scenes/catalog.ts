@@ -7,7 +7,9 @@ import {
 } from './fixtures';
 import {
   deleteStoredFiles,
+  failChartRendering,
   failStorageWrites,
+  failTextDecoding,
   fillField,
   goBack,
   keepMenuOpen,
@@ -19,6 +21,7 @@ import {
   selectTab,
   suspendHashing,
   suspendSnackbarTimeouts,
+  suspendTasks,
   tapButton,
   waitForText,
   type PickedFile,
@@ -85,6 +88,26 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
       tapButton(/^Bookmark /),
     ],
     'file-unavailable': [deleteStoredFiles, launchApp, waitForText('File unavailable')],
+  },
+  'task-states': {
+    'fan-sources-failure': [
+      openSampleTree,
+      tapButton(/^Fan$/),
+      failTextDecoding,
+      tapButton(/^Sources/),
+      waitForText('Could not read the sources'),
+    ],
+    'tool-failure': [selectTab('More'), tapButton(/^Sources/), waitForText('That didn’t work')],
+    'before-crash': [goBack, selectTab('Tree'), tapButton(/^Family$/)],
+    crash: [failChartRendering, tapButton('Zoom in'), waitForText('Something went wrong')],
+    'tool-progress': [
+      launchApp,
+      waitForText('Today in history'),
+      selectTab('More'),
+      suspendTasks,
+      tapButton(/^Duplicate finder/),
+      waitForText('Comparing names'),
+    ],
   },
   tree: {
     family: [openSampleTree],

@@ -69,6 +69,30 @@ export const suspendHashing: Step = (page) =>
     crypto.subtle.digest = () => new Promise(() => undefined);
   });
 
+/** A task then reports the progress of its first step, and stays there until the next launch. */
+export const suspendTasks: Step = (page) =>
+  page.evaluate(() => {
+    let timeMs = 0;
+    window.performance = Object.create(performance, { now: { value: () => (timeMs += 1000) } });
+    window.requestIdleCallback = () => 0;
+  });
+
+/** A task that reads records then fails, until the next launch. */
+export const failTextDecoding: Step = (page) =>
+  page.evaluate(() => {
+    TextDecoder.prototype.decode = () => {
+      throw new Error('Simulated decoding failure');
+    };
+  });
+
+/** Rendering the links of a family chart then throws, until the next launch. */
+export const failChartRendering: Step = (page) =>
+  page.evaluate(() => {
+    Math.hypot = () => {
+      throw new Error('Simulated render error');
+    };
+  });
+
 /** A snackbar then stays until it is replaced, or until the next launch. */
 export const suspendSnackbarTimeouts: Step = (page) =>
   page.evaluate((minDelayMs) => {

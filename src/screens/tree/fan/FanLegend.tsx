@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  banner: { marginHorizontal: 12, marginBottom: 8 },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: 2, marginBottom: 8 },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
   label: { flexShrink: 1 },
