@@ -82,6 +82,25 @@ function startProbe({ text, allowsProgressBar }: ExpectedContent): {
     return listMatchingTexts().some((matchingText) => !initialTexts.includes(matchingText));
   }
 
+  /** A check in every frame would take a large share of the time that is being measured. */
+  function waitForChange(): Promise<void> {
+    return new Promise((resolve) => {
+      function handleChange(): void {
+        mutationObserver.disconnect();
+        removeEventListener('scroll', handleChange, { capture: true });
+        resolve();
+      }
+      const mutationObserver = new MutationObserver(handleChange);
+      mutationObserver.observe(document.body, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+        characterData: true,
+      });
+      addEventListener('scroll', handleChange, { capture: true });
+    });
+  }
+
   async function measureUntilComplete(): Promise<ActionTiming> {
     let inputTime = NaN;
     const listeners = new AbortController();
@@ -93,8 +112,10 @@ function startProbe({ text, allowsProgressBar }: ExpectedContent): {
     const observer = new PerformanceObserver((list) => longTasks.push(...list.getEntries()));
     observer.observe({ type: 'longtask' });
 
-    do await new Promise(requestAnimationFrame);
-    while (!isComplete());
+    do {
+      await waitForChange();
+      await new Promise(requestAnimationFrame);
+    } while (!isComplete());
     // An animation frame callback precedes the frame's layout and paint.
     await new Promise((resolve) => setTimeout(resolve));
     const contentMs = performance.now() - inputTime;
