@@ -52,6 +52,7 @@ export function* parseGedcom(
     familiesByXref: draft.familiesByXref,
     supportingRecordsByXref: draft.supportingRecordsByXref,
     restrictionOwners: draft.restrictionOwners,
+    otherNameOwners: draft.otherNameOwners,
     uidOwners: draft.uidOwners,
     uidValues: draft.uidValues,
     warnings: draft.warnings,

@@ -62,13 +62,13 @@ function readFirstTag(content: Uint8Array, encoding: TextEncoding): string {
   if (!reader.hasLine() && content.length <= FIRST_LINE_SEARCH_BYTE_COUNT) {
     throw new GedcomError('empty', 'The file has no text');
   }
-  if (reader.level !== 0 || (reader.tag !== 'HEAD' && reader.xref === null)) {
+  if (reader.line.level !== 0 || (reader.line.tag !== 'HEAD' && reader.line.xref === null)) {
     throw new GedcomError(
       'notGedcom',
       'The first line is neither "0 HEAD" nor a record with an xref',
     );
   }
-  return reader.tag;
+  return reader.line.tag;
 }
 
 function readFirstRecord(content: Uint8Array, encoding: TextEncoding): GedNode {

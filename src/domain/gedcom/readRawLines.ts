@@ -2,7 +2,7 @@ import { MAX_NESTING_LEVEL } from './limits';
 import type { FamilyTree } from '../model/FamilyTree';
 import type { RecordLocation } from '../model/RecordLocation';
 import { LineReader } from './lines/LineReader';
-import { readLinePrefix } from './lines/readLinePrefix';
+import { matchLinePrefix } from './lines/matchLinePrefix';
 import { findRecordLocation, readRecordText } from './readRecord';
 
 /** A line, or a part of one that is short enough for a text view and ends on a whole code point. */
@@ -25,7 +25,7 @@ export function readRawLines(tree: FamilyTree, location: RecordLocation): string
 
 export function parseRawLine(tree: FamilyTree, line: string): RawLine {
   const text = `${line}\n`;
-  const linePrefix = readLinePrefix(text, 0);
+  const linePrefix = matchLinePrefix(text, 0);
   if (!linePrefix || linePrefix.level > MAX_NESTING_LEVEL) {
     return { level: null, prefix: '', value: line, targetXref: null };
   }

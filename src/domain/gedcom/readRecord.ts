@@ -41,7 +41,7 @@ export function readRecordText(tree: FamilyTree, location: RecordLocation): stri
   const reader = createLineReader(tree, location);
   reader.skipStructure();
   const chunkText = getChunkText(tree, location.chunkIndex);
-  return chunkText.slice(location.characterOffset, reader.lineOffset).trim();
+  return chunkText.slice(location.characterOffset, reader.getLineOffset()).trim();
 }
 
 /** Visits the records chunk by chunk, not in the order of `locations`, to decode each chunk once. */

@@ -5,37 +5,52 @@ type PersonalName = Pick<Person, 'givenName' | 'surname' | 'fullName'>;
 /** Matches "Tam/Tom " in "Tam/Tom /Venn/". Any other inner slash separates two surnames. */
 const GIVEN_NAME_WITH_SLASH = /^[^/]*[^/ ]\/[^/]+ (?=\/)/;
 
-/** Splits a NAME value. The values of its GIVN and SURN fill the parts that it does not mark. */
-export function splitName(value: string, givenNamePiece = '', surnamePiece = ''): PersonalName {
-  let name = splitAtSlashes(collapseWhitespace(value));
-  if (name.surname === '' && surnamePiece !== '') name = addSurname(name.fullName, surnamePiece);
-  if (name.givenName === '' && !name.fullName.includes(givenNamePiece)) {
-    return {
-      ...name,
-      givenName: givenNamePiece,
-      fullName: joinWords(givenNamePiece, name.fullName),
-    };
+/** Splits a NAME value at the slashes around its surname. */
+export function splitName(value: string): PersonalName {
+  const text = collapseWhitespace(value);
+  const openingIndex = text.indexOf('/');
+  const closingIndex = text.indexOf('/', openingIndex + 1);
+  const hasTextAfter = closingIndex < text.length - 1;
+  if (closingIndex < 0 || (hasTextAfter && text.includes('/', closingIndex + 1))) {
+    return splitIrregularName(text.trim());
   }
-  return name;
+  return createName(
+    text.slice(0, openingIndex).trim(),
+    text.slice(openingIndex + 1, closingIndex).trim(),
+    hasTextAfter ? text.slice(closingIndex + 1).trim() : '',
+  );
 }
 
-function splitAtSlashes(text: string): PersonalName {
-  let openingIndex = text.indexOf('/');
+/** Fills the parts that a NAME value does not mark with the values of its GIVN and SURN. */
+export function completeName(
+  writtenName: PersonalName,
+  givenNamePiece: string,
+  surnamePiece: string,
+): PersonalName {
+  const lacksSurname = writtenName.surname === '' && surnamePiece !== '';
+  const name = lacksSurname ? addSurname(writtenName.fullName, surnamePiece) : writtenName;
+  if (name.givenName !== '' || name.fullName.includes(givenNamePiece)) return name;
+  return { ...name, givenName: givenNamePiece, fullName: joinWords(givenNamePiece, name.fullName) };
+}
+
+/** Splits a name that does not have exactly two slashes. */
+function splitIrregularName(text: string): PersonalName {
+  const firstIndex = text.indexOf('/');
   const closingIndex = text.lastIndexOf('/');
-  if (openingIndex === closingIndex) {
+  if (firstIndex === closingIndex) {
     // "Tam /Venn" lacks its closing slash, whereas "Tam/Tom" gives two given names.
-    const isUnclosed = openingIndex === 0 || text[openingIndex - 1] === ' ';
-    return isUnclosed
-      ? splitAtSlashes(`${text}/`)
-      : { givenName: text, surname: '', fullName: text };
+    const isUnclosed = firstIndex === 0 || text[firstIndex - 1] === ' ';
+    return isUnclosed ? splitName(`${text}/`) : createName(text, '', '');
   }
-  let surname = text.slice(openingIndex + 1, closingIndex).trim();
-  if (surname.includes('/')) {
-    openingIndex = GIVEN_NAME_WITH_SLASH.exec(text)?.[0].length ?? openingIndex;
-    surname = collapseWhitespace(text.slice(openingIndex, closingIndex).replaceAll('/', ' '));
-  }
-  const textBefore = text.slice(0, openingIndex).trim();
-  const textAfter = text.slice(closingIndex + 1).trim();
+  const openingIndex = GIVEN_NAME_WITH_SLASH.exec(text)?.[0].length ?? firstIndex;
+  return createName(
+    text.slice(0, openingIndex).trim(),
+    collapseWhitespace(text.slice(openingIndex, closingIndex).replaceAll('/', ' ')).trim(),
+    text.slice(closingIndex + 1).trim(),
+  );
+}
+
+function createName(textBefore: string, surname: string, textAfter: string): PersonalName {
   return {
     givenName: textBefore || textAfter,
     surname,
@@ -55,7 +70,7 @@ function addSurname(text: string, surnamePiece: string): PersonalName {
 function collapseWhitespace(text: string): string {
   // Few names need the replacement, which is slow on Hermes.
   const hasExtraWhitespace = text.includes('  ') || text.includes('\n');
-  return (hasExtraWhitespace ? text.replace(/\s+/g, ' ') : text).trim();
+  return hasExtraWhitespace ? text.replace(/\s+/g, ' ') : text;
 }
 
 function joinWords(first: string, second: string): string {

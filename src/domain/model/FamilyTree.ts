@@ -36,6 +36,8 @@ export interface FamilyTree {
   readonly supportingRecordsByXref: ReadonlyMap<string, SupportingRecord>;
   /** The people whose record has a RESN or _PRIV line, in file order and once for each line. */
   readonly restrictionOwners: readonly Person[];
+  /** The people whose record may have a name besides `fullName`, in file order and once each. */
+  readonly otherNameOwners: readonly Person[];
   /** The people whose record has a UID or _UID line, in file order and once for each line. */
   readonly uidOwners: readonly Person[];
   /** The value of that line for each of `uidOwners`, as written. */

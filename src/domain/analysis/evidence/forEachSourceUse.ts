@@ -20,23 +20,23 @@ export function forEachSourceUse(
 
   function takeSubject(nodeIndex: number): SourceUse['subject'] {
     const nextEvent = record.events[eventIndex];
-    if (nextEvent?.nodeIndex !== nodeIndex) return reader.tag === 'NAME' ? 'name' : 'record';
+    if (nextEvent?.nodeIndex !== nodeIndex) return reader.line.tag === 'NAME' ? 'name' : 'record';
     eventIndex += 1;
     return nextEvent;
   }
 
   reader.skipLine();
   for (let nodeIndex = 0; reader.skipToSubstructure(); nodeIndex++) {
-    const { level } = reader;
+    const { level } = reader.line;
     const subject = takeSubject(nodeIndex);
     do {
-      if (reader.tag === 'SOUR') {
+      if (reader.line.tag === 'SOUR') {
         const sourceXref = reader.getPointer();
         if (sourceXref !== null) visitUse(sourceXref, { record, subject });
         reader.skipStructure();
       } else {
         reader.skipLine();
       }
-    } while (reader.level > level);
+    } while (reader.line.level > level);
   }
 }

@@ -1,18 +1,5 @@
 import { findChild, getChildValue, type GedNode } from '../../model/GedNode';
-
-type NameKind =
-  | 'primary'
-  | 'other'
-  | 'aka'
-  | 'birth'
-  | 'immigrant'
-  | 'maiden'
-  | 'married'
-  | 'professional'
-  | 'nickname'
-  | 'phonetic'
-  | 'romanized'
-  | 'translated';
+import { NAME_KINDS_BY_TAG, type NameKind } from '../../model/NameKind';
 
 export interface PersonName {
   /** Without the slashes around the surname. */
@@ -31,20 +18,6 @@ const STANDARD_NAME_TYPES: readonly NameKind[] = [
   'married',
   'professional',
 ];
-
-/** These tags occur directly in a person's record, or under one of its NAME structures. */
-const NAME_KINDS_BY_TAG: ReadonlyMap<string, NameKind> = new Map([
-  ['NAME', 'other'],
-  ['NICK', 'nickname'],
-  ['_RUFNAME', 'nickname'],
-  ['ALIA', 'aka'],
-  ['_AKA', 'aka'],
-  ['_AKAN', 'aka'],
-  ['_MARNM', 'married'],
-  ['FONE', 'phonetic'],
-  ['ROMN', 'romanized'],
-  ['TRAN', 'translated'],
-]);
 
 export const NAME_TAGS = [...NAME_KINDS_BY_TAG.keys()];
 

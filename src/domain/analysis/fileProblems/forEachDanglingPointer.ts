@@ -30,8 +30,8 @@ export function* forEachDanglingPointer(
     const reader = createLineReader(tree, { chunkIndex, characterOffset: 0 });
     let owner: Person | Family | null = null;
     while (reader.hasLine()) {
-      if (reader.level === 0) owner = getNextOwner(reader.tag);
-      const xref = POINTER_TAGS.has(reader.tag) ? reader.getPointer() : null;
+      if (reader.line.level === 0) owner = getNextOwner(reader.line.tag);
+      const xref = POINTER_TAGS.has(reader.line.tag) ? reader.getPointer() : null;
       if (xref && isMissing(tree, xref)) visitOwner(owner);
       reader.skipLine();
     }

@@ -13,7 +13,8 @@ export function decodeChunk(chunk: Uint8Array, encoding: TextEncoding): string {
   if (encoding === 'utf-8' && hasUndecodableBytes(text)) {
     text = decodeBytes(joinSplitUtf8Sequences(chunk), encoding);
   }
-  return `${text.replaceAll('\r\n', '\n').replaceAll('\r', '\n')}\n`;
+  if (text.includes('\r')) text = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  return text.endsWith('\n') ? text : `${text}\n`;
 }
 
 export function hasUndecodableBytes(decodedText: string): boolean {

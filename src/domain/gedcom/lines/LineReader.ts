@@ -1,41 +1,65 @@
 import { GedcomError } from '../GedcomError';
 import { MAX_NESTING_LEVEL } from '../limits';
-import { readLinePrefix, type LinePrefix } from './readLinePrefix';
+import { matchLinePrefix, type LinePrefix } from './matchLinePrefix';
 
-/** Below every real level, so a loop over substructures also stops at the end of the text. */
-const END_LEVEL = -1;
+/** Its level is below every real one, so a loop over substructures also stops at it. */
+const END_OF_TEXT: LinePrefix = {
+  level: -1,
+  xref: null,
+  tag: '',
+  length: 0,
+  hasValue: false,
+  isContinuation: false,
+  isAmbiguous: false,
+};
+const START_OF_TEXT: LinePrefix = { ...END_OF_TEXT, level: 0 };
+
+const BLANK_LINES = /\s*\n/y;
+
+// Nearly every line starts like an earlier one, and on Hermes a lookup is far cheaper than a match.
+const prefixCache = new Map<string, LinePrefix>();
+const CACHE_KEY_LENGTH = '2 _FREL '.length;
+const MAX_CACHE_SIZE = 10_000;
 
 /**
- * A cursor over the lines of a decoded chunk. The public fields describe the current line, and the
- * `read` and `skip` methods move past it. A line without a level is presented as a CONT line.
+ * A cursor over the lines of a decoded chunk. `line` describes the current line, and the `read` and
+ * `skip` methods move past it. A line without a level is presented as a CONT line.
  */
 export class LineReader {
-  level = 0;
-  tag = '';
-  xref: string | null = null;
-  isContinuation = false;
-  lineOffset = 0;
+  line = START_OF_TEXT;
   private valueOffset = 0;
   private lineEndOffset: number;
   private readonly text: string;
+  private readonly mayHaveEscapes: boolean;
   private readonly escapePattern: RegExp;
 
   /** Every line of `text` must end with LF. */
   constructor(text: string, majorVersion: number, startOffset = 0) {
+    this.lineEndOffset = startOffset - 1;
     this.text = text;
+    // For a reader of a whole chunk, one search of the text replaces a search of each value.
+    this.mayHaveEscapes = startOffset > 0 || text.includes('@@');
     // 5.x doubles every `@` of a value, and 7.0 only one at the start of a line.
     this.escapePattern = majorVersion >= 7 ? /^@@/gm : /@@/g;
-    this.lineEndOffset = startOffset - 1;
     this.skipLine();
   }
 
   hasLine(): boolean {
-    return this.level !== END_LEVEL;
+    return this.line !== END_OF_TEXT;
+  }
+
+  getLineOffset(): number {
+    return this.valueOffset - this.line.length;
+  }
+
+  /** Returns the value of the current line alone, as written. */
+  getLineValue(): string {
+    return this.text.slice(this.valueOffset, this.lineEndOffset);
   }
 
   /** Returns the xref that the current line points to, or null if its value is text. */
   getPointer(): string | null {
-    const value = this.text.slice(this.valueOffset, this.lineEndOffset).trim();
+    const value = this.getLineValue().trim();
     const isPointer =
       value[0] === '@' && value.length > 2 && value.indexOf('@', 1) === value.length - 1;
     return isPointer && value[1] !== '#' ? value : null;
@@ -43,78 +67,79 @@ export class LineReader {
 
   /** Consumes the current line with its CONC and CONT lines, and returns their joined value. */
   readValue(): string {
-    const { level, text } = this;
-    let value = text.slice(this.valueOffset, this.lineEndOffset);
+    const { level, hasValue } = this.line;
+    let value = hasValue ? this.text.slice(this.valueOffset, this.lineEndOffset) : '';
     this.skipLine();
-    while (this.isContinuation && this.level > level) {
-      if (this.tag === 'CONT') value += '\n';
-      value += text.slice(this.valueOffset, this.lineEndOffset);
+    while (this.line.isContinuation && this.line.level > level) {
+      if (this.line.tag === 'CONT') value += '\n';
+      value += this.getLineValue();
       this.skipLine();
     }
-    return value.includes('@@') ? value.replace(this.escapePattern, '@') : value;
+    const hasEscapes = this.mayHaveEscapes && value.includes('@@');
+    return hasEscapes ? value.replace(this.escapePattern, '@') : value;
   }
 
   /** Consumes the current line with all of its substructures, and returns its trimmed value. */
   readStructureValue(): string {
-    const { level } = this;
+    const { level } = this.line;
     const value = this.readValue().trim();
-    while (this.level > level) this.skipLine();
+    while (this.line.level > level) this.skipLine();
     return value;
   }
 
   skipStructure(): void {
-    const { level } = this;
+    const { level } = this.line;
     do this.skipLine();
-    while (this.level > level);
+    while (this.line.level > level);
   }
 
   /** Skips continuation lines, and returns whether the cursor is still inside the record. */
   skipToSubstructure(): boolean {
-    while (this.isContinuation && this.level > 0) this.skipLine();
-    return this.level > 0;
+    while (this.line.isContinuation && this.line.level > 0) this.skipLine();
+    return this.line.level > 0;
   }
 
   skipLine(): void {
     const { text } = this;
-    const lineOffset = this.lineEndOffset + 1;
-    const prefix = readLinePrefix(text, lineOffset);
-    this.lineOffset = lineOffset;
-    if (!prefix || (prefix.level > this.level + 1 && !canSkipLevels(prefix))) {
-      this.enterLineWithoutLevel();
-      return;
-    }
-    const { level, tag } = prefix;
-    if (level > MAX_NESTING_LEVEL) {
-      throw new GedcomError(
-        'nestingTooDeep',
-        `level must be at most ${MAX_NESTING_LEVEL}, got ${level}`,
-      );
-    }
-    this.level = level;
-    this.tag = tag;
-    this.xref = prefix.xref;
-    this.isContinuation = prefix.isContinuation;
-    this.valueOffset = lineOffset + prefix.length;
-    // In a line without a value, the delimiter after the tag is the line ending itself.
-    this.lineEndOffset = text.indexOf('\n', this.valueOffset - 1);
+    const offset = this.lineEndOffset + 1;
+    const cacheKey = text.slice(offset, offset + CACHE_KEY_LENGTH);
+    const line = prefixCache.get(cacheKey) ?? this.readPrefix(offset, cacheKey);
+    const valueOffset = offset + line.length;
+    this.line = line;
+    this.valueOffset = valueOffset;
+    this.lineEndOffset = line.hasValue ? text.indexOf('\n', valueOffset) : valueOffset - 1;
   }
 
-  private enterLineWithoutLevel(): void {
-    const { text } = this;
-    if (!this.isContinuation) this.level += 1;
-    this.tag = 'CONT';
-    this.xref = null;
-    this.isContinuation = true;
-    while (this.lineEndOffset + 1 < text.length) {
-      this.valueOffset = this.lineEndOffset + 1;
-      this.lineEndOffset = text.indexOf('\n', this.valueOffset);
-      if (text.slice(this.valueOffset, this.lineEndOffset).trim() !== '') return;
+  /** Caches the prefix if `cacheKey` alone determines it. */
+  private readPrefix(offset: number, cacheKey: string): LinePrefix {
+    const prefix = matchLinePrefix(this.text, offset);
+    if (!prefix) return this.createMissingPrefix(offset);
+    const { level } = prefix;
+    if (prefix.isAmbiguous || level > MAX_NESTING_LEVEL) {
+      // "3 DATE 1900" directly under level 1 is GEDCOM, whereas "1890 will proved" is prose.
+      if (level > this.line.level + 1) return this.createMissingPrefix(offset);
+      assertNestingLevel(level);
+    } else if (prefix.length <= CACHE_KEY_LENGTH) {
+      if (prefixCache.size === MAX_CACHE_SIZE) prefixCache.clear();
+      prefixCache.set(cacheKey, prefix);
     }
-    this.level = END_LEVEL;
+    return prefix;
+  }
+
+  /** Returns a CONT prefix for the next non-blank line, which has none of its own. */
+  private createMissingPrefix(offset: number): LinePrefix {
+    BLANK_LINES.lastIndex = offset;
+    const length = BLANK_LINES.exec(this.text)?.[0].length ?? 0;
+    if (offset + length >= this.text.length) return END_OF_TEXT;
+    const level = this.line.level + (this.line.isContinuation ? 0 : 1);
+    return { ...END_OF_TEXT, level, tag: 'CONT', length, hasValue: true, isContinuation: true };
   }
 }
 
-/** "3 DATE 1900" directly under level 1 is GEDCOM, whereas "1890 will proved" is prose. */
-function canSkipLevels(prefix: LinePrefix): boolean {
-  return !prefix.isAmbiguous && prefix.level <= MAX_NESTING_LEVEL;
+function assertNestingLevel(level: number): void {
+  if (level <= MAX_NESTING_LEVEL) return;
+  throw new GedcomError(
+    'nestingTooDeep',
+    `level must be at most ${MAX_NESTING_LEVEL}, got ${level}`,
+  );
 }

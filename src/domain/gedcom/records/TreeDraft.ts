@@ -1,3 +1,4 @@
+import { NO_ITEMS } from './recordLists';
 import { memoize } from '../../memoize';
 import type { SupportingRecord } from '../../model/FamilyTree';
 import type { ParseWarning, ParseWarningKind } from '../../model/ParseWarning';
@@ -8,7 +9,7 @@ import { MAX_WARNINGS_PER_KIND } from '../limits';
 /** The `index` of a placeholder: a record that a pointer names and that has not been read. */
 export const PLACEHOLDER_INDEX = -1;
 
-type Mutable<Value> = { -readonly [Key in keyof Value]: Value[Key] };
+export type Mutable<Value> = { -readonly [Key in keyof Value]: Value[Key] };
 
 export interface PersonDraft extends Mutable<Person> {
   events: GedEvent[];
@@ -42,14 +43,15 @@ export interface TreeDraft {
   readonly familiesByXref: Map<string, FamilyDraft>;
   readonly supportingRecordsByXref: Map<string, SupportingRecord>;
   readonly restrictionOwners: Person[];
+  readonly otherNameOwners: Person[];
   readonly uidOwners: Person[];
   readonly uidValues: string[];
   /** The records that started as placeholders. */
   readonly forwardReferences: (PersonDraft | FamilyDraft)[];
   readonly recordsWithoutUniqueXref: (PersonDraft | FamilyDraft | SupportingRecord)[];
   readonly pedigreeOverrides: PedigreeOverride[];
-  /** Equal PLAC values share one string. */
-  readonly internedPlaces: Map<string, string>;
+  // These functions are memoized, so equal values share one result.
+  readonly cleanPlace: (text: string) => string | null;
   readonly parseDate: GedEvent['parseDate'];
   readonly warnings: ParseWarning[];
   readonly warningCounts: Record<ParseWarningKind, number>;
@@ -65,12 +67,13 @@ export function createTreeDraft(): TreeDraft {
     familiesByXref: new Map(),
     supportingRecordsByXref: new Map(),
     restrictionOwners: [],
+    otherNameOwners: [],
     uidOwners: [],
     uidValues: [],
     forwardReferences: [],
     recordsWithoutUniqueXref: [],
     pedigreeOverrides: [],
-    internedPlaces: new Map(),
+    cleanPlace: memoize((text) => text.trim() || null),
     parseDate: memoize(parseDate),
     warnings: [],
     warningCounts: { missingRecord: 0, duplicateXref: 0, extraPartner: 0, missingTrailer: 0 },
@@ -82,31 +85,31 @@ export function createTreeDraft(): TreeDraft {
 export function createPersonDraft(xref: string): PersonDraft {
   return {
     kind: 'person',
-    index: PLACEHOLDER_INDEX,
     chunkIndex: 0,
     characterOffset: 0,
     givenName: '',
     surname: '',
     fullName: '',
     sex: 'U',
+    index: PLACEHOLDER_INDEX,
     xref,
-    events: [],
-    familyAsChild: [],
-    familyAsSpouse: [],
+    events: NO_ITEMS,
+    familyAsChild: NO_ITEMS,
+    familyAsSpouse: NO_ITEMS,
   };
 }
 
 export function createFamilyDraft(xref: string): FamilyDraft {
   return {
     kind: 'family',
-    index: PLACEHOLDER_INDEX,
     chunkIndex: 0,
     characterOffset: 0,
     husband: null,
     wife: null,
+    index: PLACEHOLDER_INDEX,
     xref,
-    events: [],
-    childLinks: [],
+    events: NO_ITEMS,
+    childLinks: NO_ITEMS,
   };
 }
 

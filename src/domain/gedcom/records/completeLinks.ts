@@ -1,3 +1,4 @@
+import { appendItem } from './recordLists';
 import {
   addWarning,
   type FamilyDraft,
@@ -21,7 +22,8 @@ function applyPedigreeOverride({ link, husbandPedigree, wifePedigree }: Pedigree
 
 function addPersonToFamilies(draft: TreeDraft, person: PersonDraft): void {
   for (const link of person.familyAsChild) {
-    if (!link.isListedByFamily) link.family.childLinks.push(link);
+    const { family } = link;
+    if (!link.isListedByFamily) family.childLinks = appendItem(family.childLinks, link);
   }
   let isExtraPartner = false;
   for (const family of person.familyAsSpouse) {

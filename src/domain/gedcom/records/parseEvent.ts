@@ -1,6 +1,8 @@
 import { isEventTag, isUnknownTag } from './eventTags';
 import { parseAdoptiveFamily } from './parseLinks';
-import type { FamilyDraft, PersonDraft, TreeDraft } from './TreeDraft';
+import { appendItem } from './recordLists';
+import type { FamilyDraft, Mutable, PersonDraft, TreeDraft } from './TreeDraft';
+import type { GedEvent } from '../../model/records';
 import type { LineReader } from '../lines/LineReader';
 
 /** Consumes a substructure of a record, and adds it to `owner.events` if it is an event. */
@@ -10,58 +12,66 @@ export function parseEvent(
   owner: PersonDraft | FamilyDraft,
   nodeIndex: number,
 ): void {
-  const { level, tag: type } = reader;
-  const isKnownEvent = isEventTag(type);
-  if (!isKnownEvent && !isUnknownTag(type)) {
-    reader.skipStructure();
-    return;
-  }
-
-  const lineValue = reader.readValue().trim();
-  let dateText: string | null = null;
-  let place: string | null = null;
-  let typeDescription: string | null = null;
-  while (reader.level > level) {
-    const { tag } = reader;
-    if (tag === 'DATE' && dateText === null) dateText = readDateText(reader) || null;
-    else if (tag === 'PLAC' && place === null) place = readPlace(reader, draft);
-    else if (tag === 'TYPE') typeDescription = reader.readStructureValue() || null;
+  const { level, tag: type } = reader.line;
+  const event: Mutable<GedEvent> = {
+    typeDescription: null,
+    value: null,
+    dateText: null,
+    place: null,
+    cachedDate: null,
+    owner,
+    nodeIndex,
+    type,
+    parseDate: draft.parseDate,
+  };
+  const lineValue = reader.readValue();
+  if (lineValue !== '') event.value = parseEventValue(lineValue);
+  while (reader.line.level > level) {
+    const { tag } = reader.line;
+    if (tag === 'DATE' && event.dateText === null) event.dateText = readDateText(reader) || null;
+    else if (tag === 'PLAC' && event.place === null) event.place = readPlace(reader, draft);
+    else if (tag === 'TYPE') event.typeDescription = reader.readStructureValue() || null;
     else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
       parseAdoptiveFamily(reader, draft, owner);
     } else reader.skipStructure();
   }
+  const hasDateOrPlace = event.dateText !== null || event.place !== null;
   // PAF writes "DIV N" for a divorce that did not happen.
-  if (dateText === null && place === null && (!isKnownEvent || lineValue === 'N')) return;
-
-  const value = lineValue === '' || lineValue === 'Y' || lineValue === 'y' ? null : lineValue;
-  owner.events.push({
-    owner,
-    nodeIndex,
-    type,
-    typeDescription,
-    value,
-    dateText,
-    place,
-    parseDate: draft.parseDate,
-    cachedDate: null,
-  });
+  if (!hasDateOrPlace && (event.value === 'N' || !isEventTag(type))) return;
+  owner.events = appendItem(owner.events, event);
   draft.eventCount += 1;
 }
 
-function readPlace(reader: LineReader, { internedPlaces }: TreeDraft): string | null {
-  const place = reader.readStructureValue();
-  if (place === '') return null;
-  const internedPlace = internedPlaces.get(place);
-  if (internedPlace === undefined) internedPlaces.set(place, place);
-  return internedPlace ?? place;
+/** Consumes a substructure of a record whose tag is not that of a known event. */
+export function parseOtherStructure(
+  reader: LineReader,
+  draft: TreeDraft,
+  owner: PersonDraft | FamilyDraft,
+  nodeIndex: number,
+): void {
+  if (isUnknownTag(reader.line.tag)) parseEvent(reader, draft, owner, nodeIndex);
+  else reader.skipStructure();
+}
+
+function parseEventValue(lineValue: string): string | null {
+  const value = lineValue.trim();
+  return value === '' || value === 'Y' || value === 'y' ? null : value;
+}
+
+function readPlace(reader: LineReader, draft: TreeDraft): string | null {
+  const { level } = reader.line;
+  const place = draft.cleanPlace(reader.readValue());
+  while (reader.line.level > level) reader.skipLine();
+  return place;
 }
 
 /** An empty DATE with a PHRASE (7.0) gives the phrase in parentheses, as 5.5.1 writes it. */
 function readDateText(reader: LineReader): string {
-  const { level } = reader;
+  const { level } = reader.line;
   let dateText = reader.readValue().trim();
-  while (reader.level > level) {
-    if (dateText === '' && reader.tag === 'PHRASE') dateText = `(${reader.readStructureValue()})`;
+  while (reader.line.level > level) {
+    if (dateText === '' && reader.line.tag === 'PHRASE')
+      dateText = `(${reader.readStructureValue()})`;
     else reader.skipStructure();
   }
   return dateText;

@@ -1,4 +1,5 @@
 import { parsePedigree } from './parsePedigree';
+import { appendItem } from './recordLists';
 import {
   createFamilyDraft,
   createPersonDraft,
@@ -26,7 +27,7 @@ export function parseFamilyAsSpouse(
 /** Consumes FAM.HUSB or FAM.WIFE. */
 export function parsePartner(reader: LineReader, draft: TreeDraft, family: FamilyDraft): void {
   const partner = resolvePointer(reader, draft, draft.peopleByXref, createPersonDraft);
-  if (reader.tag === 'HUSB') family.husband ??= partner;
+  if (reader.line.tag === 'HUSB') family.husband ??= partner;
   else family.wife ??= partner;
   reader.skipStructure();
   if (partner) addFamilyAsSpouse(partner, family);
@@ -47,7 +48,7 @@ export function parseChild(reader: LineReader, draft: TreeDraft, family: FamilyD
     return;
   }
   const link = getOrAddChildLink(child, family);
-  if (!link.isListedByFamily) family.childLinks.push(link);
+  if (!link.isListedByFamily) family.childLinks = appendItem(family.childLinks, link);
   link.isListedByFamily = true;
   parseLinkPedigrees(reader, draft, link);
 }
@@ -69,13 +70,13 @@ export function parseAdoptiveFamily(
 }
 
 function parseLinkPedigrees(reader: LineReader, draft: TreeDraft, link: ChildLinkDraft): void {
-  const { level } = reader;
+  const { level } = reader.line;
   let familyPedigree: Pedigree | null = null;
   let husbandPedigree: Pedigree | null = null;
   let wifePedigree: Pedigree | null = null;
   reader.skipLine();
-  while (reader.level > level) {
-    const { tag } = reader;
+  while (reader.line.level > level) {
+    const { tag } = reader.line;
     const value = reader.readStructureValue();
     if (tag === 'PEDI' || tag === '_PEDI') familyPedigree = parsePedigree(value);
     else if (tag === '_FREL') husbandPedigree = parsePedigree(value);
@@ -97,6 +98,9 @@ function resolvePointer<Draft extends PersonDraft | FamilyDraft>(
   recordsByXref: Map<string, Draft>,
   createRecord: (xref: string) => Draft,
 ): Draft | null {
+  // A value that is a known xref needs no validation.
+  const knownRecord = recordsByXref.get(reader.getLineValue());
+  if (knownRecord) return knownRecord;
   const xref = reader.getPointer();
   if (xref === null || xref === VOID_POINTER) return null;
   const record = recordsByXref.get(xref);
@@ -108,7 +112,8 @@ function resolvePointer<Draft extends PersonDraft | FamilyDraft>(
 }
 
 function addFamilyAsSpouse(person: PersonDraft, family: FamilyDraft): void {
-  if (!person.familyAsSpouse.includes(family)) person.familyAsSpouse.push(family);
+  if (person.familyAsSpouse.includes(family)) return;
+  person.familyAsSpouse = appendItem(person.familyAsSpouse, family);
 }
 
 function getOrAddChildLink(child: PersonDraft, family: FamilyDraft): ChildLinkDraft {
@@ -122,6 +127,6 @@ function getOrAddChildLink(child: PersonDraft, family: FamilyDraft): ChildLinkDr
     child,
     family,
   };
-  child.familyAsChild.push(link);
+  child.familyAsChild = appendItem(child.familyAsChild, link);
   return link;
 }

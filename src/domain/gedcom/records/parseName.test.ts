@@ -1,4 +1,4 @@
-import { buildPerson } from '@tests/builders/buildTree';
+import { buildPerson, buildTree } from '@tests/builders/buildTree';
 
 test.each([
   ['Orla /Venn/', 'Orla', 'Venn', 'Orla Venn'],
@@ -53,4 +53,23 @@ test('uses the first of several names', () => {
   expect(buildPerson({ name: 'Orla /Venn/', lines: ['1 NAME Orla /Fenn/'] }).fullName).toBe(
     'Orla Venn',
   );
+});
+
+describe('otherNameOwners', () => {
+  function countOwners(lines: string[]) {
+    return buildTree({ people: { orla: { name: 'Orla /Venn/', lines } } }).otherNameOwners.length;
+  }
+
+  test.each([
+    [['1 NAME Orla /Fenn/']],
+    [['2 GIVN Orla', '2 NICK Orly']],
+    [['1 _MARNM Fenn']],
+    [['2 NICK Orly', '1 NAME Orla /Fenn/']],
+  ])('lists a person with the lines %j once', (lines) => {
+    expect(countOwners(lines)).toBe(1);
+  });
+
+  test('omits a person whose only name has pieces and a citation', () => {
+    expect(countOwners(['2 GIVN Orla', '2 SURN Venn', '2 SOUR Parish register'])).toBe(0);
+  });
 });

@@ -1,24 +1,30 @@
+import type { PersonDraft, TreeDraft } from './TreeDraft';
+import { NAME_KINDS_BY_TAG } from '../../model/NameKind';
 import type { LineReader } from '../lines/LineReader';
-import { splitName } from '../splitName';
-import type { PersonDraft } from './TreeDraft';
+import { completeName, splitName } from '../splitName';
 
 /** Consumes a NAME structure and sets the name fields of `person`. */
-export function parseName(reader: LineReader, person: PersonDraft): void {
-  const { level } = reader;
-  const value = reader.readValue();
-  let name = splitName(value);
-  if (name.givenName === '' || name.surname === '') {
-    let givenNamePiece = '';
-    let surnamePiece = '';
-    while (reader.level > level) {
-      if (reader.tag === 'GIVN') givenNamePiece = reader.readStructureValue();
-      else if (reader.tag === 'SURN') surnamePiece = reader.readStructureValue();
-      else reader.skipStructure();
-    }
-    name = splitName(value, givenNamePiece, surnamePiece);
+export function parseName(reader: LineReader, draft: TreeDraft, person: PersonDraft): void {
+  const { level } = reader.line;
+  let name = splitName(reader.readValue());
+  const isComplete = name.givenName !== '' && name.surname !== '';
+  let givenNamePiece = '';
+  let surnamePiece = '';
+  while (reader.line.level > level) {
+    const { tag } = reader.line;
+    if (tag !== 'GIVN' && tag !== 'SURN') {
+      if (NAME_KINDS_BY_TAG.has(tag)) addOtherNameOwner(draft, person);
+      reader.skipStructure();
+    } else if (isComplete) reader.skipLine();
+    else if (tag === 'GIVN') givenNamePiece = reader.readStructureValue();
+    else surnamePiece = reader.readStructureValue();
   }
-  while (reader.level > level) reader.skipLine();
+  if (!isComplete) name = completeName(name, givenNamePiece, surnamePiece);
   person.givenName = name.givenName;
   person.surname = name.surname;
   person.fullName = name.fullName;
+}
+
+export function addOtherNameOwner({ otherNameOwners }: TreeDraft, person: PersonDraft): void {
+  if (otherNameOwners.at(-1) !== person) otherNameOwners.push(person);
 }

@@ -9,49 +9,34 @@ export interface LinePrefix {
   readonly tag: string;
   /** With any blank lines before it and the one delimiter after the tag. */
   readonly length: number;
+  /** False when that delimiter is the line ending. */
+  readonly hasValue: boolean;
   readonly isContinuation: boolean;
   /** True when the line could as well be prose, such as "10 DOWNING ST". */
   readonly isAmbiguous: boolean;
 }
 
 // Text that was copied from a web page has no-break spaces (A0) as delimiters.
-const LINE_PREFIX = /\s*(\d+)[ \t\xa0]+(?:(@[^@\n]+@)[ \t\xa0]*)?(_[^\0- \xa0]*|\w+)[\0- \xa0]/y;
-
-// Nearly every line starts like an earlier one, and on Hermes a lookup is far cheaper than a match.
-const prefixCache = new Map<string, LinePrefix>();
-const CACHE_KEY_LENGTH = '2 _FREL '.length;
-const MAX_CACHE_SIZE = 10_000;
+const LINE_PREFIX = /\s*\d+[ \t\xa0]+(?:(@[^@\n]+@)[ \t\xa0]*)?(_[^\0- \xa0]*|\w+)[\0- \xa0]/y;
 
 /** Returns null when the next non-blank line at `offset` is not a GEDCOM line. */
-export function readLinePrefix(text: string, offset: number): LinePrefix | null {
-  const cacheKey = text.slice(offset, offset + CACHE_KEY_LENGTH);
-  const cachedPrefix = prefixCache.get(cacheKey);
-  if (cachedPrefix) return cachedPrefix;
-
-  const prefix = matchLinePrefix(text, offset);
-  if (prefix && prefix.length <= CACHE_KEY_LENGTH) {
-    if (prefixCache.size === MAX_CACHE_SIZE) prefixCache.clear();
-    prefixCache.set(cacheKey, prefix);
-  }
-  return prefix;
-}
-
-function matchLinePrefix(text: string, offset: number): LinePrefix | null {
+export function matchLinePrefix(text: string, offset: number): LinePrefix | null {
   LINE_PREFIX.lastIndex = offset;
   const match = LINE_PREFIX.exec(text);
   if (!match) return null;
-  const xref = match[2] ?? null;
-  const writtenTag = match[3] ?? '';
+  const prefixText = match[0];
+  const xref = match[1] ?? null;
+  const writtenTag = match[2] ?? '';
   const tag = writtenTag.toUpperCase();
   const isAmbiguous = xref === null && !STANDARD_TAGS.has(tag) && !tag.startsWith('_');
   if (isAmbiguous && isProseWord(writtenTag)) return null;
-  const isContinuation = tag === 'CONC' || tag === 'CONT';
   return {
-    level: Number(match[1]),
+    level: parseInt(prefixText, 10),
     xref,
     tag,
-    length: match[0].length,
-    isContinuation,
+    length: prefixText.length,
+    hasValue: prefixText[prefixText.length - 1] !== '\n',
+    isContinuation: tag === 'CONC' || tag === 'CONT',
     isAmbiguous,
   };
 }

@@ -1,0 +1,12 @@
+/** The value of every empty list of a record, so that none of them needs an array of its own. */
+export const NO_ITEMS: never[] = [];
+
+/**
+ * Returns the list with `item` appended. It changes `items` unless that is empty: most lists keep
+ * one item, and an array literal reserves no spare capacity.
+ */
+export function appendItem<Item>(items: Item[], item: Item): Item[] {
+  if (items.length === 0) return [item];
+  items[items.length] = item;
+  return items;
+}
