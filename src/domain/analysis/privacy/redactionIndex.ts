@@ -1,14 +1,12 @@
+import { collectHiddenNames, type HiddenNames } from './collectHiddenNames';
 import { getHiddenPeopleIndex, type HiddenPeople } from './hiddenPeopleIndex';
-import { NameSet } from './NameSet';
-import { getNameParts, type NameParts } from './nameWords';
 import { findRestrictedRecords } from './restrictions';
-import { readRecord, readRecordText } from '../../gedcom/readRecord';
+import { readRecordText } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
-import { readNames } from '../evidence/readNames';
 
 const POINTER = /@[^@\n]+@/g;
 const BATCH_SIZE = 50;
@@ -16,11 +14,8 @@ const BATCH_SIZE = 50;
 const RECORD_BATCH_SIZE = 8;
 
 /** Where a file may say something about a hidden person, outside that person's own record. */
-export interface RedactionIndex {
+export interface RedactionIndex extends HiddenNames {
   readonly hiddenPeople: HiddenPeople;
-  readonly hiddenNames: NameSet;
-  /** The further names and nicknames of the hidden people who have any. */
-  readonly otherNames: ReadonlyMap<Person, readonly NameParts[]>;
   /** Hidden people, their parents, spouses, siblings and children, and those people's families. */
   readonly closeRecords: ReadonlySet<Person | Family>;
   /** The supporting records that one of `closeRecords` points to. */
@@ -32,41 +27,20 @@ export interface RedactionIndex {
 export const getRedactionIndex = defineKeyedTreeIndex(buildRedactionIndex);
 
 function* buildRedactionIndex(tree: FamilyTree, currentYear: number): ChunkedTask<RedactionIndex> {
-  const hiddenPeople = yield* scaleProgress(getHiddenPeopleIndex(currentYear).load(tree), 0, 0.6);
-  const { hiddenNames, otherNames } = yield* scaleProgress(
-    collectNames(tree, hiddenPeople),
-    0.6,
-    0.7,
-  );
-  const closeRecords = yield* scaleProgress(findCloseRecords(tree, hiddenPeople), 0.7, 0.75);
+  const hiddenPeople = yield* scaleProgress(getHiddenPeopleIndex(currentYear).load(tree), 0, 0.35);
+  const names = yield* scaleProgress(collectHiddenNames(tree, hiddenPeople), 0.35, 0.55);
+  const closeRecords = yield* scaleProgress(findCloseRecords(tree, hiddenPeople), 0.55, 0.65);
   const pointerScan = findPointerTargets(tree, closeRecords);
-  const closeSupportingRecords = yield* scaleProgress(pointerScan, 0.75, 0.95);
+  const closeSupportingRecords = yield* scaleProgress(pointerScan, 0.65, 0.95);
   const restrictionScan = findRestrictedRecords(tree, [...tree.supportingRecordsByXref.values()]);
   const restrictedSupportingRecords = yield* scaleProgress(restrictionScan, 0.95, 1);
   return {
+    ...names,
     hiddenPeople,
-    hiddenNames,
-    otherNames,
     closeRecords,
     closeSupportingRecords,
     restrictedSupportingRecords,
   };
-}
-
-function* collectNames(
-  tree: FamilyTree,
-  hiddenPeople: HiddenPeople,
-): ChunkedTask<Pick<RedactionIndex, 'hiddenNames' | 'otherNames'>> {
-  const hiddenNames = new NameSet();
-  const otherNames = new Map<Person, NameParts[]>();
-  function addNames(person: Person): void {
-    if (!hiddenPeople.has(person)) return;
-    const names = readNames(readRecord(tree, person)).filter(({ kind }) => kind !== 'primary');
-    if (names.length > 0) otherNames.set(person, names.map(getNameParts));
-    hiddenNames.addPerson(person, otherNames.get(person));
-  }
-  yield* forEachInBatches(tree.people, addNames, RECORD_BATCH_SIZE);
-  return { hiddenNames, otherNames };
 }
 
 function* findCloseRecords(
