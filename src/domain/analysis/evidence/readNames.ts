@@ -19,8 +19,6 @@ const STANDARD_NAME_TYPES: readonly NameKind[] = [
   'professional',
 ];
 
-export const NAME_TAGS = [...NAME_KINDS_BY_TAG.keys()];
-
 /** Returns every non-empty name and nickname of an INDI `record`, in file order. */
 export function readNames(record: GedNode): PersonName[] {
   const primaryNode = findChild(record, 'NAME');

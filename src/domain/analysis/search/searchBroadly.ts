@@ -1,13 +1,9 @@
 import { scoreTerm } from './scoreTerm';
 import type { InvertedIndex } from './InvertedIndex';
 import type { Person } from '../../model/records';
-import {
-  forEachBatch,
-  forEachInBatches,
-  scaleProgress,
-  type ChunkedTask,
-} from '../../task/ChunkedTask';
+import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
+const ENTRY_BATCH_SIZE = 500;
 const PERSON_BATCH_SIZE = 5000;
 
 /**
@@ -61,11 +57,14 @@ function sumScores(scoresByWord: readonly Uint8Array[], position: number): numbe
 /** Returns each person's best score for `word`, at their position in the name order. */
 function* scorePeople({ people, entries }: InvertedIndex, word: string): ChunkedTask<Uint8Array> {
   const scores = new Uint8Array(people.length);
-  yield* forEachInBatches(entries, ({ kind, key, positions }) => {
-    const score = scoreTerm(kind, key, word);
-    if (score === 0) return;
-    for (const position of positions) {
-      if (score > (scores[position] ?? 0)) scores[position] = score;
+  yield* forEachBatch(entries.length, ENTRY_BATCH_SIZE, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const entry = entries[index];
+      const score = entry && scoreTerm(entry.kind, entry.key, word);
+      if (!score) continue;
+      for (const position of entry.positions) {
+        if (score > (scores[position] ?? 0)) scores[position] = score;
+      }
     }
   });
   return scores;

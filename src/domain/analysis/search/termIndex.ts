@@ -18,9 +18,9 @@ export interface TermIndex extends InvertedIndex {
 export const termIndex = defineTreeIndex(buildTermIndex);
 
 function* buildTermIndex(tree: FamilyTree): ChunkedTask<TermIndex> {
-  const { people, positions } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.05);
-  const nameIndex = yield* scaleProgress(searchIndex.load(tree), 0.05, 0.1);
-  const otherNamesByPerson = yield* scaleProgress(collectOtherNames(tree), 0.1, 0.3);
+  const { people, positions } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.15);
+  const nameIndex = yield* scaleProgress(searchIndex.load(tree), 0.15, 0.3);
+  const otherNamesByPerson = yield* scaleProgress(collectOtherNames(tree), 0.3, 0.4);
   const entries = nameIndex.entries.concat();
   const entryGetters = {
     otherName: createEntryGetter('otherName', entries),
@@ -37,6 +37,6 @@ function* buildTermIndex(tree: FamilyTree): ChunkedTask<TermIndex> {
     });
   }
 
-  yield* scaleProgress(forEachInBatches(tree.people, addPerson, PERSON_BATCH_SIZE), 0.3, 1);
+  yield* scaleProgress(forEachInBatches(tree.people, addPerson, PERSON_BATCH_SIZE), 0.4, 1);
   return { people, entries, otherNamesByPerson };
 }
