@@ -4,7 +4,9 @@ import { runTaskToCompletion } from './ChunkedTask';
 import { sortIndicesByKeys } from './sortIndicesByKeys';
 
 function createColumn(keys: number[], keyCount: number) {
-  return { keys: Int32Array.from(keys), keyCount };
+  const itemCounts = new Int32Array(keyCount);
+  for (const key of keys) itemCounts[key] += 1;
+  return { keys: Int32Array.from(keys), itemCounts };
 }
 
 test('gives the order of a stable sort by both keys', () => {

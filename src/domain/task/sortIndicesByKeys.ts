@@ -2,10 +2,11 @@ import { forEachBatch, scaleProgress, type ChunkedTask } from './ChunkedTask';
 
 const BATCH_SIZE = 10_000;
 
-/** One sort key for each item: an integer from 0 to `keyCount - 1`. */
 export interface SortColumn {
+  /** One key for each item: an index of `itemCounts`. */
   readonly keys: Int32Array;
-  readonly keyCount: number;
+  /** The number of items that have each key. */
+  readonly itemCounts: Int32Array;
 }
 
 /**
@@ -21,9 +22,11 @@ export function* sortIndicesByKeys(
 }
 
 /** A counting sort. Equal keys keep the order of `indices`, or ascending order if that is null. */
-function* sortByColumn(column: SortColumn, indices: Int32Array | null): ChunkedTask<Int32Array> {
-  const { keys } = column;
-  const nextOffsets = yield* scaleProgress(computeStartOffsets(column), 0, 0.4);
+function* sortByColumn(
+  { keys, itemCounts }: SortColumn,
+  indices: Int32Array | null,
+): ChunkedTask<Int32Array> {
+  const nextOffsets = yield* scaleProgress(computeStartOffsets(itemCounts), 0, 0.1);
   const sortedIndices = new Int32Array(keys.length);
   const distributeIndices = forEachBatch(keys.length, BATCH_SIZE, (startOffset, endOffset) => {
     for (let offset = startOffset; offset < endOffset; offset++) {
@@ -34,27 +37,17 @@ function* sortByColumn(column: SortColumn, indices: Int32Array | null): ChunkedT
       nextOffsets[key] = sortedOffset + 1;
     }
   });
-  yield* scaleProgress(distributeIndices, 0.4, 1);
+  yield* scaleProgress(distributeIndices, 0.1, 1);
   return sortedIndices;
 }
 
 /** Returns, for each key, the number of items that have a lower one. */
-function* computeStartOffsets({ keys, keyCount }: SortColumn): ChunkedTask<Int32Array> {
-  const itemCounts = new Int32Array(keyCount);
-  const countItems = forEachBatch(keys.length, BATCH_SIZE, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
-      const key = keys[index] ?? 0;
-      itemCounts[key] = (itemCounts[key] ?? 0) + 1;
-    }
-  });
-  yield* scaleProgress(countItems, 0, 0.9);
-
-  const startOffsets = new Int32Array(keyCount + 1);
-  const sumCounts = forEachBatch(keyCount, BATCH_SIZE, (startKey, endKey) => {
+function* computeStartOffsets(itemCounts: Int32Array): ChunkedTask<Int32Array> {
+  const startOffsets = new Int32Array(itemCounts.length + 1);
+  yield* forEachBatch(itemCounts.length, BATCH_SIZE, (startKey, endKey) => {
     for (let key = startKey; key < endKey; key++) {
       startOffsets[key + 1] = (startOffsets[key] ?? 0) + (itemCounts[key] ?? 0);
     }
   });
-  yield* scaleProgress(sumCounts, 0.9, 1);
   return startOffsets;
 }

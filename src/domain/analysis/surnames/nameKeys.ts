@@ -11,7 +11,7 @@ export function computeNameKeys(names: readonly string[]): string[] {
   const foldedNames = foldTexts(names);
   return names.map((name, index) => {
     if (name === '') return EMPTY_NAME_KEY;
-    const letterOffset = name.search(LETTER);
+    const letterOffset = findFirstLetter(name);
     if (letterOffset < 0) return NO_LETTER_PREFIX + name;
     return letterOffset === 0 ? (foldedNames[index] ?? '') : foldText(name.slice(letterOffset));
   });
@@ -21,4 +21,10 @@ export function computeNameKeys(names: readonly string[]): string[] {
 export function getKeyInitial(key: string): string {
   const [firstCharacter = ''] = key;
   return key >= NO_LETTER_PREFIX ? '#' : firstCharacter.toUpperCase();
+}
+
+/** Returns -1 when `name` has no letter. Most names start with A to Z, and need no search. */
+function findFirstLetter(name: string): number {
+  const initial = name[0] ?? '';
+  return initial >= 'A' && initial <= 'Z' ? 0 : name.search(LETTER);
 }

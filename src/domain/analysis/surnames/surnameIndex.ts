@@ -1,3 +1,4 @@
+import { countSpellings } from './countSpellings';
 import { computeNameKeys } from './nameKeys';
 import { rankNames, type NameRanking } from './rankNames';
 import type { FamilyTree } from '../../model/FamilyTree';
@@ -50,12 +51,10 @@ export function* findSurnameGroup(
 }
 
 function* sortByName(tree: FamilyTree): ChunkedTask<NameOrder> {
-  const givenNames = yield* scaleProgress(rankNames(tree.people, 'givenName'), 0, 0.5);
-  const surnames = yield* scaleProgress(rankNames(tree.people, 'surname'), 0.5, 0.8);
-  const sortIndices = sortIndicesByKeys(
-    { keys: surnames.ranks, keyCount: surnames.names.length },
-    { keys: givenNames.ranks, keyCount: givenNames.names.length },
-  );
+  const tables = yield* scaleProgress(countSpellings(tree.people), 0, 0.35);
+  const givenNames = yield* scaleProgress(rankNames(tables.givenNames), 0.35, 0.65);
+  const surnames = yield* scaleProgress(rankNames(tables.surnames), 0.65, 0.8);
+  const sortIndices = sortIndicesByKeys(surnames.ranks, givenNames.ranks);
   const personIndices = yield* scaleProgress(sortIndices, 0.8, 0.9);
 
   const people = tree.people.concat();
@@ -75,12 +74,12 @@ function* sortByName(tree: FamilyTree): ChunkedTask<NameOrder> {
 
 function* splitIntoGroups(
   sortedPeople: readonly Person[],
-  surnames: NameRanking,
+  { mainSpellings, ranks }: NameRanking,
 ): ChunkedTask<NameGroup[]> {
   const groups: NameGroup[] = [];
   let position = 0;
-  yield* forEachInBatches(surnames.names, ({ mostFrequentSpelling, personCount }) => {
-    const { name, key } = mostFrequentSpelling;
+  yield* forEachInBatches(mainSpellings, ({ name, key }) => {
+    const personCount = ranks.itemCounts[groups.length] ?? 0;
     groups.push({ name, key, people: sortedPeople.slice(position, position + personCount) });
     position += personCount;
   });

@@ -3,7 +3,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import { getKeyYear } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
 import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { sortIndicesByKeys } from '../../task/sortIndicesByKeys';
+import { sortIndicesByKeys, type SortColumn } from '../../task/sortIndicesByKeys';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { eventDateIndex } from '../eventDateIndex';
 
@@ -24,19 +24,22 @@ export function getSortYear(event: GedEvent): number {
 
 function* sortEventsByDate(tree: FamilyTree): ChunkedTask<Int32Array> {
   const { sortKeys } = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.8);
-  const highDigits = new Int32Array(sortKeys.length);
-  const lowDigits = new Int32Array(sortKeys.length);
-  const splitKeys = forEachBatch(sortKeys.length, EVENT_BATCH_SIZE, (startIndex, endIndex) => {
+  const highDigits = yield* scaleProgress(extractDigits(sortKeys, DIGIT_BIT_COUNT), 0.8, 0.85);
+  const lowDigits = yield* scaleProgress(extractDigits(sortKeys, 0), 0.85, 0.9);
+  return yield* scaleProgress(sortIndicesByKeys(highDigits, lowDigits), 0.9, 1);
+}
+
+/** Returns the digit of each of `sortKeys` whose lowest bit is at `bitOffset`. */
+function* extractDigits(sortKeys: Int32Array, bitOffset: number): ChunkedTask<SortColumn> {
+  const keys = new Int32Array(sortKeys.length);
+  const itemCounts = new Int32Array(RADIX);
+  yield* forEachBatch(sortKeys.length, EVENT_BATCH_SIZE, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
       const unsignedKey = (sortKeys[index] ?? 0) + SORT_KEY_OFFSET;
-      highDigits[index] = unsignedKey >> DIGIT_BIT_COUNT;
-      lowDigits[index] = unsignedKey & (RADIX - 1);
+      const digit = (unsignedKey >> bitOffset) & (RADIX - 1);
+      keys[index] = digit;
+      itemCounts[digit] = (itemCounts[digit] ?? 0) + 1;
     }
   });
-  yield* scaleProgress(splitKeys, 0.8, 0.85);
-  const sortIndices = sortIndicesByKeys(
-    { keys: highDigits, keyCount: RADIX },
-    { keys: lowDigits, keyCount: RADIX },
-  );
-  return yield* scaleProgress(sortIndices, 0.85, 1);
+  return { keys, itemCounts };
 }
