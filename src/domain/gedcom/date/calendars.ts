@@ -2,6 +2,7 @@ import 'world-calendars/dist/calendars/hebrew';
 import 'world-calendars/dist/calendars/julian';
 import worldCalendars from 'world-calendars/dist/main';
 
+import { memoize } from '../../memoize';
 import { createDateKey, type Calendar } from '../../model/GedDate';
 
 export type KnownCalendar = Exclude<Calendar, 'unknown'>;
@@ -19,6 +20,7 @@ const hebrew = worldCalendars.instance('hebrew');
 
 /** February has no entry, since its length depends on the year. */
 const FIXED_MONTH_LENGTHS = [31, null, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const countDaysInFebruary = memoize((year: number) => gregorian.daysInMonth(year, 2));
 const HEBREW_MONTH_NISAN = 8;
 const FRENCH_COMPLEMENTARY_MONTH = 13;
 /** 22 September 1792, which is 1 Vendémiaire of year 1. */
@@ -27,8 +29,7 @@ const FRENCH_EPOCH_JULIAN_DAY = 2_375_839.5;
 export const CALENDAR_SYSTEMS: Record<KnownCalendar, CalendarSystem> = {
   gregorian: {
     monthCount: 12,
-    countDaysInMonth: (year, month) =>
-      FIXED_MONTH_LENGTHS[month - 1] ?? gregorian.daysInMonth(year, month),
+    countDaysInMonth: (year, month) => FIXED_MONTH_LENGTHS[month - 1] ?? countDaysInFebruary(year),
     convertToJulianDay: (year, month, day) => gregorian.toJD(year, month, day),
   },
   julian: {
