@@ -103,43 +103,42 @@ export class LineReader {
     const { text } = this;
     const offset = this.lineEndOffset + 1;
     const cacheKey = text.slice(offset, offset + CACHE_KEY_LENGTH);
-    const line = prefixCache.get(cacheKey) ?? this.readPrefix(offset, cacheKey);
+    let line = prefixCache.get(cacheKey) ?? matchAndCachePrefix(text, offset, cacheKey);
+    // "3 DATE 1900" directly under level 1 is GEDCOM, whereas "10 DOWNING ST" is prose.
+    if (line === null || (line.isAmbiguous && !validateLevel(line.level, this.line.level))) {
+      line = createMissingPrefix(text, offset, this.line);
+    }
     const valueOffset = offset + line.length;
     this.line = line;
     this.valueOffset = valueOffset;
     this.lineEndOffset = line.hasValue ? text.indexOf('\n', valueOffset) : valueOffset - 1;
   }
-
-  /** Caches the prefix if `cacheKey` alone determines it. */
-  private readPrefix(offset: number, cacheKey: string): LinePrefix {
-    const prefix = matchLinePrefix(this.text, offset);
-    if (!prefix) return this.createMissingPrefix(offset);
-    const { level } = prefix;
-    if (prefix.isAmbiguous || level > MAX_NESTING_LEVEL) {
-      // "3 DATE 1900" directly under level 1 is GEDCOM, whereas "1890 will proved" is prose.
-      if (level > this.line.level + 1) return this.createMissingPrefix(offset);
-      assertNestingLevel(level);
-    } else if (prefix.length <= CACHE_KEY_LENGTH) {
-      if (prefixCache.size === MAX_CACHE_SIZE) prefixCache.clear();
-      prefixCache.set(cacheKey, prefix);
-    }
-    return prefix;
-  }
-
-  /** Returns a CONT prefix for the next non-blank line, which has none of its own. */
-  private createMissingPrefix(offset: number): LinePrefix {
-    BLANK_LINES.lastIndex = offset;
-    const length = BLANK_LINES.exec(this.text)?.[0].length ?? 0;
-    if (offset + length >= this.text.length) return END_OF_TEXT;
-    const level = this.line.level + (this.line.isContinuation ? 0 : 1);
-    return { ...END_OF_TEXT, level, tag: 'CONT', length, hasValue: true, isContinuation: true };
-  }
 }
 
-function assertNestingLevel(level: number): void {
-  if (level <= MAX_NESTING_LEVEL) return;
+function matchAndCachePrefix(text: string, offset: number, cacheKey: string): LinePrefix | null {
+  const prefix = matchLinePrefix(text, offset);
+  if (prefix && prefix.length <= CACHE_KEY_LENGTH) {
+    if (prefixCache.size === MAX_CACHE_SIZE) prefixCache.clear();
+    prefixCache.set(cacheKey, prefix);
+  }
+  return prefix;
+}
+
+/** Returns false if `level` skips a level, and otherwise throws above `MAX_NESTING_LEVEL`. */
+function validateLevel(level: number, previousLevel: number): boolean {
+  if (level > previousLevel + 1) return false;
+  if (level <= MAX_NESTING_LEVEL) return true;
   throw new GedcomError(
     'nestingTooDeep',
     `level must be at most ${MAX_NESTING_LEVEL}, got ${level}`,
   );
+}
+
+/** Returns a CONT prefix for the next non-blank line at `offset`, which has none of its own. */
+function createMissingPrefix(text: string, offset: number, previousLine: LinePrefix): LinePrefix {
+  BLANK_LINES.lastIndex = offset;
+  const length = BLANK_LINES.exec(text)?.[0].length ?? 0;
+  if (offset + length >= text.length) return END_OF_TEXT;
+  const level = previousLine.level + (previousLine.isContinuation ? 0 : 1);
+  return { ...END_OF_TEXT, level, tag: 'CONT', length, hasValue: true, isContinuation: true };
 }

@@ -1,5 +1,6 @@
 import { STANDARD_TAGS } from './standardTags';
 import { MONTH_CODES } from '../date/monthNames';
+import { MAX_NESTING_LEVEL } from '../limits';
 
 /** The `level [@xref@] TAG` at the start of a line. */
 export interface LinePrefix {
@@ -28,16 +29,17 @@ export function matchLinePrefix(text: string, offset: number): LinePrefix | null
   const xref = match[1] ?? null;
   const writtenTag = match[2] ?? '';
   const tag = writtenTag.toUpperCase();
-  const isAmbiguous = xref === null && !STANDARD_TAGS.has(tag) && !tag.startsWith('_');
-  if (isAmbiguous && isProseWord(writtenTag)) return null;
+  const hasUnknownTag = xref === null && !STANDARD_TAGS.has(tag) && !tag.startsWith('_');
+  if (hasUnknownTag && isProseWord(writtenTag)) return null;
+  const level = parseInt(prefixText, 10);
   return {
-    level: parseInt(prefixText, 10),
+    level,
     xref,
     tag,
     length: prefixText.length,
     hasValue: prefixText[prefixText.length - 1] !== '\n',
     isContinuation: tag === 'CONC' || tag === 'CONT',
-    isAmbiguous,
+    isAmbiguous: hasUnknownTag || level > MAX_NESTING_LEVEL,
   };
 }
 
