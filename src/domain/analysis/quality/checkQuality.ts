@@ -48,7 +48,7 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
   const issuesByRule = new Map<QualityRule, QualityIssue[]>(
     QUALITY_RULES.map((rule) => [rule, []]),
   );
-  const getParentDates = memoize(getPersonDates);
+  const getParentDates = getPersonDates;
   let issueCount = 0;
 
   function addIssue(issue: QualityIssue | null): void {
