@@ -9,10 +9,10 @@ function createColumn(keys: number[], keyCount: number) {
   return { keys: Int32Array.from(keys), itemCounts };
 }
 
-test('gives the order of a stable sort by both keys', () => {
+test('gives the order of a stable sort by both keys', async () => {
   const keyPairLists = fc.array(fc.tuple(fc.nat(9), fc.nat(4)), { maxLength: 200, size: 'max' });
 
-  fc.assert(
+  await fc.assert(
     fc.property(keyPairLists, (keyPairs) => {
       const primaryKeys = keyPairs.map(([key]) => key);
       const secondaryKeys = keyPairs.map(([, key]) => key);

@@ -2,12 +2,13 @@ import { getEventCategory, getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { createDateKey, createLocalDateKey, splitDateKey } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { eventDateIndex, type EventDateIndex } from '../eventDateIndex';
 
 /** The longest interval between two leap days is 8 years. */
 const MAX_DAYS_AHEAD = 8 * 366;
+const EVENT_BATCH_SIZE = 10_000;
 
 export interface Anniversaries {
   /** The key of the day on which the anniversaries fall. */
@@ -23,14 +24,14 @@ export function* findNextAnniversaries(
   tree: FamilyTree,
   todayKey: number,
 ): ChunkedTask<Anniversaries | null> {
-  const index = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.95);
+  const index = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.9);
   if (!index.hasAnniversary.includes(1)) return null;
   const today = splitDateKey(todayKey);
   for (let daysAhead = 0; daysAhead <= MAX_DAYS_AHEAD; daysAhead += 1) {
     const date = new Date(today.year, today.month - 1, today.day + daysAhead);
     const anniversaryKey = createDateKey(0, date.getMonth() + 1, date.getDate());
     if (index.hasAnniversary[anniversaryKey]) {
-      const matches = selectEvents(index, anniversaryKey);
+      const matches = yield* scaleProgress(selectEvents(index, anniversaryKey), 0.9, 0.95);
       const events = yield* scaleProgress(sortInChunks(matches, compareEvents), 0.95, 1);
       return { dateKey: createLocalDateKey(date), daysAhead, events };
     }
@@ -38,14 +39,17 @@ export function* findNextAnniversaries(
   return null;
 }
 
-function selectEvents({ events, anniversaryKeys }: EventDateIndex, key: number): GedEvent[] {
+function* selectEvents(
+  { events, anniversaryKeys }: EventDateIndex,
+  anniversaryKey: number,
+): ChunkedTask<GedEvent[]> {
   const matches: GedEvent[] = [];
-  let index = anniversaryKeys.indexOf(key);
-  while (index >= 0) {
-    const event = events[index];
-    if (event) matches.push(event);
-    index = anniversaryKeys.indexOf(key, index + 1);
-  }
+  yield* forEachBatch(events.length, EVENT_BATCH_SIZE, (startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const event = anniversaryKeys[index] === anniversaryKey && events[index];
+      if (event) matches.push(event);
+    }
+  });
   return matches;
 }
 

@@ -1,9 +1,9 @@
-import { scoreTerm } from './scoreTerm';
 import type { InvertedIndex } from './InvertedIndex';
+import { scoreTerm } from './scoreTerm';
 import type { Person } from '../../model/records';
 import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
-const ENTRY_BATCH_SIZE = 500;
+const ENTRY_BATCH_SIZE = 100;
 const PERSON_BATCH_SIZE = 5000;
 
 /**

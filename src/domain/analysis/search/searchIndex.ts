@@ -1,5 +1,5 @@
-import { splitIntoWords } from './searchTerms';
 import { createEntryGetter, type InvertedIndex, type TermEntry } from './InvertedIndex';
+import { splitIntoWords } from './searchTerms';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';

@@ -22,6 +22,10 @@ test('requires every word, in any order', () => {
   expect(searchNames(names, 'smith mar')).toEqual(['Mary Smith']);
 });
 
+test('does not count a word that occurs twice in place of a missing word', () => {
+  expect(searchNames(['Mary /Marsh/'], 'mar smith')).toEqual([]);
+});
+
 test.each([
   ['Hélène /Marchand/', 'HELENE'],
   ['Helene /Marchand/', 'hélène'],

@@ -8,6 +8,7 @@ import {
   type ChunkedTask,
 } from '../../task/ChunkedTask';
 
+const ENTRY_BATCH_SIZE = 100;
 const PERSON_BATCH_SIZE = 10_000;
 
 /** Returns the people whose name contains all of `foldedWords`, by surname and given name. */
@@ -42,12 +43,17 @@ function* countMatchedWords(
 ): ChunkedTask<Int32Array> {
   const matchedWordCounts = new Int32Array(people.length);
   for (const [wordIndex, word] of words.entries()) {
-    yield* forEachInBatches(entries, ({ key, positions }) => {
-      if (!key.includes(word)) return;
-      for (const position of positions) {
-        if (matchedWordCounts[position] === wordIndex) matchedWordCounts[position] = wordIndex + 1;
-      }
-    });
+    yield* forEachInBatches(
+      entries,
+      ({ key, positions }) => {
+        if (!key.includes(word)) return;
+        for (const position of positions) {
+          if (matchedWordCounts[position] === wordIndex)
+            matchedWordCounts[position] = wordIndex + 1;
+        }
+      },
+      ENTRY_BATCH_SIZE,
+    );
   }
   return matchedWordCounts;
 }

@@ -1,7 +1,7 @@
 import { collectOtherNames } from './collectOtherNames';
+import { createEntryGetter, type InvertedIndex } from './InvertedIndex';
 import { searchIndex } from './searchIndex';
 import { forEachBroadTerm } from './searchTerms';
-import { createEntryGetter, type InvertedIndex } from './InvertedIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';

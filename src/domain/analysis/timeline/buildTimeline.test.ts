@@ -79,3 +79,11 @@ test('gives the order of a stable sort by sort key', async () => {
     { seed: 1904 },
   );
 });
+
+test('orders the earliest and the latest dates that the parser accepts', () => {
+  const dates = ['@#DJULIAN@ 1 JAN 9999 BC', '1 BC', '31 DEC 9999', '@#DFRENCH R@ 5 COMP 9999'];
+
+  const rows = listRows(buildSpecWithDates([...dates].reverse()));
+
+  expect(rows.filter((row) => typeof row === 'string')).toEqual(dates);
+});
