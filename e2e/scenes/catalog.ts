@@ -153,7 +153,8 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   },
   explore: {
     timeline: [openSampleTree, selectTab('More'), tapButton(/^Timeline/)],
-    'choose-partner': [tapButton(/^Birth$/), tapButton(/ & /)],
+    'timeline-filtered': [tapButton(/^Birth$/)],
+    'choose-partner': [tapButton(/ & /)],
     statistics: [closeDialog, goBack, tapButton(/^Statistics/)],
     'top-places': [scrollToHeading('Top places')],
     places: [goBack, tapButton(/^Places/)],
