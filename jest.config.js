@@ -21,6 +21,7 @@ const sharedOptions = {
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
   modulePathIgnorePatterns: ['<rootDir>/output/'],
+  setupFiles: ['<rootDir>/dev/polyfillIdleCallback.ts'],
 };
 
 function createPlatformProject(platform) {
@@ -34,7 +35,11 @@ function createPlatformProject(platform) {
       '\\.ged$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFiles: [
+      ...sharedOptions.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.ts'],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
   };

@@ -26,7 +26,7 @@ export async function runChunkedTask<Result>(
 ): Promise<Result> {
   while (!signal?.aborted) {
     // Requested before the slice, so that any delay overlaps with the work.
-    const nextMacrotask = new Promise<void>(scheduleMacrotask);
+    const nextMacrotask = waitForIdleCallback();
     const step = runTimeSlice(task);
     if (step.done) return step.value;
     onProgress?.(step.value);
@@ -36,13 +36,13 @@ export async function runChunkedTask<Result>(
 }
 
 /**
- * React Native runs an idle callback as soon as no input or render is pending. It fires a timer
- * only on the next frame, and then ahead of pending renders, so a timer is only the fallback for
- * runtimes without idle callbacks.
+ * React Native runs an idle callback as soon as no input or render is pending. It would fire a
+ * timer only on the next frame, and then ahead of pending renders.
  */
-function scheduleMacrotask(callback: () => void): void {
-  if (typeof requestIdleCallback === 'undefined') setTimeout(callback, 0);
-  else requestIdleCallback(callback, { timeout: IDLE_CALLBACK_TIMEOUT_MS });
+function waitForIdleCallback(): Promise<unknown> {
+  return new Promise((resolve) =>
+    requestIdleCallback(resolve, { timeout: IDLE_CALLBACK_TIMEOUT_MS }),
+  );
 }
 
 function runTimeSlice<Result>(task: ChunkedTask<Result>): IteratorResult<number, Result> {

@@ -1,0 +1,3 @@
+// React Native has `requestIdleCallback`; Node and Safari do not. Jest loads this file too.
+globalThis.requestIdleCallback ??= (callback) =>
+  Number(setTimeout(() => callback({ didTimeout: true, timeRemaining: () => 0 }), 0));
