@@ -1,4 +1,5 @@
-import { searchIndex, type SearchIndex } from './searchIndex';
+import type { InvertedIndex, TermEntry } from './InvertedIndex';
+import { searchIndex } from './searchIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import {
@@ -38,22 +39,21 @@ export function* searchPeople(
 
 /** Returns, for each position, how many of `words` the name contains before the first it lacks. */
 function* countMatchedWords(
-  { people, entries }: SearchIndex,
+  { people, entries }: InvertedIndex,
   words: readonly string[],
 ): ChunkedTask<Int32Array> {
   const matchedWordCounts = new Int32Array(people.length);
+
+  function markMatches({ key, positions }: TermEntry, word: string, wordIndex: number): void {
+    if (!key.includes(word)) return;
+    for (const position of positions) {
+      if (matchedWordCounts[position] === wordIndex) matchedWordCounts[position] = wordIndex + 1;
+    }
+  }
+
   for (const [wordIndex, word] of words.entries()) {
-    yield* forEachInBatches(
-      entries,
-      ({ key, positions }) => {
-        if (!key.includes(word)) return;
-        for (const position of positions) {
-          if (matchedWordCounts[position] === wordIndex)
-            matchedWordCounts[position] = wordIndex + 1;
-        }
-      },
-      ENTRY_BATCH_SIZE,
-    );
+    const visitEntry = (entry: TermEntry): void => markMatches(entry, word, wordIndex);
+    yield* forEachInBatches(entries, visitEntry, ENTRY_BATCH_SIZE);
   }
   return matchedWordCounts;
 }

@@ -51,6 +51,7 @@ export function* buildTimeline(
   function addEvent(eventIndex: number): void {
     const event = events[eventIndex];
     const sortKey = sortKeys[eventIndex];
+    // A date without a year has the sort key 0.
     if (!event || !sortKey) return;
     hasDatedEvents = true;
     if (isFiltered && !categories.includes(getEventCategory(event))) return;
