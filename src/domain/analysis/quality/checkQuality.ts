@@ -1,4 +1,3 @@
-import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { createDateKey, getKeyYear, hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
@@ -48,7 +47,6 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
   const issuesByRule = new Map<QualityRule, QualityIssue[]>(
     QUALITY_RULES.map((rule) => [rule, []]),
   );
-  const getParentDates = getPersonDates;
   let issueCount = 0;
 
   function addIssue(issue: QualityIssue | null): void {
@@ -64,7 +62,7 @@ export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<Q
     addIssue(checkDeathBeforeBirth(dates));
     addIssue(checkAgeAtDeath(dates));
     for (const parent of getBirthParents(person)) {
-      const parentDates = getParentDates(parent);
+      const parentDates = getPersonDates(parent);
       addIssue(checkYoungParent(parentDates, dates));
       addIssue(checkOldMother(parentDates, dates));
       addIssue(checkBirthAfterParentDeath(parentDates, dates));
