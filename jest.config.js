@@ -21,7 +21,7 @@ const sharedOptions = {
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
   modulePathIgnorePatterns: ['<rootDir>/output/'],
-  setupFiles: ['<rootDir>/dev/polyfillIdleCallback.ts'],
+  setupFiles: ['<rootDir>/tests/support/setUpIdleCallbacks.ts'],
 };
 
 function createPlatformProject(platform) {

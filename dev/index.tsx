@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './polyfillIdleCallback';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
@@ -7,6 +6,7 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 
+import { emulateIdleCallbacks } from './emulateIdleCallbacks';
 import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout';
 import { createBrowserServices } from './standIns/createBrowserServices';
 import { suppressChartClicks } from './suppressChartClicks';
@@ -14,6 +14,7 @@ import { suppressChartClicks } from './suppressChartClicks';
 const services = Platform.OS === 'web' ? createBrowserServices() : createDeviceServices();
 
 if (Platform.OS === 'web') {
+  emulateIdleCallbacks();
   preserveCoveredScreenLayout();
   suppressChartClicks();
 }

@@ -1,8 +1,6 @@
 import type { ChunkedTask } from './ChunkedTask';
 
 const TIME_SLICE_MS = 8;
-/** The next slice is due at once, and must not wait for an idle period. 0 would mean no timeout. */
-const IDLE_CALLBACK_TIMEOUT_MS = 1;
 
 export class TaskAbortedError extends Error {
   constructor() {
@@ -25,12 +23,10 @@ export async function runChunkedTask<Result>(
   { signal, onProgress }: RunOptions = {},
 ): Promise<Result> {
   while (!signal?.aborted) {
-    // Requested before the slice, so that any delay overlaps with the work.
-    const nextMacrotask = waitForIdleCallback();
     const step = runTimeSlice(task);
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await nextMacrotask;
+    await waitForIdleCallback();
   }
   throw new TaskAbortedError();
 }
@@ -40,9 +36,7 @@ export async function runChunkedTask<Result>(
  * timer only on the next frame, and then ahead of pending renders.
  */
 function waitForIdleCallback(): Promise<unknown> {
-  return new Promise((resolve) =>
-    requestIdleCallback(resolve, { timeout: IDLE_CALLBACK_TIMEOUT_MS }),
-  );
+  return new Promise((resolve) => requestIdleCallback(resolve));
 }
 
 function runTimeSlice<Result>(task: ChunkedTask<Result>): IteratorResult<number, Result> {

@@ -1,0 +1,3 @@
+import { emulateIdleCallbacks } from '../../dev/emulateIdleCallbacks';
+
+emulateIdleCallbacks();
