@@ -81,6 +81,21 @@ describe('broader search', () => {
     expect(searchBroadly({ people }, 'smyth')).toEqual(['@exact@', '@other@', '@similar@']);
   });
 
+  test('ranks a person by their best match for a word', () => {
+    const people = {
+      partial: { name: 'Mary /Abclun/' },
+      exact: { name: 'Mary /Clun/', birthPlace: 'Clun' },
+    };
+
+    expect(searchBroadly({ people }, 'clun')).toEqual(['@exact@', '@partial@']);
+  });
+
+  test('adds the scores of all words', () => {
+    const people = { partial: { name: 'Mary /Abclun/' }, exact: { name: 'Mary /Clun/' } };
+
+    expect(searchBroadly({ people }, 'mary clun')).toEqual(['@exact@', '@partial@']);
+  });
+
   test('finds an other name in any chunk of the file', () => {
     const otherPeople = Array.from({ length: 3000 }, (_, index) => [`I${index}`, {}]);
     const people = { ...Object.fromEntries(otherPeople), mary: { lines: ['2 NICK Polly'] } };

@@ -1,7 +1,12 @@
-import type { InvertedIndex } from './InvertedIndex';
+import type { InvertedIndex, TermEntry } from './InvertedIndex';
 import { scoreTerm } from './scoreTerm';
 import type { Person } from '../../model/records';
-import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import {
+  forEachBatch,
+  forEachInBatches,
+  scaleProgress,
+  type ChunkedTask,
+} from '../../task/ChunkedTask';
 
 const ENTRY_BATCH_SIZE = 100;
 const PERSON_BATCH_SIZE = 5000;
@@ -13,7 +18,8 @@ const PERSON_BATCH_SIZE = 5000;
 export function* searchBroadly(
   index: InvertedIndex,
   words: readonly string[],
-): ChunkedTask<Person[]> {
+): ChunkedTask<readonly Person[]> {
+  if (words.length === 0) return index.people;
   const scoresByWord: Uint8Array[] = [];
   const progressStep = 1 / (words.length + 1);
   for (const word of words) {
@@ -27,45 +33,54 @@ export function* searchBroadly(
 
 function* rankPeople(
   people: readonly Person[],
-  scoresByWord: readonly Uint8Array[],
+  [firstScores, ...otherScores]: readonly Uint8Array[],
 ): ChunkedTask<Person[]> {
   const peopleByScore: Person[][] = [];
-  yield* forEachBatch(people.length, PERSON_BATCH_SIZE, (start, end) => {
-    const [firstScores] = scoresByWord;
-    for (let position = start; position < end; position++) {
-      // The first word rejects most people.
-      if (firstScores?.[position] === 0) continue;
-      const totalScore = sumScores(scoresByWord, position);
+  yield* forEachBatch(people.length, PERSON_BATCH_SIZE, (startPosition, endPosition) => {
+    for (let position = startPosition; position < endPosition; position++) {
+      let totalScore = firstScores?.[position];
+      for (let index = 0; totalScore && index < otherScores.length; index++) {
+        const score = otherScores[index]?.[position];
+        totalScore = score ? totalScore + score : 0;
+      }
+      if (!totalScore) continue;
       const person = people[position];
-      if (person && totalScore !== null) (peopleByScore[totalScore] ??= []).push(person);
+      const tiedPeople = (peopleByScore[totalScore] ??= []);
+      // On Hermes, an assignment is faster than `push`.
+      if (person) tiedPeople[tiedPeople.length] = person;
     }
   });
   return peopleByScore.reduceRight((ranking, tiedPeople) => ranking.concat(tiedPeople), []);
 }
 
-/** Returns null when a word does not match the person at `position`. */
-function sumScores(scoresByWord: readonly Uint8Array[], position: number): number | null {
-  let totalScore = 0;
-  for (const scores of scoresByWord) {
-    const score = scores[position];
-    if (!score) return null;
-    totalScore += score;
-  }
-  return totalScore;
-}
-
 /** Returns each person's best score for `word`, at their position in the name order. */
 function* scorePeople({ people, entries }: InvertedIndex, word: string): ChunkedTask<Uint8Array> {
+  const entriesByScore = yield* groupEntriesByScore(entries, word);
   const scores = new Uint8Array(people.length);
+  // The scores ascend, so the last one written for a person is their best.
+  for (const [score, tiedEntries = []] of entriesByScore.entries()) {
+    const visitEntry = (entry: TermEntry): void => setScores(scores, entry, score);
+    yield* scaleProgress(forEachInBatches(tiedEntries, visitEntry, ENTRY_BATCH_SIZE), 1, 1);
+  }
+  return scores;
+}
+
+/** Returns a sparse array of the entries that match `word`, indexed by their score. */
+function* groupEntriesByScore(
+  entries: readonly TermEntry[],
+  word: string,
+): ChunkedTask<(TermEntry[] | undefined)[]> {
+  const entriesByScore: TermEntry[][] = [];
   yield* forEachBatch(entries.length, ENTRY_BATCH_SIZE, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
       const entry = entries[index];
       const score = entry && scoreTerm(entry.kind, entry.key, word);
-      if (!score) continue;
-      for (const position of entry.positions) {
-        if (score > (scores[position] ?? 0)) scores[position] = score;
-      }
+      if (score) (entriesByScore[score] ??= []).push(entry);
     }
   });
-  return scores;
+  return entriesByScore;
+}
+
+function setScores(scores: Uint8Array, { positions }: TermEntry, score: number): void {
+  for (const position of positions) scores[position] = score;
 }
