@@ -40,6 +40,16 @@ function compareSpecs(previous: TreeSpec, current: TreeSpec) {
   };
 }
 
+function collectReachableObjects(root: object) {
+  const objects = new Set([root]);
+  for (const object of objects) {
+    for (const value of Object.values(object)) {
+      if (typeof value === 'object' && value !== null) objects.add(value);
+    }
+  }
+  return objects;
+}
+
 test('reports a corrected birth date as a change of the same person', () => {
   expect(compareSpecs(buildVersion(), buildVersion({ birthDate: '3 MAY 1881' }))).toEqual({
     ...NO_CHANGES,
@@ -130,4 +140,20 @@ test('ignores the order of 5,000 children', () => {
       { families: [{ husband: 'Hugh', children: [...children].reverse() }] },
     ),
   ).toEqual(NO_CHANGES);
+});
+
+test('ignores the order of two marriages of one couple', () => {
+  const couple = { husband: 'Hugh', wife: 'Ivy' };
+  const families = ['1878', '1890'].map((marriageDate) => ({ ...couple, marriageDate }));
+
+  expect(compareSpecs({ families }, { families: [...families].reverse() })).toEqual(NO_CHANGES);
+});
+
+test('holds no reference to a person of the previous tree, so that the tree can be released', () => {
+  const previousTree = buildTree(buildVersion({}, { children: ['ada', 'Ben'] }));
+  const tree = buildTree(buildVersion({ birthPlace: 'Ludlow' }, { marriageDate: '1879' }));
+
+  const objects = collectReachableObjects(runTaskToCompletion(compareVersions(previousTree, tree)));
+
+  expect(previousTree.people.some((person) => objects.has(person))).toBe(false);
 });

@@ -87,3 +87,32 @@ test.each([
 ])('a grandparent keeps a note with %s', (_description, name, note) => {
   expect(exportLineage({ lines: [`1 NOTE ${note}`], living: { name } })).toContain(note);
 });
+
+test('removes a given name from note records that point to each other', () => {
+  const recordLines = [
+    '0 @N1@ NOTE Kept bees',
+    '1 NOTE @N2@',
+    '0 @N2@ NOTE For Zoë',
+    '1 NOTE @N1@',
+  ];
+
+  expect(exportLineage({ lines: ['1 NOTE @N1@'], recordLines })).not.toContain('Zoë');
+});
+
+test.each([
+  [100, false],
+  [101, true],
+])('with %i children in the family of an aunt, her note is kept: %s', (childCount, isKept) => {
+  const siblingIds = Array.from({ length: childCount - 2 }, (_, index) => `S${index}`);
+  const children = ['aunt', 'father', ...siblingIds];
+  const text = exportTreeSpec({
+    people: {
+      ...Object.fromEntries(children.map((id) => [id, { deathDate: '2020' }])),
+      aunt: { deathDate: '2020', lines: ['1 NOTE Sailed on the Zoë'] },
+      I9: { name: 'Zoë /Quill/', birthDate: '2010' },
+    },
+    families: [{ children }, { husband: 'father', children: ['I9'] }],
+  });
+
+  expect(text.includes('Zoë')).toBe(isKept);
+});

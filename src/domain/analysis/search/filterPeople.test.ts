@@ -103,6 +103,17 @@ describe('broader search', () => {
     expect(searchBroadly({ people }, 'polly')).toEqual(['@mary@']);
   });
 
+  test('explains each word by its best matching term', () => {
+    const tree = buildTree({
+      people: { mary: { name: 'Mary /Clun/', birthPlace: 'Clun, Salop' } },
+    });
+    const filter = { query: 'clun salop', isBroad: true, xrefs: null };
+
+    const reasons = runTaskToCompletion(filterPeople(tree, filter)).explainMatch(tree.people[0]);
+
+    expect(reasons.map(({ term }) => term.kind)).toEqual(['name', 'place']);
+  });
+
   test('lists everyone for an empty query', () => {
     expect(searchBroadly({ people: { ada: {}, tam: {} } }, '')).toEqual(['@ada@', '@tam@']);
   });

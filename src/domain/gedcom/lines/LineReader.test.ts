@@ -91,3 +91,11 @@ describe('a structure', () => {
     );
   });
 });
+
+test('reads more distinct lines than the prefix cache holds', () => {
+  const values = Array.from({ length: 25_000 }, (_, index) => index.toString(36));
+
+  const nodes = readLines(values.map((value) => `1 _X ${value}`));
+
+  expect(nodes.map((node) => node.value)).toEqual(values);
+});
