@@ -5,7 +5,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { matchVersions } from '../matching/matchVersions';
-import { searchIndex } from '../search/searchIndex';
+import { nameOrderIndex } from '../surnames/surnameIndex';
 
 export interface VersionComparison {
   /** In name order. */
@@ -29,19 +29,19 @@ export function* compareVersions(
     1,
   );
 
-  const addedIndexes = new Set<number>();
+  const addedPeople = new Set<Person>();
   yield* scaleProgress(
-    forEachInBatches(pairing.added, ({ index }) => addedIndexes.add(index)),
+    forEachInBatches(pairing.added, (person) => addedPeople.add(person)),
     1,
     1,
   );
-  const { people: peopleInNameOrder } = yield* scaleProgress(searchIndex.load(tree), 1, 1);
+  const { people: peopleInNameOrder } = yield* scaleProgress(nameOrderIndex.load(tree), 1, 1);
   const added: Person[] = [];
   const changed: ChangedPerson[] = [];
   const listing = forEachInBatches(peopleInNameOrder, (person) => {
     const changes = changesByPerson.get(person);
     if (changes) changed.push({ person, changes });
-    if (addedIndexes.has(person.index)) added.push(person);
+    if (addedPeople.has(person)) added.push(person);
   });
   yield* scaleProgress(listing, 1, 1);
   return { added, changed, removed, isSameTree: match.isSameTree };
