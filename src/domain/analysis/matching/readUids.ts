@@ -29,7 +29,10 @@ export function* readUids(tree: FamilyTree): ChunkedTask<OwnedUids<Person>[]> {
   return entries;
 }
 
-/** Returns the UIDs of `person`, except those whose value another person's record repeats. */
+/**
+ * Returns the UIDs of `person`, except those whose value another person's record repeats. Values
+ * are compared as written, because normalizing all of them would block the caller.
+ */
 export function readUniqueUids({ uidOwners, uidValues }: FamilyTree, person: Person): string[] {
   const startIndex = uidOwners.indexOf(person);
   if (startIndex < 0) return [];
