@@ -22,7 +22,7 @@ export function matchNames(first: MaskedName, second: MaskedName): number | null
       : MIN_MATCH_SHARE_WITHOUT_PREFIX;
   const firstLength = first.length;
   const secondLength = second.length;
-  // The number of matches that the masks have yet to supply.
+  // The required number of matches, less the common bits counted so far.
   let missingCount = (minMatchShare * firstLength * secondLength) / (firstLength + secondLength);
 
   let mask = first.firstMask;

@@ -73,7 +73,7 @@ export function* estimateLatestBirthYears(
   return latestYears;
 }
 
-/** Marks `people` and everyone whose bound can reach them. None passes an exact birth year. */
+/** Marks `people` and everyone whose bound can propagate to them. An exact birth year stops it. */
 function* markRelevantPeople(tree: FamilyTree, people: readonly Person[]): ChunkedTask<Uint8Array> {
   const isRelevant = new Uint8Array(tree.people.length);
   const queue: Person[] = [];

@@ -5,6 +5,7 @@ import type { GedNode } from '../../model/GedNode';
 import type { RecordLocation } from '../../model/RecordLocation';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
+/** `parsePerson` lists the people who have one of these in `FamilyTree.restrictionOwners`. */
 const RESTRICTION_TAGS = ['RESN', '_PRIV'];
 const RESTRICTING_NOTICE = /confidential|privacy/i;
 

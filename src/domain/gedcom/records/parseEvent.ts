@@ -58,6 +58,7 @@ function parseEventValue(lineValue: string): string | null {
   return value === '' || value === 'Y' || value === 'y' ? null : value;
 }
 
+/** Unlike `readStructureValue`, it trims each distinct value only once. */
 function readPlace(reader: LineReader, draft: TreeDraft): string | null {
   const { level } = reader.line;
   const place = draft.cleanPlace(reader.readValue());

@@ -12,12 +12,15 @@ export function parseName(reader: LineReader, draft: TreeDraft, person: PersonDr
   let surnamePiece = '';
   while (reader.line.level > level) {
     const { tag } = reader.line;
-    if (tag !== 'GIVN' && tag !== 'SURN') {
+    if (tag === 'GIVN' || tag === 'SURN') {
+      // These only fill a part that the NAME value lacks.
+      if (isComplete) reader.skipLine();
+      else if (tag === 'GIVN') givenNamePiece = reader.readStructureValue();
+      else surnamePiece = reader.readStructureValue();
+    } else {
       if (NAME_KINDS_BY_TAG.has(tag)) addOtherNameOwner(draft, person);
       reader.skipStructure();
-    } else if (isComplete) reader.skipLine();
-    else if (tag === 'GIVN') givenNamePiece = reader.readStructureValue();
-    else surnamePiece = reader.readStructureValue();
+    }
   }
   if (!isComplete) name = completeName(name, givenNamePiece, surnamePiece);
   person.givenName = name.givenName;

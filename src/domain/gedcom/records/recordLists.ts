@@ -1,4 +1,4 @@
-/** The value of every empty list of a record, so that none of them needs an array of its own. */
+/** The array that all empty lists of records share. Extend a list only through `appendItem`. */
 export const NO_ITEMS: never[] = [];
 
 /**
