@@ -31,8 +31,8 @@ export const SIDE_COLUMN_STYLE = { width: 390, maxWidth: '45%' } as const;
 
 /** Two lines at this font scale fill the bar. */
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
-/** Extends the 18-point link to the minimum touch target, within the bar. */
-const RELATIONSHIP_HIT_SLOP = { top: 18, bottom: 12, left: 8, right: 16 };
+/** Extends the 18-point link to 48 points, downward because the name above it opens the details. */
+const RELATIONSHIP_HIT_SLOP = { top: 6, bottom: 24, left: 8, right: 16 };
 
 interface FocusBarProps {
   readonly person: Person;
