@@ -1,12 +1,11 @@
 import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
 import { readNode } from '../../gedcom/lines/readNode';
 import type { FamilyTree } from '../../model/FamilyTree';
-import type { GedNode } from '../../model/GedNode';
+import { RESTRICTION_TAGS, type GedNode } from '../../model/GedNode';
 import type { RecordLocation } from '../../model/RecordLocation';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
 /** `parsePerson` lists the people who have one of these in `FamilyTree.restrictionOwners`. */
-const RESTRICTION_TAGS = ['RESN', '_PRIV'];
 const RESTRICTING_NOTICE = /confidential|privacy/i;
 
 /** Returns whether RESN, or the `_PRIV` flag of some programs, marks `node` as not to be shared. */

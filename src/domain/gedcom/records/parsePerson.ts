@@ -3,6 +3,7 @@ import { parseEvent, parseOtherStructure } from './parseEvent';
 import { parseFamilyAsChild, parseFamilyAsSpouse } from './parseLinks';
 import { addOtherNameOwner, parseName } from './parseName';
 import type { PersonDraft, TreeDraft } from './TreeDraft';
+import { RESTRICTION_TAGS } from '../../model/GedNode';
 import { NAME_KINDS_BY_TAG } from '../../model/NameKind';
 import type { Sex } from '../../model/records';
 import type { LineReader } from '../lines/LineReader';
@@ -19,7 +20,7 @@ export function parsePerson(reader: LineReader, draft: TreeDraft, person: Person
     else if (isEventTag(tag)) parseEvent(reader, draft, person, nodeIndex);
     else if (tag === 'UID' || tag === '_UID') parseUid(reader, draft, person);
     else {
-      if (tag === 'RESN' || tag === '_PRIV') draft.restrictionOwners.push(person);
+      if (RESTRICTION_TAGS.includes(tag)) draft.restrictionOwners.push(person);
       if (NAME_KINDS_BY_TAG.has(tag)) addOtherNameOwner(draft, person);
       parseOtherStructure(reader, draft, person, nodeIndex);
     }
