@@ -10,8 +10,10 @@ export function compareEvents(before: readonly GedEvent[], after: readonly GedEv
     before.every((event, index) => isWrittenAlike(event, after[index]));
   if (isUnchanged) return [];
 
-  const addedEvents = subtractEvents(after, before);
-  const edits = subtractEvents(before, after).map((removed): Change => {
+  const factsBefore = before.map(copyFacts);
+  const factsAfter = after.map(copyFacts);
+  const addedEvents = subtractEvents(factsAfter, factsBefore);
+  const edits = subtractEvents(factsBefore, factsAfter).map((removed): Change => {
     const index = addedEvents.findIndex((added) => getEventName(added) === getEventName(removed));
     const [replacement = null] = index < 0 ? [] : addedEvents.splice(index, 1);
     return { kind: 'event', before: removed, after: replacement };
@@ -27,11 +29,14 @@ function isWrittenAlike(first: GedEvent, second: GedEvent | undefined): boolean 
   );
 }
 
-function subtractEvents(events: readonly GedEvent[], others: readonly GedEvent[]): EventFacts[] {
-  const otherKeys = new Set(others.map(copyFacts).map(getEventKey));
-  return events
-    .map(copyFacts)
-    .filter((facts) => (facts.date ?? facts.place) !== null && !otherKeys.has(getEventKey(facts)));
+function subtractEvents(
+  events: readonly EventFacts[],
+  others: readonly EventFacts[],
+): EventFacts[] {
+  const otherKeys = new Set(others.map(getEventKey));
+  return events.filter(
+    (facts) => (facts.date ?? facts.place) !== null && !otherKeys.has(getEventKey(facts)),
+  );
 }
 
 /** A change holds a copy, because an event refers to its owner and so to its whole tree. */
