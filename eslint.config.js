@@ -14,13 +14,25 @@ const LAYERS = [
   ['domain'],
 ];
 
+const DOMAIN_LAYERS = [
+  ['domain/export', 'domain/layout'],
+  ['domain/analysis'],
+  ['domain/gedcom', 'domain/text'],
+  ['domain/task'],
+  ['domain/model'],
+];
+
 const getSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 
-const IMPORT_ZONES = [
-  ...LAYERS.slice(1).map((layer, index) => ({
+const createLayerZones = (layers) =>
+  layers.slice(1).map((layer, index) => ({
     target: getSourcePaths(layer),
-    from: getSourcePaths(LAYERS.slice(0, index + 1).flat()),
-  })),
+    from: getSourcePaths(layers.slice(0, index + 1).flat()),
+  }));
+
+const IMPORT_ZONES = [
+  ...createLayerZones(LAYERS),
+  ...createLayerZones(DOMAIN_LAYERS),
   { target: getSourcePaths(LAYERS.flat()), from: './src/navigation', except: ['./routes.ts'] },
   { target: './src', from: ['./dev', './tests', './e2e', './benchmarks'] },
 ];

@@ -6,8 +6,8 @@ import {
   DEFAULT_EXPORT_OPTIONS,
   planExport,
   type ExportOptions,
-} from '@/domain/gedcom/export/planExport';
-import { writeExport } from '@/domain/gedcom/export/writeExport';
+} from '@/domain/export/planExport';
+import { writeExport } from '@/domain/export/writeExport';
 import { getBirthDate, getDeathDate } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { createLocalDateKey, hasYear } from '@/domain/model/GedDate';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { splitIntoBlocks } from '@/domain/analysis/text/splitIntoBlocks';
+import { splitIntoBlocks } from '@/domain/text/splitIntoBlocks';
 import type { ColorRole } from '@/theme/palettes';
 
 import { AppButton } from './AppButton';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { splitAtMatches } from '@/domain/analysis/text/splitAtMatches';
+import { splitAtMatches } from '@/domain/text/splitAtMatches';
 import { usePalette } from '@/theme/themes';
 
 interface HighlightedTextProps {

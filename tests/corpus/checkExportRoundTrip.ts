@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
 import { fileProblemIndex } from '@/domain/analysis/fileProblems/fileProblemIndex';
-import { DEFAULT_EXPORT_OPTIONS, planExport } from '@/domain/gedcom/export/planExport';
-import { writeExport } from '@/domain/gedcom/export/writeExport';
+import { DEFAULT_EXPORT_OPTIONS, planExport } from '@/domain/export/planExport';
+import { writeExport } from '@/domain/export/writeExport';
 import { parseGedcom } from '@/domain/gedcom/parseGedcom';
 import { getEventDate } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';

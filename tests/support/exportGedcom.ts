@@ -4,8 +4,8 @@ import {
   DEFAULT_EXPORT_OPTIONS,
   planExport,
   type ExportOptions,
-} from '@/domain/gedcom/export/planExport';
-import { writeExport } from '@/domain/gedcom/export/writeExport';
+} from '@/domain/export/planExport';
+import { writeExport } from '@/domain/export/writeExport';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import type { TreeSpec } from '@tests/builders/buildGedcomText';

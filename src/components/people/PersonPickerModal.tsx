@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { searchPeople } from '@/domain/analysis/search/searchPeople';
-import { splitFoldedWords } from '@/domain/analysis/text/foldText';
+import { splitFoldedWords } from '@/domain/text/foldText';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import type { ChunkedTask } from '@/domain/task/ChunkedTask';

@@ -4,7 +4,7 @@ import { Image as NativeImage, StyleSheet, View } from 'react-native';
 
 import { computeCropLayout, type ImageFit } from '@/domain/analysis/photos/crop';
 import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
-import type { Size } from '@/domain/layout/geometry';
+import type { Size } from '@/domain/model/geometry';
 
 /** A face is usually near the top of a portrait, so covering trims more from the bottom. */
 const COVER_POSITION = { top: '15%', left: '50%' };

@@ -1,4 +1,4 @@
-import type { Point, Size } from '@/domain/layout/geometry';
+import type { Point, Size } from '@/domain/model/geometry';
 
 const MAX_SCALE = 6;
 

@@ -15,7 +15,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Size } from '@/domain/layout/geometry';
+import type { Size } from '@/domain/model/geometry';
 
 import {
   IDENTITY_TRANSFORM,

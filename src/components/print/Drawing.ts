@@ -1,4 +1,4 @@
-import type { Bounds } from '@/domain/layout/geometry';
+import type { Bounds } from '@/domain/model/geometry';
 import type { ColorRole } from '@/theme/palettes';
 
 import type { Markup } from './markup';

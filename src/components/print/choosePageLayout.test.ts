@@ -1,4 +1,4 @@
-import { createBounds, ORIGIN } from '@/domain/layout/geometry';
+import { createBounds, ORIGIN } from '@/domain/model/geometry';
 
 import { choosePageLayout } from './choosePageLayout';
 

@@ -1,4 +1,4 @@
-import { getSize, type Size } from '@/domain/layout/geometry';
+import { getSize, type Size } from '@/domain/model/geometry';
 
 import type { Drawing } from './Drawing';
 

@@ -1,5 +1,5 @@
 import { estimateTextWidth, fitText } from '@/domain/layout/fitText';
-import { getCenter } from '@/domain/layout/geometry';
+import { getCenter } from '@/domain/model/geometry';
 import { i18n } from '@/i18n/i18n';
 import type { PrintPage } from '@/services/Services';
 import { FAN_SWATCH_OPACITY } from '@/theme/chartStyles';

@@ -5,7 +5,7 @@ import {
   getSize,
   type Bounds,
   type Point,
-} from '@/domain/layout/geometry';
+} from '@/domain/model/geometry';
 import type { Person } from '@/domain/model/records';
 import { formatCaption } from '@/i18n/format/formatCaption';
 import { FOCUS_OUTLINE_OFFSET, FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';

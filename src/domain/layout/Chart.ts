@@ -1,4 +1,4 @@
-import type { Bounds, Point } from './geometry';
+import type { Bounds, Point } from '../model/geometry';
 import type { Pedigree, Person } from '../model/records';
 
 type RelationKind = 'parent' | 'child' | 'sibling' | 'spouse';

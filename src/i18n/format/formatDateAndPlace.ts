@@ -1,4 +1,4 @@
-import { normalizePlaceName } from '@/domain/analysis/places/placeNames';
+import { normalizePlaceName } from '@/domain/text/placeNames';
 import { getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
 

@@ -6,7 +6,7 @@ import { AssociationRow } from '@/components/evidence/AssociationRow';
 import { createFields, FieldList } from '@/components/evidence/FieldList';
 import { MenuRow } from '@/components/MenuRow';
 import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
-import { normalizePlaceName } from '@/domain/analysis/places/placeNames';
+import { normalizePlaceName } from '@/domain/text/placeNames';
 import { getEventDate } from '@/domain/model/events';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDate } from '@/i18n/format/formatDate';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { Banner } from '@/components/Banner';
-import type { ExportPlan } from '@/domain/gedcom/export/planExport';
+import type { ExportPlan } from '@/domain/export/planExport';
 
 import type { DeliveryMethod, ExportDelivery } from './useExportDelivery';
 

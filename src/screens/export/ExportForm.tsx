@@ -7,12 +7,12 @@ import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import { PersonRow } from '@/components/people/PersonRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
-import { selectBranch } from '@/domain/analysis/branch/selectBranch';
+import { selectBranch } from '@/domain/export/selectBranch';
 import {
   DEFAULT_EXPORT_OPTIONS,
   planExport,
   type ExportRequest,
-} from '@/domain/gedcom/export/planExport';
+} from '@/domain/export/planExport';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useSearchTask } from '@/hooks/useSearchTask';

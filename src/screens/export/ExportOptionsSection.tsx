@@ -11,8 +11,8 @@ import {
   BRANCH_SCOPES,
   MAX_BRANCH_DEPTH,
   MIN_BRANCH_DEPTH,
-} from '@/domain/analysis/branch/selectBranch';
-import type { ExportOptions, ExportPlan } from '@/domain/gedcom/export/planExport';
+} from '@/domain/export/selectBranch';
+import type { ExportOptions, ExportPlan } from '@/domain/export/planExport';
 
 const HIDDEN_REASONS = ['living', 'private'] as const;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
-import type { Branch } from '@/domain/analysis/branch/selectBranch';
+import type { Branch } from '@/domain/export/selectBranch';
 import { joinDetails } from '@/i18n/format/formatText';
 
 export interface ExportActivity {

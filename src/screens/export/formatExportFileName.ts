@@ -1,4 +1,4 @@
-import type { ExportPlan } from '@/domain/gedcom/export/planExport';
+import type { ExportPlan } from '@/domain/export/planExport';
 import { i18n } from '@/i18n/i18n';
 
 /** Names the file after its root, unless the export hides that person. */

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { ExportPlan } from '@/domain/gedcom/export/planExport';
-import { writeExport } from '@/domain/gedcom/export/writeExport';
+import type { ExportPlan } from '@/domain/export/planExport';
+import { writeExport } from '@/domain/export/writeExport';
 import { runChunkedTask, TaskAbortedError } from '@/domain/task/runChunkedTask';
 import { throttleProgress } from '@/domain/task/throttleProgress';
 import { useServices } from '@/stores/StoresContext';

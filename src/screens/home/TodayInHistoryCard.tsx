@@ -15,7 +15,7 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { splitDateKey } from '@/domain/model/GedDate';
 import { useAnniversaries } from '@/hooks/useAnniversaries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useEventPersonChooser } from '@/hooks/useEventPersonChooser';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { formatNextAnniversaryNotice } from '@/i18n/format/formatAnniversary';
 import { formatDayAndMonth } from '@/i18n/format/formatDate';

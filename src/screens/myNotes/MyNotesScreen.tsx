@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { TaskResult } from '@/components/TaskResult';
-import { splitFoldedWords } from '@/domain/analysis/text/foldText';
+import { splitFoldedWords } from '@/domain/text/foldText';
 import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';

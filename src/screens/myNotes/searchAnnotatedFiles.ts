@@ -1,4 +1,4 @@
-import { foldText } from '@/domain/analysis/text/foldText';
+import { foldText } from '@/domain/text/foldText';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import type { AnnotatedFile, AnnotatedPerson } from '@/stores/annotations/groupAnnotationsByFile';
 

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { PeopleList } from '@/components/people/PeopleList';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
-import { formatMatchReasons } from '@/i18n/format/formatMatchReasons';
+import { formatMatchReasons } from './formatMatchReasons';
 
 import { SurnameIndexList } from './SurnameIndexList';
 import type { SearchResult } from './usePeopleSearch';

@@ -9,7 +9,7 @@ import { Section } from '@/components/Section';
 import type { FileNote } from '@/domain/analysis/person/readPersonRecords';
 import type { Family, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
-import { useExpandableList } from '@/hooks/useExpandableList';
+import { useExpandableList } from '@/components/useExpandableList';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 const INITIAL_NOTE_COUNT = 5;

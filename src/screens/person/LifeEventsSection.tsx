@@ -12,7 +12,7 @@ import { hasYear } from '@/domain/model/GedDate';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useExpandableList } from '@/hooks/useExpandableList';
+import { useExpandableList } from '@/components/useExpandableList';
 import { formatAge } from '@/i18n/format/formatAge';
 import { formatDate, formatYear } from '@/i18n/format/formatDate';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';

@@ -5,7 +5,7 @@ import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { Deferred } from '@/components/Deferred';
-import { PersonPhotosSection } from '@/components/photos/PersonPhotosSection';
+import { PersonPhotosSection } from './PersonPhotosSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { readPersonRecords } from '@/domain/analysis/person/readPersonRecords';

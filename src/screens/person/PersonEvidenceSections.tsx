@@ -17,7 +17,7 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
-import { useExpandableList } from '@/hooks/useExpandableList';
+import { useExpandableList } from '@/components/useExpandableList';
 import { formatNameKind } from '@/i18n/format/formatEvidence';
 
 const INITIAL_ROW_COUNT = 6;

@@ -8,7 +8,7 @@ import { findSiblings, getSiblingKind } from '@/domain/analysis/person/findSibli
 import { listParents } from '@/domain/analysis/person/listParents';
 import type { Person } from '@/domain/model/records';
 import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/relatives';
-import { useExpandableList } from '@/hooks/useExpandableList';
+import { useExpandableList } from '@/components/useExpandableList';
 
 import { INITIAL_RELATIVE_COUNT, RelativeRow } from './RelativeRow';
 import { SpouseSection } from './SpouseSection';

@@ -6,7 +6,7 @@ import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
-import { useUserNoteText } from '@/hooks/useUserNoteText';
+import { useUserNoteText } from './useUserNoteText';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { appendUserNote, formatPersonSummary } from './formatPersonSummary';

@@ -13,7 +13,7 @@ import {
   getPedigreeToParent,
   getSpouseInFamily,
 } from '@/domain/model/relatives';
-import { useExpandableList } from '@/hooks/useExpandableList';
+import { useExpandableList } from '@/components/useExpandableList';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';

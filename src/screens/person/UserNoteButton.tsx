@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import type { Person } from '@/domain/model/records';
-import { useUserNoteText } from '@/hooks/useUserNoteText';
+import { useUserNoteText } from './useUserNoteText';
 
 interface UserNoteButtonProps {
   readonly person: Person;

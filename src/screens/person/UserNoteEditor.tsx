@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import type { Person } from '@/domain/model/records';
-import { useUserNoteEditing } from '@/hooks/useUserNoteEditing';
+import { useUserNoteEditing } from './useUserNoteEditing';
 import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 

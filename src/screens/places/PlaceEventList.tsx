@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { EventListRow } from '@/components/events/EventListRow';
 import { PagedList } from '@/components/PagedList';
 import type { Place } from '@/domain/analysis/places/placeIndex';
-import { PART_SEPARATOR, splitPlaceParts } from '@/domain/analysis/places/placeNames';
+import { PART_SEPARATOR, splitPlaceParts } from '@/domain/text/placeNames';
 import type { GedEvent } from '@/domain/model/records';
-import { useEventPersonChooser } from '@/hooks/useEventPersonChooser';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { joinDetails } from '@/i18n/format/formatText';
 

@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TaskResult } from '@/components/TaskResult';
 import { findPlace, placeIndex, type Place } from '@/domain/analysis/places/placeIndex';
-import { splitPlaceParts } from '@/domain/analysis/places/placeNames';
+import { splitPlaceParts } from '@/domain/text/placeNames';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTreeIndex } from '@/hooks/useTreeIndex';

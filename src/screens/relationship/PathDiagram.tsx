@@ -10,7 +10,7 @@ import {
   type Relationship,
 } from '@/domain/analysis/relationship/Relationship';
 import { createRoundedPath } from '@/domain/layout/createRoundedPath';
-import { enclosePoints, expandBounds, getSize } from '@/domain/layout/geometry';
+import { enclosePoints, expandBounds, getSize } from '@/domain/model/geometry';
 import {
   layOutRelationshipPath,
   PATH_NODE_HEIGHT,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { getSize } from '@/domain/layout/geometry';
+import { getSize } from '@/domain/model/geometry';
 import type { PathNode } from '@/domain/layout/relationshipPath/RelationshipPath';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoFileState } from '@/components/file/RequireFile';
 import { PersonPickerModal } from '@/components/people/PersonPickerModal';
-import { PrintRelationshipButton } from '@/components/print/PrintRelationshipButton';
+import { PrintRelationshipButton } from './PrintRelationshipButton';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import type { FamilyTree } from '@/domain/model/FamilyTree';

@@ -18,7 +18,7 @@ import {
   sourceIndex,
   type SourceEntry,
 } from '@/domain/analysis/evidence/sourceIndex';
-import { splitFoldedWords } from '@/domain/analysis/text/foldText';
+import { splitFoldedWords } from '@/domain/text/foldText';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';

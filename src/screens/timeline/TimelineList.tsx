@@ -13,7 +13,7 @@ import {
   type Decade,
   type TimelineRow,
 } from '@/domain/analysis/timeline/buildTimeline';
-import { useEventPersonChooser } from '@/hooks/useEventPersonChooser';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { formatDecadeOrCentury } from '@/i18n/format/formatYearRange';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';

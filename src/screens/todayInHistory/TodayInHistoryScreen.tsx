@@ -14,7 +14,7 @@ import type { Anniversaries } from '@/domain/analysis/anniversaries/findNextAnni
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { splitDateKey } from '@/domain/model/GedDate';
 import { useAnniversaries } from '@/hooks/useAnniversaries';
-import { useEventPersonChooser } from '@/hooks/useEventPersonChooser';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { formatNextAnniversaryNotice } from '@/i18n/format/formatAnniversary';
 import { formatDayAndMonth } from '@/i18n/format/formatDate';
 

@@ -1,4 +1,4 @@
-import { foldText } from '../text/foldText';
+import { foldText } from '../../text/foldText';
 
 /** Jaro-Winkler takes quadratic time, so a name is cut at the length of a GEDCOM line. */
 const MAX_NAME_LENGTH = 255;

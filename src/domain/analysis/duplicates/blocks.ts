@@ -4,7 +4,7 @@ import { getBirthDate } from '../../model/events';
 import type { Person, Sex } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { isPlaceholderName } from '../text/isPlaceholderName';
+import { isPlaceholderName } from '../../text/isPlaceholderName';
 
 const GROUPING_BATCH_SIZE = 100;
 

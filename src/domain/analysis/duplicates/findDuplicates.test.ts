@@ -11,7 +11,7 @@ import { normalizeName } from './MaskedName';
 import { getBirthDate } from '../../model/events';
 import type { Person } from '../../model/records';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { isPlaceholderName } from '../text/isPlaceholderName';
+import { isPlaceholderName } from '../../text/isPlaceholderName';
 
 const ADA = { name: 'Ada /Cole/' };
 

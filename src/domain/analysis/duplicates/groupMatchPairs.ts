@@ -5,7 +5,7 @@ import type { Person } from '../../model/records';
 import { getParents, getSpouses } from '../../model/relatives';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { compareKeys } from '../text/compareKeys';
+import { compareKeys } from '../../text/compareKeys';
 
 /** Up to two million pairs per name. 50,000 namesakes would be over a billion. */
 const MAX_EXHAUSTIVE_NAME_FREQUENCY = 2000;

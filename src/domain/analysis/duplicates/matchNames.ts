@@ -1,5 +1,5 @@
 import { BIT_COUNTS, type MaskedName } from './MaskedName';
-import { computeJaroWinkler, MAX_PREFIX_LENGTH, PREFIX_WEIGHT } from '../text/jaroWinkler';
+import { computeJaroWinkler, MAX_PREFIX_LENGTH, PREFIX_WEIGHT } from '../../text/jaroWinkler';
 
 const MIN_NAME_SIMILARITY = 0.88;
 const ROUNDING_TOLERANCE = 1e-9;

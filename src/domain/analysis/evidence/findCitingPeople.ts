@@ -5,8 +5,8 @@ import type { Person } from '../../model/records';
 import { getRecordPeople } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { compareKeys } from '../text/compareKeys';
-import { foldText } from '../text/foldText';
+import { compareKeys } from '../../text/compareKeys';
+import { foldText } from '../../text/foldText';
 
 const BATCH_SIZE = 200;
 

@@ -8,7 +8,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { GedEvent } from '../../model/records';
-import { foldText } from '../text/foldText';
+import { foldText } from '../../text/foldText';
 
 /** These happen once to a person or a couple, so several of one type are versions of one fact. */
 const SINGLE_OCCURRENCE_TYPES: ReadonlySet<string> = new Set(

@@ -8,9 +8,9 @@ import type { Family, Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { compareKeys } from '../text/compareKeys';
-import { filterByWords } from '../text/filterByWords';
-import { foldText } from '../text/foldText';
+import { compareKeys } from '../../text/compareKeys';
+import { filterByWords } from '../../text/filterByWords';
+import { foldText } from '../../text/foldText';
 
 const LEADING_PUNCTUATION = /^[\s"'([]+/;
 /** Sorts after every title. */

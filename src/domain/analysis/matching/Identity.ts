@@ -1,7 +1,7 @@
 import type { LifeBounds } from './LifeBounds';
 import type { Person, Sex } from '../../model/records';
-import { foldText } from '../text/foldText';
-import { isPlaceholderName } from '../text/isPlaceholderName';
+import { foldText } from '../../text/foldText';
+import { isPlaceholderName } from '../../text/isPlaceholderName';
 
 export interface FoldedName {
   /** The folded full name. */

@@ -6,8 +6,8 @@ import {
   type FoldedName,
   type Identity,
 } from './Identity';
-import { splitFoldedWords } from '../text/foldText';
-import { computeJaroWinkler } from '../text/jaroWinkler';
+import { splitFoldedWords } from '../../text/foldText';
+import { computeJaroWinkler } from '../../text/jaroWinkler';
 
 const MIN_WORD_SIMILARITY = 0.88;
 

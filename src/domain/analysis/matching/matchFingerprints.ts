@@ -18,7 +18,7 @@ import type { GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { appendToGroup } from '../appendToGroup';
-import { foldText } from '../text/foldText';
+import { foldText } from '../../text/foldText';
 
 const BATCH_SIZE = 20;
 

@@ -1,4 +1,4 @@
-import type { Size } from '../../layout/geometry';
+import type { Size } from '../../model/geometry';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 
 /** A region of an image in pixels. A null `width` or `height` reaches the image's edge. */

@@ -1,7 +1,7 @@
-import { splitPlaceParts } from './placeNames';
+import { splitPlaceParts } from '../../text/placeNames';
 import { getBirthPlace } from '../../model/events';
 import type { Person } from '../../model/records';
-import { foldText } from '../text/foldText';
+import { foldText } from '../../text/foldText';
 
 /** Fewer groups than this say little, as when all were born in one country. */
 const MIN_GROUP_COUNT = 3;

@@ -1,4 +1,4 @@
-import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from './placeNames';
+import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from '../../text/placeNames';
 import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedEvent } from '../../model/records';
@@ -6,8 +6,8 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { sortInChunks } from '../../task/sortInChunks';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { forEachEvent } from '../forEachEvent';
-import { compareKeys } from '../text/compareKeys';
-import { foldText } from '../text/foldText';
+import { compareKeys } from '../../text/compareKeys';
+import { foldText } from '../../text/foldText';
 
 /** One level of the comma hierarchy. Spellings that differ in case or accents are one place. */
 export interface Place {

@@ -2,7 +2,7 @@ import { splitWords, type NameParts } from './nameWords';
 import { memoize } from '../../memoize';
 import type { Person } from '../../model/records';
 import { getSpouses } from '../../model/relatives';
-import { isPlaceholderName } from '../text/isPlaceholderName';
+import { isPlaceholderName } from '../../text/isPlaceholderName';
 
 /** The index of a surname relative to the given name: before it, or after up to 2 middle names. */
 const SURNAME_OFFSETS = [-1, 1, 2, 3];

@@ -7,7 +7,7 @@ import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { getPartners } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { isPlaceholderName } from '../text/isPlaceholderName';
+import { isPlaceholderName } from '../../text/isPlaceholderName';
 
 /** The families on a path: 2 lead to a grandchild, and 3 to a great-grandchild or a cousin. */
 const MAX_FAMILY_DISTANCE = 3;

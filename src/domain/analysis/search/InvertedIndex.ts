@@ -1,7 +1,7 @@
 import type { SearchTermKind } from './searchTerms';
 import { memoize } from '../../memoize';
 import type { Person } from '../../model/records';
-import { foldText } from '../text/foldText';
+import { foldText } from '../../text/foldText';
 
 /** One distinct term and the people who have it. */
 export interface TermEntry {

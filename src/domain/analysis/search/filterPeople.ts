@@ -6,7 +6,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
-import { splitFoldedWords } from '../text/foldText';
+import { splitFoldedWords } from '../../text/foldText';
 
 export interface PeopleFilter {
   readonly query: string;

@@ -2,7 +2,7 @@ import { scoreTerm } from './scoreTerm';
 import { forEachSearchTerm, type SearchTerm } from './searchTerms';
 import type { TermIndex } from './termIndex';
 import type { GedEvent, Person } from '../../model/records';
-import { foldText } from '../text/foldText';
+import { foldText } from '../../text/foldText';
 
 export interface MatchReason {
   readonly term: SearchTerm;

@@ -1,7 +1,7 @@
 import type { SearchIndex } from './searchIndex';
 import { memoize } from '../../memoize';
 import type { Person } from '../../model/records';
-import { foldText } from '../text/foldText';
+import { foldText } from '../../text/foldText';
 
 /** Returns the other people whose folded full name equals that of `person`. */
 export function findNamesakes(index: SearchIndex, person: Person): Person[] {

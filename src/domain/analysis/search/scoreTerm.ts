@@ -1,5 +1,5 @@
 import type { SearchTermKind } from './searchTerms';
-import { computeJaroWinkler } from '../text/jaroWinkler';
+import { computeJaroWinkler } from '../../text/jaroWinkler';
 
 const MIN_SIMILARITY = 0.88;
 const MIN_SIMILAR_WORD_LENGTH = 3;

@@ -2,7 +2,7 @@ import { buildTree } from '@tests/builders/buildTree';
 
 import { searchPeople } from './searchPeople';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { splitFoldedWords } from '../text/foldText';
+import { splitFoldedWords } from '../../text/foldText';
 
 function searchNames(names: string[], query: string) {
   const people = Object.fromEntries(names.map((name, index) => [`I${index}`, { name }]));

@@ -1,4 +1,4 @@
-import { foldText, foldTexts } from '../text/foldText';
+import { foldText, foldTexts } from '../../text/foldText';
 
 const LETTER = /\p{L}/u;
 

@@ -8,7 +8,7 @@ import {
 } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import type { SortColumn } from '../../task/sortIndicesByKeys';
-import { compareKeys } from '../text/compareKeys';
+import { compareKeys } from '../../text/compareKeys';
 
 const SPELLING_BATCH_SIZE = 500;
 const PERSON_BATCH_SIZE = 10_000;

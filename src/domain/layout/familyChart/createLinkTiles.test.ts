@@ -1,7 +1,7 @@
 import type { FamilySpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { containsPoint, createBounds, getSize, ORIGIN } from '../geometry';
+import { containsPoint, createBounds, getSize, ORIGIN } from '../../model/geometry';
 import { createLinkTiles } from './createLinkTiles';
 import { layOutFamilyChart } from './layOutFamilyChart';
 

@@ -1,4 +1,4 @@
-import { containsPoint, createBounds, expandBounds, type Point } from '../geometry';
+import { containsPoint, createBounds, expandBounds, type Point } from '../../model/geometry';
 import { NODE_SIZE, type FamilyChart, type FamilyNode } from './FamilyChart';
 
 /** Half of the smallest gap between two nodes. */

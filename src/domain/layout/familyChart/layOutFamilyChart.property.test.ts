@@ -8,7 +8,7 @@ import {
   enclosePoints,
   intersectsBounds,
   type Bounds,
-} from '../geometry';
+} from '../../model/geometry';
 import { NODE_SIZE, type FamilyChart, type FamilyLink } from './FamilyChart';
 import { layOutFamilyChart } from './layOutFamilyChart';
 

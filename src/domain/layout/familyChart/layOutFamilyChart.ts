@@ -1,5 +1,5 @@
 import type { ChildLink, Family, Person } from '../../model/records';
-import { enclosePoints, expandBounds } from '../geometry';
+import { enclosePoints, expandBounds } from '../../model/geometry';
 import { buildRows } from './buildRows';
 import { NODE_SIZE, type FamilyChart, type FamilyLink, type FamilyNode } from './FamilyChart';
 import { routeChildLinks, routeSpouseLink } from './routeLinks';

@@ -1,5 +1,5 @@
 import { CORNER_RADIUS } from '../createRoundedPath';
-import type { Point } from '../geometry';
+import type { Point } from '../../model/geometry';
 import { ARCH_GAP } from './arrangeSpouses';
 import { NODE_SIZE, type FamilyLink } from './FamilyChart';
 import type { RowChild, RowFamily } from './Row';

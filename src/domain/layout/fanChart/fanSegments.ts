@@ -1,6 +1,6 @@
 import { arc } from 'd3-shape';
 
-import type { Bounds } from '../geometry';
+import type { Bounds } from '../../model/geometry';
 import type { FanGenerationCount, FanSegment, Sector } from './FanChart';
 import { layOutLabel } from './layOutLabel';
 import { getSectorBounds } from './polarGeometry';

@@ -1,4 +1,4 @@
-import { ORIGIN } from '../geometry';
+import { ORIGIN } from '../../model/geometry';
 import type { FanSegment, Sector } from './FanChart';
 import { getPolarPoint, QUARTER_TURN } from './polarGeometry';
 

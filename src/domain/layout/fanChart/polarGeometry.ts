@@ -1,6 +1,6 @@
 import { pointRadial } from 'd3-shape';
 
-import { enclosePoints, type Bounds, type Point } from '../geometry';
+import { enclosePoints, type Bounds, type Point } from '../../model/geometry';
 import type { Sector } from './FanChart';
 
 export const QUARTER_TURN = Math.PI / 2;

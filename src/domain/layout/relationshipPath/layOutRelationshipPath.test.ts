@@ -8,7 +8,7 @@ import {
 } from '@tests/builders/buildRelationships';
 
 import { getKinshipChain } from '../../analysis/relationship/kinship';
-import { enclosePoints, getCenter, getSize, intersectsBounds } from '../geometry';
+import { enclosePoints, getCenter, getSize, intersectsBounds } from '../../model/geometry';
 import { layOutRelationshipPath } from './layOutRelationshipPath';
 import type { RelationshipPath } from './RelationshipPath';
 

@@ -5,7 +5,7 @@ import {
 } from '../../analysis/relationship/Relationship';
 import { truncateRelationship } from '../../analysis/relationship/truncateRelationship';
 import type { Person } from '../../model/records';
-import { getCenter, getSize, translateBounds, type Bounds, type Point } from '../geometry';
+import { getCenter, getSize, translateBounds, type Bounds, type Point } from '../../model/geometry';
 import type { PathLink, PathNode, RelationshipPath } from './RelationshipPath';
 
 export const PATH_NODE_HEIGHT = 76;

@@ -10,7 +10,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Deferred } from '@/components/Deferred';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
-import { translateBounds, type Bounds, type Point, type Size } from '@/domain/layout/geometry';
+import { translateBounds, type Bounds, type Point, type Size } from '@/domain/model/geometry';
 
 import {
   convertFromViewport,

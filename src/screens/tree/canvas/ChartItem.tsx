@@ -9,7 +9,7 @@ import {
   type Bounds,
   type Point,
   type Size,
-} from '@/domain/layout/geometry';
+} from '@/domain/model/geometry';
 
 /** A drawing still looks sharp when it is magnified by this factor. */
 const MAX_MAGNIFICATION = 1.1;

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { Bounds, Point } from '@/domain/layout/geometry';
+import type { Bounds, Point } from '@/domain/model/geometry';
 
 import { TRANSITION, type AnimatedPose } from './useCamera';
 

@@ -8,7 +8,7 @@ import {
   type Bounds,
   type Point,
   type Size,
-} from '@/domain/layout/geometry';
+} from '@/domain/model/geometry';
 
 export const MIN_SCALE = 0.3;
 export const MAX_SCALE = 3;

@@ -1,4 +1,4 @@
-import { createBounds, type Bounds, type Size } from '@/domain/layout/geometry';
+import { createBounds, type Bounds, type Size } from '@/domain/model/geometry';
 
 import type { CameraPose } from './cameraPose';
 

@@ -16,7 +16,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Bounds, Size } from '@/domain/layout/geometry';
+import type { Bounds, Size } from '@/domain/model/geometry';
 
 import { convertFromViewport, zoomPose, type CameraPose } from './cameraPose';
 import { isNearRegionEdge } from './mountedRegion';

@@ -7,7 +7,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import type { ChartNode } from '@/domain/layout/Chart';
-import type { Point } from '@/domain/layout/geometry';
+import type { Point } from '@/domain/model/geometry';
 
 import type { NodeActions } from './nodeAccessibility';
 

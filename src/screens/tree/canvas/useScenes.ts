@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
-import { ORIGIN, type Point } from '@/domain/layout/geometry';
+import { ORIGIN, type Point } from '@/domain/model/geometry';
 
 import { TRANSITION } from './useCamera';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Size } from '@/domain/layout/geometry';
+import type { Size } from '@/domain/model/geometry';
 
 import type { CameraPose } from './cameraPose';
 import type { Camera } from './useCamera';

@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { createLinkTiles } from '@/domain/layout/familyChart/createLinkTiles';
 import { NODE_SIZE, type FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { findFamilyNode } from '@/domain/layout/familyChart/findFamilyNode';
-import { containsPoint, expandBounds } from '@/domain/layout/geometry';
+import { containsPoint, expandBounds } from '@/domain/model/geometry';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { applyOpacity } from '@/theme/colors';
 import { SCREEN_MARGIN } from '@/theme/metrics';

@@ -3,7 +3,7 @@ import { Path } from 'react-native-svg';
 
 import type { LinkPaths } from '@/domain/layout/familyChart/createLinkTiles';
 import { LINK_KINDS } from '@/domain/layout/familyChart/FamilyChart';
-import type { Bounds } from '@/domain/layout/geometry';
+import type { Bounds } from '@/domain/model/geometry';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { usePalette } from '@/theme/themes';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
-import { createBounds, expandBounds, getSize, ORIGIN } from '@/domain/layout/geometry';
+import { createBounds, expandBounds, getSize, ORIGIN } from '@/domain/model/geometry';
 import {
   FOCUS_OUTLINE_OFFSET,
   FOCUS_OUTLINE_WIDTH,

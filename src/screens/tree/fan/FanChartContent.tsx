@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 
 import type { FanChart, FanNode, FanSegment } from '@/domain/layout/fanChart/FanChart';
 import { fitFanCaption } from '@/domain/layout/fanChart/fitFanCaption';
-import { expandBounds, intersectsBounds } from '@/domain/layout/geometry';
+import { expandBounds, intersectsBounds } from '@/domain/model/geometry';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { formatCaption } from '@/i18n/format/formatCaption';

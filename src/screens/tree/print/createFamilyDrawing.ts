@@ -9,7 +9,7 @@ import {
   type FamilyChart,
   type FamilyNode,
 } from '@/domain/layout/familyChart/FamilyChart';
-import { createBounds } from '@/domain/layout/geometry';
+import { createBounds } from '@/domain/model/geometry';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';

@@ -1,7 +1,7 @@
 import type { ExportPlan } from './planExport';
 import type { ExportRecord } from './prepareRecord';
-import { getRecordPeople } from '../../model/relatives';
-import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
+import { getRecordPeople } from '../model/relatives';
+import { forEachInBatches, type ChunkedTask } from '../task/ChunkedTask';
 
 export const SUBMITTER_XREF = '@SUBMITTER@';
 

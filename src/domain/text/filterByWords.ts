@@ -1,4 +1,4 @@
-import type { ChunkedTask } from '../../task/ChunkedTask';
+import type { ChunkedTask } from '../task/ChunkedTask';
 
 const BATCH_SIZE = 10_000;
 

@@ -1,5 +1,5 @@
 import { serializeRecord } from './serializeRecord';
-import { createNode } from '../../model/editNodes';
+import { createNode } from '../model/editNodes';
 
 function serializeLines(value: string, tag = 'NOTE') {
   return serializeRecord(createNode(tag, value)).slice(0, -1).split('\n');

@@ -1,4 +1,4 @@
-import type { Person } from '../../model/records';
+import type { Person } from '../model/records';
 
 const PLACEHOLDER_WORDS: ReadonlySet<string> = new Set([
   ...['unknown', 'unk', 'unnamed', 'anonymous', 'fnu', 'lnu', 'n', 'nn', 'xx', 'xxx'],

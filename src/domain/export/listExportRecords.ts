@@ -1,9 +1,9 @@
 import { mapPointers, prepareRecord, type ExportContext, type ExportRecord } from './prepareRecord';
-import type { SupportingRecord } from '../../model/FamilyTree';
-import type { RecordLocation } from '../../model/RecordLocation';
-import type { Person } from '../../model/records';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { sortInChunks } from '../../task/sortInChunks';
+import type { SupportingRecord } from '../model/FamilyTree';
+import type { RecordLocation } from '../model/RecordLocation';
+import type { Person } from '../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
+import { sortInChunks } from '../task/sortInChunks';
 
 /** They describe the original file and its submitter. */
 const UNEXPORTED_RECORD_TAGS: ReadonlySet<string> = new Set(['HEAD', 'SUBM', 'SUBN', 'TRLR']);

@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '@/components/AppButton';
-import { AppDialog } from '@/components/AppDialog';
-import { RowGroup } from '@/components/Card';
-import { PersonRow } from '@/components/people/PersonRow';
+import { AppButton } from '../AppButton';
+import { AppDialog } from '../AppDialog';
+import { RowGroup } from '../Card';
+import { PersonRow } from '../people/PersonRow';
 import { getEventDate } from '@/domain/model/events';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getRecordSubjects } from '@/domain/model/relatives';
@@ -12,7 +12,7 @@ import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
 
-import { useOpenPerson } from './useAppNavigation';
+import { useOpenPerson } from '@/hooks/useAppNavigation';
 
 interface EventPersonChooser {
   /** A stable callback that opens the event's person, or asks which partner to open. */

@@ -2,7 +2,7 @@ import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { selectBranch, type BranchOptions } from './selectBranch';
-import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { runTaskToCompletion } from '../task/ChunkedTask';
 
 const FIVE_GENERATIONS: TreeSpec = {
   families: [

@@ -1,14 +1,14 @@
 import { listExportRecords } from './listExportRecords';
 import type { ExportContext, ExportRecord } from './prepareRecord';
-import { selectBranch, type Branch, type BranchOptions } from '../../analysis/branch/selectBranch';
-import { findNearbyGivenNames } from '../../analysis/privacy/findNearbyGivenNames';
-import type { HiddenReason } from '../../analysis/privacy/hiddenPeopleIndex';
-import { NameSet } from '../../analysis/privacy/NameSet';
-import { getRedactionIndex } from '../../analysis/privacy/redactionIndex';
-import type { Redaction } from '../../analysis/privacy/redactRecord';
-import type { FamilyTree } from '../../model/FamilyTree';
-import type { Person } from '../../model/records';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { selectBranch, type Branch, type BranchOptions } from './selectBranch';
+import { findNearbyGivenNames } from '../analysis/privacy/findNearbyGivenNames';
+import type { HiddenReason } from '../analysis/privacy/hiddenPeopleIndex';
+import { NameSet } from '../analysis/privacy/NameSet';
+import { getRedactionIndex } from '../analysis/privacy/redactionIndex';
+import type { Redaction } from '../analysis/privacy/redactRecord';
+import type { FamilyTree } from '../model/FamilyTree';
+import type { Person } from '../model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
 const NAME_BATCH_SIZE = 100;
 

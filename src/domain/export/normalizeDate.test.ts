@@ -1,5 +1,5 @@
 import { normalizeDate } from './normalizeDate';
-import { createNode } from '../../model/editNodes';
+import { createNode } from '../model/editNodes';
 
 test.each([
   '03 MAR 1702',

@@ -9,9 +9,9 @@ import { i18n } from '@/i18n/i18n';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { LIGHT_PALETTE } from '@/theme/palettes';
 
-import type { Drawing } from './Drawing';
-import { drawPersonBox, drawPlaceholderBox, MIN_BOX_SCALE } from './drawPerson';
-import { createElement, type Markup } from './markup';
+import type { Drawing } from '@/components/print/Drawing';
+import { drawPersonBox, drawPlaceholderBox, MIN_BOX_SCALE } from '@/components/print/drawPerson';
+import { createElement, type Markup } from '@/components/print/markup';
 
 export function createRelationshipDrawing(
   relationship: Relationship,

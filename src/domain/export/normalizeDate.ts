@@ -1,15 +1,15 @@
-import { createNode } from '../../model/editNodes';
-import type { GedDate } from '../../model/GedDate';
-import type { GedNode } from '../../model/GedNode';
-import { MONTH_CODES } from '../date/monthNames';
-import { parseDate } from '../date/parseDate';
+import { createNode } from '../model/editNodes';
+import type { GedDate } from '../model/GedDate';
+import type { GedNode } from '../model/GedNode';
+import { MONTH_CODES } from '../gedcom/date/monthNames';
+import { parseDate } from '../gedcom/date/parseDate';
 import {
   getLastWrittenDate,
   readDateExpression,
   splitDatePhrase,
   type DateExpression,
-} from '../date/readDateExpression';
-import type { WrittenDate } from '../date/WrittenDate';
+} from '../gedcom/date/readDateExpression';
+import type { WrittenDate } from '../gedcom/date/WrittenDate';
 
 const CALENDAR_ESCAPES = {
   gregorian: '',

@@ -4,13 +4,13 @@ import type { FamilySpec, PersonSpec, TreeSpec } from '@tests/builders/buildGedc
 import { buildTree, parseGedcomText } from '@tests/builders/buildTree';
 import { exportTree, planTreeExport, readExportedRecords } from '@tests/support/exportGedcom';
 
-import { BRANCH_SCOPES } from '../../analysis/branch/selectBranch';
-import { getEventDate } from '../../model/events';
-import type { FamilyTree } from '../../model/FamilyTree';
-import type { Family, Person } from '../../model/records';
-import { getParentLinks } from '../../model/relatives';
-import { readNotes } from '../readNotes';
-import { readRecord } from '../readRecord';
+import { BRANCH_SCOPES } from './selectBranch';
+import { getEventDate } from '../model/events';
+import type { FamilyTree } from '../model/FamilyTree';
+import type { Family, Person } from '../model/records';
+import { getParentLinks } from '../model/relatives';
+import { readNotes } from '../gedcom/readNotes';
+import { readRecord } from '../gedcom/readRecord';
 
 const PARAMETERS = { seed: 551, numRuns: 100 };
 const PERSON_COUNT = 8;

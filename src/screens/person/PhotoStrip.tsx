@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
 import { CARD_PADDING } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { PhotoTile } from './PhotoTile';
+import { AppText } from '@/components/AppText';
+import { PhotoTile } from '@/components/photos/PhotoTile';
 
 const TILE_SIZE = 88;
 const MAX_TILE_COUNT = 8;

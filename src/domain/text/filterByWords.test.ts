@@ -1,5 +1,5 @@
 import { filterByWords } from './filterByWords';
-import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { runTaskToCompletion } from '../task/ChunkedTask';
 
 test('finds the matches of every batch, in order', () => {
   const items = Array.from({ length: 25_000 }, (_, index) => ({ key: `item ${index}.` }));

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '@/components/AppButton';
+import { AppButton } from './AppButton';
 
 const EXPANSION_FACTOR = 3;
 

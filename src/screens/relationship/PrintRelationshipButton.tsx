@@ -5,9 +5,9 @@ import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 import { layOutRelationshipPath } from '@/domain/layout/relationshipPath/layOutRelationshipPath';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
-import { IconButton } from '../IconButton';
+import { IconButton } from '@/components/IconButton';
 import { createRelationshipDrawing } from './createRelationshipDrawing';
-import { PrintDialog } from './PrintDialog';
+import { PrintDialog } from '@/components/print/PrintDialog';
 
 const PATH_WIDTH = 440;
 

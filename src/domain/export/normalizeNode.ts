@@ -1,7 +1,7 @@
 import { normalizeDate } from './normalizeDate';
-import { mapChildren } from '../../model/editNodes';
-import type { GedNode } from '../../model/GedNode';
-import { STANDARD_TAGS } from '../lines/standardTags';
+import { mapChildren } from '../model/editNodes';
+import type { GedNode } from '../model/GedNode';
+import { STANDARD_TAGS } from '../gedcom/lines/standardTags';
 
 const MAX_TAG_LENGTH = 31;
 

@@ -1,6 +1,6 @@
-import type { Family, Person } from '../../model/records';
-import { getChildren, getParents, getSpouses } from '../../model/relatives';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import type { Family, Person } from '../model/records';
+import { getChildren, getParents, getSpouses } from '../model/relatives';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
 export const BRANCH_SCOPES = ['ancestors', 'descendants', 'both'] as const;
 export const MIN_BRANCH_DEPTH = 1;

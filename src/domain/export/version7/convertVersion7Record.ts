@@ -1,6 +1,6 @@
 import { convertAgeValue, convertMediaType, convertRestrictionList } from './convertValues';
-import { createNode, mapChildren } from '../../../model/editNodes';
-import { findChildren, getChildValue, VOID_POINTER, type GedNode } from '../../../model/GedNode';
+import { createNode, mapChildren } from '../../model/editNodes';
+import { findChildren, getChildValue, VOID_POINTER, type GedNode } from '../../model/GedNode';
 
 /** Receives a node whose children are converted, and returns its replacement. */
 type NodeConverter = (node: GedNode) => GedNode | GedNode[];

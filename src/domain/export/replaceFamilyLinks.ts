@@ -1,7 +1,7 @@
-import type { Branch } from '../../analysis/branch/selectBranch';
-import { createNode, createPointerNode } from '../../model/editNodes';
-import type { GedNode } from '../../model/GedNode';
-import type { ChildLink, Family, Person } from '../../model/records';
+import type { Branch } from './selectBranch';
+import { createNode, createPointerNode } from '../model/editNodes';
+import type { GedNode } from '../model/GedNode';
+import type { ChildLink, Family, Person } from '../model/records';
 
 const LINK_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL']);
 const PEDIGREE_TAGS: ReadonlySet<string> = new Set(['PEDI', '_PEDI', '_FREL', '_MREL']);

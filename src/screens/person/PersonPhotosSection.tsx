@@ -5,13 +5,13 @@ import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePersonPhotos } from '@/hooks/usePersonPhotos';
 
-import { AppText } from '../AppText';
-import { RowGroup } from '../Card';
-import { ListRow } from '../ListRow';
-import { MenuRow } from '../MenuRow';
-import { Section } from '../Section';
+import { AppText } from '@/components/AppText';
+import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { MenuRow } from '@/components/MenuRow';
+import { Section } from '@/components/Section';
 import { PhotoStrip } from './PhotoStrip';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoViewer } from '@/components/photos/PhotoViewer';
 
 interface PersonPhotosSectionProps {
   readonly person: Person;

@@ -1,15 +1,15 @@
-import type { Branch } from '../../analysis/branch/selectBranch';
+import type { Branch } from './selectBranch';
 import {
   redactFamily,
   redactPerson,
   redactSupportingRecord,
   type Redaction,
-} from '../../analysis/privacy/redactRecord';
-import { createNode, mapChildren } from '../../model/editNodes';
-import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
-import type { GedNode } from '../../model/GedNode';
-import type { Family, Person } from '../../model/records';
-import { findRecordLocation, readRecord } from '../readRecord';
+} from '../analysis/privacy/redactRecord';
+import { createNode, mapChildren } from '../model/editNodes';
+import type { FamilyTree, SupportingRecord } from '../model/FamilyTree';
+import type { GedNode } from '../model/GedNode';
+import type { Family, Person } from '../model/records';
+import { findRecordLocation, readRecord } from '../gedcom/readRecord';
 import { replaceFamilyLinks } from './replaceFamilyLinks';
 import { convertVersion7Record } from './version7/convertVersion7Record';
 
