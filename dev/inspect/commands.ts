@@ -2,11 +2,7 @@ import { findDuplicates } from '@/domain/analysis/duplicates/findDuplicates';
 import { fileProblemIndex } from '@/domain/analysis/fileProblems/fileProblemIndex';
 import { checkQuality } from '@/domain/analysis/quality/checkQuality';
 import { findRelationships } from '@/domain/analysis/relationship/findRelationships';
-import {
-  DEFAULT_EXPORT_OPTIONS,
-  planExport,
-  type ExportOptions,
-} from '@/domain/export/planExport';
+import { DEFAULT_EXPORT_OPTIONS, planExport, type ExportOptions } from '@/domain/export/planExport';
 import { writeExport } from '@/domain/export/writeExport';
 import { getBirthDate, getDeathDate } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';

@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
-import { BRANCH_SCOPES } from '@/domain/export/selectBranch';
 import { DEFAULT_EXPORT_OPTIONS } from '@/domain/export/planExport';
+import { BRANCH_SCOPES } from '@/domain/export/selectBranch';
 import { GedcomError } from '@/domain/gedcom/GedcomError';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { TEXT_ENCODINGS } from '@/domain/model/TextEncoding';

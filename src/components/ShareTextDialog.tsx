@@ -23,7 +23,7 @@ interface ShareTextDialogProps {
   readonly onDismiss: () => void;
 }
 
-/** Previews `text` and says what it discloses, before it is shared or copied. */
+/** Previews `text` and lists what it discloses, before it is shared or copied. */
 export function ShareTextDialog({
   subject,
   text,

@@ -31,12 +31,12 @@ export function useHomeRelationshipResult(person: Person | null): HomeRelationsh
   const { t } = useTranslation('homePerson');
   const navigation = useAppNavigation();
   const homePerson = useHomePerson();
-  const search = useChunkedTask(
+  const searchTask = useChunkedTask(
     useCallback(() => findRelationships(homePerson, person), [homePerson, person]),
   );
-  if (!homePerson || !person || search.status !== 'done') return null;
+  if (!homePerson || !person || searchTask.status !== 'done') return null;
 
-  const relationship = getClosestRelationship(search.result);
+  const relationship = getClosestRelationship(searchTask.result);
   const isHomePerson = person === homePerson;
 
   function formatLabel(): string {

@@ -51,13 +51,13 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
     }
 
     /** Serialises storage access, so that an older write never overtakes a newer one. */
-    function enqueue<Result>(operation: () => Promise<Result> | Result): Promise<Result> {
+    function enqueueOperation<Result>(operation: () => Promise<Result> | Result): Promise<Result> {
       const result = lastOperation.then(operation);
       lastOperation = result;
       return result;
     }
 
-    async function load(): Promise<boolean> {
+    async function loadOnce(): Promise<boolean> {
       if (isLoaded) return true;
       const result = await repository.load().catch(() => null);
       if (!result) {
@@ -74,7 +74,7 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
       return true;
     }
 
-    async function write(): Promise<SaveProblem | null> {
+    async function writeUnsavedRecords(): Promise<SaveProblem | null> {
       const changedIds = [...unsavedIds];
       unsavedIds.clear();
       const problem = await repository
@@ -84,9 +84,9 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
       return problem;
     }
 
-    async function save(): Promise<boolean> {
+    async function saveUnsavedRecords(): Promise<boolean> {
       if (unsavedIds.size === 0) return true;
-      const saveProblem = (await load()) ? await write() : 'writeError';
+      const saveProblem = (await loadOnce()) ? await writeUnsavedRecords() : 'writeError';
       updateState({ saveProblem, saveFailureCount: saveProblem ? get().saveFailureCount + 1 : 0 });
       return saveProblem === null;
     }
@@ -106,7 +106,7 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
       updateState({ records });
     }
 
-    function unload(): void {
+    function resetState(): void {
       isLoaded = false;
       unsavedIds.clear();
       updateState({
@@ -123,17 +123,17 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
       readProblem: null,
       saveProblem: null,
       saveFailureCount: 0,
-      loadRecords: () => enqueue(load),
-      unloadRecords: () => enqueue(unload),
-      saveChanges: () => enqueue(save),
+      loadRecords: () => enqueueOperation(loadOnce),
+      unloadRecords: () => enqueueOperation(resetState),
+      saveChanges: () => enqueueOperation(saveUnsavedRecords),
       stageChanges,
       putRecords(records) {
         stageChanges(records);
-        return enqueue(save);
+        return enqueueOperation(saveUnsavedRecords);
       },
       removeRecords(ids) {
         stageChanges([], ids);
-        return enqueue(save);
+        return enqueueOperation(saveUnsavedRecords);
       },
     };
   });

@@ -16,7 +16,7 @@ beforeEach(async () => {
   await pressTab('People');
 });
 
-test('a search without matches offers the broader search, whose row says why it matched', async () => {
+test('a search without matches offers the broader search, whose row shows the match reason', async () => {
   await typeQuery('mary smyth 1887 ludlow');
   await pressButton('Try a broader search');
 
@@ -36,7 +36,7 @@ test('the chip adds a wife who is recorded under her birth name', async () => {
   expect(screen.getByText('3 of 4')).toBeOnTheScreen();
 });
 
-test('a broader search without matches says so', async () => {
+test('a broader search without matches shows the empty state', async () => {
   await pressButton('Broader search');
 
   await typeQuery('mary 1066');

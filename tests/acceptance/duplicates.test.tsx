@@ -54,7 +54,7 @@ test('Undo lists a dismissed pair again', async () => {
   expect(await screen.findByText('92% match')).toBeVisible();
 });
 
-test('a dismissal survives a restart and can then be reversed', async () => {
+test('a dismissal persists across a restart and can then be reversed', async () => {
   const services = await runDuplicateFinder();
   await dismissPair();
   await restartApp(services);

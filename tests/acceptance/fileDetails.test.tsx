@@ -39,7 +39,7 @@ describe('File details', () => {
 });
 
 describe('the encoding notice', () => {
-  test('leads to a choice of encoding that survives a restart', async () => {
+  test('leads to a choice of encoding that persists across a restart', async () => {
     const services = await renderAppWithFile(CYRILLIC_FILE);
 
     await pressButton('Text encoding');

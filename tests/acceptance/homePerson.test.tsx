@@ -44,7 +44,7 @@ async function setHomePersonSwitch(isOn: boolean) {
   await fireEvent(await screen.findByLabelText('This is me'), 'valueChange', isOn);
 }
 
-test('Person details says how the person is related to the user and opens the path', async () => {
+test('Person details shows the relationship to the user and opens the path', async () => {
   await renderAppWithHomePerson();
   await openDetailsOfEleanor();
 
@@ -67,7 +67,7 @@ test.each(['Home', 'Tree'] as const)(
   },
 );
 
-test('Person details says when no relationship was found', async () => {
+test('Person details shows a message when no relationship was found', async () => {
   await renderAppWithHomePerson('Nora Cole');
 
   await openDetailsOfEleanor();
@@ -105,7 +105,7 @@ test('switching "This is me" off clears the home person', async () => {
   expect(screen.queryByText('This is you')).toBeNull();
 });
 
-test('the home person survives a restart', async () => {
+test('the home person persists across a restart', async () => {
   await restartApp(await renderAppWithHomePerson());
 
   expect(await screen.findByText('Your grandmother')).toBeVisible();

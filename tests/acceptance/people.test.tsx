@@ -111,7 +111,7 @@ test('a screen reader steps through the initials of the index bar', async () => 
   expect(indexBar).toHaveAccessibilityValue({ text: 'C' });
 });
 
-test('People without an open file says so', async () => {
+test('People without an open file shows the empty state', async () => {
   await renderApp();
 
   await pressTab('People');

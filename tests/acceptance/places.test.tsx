@@ -73,7 +73,7 @@ test('a search without matches offers all places again', async () => {
   expect(await screen.findByText('5 places')).toBeOnTheScreen();
 });
 
-test('a file without places says so', async () => {
+test('a file without places shows the empty state', async () => {
   await openPlaces({ people: { ada: {} } });
 
   expect(await screen.findByText('No places in this file')).toBeOnTheScreen();

@@ -99,13 +99,13 @@ test('the marriage of two blood relatives is named on a second line', async () =
   expect(await screen.findByText('Also husband')).toBeVisible();
 });
 
-test('a search that reaches the generation limit says so', async () => {
+test('a search that reaches the generation limit shows the limit', async () => {
   await relateEleanorTo('George Barlow', buildLine('first', 'second', 21));
 
   expect(await findHeading('Not related by blood within 20 generations')).toBeVisible();
 });
 
-test('choosing one person twice says so', async () => {
+test('choosing one person twice shows a message', async () => {
   await relateEleanorTo('Eleanor Ashby');
 
   expect(await findHeading('Same person')).toBeVisible();

@@ -141,7 +141,7 @@ test('a double tap on Restore opens one picker', async () => {
   expect(pickFile).toHaveBeenCalledTimes(1);
 });
 
-test('restoring a file that is not a backup says why', async () => {
+test('restoring a file that is not a backup shows the cause', async () => {
   services.setPickedFile('Dear Ada');
   await openSettings();
 

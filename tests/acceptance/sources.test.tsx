@@ -90,13 +90,13 @@ test('a source found by its author shows who cites it', async () => {
   expect(await screen.findByRole('button', { name: /Clara Venn/ })).toHaveTextContent(/Birth/);
 });
 
-test('a source search without a match says so', async () => {
+test('a source search without a match shows the empty state', async () => {
   await searchSources('probate');
 
   expect(await screen.findByText('No matching sources')).toBeOnTheScreen();
 });
 
-test('a file without sources says so', async () => {
+test('a file without sources shows the empty state', async () => {
   await renderAppWithFile({ people: { ada: {} } });
   await pressTab('More');
 

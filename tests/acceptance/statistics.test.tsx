@@ -69,7 +69,7 @@ test('a place opens its events', async () => {
   expect(await screen.findByText('Orla Venn')).toBeVisible();
 });
 
-test('a chart without data says what the file lacks', async () => {
+test('a chart without data names the missing data', async () => {
   await openStatistics({ people: { orla: { name: 'Orla' } } });
 
   expect(await screen.findByText('No birth in this file has a year.')).toBeVisible();

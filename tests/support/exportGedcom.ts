@@ -1,10 +1,6 @@
 import { parseGedcom as parseIndependently, type TreeNode } from 'read-gedcom';
 
-import {
-  DEFAULT_EXPORT_OPTIONS,
-  planExport,
-  type ExportOptions,
-} from '@/domain/export/planExport';
+import { DEFAULT_EXPORT_OPTIONS, planExport, type ExportOptions } from '@/domain/export/planExport';
 import { writeExport } from '@/domain/export/writeExport';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';

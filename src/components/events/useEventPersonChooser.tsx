@@ -1,18 +1,18 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../AppButton';
-import { AppDialog } from '../AppDialog';
-import { RowGroup } from '../Card';
-import { PersonRow } from '../people/PersonRow';
 import { getEventDate } from '@/domain/model/events';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getRecordSubjects } from '@/domain/model/relatives';
+import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
 
-import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { AppButton } from '../AppButton';
+import { AppDialog } from '../AppDialog';
+import { RowGroup } from '../Card';
+import { PersonRow } from '../people/PersonRow';
 
 interface EventPersonChooser {
   /** A stable callback that opens the event's person, or asks which partner to open. */

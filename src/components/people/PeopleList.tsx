@@ -21,7 +21,7 @@ interface PeopleListProps {
   readonly onSelect: (person: Person) => void;
   /** The folded words to highlight in each name. */
   readonly words?: readonly string[];
-  /** Returns a further line that says why the person is listed. */
+  /** Returns a further line with the reason why the person is listed. */
   readonly formatReason?: (person: Person) => string;
   /** Shows the number of people above the first row. */
   readonly showsCount?: boolean;

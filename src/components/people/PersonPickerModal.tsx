@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { searchPeople } from '@/domain/analysis/search/searchPeople';
-import { splitFoldedWords } from '@/domain/text/foldText';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import type { ChunkedTask } from '@/domain/task/ChunkedTask';
+import { splitFoldedWords } from '@/domain/text/foldText';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
 
@@ -55,7 +55,7 @@ function PersonSearch({
   const { query, debouncedQuery, setQuery } = useDebouncedQuery(initialQuery);
   const isDebouncing = debouncedQuery !== query;
   const createTask = useCallback(() => findNameMatches(tree, query), [tree, query]);
-  const search = useSearchTask(createTask, isDebouncing);
+  const searchTask = useSearchTask(createTask, isDebouncing);
 
   return (
     <View style={styles.content}>
@@ -65,7 +65,7 @@ function PersonSearch({
         value={query}
         onChangeText={setQuery}
       />
-      <TaskResult state={search} progressLabel={t('preparing')}>
+      <TaskResult state={searchTask} progressLabel={t('preparing')}>
         {({ people, words }) =>
           people.length > 0 ? (
             <PeopleList

@@ -10,7 +10,7 @@ import { PersonAvatar } from './PersonAvatar';
 
 interface PersonRowProps extends Partial<Omit<ListRowProps, 'leading'>> {
   readonly person: Person;
-  /** A highlighted line below `subtitle` that says why the person is listed. */
+  /** A highlighted line below `subtitle` with the reason why the person is listed. */
   readonly reason?: string;
 }
 

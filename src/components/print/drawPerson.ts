@@ -1,11 +1,5 @@
 import { fitCaption, LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
-import {
-  expandBounds,
-  getCenter,
-  getSize,
-  type Bounds,
-  type Point,
-} from '@/domain/model/geometry';
+import { expandBounds, getCenter, getSize, type Bounds, type Point } from '@/domain/model/geometry';
 import type { Person } from '@/domain/model/records';
 import { formatCaption } from '@/i18n/format/formatCaption';
 import { FOCUS_OUTLINE_OFFSET, FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';

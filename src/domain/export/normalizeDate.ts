@@ -1,6 +1,3 @@
-import { createNode } from '../model/editNodes';
-import type { GedDate } from '../model/GedDate';
-import type { GedNode } from '../model/GedNode';
 import { MONTH_CODES } from '../gedcom/date/monthNames';
 import { parseDate } from '../gedcom/date/parseDate';
 import {
@@ -10,6 +7,9 @@ import {
   type DateExpression,
 } from '../gedcom/date/readDateExpression';
 import type { WrittenDate } from '../gedcom/date/WrittenDate';
+import { createNode } from '../model/editNodes';
+import type { GedDate } from '../model/GedDate';
+import type { GedNode } from '../model/GedNode';
 
 const CALENDAR_ESCAPES = {
   gregorian: '',

@@ -1,7 +1,7 @@
 import { normalizeDate } from './normalizeDate';
+import { STANDARD_TAGS } from '../gedcom/lines/standardTags';
 import { mapChildren } from '../model/editNodes';
 import type { GedNode } from '../model/GedNode';
-import { STANDARD_TAGS } from '../gedcom/lines/standardTags';
 
 const MAX_TAG_LENGTH = 31;
 
@@ -19,7 +19,7 @@ export function normalizeNode(node: GedNode): GedNode {
   return mapChildren(tag === node.tag ? node : { ...node, tag }, normalizeNode);
 }
 
-/** A tag that 5.5.1 does not define becomes an extension tag, so that its data survives. */
+/** A tag that 5.5.1 does not define becomes an extension tag, so that its data is preserved. */
 function normalizeTag(tag: string): string {
   if (tag === 'SNOTE') return 'NOTE';
   if (STANDARD_TAGS.has(tag) && !OTHER_VERSION_TAGS.has(tag)) return tag;

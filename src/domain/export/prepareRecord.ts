@@ -1,3 +1,4 @@
+import { replaceFamilyLinks } from './replaceFamilyLinks';
 import type { Branch } from './selectBranch';
 import {
   redactFamily,
@@ -5,12 +6,11 @@ import {
   redactSupportingRecord,
   type Redaction,
 } from '../analysis/privacy/redactRecord';
+import { findRecordLocation, readRecord } from '../gedcom/readRecord';
 import { createNode, mapChildren } from '../model/editNodes';
 import type { FamilyTree, SupportingRecord } from '../model/FamilyTree';
 import type { GedNode } from '../model/GedNode';
 import type { Family, Person } from '../model/records';
-import { findRecordLocation, readRecord } from '../gedcom/readRecord';
-import { replaceFamilyLinks } from './replaceFamilyLinks';
 import { convertVersion7Record } from './version7/convertVersion7Record';
 
 const PERSON_POINTER_TAGS: ReadonlySet<string> = new Set(['HUSB', 'WIFE', 'CHIL', 'ASSO', 'ALIA']);

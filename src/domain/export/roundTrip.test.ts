@@ -5,12 +5,12 @@ import { buildTree, parseGedcomText } from '@tests/builders/buildTree';
 import { exportTree, planTreeExport, readExportedRecords } from '@tests/support/exportGedcom';
 
 import { BRANCH_SCOPES } from './selectBranch';
+import { readNotes } from '../gedcom/readNotes';
+import { readRecord } from '../gedcom/readRecord';
 import { getEventDate } from '../model/events';
 import type { FamilyTree } from '../model/FamilyTree';
 import type { Family, Person } from '../model/records';
 import { getParentLinks } from '../model/relatives';
-import { readNotes } from '../gedcom/readNotes';
-import { readRecord } from '../gedcom/readRecord';
 
 const PARAMETERS = { seed: 551, numRuns: 100 };
 const PERSON_COUNT = 8;

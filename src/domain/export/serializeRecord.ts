@@ -1,5 +1,5 @@
-import type { GedNode } from '../model/GedNode';
 import { MAX_NESTING_LEVEL } from '../gedcom/limits';
+import type { GedNode } from '../model/GedNode';
 
 /** GEDCOM 5.5.1 allows 255 characters including the terminator, which may become CR LF in transit. */
 const MAX_LINE_LENGTH = 253;

@@ -5,10 +5,10 @@ import { normalizeNode } from './normalizeNode';
 import type { ExportPlan } from './planExport';
 import { mapPointers, prepareRecord, type ExportRecord } from './prepareRecord';
 import { serializeRecord } from './serializeRecord';
+import { MONTH_CODES } from '../gedcom/date/monthNames';
 import { createNode, createPointerNode } from '../model/editNodes';
 import type { GedNode } from '../model/GedNode';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
-import { MONTH_CODES } from '../gedcom/date/monthNames';
 
 /** Returns the UTF-8 bytes of the GEDCOM 5.5.1 file that `plan` describes. */
 export function* writeExport(plan: ExportPlan): ChunkedTask<Uint8Array> {

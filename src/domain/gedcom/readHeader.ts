@@ -26,7 +26,7 @@ export interface Header extends Pick<
   readonly bomByteCount: number;
 }
 
-/** Reads what the file says about itself. Throws a `GedcomError` unless it starts like GEDCOM. */
+/** Reads the metadata in HEAD. Throws a `GedcomError` unless it starts like GEDCOM. */
 export function readHeader(bytes: Uint8Array, chosenEncoding: TextEncoding | null): Header {
   const signature = findEncodingSignature(bytes);
   const bomByteCount = signature?.bomByteCount ?? 0;

@@ -1,6 +1,6 @@
 import { fitText, fitWords, type FittedText, type TextConstraints } from './fitText';
 
-/** What a chart says about a person. Any part may be empty. */
+/** The text of a person in a chart. Any part may be empty. */
 export interface Caption {
   readonly givenName: string;
   /** The rest of the name, with any suffix. */

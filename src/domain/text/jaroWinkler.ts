@@ -14,8 +14,8 @@ export function computeJaroWinkler(first: string, second: string): number {
   const matchCount = prefixLength + suffix.matchCount;
   if (matchCount === 0) return 0;
 
-  const inOrderShare = (matchCount - suffix.transpositionCount) / matchCount;
-  const similarity = (matchCount / first.length + matchCount / second.length + inOrderShare) / 3;
+  const inOrderRatio = (matchCount - suffix.transpositionCount) / matchCount;
+  const similarity = (matchCount / first.length + matchCount / second.length + inOrderRatio) / 3;
   if (similarity < MIN_BOOSTED_SIMILARITY) return similarity;
   return similarity + Math.min(prefixLength, MAX_PREFIX_LENGTH) * PREFIX_WEIGHT * (1 - similarity);
 }

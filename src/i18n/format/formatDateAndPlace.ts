@@ -1,6 +1,6 @@
-import { normalizePlaceName } from '@/domain/text/placeNames';
 import { getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
+import { normalizePlaceName } from '@/domain/text/placeNames';
 
 import { formatDate } from './formatDate';
 import { joinDetails } from './formatText';

@@ -4,7 +4,7 @@ import { getEventPeople } from '@/domain/model/relatives';
 import { i18n } from '../i18n';
 import { formatPersonName } from './formatText';
 
-/** These tags say nothing by themselves: their TYPE names the event. */
+/** These tags are generic: their TYPE names the event. */
 const GENERIC_TYPES = new Set(['EVEN', 'FACT', '_ATTR']);
 
 /** Returns "Birth", or the TYPE of a generic or custom event. It never returns a tag. */

@@ -37,14 +37,14 @@ function SourceMatching({ openFile, sourceFileHash }: SourceMatchingProps): Reac
   const stores = useStores();
   const services = useServices();
   const { tree } = openFile;
-  const matching = useAsyncTask(
+  const matchTask = useAsyncTask(
     useCallback(
       (runOptions) => matchSourceFile(stores, services, { sourceFileHash, tree, ...runOptions }),
       [stores, services, sourceFileHash, tree],
     ),
   );
   return (
-    <TaskResult state={matching} progressLabel={t('matching')}>
+    <TaskResult state={matchTask} progressLabel={t('matching')}>
       {({ peopleBySourceXref }) => (
         <MatchedSource
           openFile={openFile}

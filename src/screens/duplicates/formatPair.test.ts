@@ -1,4 +1,4 @@
-import type { DuplicatePair, Evidence } from '@/domain/analysis/duplicates/DuplicatePair';
+import type { DuplicatePair, MatchingFact } from '@/domain/analysis/duplicates/DuplicatePair';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { formatFactComparisons, formatRankReason } from './formatPair';
@@ -15,21 +15,21 @@ const pair: DuplicatePair = {
   second: getPerson(tree, 'john'),
   nameSimilarity: 0.9,
   score: 90,
-  evidence: [],
+  matchingFacts: [],
   contradiction: null,
 };
 
-test.each<[Evidence[], string]>([
+test.each<[MatchingFact[], string]>([
   [[], 'Name only'],
   [['closeBirthYear'], 'Born within 2 years'],
   [['birthPlace', 'closeBirthYear'], 'Same birthplace'],
   [['spouse', 'deathYear', 'child'], 'Same spouse and death year'],
-])('describes the evidence %j as "%s"', (evidence, expectedReason) => {
-  expect(formatRankReason({ ...pair, evidence })).toBe(expectedReason);
+])('describes the matching facts %j as "%s"', (matchingFacts, expectedReason) => {
+  expect(formatRankReason({ ...pair, matchingFacts })).toBe(expectedReason);
 });
 
-test('names the contradiction in place of the evidence', () => {
-  expect(formatRankReason({ ...pair, evidence: ['child'], contradiction: 'spouses' })).toBe(
+test('names the contradiction in place of the matching facts', () => {
+  expect(formatRankReason({ ...pair, matchingFacts: ['child'], contradiction: 'spouses' })).toBe(
     'Married to each other',
   );
 });

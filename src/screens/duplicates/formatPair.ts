@@ -25,14 +25,16 @@ export function formatPairNames({ first, second }: PersonPair): string {
 }
 
 /** Returns the reason for the pair's rank, such as "Same spouse and death year". */
-export function formatRankReason({ contradiction, evidence }: DuplicatePair): string {
+export function formatRankReason({ contradiction, matchingFacts }: DuplicatePair): string {
   if (contradiction) return i18n.t(`duplicates:contradictions.${contradiction}`);
-  const [first, second] = evidence
+  const [first, second] = matchingFacts
     .filter((kind) => kind !== 'closeBirthYear' && kind !== 'closeDeathYear')
-    .map((kind) => i18n.t(`duplicates:evidence.${kind}`));
+    .map((kind) => i18n.t(`duplicates:matchingFacts.${kind}`));
   if (second) return i18n.t('duplicates:reason.two', { first, second });
   if (first) return i18n.t('duplicates:reason.one', { first });
-  const closeYear = evidence.find((kind) => kind === 'closeBirthYear' || kind === 'closeDeathYear');
+  const closeYear = matchingFacts.find(
+    (kind) => kind === 'closeBirthYear' || kind === 'closeDeathYear',
+  );
   return i18n.t(`duplicates:reason.${closeYear ?? 'nameOnly'}`);
 }
 

@@ -6,13 +6,13 @@ import { AssociationRow } from '@/components/evidence/AssociationRow';
 import { createFields, FieldList } from '@/components/evidence/FieldList';
 import { MenuRow } from '@/components/MenuRow';
 import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
-import { normalizePlaceName } from '@/domain/text/placeNames';
 import { getEventDate } from '@/domain/model/events';
+import { normalizePlaceName } from '@/domain/text/placeNames';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 
-/** What the file says in one event: date, place, cause, address, notes and associated people. */
+/** The content of one event: date, place, cause, address, notes and associated people. */
 export function FactCard({ version }: { readonly version: FactVersion }): ReactNode {
   const { t } = useTranslation('sources');
   const navigation = useAppNavigation();

@@ -7,9 +7,9 @@ import { RowGroup } from '@/components/Card';
 import { CitationCount } from '@/components/evidence/CitationCount';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { useExpandableList } from '@/components/useExpandableList';
 import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
 import { getEventDate } from '@/domain/model/events';
-import { useExpandableList } from '@/components/useExpandableList';
 import { formatDate } from '@/i18n/format/formatDate';
 
 const INITIAL_VERSION_COUNT = 5;

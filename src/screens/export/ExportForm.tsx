@@ -7,12 +7,8 @@ import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import { PersonRow } from '@/components/people/PersonRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
+import { DEFAULT_EXPORT_OPTIONS, planExport, type ExportRequest } from '@/domain/export/planExport';
 import { selectBranch } from '@/domain/export/selectBranch';
-import {
-  DEFAULT_EXPORT_OPTIONS,
-  planExport,
-  type ExportRequest,
-} from '@/domain/export/planExport';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useSearchTask } from '@/hooks/useSearchTask';
@@ -40,11 +36,11 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
   }));
 
   // The person count needs only the branch, so it does not wait for the plan to read every record.
-  const selection = useSearchTask(
+  const selectionTask = useSearchTask(
     useCallback(() => selectBranch(request.root, request), [request]),
   );
-  const planning = useSearchTask(useCallback(() => planExport(tree, request), [tree, request]));
-  const latestPlan = planning.status === 'done' ? planning.result : null;
+  const planTask = useSearchTask(useCallback(() => planExport(tree, request), [tree, request]));
+  const latestPlan = planTask.status === 'done' ? planTask.result : null;
 
   function updateRequest(changes: Partial<ExportRequest>): void {
     delivery.resetExport();
@@ -54,8 +50,8 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
   function getActivity(): ExportActivity | null {
     const { state } = delivery;
     if (state.status === 'writing') return { name: 'writing', progress: state.progress };
-    if (planning.status !== 'running' || planning.progress === 0) return null;
-    return { name: 'preparing', progress: planning.progress };
+    if (planTask.status !== 'running' || planTask.progress === 0) return null;
+    return { name: 'preparing', progress: planTask.progress };
   }
 
   return (
@@ -76,15 +72,15 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
           onChange={updateRequest}
         />
         <ExportSummary
-          branch={selection.status === 'done' ? selection.result : null}
+          branch={selectionTask.status === 'done' ? selectionTask.result : null}
           sourceCount={latestPlan?.sourceCount ?? null}
           activity={getActivity()}
         />
-        {planning.status === 'failed' && (
+        {planTask.status === 'failed' && (
           <Banner
             color="error"
             message={t('failures.plan')}
-            action={{ label: t('common:actions.retry'), onPress: planning.retry }}
+            action={{ label: t('common:actions.retry'), onPress: planTask.retry }}
           />
         )}
         <ExportActions

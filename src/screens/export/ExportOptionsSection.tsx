@@ -7,12 +7,8 @@ import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StepperRow } from '@/components/StepperRow';
 import { SwitchRow } from '@/components/SwitchRow';
-import {
-  BRANCH_SCOPES,
-  MAX_BRANCH_DEPTH,
-  MIN_BRANCH_DEPTH,
-} from '@/domain/export/selectBranch';
 import type { ExportOptions, ExportPlan } from '@/domain/export/planExport';
+import { BRANCH_SCOPES, MAX_BRANCH_DEPTH, MIN_BRANCH_DEPTH } from '@/domain/export/selectBranch';
 
 const HIDDEN_REASONS = ['living', 'private'] as const;
 

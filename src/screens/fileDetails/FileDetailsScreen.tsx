@@ -37,9 +37,9 @@ export function FileDetailsScreen(): ReactNode {
 
 function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation('fileDetails');
-  const check = useTreeIndex(fileProblemIndex, openFile.tree);
+  const checkTask = useTreeIndex(fileProblemIndex, openFile.tree);
   const [expandedKinds, setExpandedKinds] = useState<readonly FileProblemKind[]>([]);
-  const rows = check.status === 'done' ? buildProblemRows(check.result, expandedKinds) : [];
+  const rows = checkTask.status === 'done' ? buildProblemRows(checkTask.result, expandedKinds) : [];
 
   function renderRowContent(row: ProblemRow): ReactNode {
     if (row.type === 'problem') return <ProblemPersonRow problem={row.problem} />;
@@ -70,7 +70,7 @@ function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
           <FileSummary openFile={openFile} />
           <OriginSection tree={openFile.tree} />
           <OtherVersionsSection openFile={openFile} />
-          <ProblemCheckStatus check={check} />
+          <ProblemCheckStatus check={checkTask} />
         </View>
       }
       renderItem={({ item: row, index }) => (

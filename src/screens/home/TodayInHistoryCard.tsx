@@ -6,6 +6,7 @@ import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
 import { AnniversaryRow } from '@/components/events/AnniversaryRow';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { MenuRow } from '@/components/MenuRow';
 import { ProgressCard } from '@/components/ProgressCard';
 import { Section } from '@/components/Section';
@@ -15,7 +16,6 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { splitDateKey } from '@/domain/model/GedDate';
 import { useAnniversaries } from '@/hooks/useAnniversaries';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { formatNextAnniversaryNotice } from '@/i18n/format/formatAnniversary';
 import { formatDayAndMonth } from '@/i18n/format/formatDate';
@@ -39,11 +39,11 @@ export function TodayInHistoryCard({ tree }: TodayInHistoryCardProps): ReactNode
 
 function CardContent({ tree }: TodayInHistoryCardProps): ReactNode {
   const { t } = useTranslation(['today', 'common']);
-  const search = useAnniversaries(tree);
-  if (search.status === 'running') {
-    return <ProgressCard label={t('searching')} progress={search.progress} />;
+  const searchTask = useAnniversaries(tree);
+  if (searchTask.status === 'running') {
+    return <ProgressCard label={t('searching')} progress={searchTask.progress} />;
   }
-  if (search.status === 'failed') {
+  if (searchTask.status === 'failed') {
     return (
       <RowGroup>
         <MenuRow
@@ -51,19 +51,19 @@ function CardContent({ tree }: TodayInHistoryCardProps): ReactNode {
           iconColor="error"
           title={t('common:taskFailed.title')}
           subtitle={t('common:actions.retry')}
-          onPress={search.retry}
+          onPress={searchTask.retry}
         />
       </RowGroup>
     );
   }
-  if (search.result === null) {
+  if (searchTask.result === null) {
     return (
       <RowGroup>
         <MenuRow icon="calendar-outline" title={t('empty.title')} subtitle={t('empty.message')} />
       </RowGroup>
     );
   }
-  return <AnniversaryPreview anniversaries={search.result} />;
+  return <AnniversaryPreview anniversaries={searchTask.result} />;
 }
 
 function AnniversaryPreview({

@@ -24,10 +24,10 @@ export function MyNotesScreen(): ReactNode {
   const { query, debouncedQuery, setQuery } = useDebouncedQuery();
   const [toDoList, setToDoList] = useState<string | null>(null);
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
-  const search = useSearchTask(
+  const searchTask = useSearchTask(
     useCallback(() => searchAnnotatedFiles(files, words), [files, words]),
   );
-  const listedFiles = search.status === 'done' ? search.result : [];
+  const listedFiles = searchTask.status === 'done' ? searchTask.result : [];
 
   if (!files.some((file) => file.people.some(hasNoteOrBookmark))) {
     return (
@@ -54,7 +54,7 @@ export function MyNotesScreen(): ReactNode {
       }
     >
       <SearchField placeholder={t('searchPlaceholder')} value={query} onChangeText={setQuery} />
-      <TaskResult state={search} progressLabel={t('searching')}>
+      <TaskResult state={searchTask} progressLabel={t('searching')}>
         {(matchingFiles) =>
           matchingFiles.length > 0 ? (
             <NoteList files={matchingFiles} words={words} />

@@ -1,5 +1,5 @@
-import { foldText } from '@/domain/text/foldText';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
+import { foldText } from '@/domain/text/foldText';
 import type { AnnotatedFile, AnnotatedPerson } from '@/stores/annotations/groupAnnotationsByFile';
 
 /** Small, because the first search folds up to 5,000 characters for each person. */

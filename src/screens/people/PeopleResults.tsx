@@ -2,8 +2,8 @@ import { memo, type ReactNode } from 'react';
 
 import { PeopleList } from '@/components/people/PeopleList';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
-import { formatMatchReasons } from './formatMatchReasons';
 
+import { formatMatchReasons } from './formatMatchReasons';
 import { SurnameIndexList } from './SurnameIndexList';
 import type { SearchResult } from './usePeopleSearch';
 

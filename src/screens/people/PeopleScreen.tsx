@@ -37,7 +37,7 @@ function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode
   const [filters, setFilters] = useState(INITIAL_FILTERS);
   const options = useMemo(() => ({ ...filters, query }), [filters, query]);
   const isDebouncing = debouncedQuery !== query;
-  const search = usePeopleSearch(openFile, options, isDebouncing);
+  const searchTask = usePeopleSearch(openFile, options, isDebouncing);
 
   const changeOptions = useCallback(
     ({ query: newQuery, ...filterChanges }: Partial<SearchOptions>) => {
@@ -51,14 +51,14 @@ function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode
     <TabScreen
       title={t('common:tabs.People')}
       subtitle={formatResultCount(
-        search.status === 'done' ? search.result : null,
+        searchTask.status === 'done' ? searchTask.result : null,
         openFile.tree.people.length,
       )}
       actions={<BroaderSearchChip isBroad={options.isBroad} onChange={changeOptions} />}
     >
       <SearchControls options={options} onChange={changeOptions} />
       <TaskResult
-        state={search}
+        state={searchTask}
         progressLabel={t(options.isBroad ? 'broader.progress' : 'preparing')}
       >
         {(result) =>

@@ -1,13 +1,12 @@
-import { splitPlaceParts } from '@/domain/text/placeNames';
 import type { MatchReason } from '@/domain/analysis/search/findMatchReasons';
-import { foldText } from '@/domain/text/foldText';
 import { getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
-
-import { i18n } from '@/i18n/i18n';
+import { foldText } from '@/domain/text/foldText';
+import { splitPlaceParts } from '@/domain/text/placeNames';
 import { formatDateYear } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
 
 /** Returns why a person matched, as in "Spouse of John Smith · Burial: 1887, Ludlow". */
 export function formatMatchReasons(reasons: readonly MatchReason[]): string {

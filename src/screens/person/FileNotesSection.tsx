@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ExpandableText } from '@/components/ExpandableText';
 import { Section } from '@/components/Section';
+import { useExpandableList } from '@/components/useExpandableList';
 import type { FileNote } from '@/domain/analysis/person/readPersonRecords';
 import type { Family, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
-import { useExpandableList } from '@/components/useExpandableList';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 const INITIAL_NOTE_COUNT = 5;

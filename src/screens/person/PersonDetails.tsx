@@ -5,7 +5,6 @@ import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { Deferred } from '@/components/Deferred';
-import { PersonPhotosSection } from './PersonPhotosSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { readPersonRecords } from '@/domain/analysis/person/readPersonRecords';
@@ -19,6 +18,7 @@ import { LifeEventsSection } from './LifeEventsSection';
 import { PersonActions } from './PersonActions';
 import { PersonEvidenceSections } from './PersonEvidenceSections';
 import { NAME_END_OFFSET, PersonHeader } from './PersonHeader';
+import { PersonPhotosSection } from './PersonPhotosSection';
 import { RelativesSections } from './RelativesSections';
 import { UserNoteEditor } from './UserNoteEditor';
 

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
 import { TaskResult } from '@/components/TaskResult';
+import { useExpandableList } from '@/components/useExpandableList';
 import { findCitationNodes } from '@/domain/analysis/evidence/findCitationNodes';
 import {
   readPersonEvidence,
@@ -17,7 +18,6 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
-import { useExpandableList } from '@/components/useExpandableList';
 import { formatNameKind } from '@/i18n/format/formatEvidence';
 
 const INITIAL_ROW_COUNT = 6;

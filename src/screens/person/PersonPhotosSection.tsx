@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Person } from '@/domain/model/records';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePersonPhotos } from '@/hooks/usePersonPhotos';
-
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { MenuRow } from '@/components/MenuRow';
-import { Section } from '@/components/Section';
-import { PhotoStrip } from './PhotoStrip';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import { Section } from '@/components/Section';
+import type { Person } from '@/domain/model/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePersonPhotos } from '@/hooks/usePersonPhotos';
+
+import { PhotoStrip } from './PhotoStrip';
 
 interface PersonPhotosSectionProps {
   readonly person: Person;

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
-import { CARD_PADDING } from '@/theme/metrics';
-
 import { AppText } from '@/components/AppText';
 import { PhotoTile } from '@/components/photos/PhotoTile';
+import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import { CARD_PADDING } from '@/theme/metrics';
 
 const TILE_SIZE = 88;
 const MAX_TILE_COUNT = 8;

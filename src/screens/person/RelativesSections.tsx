@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { Card, RowGroup } from '@/components/Card';
 import { Section } from '@/components/Section';
+import { useExpandableList } from '@/components/useExpandableList';
 import { findSiblings, getSiblingKind } from '@/domain/analysis/person/findSiblings';
 import { listParents } from '@/domain/analysis/person/listParents';
 import type { Person } from '@/domain/model/records';
 import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/relatives';
-import { useExpandableList } from '@/components/useExpandableList';
 
 import { INITIAL_RELATIVE_COUNT, RelativeRow } from './RelativeRow';
 import { SpouseSection } from './SpouseSection';

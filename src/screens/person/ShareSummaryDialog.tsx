@@ -6,10 +6,10 @@ import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
-import { useUserNoteText } from './useUserNoteText';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { appendUserNote, formatPersonSummary } from './formatPersonSummary';
+import { useUserNoteText } from './useUserNoteText';
 
 interface ShareSummaryDialogProps {
   readonly tree: FamilyTree;

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
 import { EventIcon } from '@/components/events/EventIcon';
 import { Section } from '@/components/Section';
+import { useExpandableList } from '@/components/useExpandableList';
 import { findEvent } from '@/domain/model/events';
 import type { Family, GedEvent, Person } from '@/domain/model/records';
 import {
@@ -13,7 +14,6 @@ import {
   getPedigreeToParent,
   getSpouseInFamily,
 } from '@/domain/model/relatives';
-import { useExpandableList } from '@/components/useExpandableList';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import type { Person } from '@/domain/model/records';
+
 import { useUserNoteText } from './useUserNoteText';
 
 interface UserNoteButtonProps {

@@ -6,9 +6,10 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import type { Person } from '@/domain/model/records';
-import { useUserNoteEditing } from './useUserNoteEditing';
 import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
+
+import { useUserNoteEditing } from './useUserNoteEditing';
 
 const MAX_NOTE_LENGTH = 5000;
 const MIN_INPUT_HEIGHT = 96;

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EventListRow } from '@/components/events/EventListRow';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { PagedList } from '@/components/PagedList';
 import type { Place } from '@/domain/analysis/places/placeIndex';
-import { PART_SEPARATOR, splitPlaceParts } from '@/domain/text/placeNames';
 import type { GedEvent } from '@/domain/model/records';
-import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
+import { PART_SEPARATOR, splitPlaceParts } from '@/domain/text/placeNames';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { joinDetails } from '@/i18n/format/formatText';
 

@@ -30,7 +30,7 @@ export function PlaceHierarchy({ index }: { readonly index: PlaceIndex }): React
 
 interface PlaceListProps {
   readonly places: readonly Place[];
-  /** The folded words of a search. Its results show where they lie, not what lies within them. */
+  /** The folded words of a search. Its results show their parent places instead of their child places. */
   readonly words?: readonly string[];
 }
 

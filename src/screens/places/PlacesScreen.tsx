@@ -8,9 +8,9 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TaskResult } from '@/components/TaskResult';
 import { placeIndex, type PlaceIndex } from '@/domain/analysis/places/placeIndex';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { filterByWords } from '@/domain/text/filterByWords';
 import { splitFoldedWords } from '@/domain/text/foldText';
-import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
@@ -71,7 +71,7 @@ const PlaceResults = memo(function PlaceResults({
 }: PlaceResultsProps): ReactNode {
   const { t } = useTranslation('places');
   const words = useMemo(() => splitFoldedWords(query), [query]);
-  const search = useSearchTask(
+  const searchTask = useSearchTask(
     useCallback(() => filterByWords(index.places, index.keys, words), [index, words]),
   );
 
@@ -90,7 +90,7 @@ const PlaceResults = memo(function PlaceResults({
   }
 
   return (
-    <TaskResult state={search} progressLabel={t('preparing')}>
+    <TaskResult state={searchTask} progressLabel={t('preparing')}>
       {renderPlaces}
     </TaskResult>
   );

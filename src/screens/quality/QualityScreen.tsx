@@ -24,9 +24,9 @@ export function QualityScreen(): ReactNode {
 function QualityCheck({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation('quality');
   const todayKey = useTodayKey();
-  const check = useTreeIndex(getQualityIndex(todayKey), openFile.tree);
+  const checkTask = useTreeIndex(getQualityIndex(todayKey), openFile.tree);
   return (
-    <TaskResult state={check} progressLabel={t('checking')}>
+    <TaskResult state={checkTask} progressLabel={t('checking')}>
       {(report) => (
         <ReportList
           report={report}

@@ -10,12 +10,12 @@ import {
   type Relationship,
 } from '@/domain/analysis/relationship/Relationship';
 import { createRoundedPath } from '@/domain/layout/createRoundedPath';
-import { enclosePoints, expandBounds, getSize } from '@/domain/model/geometry';
 import {
   layOutRelationshipPath,
   PATH_NODE_HEIGHT,
 } from '@/domain/layout/relationshipPath/layOutRelationshipPath';
 import type { PathLink } from '@/domain/layout/relationshipPath/RelationshipPath';
+import { enclosePoints, expandBounds, getSize } from '@/domain/model/geometry';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';

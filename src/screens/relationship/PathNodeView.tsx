@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
-import { getSize } from '@/domain/model/geometry';
 import type { PathNode } from '@/domain/layout/relationshipPath/RelationshipPath';
+import { getSize } from '@/domain/model/geometry';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/IconButton';
+import { PrintDialog } from '@/components/print/PrintDialog';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 import { layOutRelationshipPath } from '@/domain/layout/relationshipPath/layOutRelationshipPath';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
-import { IconButton } from '@/components/IconButton';
 import { createRelationshipDrawing } from './createRelationshipDrawing';
-import { PrintDialog } from '@/components/print/PrintDialog';
 
 const PATH_WIDTH = 440;
 

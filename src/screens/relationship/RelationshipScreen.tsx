@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { NoFileState } from '@/components/file/RequireFile';
 import { PersonPickerModal } from '@/components/people/PersonPickerModal';
-import { PrintRelationshipButton } from './PrintRelationshipButton';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
@@ -13,6 +12,7 @@ import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { PersonPairCard, type PersonPair, type Position } from './PersonPairCard';
+import { PrintRelationshipButton } from './PrintRelationshipButton';
 import { RelationshipResultView } from './RelationshipResultView';
 import { useRelationshipSearch } from './useRelationshipSearch';
 
@@ -40,14 +40,14 @@ function RelationshipCalculator({ tree, params }: RelationshipCalculatorProps): 
   const homePerson = useHomePerson();
   const [pair, setPair] = useState(() => getInitialPair(tree, params, homePerson));
   const [pickerPosition, setPickerPosition] = useState<Position | null>(null);
-  const search = useRelationshipSearch(pair);
+  const searchTask = useRelationshipSearch(pair);
 
   return (
     <Screen
       title={t('title')}
       actions={
-        search.selectedRelationship && (
-          <PrintRelationshipButton tree={tree} relationship={search.selectedRelationship} />
+        searchTask.selectedRelationship && (
+          <PrintRelationshipButton tree={tree} relationship={searchTask.selectedRelationship} />
         )
       }
     >
@@ -57,7 +57,7 @@ function RelationshipCalculator({ tree, params }: RelationshipCalculatorProps): 
           onChoose={setPickerPosition}
           onSwap={() => setPair({ first: pair.second, second: pair.first })}
         />
-        <RelationshipResultView pair={pair} search={search} onChoose={setPickerPosition} />
+        <RelationshipResultView pair={pair} search={searchTask} onChoose={setPickerPosition} />
       </ScreenScrollView>
       {pickerPosition && (
         <PersonPickerModal

@@ -1,3 +1,6 @@
+import type { Drawing } from '@/components/print/Drawing';
+import { drawPersonBox, drawPlaceholderBox, MIN_BOX_SCALE } from '@/components/print/drawPerson';
+import { createElement, type Markup } from '@/components/print/markup';
 import type { ChartPrivacy } from '@/domain/analysis/privacy/createChartPrivacy';
 import { getKinshipChain, type Kinship } from '@/domain/analysis/relationship/kinship';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
@@ -8,10 +11,6 @@ import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { LIGHT_PALETTE } from '@/theme/palettes';
-
-import type { Drawing } from '@/components/print/Drawing';
-import { drawPersonBox, drawPlaceholderBox, MIN_BOX_SCALE } from '@/components/print/drawPerson';
-import { createElement, type Markup } from '@/components/print/markup';
 
 export function createRelationshipDrawing(
   relationship: Relationship,

@@ -58,8 +58,8 @@ function SourceContent({ tree, xref, location }: SourceContentProps): ReactNode 
   const { t } = useTranslation(['sources', 'common']);
   const openPerson = useOpenPerson();
   const source = useMemo(() => readSource(tree, readRecord(tree, location)), [tree, location]);
-  const search = useChunkedTask(useCallback(() => findCitingPeople(tree, xref), [tree, xref]));
-  const citingPeople = search.status === 'done' ? search.result : NO_PEOPLE;
+  const searchTask = useChunkedTask(useCallback(() => findCitingPeople(tree, xref), [tree, xref]));
+  const citingPeople = searchTask.status === 'done' ? searchTask.result : NO_PEOPLE;
   const count = citingPeople.length;
 
   const header = (
@@ -69,7 +69,7 @@ function SourceContent({ tree, xref, location }: SourceContentProps): ReactNode 
         title={t('source.citedBy')}
         detail={count > 0 ? t('common:personCount', { count }) : undefined}
       >
-        <TaskResult state={search} progressLabel={t('source.searching')}>
+        <TaskResult state={searchTask} progressLabel={t('source.searching')}>
           {() =>
             count === 0 && (
               <Card>

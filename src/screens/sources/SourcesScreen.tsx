@@ -18,8 +18,8 @@ import {
   sourceIndex,
   type SourceEntry,
 } from '@/domain/analysis/evidence/sourceIndex';
-import { splitFoldedWords } from '@/domain/text/foldText';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { splitFoldedWords } from '@/domain/text/foldText';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
 import { useSearchTask } from '@/hooks/useSearchTask';
@@ -65,7 +65,7 @@ function SourceSearch({ tree }: TreeProps): ReactNode {
   const { t } = useTranslation('sources');
   const { query, debouncedQuery, setQuery } = useDebouncedQuery();
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
-  const search = useSearchTask(useCallback(() => searchSources(tree, words), [tree, words]));
+  const searchTask = useSearchTask(useCallback(() => searchSources(tree, words), [tree, words]));
   return (
     <View style={styles.search}>
       <SearchField
@@ -73,7 +73,7 @@ function SourceSearch({ tree }: TreeProps): ReactNode {
         value={query}
         onChangeText={setQuery}
       />
-      <TaskResult state={search} progressLabel={t('reading')}>
+      <TaskResult state={searchTask} progressLabel={t('reading')}>
         {(sources) =>
           sources.length > 0 ? (
             <SourceList sources={sources} words={words} />

@@ -20,7 +20,7 @@ const DIGIT_WIDTH = 9;
 interface BarChartProps {
   readonly bars: readonly ChartBar[];
   readonly color: ColorRole;
-  /** The share of each row that its label takes. */
+  /** The fraction of each row that its label takes. */
   readonly labelWidth: `${number}%`;
 }
 

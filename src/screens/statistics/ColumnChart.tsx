@@ -42,7 +42,7 @@ export function ColumnChart({ bars, color }: ColumnChartProps): ReactNode {
             </AppText>
             <View style={styles.bar}>
               <Svg width="100%" height={height}>
-                {/* The lower corners lie outside the Svg, so only the upper ones are rounded. */}
+                {/* The lower corners are outside the Svg, so only the upper ones are rounded. */}
                 <Rect
                   width="100%"
                   height={height + CORNER_RADIUS}

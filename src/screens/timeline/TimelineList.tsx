@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { EventListRow } from '@/components/events/EventListRow';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { PagedList } from '@/components/PagedList';
 import { buildHistogram } from '@/domain/analysis/timeline/buildHistogram';
 import {
@@ -13,7 +14,6 @@ import {
   type Decade,
   type TimelineRow,
 } from '@/domain/analysis/timeline/buildTimeline';
-import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { formatDecadeOrCentury } from '@/i18n/format/formatYearRange';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { AnniversaryRow } from '@/components/events/AnniversaryRow';
+import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { RequireFile } from '@/components/file/RequireFile';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
@@ -14,7 +15,6 @@ import type { Anniversaries } from '@/domain/analysis/anniversaries/findNextAnni
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { splitDateKey } from '@/domain/model/GedDate';
 import { useAnniversaries } from '@/hooks/useAnniversaries';
-import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
 import { formatNextAnniversaryNotice } from '@/i18n/format/formatAnniversary';
 import { formatDayAndMonth } from '@/i18n/format/formatDate';
 
@@ -29,9 +29,9 @@ export function TodayInHistoryScreen(): ReactNode {
 
 function AnniversarySearch({ tree }: { readonly tree: FamilyTree }): ReactNode {
   const { t } = useTranslation('today');
-  const search = useAnniversaries(tree);
+  const searchTask = useAnniversaries(tree);
   return (
-    <TaskResult state={search} progressLabel={t('searching')}>
+    <TaskResult state={searchTask} progressLabel={t('searching')}>
       {(anniversaries) =>
         anniversaries ? (
           <AnniversaryList anniversaries={anniversaries} />

@@ -66,7 +66,7 @@ export function FocusBar({ person, previousPerson, onBack }: FocusBarProps): Rea
         />
       )}
       <View style={[surfaceStyle, styles.card]}>
-        {/* Buttons must not nest, so this one lies behind the card's content. */}
+        {/* Buttons must not nest, so this one is rendered behind the card's content. */}
         <Touchable
           aria-label={t('bar.openDetails', { name })}
           onPress={() => openPerson(person)}

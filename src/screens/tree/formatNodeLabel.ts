@@ -7,7 +7,7 @@ import { formatKinship } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
-/** Returns what a screen reader says, such as "Thomas Ashby, father, 1875 to 1948". */
+/** Returns the accessibility label, such as "Thomas Ashby, father, 1875 to 1948". */
 export function formatNodeLabel(node: ChartNode, focusPerson: Person, detail?: string): string {
   const spokenLifeSpan = formatLifeSpan(node.person)
     .replace('–', i18n.t('tree:node.spokenRangeSeparator'))

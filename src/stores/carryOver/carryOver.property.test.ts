@@ -68,7 +68,7 @@ function applyEdit(person: ModelPerson): ModelPerson[] {
   }
 }
 
-/** Numbers the xrefs by position, as an exporting program does. */
+/** Numbers the xrefs by index, as an exporting program does. */
 function buildExport(
   people: ModelPerson[],
   uidPrefix: string | null,

@@ -1,7 +1,7 @@
 import type { Person } from '../../model/records';
 
 /** A fact on which the two records agree. */
-export type Evidence =
+export type MatchingFact =
   | 'birthDate'
   | 'birthYear'
   | 'closeBirthYear'
@@ -16,7 +16,7 @@ export type Evidence =
   | 'child'
   | 'rareName';
 
-/** A reason why the file itself says that the two are different people. */
+/** A fact in the file that implies two different people. */
 export type Contradiction =
   | 'parentAndChild'
   | 'spouses'
@@ -32,10 +32,10 @@ export interface DuplicatePair {
   readonly second: Person;
   /** Jaro-Winkler similarity of the normalised full names. */
   readonly nameSimilarity: number;
-  /** A positive integer: the similarity in percent plus points for `evidence`. */
+  /** A positive integer: the similarity in percent plus points for `matchingFacts`. */
   readonly score: number;
   /** In the order in which the reason for the rank names it. */
-  readonly evidence: readonly Evidence[];
+  readonly matchingFacts: readonly MatchingFact[];
   /** Set for an unlikely pair. */
   readonly contradiction: Contradiction | null;
 }

@@ -4,8 +4,8 @@ import { findEvent, getEventDate } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getChildren, getParents, getPrimaryChildLink, getSpouses } from '../../model/relatives';
-import { splitPlaceParts } from '../../text/placeNames';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
+import { splitPlaceParts } from '../../text/placeNames';
 
 /** Bounds the cost of comparing two people who have thousands of children. */
 const MAX_COMPARED_RELATIVE_COUNT = 20;

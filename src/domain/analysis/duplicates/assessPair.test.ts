@@ -1,7 +1,7 @@
 import type { FamilySpec, PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import type { Contradiction, Evidence } from './DuplicatePair';
+import type { Contradiction, MatchingFact } from './DuplicatePair';
 import { findDuplicates } from './findDuplicates';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
@@ -29,8 +29,8 @@ function assessRecords(jon: PersonSpec, john: PersonSpec, families: FamilySpec[]
   return findPairs({ people, families }).filter(({ first }) => first.xref === '@jon@')[0];
 }
 
-describe('evidence', () => {
-  test.each<[Evidence, PersonSpec, PersonSpec]>([
+describe('matchingFacts', () => {
+  test.each<[MatchingFact, PersonSpec, PersonSpec]>([
     ['birthDate', { birthDate: '3 MAR 1880' }, { birthDate: '3 March 1880' }],
     ['birthYear', { birthDate: '3 MAR 1880' }, { birthDate: 'ABT 1880' }],
     ['closeBirthYear', { birthDate: '1880' }, { birthDate: '1881' }],
@@ -40,11 +40,11 @@ describe('evidence', () => {
     ['birthPlace', { birthPlace: 'Ludlow, Shropshire' }, { birthPlace: 'LUDLOW' }],
     ['deathPlace', { deathPlace: 'Clun' }, { deathPlace: 'Clun' }],
     ['rareName', { name: 'John /Smith/' }, {}],
-  ])('finds %s', (expectedEvidence, jon, john) => {
-    expect(assessRecords(jon, john).evidence).toEqual([expectedEvidence]);
+  ])('finds %s', (expectedFact, jon, john) => {
+    expect(assessRecords(jon, john).matchingFacts).toEqual([expectedFact]);
   });
 
-  test.each<[Evidence, FamilySpec[]]>([
+  test.each<[MatchingFact, FamilySpec[]]>([
     ['parents', [{ husband: 'tam', wife: 'ada', children: ['jon', 'john'] }]],
     [
       'parent',
@@ -67,8 +67,8 @@ describe('evidence', () => {
         { husband: 'john', children: ['adah'] },
       ],
     ],
-  ])('finds %s by record or by name', (expectedEvidence, families) => {
-    expect(assessRecords({}, {}, families).evidence).toEqual([expectedEvidence]);
+  ])('finds %s by record or by name', (expectedFact, families) => {
+    expect(assessRecords({}, {}, families).matchingFacts).toEqual([expectedFact]);
   });
 
   test.each([
@@ -80,13 +80,13 @@ describe('evidence', () => {
       { husband: 'john', wife: secondWife },
     ];
 
-    expect(assessRecords({}, {}, families).evidence).toEqual([]);
+    expect(assessRecords({}, {}, families).matchingFacts).toEqual([]);
   });
 
   test('does not count the year of an open interval', () => {
-    expect(assessRecords({ deathDate: 'BEF 1944' }, { deathDate: 'AFT 1944' }).evidence).toEqual(
-      [],
-    );
+    expect(
+      assessRecords({ deathDate: 'BEF 1944' }, { deathDate: 'AFT 1944' }).matchingFacts,
+    ).toEqual([]);
   });
 });
 
@@ -133,7 +133,7 @@ describe('contradictions', () => {
   });
 });
 
-test('ranks by evidence rather than by name similarity, with unlikely pairs last', () => {
+test('ranks by matching facts rather than by name similarity, with unlikely pairs last', () => {
   const pairs = findPairs({
     people: {
       unlikelyA: { name: 'Tam /Venn/', birthDate: '3 MAR 1880', deathDate: '1900' },

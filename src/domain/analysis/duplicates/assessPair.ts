@@ -5,12 +5,12 @@ import {
   type Agreement,
   type DateAgreement,
 } from './compareFacts';
-import type { Contradiction, DuplicatePair, Evidence } from './DuplicatePair';
+import type { Contradiction, DuplicatePair, MatchingFact } from './DuplicatePair';
 import type { PersonProfile } from './PersonProfile';
 import type { GroupMatch } from './scanGroups';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 
-const EVIDENCE_POINTS: Readonly<Record<Evidence, number>> = {
+const FACT_POINTS: Readonly<Record<MatchingFact, number>> = {
   birthDate: 30,
   deathDate: 30,
   spouse: 20,
@@ -40,7 +40,7 @@ interface Comparison {
   readonly mother: Agreement;
 }
 
-/** Weighs what the file says for and against two candidates being one person. */
+/** Scores the recorded facts for and against two candidates being one person. */
 export function assessPair(
   first: PersonProfile,
   second: PersonProfile,
@@ -54,9 +54,9 @@ export function assessPair(
     father: compareRelatives(first.father, second.father),
     mother: compareRelatives(first.mother, second.mother),
   };
-  const evidence = collectEvidence(comparison, match);
+  const matchingFacts = collectMatchingFacts(comparison, match);
   let score = Math.round(match.nameSimilarity * 100);
-  for (const kind of evidence) score += EVIDENCE_POINTS[kind];
+  for (const kind of matchingFacts) score += FACT_POINTS[kind];
   if (comparison.birth === 'otherDay') score -= OTHER_DAY_PENALTY;
   if (comparison.death === 'otherDay') score -= OTHER_DAY_PENALTY;
   return {
@@ -64,30 +64,31 @@ export function assessPair(
     second: second.person,
     nameSimilarity: match.nameSimilarity,
     score,
-    evidence,
+    matchingFacts,
     contradiction: findContradiction(comparison),
   };
 }
 
-function collectEvidence(
+function collectMatchingFacts(
   { first, second, birth, death, father, mother }: Comparison,
   { nameSimilarity, nameFrequency }: GroupMatch,
-): Evidence[] {
-  const evidence: Evidence[] = [];
-  if (birth === 'sameDay') evidence.push('birthDate');
-  if (death === 'sameDay') evidence.push('deathDate');
-  if (haveSameRelative(first.spouses, second.spouses)) evidence.push('spouse');
-  if (death === 'sameYear') evidence.push('deathYear');
-  if (birth === 'sameYear') evidence.push('birthYear');
+): MatchingFact[] {
+  const matchingFacts: MatchingFact[] = [];
+  if (birth === 'sameDay') matchingFacts.push('birthDate');
+  if (death === 'sameDay') matchingFacts.push('deathDate');
+  if (haveSameRelative(first.spouses, second.spouses)) matchingFacts.push('spouse');
+  if (death === 'sameYear') matchingFacts.push('deathYear');
+  if (birth === 'sameYear') matchingFacts.push('birthYear');
   if (father === 'same' || mother === 'same')
-    evidence.push(father === mother ? 'parents' : 'parent');
-  if (haveSameRelative(first.children, second.children)) evidence.push('child');
-  if (first.birthPlace && first.birthPlace === second.birthPlace) evidence.push('birthPlace');
-  if (first.deathPlace && first.deathPlace === second.deathPlace) evidence.push('deathPlace');
-  if (nameSimilarity === 1 && nameFrequency <= MAX_RARE_NAME_FREQUENCY) evidence.push('rareName');
-  if (birth === 'close') evidence.push('closeBirthYear');
-  if (death === 'close') evidence.push('closeDeathYear');
-  return evidence;
+    matchingFacts.push(father === mother ? 'parents' : 'parent');
+  if (haveSameRelative(first.children, second.children)) matchingFacts.push('child');
+  if (first.birthPlace && first.birthPlace === second.birthPlace) matchingFacts.push('birthPlace');
+  if (first.deathPlace && first.deathPlace === second.deathPlace) matchingFacts.push('deathPlace');
+  if (nameSimilarity === 1 && nameFrequency <= MAX_RARE_NAME_FREQUENCY)
+    matchingFacts.push('rareName');
+  if (birth === 'close') matchingFacts.push('closeBirthYear');
+  if (death === 'close') matchingFacts.push('closeDeathYear');
+  return matchingFacts;
 }
 
 function findContradiction({

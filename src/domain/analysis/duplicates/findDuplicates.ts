@@ -17,7 +17,7 @@ export interface ScanOptions {
   readonly onPartialResult?: (getResult: () => DuplicateResult) => void;
 }
 
-/** Finds the pairs of people who satisfy the candidate rule, and ranks them by evidence. */
+/** Finds the pairs of people who satisfy the candidate rule, and ranks them by matching facts. */
 export function* findDuplicates(
   tree: FamilyTree,
   { maxPairCount = MAX_LISTED_PAIR_COUNT, onPartialResult }: ScanOptions = {},

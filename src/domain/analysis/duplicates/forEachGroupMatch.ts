@@ -3,7 +3,7 @@ import { scanGroups, type MatchVisitor } from './scanGroups';
 import type { Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
-/** Applies the candidate rule. Pairs with two birth years, the best evidence, come first. */
+/** Applies the candidate rule. Pairs with two birth years, which rank highest, come first. */
 export function* forEachGroupMatch(
   people: readonly Person[],
   visitMatch: MatchVisitor,

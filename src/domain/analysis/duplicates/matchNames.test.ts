@@ -19,8 +19,8 @@ const similarNamesArbitrary = fc
     fc.array(editArbitrary, { maxLength: 8 }),
   )
   .map(([name, edits]) => {
-    const editedName = edits.reduce((text, [position, deletedCount, insertedText]) => {
-      const offset = position % (text.length + 1);
+    const editedName = edits.reduce((text, [seed, deletedCount, insertedText]) => {
+      const offset = seed % (text.length + 1);
       return text.slice(0, offset) + insertedText + text.slice(offset + deletedCount);
     }, name);
     return [createMaskedName(name), createMaskedName(editedName)];

@@ -7,9 +7,9 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getParents, getSpouses } from '../../model/relatives';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { isPlaceholderName } from '../../text/isPlaceholderName';
 import { findNamesakes } from '../search/findNamesakes';
 import { searchIndex } from '../search/searchIndex';
-import { isPlaceholderName } from '../../text/isPlaceholderName';
 
 /** Bounds the time of one call. With more namesakes, the strongest overlap is assumed. */
 const MAX_COMPARED_NAMESAKE_COUNT = 200;

@@ -17,8 +17,8 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { appendToGroup } from '../appendToGroup';
 import { foldText } from '../../text/foldText';
+import { appendToGroup } from '../appendToGroup';
 
 const BATCH_SIZE = 20;
 

@@ -90,9 +90,9 @@ function getOnlyItem<Item>(items: readonly Item[]): Item | undefined {
 }
 
 /** Each program generates its own UIDs, so differing ones count only when the files share some. */
-function createNameRule(doFilesShareUids: boolean): PairingRule<Identity> {
+function createNameRule(haveCommonUids: boolean): PairingRule<Identity> {
   function isMatch(first: Identity, second: Identity): boolean {
-    const areUidsComparable = doFilesShareUids && first.uids.length > 0 && second.uids.length > 0;
+    const areUidsComparable = haveCommonUids && first.uids.length > 0 && second.uids.length > 0;
     if (areUidsComparable && !hasCommonUid(first, second)) return false;
     return isConfirmedNamesake(first, second);
   }

@@ -1,5 +1,5 @@
-import type { Size } from '../../model/geometry';
 import { getChildValue, type GedNode } from '../../model/GedNode';
+import type { Size } from '../../model/geometry';
 
 /** A region of an image in pixels. A null `width` or `height` reaches the image's edge. */
 export interface Crop {
@@ -53,7 +53,7 @@ export function computeCropLayout(
   };
 }
 
-/** A crop that lies entirely outside the image selects the whole image. */
+/** A crop that is entirely outside the image selects the whole image. */
 function clipToImage(crop: Crop, imageSize: Size): Rectangle {
   const width = Math.min(crop.width ?? Infinity, imageSize.width - crop.left);
   const height = Math.min(crop.height ?? Infinity, imageSize.height - crop.top);

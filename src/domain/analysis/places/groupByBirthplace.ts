@@ -1,9 +1,9 @@
-import { splitPlaceParts } from '../../text/placeNames';
 import { getBirthPlace } from '../../model/events';
 import type { Person } from '../../model/records';
 import { foldText } from '../../text/foldText';
+import { splitPlaceParts } from '../../text/placeNames';
 
-/** Fewer groups than this say little, as when all were born in one country. */
+/** Fewer groups than this are uninformative, as when all were born in one country. */
 const MIN_GROUP_COUNT = 3;
 
 export interface BirthplaceGroup {

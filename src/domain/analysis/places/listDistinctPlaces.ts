@@ -1,6 +1,6 @@
-import { normalizePlaceName, splitPlaceParts } from '../../text/placeNames';
 import type { GedEvent } from '../../model/records';
 import { foldText } from '../../text/foldText';
+import { normalizePlaceName, splitPlaceParts } from '../../text/placeNames';
 
 interface PlaceLabel {
   readonly fullName: string;

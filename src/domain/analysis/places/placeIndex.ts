@@ -1,13 +1,13 @@
-import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from '../../text/placeNames';
 import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedEvent } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { forEachEvent } from '../forEachEvent';
 import { compareKeys } from '../../text/compareKeys';
 import { foldText } from '../../text/foldText';
+import { normalizePlaceName, PART_SEPARATOR, splitPlaceParts } from '../../text/placeNames';
+import { forEachEvent } from '../forEachEvent';
 
 /** One level of the comma hierarchy. Spellings that differ in case or accents are one place. */
 export interface Place {

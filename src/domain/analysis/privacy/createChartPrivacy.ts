@@ -5,7 +5,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
-/** Decides what a chart that leaves the phone says about each of its people. */
+/** Decides what an exported chart discloses about each of its people. */
 export interface ChartPrivacy {
   readonly isHidden: (person: Person) => boolean;
   /** Returns a placeholder for a hidden person, and any other without their restricted facts. */

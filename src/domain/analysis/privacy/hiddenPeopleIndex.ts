@@ -21,7 +21,7 @@ export const getHiddenPeopleIndex = defineKeyedTreeIndex((tree, currentYear) =>
   findHiddenPeople(tree, tree.people, currentYear),
 );
 
-/** The result says nothing about anyone outside `people`. */
+/** The result is undefined for anyone outside `people`. */
 export function* findHiddenPeople(
   tree: FamilyTree,
   people: readonly Person[],

@@ -1,7 +1,7 @@
 import { splitName } from '../../gedcom/splitName';
 import type { Person } from '../../model/records';
-import type { PersonName } from '../evidence/readNames';
 import { foldText } from '../../text/foldText';
+import type { PersonName } from '../evidence/readNames';
 
 /** One Han character, or a run of characters other than white space, digits and punctuation. */
 const WORD = /[\u3400-\u9fff]|[^\s!-@[-`{-~\u00a1-\u00bf\u2000-\u206f\u3000-\u3003\u3400-\u9fff]+/g;

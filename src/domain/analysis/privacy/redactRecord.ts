@@ -116,7 +116,7 @@ function redactPersonalValue(node: GedNode): GedNode | null {
   return isEventTag(node.tag) ? { ...node, value: '' } : null;
 }
 
-/** An association or an alias says something about its target. Family links are added later. */
+/** An association or an alias discloses data about its target. Family links are added later. */
 function pointsToHiddenPerson({ pointer }: GedNode, { tree, hiddenPeople }: Redaction): boolean {
   const person = pointer === null ? undefined : tree.peopleByXref.get(pointer);
   return person !== undefined && hiddenPeople.has(person);

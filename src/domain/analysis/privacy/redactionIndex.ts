@@ -13,7 +13,7 @@ const BATCH_SIZE = 50;
 /** Reading a record may decode a chunk. */
 const RECORD_BATCH_SIZE = 8;
 
-/** Where a file may say something about a hidden person, outside that person's own record. */
+/** The records that may disclose data about a hidden person, outside that person's own record. */
 export interface RedactionIndex extends HiddenNames {
   readonly hiddenPeople: HiddenPeople;
   /** Hidden people, their parents, spouses, siblings and children, and those people's families. */

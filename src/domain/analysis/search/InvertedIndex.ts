@@ -8,8 +8,8 @@ export interface TermEntry {
   readonly kind: SearchTermKind;
   /** The folded text of the term. */
   readonly key: string;
-  /** For each occurrence of the term, the person's position in `InvertedIndex.people`. */
-  readonly positions: number[];
+  /** For each occurrence of the term, the person's index in `InvertedIndex.people`. */
+  readonly sortedIndices: number[];
 }
 
 export interface InvertedIndex {
@@ -24,7 +24,7 @@ export function createEntryGetter(
   entries: TermEntry[],
 ): (text: string) => TermEntry {
   return memoize((text: string) => {
-    const entry: TermEntry = { kind, key: foldText(text), positions: [] };
+    const entry: TermEntry = { kind, key: foldText(text), sortedIndices: [] };
     entries.push(entry);
     return entry;
   });

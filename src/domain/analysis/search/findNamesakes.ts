@@ -19,12 +19,12 @@ function findCandidates(
 ): Person[] {
   const candidates: Person[] = [];
   const matchCounts = new Int32Array(people.length);
-  for (const { key, positions } of entries) {
+  for (const { key, sortedIndices } of entries) {
     if (!foldedName.includes(key)) continue;
-    for (const position of positions) {
-      matchCounts[position] = (matchCounts[position] ?? 0) + 1;
-      const person = people[position];
-      if (person && matchCounts[position] === wordCounts[position]) candidates.push(person);
+    for (const sortedIndex of sortedIndices) {
+      matchCounts[sortedIndex] = (matchCounts[sortedIndex] ?? 0) + 1;
+      const person = people[sortedIndex];
+      if (person && matchCounts[sortedIndex] === wordCounts[sortedIndex]) candidates.push(person);
     }
   }
   return candidates;

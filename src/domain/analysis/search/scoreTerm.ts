@@ -31,7 +31,7 @@ export function scoreTerm(kind: SearchTermKind, key: string, word: string): numb
   return scores.similar > 0 && isSimilarSpelling(key, word) ? scores.similar : 0;
 }
 
-/** The cheap conditions leave Jaro-Winkler to a small share of the names in a file. */
+/** The cheap conditions leave Jaro-Winkler to a small fraction of the names in a file. */
 function isSimilarSpelling(key: string, word: string): boolean {
   return (
     (key[0] === word[0] || (key[1] === word[1] && key[2] === word[2])) &&

@@ -36,15 +36,15 @@ function* rankPeople(
   [firstScores, ...otherScores]: readonly Uint8Array[],
 ): ChunkedTask<Person[]> {
   const peopleByScore: Person[][] = [];
-  yield* forEachBatch(people.length, PERSON_BATCH_SIZE, (startPosition, endPosition) => {
-    for (let position = startPosition; position < endPosition; position++) {
-      let totalScore = firstScores?.[position];
+  yield* forEachBatch(people.length, PERSON_BATCH_SIZE, (startIndex, endIndex) => {
+    for (let sortedIndex = startIndex; sortedIndex < endIndex; sortedIndex++) {
+      let totalScore = firstScores?.[sortedIndex];
       for (let index = 0; totalScore && index < otherScores.length; index++) {
-        const score = otherScores[index]?.[position];
+        const score = otherScores[index]?.[sortedIndex];
         totalScore = score ? totalScore + score : 0;
       }
       if (!totalScore) continue;
-      const person = people[position];
+      const person = people[sortedIndex];
       const tiedPeople = (peopleByScore[totalScore] ??= []);
       // On Hermes, an assignment is faster than `push`.
       if (person) tiedPeople[tiedPeople.length] = person;
@@ -53,7 +53,7 @@ function* rankPeople(
   return peopleByScore.reduceRight((ranking, tiedPeople) => ranking.concat(tiedPeople), []);
 }
 
-/** Returns each person's best score for `word`, at their position in the name order. */
+/** Returns each person's best score for `word`, at their index in the name order. */
 function* scorePeople({ people, entries }: InvertedIndex, word: string): ChunkedTask<Uint8Array> {
   const entriesByScore = yield* groupEntriesByScore(entries, word);
   const scores = new Uint8Array(people.length);
@@ -81,6 +81,6 @@ function* groupEntriesByScore(
   return entriesByScore;
 }
 
-function setScores(scores: Uint8Array, { positions }: TermEntry, score: number): void {
-  for (const position of positions) scores[position] = score;
+function setScores(scores: Uint8Array, { sortedIndices }: TermEntry, score: number): void {
+  for (const sortedIndex of sortedIndices) scores[sortedIndex] = score;
 }

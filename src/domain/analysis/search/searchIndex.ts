@@ -1,5 +1,5 @@
 import { createEntryGetter, type InvertedIndex, type TermEntry } from './InvertedIndex';
-import { splitIntoWords } from './searchTerms';
+import { splitAtSpaces } from './searchTerms';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
@@ -14,15 +14,15 @@ export interface SearchIndex extends InvertedIndex {
 export const searchIndex = defineTreeIndex(buildSearchIndex);
 
 function* buildSearchIndex(tree: FamilyTree): ChunkedTask<SearchIndex> {
-  const { people, positions } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.55);
+  const { people, sortedIndices } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.55);
   const entries: TermEntry[] = [];
   const wordCounts = new Int32Array(people.length);
   const getEntry = createEntryGetter('name', entries);
   const addPeople = forEachInBatches(tree.people, (person) => {
-    const position = positions[person.index] ?? 0;
-    const words = splitIntoWords(person.fullName);
-    wordCounts[position] = words.length;
-    for (const word of words) getEntry(word).positions.push(position);
+    const sortedIndex = sortedIndices[person.index] ?? 0;
+    const words = splitAtSpaces(person.fullName);
+    wordCounts[sortedIndex] = words.length;
+    for (const word of words) getEntry(word).sortedIndices.push(sortedIndex);
   });
   yield* scaleProgress(addPeople, 0.55, 1);
   return { people, entries, wordCounts };

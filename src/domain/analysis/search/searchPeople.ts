@@ -27,8 +27,8 @@ export function* searchPeople(
   let matchCount = 0;
   const collectMatches = forEachBatch(people.length, PERSON_BATCH_SIZE, (start, end) => {
     const requiredCount = foldedWords.length;
-    for (let position = start; position < end; position++) {
-      const person = matchedWordCounts[position] === requiredCount && people[position];
+    for (let sortedIndex = start; sortedIndex < end; sortedIndex++) {
+      const person = matchedWordCounts[sortedIndex] === requiredCount && people[sortedIndex];
       if (person) matches[matchCount++] = person;
     }
   });
@@ -37,17 +37,18 @@ export function* searchPeople(
   return matches;
 }
 
-/** Returns, for each position, how many of `words` the name contains before the first it lacks. */
+/** Returns, for each index in the name order, how many of `words` the name contains before the first it lacks. */
 function* countMatchedWords(
   { people, entries }: InvertedIndex,
   words: readonly string[],
 ): ChunkedTask<Int32Array> {
   const matchedWordCounts = new Int32Array(people.length);
 
-  function markMatches({ key, positions }: TermEntry, word: string, wordIndex: number): void {
+  function markMatches({ key, sortedIndices }: TermEntry, word: string, wordIndex: number): void {
     if (!key.includes(word)) return;
-    for (const position of positions) {
-      if (matchedWordCounts[position] === wordIndex) matchedWordCounts[position] = wordIndex + 1;
+    for (const sortedIndex of sortedIndices) {
+      if (matchedWordCounts[sortedIndex] === wordIndex)
+        matchedWordCounts[sortedIndex] = wordIndex + 1;
     }
   }
 

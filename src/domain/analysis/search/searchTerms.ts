@@ -24,7 +24,7 @@ export function forEachSearchTerm(
   otherNames: readonly string[],
   visitTerm: (term: SearchTerm) => void,
 ): void {
-  for (const text of splitIntoWords(person.fullName)) visitTerm({ kind: 'name', text });
+  for (const text of splitAtSpaces(person.fullName)) visitTerm({ kind: 'name', text });
   forEachBroadTerm(person, otherNames, visitTerm);
 }
 
@@ -34,20 +34,20 @@ export function forEachBroadTerm(
   visitTerm: (term: BroadTerm) => void,
 ): void {
   for (const name of otherNames) {
-    for (const text of splitIntoWords(name)) visitTerm({ kind: 'otherName', text, name });
+    for (const text of splitAtSpaces(name)) visitTerm({ kind: 'otherName', text, name });
   }
   for (const event of person.events) forEachEventTerm(event, visitTerm);
   for (const family of person.familyAsSpouse) {
     for (const event of family.events) forEachEventTerm(event, visitTerm);
     const spouse = getSpouseInFamily(person, family);
     if (!spouse) continue;
-    for (const text of splitIntoWords(spouse.surname))
+    for (const text of splitAtSpaces(spouse.surname))
       visitTerm({ kind: 'spouseSurname', text, spouse });
   }
 }
 
 /** Splits at spaces and underscores. A regular expression costs three times as much as a string. */
-export function splitIntoWords(name: string): string[] {
+export function splitAtSpaces(name: string): string[] {
   return name.split(name.includes('_') ? /[ _]/ : ' ');
 }
 

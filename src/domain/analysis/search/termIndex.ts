@@ -18,7 +18,7 @@ export interface TermIndex extends InvertedIndex {
 export const termIndex = defineTreeIndex(buildTermIndex);
 
 function* buildTermIndex(tree: FamilyTree): ChunkedTask<TermIndex> {
-  const { people, positions } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.15);
+  const { people, sortedIndices } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.15);
   const nameIndex = yield* scaleProgress(searchIndex.load(tree), 0.15, 0.3);
   const otherNamesByPerson = yield* scaleProgress(collectOtherNames(tree), 0.3, 0.4);
   const entries = nameIndex.entries.concat();
@@ -31,9 +31,9 @@ function* buildTermIndex(tree: FamilyTree): ChunkedTask<TermIndex> {
   };
 
   function addPerson(person: Person): void {
-    const position = positions[person.index] ?? 0;
+    const sortedIndex = sortedIndices[person.index] ?? 0;
     forEachBroadTerm(person, otherNamesByPerson.get(person) ?? [], ({ kind, text }) => {
-      entryGetters[kind](text).positions.push(position);
+      entryGetters[kind](text).sortedIndices.push(sortedIndex);
     });
   }
 

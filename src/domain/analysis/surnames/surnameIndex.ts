@@ -26,8 +26,8 @@ export interface NameGroup {
 
 interface NameOrder {
   readonly people: readonly Person[];
-  /** The position of each person in `people`, at `Person.index`. */
-  readonly positions: Int32Array;
+  /** The index of each person in `people`, at `Person.index`. */
+  readonly sortedIndices: Int32Array;
   /** In alphabetical order. */
   readonly groups: readonly NameGroup[];
 }
@@ -58,18 +58,18 @@ function* sortByName(tree: FamilyTree): ChunkedTask<NameOrder> {
   const personIndices = yield* scaleProgress(sortIndices, 0.8, 0.9);
 
   const people = tree.people.concat();
-  const positions = new Int32Array(people.length);
+  const sortedIndices = new Int32Array(people.length);
   const reorderPeople = forEachBatch(people.length, PERSON_BATCH_SIZE, (start, end) => {
-    for (let position = start; position < end; position++) {
-      const personIndex = personIndices[position] ?? 0;
+    for (let sortedIndex = start; sortedIndex < end; sortedIndex++) {
+      const personIndex = personIndices[sortedIndex] ?? 0;
       const person = tree.people[personIndex];
-      if (person) people[position] = person;
-      positions[personIndex] = position;
+      if (person) people[sortedIndex] = person;
+      sortedIndices[personIndex] = sortedIndex;
     }
   });
   yield* scaleProgress(reorderPeople, 0.9, 0.95);
   const groups = yield* scaleProgress(splitIntoGroups(people, surnames), 0.95, 1);
-  return { people, positions, groups };
+  return { people, sortedIndices, groups };
 }
 
 function* splitIntoGroups(
@@ -77,11 +77,11 @@ function* splitIntoGroups(
   { mainSpellings, ranks }: NameRanking,
 ): ChunkedTask<NameGroup[]> {
   const groups: NameGroup[] = [];
-  let position = 0;
+  let sortedIndex = 0;
   yield* forEachInBatches(mainSpellings, ({ name, key }) => {
     const personCount = ranks.itemCounts[groups.length] ?? 0;
-    groups.push({ name, key, people: sortedPeople.slice(position, position + personCount) });
-    position += personCount;
+    groups.push({ name, key, people: sortedPeople.slice(sortedIndex, sortedIndex + personCount) });
+    sortedIndex += personCount;
   });
   return groups;
 }

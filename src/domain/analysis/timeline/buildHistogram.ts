@@ -3,8 +3,8 @@ import { getPeriodIndex, getPeriodYears, type YearRange } from '../../model/year
 const MAX_BIN_COUNT = 40;
 const BIN_LENGTHS_YEARS = [10, 20, 50, 100, 200, 500];
 const MAX_BIN_LENGTH_YEARS = 1000;
-/** The share of the events, at each end, that may be merged into the outermost bin. */
-const OUTLIER_SHARE = 0.01;
+/** The fraction of the events, at each end, that may be merged into the outermost bin. */
+const OUTLIER_RATIO = 0.01;
 
 interface PeriodCount extends YearRange {
   readonly eventCount: number;
@@ -21,7 +21,7 @@ export interface HistogramBin extends PeriodCount {
  */
 export function buildHistogram(decades: readonly PeriodCount[]): HistogramBin[] {
   const fullRange = findYearRange(decades, 0);
-  const coreRange = findYearRange(decades, OUTLIER_SHARE);
+  const coreRange = findYearRange(decades, OUTLIER_RATIO);
   if (fullRange === null || coreRange === null) return [];
   const binLength = chooseBinLength(coreRange);
   const range = chooseBinLength(fullRange) === binLength ? fullRange : coreRange;
@@ -40,10 +40,10 @@ export function buildHistogram(decades: readonly PeriodCount[]): HistogramBin[] 
   });
 }
 
-/** Returns the years that remain when `trimmedShare` of the events is dropped at each end. */
-function findYearRange(decades: readonly PeriodCount[], trimmedShare: number): YearRange | null {
+/** Returns the years that remain when `trimmedRatio` of the events is dropped at each end. */
+function findYearRange(decades: readonly PeriodCount[], trimmedRatio: number): YearRange | null {
   const totalCount = countEvents(decades);
-  const trimmedCount = totalCount * trimmedShare;
+  const trimmedCount = totalCount * trimmedRatio;
   const first = findDecadeAfterEvents(decades, trimmedCount);
   const last = findDecadeAfterEvents([...decades].reverse(), trimmedCount);
   return first && last && { startYear: first.startYear, endYear: last.endYear };

@@ -60,7 +60,7 @@ export function readField(bytes: Uint8Array, recordOffset: number, field: ZipFie
   if (offset < 0 || offset + field.size > bytes.length) {
     throw new GedcomError(
       'archiveCorrupt',
-      `A field at offset ${offset} lies outside the ${bytes.length} bytes of data`,
+      `A field at offset ${offset} is outside the ${bytes.length} bytes of data`,
     );
   }
   return bytes

@@ -84,7 +84,7 @@ function computeGregorianKeys(
   const lastMonth = month ?? system.monthCount;
   const lastDay = system.countDaysInMonth(year, lastMonth);
   const lastJulianDay = system.convertToJulianDay(year, lastMonth, lastDay);
-  // A year or month overlaps two Gregorian ones; its middle day lies in the larger overlap.
+  // A year or month overlaps two Gregorian ones; its middle day is in the larger overlap.
   const middleJulianDay = firstJulianDay + Math.floor((lastJulianDay - firstJulianDay) / 2);
   const middle = splitDateKey(convertJulianDayToKey(middleJulianDay));
   return {

@@ -1,5 +1,5 @@
-import type { Chart, ChartNode } from '../Chart';
 import type { Bounds, Point, Size } from '../../model/geometry';
+import type { Chart, ChartNode } from '../Chart';
 
 export const NODE_SIZE: Size = { width: 84, height: 88 };
 

@@ -1,9 +1,9 @@
 import type { FamilySpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { containsPoint, createBounds, getSize, ORIGIN } from '../../model/geometry';
 import { createLinkTiles } from './createLinkTiles';
 import { layOutFamilyChart } from './layOutFamilyChart';
+import { containsPoint, createBounds, getSize, ORIGIN } from '../../model/geometry';
 
 const COLUMN_WIDTH = 360;
 const REGION = createBounds(ORIGIN, { width: 10 * COLUMN_WIDTH, height: 5000 });

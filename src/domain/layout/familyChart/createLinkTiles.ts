@@ -1,5 +1,5 @@
-import { createRoundedPath } from '../createRoundedPath';
 import { enclosePoints, expandBounds, intersectsBounds, type Bounds } from '../../model/geometry';
+import { createRoundedPath } from '../createRoundedPath';
 import type { FamilyLink, LinkKind } from './FamilyChart';
 
 /** Room for half of a stroke's width. */

@@ -1,5 +1,5 @@
-import { containsPoint, createBounds, expandBounds, type Point } from '../../model/geometry';
 import { NODE_SIZE, type FamilyChart, type FamilyNode } from './FamilyChart';
+import { containsPoint, createBounds, expandBounds, type Point } from '../../model/geometry';
 
 /** Half of the smallest gap between two nodes. */
 const HIT_SLOP = 6;

@@ -2,6 +2,8 @@ import * as fc from 'fast-check';
 
 import { buildTree } from '@tests/builders/buildTree';
 
+import { NODE_SIZE, type FamilyChart, type FamilyLink } from './FamilyChart';
+import { layOutFamilyChart } from './layOutFamilyChart';
 import {
   containsPoint,
   createBounds,
@@ -9,8 +11,6 @@ import {
   intersectsBounds,
   type Bounds,
 } from '../../model/geometry';
-import { NODE_SIZE, type FamilyChart, type FamilyLink } from './FamilyChart';
-import { layOutFamilyChart } from './layOutFamilyChart';
 
 /** Few ids, so that remarriage, pedigree collapse and ancestor cycles are frequent. */
 const personId = fc.integer({ min: 0, max: 24 }).map((number) => `p${number}`);
@@ -70,7 +70,7 @@ test('no two links to children cross', async () => {
   });
 });
 
-test('exactly one focus node lies on the origin', async () => {
+test('exactly one focus node is at the origin', async () => {
   await assertForEveryChart((chart) => {
     const focusNodes = chart.nodes.filter((node) => node.relation === null);
 

@@ -1,9 +1,9 @@
-import type { ChildLink, Family, Person } from '../../model/records';
-import { enclosePoints, expandBounds } from '../../model/geometry';
 import { buildRows } from './buildRows';
 import { NODE_SIZE, type FamilyChart, type FamilyLink, type FamilyNode } from './FamilyChart';
 import { routeChildLinks, routeSpouseLink } from './routeLinks';
 import { stackRows, type StackedRow } from './stackRows';
+import { enclosePoints, expandBounds } from '../../model/geometry';
+import type { ChildLink, Family, Person } from '../../model/records';
 
 /**
  * Lays out `focusPerson` with 3 generations of ancestors, 2 of descendants, the siblings, and the

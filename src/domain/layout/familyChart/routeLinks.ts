@@ -1,8 +1,8 @@
-import { CORNER_RADIUS } from '../createRoundedPath';
-import type { Point } from '../../model/geometry';
 import { ARCH_GAP } from './arrangeSpouses';
 import { NODE_SIZE, type FamilyLink } from './FamilyChart';
 import type { RowChild, RowFamily } from './Row';
+import type { Point } from '../../model/geometry';
+import { CORNER_RADIUS } from '../createRoundedPath';
 
 type Route = Pick<FamilyLink, 'kind' | 'points'>;
 

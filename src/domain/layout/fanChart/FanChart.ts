@@ -1,5 +1,5 @@
-import type { Chart, ChartNode } from '../Chart';
 import type { Bounds, Point, Size } from '../../model/geometry';
+import type { Chart, ChartNode } from '../Chart';
 
 export const FAN_GENERATION_COUNTS = [3, 4, 5, 6, 7] as const;
 

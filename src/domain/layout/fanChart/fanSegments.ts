@@ -1,9 +1,9 @@
 import { arc } from 'd3-shape';
 
-import type { Bounds } from '../../model/geometry';
 import type { FanGenerationCount, FanSegment, Sector } from './FanChart';
 import { layOutLabel } from './layOutLabel';
 import { getSectorBounds } from './polarGeometry';
+import type { Bounds } from '../../model/geometry';
 
 const FAN_ANGLE = (250 / 180) * Math.PI;
 

@@ -1,5 +1,5 @@
-import { fitCaption, LINE_HEIGHT_RATIO, type Caption, type CaptionLine } from '../fitCaption';
 import type { Size } from '../../model/geometry';
+import { fitCaption, LINE_HEIGHT_RATIO, type Caption, type CaptionLine } from '../fitCaption';
 
 // All sizes here are in points as the user sees them, after the scale.
 

@@ -1,7 +1,7 @@
+import type { Point } from '../../model/geometry';
 import type { Person } from '../../model/records';
 import { getPrimaryChildLink } from '../../model/relatives';
 import { extendRelation, type ChartNode } from '../Chart';
-import type { Point } from '../../model/geometry';
 import type { FanChart, FanGenerationCount, FanNode, FanSegment, LineEnd } from './FanChart';
 import { getFanBounds, getFanSegments } from './fanSegments';
 import { containsPolarPoint } from './polarGeometry';

@@ -1,6 +1,6 @@
-import { ORIGIN } from '../../model/geometry';
 import type { FanSegment, Sector } from './FanChart';
 import { getPolarPoint, QUARTER_TURN } from './polarGeometry';
+import { ORIGIN } from '../../model/geometry';
 
 const LABEL_PADDING = 3;
 
@@ -16,7 +16,7 @@ const TANGENTIAL_LABEL_END = 0.82;
 /** A fraction of the ring's depth. */
 const MAX_RADIAL_LABEL_HEIGHT = 0.66;
 
-/** Returns a label box that lies inside `sector`, so that no two labels overlap. */
+/** Returns a label box that is inside `sector`, so that no two labels overlap. */
 export function layOutLabel(
   generation: number,
   sector: Sector,

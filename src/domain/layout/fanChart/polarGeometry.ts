@@ -1,7 +1,7 @@
 import { pointRadial } from 'd3-shape';
 
-import { enclosePoints, type Bounds, type Point } from '../../model/geometry';
 import type { Sector } from './FanChart';
+import { enclosePoints, type Bounds, type Point } from '../../model/geometry';
 
 export const QUARTER_TURN = Math.PI / 2;
 

@@ -1,7 +1,7 @@
 import type { Relationship } from '../../analysis/relationship/Relationship';
+import type { Bounds, Point, Size } from '../../model/geometry';
 import type { Person } from '../../model/records';
 import type { LinkKind } from '../familyChart/FamilyChart';
-import type { Bounds, Point, Size } from '../../model/geometry';
 
 export interface PathNode {
   /** Null for the unrecorded parents of two siblings. */

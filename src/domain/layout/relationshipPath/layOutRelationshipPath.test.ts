@@ -7,10 +7,10 @@ import {
   listRelationships,
 } from '@tests/builders/buildRelationships';
 
-import { getKinshipChain } from '../../analysis/relationship/kinship';
-import { enclosePoints, getCenter, getSize, intersectsBounds } from '../../model/geometry';
 import { layOutRelationshipPath } from './layOutRelationshipPath';
 import type { RelationshipPath } from './RelationshipPath';
+import { getKinshipChain } from '../../analysis/relationship/kinship';
+import { enclosePoints, getCenter, getSize, intersectsBounds } from '../../model/geometry';
 
 const WIDTH = 350;
 

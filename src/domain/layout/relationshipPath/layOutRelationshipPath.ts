@@ -1,12 +1,12 @@
+import type { PathLink, PathNode, RelationshipPath } from './RelationshipPath';
 import {
   isLineal,
   type Relationship,
   type RelationshipSide,
 } from '../../analysis/relationship/Relationship';
 import { truncateRelationship } from '../../analysis/relationship/truncateRelationship';
-import type { Person } from '../../model/records';
 import { getCenter, getSize, translateBounds, type Bounds, type Point } from '../../model/geometry';
-import type { PathLink, PathNode, RelationshipPath } from './RelationshipPath';
+import type { Person } from '../../model/records';
 
 export const PATH_NODE_HEIGHT = 76;
 const COLUMN_GAP = 28;

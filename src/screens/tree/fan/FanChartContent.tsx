@@ -4,8 +4,8 @@ import { Path } from 'react-native-svg';
 
 import type { FanChart, FanNode, FanSegment } from '@/domain/layout/fanChart/FanChart';
 import { fitFanCaption } from '@/domain/layout/fanChart/fitFanCaption';
-import { expandBounds, intersectsBounds } from '@/domain/model/geometry';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { expandBounds, intersectsBounds } from '@/domain/model/geometry';
 import type { Person } from '@/domain/model/records';
 import { formatCaption } from '@/i18n/format/formatCaption';
 import { getFanGapStyle, getFanSegmentStyle } from '@/theme/chartStyles';

@@ -18,7 +18,7 @@ import { FAN_COLOR_MODES, type FanColorMode } from './createFanLegend';
 import { FanChartContent } from './FanChartContent';
 import { FanLegend } from './FanLegend';
 
-/** Most of the zoom control lies in the fan's opening, and this much below it. */
+/** Most of the zoom control is in the fan's opening, and this much below it. */
 const ZOOM_CONTROL_INSET = 32;
 /** In a shorter portrait window, the panel shrinks and scrolls so that the fan stays legible. */
 const MIN_HEIGHT_FOR_FULL_PANEL = 720;

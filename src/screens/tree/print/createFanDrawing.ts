@@ -33,7 +33,7 @@ export function createFanDrawing(
     person: privacy.getPublicPerson(node.person),
     isHidden: privacy.isHidden(node.person),
   }));
-  // A colour would say something about a hidden person.
+  // A colour would disclose data about a hidden person.
   const legend = createFanLegend(
     nodes.filter((node) => !node.isHidden),
     colorMode,
