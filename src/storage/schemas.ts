@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 
+import { treeOptionsSchema } from './treeOptions';
+
 // Storage format 1. Backup files hold the same records, and every later release must read both.
 export const STORAGE_FORMAT_VERSION = 1;
 
@@ -74,6 +76,7 @@ export const settingsSchema = z.object({
   id: z.string(),
   theme: z.enum(THEME_SETTINGS).optional(),
   lastFileId: z.string().nullable().optional(),
+  ...treeOptionsSchema.partial().shape,
 });
 
 export const filePreferencesSchema = z.object({

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Repository } from '@/storage/Repository';
 import type { StoredSettings } from '@/storage/schemas';
+import { DEFAULT_TREE_OPTIONS } from '@/storage/treeOptions';
 
 import { createRecordStore, type RecordState } from './createRecordStore';
 
@@ -12,7 +13,7 @@ export interface SettingsState extends RecordState<StoredSettings> {
 }
 
 const SETTINGS_ID = 'app';
-const DEFAULT_SETTINGS: Settings = { theme: 'system', lastFileId: null };
+const DEFAULT_SETTINGS: Settings = { theme: 'system', lastFileId: null, ...DEFAULT_TREE_OPTIONS };
 
 export function createSettingsStore(
   repository: Repository<StoredSettings>,
