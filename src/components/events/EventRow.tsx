@@ -122,5 +122,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 2,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // Yoga gives a sole child with both `flexGrow` and `flexShrink` a basis of 0, so nothing wraps.
+  title: { flexGrow: 1, maxWidth: '100%' },
 });
