@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { parseBackup } from '@/storage/backupFile';
 import { UNDO_PERIOD_MS } from '@/stores/fileImport/createRecentFileManager';
 import { DARK_PALETTE } from '@/theme/palettes';
 import { buildNote } from '@tests/builders/buildAnnotations';
@@ -120,6 +121,24 @@ test('a backup restores the notes on a new phone', async () => {
 
   await screen.findByText('Restored 1 note and 1 bookmark');
   expect(await readStoredNotes(newPhone)).toEqual(STORED_NOTES);
+});
+
+test('a backup can be sent through the share sheet', async () => {
+  await openSettings();
+
+  await pressButton(/Send a backup/);
+
+  await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
+  expect(parseBackup(services.sharedFiles[0].bytes).notes).toHaveLength(1);
+});
+
+test('a backup that cannot be sent is reported', async () => {
+  injectFailure(services.sharing, 'shareFile');
+  await openSettings();
+
+  await pressButton(/Send a backup/);
+
+  expect(await screen.findByText('Could not send the backup')).toBeOnTheScreen();
 });
 
 test('a backup that cannot be written is reported', async () => {

@@ -9,8 +9,9 @@ import { Section } from '@/components/Section';
 import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { formatAnnotationCounts } from '@/i18n/format/formatAnnotations';
+import type { OutputFile } from '@/services/Services';
 import type { Annotations } from '@/storage/schemas';
-import { restoreBackup, saveBackup, type RestoreProblem } from '@/stores/annotations/backup';
+import { createBackupFile, restoreBackup, type RestoreProblem } from '@/stores/annotations/backup';
 import { countAnnotations } from '@/stores/annotations/groupAnnotationsByFile';
 import { useServices, useStores } from '@/stores/StoresContext';
 
@@ -25,17 +26,24 @@ export function BackupSection(): ReactNode {
   // The native picker rejects a second call, such as that of a double tap.
   const [isBusy, setIsBusy] = useState(false);
 
-  async function handleBackUp(): Promise<void> {
+  async function handleBackUp(method: 'save' | 'send'): Promise<void> {
     setIsBusy(true);
     try {
-      const suggestedName = t('backup.fileName', { date: services.clock.getCurrentDate() });
-      const fileName = await saveBackup(stores, services, suggestedName);
-      if (fileName !== null) showSnackbar({ message: t('backup.saved', { fileName }) });
+      const fileName = t('backup.fileName', { date: services.clock.getCurrentDate() });
+      const file = await createBackupFile(stores, fileName);
+      await (method === 'save' ? saveBackupFile(file) : services.sharing.shareFile(file));
     } catch {
-      const action = { label: t('common:actions.retry'), onPress: () => void handleBackUp() };
-      showSnackbar({ message: t('common:couldNotSave'), action });
+      showSnackbar({
+        message: t(method === 'save' ? 'common:couldNotSave' : 'backup.sendFailed'),
+        action: { label: t('common:actions.retry'), onPress: () => void handleBackUp(method) },
+      });
     }
     setIsBusy(false);
+  }
+
+  async function saveBackupFile(file: OutputFile): Promise<void> {
+    const fileName = await services.sharing.saveFile(file);
+    if (fileName !== null) showSnackbar({ message: t('backup.saved', { fileName }) });
   }
 
   async function handleRestore(): Promise<void> {
@@ -65,7 +73,14 @@ export function BackupSection(): ReactNode {
           title={t('backup.title')}
           subtitle={files.length > 0 ? counts : t('backup.empty')}
           disabled={isBusy || files.length === 0}
-          onPress={() => void handleBackUp()}
+          onPress={() => void handleBackUp('save')}
+        />
+        <MenuRow
+          icon="share-outline"
+          title={t('backup.send')}
+          subtitle={t('backup.sendSubtitle')}
+          disabled={isBusy || files.length === 0}
+          onPress={() => void handleBackUp('send')}
         />
         <MenuRow
           icon="refresh-outline"

@@ -1,5 +1,5 @@
 import { FileTooLargeError } from '@/services/FileService';
-import type { Services } from '@/services/Services';
+import type { OutputFile, Services } from '@/services/Services';
 import {
   InvalidBackupError,
   parseBackup,
@@ -20,18 +20,11 @@ type RestoreResult =
   | { readonly status: 'refused'; readonly problem: RestoreProblem }
   | { readonly status: 'merged'; readonly annotations: Annotations; readonly isSaved: boolean };
 
-/**
- * Returns the name under which the backup was saved, or null when the user cancels. Rejects when
- * the storage is unreadable, because the backup would be incomplete.
- */
-export async function saveBackup(
-  stores: Stores,
-  { sharing }: Services,
-  fileName: string,
-): Promise<string | null> {
+/** Rejects when the storage is unreadable, because the backup would be incomplete. */
+export async function createBackupFile(stores: Stores, fileName: string): Promise<OutputFile> {
   if (!(await loadAnnotations(stores))) throw new Error('The stored annotations are unreadable');
   const bytes = serializeBackup(getAnnotations(stores));
-  return sharing.saveFile({ fileName, mimeType: 'application/json', bytes });
+  return { fileName, mimeType: 'application/json', bytes };
 }
 
 /** Asks for a backup file, validates all of it, and merges it into the stores. Never rejects. */
