@@ -8,6 +8,7 @@ import {
   type PickerFilter,
 } from '@/services/FileService';
 
+import { computeSha256 } from './computeSha256';
 import sampleAssetId from '../../assets/sample/ashby-family.ged';
 
 const ACCEPTED_EXTENSIONS: Record<PickerFilter, string> = {
@@ -31,6 +32,7 @@ export const browserFileService: FileService = {
   readFile,
   writeFile: (path, bytes) => set(path, bytes.slice(), fileStore),
   hasFile: async (path) => (await keys(fileStore)).includes(path),
+  computeFileSha256: async (path) => computeSha256(await readFile(path)),
   getFileUri: async (path) => URL.createObjectURL(new Blob([await readFile(path)])),
   async listDirectory(path) {
     const entryNames = (await listPathsUnder(path)).map((filePath) =>

@@ -1,5 +1,3 @@
-import { toHex } from '@exodus/bytes/hex.js';
-
 import type { Services } from '@/services/Services';
 
 import { browserFileService } from './browserFileService';
@@ -7,6 +5,7 @@ import { browserIncomingFileService } from './browserIncomingFileService';
 import { browserKeyValueStorage } from './browserKeyValueStorage';
 import { browserPrintingService } from './browserPrintingService';
 import { browserSharingService } from './browserSharingService';
+import { computeSha256 } from './computeSha256';
 
 export function createBrowserServices(): Services {
   return {
@@ -20,8 +19,4 @@ export function createBrowserServices(): Services {
     appearance: { setColorScheme: () => undefined },
     clock: { getCurrentDate: () => new Date() },
   };
-}
-
-async function computeSha256(bytes: Uint8Array): Promise<string> {
-  return toHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())));
 }

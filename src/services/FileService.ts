@@ -35,6 +35,8 @@ export interface FileService {
   /** Creates missing directories. A failure never leaves a partial file at `path`. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   hasFile(path: string): Promise<boolean>;
+  /** Streams the file off the JavaScript thread. Returns the digest in lower-case hexadecimal. */
+  computeFileSha256(path: string): Promise<string>;
   /** Returns a URI from which an image component can load the file. */
   getFileUri(path: string): Promise<string>;
   /** Returns the names of the directory's entries, or none when it does not exist. */

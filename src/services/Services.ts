@@ -11,7 +11,7 @@ export interface KeyValueStorage {
 }
 
 export interface HashingService {
-  /** Returns the digest in lower-case hexadecimal. */
+  /** Returns the digest in lower-case hexadecimal. Rejects when the device's storage is full. */
   computeSha256(bytes: Uint8Array): Promise<string>;
 }
 

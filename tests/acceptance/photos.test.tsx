@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 
 import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import type { FileContent } from '@tests/support/createTestFileServices';
-import { computeSha256 } from '@tests/support/createTestServices';
+import { computeSha256 } from '@tests/support/createTestFileServices';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 
 const INCLUDING_DECORATIVE = { includeHiddenElements: true };

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -45,6 +46,7 @@ export function createTestFileServices() {
     readFile: async (filePath) => getRequiredValue(storedFiles, filePath),
     writeFile: async (filePath, bytes) => void storedFiles.set(filePath, bytes),
     hasFile: async (filePath) => storedFiles.has(filePath),
+    computeFileSha256: async (filePath) => computeSha256(getRequiredValue(storedFiles, filePath)),
     getFileUri: async (filePath) => `file:///storage/${filePath}`,
     async listDirectory(directoryPath) {
       const entryNames = listPathsUnder(directoryPath).map((filePath) =>
@@ -83,6 +85,10 @@ export function createTestFileServices() {
       for (const listener of listeners) listener(file);
     },
   };
+}
+
+export function computeSha256(content: string | Uint8Array) {
+  return createHash('sha256').update(content).digest('hex');
 }
 
 function encodeFileContent(content: FileContent): Uint8Array {

@@ -1,8 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { KeyValueStorage, OutputFile, PrintPage, Services } from '@/services/Services';
 
-import { createTestFileServices } from './createTestFileServices';
+import { computeSha256, createTestFileServices } from './createTestFileServices';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -52,10 +50,6 @@ export function createTestServices() {
       currentDate = date;
     },
   };
-}
-
-export function computeSha256(content: string | Uint8Array) {
-  return createHash('sha256').update(content).digest('hex');
 }
 
 /** Makes every call of a service's method reject, until the returned function is called. */

@@ -36,6 +36,7 @@ export const deviceFileService: FileService = {
   readFile: async (path) => new File(Paths.document, path).bytes(),
   writeFile,
   hasFile: async (path) => new File(Paths.document, path).exists,
+  computeFileSha256: async (path) => new File(Paths.document, path).digest('SHA-256'),
   getFileUri: async (path) => new File(Paths.document, path).uri,
   async listDirectory(path) {
     const directory = new Directory(Paths.document, path);

@@ -1,16 +1,14 @@
-import { toHex } from '@exodus/bytes/hex.js';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { File } from 'expo-file-system';
 
 import type { HashingService } from '../Services';
+import { runInTemporaryDirectory } from './temporaryFiles';
 
 export const deviceHashingService: HashingService = {
-  async computeSha256(bytes) {
-    const data = hasUnsharedBuffer(bytes) ? bytes : bytes.slice();
-    return toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, data)));
-  },
+  // The `digest` of expo-crypto blocks the JavaScript thread; `write` and `File.digest` do not.
+  computeSha256: (bytes) =>
+    runInTemporaryDirectory(async (directory) => {
+      const file = new File(directory, 'content');
+      await file.write(bytes);
+      return file.digest('SHA-256');
+    }),
 };
-
-/** `digest` accepts no view of a SharedArrayBuffer. */
-function hasUnsharedBuffer(bytes: Uint8Array): bytes is Uint8Array<ArrayBuffer> {
-  return bytes.buffer instanceof ArrayBuffer;
-}

@@ -5,7 +5,8 @@ import { searchIndex } from '@/domain/analysis/search/searchIndex';
 import { MAX_FILE_BYTES } from '@/domain/gedcom/limits';
 import { buildGedcomText, type TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
-import { computeSha256, injectFailure } from '@tests/support/createTestServices';
+import { computeSha256 } from '@tests/support/createTestFileServices';
+import { injectFailure } from '@tests/support/createTestServices';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 import { shortenTimeSlices } from '@tests/support/shortenTimeSlices';
 
@@ -42,6 +43,15 @@ describe('a valid file', () => {
     const app = await launchWithAdaFile();
 
     expect(loadIndex.mock.lastCall?.[0]).toBe(app.getState().openFile?.tree);
+  });
+
+  test('does not load its existing copy into memory', async () => {
+    const app = await launchWithAdaFile();
+    const readFile = jest.spyOn(app.services.files, 'readFile');
+
+    await app.importContent(ADA_TREE, 'ada.ged');
+
+    expect(readFile).not.toHaveBeenCalledWith(`imports/${ADA_HASH}/tree.ged`);
   });
 
   test('replaces a corrupt copy', async () => {
@@ -131,13 +141,13 @@ describe('a failed import', () => {
     expect(restartedApp.getOpenFileName()).toBe('ada.ged');
   });
 
-  test('reports a hashing failure as unexpected', async () => {
+  test('reports a hashing failure as a storage failure', async () => {
     const app = await launchStores();
     injectFailure(app.services.hashing, 'computeSha256');
 
     await app.importContent(ADA_TREE);
 
-    expect(app.getState().importFailure?.reason).toBe('unexpected');
+    expect(app.getState().importFailure?.reason).toBe('copyNotSaved');
   });
 
   test('leaves no partial copy when an image cannot be written', async () => {

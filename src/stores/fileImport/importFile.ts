@@ -24,7 +24,9 @@ export async function importFile(
 
   const { start, end } = isArchive(bytes) ? ARCHIVE_PARSE_RANGE : PLAIN_PARSE_RANGE;
   const gedcomBytes = await runChunkedTask(extractGedcom(bytes), createStageOptions(0, start));
-  const fileHash = await services.hashing.computeSha256(gedcomBytes);
+  const fileHash = await services.hashing
+    .computeSha256(gedcomBytes)
+    .catch(rethrowWithReason('copyNotSaved'));
   const parsing = parseGedcom(gedcomBytes, { encoding: getChosenEncoding(fileHash) });
   const tree = await runChunkedTask(parsing, createStageOptions(start, end));
 

@@ -13,26 +13,29 @@ export function getGedcomPath(fileHash: string): string {
 }
 
 /** Rejects when the copy is missing, unreadable or no longer has the hash `fileHash`. */
-export async function readStoredGedcom(
-  { files, hashing }: Services,
-  fileHash: string,
-): Promise<Uint8Array> {
-  const bytes = await files.readFile(getGedcomPath(fileHash));
-  const actualHash = await hashing.computeSha256(bytes);
-  if (actualHash !== fileHash)
-    throw new Error(`The copy of ${fileHash} has the hash ${actualHash}`);
+export async function readStoredGedcom({ files }: Services, fileHash: string): Promise<Uint8Array> {
+  const [bytes] = await Promise.all([
+    files.readFile(getGedcomPath(fileHash)),
+    assertCopyIntact(files, fileHash),
+  ]);
   return bytes;
 }
 
 /** Leaves an intact copy as it is, because a failed overwrite would lose it. */
 export async function storeGedcom(
-  services: Services,
+  { files }: Services,
   fileHash: string,
   bytes: Uint8Array,
 ): Promise<void> {
-  await readStoredGedcom(services, fileHash).catch(() =>
-    services.files.writeFile(getGedcomPath(fileHash), bytes),
+  await assertCopyIntact(files, fileHash).catch(() =>
+    files.writeFile(getGedcomPath(fileHash), bytes),
   );
+}
+
+async function assertCopyIntact(files: FileService, fileHash: string): Promise<void> {
+  const actualHash = await files.computeFileSha256(getGedcomPath(fileHash));
+  if (actualHash !== fileHash)
+    throw new Error(`The copy of ${fileHash} has the hash ${actualHash}`);
 }
 
 /** Deletes each copy for which `isInUse` returns false at the moment of its turn. */
