@@ -1,6 +1,21 @@
 import type { Sex } from '../../model/records';
 
-/** The facts that identify a person without an xref, which programs renumber on export. */
+/** An `indirect` relative is a parent, spouse or child of a close relative. */
+export const RELATIVE_ROLES = ['parent', 'spouse', 'child', 'indirect'] as const;
+
+export interface RelativeFingerprint {
+  readonly role: (typeof RELATIVE_ROLES)[number];
+  readonly fullName: string;
+  /** The DATE value of the birth or baptism. */
+  readonly birthDate?: string;
+  /** The DATE value of the death or burial. */
+  readonly deathDate?: string;
+}
+
+/**
+ * The facts that identify a person without an xref, which programs renumber on export. A
+ * fingerprint of storage format 1 has none of the optional fields.
+ */
 export interface PersonFingerprint {
   /** `createFingerprint` omits a UID that two people have, but a stored one may hold such a UID. */
   readonly uids: readonly string[];
@@ -22,4 +37,13 @@ export interface PersonFingerprint {
    * or none. Once the file is gone, such evidence cannot tell the two apart.
    */
   readonly namesakeOverlap: 'date' | 'relative' | 'none';
+  /** A bounded selection of the named relatives. It supersedes `parentNames` and `spouseNames`. */
+  readonly relatives?: readonly RelativeFingerprint[];
+  /**
+   * The most evidence points that a namesake in the same file gets against this fingerprint. A
+   * match must exceed them. It supersedes `namesakeOverlap`.
+   */
+  readonly namesakePoints?: number;
+  /** A relative's UID. A file that has it keeps UIDs, so another UID there means another person. */
+  readonly relativeUid?: string;
 }
