@@ -23,8 +23,8 @@ function queryImages() {
   return screen.queryAllByTestId('photo', INCLUDING_DECORATIVE);
 }
 
-function queryInitials() {
-  return screen.queryAllByText('AC', INCLUDING_DECORATIVE);
+function queryCameos() {
+  return screen.queryAllByTestId('cameo', INCLUDING_DECORATIVE);
 }
 
 async function renderPersonDetails(content: FileContent) {
@@ -33,12 +33,12 @@ async function renderPersonDetails(content: FileContent) {
   await pressButton(/(?<!Bookmark )Ada Cole/);
 }
 
-test('the tree, the list and Person details show the extracted photo instead of initials', async () => {
+test('the tree, the list and Person details show the extracted photo instead of a cameo', async () => {
   await renderPersonDetails(buildAdaArchive(PORTRAIT_LINES));
 
   const uris = new Set(queryImages().map((image) => image.props.source[0].uri));
   expect([...uris]).toEqual([expect.stringContaining(computeSha256('media/portrait.jpg'))]);
-  expect(queryInitials()).toHaveLength(0);
+  expect(queryCameos()).toHaveLength(0);
 });
 
 test('a remote photo is never loaded', async () => {
@@ -50,7 +50,7 @@ test('a remote photo is never loaded', async () => {
   expect(queryImages()).toHaveLength(0);
 });
 
-test('a corrupt photo falls back to initials', async () => {
+test('a corrupt photo falls back to a cameo', async () => {
   await renderAppWithFile(buildAdaArchive(PORTRAIT_LINES));
   const images = queryImages();
   expect(images).not.toHaveLength(0);
@@ -58,7 +58,7 @@ test('a corrupt photo falls back to initials', async () => {
   for (const image of images)
     await fireEvent(image, 'error', { nativeEvent: { error: 'Cannot decode' } });
 
-  expect(queryInitials()).toHaveLength(images.length);
+  expect(queryCameos()).toHaveLength(images.length);
 });
 
 test('a thumbnail shows the region that CROP selects', async () => {

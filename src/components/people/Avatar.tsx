@@ -1,60 +1,76 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
 import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
-import { getInitials } from '@/domain/model/getInitials';
 import type { Person } from '@/domain/model/records';
-import { applyOpacity, SEX_COLOR_ROLES, TEXT_TINT_OPACITY } from '@/theme/colors';
+import { CAMEO_PATHS, CAMEO_SIZE, getCameoColors } from '@/theme/cameos';
+import { mixColors, SEX_COLOR_ROLES } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
-import { SERIF_FONT_FAMILY } from '@/theme/typography';
 
 import { PhotoImage } from '../photos/PhotoImage';
 
-const MIN_SIZE_FOR_THICK_RING = 64;
+const MIN_SIZE_FOR_STRONG_RING = 64;
 
-interface AvatarProps {
-  readonly person: Pick<Person, 'fullName' | 'givenName' | 'surname' | 'sex'>;
+/** `widthRatio` is a fraction of the avatar's size, and `colorRatio` one of the sex colour. */
+const RINGS = {
+  strong: { widthRatio: 1 / 30, colorRatio: 1 },
+  soft: { widthRatio: 1 / 40, colorRatio: 0.45 },
+};
+
+export interface AvatarProps {
+  readonly person: Pick<Person, 'sex'>;
   readonly photo?: Photo | null;
   readonly size?: number;
+  /** By default, it is strong around a photo and around a large cameo. */
+  readonly ring?: keyof typeof RINGS;
 }
 
-/** A ring around `photo` or the initials. A person of the open file gets `PersonAvatar`. */
-export function Avatar({ person, photo, size = 40 }: AvatarProps): ReactNode {
+/** A ring around `photo` or a cameo. A person of the open file gets `PersonAvatar`. */
+export function Avatar({
+  person: { sex },
+  photo,
+  size = 40,
+  ring = photo || size >= MIN_SIZE_FOR_STRONG_RING ? 'strong' : 'soft',
+}: AvatarProps): ReactNode {
   const palette = usePalette();
-  const color = palette[SEX_COLOR_ROLES[person.sex]];
-  // The grey of an unknown sex has too little contrast on its own tint.
-  const textColor = person.sex === 'U' ? palette.onSurfaceVariant : color;
+  const colors = getCameoColors(sex, palette);
+  const { widthRatio, colorRatio } = RINGS[ring];
   const circleStyle = {
     width: size,
     height: size,
     borderRadius: size / 2,
-    borderWidth: size >= MIN_SIZE_FOR_THICK_RING ? 2 : 1,
-    borderColor: color,
-    backgroundColor: palette.surface,
+    borderWidth: size * widthRatio,
+    borderColor: mixColors(palette[SEX_COLOR_ROLES[sex]], palette.surface, colorRatio),
+    backgroundColor: colors.background,
   };
-  const initials = (
-    <View style={[styles.tint, { backgroundColor: applyOpacity(color, TEXT_TINT_OPACITY) }]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, { color: textColor, fontSize: size * 0.38 }]}
-      >
-        {getInitials(person) || '?'}
-      </Text>
-    </View>
+  const cameoSize = Math.ceil(size - 2 * circleStyle.borderWidth);
+  const cameo = (
+    <Svg
+      testID="cameo"
+      width={cameoSize}
+      height={cameoSize}
+      viewBox={`0 0 ${CAMEO_SIZE} ${CAMEO_SIZE}`}
+    >
+      <Path d={CAMEO_PATHS[sex]} fill={colors.figure} />
+    </Svg>
   );
   return (
     <View style={[styles.circle, circleStyle]} aria-hidden>
       {photo ? (
-        <PhotoImage photo={photo} size={{ width: size, height: size }} fallback={initials} />
+        <PhotoImage photo={photo} size={{ width: size, height: size }} fallback={cameo} />
       ) : (
-        initials
+        cameo
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  tint: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  initials: { fontFamily: SERIF_FONT_FAMILY },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import type { Person } from '@/domain/model/records';
 import { useAvatarPhoto } from '@/hooks/usePersonPhotos';
 
-import { Avatar } from './Avatar';
+import { Avatar, type AvatarProps } from './Avatar';
 
-interface PersonAvatarProps {
+interface PersonAvatarProps extends Pick<AvatarProps, 'size' | 'ring'> {
   readonly person: Person;
-  readonly size?: number;
 }
 
-export function PersonAvatar({ person, size }: PersonAvatarProps): ReactNode {
-  const photo = useAvatarPhoto(person);
-  return <Avatar person={person} photo={photo} size={size} />;
+export function PersonAvatar(props: PersonAvatarProps): ReactNode {
+  const photo = useAvatarPhoto(props.person);
+  return <Avatar photo={photo} {...props} />;
 }
