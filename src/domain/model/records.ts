@@ -18,7 +18,10 @@ export interface Person extends RecordLocation {
   readonly sex: Sex;
   /** In file order. */
   readonly events: readonly GedEvent[];
+  /** Without the links that the file marks as disproven. */
   readonly familyAsChild: readonly ChildLink[];
+  /** For listing only: a disproven link makes nobody a relative. */
+  readonly disprovenFamilyAsChild: readonly ChildLink[];
   readonly familyAsSpouse: readonly Family[];
 }
 
@@ -30,8 +33,21 @@ export interface Family extends RecordLocation {
   /** The HUSB and WIFE roles imply no sex. */
   readonly husband: Person | null;
   readonly wife: Person | null;
+  /** Without the links that the file marks as disproven. */
   readonly childLinks: readonly ChildLink[];
+  /** For listing only: a disproven link makes nobody a relative. */
+  readonly disprovenChildLinks: readonly ChildLink[];
   readonly events: readonly GedEvent[];
+  /** For `model/unions.ts` only. Call `getUnionStatus`. */
+  readonly statedUnion: StatedUnion;
+}
+
+/** What a family's status tags and event types say about the couple. */
+export interface StatedUnion {
+  readonly isUnmarried: boolean;
+  readonly hasEnded: boolean;
+  /** The custom events that stand for a divorce or an annulment. */
+  readonly dissolutions: readonly GedEvent[];
 }
 
 /** `birth` is the only blood link. It also stands for an absent, "natural" or "unknown" type. */

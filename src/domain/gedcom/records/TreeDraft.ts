@@ -2,27 +2,39 @@ import { NO_ITEMS } from './recordLists';
 import { memoize } from '../../memoize';
 import type { SupportingRecord } from '../../model/FamilyTree';
 import type { ParseWarning, ParseWarningKind } from '../../model/ParseWarning';
-import type { ChildLink, Family, GedEvent, Pedigree, Person } from '../../model/records';
+import type {
+  ChildLink,
+  Family,
+  GedEvent,
+  Pedigree,
+  Person,
+  StatedUnion,
+} from '../../model/records';
 import { parseDate } from '../date/parseDate';
 import { MAX_WARNINGS_PER_KIND } from '../limits';
 
 /** The `index` of a placeholder: a record that a pointer names and that has not been read. */
 export const PLACEHOLDER_INDEX = -1;
 
+const NO_STATED_UNION: StatedUnion = { isUnmarried: false, hasEnded: false, dissolutions: [] };
+
 export type Mutable<Value> = { -readonly [Key in keyof Value]: Value[Key] };
 
 export interface PersonDraft extends Mutable<Person> {
   events: GedEvent[];
   familyAsChild: ChildLinkDraft[];
+  disprovenFamilyAsChild: ChildLinkDraft[];
   familyAsSpouse: FamilyDraft[];
 }
 
 export interface FamilyDraft extends Mutable<Family> {
   events: GedEvent[];
   childLinks: ChildLinkDraft[];
+  disprovenChildLinks: ChildLinkDraft[];
 }
 
 export interface ChildLinkDraft extends Mutable<ChildLink> {
+  child: PersonDraft;
   family: FamilyDraft;
   /** Whether a CHIL line has put the link in `family.childLinks`. */
   isListedByFamily: boolean;
@@ -33,6 +45,12 @@ export interface PedigreeOverride {
   readonly link: ChildLinkDraft;
   readonly husbandPedigree: Pedigree | null;
   readonly wifePedigree: Pedigree | null;
+}
+
+export interface DisprovenLink {
+  readonly link: ChildLinkDraft;
+  readonly isHusbandDisproven: boolean;
+  readonly isWifeDisproven: boolean;
 }
 
 /** The mutable state of one parse. */
@@ -50,6 +68,9 @@ export interface TreeDraft {
   readonly forwardReferences: (PersonDraft | FamilyDraft)[];
   readonly recordsWithoutUniqueXref: (PersonDraft | FamilyDraft | SupportingRecord)[];
   readonly pedigreeOverrides: PedigreeOverride[];
+  /** The links whose ADOP event names one partner only. */
+  readonly soleAdoptions: PedigreeOverride[];
+  readonly disprovenLinks: DisprovenLink[];
   // These functions are memoized, so equal values share one result.
   readonly cleanPlace: (text: string) => string | null;
   readonly parseDate: GedEvent['parseDate'];
@@ -73,6 +94,8 @@ export function createTreeDraft(): TreeDraft {
     forwardReferences: [],
     recordsWithoutUniqueXref: [],
     pedigreeOverrides: [],
+    soleAdoptions: [],
+    disprovenLinks: [],
     cleanPlace: memoize((text) => text.trim() || null),
     parseDate: memoize(parseDate),
     warnings: [],
@@ -95,6 +118,7 @@ export function createPersonDraft(xref: string): PersonDraft {
     xref,
     events: NO_ITEMS,
     familyAsChild: NO_ITEMS,
+    disprovenFamilyAsChild: NO_ITEMS,
     familyAsSpouse: NO_ITEMS,
   };
 }
@@ -110,6 +134,8 @@ export function createFamilyDraft(xref: string): FamilyDraft {
     xref,
     events: NO_ITEMS,
     childLinks: NO_ITEMS,
+    disprovenChildLinks: NO_ITEMS,
+    statedUnion: NO_STATED_UNION,
   };
 }
 

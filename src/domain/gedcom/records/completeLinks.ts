@@ -1,6 +1,7 @@
 import { appendItem } from './recordLists';
 import {
   addWarning,
+  type DisprovenLink,
   type FamilyDraft,
   type PedigreeOverride,
   type PersonDraft,
@@ -10,9 +11,41 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 
 /** Settles what needs both ends of a link: its pedigree types, and a link that only INDI gives. */
 export function* completeLinks(draft: TreeDraft): ChunkedTask<void> {
+  yield* scaleProgress(forEachInBatches(draft.soleAdoptions, resetOtherPartner), 0, 0);
   yield* scaleProgress(forEachInBatches(draft.pedigreeOverrides, applyPedigreeOverride), 0, 0.2);
   const linking = forEachInBatches(draft.people, (person) => addPersonToFamilies(draft, person));
   yield* scaleProgress(linking, 0.2, 1);
+  yield* scaleProgress(forEachInBatches(draft.disprovenLinks, moveDisprovenLink), 1, 1);
+}
+
+/**
+ * The partner who did not adopt is no adoptive parent, whatever PEDI says of the family. They are
+ * the birth parent, unless another family has one in their role.
+ */
+function resetOtherPartner({ link, husbandPedigree }: PedigreeOverride): void {
+  const role = husbandPedigree ? 'wife' : 'husband';
+  const pedigreeKey = `${role}Pedigree` as const;
+  const hasOtherBirthParent = link.child.familyAsChild.some(
+    (other) =>
+      other[pedigreeKey] === 'birth' &&
+      other.family[role] !== null &&
+      other.family[role] !== link.family[role],
+  );
+  if (link[pedigreeKey] === 'adopted' || link[pedigreeKey] === 'birth') {
+    link[pedigreeKey] = hasOtherBirthParent ? 'step' : 'birth';
+  }
+}
+
+/** A link that still holds for one partner stays, with the type `other` for the disproven one. */
+function moveDisprovenLink({ link, isHusbandDisproven, isWifeDisproven }: DisprovenLink): void {
+  const { child, family } = link;
+  const hasValidParent =
+    (family.husband && !isHusbandDisproven) || (family.wife && !isWifeDisproven);
+  if (hasValidParent || !child.familyAsChild.includes(link)) return;
+  child.familyAsChild = child.familyAsChild.filter((other) => other !== link);
+  family.childLinks = family.childLinks.filter((other) => other !== link);
+  child.disprovenFamilyAsChild = appendItem(child.disprovenFamilyAsChild, link);
+  family.disprovenChildLinks = appendItem(family.disprovenChildLinks, link);
 }
 
 function applyPedigreeOverride({ link, husbandPedigree, wifePedigree }: PedigreeOverride): void {

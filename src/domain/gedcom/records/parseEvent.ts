@@ -2,6 +2,7 @@ import { isEventTag, isUnknownTag } from './eventTags';
 import { parseAdoptiveFamily } from './parseLinks';
 import { appendItem } from './recordLists';
 import type { FamilyDraft, Mutable, PersonDraft, TreeDraft } from './TreeDraft';
+import { parseEventStatement } from './unionStatements';
 import type { GedEvent } from '../../model/records';
 import type { LineReader } from '../lines/LineReader';
 
@@ -31,6 +32,7 @@ export function parseEvent(
     if (tag === 'DATE' && event.dateText === null) event.dateText = readDateText(reader) || null;
     else if (tag === 'PLAC' && event.place === null) event.place = readPlace(reader, draft);
     else if (tag === 'TYPE') event.typeDescription = reader.readStructureValue() || null;
+    else if (tag === '_STAT' && type === 'MARR') parseMarriageStatus(reader, event);
     else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
       parseAdoptiveFamily(reader, draft, owner);
     } else reader.skipStructure();
@@ -51,6 +53,12 @@ export function parseOtherStructure(
 ): void {
   if (isUnknownTag(reader.line.tag)) parseEvent(reader, draft, owner, nodeIndex);
   else reader.skipStructure();
+}
+
+/** Legacy writes a couple's status under MARR, where other programs use TYPE. */
+function parseMarriageStatus(reader: LineReader, event: Mutable<GedEvent>): void {
+  const status = reader.readStructureValue();
+  if (parseEventStatement(status)) event.typeDescription = status;
 }
 
 function parseEventValue(lineValue: string): string | null {

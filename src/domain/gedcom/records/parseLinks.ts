@@ -1,15 +1,15 @@
-import { parsePedigree } from './parsePedigree';
+import { addLinkStatement, type LinkStatements } from './parsePedigree';
 import { appendItem } from './recordLists';
 import {
   createFamilyDraft,
   createPersonDraft,
   type ChildLinkDraft,
   type FamilyDraft,
+  type PedigreeOverride,
   type PersonDraft,
   type TreeDraft,
 } from './TreeDraft';
 import { getChildValue, VOID_POINTER } from '../../model/GedNode';
-import type { Pedigree } from '../../model/records';
 import type { LineReader } from '../lines/LineReader';
 import { readNode } from '../lines/readNode';
 
@@ -62,32 +62,41 @@ export function parseAdoptiveFamily(
   const family = resolvePointer(reader, draft, draft.familiesByXref, createFamilyDraft);
   const adoptingRole = getChildValue(readNode(reader), 'ADOP')?.toUpperCase();
   if (!family) return;
-  draft.pedigreeOverrides.push({
+  const adoption: PedigreeOverride = {
     link: getOrAddChildLink(child, family),
     husbandPedigree: adoptingRole === 'WIFE' ? null : 'adopted',
     wifePedigree: adoptingRole === 'HUSB' ? null : 'adopted',
-  });
+  };
+  draft.pedigreeOverrides.push(adoption);
+  if (adoption.husbandPedigree !== adoption.wifePedigree) draft.soleAdoptions.push(adoption);
 }
 
 function parseLinkPedigrees(reader: LineReader, draft: TreeDraft, link: ChildLinkDraft): void {
   const { level } = reader.line;
-  let familyPedigree: Pedigree | null = null;
-  let husbandPedigree: Pedigree | null = null;
-  let wifePedigree: Pedigree | null = null;
   reader.skipLine();
+  if (reader.line.level <= level) return;
+  const statements: LinkStatements = {
+    familyPedigree: null,
+    husbandPedigree: null,
+    wifePedigree: null,
+    isHusbandDisproven: false,
+    isWifeDisproven: false,
+  };
   while (reader.line.level > level) {
     const { tag } = reader.line;
-    const value = reader.readStructureValue();
-    if (tag === 'PEDI' || tag === '_PEDI') familyPedigree = parsePedigree(value);
-    else if (tag === '_FREL') husbandPedigree = parsePedigree(value);
-    else if (tag === '_MREL') wifePedigree = parsePedigree(value);
+    addLinkStatement(statements, tag, reader.readStructureValue());
   }
+  const { familyPedigree, husbandPedigree, wifePedigree, isHusbandDisproven, isWifeDisproven } =
+    statements;
   if (familyPedigree) {
     link.husbandPedigree = familyPedigree;
     link.wifePedigree = familyPedigree;
   }
   if (husbandPedigree || wifePedigree) {
     draft.pedigreeOverrides.push({ link, husbandPedigree, wifePedigree });
+  }
+  if (isHusbandDisproven || isWifeDisproven) {
+    draft.disprovenLinks.push({ link, isHusbandDisproven, isWifeDisproven });
   }
 }
 

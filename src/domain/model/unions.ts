@@ -1,0 +1,79 @@
+import { getEventDate } from './events';
+import { hasYear } from './GedDate';
+import { isCertainlyBefore } from './isCertainlyBefore';
+import type { Family, GedEvent, Person } from './records';
+import { getSpouseInFamily } from './relatives';
+
+/** The event type of a dated union that is no marriage, whichever tag the file gives it. */
+export const PARTNERSHIP_EVENT_TYPE = '_NMR';
+
+export interface UnionStatus {
+  /** False for partners who did not marry. They have no in-laws and no steprelatives. */
+  readonly isMarriage: boolean;
+  /** True after a divorce, an annulment or a status that says so. A death does not set it. */
+  readonly hasEnded: boolean;
+}
+
+export function getUnionStatus(family: Family): UnionStatus {
+  const { isUnmarried, hasEnded } = family.statedUnion;
+  return { isMarriage: !isUnmarried, hasEnded: hasEnded || findFinalDissolution(family) !== null };
+}
+
+/** Returns the families in which `person` and `partner` are the couple, in file order. */
+export function getCoupleFamilies(person: Person, partner: Person): Family[] {
+  return person.familyAsSpouse.filter((family) => getSpouseInFamily(person, family) === partner);
+}
+
+/** Returns the status of two people, who can have a FAM record for each of their unions. */
+export function getCoupleStatus(person: Person, partner: Person): UnionStatus {
+  const statuses = getCoupleFamilies(person, partner).map(getUnionStatus);
+  const marriages = statuses.filter(({ isMarriage }) => isMarriage);
+  const isMarriage = marriages.length > 0;
+  return {
+    isMarriage,
+    hasEnded: (isMarriage ? marriages : statuses).every(({ hasEnded }) => hasEnded),
+  };
+}
+
+/** Returns the events that start or end the union, in file order. */
+export function getUnionEvents(family: Family): GedEvent[] {
+  return family.events.filter(
+    (event) =>
+      event.type === 'MARR' ||
+      event.type === PARTNERSHIP_EVENT_TYPE ||
+      isDissolution(family, event),
+  );
+}
+
+/** Returns a divorce or annulment that no marriage follows: the earliest one that has a date. */
+export function findFinalDissolution(family: Family): GedEvent | null {
+  const dissolutions = family.events.filter(
+    (event) => isDissolution(family, event) && !isFollowedByMarriage(family, event),
+  );
+  const [earliestDissolution] = dissolutions
+    .filter((event) => hasYear(getEventDate(event)))
+    .sort((first, second) => getSortKey(first) - getSortKey(second));
+  return earliestDissolution ?? dissolutions[0] ?? null;
+}
+
+function isDissolution(family: Family, event: GedEvent): boolean {
+  const { type } = event;
+  return type === 'DIV' || type === 'ANUL' || family.statedUnion.dissolutions.includes(event);
+}
+
+/** Where the dates overlap, a marriage follows only if it is a second one and is listed later. */
+function isFollowedByMarriage(family: Family, dissolution: GedEvent): boolean {
+  const endDate = getEventDate(dissolution);
+  if (!hasYear(endDate)) return false;
+  const marriages = family.events.filter((event) => event.type === 'MARR');
+  return marriages.some((marriage, index) => {
+    const date = getEventDate(marriage);
+    if (isCertainlyBefore(endDate, date)) return true;
+    const isListedAsRemarriage = index > 0 && marriage.nodeIndex > dissolution.nodeIndex;
+    return isListedAsRemarriage && hasYear(date) && date.year >= endDate.year;
+  });
+}
+
+function getSortKey(event: GedEvent): number {
+  return getEventDate(event)?.sortKey ?? 0;
+}
