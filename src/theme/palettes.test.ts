@@ -13,6 +13,8 @@ const BASE_ROLES: ColorRole[] = ['background', 'surface'];
 const NEUTRAL_TEXT_ROLES: ColorRole[] = ['onSurface', 'onSurfaceVariant', 'caption', 'primary'];
 const SEX_ROLES: ColorRole[] = ['male', 'female', 'unknownSex'];
 const EVENT_ROLES: ColorRole[] = ['birth', 'marriage', 'death', 'other'];
+const STATUS_ROLES: ColorRole[] = ['error', 'success', 'warning'];
+const CATEGORY_ROLES: ColorRole[] = ['category1', 'category2', 'category3', 'category4', 'category5'];
 
 function combineRoles(firstRoles: ColorRole[], secondRoles: ColorRole[]) {
   return firstRoles.flatMap((first) => secondRoles.map((second) => [first, second] as const));
@@ -30,7 +32,7 @@ describe.each([
   ['light', LIGHT_PALETTE],
 ])('the %s palette', (_, palette) => {
   test.each([
-    ...combineRoles([...NEUTRAL_TEXT_ROLES, ...SEX_ROLES, ...EVENT_ROLES, 'error'], BASE_ROLES),
+    ...combineRoles([...NEUTRAL_TEXT_ROLES, ...SEX_ROLES, ...EVENT_ROLES, ...STATUS_ROLES], BASE_ROLES),
     ...combineRoles(NEUTRAL_TEXT_ROLES, ['navigationBar', 'surfaceVariant', 'primaryContainer']),
     ...combineRoles(['onGold'], ['gold']),
   ])('%s text has enough contrast on %s', (textRole, backgroundRole) => {
@@ -54,7 +56,7 @@ describe.each([
     expect(tint.contrast(palette.onSurfaceVariant)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  test.each([...SEX_ROLES, ...EVENT_ROLES])(
+  test.each([...SEX_ROLES, ...CATEGORY_ROLES])(
     'a name has enough contrast on a %s fan segment',
     (role) => {
       const tint = compositeTint(palette[role], FAN_SWATCH_OPACITY, palette.background);

@@ -15,6 +15,8 @@ export interface Palette {
   readonly gold: string;
   readonly onGold: string;
   readonly error: string;
+  readonly success: string;
+  readonly warning: string;
   readonly male: string;
   readonly female: string;
   readonly unknownSex: string;
@@ -22,6 +24,12 @@ export interface Palette {
   readonly marriage: string;
   readonly death: string;
   readonly other: string;
+  /** Tell the groups of a chart apart, and have no meaning of their own. */
+  readonly category1: string;
+  readonly category2: string;
+  readonly category3: string;
+  readonly category4: string;
+  readonly category5: string;
 }
 
 export type ColorRole = keyof Palette;
@@ -42,6 +50,8 @@ export const DARK_PALETTE: Palette = {
   gold: '#D4AF37',
   onGold: '#0A1628',
   error: '#FF8A80',
+  success: '#5CC887',
+  warning: '#F5A742',
   male: '#6AA9E9',
   female: '#EE7BAE',
   unknownSex: '#93A1B5',
@@ -49,6 +59,11 @@ export const DARK_PALETTE: Palette = {
   marriage: '#B79CF2',
   death: '#9AA7B8',
   other: '#F5A742',
+  category1: '#6AA9E9',
+  category2: '#5CC887',
+  category3: '#EE7BAE',
+  category4: '#F5A742',
+  category5: '#B79CF2',
 };
 
 export const LIGHT_PALETTE: Palette = {
@@ -67,6 +82,8 @@ export const LIGHT_PALETTE: Palette = {
   gold: '#D4AF37',
   onGold: '#0A1628',
   error: '#B3261E',
+  success: '#1B7340',
+  warning: '#9A5700',
   male: '#1F66B0',
   female: '#B82468',
   unknownSex: '#5F6E82',
@@ -74,4 +91,9 @@ export const LIGHT_PALETTE: Palette = {
   marriage: '#6B45C0',
   death: '#5A6675',
   other: '#9A5700',
+  category1: '#1F66B0',
+  category2: '#1B7340',
+  category3: '#B82468',
+  category4: '#9A5700',
+  category5: '#6B45C0',
 };

@@ -33,7 +33,7 @@ export function ProblemCheckStatus({ check }: ProblemCheckStatusProps): ReactNod
           <MenuRow
             accessible
             icon="checkmark-circle-outline"
-            iconColor="birth"
+            iconColor="success"
             title={t('problems.noneTitle')}
             subtitle={t('problems.noneMessage')}
           />

@@ -40,7 +40,7 @@ export function ProblemGroupHeader({
     <>
       <MenuRow
         icon={ICONS[kind]}
-        iconColor="other"
+        iconColor="warning"
         title={t(`problemKinds.${kind}.title`)}
         trailing={kind !== 'missingTrailer' && <Badge label={formatNumber(totalCount)} />}
         isExpanded={isExpanded}

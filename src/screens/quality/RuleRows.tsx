@@ -83,7 +83,7 @@ export function PassedRules({ results }: { readonly results: readonly RuleResult
             <ListRow
               key={rule}
               accessible
-              leading={<Icon name="checkmark-circle" size={24} color="birth" />}
+              leading={<Icon name="checkmark-circle" size={24} color="success" />}
               title={t(`rules.${rule}`)}
               subtitle={joinDetails([t('ruleNumber', { ruleId }), t('passed')])}
             />

@@ -77,5 +77,5 @@ export function PlaceChart({ places }: { readonly places: readonly Place[] }): R
     accessibilityLabel: t('places.bar', { label: fullName, count: events.length }),
     onPress: () => navigation.push('Place', { name: fullName }),
   }));
-  return <BarChart bars={bars} color="marriage" labelWidth="100%" />;
+  return <BarChart bars={bars} color="category5" labelWidth="100%" />;
 }

@@ -16,7 +16,7 @@ export interface LegendEntry {
 }
 
 const NEUTRAL_COLOR: ColorRole = 'unknownSex';
-const CATEGORY_COLORS: readonly ColorRole[] = ['male', 'birth', 'female', 'other'];
+const CATEGORY_COLORS: readonly ColorRole[] = ['category1', 'category2', 'category3', 'category4'];
 
 /** Returns the colours in use, each with its nodes. `sourcedXrefs` is null until it is known. */
 export function createFanLegend(
@@ -75,7 +75,7 @@ function createBirthplaceEntries(nodes: readonly FanNode[]): LegendEntry[] {
     })),
     {
       label: i18n.t('fan:legend.otherPlace'),
-      color: 'marriage',
+      color: 'category5',
       nodes: selectNodes(CATEGORY_COLORS.length),
     },
     { label: i18n.t('fan:legend.noPlace'), color: NEUTRAL_COLOR, nodes: selectNodes(undefined) },
@@ -89,7 +89,7 @@ function createSourceEntries(
   const selectNodes = (hasSources: boolean): FanNode[] =>
     nodes.filter((node) => sourcedXrefs.has(node.person.xref) === hasSources);
   return [
-    { label: i18n.t('fan:legend.hasSources'), color: 'male', nodes: selectNodes(true) },
-    { label: i18n.t('fan:legend.noSources'), color: 'other', nodes: selectNodes(false) },
+    { label: i18n.t('fan:legend.hasSources'), color: 'category1', nodes: selectNodes(true) },
+    { label: i18n.t('fan:legend.noSources'), color: 'warning', nodes: selectNodes(false) },
   ];
 }
