@@ -1,4 +1,5 @@
 import type { Person } from '@/domain/model/records';
+import { splitPlaceParts } from '@/domain/text/placeNames';
 
 import { i18n } from '../i18n';
 
@@ -17,7 +18,7 @@ export function joinDetails(parts: readonly (string | null | undefined)[]): stri
 
 /** Returns the most specific part of `place`: "Ludlow" for "Ludlow, Shropshire, England". */
 export function formatShortPlace(place: string | null): string | null {
-  return place?.match(/[^,\s][^,]*/)?.[0].trim() ?? null;
+  return splitPlaceParts(place)[0] ?? null;
 }
 
 export function capitalizeText(text: string): string {

@@ -5,23 +5,22 @@ import type { Person } from '../../model/records';
 import { getRecordPeople } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { compareKeys } from '../../text/compareKeys';
-import { foldText } from '../../text/foldText';
+import { nameOrderIndex } from '../surnames/surnameIndex';
 
 const BATCH_SIZE = 200;
 
 export interface CitingPerson {
   readonly person: Person;
-  readonly key: string;
   readonly uses: SourceUse[];
 }
 
-/** Returns who cites the source, by surname. A family's citation counts for both partners. */
+/** Returns who cites the source, in name order. A family's citation counts for both partners. */
 export function* findCitingPeople(
   tree: FamilyTree,
   sourceXref: string,
 ): ChunkedTask<CitingPerson[]> {
-  const { entriesByXref } = yield* scaleProgress(sourceIndex.load(tree), 0, 0.9);
+  const { entriesByXref } = yield* scaleProgress(sourceIndex.load(tree), 0, 0.7);
+  const { sortedIndices } = yield* scaleProgress(nameOrderIndex.load(tree), 0.7, 0.9);
   const citingPeople: CitingPerson[] = [];
   const usesByPerson = new Map<Person, SourceUse[]>();
 
@@ -30,11 +29,7 @@ export function* findCitingPeople(
       const uses = usesByPerson.get(person) ?? [];
       if (uses.length === 0) {
         usesByPerson.set(person, uses);
-        citingPeople.push({
-          person,
-          uses,
-          key: foldText(`${person.surname}\n${person.givenName}`),
-        });
+        citingPeople.push({ person, uses });
       }
       uses.push(use);
     }
@@ -42,5 +37,7 @@ export function* findCitingPeople(
 
   const sourceUses = entriesByXref.get(sourceXref)?.uses ?? [];
   yield* scaleProgress(forEachInBatches(sourceUses, addUse, BATCH_SIZE), 0.9, 0.95);
-  return yield* scaleProgress(sortInChunks(citingPeople, compareKeys), 0.95, 1);
+  const getSortedIndex = ({ person }: CitingPerson): number => sortedIndices[person.index] ?? 0;
+  const sortTask = sortInChunks(citingPeople, (first, second) => getSortedIndex(first) - getSortedIndex(second));
+  return yield* scaleProgress(sortTask, 0.95, 1);
 }
