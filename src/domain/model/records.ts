@@ -5,6 +5,15 @@ import type { RecordLocation } from './RecordLocation';
 
 export type Sex = 'M' | 'F' | 'U';
 
+interface NameDetails {
+  /** See `getBaseName`. */
+  readonly baseName: string;
+  readonly prefix: string;
+  readonly callName: string;
+  /** The words of the given name, call name and surname pieces that `fullName` lacks. */
+  readonly otherWords: readonly string[];
+}
+
 export interface Person extends RecordLocation {
   readonly kind: 'person';
   /** Index in `FamilyTree.people`. */
@@ -13,8 +22,10 @@ export interface Person extends RecordLocation {
   readonly xref: string;
   readonly givenName: string;
   readonly surname: string;
-  /** The first NAME in written order, with its suffix and without slashes; empty if unnamed. */
+  /** The primary name in written order, with all pieces and without slashes; empty if unnamed. */
   readonly fullName: string;
+  /** Null when the pieces of the primary name only repeat its value. */
+  readonly nameDetails: NameDetails | null;
   readonly sex: Sex;
   /** In file order. */
   readonly events: readonly GedEvent[];

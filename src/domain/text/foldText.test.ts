@@ -1,4 +1,4 @@
-import { foldText, foldTexts, splitFoldedWords } from './foldText';
+import { foldText, splitFoldedWords } from './foldText';
 
 describe('foldText', () => {
   test.each([
@@ -10,9 +10,19 @@ describe('foldText', () => {
     ['Cyrillic', 'Фёдор', 'федор'],
     ['the Greek final sigma', 'Νίκος', 'νικοσ'],
     ['an underscore', 'of_Venn', 'of venn'],
-    ['the apostrophe of a phone keyboard', 'O’Neill', "o'neill"],
+    ['an apostrophe', "O'Neill", 'oneill'],
+    ['the apostrophe of a phone keyboard', 'O’Neill', 'oneill'],
   ])('folds %s', (_description, text, expected) => {
     expect(foldText(text)).toBe(expected);
+  });
+
+  test('does not normalize ASCII text', () => {
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+
+    foldText('Mary Smith');
+
+    expect(normalize).not.toHaveBeenCalled();
+    normalize.mockRestore();
   });
 
   test('keeps Devanagari vowel signs, which are letters and not accents', () => {
@@ -20,19 +30,17 @@ describe('foldText', () => {
   });
 });
 
-describe('foldTexts', () => {
-  test('folds each text, including an empty one', () => {
-    expect(foldTexts(['Væßen', '', 'Zoë'])).toEqual(['vaessen', '', 'zoe']);
-  });
-
-  test('returns an empty list for no texts', () => {
-    expect(foldTexts([])).toEqual([]);
-  });
-});
-
 describe('splitFoldedWords', () => {
   test('splits at white space and commas', () => {
     expect(splitFoldedWords(' Smith,  Mary ')).toEqual(['smith', 'mary']);
+  });
+
+  test('splits at other punctuation', () => {
+    expect(splitFoldedWords('J.F. (Jack) Lee-Venn')).toEqual(['j', 'f', 'jack', 'lee', 'venn']);
+  });
+
+  test('keeps a text of punctuation alone', () => {
+    expect(splitFoldedWords(' ? ')).toEqual(['?']);
   });
 
   test('returns no words for a blank query', () => {

@@ -1,8 +1,6 @@
 /** Lower-case characters that Unicode normalisation does not decompose. */
 const FOLDING_TABLE: Readonly<Record<string, string>> = {
   _: ' ',
-  '‘': "'",
-  '’': "'",
   '“': '"',
   '”': '"',
   ß: 'ss',
@@ -21,31 +19,36 @@ const FOLDING_TABLE: Readonly<Record<string, string>> = {
 /** Latin, Greek and Cyrillic accents, Hebrew points and Arabic vowel marks. */
 const ACCENT_RANGES = '\\u0300-\\u036f\\u05b0-\\u05bd\\u05c1\\u05c2\\u064b-\\u065f';
 
+const APOSTROPHES = "'`‘’ʼʻ׳";
+
 const FOLDABLE_CHARACTER = new RegExp(
-  `[${Object.keys(FOLDING_TABLE).join('')}${ACCENT_RANGES}]`,
+  `[${Object.keys(FOLDING_TABLE).join('')}${ACCENT_RANGES}${APOSTROPHES}]`,
   'g',
 );
 
-/** Chinese and Japanese names are typed without spaces, so each Han character is a word. */
-const WORD = /[\u3400-\u9fff]|[^\s,\u3400-\u9fff]+/g;
+const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
 
-/** A line terminator of GEDCOM, which no parsed value contains. */
-const TEXT_SEPARATOR = '\r';
+/**
+ * A run without white space and punctuation. Chinese and Japanese names are typed without spaces,
+ * so each Han character is a word.
+ */
+const WORD =
+  /[\u3400-\u9fff]|[^\s!-/:-@[-`{-~\u00a1-\u00bf\u05be\u060c\u2000-\u206f\u3001-\u3003\u3008-\u3011\u30fb\u3400-\u9fff]+/g;
 
-/** Returns `text` in lower case and without accents, for comparison: "Væßen" gives "vaessen". */
+/**
+ * Returns `text` in lower case and without accents and apostrophes, for comparison: "O'Væßen" gives
+ * "ovaessen".
+ */
 export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
+  // On Android, each call of `normalize` enters Java.
+  const decomposedText = NON_ASCII_CHARACTER.test(text) ? text.normalize('NFKD') : text;
+  return decomposedText
     .toLowerCase()
     .replace(FOLDABLE_CHARACTER, (character) => FOLDING_TABLE[character] ?? '');
 }
 
-/** Folds parsed values as one text, which takes half the time of one call for each. */
-export function foldTexts(texts: readonly string[]): string[] {
-  return texts.length === 0 ? [] : foldText(texts.join(TEXT_SEPARATOR)).split(TEXT_SEPARATOR);
-}
-
-/** Returns the folded words of `text`, which white space and commas separate. */
+/** Returns the folded words of `text`. A text of punctuation alone, such as "?", is one word. */
 export function splitFoldedWords(text: string): string[] {
-  return foldText(text).match(WORD) ?? [];
+  const foldedText = foldText(text);
+  return foldedText.match(WORD) ?? foldedText.match(/\S+/g) ?? [];
 }

@@ -5,6 +5,7 @@ import { formatCaption } from './formatCaption';
 test.each([
   ['Tam /Venn/ III', { givenName: 'Tam', surname: 'Venn III', isSurnameFirst: false }],
   ['/Wen/ Shulan', { givenName: 'Shulan', surname: 'Wen', isSurnameFirst: true }],
+  ['Sir Tam_VII /Venn/', { givenName: 'Tam VII', surname: 'Venn', isSurnameFirst: false }],
   ['/Venn/', { givenName: 'Venn', surname: '' }],
   ['//', { givenName: '(No name)', surname: '' }],
 ])('splits the name %s', (name, expectedCaption) => {

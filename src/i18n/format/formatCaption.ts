@@ -1,4 +1,5 @@
 import type { Caption } from '@/domain/layout/fitCaption';
+import { getCardName, replaceUnderscores } from '@/domain/model/names';
 import type { Person } from '@/domain/model/records';
 
 import { formatLifeSpan } from './formatLifeSpan';
@@ -6,14 +7,19 @@ import { formatPersonName } from './formatText';
 
 /** Returns the texts that a chart shows for `person`. */
 export function formatCaption(person: Person): Caption {
-  const { givenName, surname, fullName } = person;
+  const { fullName } = person;
+  const givenName = replaceUnderscores(person.givenName);
   const lifeSpan = formatLifeSpan(person);
   if (givenName === '') {
     return { givenName: formatPersonName(person), surname: '', isSurnameFirst: false, lifeSpan };
   }
-  if (fullName.startsWith(givenName)) {
-    const surnameWithSuffix = fullName.slice(givenName.length).trim();
-    return { givenName, surname: surnameWithSuffix, isSurnameFirst: false, lifeSpan };
+  const cardName = getCardName(person);
+  const surname = replaceUnderscores(person.surname);
+  const surnameOffset = fullName.lastIndexOf(surname);
+  const givenNameEnd = fullName.indexOf(givenName) + givenName.length;
+  if (surname !== '' && surnameOffset < givenNameEnd) {
+    return { givenName: cardName, surname, isSurnameFirst: true, lifeSpan };
   }
-  return { givenName, surname, isSurnameFirst: fullName.startsWith(surname), lifeSpan };
+  const surnameWithSuffix = fullName.slice(surname === '' ? givenNameEnd : surnameOffset).trim();
+  return { givenName: cardName, surname: surnameWithSuffix, isSurnameFirst: false, lifeSpan };
 }

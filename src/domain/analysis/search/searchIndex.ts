@@ -1,5 +1,5 @@
 import { createEntryGetter, type InvertedIndex, type TermEntry } from './InvertedIndex';
-import { splitAtSpaces } from './searchTerms';
+import { listNameWords } from './searchTerms';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
@@ -10,7 +10,7 @@ export interface SearchIndex extends InvertedIndex {
   readonly wordCounts: Int32Array;
 }
 
-/** The inverted index of the name search: one entry for each distinct word of the full names. */
+/** The inverted index of the name search: one entry for each distinct word of the primary names. */
 export const searchIndex = defineTreeIndex(buildSearchIndex);
 
 function* buildSearchIndex(tree: FamilyTree): ChunkedTask<SearchIndex> {
@@ -20,8 +20,8 @@ function* buildSearchIndex(tree: FamilyTree): ChunkedTask<SearchIndex> {
   const getEntry = createEntryGetter('name', entries);
   const addPeople = forEachInBatches(tree.people, (person) => {
     const sortedIndex = sortedIndices[person.index] ?? 0;
-    const words = splitAtSpaces(person.fullName);
-    wordCounts[sortedIndex] = words.length;
+    const words = listNameWords(person);
+    wordCounts[sortedIndex] = words.length - (person.nameDetails?.otherWords.length ?? 0);
     for (const word of words) getEntry(word).sortedIndices.push(sortedIndex);
   });
   yield* scaleProgress(addPeople, 0.55, 1);

@@ -35,9 +35,32 @@ test.each([
   ['Tam of_Venn //', 'of venn'],
   ['Tam /Venn/ III', 'venn iii'],
   ['Иван /Веннов/', 'веннов'],
+  ['Tam Fitzroy /Venn/', 'Tam F. Venn'],
+  ["Tam /O'Venn/", 'ovenn'],
+  ['Tam /OVenn/', 'o’venn'],
+  ['Tam /St. Venn/', 'st.venn'],
+  ['Tam /Lee Venn/', 'lee-venn'],
+  ['? /Venn/', '?'],
   ['/文/ 淑兰', '文淑兰'],
 ])('finds %s by "%s"', (name, query) => {
   expect(searchNames([name], query)).toHaveLength(1);
+});
+
+test.each(['Tam /Lee-Venn/', 'Tam Lee /Venn/'])('does not match across two words of %s', (name) => {
+  expect(searchNames([name], 'leevenn')).toEqual([]);
+});
+
+test.each([
+  ['2 NPFX Rev.', 'rev tam'],
+  ['2 NSFX IV', 'tam iv'],
+  ['2 _PATR Bramse', 'bramse'],
+  ['2 SECG Ivo', 'ivo venn'],
+  ['2 GIVN Thomas, Ivo', 'thomas ivo'],
+  ['2 SURN Fenn', 'tam fenn'],
+])('finds a name with the piece "%s" by "%s"', (line, query) => {
+  const tree = buildTree({ people: { tam: { name: 'Tam /Venn/', lines: [line] } } });
+
+  expect(runTaskToCompletion(searchPeople(tree, splitFoldedWords(query)))).toHaveLength(1);
 });
 
 test('ignores every name after the first', () => {

@@ -37,7 +37,7 @@ export function* searchPeople(
   return matches;
 }
 
-/** Returns, for each index in the name order, how many of `words` the name contains before the first it lacks. */
+/** Returns, in name order, how many of `words` each name contains before the first it lacks. */
 function* countMatchedWords(
   { people, entries }: InvertedIndex,
   words: readonly string[],

@@ -24,7 +24,7 @@ export function forEachSearchTerm(
   otherNames: readonly string[],
   visitTerm: (term: SearchTerm) => void,
 ): void {
-  for (const text of splitAtSpaces(person.fullName)) visitTerm({ kind: 'name', text });
+  for (const text of listNameWords(person)) visitTerm({ kind: 'name', text });
   forEachBroadTerm(person, otherNames, visitTerm);
 }
 
@@ -46,8 +46,14 @@ export function forEachBroadTerm(
   }
 }
 
+/** Returns the words of all parts of the primary name, those of `fullName` first. */
+export function listNameWords({ fullName, nameDetails }: Person): string[] {
+  const words = splitAtSpaces(fullName);
+  return nameDetails ? words.concat(nameDetails.otherWords) : words;
+}
+
 /** Splits at spaces and underscores. A regular expression costs three times as much as a string. */
-export function splitAtSpaces(name: string): string[] {
+function splitAtSpaces(name: string): string[] {
   return name.split(name.includes('_') ? /[ _]/ : ' ');
 }
 

@@ -1,4 +1,4 @@
-import { foldText, foldTexts } from '../../text/foldText';
+import { foldText } from '../../text/foldText';
 
 const LETTER = /\p{L}/u;
 
@@ -8,12 +8,11 @@ const EMPTY_NAME_KEY = '\uffff';
 
 /** Returns the keys for sorting and grouping: each of `names`, folded, from its first letter. */
 export function computeNameKeys(names: readonly string[]): string[] {
-  const foldedNames = foldTexts(names);
-  return names.map((name, index) => {
+  return names.map((name) => {
     if (name === '') return EMPTY_NAME_KEY;
     const letterOffset = findFirstLetter(name);
     if (letterOffset < 0) return NO_LETTER_PREFIX + name;
-    return letterOffset === 0 ? (foldedNames[index] ?? '') : foldText(name.slice(letterOffset));
+    return foldText(name.slice(letterOffset));
   });
 }
 

@@ -113,6 +113,7 @@ export function createPersonDraft(xref: string): PersonDraft {
     givenName: '',
     surname: '',
     fullName: '',
+    nameDetails: null,
     sex: 'U',
     index: PLACEHOLDER_INDEX,
     xref,

@@ -16,7 +16,8 @@ test.each([
   ['Tam/Ruiz/ /Soler/', 'Tam', 'Ruiz Soler', 'Tam Ruiz Soler'],
   ['Tam /de Venne/', 'Tam', 'de Venne', 'Tam de Venne'],
   ['Tam  Ivo/ Venn /', 'Tam Ivo', 'Venn', 'Tam Ivo Venn'],
-  ['Tam of_Venn //', 'Tam of_Venn', '', 'Tam of_Venn'],
+  ['Tam of_Venn //', 'Tam of_Venn', '', 'Tam of Venn'],
+  ['Tam /_____/', 'Tam', '_____', 'Tam _____'],
   ['? /Веннов/', '?', 'Веннов', '? Веннов'],
 ])('splits the NAME %j', (name, givenName, surname, fullName) => {
   expect(buildPerson({ name })).toMatchObject({ givenName, surname, fullName });
@@ -37,6 +38,33 @@ test.each([
     surname: 'Venn',
     fullName: 'Orla Venn',
   });
+});
+
+test.each([
+  ['Tam /Venn/', ['2 NPFX Rev.', '2 NSFX Sr.'], 'Rev. Tam Venn Sr.'],
+  ['Rev Tam /Venn/, Sr', ['2 NPFX Rev.', '2 NSFX sr.'], 'Rev Tam Venn, Sr'],
+  ['Tam /Ives/', ['2 NSFX IV'], 'Tam Ives IV'],
+  ['Tam/Venn/', ['2 _PATR Bramse'], 'Tam Bramse Venn'],
+  ['/Venn/ Tam', ['2 _PATN Bramse'], 'Venn Tam Bramse'],
+  ['Orla /Venn/', ['2 SECG Ida'], 'Orla Ida Venn'],
+  ['Tam /Venne/', ['2 SPFX van der'], 'Tam van der Venne'],
+  ['Tam /van Venne/', ['2 SPFX van', '2 SURN Venne'], 'Tam van Venne'],
+  ['Tam Lee-Venn, 1st Earl', ['2 SURN Lee-Venn'], 'Tam Lee-Venn, 1st Earl'],
+  ['Tam /Venn/', ['2 NPFX', '2 NSFX'], 'Tam Venn'],
+])('shows the NAME %j with %j as %j', (name, lines, expectedName) => {
+  expect(buildPerson({ name, lines }).fullName).toBe(expectedName);
+});
+
+test('keeps added pieces out of givenName and surname', () => {
+  const person = buildPerson({ name: 'Tam /Venn/', lines: ['2 NPFX Rev.', '2 SECG Ivo'] });
+
+  expect(person).toMatchObject({ givenName: 'Tam', surname: 'Venn' });
+});
+
+test('lists the words of GIVN that the NAME lacks', () => {
+  const person = buildPerson({ name: 'Prince Tam of Venn', lines: ['2 GIVN Tam, Ivo, Bram'] });
+
+  expect(person.nameDetails?.otherWords).toEqual(['Ivo', 'Bram']);
 });
 
 test('finds the comma-separated surnames of SURN in the NAME', () => {

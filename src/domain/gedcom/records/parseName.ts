@@ -1,31 +1,34 @@
 import type { PersonDraft, TreeDraft } from './TreeDraft';
 import { NAME_KINDS_BY_TAG } from '../../model/NameKind';
+import { replaceUnderscores } from '../../model/names';
+import { completeName } from '../completeName';
 import type { LineReader } from '../lines/LineReader';
-import { completeName, splitName } from '../splitName';
+import { NAME_PIECES_BY_TAG, type NamePieces } from '../nameTags';
+import { collapseWhitespace, splitName } from '../splitName';
 
 /** Consumes a NAME structure and sets the name fields of `person`. */
 export function parseName(reader: LineReader, draft: TreeDraft, person: PersonDraft): void {
   const { level } = reader.line;
-  let name = splitName(reader.readValue());
-  const isComplete = name.givenName !== '' && name.surname !== '';
-  let givenNamePiece = '';
-  let surnamePiece = '';
+  const name = splitName(reader.readValue());
+  let pieces: NamePieces | null = null;
   while (reader.line.level > level) {
     const { tag } = reader.line;
-    if (tag === 'GIVN' || tag === 'SURN') {
-      // These only fill a part that the NAME value lacks.
-      if (isComplete) reader.skipLine();
-      else if (tag === 'GIVN') givenNamePiece = reader.readStructureValue();
-      else surnamePiece = reader.readStructureValue();
-    } else {
-      if (NAME_KINDS_BY_TAG.has(tag)) addOtherNameOwner(draft, person);
+    if (NAME_KINDS_BY_TAG.has(tag)) addOtherNameOwner(draft, person);
+    const piece = NAME_PIECES_BY_TAG.get(tag);
+    if (piece === undefined) {
       reader.skipStructure();
+      continue;
     }
+    const value = reader.readStructureValue();
+    const isRepetition = (piece === 'givenName' || piece === 'surname') && value === name[piece];
+    if (isRepetition) continue;
+    pieces ??= {};
+    pieces[piece] = collapseWhitespace(`${pieces[piece] ?? ''} ${value}`.trim());
   }
-  if (!isComplete) name = completeName(name, givenNamePiece, surnamePiece);
   person.givenName = name.givenName;
   person.surname = name.surname;
-  person.fullName = name.fullName;
+  person.fullName = replaceUnderscores(name.fullName);
+  if (pieces) Object.assign(person, completeName(name, pieces));
 }
 
 export function addOtherNameOwner({ otherNameOwners }: TreeDraft, person: PersonDraft): void {

@@ -1,5 +1,6 @@
 /** The array that all empty lists of records share. Extend a list only through `appendItem`. */
 export const NO_ITEMS: never[] = [];
+Object.freeze(NO_ITEMS);
 
 /**
  * Returns the list with `item` appended. It changes `items` unless that is empty: most lists keep
