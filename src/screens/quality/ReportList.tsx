@@ -4,7 +4,7 @@ import { CardSegment } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
 import { PersonRow } from '@/components/people/PersonRow';
 import type { QualityReport } from '@/domain/analysis/quality/checkQuality';
-import type { QualityRule } from '@/domain/analysis/quality/QualityIssue';
+import type { QualityRuleName } from '@/domain/analysis/quality/QualityIssue';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 
 import { buildReportRows, isIssueRow, type ReportRow } from './buildReportRows';
@@ -18,7 +18,7 @@ interface ReportListProps {
 
 export function ReportList({ report, header }: ReportListProps): ReactNode {
   const openPerson = useOpenPerson();
-  const [expandedRules, setExpandedRules] = useState<readonly QualityRule[]>([]);
+  const [expandedRules, setExpandedRules] = useState<readonly QualityRuleName[]>([]);
   const rows = useMemo(() => buildReportRows(report, expandedRules), [report, expandedRules]);
 
   function renderRow(row: ReportRow, nextRow: ReportRow | undefined): ReactElement {

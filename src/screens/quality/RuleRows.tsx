@@ -11,7 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import type { RuleResult } from '@/domain/analysis/quality/checkQuality';
-import { QUALITY_RULES } from '@/domain/analysis/quality/QualityIssue';
+import { QUALITY_RULES } from '@/domain/analysis/quality/qualityRules';
 import { formatNumber, joinDetails } from '@/i18n/format/formatText';
 import { CARD_PADDING } from '@/theme/metrics';
 

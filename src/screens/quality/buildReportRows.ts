@@ -1,5 +1,5 @@
 import type { QualityReport, RuleResult } from '@/domain/analysis/quality/checkQuality';
-import type { QualityIssue, QualityRule } from '@/domain/analysis/quality/QualityIssue';
+import type { QualityIssue, QualityRuleName } from '@/domain/analysis/quality/QualityIssue';
 
 const PREVIEW_ISSUE_COUNT = 3;
 
@@ -11,7 +11,7 @@ export type ReportRow =
 /** Returns a header and the first issues of each failed rule, followed by the passed rules. */
 export function buildReportRows(
   { ruleResults }: QualityReport,
-  expandedRules: readonly QualityRule[],
+  expandedRules: readonly QualityRuleName[],
 ): ReportRow[] {
   let rows: ReportRow[] = [];
   for (const result of ruleResults.filter(({ issues }) => issues.length > 0)) {
