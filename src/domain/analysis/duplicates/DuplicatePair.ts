@@ -21,6 +21,7 @@ export type Contradiction =
   | 'parentAndChild'
   | 'spouses'
   | 'siblings'
+  | 'differentGenerations'
   | 'distantEras'
   | 'deathBeforeBirth'
   | 'distantDeaths'

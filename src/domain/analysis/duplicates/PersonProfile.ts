@@ -2,6 +2,7 @@ import { createMaskedName, normalizeName, type MaskedName } from './MaskedName';
 import { memoize } from '../../memoize';
 import { findEvent, getEventDate } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
+import { getGenerationNumeral } from '../../model/names';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getChildren, getParents, getPrimaryChildLink, getSpouses } from '../../model/relatives';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
@@ -38,6 +39,7 @@ export interface PersonProfile {
   readonly deathPlace: string;
   /** The year of an event of the person, else of their marriage, else of a close relative. */
   readonly eraYear: number | null;
+  readonly generationNumeral: string | null;
   readonly parentFamily: Family | null;
   readonly father: RelativeProfile | null;
   readonly mother: RelativeProfile | null;
@@ -77,6 +79,7 @@ export function createProfileReader(): (person: Person) => PersonProfile {
       eraYear:
         findFirstYear([person]) ??
         findFirstYear([...person.familyAsSpouse, ...spouses, ...parents, ...children]),
+      generationNumeral: getGenerationNumeral(person),
       parentFamily,
       father: parentFamily?.husband ? getRelativeProfile(parentFamily.husband) : null,
       mother: parentFamily?.wife ? getRelativeProfile(parentFamily.wife) : null,

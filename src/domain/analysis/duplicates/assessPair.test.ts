@@ -101,6 +101,7 @@ describe('contradictions', () => {
       [{ children: ['jon', 'john'] }],
     ],
     ['siblings', { name: '/Smith/' }, { name: '/Smith/' }, [{ children: ['jon', 'john'] }]],
+    ['differentGenerations', { lines: ['2 NSFX Sr.'] }, { lines: ['2 NSFX Jr.'] }, []],
     ['distantEras', { birthDate: '1880' }, {}, [{ husband: 'john', wife: 'medievalWife' }]],
     ['deathBeforeBirth', { deathDate: '1880' }, { birthDate: '1881' }, []],
     ['distantDeaths', { deathDate: '1920' }, { deathDate: '1944' }, []],

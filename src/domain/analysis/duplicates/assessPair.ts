@@ -102,6 +102,7 @@ function findContradiction({
   if (first.parents.includes(second.person) || second.parents.includes(first.person))
     return 'parentAndChild';
   if (first.spouses.some((spouse) => spouse.person === second.person)) return 'spouses';
+  if (haveDifferentNumerals(first, second)) return 'differentGenerations';
   if (liveInDifferentEras(first, second)) return 'distantEras';
   if (
     isCertainlyBefore(first.deathDate, second.birthDate) ||
@@ -123,6 +124,11 @@ function areDistinctSiblings(
 ): boolean {
   if (!first.parentFamily || first.parentFamily !== second.parentFamily) return false;
   return birth === 'otherDay' || (!first.person.givenName && !second.person.givenName);
+}
+
+function haveDifferentNumerals(first: PersonProfile, second: PersonProfile): boolean {
+  if (first.generationNumeral === null || second.generationNumeral === null) return false;
+  return first.generationNumeral !== second.generationNumeral;
 }
 
 function liveInDifferentEras(first: PersonProfile, second: PersonProfile): boolean {

@@ -1,6 +1,7 @@
 import { createMaskedName, normalizeName, type MaskedName } from './MaskedName';
 import { memoize } from '../../memoize';
 import { getBirthDate } from '../../model/events';
+import { getBaseName } from '../../model/names';
 import type { Person, Sex } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
@@ -53,7 +54,7 @@ export function* buildBlock(people: readonly Person[]): ChunkedTask<Block> {
 
   function addPerson(person: Person): void {
     if (isPlaceholderName(person)) return;
-    const name = getMaskedName(person.fullName);
+    const name = getMaskedName(getBaseName(person));
     const year = getBirthDate(person)?.year ?? null;
     nameFrequencies.set(name.text, (nameFrequencies.get(name.text) ?? 0) + 1);
     addToGroup(year === null ? undatedGroups : datedGroups, person, name, 0);

@@ -2,6 +2,7 @@ import { countSpellings } from './countSpellings';
 import { computeNameKeys } from './nameKeys';
 import { rankNames, type NameRanking } from './rankNames';
 import type { FamilyTree } from '../../model/FamilyTree';
+import { replaceUnderscores } from '../../model/names';
 import type { Person } from '../../model/records';
 import {
   forEachBatch,
@@ -80,7 +81,8 @@ function* splitIntoGroups(
   let sortedIndex = 0;
   yield* forEachInBatches(mainSpellings, ({ name, key }) => {
     const personCount = ranks.itemCounts[groups.length] ?? 0;
-    groups.push({ name, key, people: sortedPeople.slice(sortedIndex, sortedIndex + personCount) });
+    const people = sortedPeople.slice(sortedIndex, sortedIndex + personCount);
+    groups.push({ name: replaceUnderscores(name), key, people });
     sortedIndex += personCount;
   });
   return groups;
