@@ -14,7 +14,13 @@ const NEUTRAL_TEXT_ROLES: ColorRole[] = ['onSurface', 'onSurfaceVariant', 'capti
 const SEX_ROLES: ColorRole[] = ['male', 'female', 'unknownSex'];
 const EVENT_ROLES: ColorRole[] = ['birth', 'marriage', 'death', 'other'];
 const STATUS_ROLES: ColorRole[] = ['error', 'success', 'warning'];
-const CATEGORY_ROLES: ColorRole[] = ['category1', 'category2', 'category3', 'category4', 'category5'];
+const CATEGORY_ROLES: ColorRole[] = [
+  'category1',
+  'category2',
+  'category3',
+  'category4',
+  'category5',
+];
 
 function combineRoles(firstRoles: ColorRole[], secondRoles: ColorRole[]) {
   return firstRoles.flatMap((first) => secondRoles.map((second) => [first, second] as const));
@@ -32,7 +38,10 @@ describe.each([
   ['light', LIGHT_PALETTE],
 ])('the %s palette', (_, palette) => {
   test.each([
-    ...combineRoles([...NEUTRAL_TEXT_ROLES, ...SEX_ROLES, ...EVENT_ROLES, ...STATUS_ROLES], BASE_ROLES),
+    ...combineRoles(
+      [...NEUTRAL_TEXT_ROLES, ...SEX_ROLES, ...EVENT_ROLES, ...STATUS_ROLES],
+      BASE_ROLES,
+    ),
     ...combineRoles(NEUTRAL_TEXT_ROLES, ['navigationBar', 'surfaceVariant', 'primaryContainer']),
     ...combineRoles(['onGold'], ['gold']),
   ])('%s text has enough contrast on %s', (textRole, backgroundRole) => {

@@ -38,6 +38,9 @@ export function* findCitingPeople(
   const sourceUses = entriesByXref.get(sourceXref)?.uses ?? [];
   yield* scaleProgress(forEachInBatches(sourceUses, addUse, BATCH_SIZE), 0.9, 0.95);
   const getSortedIndex = ({ person }: CitingPerson): number => sortedIndices[person.index] ?? 0;
-  const sortTask = sortInChunks(citingPeople, (first, second) => getSortedIndex(first) - getSortedIndex(second));
+  const sortTask = sortInChunks(
+    citingPeople,
+    (first, second) => getSortedIndex(first) - getSortedIndex(second),
+  );
   return yield* scaleProgress(sortTask, 0.95, 1);
 }

@@ -16,7 +16,8 @@ export function getNameParts({ node }: PersonName): NameParts {
 }
 
 export function splitWords(text: string): string[] {
-  return foldText(text).match(WORD) ?? [];
+  // `foldText` drops apostrophes, which would join a possessive ending to its name.
+  return foldText(text.replace(/['’]/g, ' ')).match(WORD) ?? [];
 }
 
 /** One initial or Han character identifies nobody, so its key includes the next word. */

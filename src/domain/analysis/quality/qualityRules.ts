@@ -30,7 +30,9 @@ export const QUALITY_RULES: readonly QualityRule[] = [
     id: 2,
     name: 'ageAtDeath',
     findIssues: ({ person, birthDate, deathDate }) =>
-      isAgeAbove(birthDate, deathDate, MAX_AGE_AT_DEATH_YEARS) ? [{ rule: 'ageAtDeath', person }] : [],
+      isAgeAbove(birthDate, deathDate, MAX_AGE_AT_DEATH_YEARS)
+        ? [{ rule: 'ageAtDeath', person }]
+        : [],
   },
   {
     id: 3,
@@ -45,7 +47,11 @@ export const QUALITY_RULES: readonly QualityRule[] = [
     name: 'oldMother',
     findIssues: ({ person, birthDate, parents }) =>
       parents
-        .filter((parent) => parent.person.sex === 'F' && isAgeAbove(parent.birthDate, birthDate, MAX_MOTHER_AGE_YEARS))
+        .filter(
+          (parent) =>
+            parent.person.sex === 'F' &&
+            isAgeAbove(parent.birthDate, birthDate, MAX_MOTHER_AGE_YEARS),
+        )
         .map((parent) => ({ rule: 'oldMother', person: parent.person, child: person })),
   },
   {
@@ -53,7 +59,9 @@ export const QUALITY_RULES: readonly QualityRule[] = [
     name: 'birthAfterParentDeath',
     findIssues: ({ person, birthDate, parents }) =>
       parents
-        .filter((parent) => isAgeBelow(birthDate, parent.deathDate, -getDeathAllowanceYears(parent.person)))
+        .filter((parent) =>
+          isAgeBelow(birthDate, parent.deathDate, -getDeathAllowanceYears(parent.person)),
+        )
         .map((parent) => ({ rule: 'birthAfterParentDeath', person, parent: parent.person })),
   },
   {
@@ -74,7 +82,8 @@ export const QUALITY_RULES: readonly QualityRule[] = [
           const date = getEventDate(event);
           if (!hasYear(date) || date.earliestKey <= todayKey) continue;
           // A family's event is reported once, for its first member.
-          if (getRecordSubjects(record)[0] === person) issues.push({ rule: 'futureEvent', person, event });
+          if (getRecordSubjects(record)[0] === person)
+            issues.push({ rule: 'futureEvent', person, event });
         }
       }
       checkRecord(person);
