@@ -36,12 +36,22 @@ test('acceptance check 9: a pair appears, and disappears once marked "Not a dupl
   expect(screen.queryByText('Jon Smyth')).toBeNull();
 });
 
-test('a pair shows its percentage, the reason for its rank and its differences', async () => {
+test('a pair shows its percentage', async () => {
   await runDuplicateFinder();
 
   expect(await screen.findByText('92% match')).toBeVisible();
-  expect(screen.getByText('Same death year')).toBeVisible();
-  expect(screen.getByLabelText('Born, different: 1880, and 1881')).toBeVisible();
+});
+
+test('a pair shows the reason for its rank', async () => {
+  await runDuplicateFinder();
+
+  expect(await screen.findByText('Same death year')).toBeVisible();
+});
+
+test('a pair marks which facts differ', async () => {
+  await runDuplicateFinder();
+
+  expect(await screen.findByLabelText('Born, different: 1880, and 1881')).toBeVisible();
   expect(screen.getByLabelText('Died, the same: 1944')).toBeVisible();
 });
 
@@ -54,11 +64,19 @@ test('Undo lists a dismissed pair again', async () => {
   expect(await screen.findByText('92% match')).toBeVisible();
 });
 
-test('a dismissal persists across a restart and can then be reversed', async () => {
+test('a dismissal persists across a restart', async () => {
   const services = await runDuplicateFinder();
   await dismissPair();
+
   await restartApp(services);
   await openDuplicateFinder();
+
+  expect(await screen.findByText('All pairs reviewed')).toBeVisible();
+});
+
+test('a dismissed pair can be restored', async () => {
+  await runDuplicateFinder();
+  await dismissPair();
 
   await pressButton('Show dismissed pairs');
   await pressButton(/^Restore /);

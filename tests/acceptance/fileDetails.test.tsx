@@ -13,16 +13,31 @@ async function openFileDetails() {
 }
 
 describe('File details', () => {
-  test('describes a file without problems', async () => {
+  async function openCleanFileDetails() {
     await renderAppWithFile('0 HEAD\n1 SOUR Kinbook\n1 GEDC\n2 VERS 7.0.3\n0 @I1@ INDI\n0 TRLR');
-
     await openFileDetails();
+  }
+
+  test('reports that a clean file has no problems', async () => {
+    await openCleanFileDetails();
 
     expect(await screen.findByText('No problems found')).toBeOnTheScreen();
-    expect(screen.getByText('Kinbook')).toBeOnTheScreen();
-    expect(screen.getByText('GEDCOM 7.0 · 1 KB')).toBeOnTheScreen();
-    expect(screen.getByText('Unicode (UTF-8)')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Person: 1')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['producer', 'Kinbook'],
+    ['version and size', 'GEDCOM 7.0 · 1 KB'],
+    ['encoding', 'Unicode (UTF-8)'],
+  ])('shows the %s', async (_description, expectedText) => {
+    await openCleanFileDetails();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('shows the person count', async () => {
+    await openCleanFileDetails();
+
+    expect(await screen.findByLabelText('Person: 1')).toBeOnTheScreen();
   });
 
   test('opens the person of a problem', async () => {
