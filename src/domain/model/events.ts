@@ -31,7 +31,7 @@ export function getEventDate(event: GedEvent | null): GedDate | null {
 }
 
 /** Returns the first event of `type`, which GEDCOM defines as the preferred one. */
-export function findEvent(owner: Person | Family, type: string): GedEvent | null {
+export function getPreferredEvent(owner: Person | Family, type: string): GedEvent | null {
   for (const event of owner.events) {
     if (event.type === type) return event;
   }
@@ -39,17 +39,17 @@ export function findEvent(owner: Person | Family, type: string): GedEvent | null
 }
 
 export function getBirthDate(person: Person): GedDate | null {
-  return getEventDate(findEvent(person, 'BIRT'));
+  return getEventDate(getPreferredEvent(person, 'BIRT'));
 }
 
 export function getBirthPlace(person: Person): string | null {
-  return findEvent(person, 'BIRT')?.place ?? null;
+  return getPreferredEvent(person, 'BIRT')?.place ?? null;
 }
 
 export function getDeathDate(person: Person): GedDate | null {
-  return getEventDate(findEvent(person, 'DEAT'));
+  return getEventDate(getPreferredEvent(person, 'DEAT'));
 }
 
 export function getMarriageDate(family: Family): GedDate | null {
-  return getEventDate(findEvent(family, 'MARR'));
+  return getEventDate(getPreferredEvent(family, 'MARR'));
 }

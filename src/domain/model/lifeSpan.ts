@@ -1,5 +1,5 @@
 import { computeAge, type Age } from './age';
-import { findEvent, getEventDate } from './events';
+import { getPreferredEvent, getEventDate } from './events';
 import { hasYear, type DateWithYear, type GedDate } from './GedDate';
 import type { Person } from './records';
 
@@ -23,7 +23,7 @@ export function getLifeEnd(person: Person): LifeSpanBound | null {
 /** Returns whether `person` has a death, burial or cremation, dated or not. */
 export function hasDeathRecord(person: Person): boolean {
   for (const type of END_TYPES) {
-    if (findEvent(person, type)) return true;
+    if (getPreferredEvent(person, type)) return true;
   }
   return false;
 }
@@ -46,7 +46,7 @@ function markApproximate(age: Age | null): Age | null {
 
 function findBound(person: Person, types: readonly LifeSpanBound['type'][]): LifeSpanBound | null {
   for (const type of types) {
-    const date = getEventDate(findEvent(person, type));
+    const date = getEventDate(getPreferredEvent(person, type));
     if (hasYear(date)) return { type, date };
   }
   return null;

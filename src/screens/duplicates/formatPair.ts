@@ -1,5 +1,10 @@
 import type { DuplicatePair } from '@/domain/analysis/duplicates/DuplicatePair';
-import { findEvent, getBirthDate, getBirthPlace, getDeathDate } from '@/domain/model/events';
+import {
+  getPreferredEvent,
+  getBirthDate,
+  getBirthPlace,
+  getDeathDate,
+} from '@/domain/model/events';
 import type { Person } from '@/domain/model/records';
 import { getChildren, getParents, getSpouses } from '@/domain/model/relatives';
 import { formatDate } from '@/i18n/format/formatDate';
@@ -53,7 +58,7 @@ export function formatFactComparisons({ first, second }: PersonPair): FactCompar
     compareFact(labels.place, (person) => formatShortPlace(getBirthPlace(person))),
     compareFact(labels.died, (person) => formatDate(getDeathDate(person))),
     compareFact(labels.place, (person) =>
-      formatShortPlace(findEvent(person, 'DEAT')?.place ?? null),
+      formatShortPlace(getPreferredEvent(person, 'DEAT')?.place ?? null),
     ),
     compareFact(labels.parents, (person) => formatNames(getParents(person))),
     compareFact(labels.spouse, (person) => formatNames(getSpouses(person))),

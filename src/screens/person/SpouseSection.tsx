@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/Card';
 import { EventIcon } from '@/components/events/EventIcon';
 import { Section } from '@/components/Section';
 import { useExpandableList } from '@/components/useExpandableList';
-import { findEvent } from '@/domain/model/events';
+import { getPreferredEvent } from '@/domain/model/events';
 import type { Family, GedEvent, Person } from '@/domain/model/records';
 import {
   getChildLinksInBirthOrder,
@@ -34,7 +34,9 @@ interface SpouseSectionProps {
 export function SpouseSection({ person, family, detail }: SpouseSectionProps): ReactNode {
   const { t } = useTranslation('person');
   const spouse = getSpouseInFamily(person, family);
-  const marriageEvents = MARRIAGE_EVENT_TYPES.flatMap((type) => findEvent(family, type) ?? []);
+  const marriageEvents = MARRIAGE_EVENT_TYPES.flatMap(
+    (type) => getPreferredEvent(family, type) ?? [],
+  );
   const childLinks = useMemo(() => getChildLinksInBirthOrder(family), [family]);
   const { visibleItems, showMoreButton } = useExpandableList(childLinks, INITIAL_RELATIVE_COUNT);
   const spouseTitle = t(childLinks.length > 0 ? 'sections.spouseAndChildren' : 'sections.spouse');

@@ -1,6 +1,6 @@
 import { createMaskedName, normalizeName, type MaskedName } from './MaskedName';
 import { memoize } from '../../memoize';
-import { findEvent, getEventDate } from '../../model/events';
+import { getPreferredEvent, getEventDate } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
 import { getGenerationNumeral } from '../../model/names';
 import type { Family, GedEvent, Person } from '../../model/records';
@@ -60,12 +60,12 @@ export function createProfileReader(): (person: Person) => PersonProfile {
     person,
     givenName: getNamePart(person.givenName),
     surname: getNamePart(person.surname),
-    birthDate: getDateWithYear(findEvent(person, 'BIRT')),
+    birthDate: getDateWithYear(getPreferredEvent(person, 'BIRT')),
   }));
 
   return memoize((person: Person): PersonProfile => {
-    const birth = findEvent(person, 'BIRT');
-    const death = findEvent(person, 'DEAT');
+    const birth = getPreferredEvent(person, 'BIRT');
+    const death = getPreferredEvent(person, 'DEAT');
     const parentFamily = getPrimaryChildLink(person)?.family ?? null;
     const parents = getParents(person);
     const spouses = getSpouses(person).slice(0, MAX_COMPARED_RELATIVE_COUNT);

@@ -1,5 +1,5 @@
 import { combinePedigrees, type Relationship } from './Relationship';
-import { findEvent, getBirthDate, getDeathDate } from '../../model/events';
+import { getPreferredEvent, getBirthDate, getDeathDate } from '../../model/events';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { Pedigree, Person, Sex } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
@@ -133,7 +133,7 @@ export function getKinshipAtDistances(
 function getSpouseKinship(person: Person, spouse: Person): Kinship {
   const hasEnded = person.familyAsSpouse
     .filter((family) => getSpouseInFamily(person, family) === spouse)
-    .every((family) => findEvent(family, 'DIV') ?? findEvent(family, 'ANUL'));
+    .every((family) => getPreferredEvent(family, 'DIV') ?? getPreferredEvent(family, 'ANUL'));
   return createKinship(hasEnded ? 'formerSpouse' : 'spouse', spouse);
 }
 
