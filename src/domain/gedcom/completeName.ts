@@ -12,9 +12,12 @@ const PUNCTUATION = /[,.;:()"_-]/g;
 export function completeName(writtenName: WrittenName, pieces: NamePieces): CompleteName {
   const name = addGivenName(addSurname(writtenName, pieces.surname), pieces.givenName);
   const baseName = addInnerPieces(name, pieces);
+  const suffix = selectIfMissing(pieces.suffix, baseName);
+  // A suffix of several words is a title, which a comma sets off from the surname.
+  const isTitle = baseName !== '' && /^[^,]+ /.test(suffix);
   const fullName = joinWords(
     joinWords(selectIfMissing(pieces.prefix, baseName), baseName),
-    selectIfMissing(pieces.suffix, baseName),
+    isTitle ? `, ${suffix}` : suffix,
   );
   const otherWords = [pieces.givenName, pieces.callName, pieces.surname]
     .flatMap((piece) => piece?.split(/[\s,]+/) ?? [])

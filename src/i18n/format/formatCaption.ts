@@ -5,6 +5,9 @@ import type { Person } from '@/domain/model/records';
 import { formatLifeSpan } from './formatLifeSpan';
 import { formatPersonName } from './formatText';
 
+/** Matches ", Earl of Kent" but not ", Jr.". */
+const TRAILING_TITLE = /, \S+ .*$/;
+
 /** Returns the texts that a chart shows for `person`. */
 export function formatCaption(person: Person): Caption {
   const { fullName } = person;
@@ -15,11 +18,12 @@ export function formatCaption(person: Person): Caption {
   }
   const cardName = getCardName(person);
   const surname = replaceUnderscores(person.surname);
-  const surnameOffset = fullName.lastIndexOf(surname);
-  const givenNameEnd = fullName.indexOf(givenName) + givenName.length;
-  if (surname !== '' && surnameOffset < givenNameEnd) {
-    return { givenName: cardName, surname, isSurnameFirst: true, lifeSpan };
-  }
-  const surnameWithSuffix = fullName.slice(surname === '' ? givenNameEnd : surnameOffset).trim();
+  const textAfterGivenName = fullName.slice(fullName.indexOf(givenName) + givenName.length);
+  const surnameOffset = textAfterGivenName.indexOf(surname);
+  if (surnameOffset < 0) return { givenName: cardName, surname, isSurnameFirst: true, lifeSpan };
+  const surnameWithSuffix = textAfterGivenName
+    .slice(surnameOffset)
+    .replace(TRAILING_TITLE, '')
+    .trim();
   return { givenName: cardName, surname: surnameWithSuffix, isSurnameFirst: false, lifeSpan };
 }

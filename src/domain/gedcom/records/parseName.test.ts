@@ -43,6 +43,7 @@ test.each([
 test.each([
   ['Tam /Venn/', ['2 NPFX Rev.', '2 NSFX Sr.'], 'Rev. Tam Venn Sr.'],
   ['Rev Tam /Venn/, Sr', ['2 NPFX Rev.', '2 NSFX sr.'], 'Rev Tam Venn, Sr'],
+  ['Tam /Venn/', ['2 NSFX Earl of Fenn'], 'Tam Venn, Earl of Fenn'],
   ['Tam /Ives/', ['2 NSFX IV'], 'Tam Ives IV'],
   ['Tam/Venn/', ['2 _PATR Bramse'], 'Tam Bramse Venn'],
   ['/Venn/ Tam', ['2 _PATN Bramse'], 'Venn Tam Bramse'],
