@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'fast-check',
   'pure-rand',
   'standard-navigation',
+  'yoga-layout',
 ];
 
 const sharedOptions = {

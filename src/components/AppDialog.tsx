@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -9,6 +10,9 @@ import { MAX_FLOATING_WIDTH } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from './AppText';
+
+const MAX_PORTRAIT_WIDTH = 420;
+const MAX_SAFE_AREA_RATIO = 0.9;
 
 interface AppDialogProps {
   readonly visible: boolean;
@@ -31,15 +35,12 @@ export function AppDialog({
 }: AppDialogProps): ReactNode {
   const borderColor = applyOpacity(usePalette().gold, 0.3);
   const isLandscape = useIsLandscape();
+  const sizeStyle = useDialogSize(isLandscape ? MAX_FLOATING_WIDTH : MAX_PORTRAIT_WIDTH);
   useOverlay(visible);
   if (!visible) return null;
   return (
     <Portal>
-      <Dialog
-        visible
-        onDismiss={onDismiss}
-        style={[styles.dialog, isLandscape && styles.landscapeDialog, { borderColor }]}
-      >
+      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, sizeStyle, { borderColor }]}>
         <AppText variant="heading" role="heading" align="center" style={styles.title}>
           {title}
         </AppText>
@@ -53,17 +54,21 @@ export function AppDialog({
   );
 }
 
+/**
+ * On iOS, Paper puts `width` on an outer view, and `maxWidth` and `maxHeight` on an inner one. A
+ * percentage there would refer to the dialog itself, so the size is computed in points.
+ */
+function useDialogSize(maxWidth: number): ViewStyle {
+  const { width, height } = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return {
+    width: Math.min((width - left - right) * MAX_SAFE_AREA_RATIO, maxWidth),
+    maxHeight: (height - top - bottom) * MAX_SAFE_AREA_RATIO,
+  };
+}
+
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '90%',
-    maxWidth: 420,
-    maxHeight: '90%',
-    marginHorizontal: 0,
-    borderRadius: 16,
-    borderWidth: 1,
-  },
-  landscapeDialog: { maxWidth: MAX_FLOATING_WIDTH },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: 16, borderWidth: 1 },
   title: { marginHorizontal: 20, marginBottom: 12 },
   scrollView: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: 20 },

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
+import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
 
 interface BannerProps {
   readonly message: string;
@@ -39,12 +40,12 @@ export function Banner({
       <View style={styles.body}>
         <AppText style={styles.message}>{message}</AppText>
         {action && (
-          <AppButton
-            mode="text"
-            label={action.label}
-            onPress={action.onPress}
-            style={styles.action}
-          />
+          // Paper's button would truncate a label that needs a second line.
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <AppText variant="label" color="primary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
       </View>
       {onDismiss && (
@@ -66,6 +67,14 @@ const styles = StyleSheet.create({
     rowGap: 14,
     paddingVertical: 14,
   },
-  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
-  action: { marginVertical: -14 },
+  // Yoga gives a sole child with both `flexGrow` and `flexShrink` a basis of 0, so nothing wraps.
+  message: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 12 },
+  action: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    marginVertical: -14,
+    padding: 12,
+    borderRadius: CARD_RADIUS,
+  },
 });

@@ -1,0 +1,85 @@
+import { AppText } from '@/components/AppText';
+import { Banner } from '@/components/Banner';
+import { RowGroup } from '@/components/Card';
+import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { EmptyState } from '@/components/EmptyState';
+import { FigureGrid } from '@/components/FigureGrid';
+import { FullScreenModal } from '@/components/FullScreenModal';
+import { MenuRow } from '@/components/MenuRow';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Section } from '@/components/Section';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { ShareTextDialog } from '@/components/ShareTextDialog';
+import { StepperRow } from '@/components/StepperRow';
+import { SwitchRow } from '@/components/SwitchRow';
+
+import { DISPLAYS, renderLayout } from './renderLayout';
+
+const TITLE = 'Hide details of living people';
+const MESSAGE = 'Are you in this tree? Choose yourself to see how everyone is related to you.';
+const LONG_TEXT = MESSAGE.repeat(40);
+const ACTION = { label: 'Find me in this tree', onPress: jest.fn() };
+const OPTIONS = ['System', 'Light', 'Dark'].map((label) => ({ label, value: label }));
+const FIGURES = ['People', 'Families', 'Years'].map((label) => ({ label, value: '200,000' }));
+const HANDLERS = {
+  onPress: jest.fn(),
+  onChange: jest.fn(),
+  onConfirm: jest.fn(),
+  onDismiss: jest.fn(),
+};
+
+/** Each is laid out in a scrolling screen. A new shared component adds its entry here. */
+const SAMPLES = {
+  Banner: <Banner message={MESSAGE} action={ACTION} {...HANDLERS} />,
+  ConfirmationDialog: (
+    <ConfirmationDialog
+      visible
+      title={TITLE}
+      message={MESSAGE}
+      confirmLabel="Delete"
+      {...HANDLERS}
+    />
+  ),
+  EmptyState: (
+    <EmptyState
+      icon="star"
+      title={TITLE}
+      message={MESSAGE}
+      action={{ ...ACTION, label: 'Try again' }}
+    />
+  ),
+  FigureGrid: <FigureGrid figures={FIGURES} columnCount={3} />,
+  FullScreenModal: (
+    <FullScreenModal title="Choose a person" {...HANDLERS}>
+      <ScreenScrollView>
+        <AppText>{LONG_TEXT}</AppText>
+      </ScreenScrollView>
+    </FullScreenModal>
+  ),
+  MenuRow: (
+    <RowGroup>
+      <MenuRow icon="star" title={TITLE} subtitle="Your notes are kept" {...HANDLERS} />
+    </RowGroup>
+  ),
+  Section: <Section title={TITLE} detail="12 people" />,
+  SegmentedControl: <SegmentedControl options={OPTIONS} value="Dark" {...HANDLERS} />,
+  ShareTextDialog: <ShareTextDialog subject="personSummary" text={LONG_TEXT} {...HANDLERS} />,
+  StepperRow: (
+    <RowGroup>
+      <StepperRow title="Generations" value={4} min={1} max={9} {...HANDLERS} />
+    </RowGroup>
+  ),
+  SwitchRow: (
+    <RowGroup>
+      <SwitchRow title={TITLE} subtitle="Your notes are kept" value {...HANDLERS} />
+    </RowGroup>
+  ),
+};
+
+describe.each(Object.entries(SAMPLES))('%s', (_name, sample) => {
+  test.each(DISPLAYS)('fits $width × $height at font scale $fontScale', async (display) => {
+    const { faults } = await renderLayout(sample, display);
+
+    expect(faults).toEqual([]);
+  });
+});
