@@ -1,4 +1,4 @@
-import type { GedDate } from './GedDate';
+import { hasYear, type GedDate } from './GedDate';
 import type { Family, GedEvent, Person } from './records';
 
 export const EVENT_CATEGORIES = ['birth', 'marriage', 'death', 'other'] as const;
@@ -30,12 +30,25 @@ export function getEventDate(event: GedEvent | null): GedDate | null {
   return event.cachedDate;
 }
 
-/** Returns the first event of `type`, which GEDCOM defines as the preferred one. */
+/** Returns the event of `type` that every screen and tool takes as the fact. */
 export function getPreferredEvent(owner: Person | Family, type: string): GedEvent | null {
+  let preferredEvent: GedEvent | null = null;
   for (const event of owner.events) {
-    if (event.type === type) return event;
+    if (event.type !== type) continue;
+    if (preferredEvent === null || rankEvent(event) < rankEvent(preferredEvent)) {
+      preferredEvent = event;
+    }
   }
-  return null;
+  return preferredEvent;
+}
+
+/** The lowest rank is preferred, and file order decides among equal ranks. */
+function rankEvent(event: GedEvent): number {
+  const mark = event.qualifiers?.mark;
+  if (mark === 'primary') return 0;
+  if (mark === 'disproven') return 4;
+  if (!hasYear(getEventDate(event))) return 3;
+  return mark === 'alternative' ? 2 : 1;
 }
 
 export function getBirthDate(person: Person): GedDate | null {

@@ -1,10 +1,10 @@
 import { computeAge, type Age } from './age';
+import { END_TYPES, isLifeEnd } from './death';
 import { getPreferredEvent, getEventDate } from './events';
 import { hasYear, type DateWithYear, type GedDate } from './GedDate';
 import type { Person } from './records';
 
 const START_TYPES = ['BIRT', 'CHR', 'BAPM'] as const;
-const END_TYPES = ['DEAT', 'BURI', 'CREM'] as const;
 
 export interface LifeSpanBound {
   /** Any type other than BIRT and DEAT is a fallback, which the UI labels. */
@@ -22,10 +22,7 @@ export function getLifeEnd(person: Person): LifeSpanBound | null {
 
 /** Returns whether `person` has a death, burial or cremation, dated or not. */
 export function hasDeathRecord(person: Person): boolean {
-  for (const type of END_TYPES) {
-    if (getPreferredEvent(person, type)) return true;
-  }
-  return false;
+  return person.events.some(isLifeEnd);
 }
 
 /** Returns the age at `date` of a life that began at `start`. An age from a baptism is inexact. */

@@ -1,3 +1,4 @@
+import type { EventQualifiers } from './EventQualifiers';
 import type { GedDate } from './GedDate';
 import type { RecordLocation } from './RecordLocation';
 
@@ -76,7 +77,7 @@ export interface GedEvent {
   readonly owner: Person | Family;
   /** Index of the event's node in the `children` of its owner's record. */
   readonly nodeIndex: number;
-  /** The upper-case tag, such as BIRT, MARR, OCCU, EVEN or _MILT. */
+  /** A standard tag such as BIRT, a type from `eventTags` such as FUNERAL, or an unknown tag. */
   readonly type: string;
   /** The TYPE substructure, such as "Voyage". */
   readonly typeDescription: string | null;
@@ -85,6 +86,10 @@ export interface GedEvent {
   /** The DATE value as written. `getEventDate` parses it. */
   readonly dateText: string | null;
   readonly place: string | null;
+  /** Null for the great majority of events, which have none of them. */
+  readonly qualifiers: EventQualifiers | null;
+  /** Whether the event has the value "Y", an AGE or a CAUS. Each states that it happened. */
+  readonly isAsserted: boolean;
   /** The tree's date parser, which returns one shared date for equal texts. */
   readonly parseDate: (dateText: string) => GedDate;
   /** For `getEventDate` only. */

@@ -1,4 +1,5 @@
 import { isEventTag, isUnknownTag } from './eventTags';
+import { parseEventQualifier } from './parseEventQualifier';
 import { parseAdoptiveFamily } from './parseLinks';
 import { appendItem } from './recordLists';
 import type { FamilyDraft, Mutable, PersonDraft, TreeDraft } from './TreeDraft';
@@ -19,6 +20,8 @@ export function parseEvent(
     value: null,
     dateText: null,
     place: null,
+    qualifiers: null,
+    isAsserted: false,
     cachedDate: null,
     owner,
     nodeIndex,
@@ -26,7 +29,7 @@ export function parseEvent(
     parseDate: draft.parseDate,
   };
   const lineValue = reader.readValue();
-  if (lineValue !== '') event.value = parseEventValue(lineValue);
+  if (lineValue !== '') assignValue(event, lineValue.trim());
   while (reader.line.level > level) {
     const { tag } = reader.line;
     if (tag === 'DATE' && event.dateText === null) event.dateText = readDateText(reader) || null;
@@ -35,7 +38,7 @@ export function parseEvent(
     else if (tag === '_STAT' && type === 'MARR') parseMarriageStatus(reader, event);
     else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
       parseAdoptiveFamily(reader, draft, owner);
-    } else reader.skipStructure();
+    } else parseEventQualifier(reader, event);
   }
   const hasDateOrPlace = event.dateText !== null || event.place !== null;
   // PAF writes "DIV N" for a divorce that did not happen.
@@ -61,9 +64,9 @@ function parseMarriageStatus(reader: LineReader, event: Mutable<GedEvent>): void
   if (parseEventStatement(status)) event.typeDescription = status;
 }
 
-function parseEventValue(lineValue: string): string | null {
-  const value = lineValue.trim();
-  return value === '' || value === 'Y' || value === 'y' ? null : value;
+function assignValue(event: Mutable<GedEvent>, value: string): void {
+  if (value === 'Y' || value === 'y') event.isAsserted = true;
+  else event.value = value || null;
 }
 
 /** Unlike `readStructureValue`, it trims each distinct value only once. */
