@@ -1,5 +1,5 @@
 import type { ChildLink, Pedigree, Person } from './records';
-import type { ParentLink } from './relatives';
+import { getParents, getPartners, type ParentLink } from './relatives';
 
 /** Two parents that a chart draws together. They can come from different families. */
 export interface ParentSet {
@@ -52,10 +52,11 @@ export function getSetPedigree(set: ParentSet): Pedigree {
   return getSetLinks(set).find(({ pedigree }) => pedigree !== 'birth')?.pedigree ?? 'birth';
 }
 
-/** Returns the parents whose link the file marks as disproven. No other accessor returns them. */
+/** Returns the people whose every link as a parent of `person` is marked as disproven. */
 export function getDisprovenParents(person: Person): Person[] {
-  const links = person.disprovenFamilyAsChild.map(getFamilyParents).flatMap(getSetLinks);
-  return [...new Set(links.map(({ parent }) => parent))];
+  const parents = getParents(person);
+  const partners = person.disprovenFamilyAsChild.flatMap(({ family }) => getPartners(family));
+  return [...new Set(partners)].filter((partner) => !parents.includes(partner));
 }
 
 /** Returns the partners of the link's family, each in the position that their sex suggests. */

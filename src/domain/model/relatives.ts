@@ -124,7 +124,10 @@ function countBirthParents(link: ChildLink): number {
 }
 
 /** File order is chronological by convention, so an undated item stays after its predecessor. */
-function sortByDate<Item>(items: readonly Item[], getDate: (item: Item) => GedDate | null): Item[] {
+export function sortByDate<Item>(
+  items: readonly Item[],
+  getDate: (item: Item) => GedDate | null,
+): Item[] {
   let sortKey = Number.MIN_SAFE_INTEGER;
   let isSorted = true;
   const entries = items.map((item) => {

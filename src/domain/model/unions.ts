@@ -2,7 +2,7 @@ import { getEventDate } from './events';
 import { hasYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
 import type { Family, GedEvent, Person } from './records';
-import { getSpouseInFamily } from './relatives';
+import { getSpouseInFamily, sortByDate } from './relatives';
 
 /** The event type of a dated union that is no marriage, whichever tag the file gives it. */
 export const PARTNERSHIP_EVENT_TYPE = '_NMR';
@@ -35,14 +35,15 @@ export function getCoupleStatus(person: Person, partner: Person): UnionStatus {
   };
 }
 
-/** Returns the events that start or end the union, in file order. */
+/** Returns the events that start or end the union, in date order. */
 export function getUnionEvents(family: Family): GedEvent[] {
-  return family.events.filter(
+  const events = family.events.filter(
     (event) =>
       event.type === 'MARR' ||
       event.type === PARTNERSHIP_EVENT_TYPE ||
       isDissolution(family, event),
   );
+  return sortByDate(events, getEventDate);
 }
 
 /** Returns a divorce or annulment that no marriage follows: the earliest one that has a date. */
@@ -50,10 +51,8 @@ export function findFinalDissolution(family: Family): GedEvent | null {
   const dissolutions = family.events.filter(
     (event) => isDissolution(family, event) && !isFollowedByMarriage(family, event),
   );
-  const [earliestDissolution] = dissolutions
-    .filter((event) => hasYear(getEventDate(event)))
-    .sort((first, second) => getSortKey(first) - getSortKey(second));
-  return earliestDissolution ?? dissolutions[0] ?? null;
+  const datedDissolutions = dissolutions.filter((event) => hasYear(getEventDate(event)));
+  return sortByDate(datedDissolutions, getEventDate)[0] ?? dissolutions[0] ?? null;
 }
 
 function isDissolution(family: Family, event: GedEvent): boolean {
@@ -72,8 +71,4 @@ function isFollowedByMarriage(family: Family, dissolution: GedEvent): boolean {
     const isListedAsRemarriage = index > 0 && marriage.nodeIndex > dissolution.nodeIndex;
     return isListedAsRemarriage && hasYear(date) && date.year >= endDate.year;
   });
-}
-
-function getSortKey(event: GedEvent): number {
-  return getEventDate(event)?.sortKey ?? 0;
 }

@@ -1,4 +1,5 @@
-import { getKinshipChain, type Kinship } from '@/domain/analysis/relationship/kinship';
+import { getKinshipChain } from '@/domain/analysis/relationship/getKinshipChain';
+import type { Kinship } from '@/domain/analysis/relationship/kinship';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 import type { Person } from '@/domain/model/records';
 
@@ -10,7 +11,7 @@ const MAX_COMPACT_GREAT_COUNT = 2;
 
 /** Returns the lower-case name, such as "first cousin" or "wife of first cousin". */
 export function formatRelationshipName(relationship: Relationship): string {
-  return formatChain(relationship, 'chainLabel', Infinity);
+  return formatChain(getKinshipChain(relationship), 'chainLabel', Infinity);
 }
 
 /** Returns the name as a label, such as "Great-great-great-grandfather". */
@@ -20,12 +21,18 @@ export function formatRelationshipLabel(relationship: Relationship): string {
 
 /** Returns the label for a narrow card, such as "3rd great-grandfather". */
 export function formatCompactRelationshipLabel(relationship: Relationship): string {
-  return capitalizeText(formatChain(relationship, 'chainLabel', MAX_COMPACT_GREAT_COUNT));
+  return capitalizeText(
+    formatChain(getKinshipChain(relationship), 'chainLabel', MAX_COMPACT_GREAT_COUNT),
+  );
 }
 
 /** Returns the compact form that follows a possessive such as "your": "first cousin’s wife". */
 export function formatPossessedRelationship(relationship: Relationship): string {
-  return formatChain(relationship, 'chainPossessive', MAX_COMPACT_GREAT_COUNT);
+  return formatPossessedChain(getKinshipChain(relationship));
+}
+
+export function formatPossessedChain(chain: readonly Kinship[]): string {
+  return formatChain(chain, 'chainPossessive', MAX_COMPACT_GREAT_COUNT);
 }
 
 /** Returns, for example, "George is Eleanor’s first cousin, on her father’s side." */
@@ -34,7 +41,7 @@ export function formatRelationshipSentence(relationship: Relationship): string {
   const values = {
     first: formatDistinctName(first.person, second.person),
     second: formatDistinctName(second.person, first.person),
-    relationship: formatChain(relationship, 'chainPossessive', Infinity),
+    relationship: formatChain(getKinshipChain(relationship), 'chainPossessive', Infinity),
   };
   const parent = first.line[1]?.person;
   if (!parent || parent.sex === 'U' || first.spouse || second.spouse) {
@@ -58,11 +65,11 @@ function formatDistinctName(person: Person, other: Person): string {
 }
 
 function formatChain(
-  relationship: Relationship,
+  chain: readonly Kinship[],
   joinKey: 'chainLabel' | 'chainPossessive',
   maxRepeatedGreatCount: number,
 ): string {
-  return getKinshipChain(relationship)
+  return chain
     .map((kinship) => formatKinship(kinship, maxRepeatedGreatCount))
     .reduce((owner, relative) => i18n.t(`relationship:${joinKey}`, { owner, relative }));
 }

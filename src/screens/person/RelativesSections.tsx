@@ -5,15 +5,19 @@ import { AppText } from '@/components/AppText';
 import { Card, RowGroup } from '@/components/Card';
 import { Section } from '@/components/Section';
 import { useExpandableList } from '@/components/useExpandableList';
-import { findSiblings, getSiblingKind } from '@/domain/analysis/person/findSiblings';
-import { listParents } from '@/domain/analysis/person/listParents';
+import {
+  listRelativeGroups,
+  type RelativeGroup,
+} from '@/domain/analysis/person/listRelativeGroups';
 import type { Person } from '@/domain/model/records';
-import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/relatives';
+import { getUnionEvents } from '@/domain/model/unions';
 
-import { INITIAL_RELATIVE_COUNT, RelativeRow } from './RelativeRow';
-import { SpouseSection } from './SpouseSection';
+import { formatGroupDetail, formatGroupTitle, formatRelativeRole } from './formatRelatives';
+import { RelativeRow } from './RelativeRow';
 
-const INITIAL_FAMILY_COUNT = 8;
+// The numbers of groups, and of rows in a group, that show before a "Show more" button.
+const INITIAL_GROUP_COUNT = 10;
+const INITIAL_RELATIVE_COUNT = 20;
 
 interface RelativesSectionsProps {
   readonly person: Person;
@@ -24,21 +28,10 @@ export const RelativesSections = memo(function RelativesSections({
   person,
 }: RelativesSectionsProps): ReactNode {
   const { t } = useTranslation('person');
-  const { parentLinks, siblings, families } = useMemo(
-    () => ({
-      parentLinks: listParents(person),
-      siblings: findSiblings(person),
-      families: getFamiliesInMarriageOrder(person).filter(
-        (family) => getSpouseInFamily(person, family) !== null || family.childLinks.length > 0,
-      ),
-    }),
-    [person],
-  );
-  const parentList = useExpandableList(parentLinks, INITIAL_RELATIVE_COUNT);
-  const siblingList = useExpandableList(siblings, INITIAL_RELATIVE_COUNT);
-  const familyList = useExpandableList(families, INITIAL_FAMILY_COUNT);
+  const groups = useMemo(() => listRelativeGroups(person), [person]);
+  const { visibleItems, showMoreButton } = useExpandableList(groups, INITIAL_GROUP_COUNT);
 
-  if (parentLinks.length + siblings.length + families.length === 0) {
+  if (groups.length === 0) {
     return (
       <Section title={t('sections.family')}>
         <Card>
@@ -49,47 +42,41 @@ export const RelativesSections = memo(function RelativesSections({
   }
   return (
     <>
-      {parentLinks.length > 0 && (
-        <Section title={t('sections.parents')}>
-          <RowGroup>
-            {parentList.visibleItems.map(({ parent, pedigree }) => (
-              <RelativeRow
-                key={parent.xref}
-                relative={parent}
-                roleLabel={t(`roles.parent.${pedigree}.${parent.sex}`)}
-              />
-            ))}
-            {parentList.showMoreButton}
-          </RowGroup>
-        </Section>
-      )}
-      {siblings.length > 0 && (
-        <Section title={t('sections.siblings')}>
-          <RowGroup>
-            {siblingList.visibleItems.map((sibling) => (
-              <RelativeRow
-                key={sibling.xref}
-                relative={sibling}
-                roleLabel={t(`roles.sibling.${getSiblingKind(person, sibling)}.${sibling.sex}`)}
-              />
-            ))}
-            {siblingList.showMoreButton}
-          </RowGroup>
-        </Section>
-      )}
-      {familyList.visibleItems.map((family, index) => (
-        <SpouseSection
-          key={family.xref}
+      {visibleItems.map((group) => (
+        <GroupSection
+          key={group.kind === 'family' ? group.family.xref : group.kind}
           person={person}
-          family={family}
-          detail={
-            families.length > 1
-              ? t('familyPosition', { position: index + 1, total: families.length })
-              : undefined
-          }
+          group={group}
         />
       ))}
-      {familyList.showMoreButton}
+      {showMoreButton}
     </>
   );
 });
+
+interface GroupSectionProps extends RelativesSectionsProps {
+  readonly group: RelativeGroup;
+}
+
+function GroupSection({ person, group }: GroupSectionProps): ReactNode {
+  const { visibleItems, showMoreButton } = useExpandableList(
+    group.relatives,
+    INITIAL_RELATIVE_COUNT,
+  );
+  const unionEvents = group.kind === 'family' ? getUnionEvents(group.family) : [];
+  return (
+    <Section title={formatGroupTitle(person, group)} detail={formatGroupDetail(group)}>
+      <RowGroup>
+        {visibleItems.map((relative) => (
+          <RelativeRow
+            key={`${relative.role}:${relative.person.xref}`}
+            relative={relative.person}
+            roleLabel={formatRelativeRole(person, relative)}
+            unionEvents={relative.role === 'spouse' ? unionEvents : []}
+          />
+        ))}
+        {showMoreButton}
+      </RowGroup>
+    </Section>
+  );
+}

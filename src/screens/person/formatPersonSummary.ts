@@ -1,40 +1,45 @@
-import { listParents } from '@/domain/analysis/person/listParents';
+import { listRelativeGroups, type Relative } from '@/domain/analysis/person/listRelativeGroups';
 import { listShareableEvents } from '@/domain/analysis/person/listShareableEvents';
+import { getSpouseKinship } from '@/domain/analysis/relationship/kinship';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import type { Pedigree, Person } from '@/domain/model/records';
-import {
-  getChildLinksInBirthOrder,
-  getFamiliesInMarriageOrder,
-  getPedigreeToParent,
-  getSpouseInFamily,
-} from '@/domain/model/relatives';
+import type { Person } from '@/domain/model/records';
+import { getCoupleStatus } from '@/domain/model/unions';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 import { formatLifeEventTitle } from './formatLifeEventTitle';
+import { formatRelativeRole } from './formatRelatives';
 
 /** Returns the plain text that Share and Copy summary send, without the user's note. */
 export function formatPersonSummary(tree: FamilyTree, person: Person): string {
-  const families = getFamiliesInMarriageOrder(person);
   const eventLines = listShareableEvents(tree, person).map((event) =>
     joinDetails([formatLifeEventTitle(person, event), formatDateAndPlace(event)]),
   );
-  const parentLines = listParents(person).map(({ parent, pedigree }) =>
-    formatRelative(parent, 'parent', pedigree),
+  const relatives = listRelativeGroups(person).flatMap((group) => group.relatives);
+  const hasPartner = relatives.some(
+    (relative) =>
+      relative.role === 'spouse' && !getCoupleStatus(person, relative.person).isMarriage,
   );
-  const spouses = new Set(families.flatMap((family) => getSpouseInFamily(person, family) ?? []));
-  const childLines = families
-    .flatMap(getChildLinksInBirthOrder)
-    .map((link) => formatRelative(link.child, 'child', getPedigreeToParent(link, person)));
+
+  /** A spouse of two family records is listed once. */
+  function formatRelatives(role: Relative['role']): string[] {
+    const entries = relatives
+      .filter((relative) => relative.role === role)
+      .map((relative) => [relative.person, formatRelative(person, relative)] as const);
+    return [...new Map(entries).values()];
+  }
 
   const paragraphs = [
     `${formatPersonName(person)}\n${formatLifeSpan(person)}`.trim(),
     formatList(i18n.t('person:sections.lifeEvents'), eventLines),
-    formatList(i18n.t('person:sections.parents'), parentLines),
-    formatList(i18n.t('person:sections.spouses'), [...spouses].map(formatPersonName)),
-    formatList(i18n.t('person:sections.children'), childLines),
+    formatList(i18n.t('person:sections.parents'), formatRelatives('parent')),
+    formatList(
+      i18n.t(hasPartner ? 'person:sections.spousesAndPartners' : 'person:sections.spouses'),
+      formatRelatives('spouse'),
+    ),
+    formatList(i18n.t('person:sections.children'), formatRelatives('child')),
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }
@@ -43,11 +48,14 @@ export function appendUserNote(summary: string, userNote: string): string {
   return `${summary}\n\n${i18n.t('person:share.noteHeading')}\n${userNote}`;
 }
 
-function formatRelative(relative: Person, role: 'parent' | 'child', pedigree: Pedigree): string {
-  const name = formatPersonName(relative);
-  if (pedigree === 'birth') return name;
-  const roleLabel = i18n.t(`person:roles.${role}.${pedigree}.${relative.sex}`);
-  return joinDetails([name, roleLabel]);
+/** Adds the role unless it is that of a birth parent, a birth child or a spouse. */
+function formatRelative(subject: Person, relative: Relative): string {
+  const name = formatPersonName(relative.person);
+  const hasDefaultRole =
+    'pedigree' in relative
+      ? relative.pedigree === 'birth'
+      : getSpouseKinship(subject, relative.person).term === 'spouse';
+  return hasDefaultRole ? name : joinDetails([name, formatRelativeRole(subject, relative)]);
 }
 
 function formatList(heading: string, lines: readonly string[]): string {

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { RadioCard } from '@/components/RadioCard';
 import { Section } from '@/components/Section';
 import { isLineal, type Relationship } from '@/domain/analysis/relationship/Relationship';
+import { getCoupleStatus } from '@/domain/model/unions';
 import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { SCREEN_MARGIN } from '@/theme/metrics';
@@ -33,7 +34,11 @@ export function RelationshipChoices({
   }
 
   function formatOrigin(relationship: Relationship): string {
-    if (relationship.first.spouse || relationship.second.spouse) return t('list.marriage');
+    const unionStatuses = [relationship.first, relationship.second].flatMap(({ person, spouse }) =>
+      spouse ? getCoupleStatus(person, spouse) : [],
+    );
+    if (unionStatuses.some(({ isMarriage }) => !isMarriage)) return t('list.partnership');
+    if (unionStatuses.length > 0) return t('list.marriage');
     if (isLineal(relationship)) return formatDirectLine(relationship);
     const [first, second] = relationship.commonAncestors.map(formatPersonName);
     if (first === undefined) return t('path.unrecordedParents');

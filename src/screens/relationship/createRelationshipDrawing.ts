@@ -2,11 +2,12 @@ import type { Drawing } from '@/components/print/Drawing';
 import { drawPersonBox, drawPlaceholderBox, MIN_BOX_SCALE } from '@/components/print/drawPerson';
 import { createElement, type Markup } from '@/components/print/markup';
 import type { ChartPrivacy } from '@/domain/analysis/privacy/createChartPrivacy';
-import { getKinshipChain, type Kinship } from '@/domain/analysis/relationship/kinship';
+import { getKinshipChain } from '@/domain/analysis/relationship/getKinshipChain';
+import { COUPLE_TERMS, type Kinship } from '@/domain/analysis/relationship/kinship';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 import { createRoundedPath } from '@/domain/layout/createRoundedPath';
 import type { PathNode, RelationshipPath } from '@/domain/layout/relationshipPath/RelationshipPath';
-import { formatKinship } from '@/i18n/format/formatRelationship';
+import { formatPossessedChain } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 import { getLinkStyle } from '@/theme/chartStyles';
@@ -60,9 +61,8 @@ function formatHeadings(
     second.person,
   ];
   const describesHiddenPerson = describedPeople.some((person) => person && isHidden(person));
-  const terms = getKinshipChain(relationship)
-    .map((kinship) => formatKinship(describesHiddenPerson ? removeDetails(kinship) : kinship))
-    .reduce((owner, relative) => i18n.t('relationship:chainPossessive', { owner, relative }));
+  const chain = getKinshipChain(relationship);
+  const terms = formatPossessedChain(describesHiddenPerson ? chain.map(removeDetails) : chain);
   return {
     title: [first.person, second.person].some(isHidden)
       ? i18n.t('print:page.relationship')
@@ -71,7 +71,8 @@ function formatHeadings(
   };
 }
 
-/** Returns a term that reveals neither a sex nor a divorce. */
+/** Returns a term that reveals neither a sex nor a couple's status. */
 function removeDetails(kinship: Kinship): Kinship {
-  return { ...kinship, sex: 'U', term: kinship.term === 'formerSpouse' ? 'spouse' : kinship.term };
+  const isCoupleTerm = COUPLE_TERMS.some((term) => term === kinship.term);
+  return { ...kinship, sex: 'U', term: isCoupleTerm ? 'partner' : kinship.term };
 }

@@ -1,17 +1,24 @@
 import { findCitationNodes } from './findCitationNodes';
 import { forEachRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
-import type { Person } from '../../model/records';
+import type { Family, Person } from '../../model/records';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
-/** Returns the xrefs of those of `people` whose own record cites a source. */
+/** Returns the xrefs of those of `people` with a citation on their record or a FAMS family. */
 export function* findSourcedXrefs(
   tree: FamilyTree,
   people: readonly Person[],
 ): ChunkedTask<ReadonlySet<string>> {
-  const xrefs = new Set<string>();
-  yield* forEachRecord(tree, people, (record, person) => {
-    if (findCitationNodes(record).length > 0) xrefs.add(person.xref);
+  const sourcedRecords = new Set<Person | Family>();
+  yield* forEachRecord(tree, [...new Set(people.flatMap(getOwnRecords))], (node, record) => {
+    if (findCitationNodes(node).length > 0) sourcedRecords.add(record);
   });
-  return xrefs;
+  const sourcedPeople = people.filter((person) =>
+    getOwnRecords(person).some((record) => sourcedRecords.has(record)),
+  );
+  return new Set(sourcedPeople.map((person) => person.xref));
+}
+
+function getOwnRecords(person: Person): (Person | Family)[] {
+  return [person, ...person.familyAsSpouse];
 }

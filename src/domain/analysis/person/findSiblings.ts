@@ -1,11 +1,12 @@
-import type { ChildLink, Pedigree, Person } from '../../model/records';
+import { comparePedigrees, getWeakestPedigree } from '../../model/pedigrees';
+import type { Pedigree, Person } from '../../model/records';
 import {
   getBirthParents,
   getChildLinksInBirthOrder,
   getFamiliesInMarriageOrder,
-  getPartners,
   getPedigreeToParent,
 } from '../../model/relatives';
+import { getBloodSiblingKind, getPedigreePairs, getSharedLinks } from '../../model/siblings';
 
 /** `birth` is a full sibling; the other pedigree types join two children of one family. */
 type SiblingKind = Pedigree | 'half';
@@ -30,27 +31,10 @@ export function findSiblings(person: Person): Person[] {
 
 /** `sibling` is one of `findSiblings(person)`. */
 export function getSiblingKind(person: Person, sibling: Person): SiblingKind {
-  const siblingParents = getBirthParents(sibling);
-  const sharedParents = getBirthParents(person).filter((parent) => siblingParents.includes(parent));
-  const familyKinds = person.familyAsChild.flatMap((link) =>
-    sibling.familyAsChild
-      .filter(({ family }) => family === link.family)
-      .map((siblingLink) => getKindInFamily(link, siblingLink)),
-  );
-  if (sharedParents.length >= 2 || familyKinds.includes('birth')) return 'birth';
-  return sharedParents.length === 1 ? 'half' : (familyKinds[0] ?? 'other');
-}
-
-function getKindInFamily(link: ChildLink, siblingLink: ChildLink): SiblingKind {
-  const pedigree = findNonBirthPedigree(siblingLink) ?? findNonBirthPedigree(link);
-  if (pedigree === null) return 'birth';
-  const sharesUnrecordedParent =
-    getPartners(link.family).length === 0 &&
-    ((link.husbandPedigree === 'birth' && siblingLink.husbandPedigree === 'birth') ||
-      (link.wifePedigree === 'birth' && siblingLink.wifePedigree === 'birth'));
-  return sharesUnrecordedParent ? 'half' : pedigree;
-}
-
-function findNonBirthPedigree({ husbandPedigree, wifePedigree }: ChildLink): Pedigree | null {
-  return [husbandPedigree, wifePedigree].find((pedigree) => pedigree !== 'birth') ?? null;
+  const bloodKind = getBloodSiblingKind(person, sibling);
+  if (bloodKind) return bloodKind === 'full' ? 'birth' : 'half';
+  const pedigrees = getSharedLinks(person, sibling)
+    .flatMap(getPedigreePairs)
+    .map(getWeakestPedigree);
+  return pedigrees.sort(comparePedigrees)[0] ?? 'other';
 }

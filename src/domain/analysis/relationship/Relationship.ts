@@ -1,6 +1,5 @@
+import { getWeakestPedigree } from '../../model/pedigrees';
 import type { Pedigree, Person } from '../../model/records';
-
-const PEDIGREES_WEAKEST_FIRST: readonly Pedigree[] = ['other', 'foster', 'step', 'adopted'];
 
 export interface LineMember {
   readonly person: Person;
@@ -38,13 +37,16 @@ export function countLinks({ first, second }: Relationship): number {
 
 /** Returns the weakest pedigree type among `members`, which names the path as a whole. */
 export function combinePedigrees(members: readonly LineMember[]): Pedigree {
-  const pedigrees = members.map((member) => member.pedigree);
-  return PEDIGREES_WEAKEST_FIRST.find((pedigree) => pedigrees.includes(pedigree)) ?? 'birth';
+  return getWeakestPedigree(members.map((member) => member.pedigree));
 }
 
-export function isBloodRelationship({ first, second }: Relationship): boolean {
-  const pedigree = combinePedigrees([...first.line, ...second.line]);
-  return pedigree === 'birth' && !first.spouse && !second.spouse;
+export function getPathPedigree({ first, second }: Relationship): Pedigree {
+  return combinePedigrees([...first.line, ...second.line]);
+}
+
+export function isBloodRelationship(relationship: Relationship): boolean {
+  const { first, second } = relationship;
+  return getPathPedigree(relationship) === 'birth' && !first.spouse && !second.spouse;
 }
 
 /** Whether one line starts at the common ancestor, as for a grandparent or a son-in-law. */

@@ -1,12 +1,16 @@
 import { collectAncestry, type Ancestry } from './collectAncestry';
+import { isStepparent } from './isStepparent';
+import { getSpouseKinship } from './kinship';
 import { buildRelationship, findPathPairs } from './pathPairs';
 import {
   combinePedigrees,
   countLinks,
+  getPathPedigree,
   isBloodRelationship,
   type Relationship,
   type RelationshipSide,
 } from './Relationship';
+import { comparePedigrees } from '../../model/pedigrees';
 import type { Person } from '../../model/records';
 import { getBirthParents, getParentLinks, getParents, getSpouses } from '../../model/relatives';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -27,12 +31,17 @@ export function* findNonBloodRelationship(
     firstAncestry: Ancestry,
     secondAncestry: Ancestry,
   ): ChunkedTask<Relationship | null> {
+    let best: Relationship | null = null;
     for (const pair of yield* scaleProgress(findPathPairs(firstAncestry, secondAncestry), 1, 1)) {
+      const linkCount = pair.firstPath.distance + pair.secondPath.distance;
+      if (best && linkCount > best.first.line.length + best.second.line.length) break;
       const relationship = buildRelationship(first, second, pair);
-      if (relationship && !restatesCloserLink(relationship)) return relationship;
+      const isCandidate = relationship !== null && !restatesCloserLink(relationship);
+      if (isCandidate && (!best || compareRelationships(relationship, best) < 0))
+        best = relationship;
       yield 1;
     }
-    return null;
+    return best;
   }
 
   const candidates: (Relationship | null)[] = [];
@@ -43,8 +52,24 @@ export function* findNonBloodRelationship(
   }
   const relationships = [...candidates, findStepsiblingRelationship(first, second)]
     .filter((relationship) => relationship !== null)
-    .sort((left, right) => countLinks(left) - countLinks(right));
+    .sort(compareRelationships);
   return relationships[0] ?? null;
+}
+
+/** Sorts the shorter path first, then the one over lasting marriages, then over stronger links. */
+function compareRelationships(left: Relationship, right: Relationship): number {
+  return (
+    countLinks(left) - countLinks(right) ||
+    countWeakUnions(left) - countWeakUnions(right) ||
+    comparePedigrees(getPathPedigree(left), getPathPedigree(right))
+  );
+}
+
+/** Counts the couples on the path who did not marry or whose marriage was dissolved. */
+function countWeakUnions({ first, second }: Relationship): number {
+  return [first, second].filter(
+    ({ person, spouse }) => spouse !== null && getSpouseKinship(person, spouse).term !== 'spouse',
+  ).length;
 }
 
 /** Returns the ancestry of `person` and the joint ancestry of their spouses. */
@@ -87,8 +112,13 @@ function isParentOfLine(side: RelationshipSide, { line }: RelationshipSide): boo
 function findStepsiblingRelationship(first: Person, second: Person): Relationship | null {
   const firstParents = getParents(first);
   if (haveCommonPerson(firstParents, getParents(second))) return null;
-  const stepparents = firstParents.flatMap(getSpouses);
-  const link = getParentLinks(second).find(({ parent }) => stepparents.includes(parent));
+  const link = getParentLinks(second).find(({ parent: secondParent }) =>
+    firstParents.some(
+      (firstParent) =>
+        isStepparent(secondParent, first, firstParent) &&
+        isStepparent(firstParent, second, secondParent),
+    ),
+  );
   if (!link) return null;
   return {
     first: { person: first, spouse: null, line: [{ person: first, pedigree: 'step' }] },

@@ -40,6 +40,11 @@ export function* findRelationships(
   return { ...bloodResult, nonBloodRelationship: yield* scaleProgress(nonBloodTask, 0.5, 1) };
 }
 
+/** Returns the blood relationships, then the link by marriage or adoption. */
+export function listFoundRelationships(result: RelationshipResult): Relationship[] {
+  return result.bloodRelationships.concat(result.nonBloodRelationship ?? []);
+}
+
 /** Returns the one relationship that describes the pair best: "wife" rather than "sixth cousin". */
 export function getClosestRelationship(result: RelationshipResult): Relationship | null {
   const { nonBloodRelationship } = result;

@@ -1,10 +1,10 @@
-import { combinePedigrees, type Relationship } from './Relationship';
-import { getPreferredEvent, getBirthDate, getDeathDate } from '../../model/events';
-import { isCertainlyBefore } from '../../model/isCertainlyBefore';
+import { getPathPedigree, type Relationship } from './Relationship';
 import type { Pedigree, Person, Sex } from '../../model/records';
-import { getSpouseInFamily } from '../../model/relatives';
+import { getCoupleStatus } from '../../model/unions';
 
-type KinshipTerm =
+export const COUPLE_TERMS = ['spouse', 'formerSpouse', 'partner', 'formerPartner'] as const;
+
+export type KinshipTerm =
   | 'self'
   | 'parent'
   | 'grandparent'
@@ -16,8 +16,7 @@ type KinshipTerm =
   | 'siblingChild'
   | 'siblingGrandchild'
   | 'cousin'
-  | 'spouse'
-  | 'formerSpouse'
+  | (typeof COUPLE_TERMS)[number]
   | 'parentInLaw'
   | 'childInLaw'
   | 'siblingInLaw'
@@ -43,8 +42,6 @@ interface KinshipDistances extends Pick<Kinship, 'pedigree' | 'isHalf'> {
   readonly secondDistance: number;
 }
 
-type TermTable = Partial<Record<KinshipTerm, KinshipTerm>>;
-
 /**
  * Rows are the first person's distance to the common ancestor, columns the second person's.
  * Each generation beyond the table adds one "great". The missing cells are cousins.
@@ -58,35 +55,11 @@ const TERMS_BY_DISTANCES: readonly (readonly KinshipTerm[])[] = [
 const MAX_TABLE_DISTANCE = 3;
 const GRANDPARENT_GENERATION_GAP = 2;
 
-const STEP_TERMS: TermTable = { parent: 'stepparent', child: 'stepchild', sibling: 'stepsibling' };
-const SPOUSE_OF_RELATIVE_TERMS: TermTable = {
+const STEP_TERMS: Partial<Record<KinshipTerm, KinshipTerm>> = {
   parent: 'stepparent',
-  child: 'childInLaw',
-  sibling: 'siblingInLaw',
-};
-const RELATIVE_OF_SPOUSE_TERMS: TermTable = {
-  parent: 'parentInLaw',
   child: 'stepchild',
-  sibling: 'siblingInLaw',
+  sibling: 'stepsibling',
 };
-
-/**
- * Returns what the second person is to the first, as a chain that starts at the first person:
- * [cousin] for a cousin, [cousin, spouse] for a cousin's wife.
- */
-export function getKinshipChain(relationship: Relationship): Kinship[] {
-  const { first, second } = relationship;
-  const lineKinship = getLineKinship(relationship);
-  if (!first.spouse && !second.spouse) return [lineKinship];
-
-  const chain = [
-    first.spouse && getSpouseKinship(first.person, first.spouse),
-    lineKinship.term === 'self' ? null : lineKinship,
-    second.spouse && getSpouseKinship(second.spouse, second.person),
-  ].filter((kinship) => kinship !== null);
-  const singleTerm = wereContemporaries(first.person, second.person) && findSingleTerm(chain);
-  return singleTerm ? [createKinship(singleTerm, second.person)] : chain;
-}
 
 /** Whether the two closest relationships are the same cousinship through different couples. */
 export function areDoubleCousins([closest, next]: readonly Relationship[]): boolean {
@@ -99,8 +72,9 @@ export function areDoubleCousins([closest, next]: readonly Relationship[]): bool
 }
 
 /** Returns the kinship between the two people at whom the lines start. */
-function getLineKinship({ first, second, isHalf }: Relationship): Kinship {
-  const pedigree = combinePedigrees([...first.line, ...second.line]);
+export function getLineKinship(relationship: Relationship): Kinship {
+  const { first, second, isHalf } = relationship;
+  const pedigree = getPathPedigree(relationship);
   return getKinshipAtDistances(
     { firstDistance: first.line.length, secondDistance: second.line.length, pedigree, isHalf },
     second.spouse ?? second.person,
@@ -130,29 +104,14 @@ export function getKinshipAtDistances(
   return { ...kinship, cousinDegree, cousinRemoval: generationGap };
 }
 
-function getSpouseKinship(person: Person, spouse: Person): Kinship {
-  const hasEnded = person.familyAsSpouse
-    .filter((family) => getSpouseInFamily(person, family) === spouse)
-    .every((family) => getPreferredEvent(family, 'DIV') ?? getPreferredEvent(family, 'ANUL'));
-  return createKinship(hasEnded ? 'formerSpouse' : 'spouse', spouse);
+/** Returns what `spouse` is to `person`: a spouse or a partner, present or former. */
+export function getSpouseKinship(person: Person, spouse: Person): Kinship {
+  const { isMarriage, hasEnded } = getCoupleStatus(person, spouse);
+  if (isMarriage) return createKinship(hasEnded ? 'formerSpouse' : 'spouse', spouse);
+  return createKinship(hasEnded ? 'formerPartner' : 'partner', spouse);
 }
 
-/** Returns the in-law or step term that replaces a chain of two, if there is one. */
-function findSingleTerm([head, tail, ...rest]: readonly Kinship[]): KinshipTerm | undefined {
-  if (!head || !tail || rest.length > 0) return undefined;
-  if (head.term === 'spouse') return RELATIVE_OF_SPOUSE_TERMS[tail.term];
-  return tail.term === 'spouse' ? SPOUSE_OF_RELATIVE_TERMS[head.term] : undefined;
-}
-
-/** A father's first wife who died before his child was born is no stepmother of that child. */
-function wereContemporaries(first: Person, second: Person): boolean {
-  return (
-    !isCertainlyBefore(getDeathDate(first), getBirthDate(second)) &&
-    !isCertainlyBefore(getDeathDate(second), getBirthDate(first))
-  );
-}
-
-function createKinship(term: KinshipTerm, { sex }: Person): Kinship {
+export function createKinship(term: KinshipTerm, { sex }: Person): Kinship {
   return {
     term,
     sex,

@@ -1,7 +1,8 @@
 import type { AncestorPath, Ancestry } from './collectAncestry';
 import type { LineMember, Relationship, RelationshipSide } from './Relationship';
-import type { Family, Person } from '../../model/records';
+import type { Person } from '../../model/records';
 import { getParentLinks } from '../../model/relatives';
+import { getBloodSiblingKind } from '../../model/siblings';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 
 const COUPLE_SIZE = 2;
@@ -54,7 +55,7 @@ export function buildRelationship(
   const commonAncestors = getParentsOnLine(firstChild)
     .filter((parent) => secondParents.includes(parent) && !sidePeople.includes(parent))
     .slice(0, COUPLE_SIZE);
-  const isHalf = commonAncestors.length < COUPLE_SIZE && !shareFamily(firstChild, secondChild);
+  const isHalf = getBloodSiblingKind(firstChild.person, secondChild.person) === 'half';
   return { first, second, commonAncestors, isHalf };
 }
 
@@ -77,16 +78,4 @@ function listSidePeople({ person, spouse, line }: RelationshipSide): Person[] {
 function getParentsOnLine({ person, pedigree }: LineMember): Person[] {
   const links = getParentLinks(person).filter((link) => link.pedigree === pedigree);
   return [...new Set(links.map((link) => link.parent))];
-}
-
-function shareFamily(first: LineMember, second: LineMember): boolean {
-  const secondFamilies = getFamiliesOnLine(second);
-  return getFamiliesOnLine(first).some((family) => secondFamilies.includes(family));
-}
-
-/** Omits a family in which one partner is, for example, a birth parent and the other a stepparent. */
-function getFamiliesOnLine({ person, pedigree }: LineMember): Family[] {
-  return person.familyAsChild
-    .filter((link) => link.husbandPedigree === pedigree && link.wifePedigree === pedigree)
-    .map((link) => link.family);
 }

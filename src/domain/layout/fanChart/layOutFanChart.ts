@@ -1,6 +1,6 @@
 import type { Point } from '../../model/geometry';
+import { getMainParents } from '../../model/parents';
 import type { Person } from '../../model/records';
-import { getPrimaryChildLink } from '../../model/relatives';
 import { extendRelation, type ChartNode } from '../Chart';
 import type { FanChart, FanGenerationCount, FanNode, FanSegment, LineEnd } from './FanChart';
 import { getFanBounds, getFanSegments } from './fanSegments';
@@ -35,26 +35,20 @@ function collectAncestors(focusPerson: Person, generationCount: number): Map<num
   const ancestors = new Map<number, Ancestor>([[1, { person: focusPerson, relation: null }]]);
   for (let id = 1; id < 2 ** generationCount; id++) {
     const child = ancestors.get(id);
-    const link = child && getPrimaryChildLink(child.person);
-    if (!link) continue;
-    const { husband, wife } = link.family;
-    if (husband) {
-      const relation = extendRelation(child, 'parent', link.husbandPedigree);
-      ancestors.set(2 * id, { person: husband, relation });
-    }
-    if (wife) {
-      const relation = extendRelation(child, 'parent', link.wifePedigree);
-      ancestors.set(2 * id + 1, { person: wife, relation });
-    }
+    if (!child) continue;
+    const { father, mother } = getMainParents(child.person);
+    [father, mother].forEach((link, offset) => {
+      if (!link) return;
+      const relation = extendRelation(child, 'parent', link.pedigree);
+      ancestors.set(2 * id + offset, { person: link.parent, relation });
+    });
   }
   return ancestors;
 }
 
 function findLineEnd(node: FanNode, ancestors: ReadonlyMap<number, Ancestor>): LineEnd | null {
-  const husband = ancestors.get(2 * node.id)?.person;
-  const wife = ancestors.get(2 * node.id + 1)?.person;
-  if (husband && wife) return null;
-  if (husband) return { ...node, missingParent: husband.sex === 'F' ? 'father' : 'mother' };
-  if (wife) return { ...node, missingParent: wife.sex === 'M' ? 'mother' : 'father' };
-  return { ...node, missingParent: 'both' };
+  const hasFather = ancestors.has(2 * node.id);
+  const hasMother = ancestors.has(2 * node.id + 1);
+  if (hasFather) return hasMother ? null : { ...node, missingParent: 'mother' };
+  return { ...node, missingParent: hasMother ? 'father' : 'both' };
 }

@@ -1,0 +1,62 @@
+import { getSiblingKind } from '@/domain/analysis/person/findSiblings';
+import type {
+  FamilyGroup,
+  Relative,
+  RelativeGroup,
+} from '@/domain/analysis/person/listRelativeGroups';
+import { getSpouseKinship } from '@/domain/analysis/relationship/kinship';
+import type { GedEvent, Person } from '@/domain/model/records';
+import { getSpouseInFamily } from '@/domain/model/relatives';
+import { getCoupleStatus } from '@/domain/model/unions';
+import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+import { formatEventType } from '@/i18n/format/formatEvent';
+import { formatKinship } from '@/i18n/format/formatRelationship';
+import { capitalizeText, joinDetails } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
+
+/** Returns, for example, "Parents" or "Partner and children". */
+export function formatGroupTitle(subject: Person, group: RelativeGroup): string {
+  return group.kind === 'family'
+    ? formatFamilyTitle(subject, group)
+    : i18n.t(`person:sections.${group.kind}`);
+}
+
+/** Returns "2 of 3" for one of several families. */
+export function formatGroupDetail(group: RelativeGroup): string | undefined {
+  if (group.kind !== 'family' || group.familyCount === 1) return undefined;
+  return i18n.t('person:familyPosition', {
+    position: group.familyNumber,
+    total: group.familyCount,
+  });
+}
+
+/** Returns what `relative` is to `subject`, such as "Half-sister" or "Former husband". */
+export function formatRelativeRole(subject: Person, relative: Relative): string {
+  const { person } = relative;
+  switch (relative.role) {
+    case 'parent':
+    case 'child':
+      return i18n.t(`person:roles.${relative.role}.${relative.pedigree}.${person.sex}`);
+    case 'sibling':
+      return i18n.t(`person:roles.sibling.${getSiblingKind(subject, person)}.${person.sex}`);
+    case 'spouse':
+      return capitalizeText(formatKinship(getSpouseKinship(subject, person)));
+    case 'disprovenParent':
+    case 'disprovenChild':
+      return i18n.t(`person:roles.${relative.role}.${person.sex}`);
+  }
+}
+
+/** Returns, for example, "Marriage · 1880 · Leeds". */
+export function formatUnionEvent(event: GedEvent): string {
+  return joinDetails([formatEventType(event), formatDateAndPlace(event)]);
+}
+
+function formatFamilyTitle(subject: Person, { family }: FamilyGroup): string {
+  const spouse = getSpouseInFamily(subject, family);
+  if (!spouse) return i18n.t('person:sections.children');
+  const noun = getCoupleStatus(subject, spouse).isMarriage ? 'spouse' : 'partner';
+  return i18n.t(
+    `person:sections.${family.childLinks.length > 0 ? (`${noun}AndChildren` as const) : noun}`,
+  );
+}
