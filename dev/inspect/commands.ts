@@ -1,7 +1,10 @@
 import { findDuplicates } from '@/domain/analysis/duplicates/findDuplicates';
 import { fileProblemIndex } from '@/domain/analysis/fileProblems/fileProblemIndex';
 import { checkQuality } from '@/domain/analysis/quality/checkQuality';
-import { findRelationships } from '@/domain/analysis/relationship/findRelationships';
+import {
+  findRelationships,
+  listFoundRelationships,
+} from '@/domain/analysis/relationship/findRelationships';
 import { DEFAULT_EXPORT_OPTIONS, planExport, type ExportOptions } from '@/domain/export/planExport';
 import { writeExport } from '@/domain/export/writeExport';
 import { getBirthDate, getDeathDate } from '@/domain/model/events';
@@ -9,6 +12,7 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { createLocalDateKey, hasYear } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { formatRelationshipLabel } from '@/i18n/format/formatRelationship';
 
 interface PersonSummary extends Pick<Person, 'xref' | 'givenName' | 'surname' | 'sex'> {
   readonly birthYear: number | null;
@@ -16,9 +20,11 @@ interface PersonSummary extends Pick<Person, 'xref' | 'givenName' | 'surname' | 
   readonly birthSortKey: number | null;
 }
 
-interface BloodDistances {
+interface RelationshipSummary {
   readonly distanceA: number | null;
   readonly distanceB: number | null;
+  /** What B is to A: the blood relationships, then the link by marriage or adoption. */
+  readonly labels: readonly string[];
 }
 
 export function getPersonByXref(tree: FamilyTree, xref: string | undefined): Person {
@@ -54,11 +60,13 @@ export function summarizePerson(person: Person): PersonSummary {
   };
 }
 
-export function findBloodDistances(personA: Person, personB: Person): BloodDistances {
-  const [closest] = runTaskToCompletion(findRelationships(personA, personB)).bloodRelationships;
+export function summarizeRelationship(personA: Person, personB: Person): RelationshipSummary {
+  const result = runTaskToCompletion(findRelationships(personA, personB));
+  const [closest] = result.bloodRelationships;
   return {
     distanceA: closest?.first.line.length ?? null,
     distanceB: closest?.second.line.length ?? null,
+    labels: listFoundRelationships(result).map(formatRelationshipLabel),
   };
 }
 

@@ -37,9 +37,9 @@ test('people prints the named person as JSON', () => {
   ]);
 });
 
-test('relationships prints the distances of a pair', () => {
+test('relationships prints the distances and the labels of a pair', () => {
   expect(JSON.parse(runInspect('relationships', GEDCOM_TEXT, ['@ivo@:@tam@']).stdout)).toEqual([
-    { distanceA: 1, distanceB: 0 },
+    { distanceA: 1, distanceB: 0, labels: ['Father'] },
   ]);
 });
 

@@ -10,7 +10,7 @@ import { TEXT_ENCODINGS } from '@/domain/model/TextEncoding';
 
 import {
   exportBranch,
-  findBloodDistances,
+  summarizeRelationship,
   getPersonByXref,
   listDuplicates,
   listQualityIssues,
@@ -51,7 +51,7 @@ const COMMANDS: Record<string, Command> = {
   relationships: (tree, pairs) =>
     pairs.map((pair) => {
       const [xrefA, xrefB] = pair.split(/:(?=@)/);
-      return findBloodDistances(getPersonByXref(tree, xrefA), getPersonByXref(tree, xrefB));
+      return summarizeRelationship(getPersonByXref(tree, xrefA), getPersonByXref(tree, xrefB));
     }),
   quality: listQualityIssues,
   duplicates: listDuplicates,

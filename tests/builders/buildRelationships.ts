@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 
-import { findRelationships } from '@/domain/analysis/relationship/findRelationships';
+import {
+  findRelationships,
+  listFoundRelationships,
+} from '@/domain/analysis/relationship/findRelationships';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 
 import type { FamilySpec, TreeSpec } from './buildGedcomText';
@@ -16,8 +19,7 @@ export function relatePeople(spec: TreeSpec, firstId = 'first', secondId = 'seco
 
 /** Returns the blood relationships, then the link by marriage or adoption. */
 export function listRelationships(spec: TreeSpec, firstId?: string, secondId?: string) {
-  const { bloodRelationships, nonBloodRelationship } = relatePeople(spec, firstId, secondId);
-  return bloodRelationships.concat(nonBloodRelationship ?? []);
+  return listFoundRelationships(relatePeople(spec, firstId, secondId));
 }
 
 /** Returns `distance` families, from the one of `descendantId` up to the one of `ancestorId`. */

@@ -4,7 +4,11 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { findTextEncoding } from '@/domain/model/TextEncoding';
 
 import type { ManifestEntry, RelationshipPair } from './manifest';
-import { findBloodDistances, getPersonByXref, summarizePerson } from '../../dev/inspect/commands';
+import {
+  summarizeRelationship,
+  getPersonByXref,
+  summarizePerson,
+} from '../../dev/inspect/commands';
 import { loadTree } from '../../dev/inspect/loadTree';
 
 /** Opens the file as a user would: a misstated encoding raises the notice and is then chosen. */
@@ -34,7 +38,7 @@ export function checkSamples(tree: FamilyTree, { samples }: ManifestEntry) {
 }
 
 export function checkRelationshipPair(tree: FamilyTree, pair: RelationshipPair) {
-  const { distanceA, distanceB } = findBloodDistances(
+  const { distanceA, distanceB } = summarizeRelationship(
     getPersonByXref(tree, pair.xrefA),
     getPersonByXref(tree, pair.xrefB),
   );

@@ -1,6 +1,7 @@
 import { getKinshipChain } from '@/domain/analysis/relationship/getKinshipChain';
 import type { Kinship } from '@/domain/analysis/relationship/kinship';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
+import { getCardName } from '@/domain/model/names';
 import type { Person } from '@/domain/model/records';
 
 import { i18n } from '../i18n';
@@ -54,9 +55,9 @@ export function formatRelationshipSentence(relationship: Relationship): string {
   });
 }
 
-/** Returns the given name up to a particle such as "von", or else the full name. */
+/** Returns the card name up to a particle such as "von", or else the full name. */
 export function formatShortName(person: Person): string {
-  return person.givenName.split(/ \p{Ll}/u, 1)[0] || formatPersonName(person);
+  return getCardName(person).split(/ \p{Ll}/u, 1)[0] || formatPersonName(person);
 }
 
 function formatDistinctName(person: Person, other: Person): string {

@@ -49,3 +49,11 @@ test.each([
 ])('omits %s', (_description, lines) => {
   expect(formatSummaryOfAda({ people: { ada: { name: 'Ada /Cole/', lines } } })).toBe('Ada Cole');
 });
+
+test('marks an unmarried partner', () => {
+  const summary = formatSummaryOfAda({
+    families: [{ husband: 'tom', wife: 'ada', lines: ['1 MARR', '2 TYPE not married'] }],
+  });
+
+  expect(summary).toMatch(/^ada Test\n\nSpouses and partners\n• tom Test.*Partner$/);
+});

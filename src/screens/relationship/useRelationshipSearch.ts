@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 
 import {
   findRelationships,
+  listFoundRelationships,
   type RelationshipResult,
 } from '@/domain/analysis/relationship/findRelationships';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
@@ -25,9 +26,7 @@ export function useRelationshipSearch({ first, second }: PersonPair): Relationsh
   );
   const [selection, selectRelationship] = useState<Relationship | null>(null);
   const relationships =
-    state.status === 'done' && first !== second
-      ? state.result.bloodRelationships.concat(state.result.nonBloodRelationship ?? [])
-      : [];
+    state.status === 'done' && first !== second ? listFoundRelationships(state.result) : [];
   const selectedRelationship =
     relationships.find((relationship) => relationship === selection) ?? relationships[0] ?? null;
   return { state, relationships, selectedRelationship, selectRelationship };

@@ -106,3 +106,19 @@ test('ends an ancestor cycle at the outer ring', () => {
 
   expect(chart.nodes.map((node) => node.id)).toEqual([1, 2, 4, 8, 16]);
 });
+
+test("follows the birth father's line in place of the stepfather's", () => {
+  const chart = layOutFamilies([
+    { husband: 'stepfather', wife: 'mother', children: ['p1'], lines: ['2 _FREL Step'] },
+    { husband: 'father', children: ['p1'] },
+    { husband: 'grandfather', children: ['father'] },
+    { husband: 'stepGrandfather', children: ['stepfather'] },
+  ]);
+
+  expect(chart.nodes.map(({ person }) => person.givenName)).toEqual([
+    'p1',
+    'father',
+    'mother',
+    'grandfather',
+  ]);
+});

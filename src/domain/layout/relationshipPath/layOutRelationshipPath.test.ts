@@ -9,7 +9,7 @@ import {
 
 import { layOutRelationshipPath } from './layOutRelationshipPath';
 import type { RelationshipPath } from './RelationshipPath';
-import { getKinshipChain } from '../../analysis/relationship/kinship';
+import { getKinshipChain } from '../../analysis/relationship/getKinshipChain';
 import { enclosePoints, getCenter, getSize, intersectsBounds } from '../../model/geometry';
 
 const WIDTH = 350;
