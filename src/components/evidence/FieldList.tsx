@@ -1,51 +1,52 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type sources from '@/i18n/locales/en/sources.json';
+import type { Field } from '@/i18n/format/formatDetails';
 import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from '../AppText';
 import { ExpandableText } from '../ExpandableText';
+import { useExpandableList } from '../useExpandableList';
 
-type FieldName = keyof typeof sources.fields;
-
-interface Field {
-  readonly name: FieldName;
-  readonly text: string;
-}
-
-/** Returns one field for each non-empty text of `entries`, in their order. */
-export function createFields(
-  entries: readonly (readonly [FieldName, string | null | readonly string[]])[],
-): Field[] {
-  return entries.flatMap(([name, texts]) =>
-    [texts].flat().flatMap((text) => (text ? [{ name, text }] : [])),
-  );
-}
+const INITIAL_FIELD_COUNT = 8;
 
 interface FieldListProps {
   readonly fields: readonly Field[];
+  readonly title?: string | null;
+  readonly style?: StyleProp<ViewStyle>;
   /** Shown above the fields. */
   readonly children?: ReactNode;
 }
 
 /** Labelled, selectable texts inside a card. A web address is plain text, never a link. */
-export function FieldList({ fields, children }: FieldListProps): ReactNode {
-  const { t } = useTranslation('sources');
+export function FieldList({ fields, title, style, children }: FieldListProps): ReactNode {
   const quoteStyle = [styles.quote, { borderColor: usePalette().gold }];
+  const { visibleItems, showMoreButton } = useExpandableList(fields, INITIAL_FIELD_COUNT);
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, style]}>
+      {Boolean(title) && (
+        <AppText variant="label" role="heading" color="primary">
+          {title}
+        </AppText>
+      )}
       {children}
-      {fields.map(({ name, text }, index) => (
-        <View key={index} style={[styles.field, name === 'transcription' && quoteStyle]}>
+      {visibleItems.map(({ label, text, qualifiers, isQuotation }, index) => (
+        // The key resets "Read more" when a list recycles the card for another text.
+        <View key={`${index} ${text}`} style={[styles.field, isQuotation && quoteStyle]}>
           <AppText variant="smallLabel" color="caption">
-            {t(`fields.${name}`)}
+            {label}
           </AppText>
-          <ExpandableText key={text} text={text} color="onSurface" />
+          {text !== '' && <ExpandableText text={text} color="onSurface" />}
+          {qualifiers.length > 0 && (
+            <ExpandableText
+              text={qualifiers.join('\n')}
+              color={text === '' ? 'onSurface' : 'onSurfaceVariant'}
+            />
+          )}
         </View>
       ))}
+      {showMoreButton}
     </View>
   );
 }

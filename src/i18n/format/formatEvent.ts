@@ -1,5 +1,5 @@
-import type { GedEvent } from '@/domain/model/records';
-import { getEventPeople } from '@/domain/model/relatives';
+import type { Family, GedEvent, Person } from '@/domain/model/records';
+import { getRecordPeople } from '@/domain/model/relatives';
 
 import { i18n } from '../i18n';
 import { formatPersonName } from './formatText';
@@ -23,9 +23,13 @@ export function formatEventLabel(event: GedEvent): string {
   return i18n.t('events:labelWithValue', { type, value });
 }
 
-/** Returns the name of the event's person, or "Thomas Ashby & Hélène Marchand" for a family. */
 export function formatEventPeople(event: GedEvent): string {
-  const [first, second] = getEventPeople(event).map(formatPersonName);
+  return formatRecordPeople(event.owner);
+}
+
+/** Returns the name of a person, or "Thomas Ashby & Hélène Marchand" for a family. */
+export function formatRecordPeople(record: Person | Family): string {
+  const [first, second] = getRecordPeople(record).map(formatPersonName);
   if (first === undefined) return i18n.t('events:unknownCouple');
   return second === undefined ? first : i18n.t('events:couple', { first, second });
 }

@@ -1,27 +1,58 @@
 import type { SourceUse } from '@/domain/analysis/evidence/forEachSourceUse';
+import type { Role } from '@/domain/analysis/evidence/readAssociations';
+import type { Citation } from '@/domain/analysis/evidence/readCitation';
 import type { PersonName } from '@/domain/analysis/evidence/readNames';
 import type { SourceLabel } from '@/domain/analysis/evidence/readSource';
+import { findRoleKind } from '@/domain/gedcom/details/associationTags';
+import type { Family, Person } from '@/domain/model/records';
+import { getPartners, getSpouseInFamily } from '@/domain/model/relatives';
 
 import { i18n } from '../i18n';
 import { formatEventType } from './formatEvent';
-import { capitalizeText } from './formatText';
+import { capitalizeText, formatPersonName } from './formatText';
 
-const ROLE_TAG = /^[A-Z]+$/;
+/** An enumeration value such as "CONFIDENTIAL, LOCKED", "best_man" or "MYHERITAGE:REL_FRIENDS". */
+const CODE = /^(?:[A-Z]+:)?(?:[A-Z_]{4,}(?:, ?[A-Z_]+)*|\w*_\w+)$/;
+const CODE_PREFIX = /^(?:[A-Z]+:(?:REL_)?|_+)/;
+const WEB_ADDRESS = /^https?:/;
 
 export function formatSourceTitle({ title }: SourceLabel): string {
   return title ?? i18n.t('sources:untitledSource');
 }
 
-export function formatNameKind({ kind, typeDescription }: PersonName): string {
-  if (typeDescription === null) return i18n.t(`sources:nameKinds.${kind}`);
-  return capitalizeText(typeDescription);
+export function formatCitationTitle({ source }: Citation): string {
+  return source ? formatSourceTitle(source) : i18n.t('sources:unlistedSource');
 }
 
-/** Returns "Godparent" for GODP, and free text as written. An extension tag is never shown. */
-export function formatRole(role: string | null): string {
-  if (role === null || role.startsWith('_')) return i18n.t('sources:roles.OTHER');
-  const label = ROLE_TAG.test(role) ? i18n.t(`sources:roles.${role}`, { defaultValue: '' }) : '';
-  return label || capitalizeText(role);
+export function formatNameKind({ kind, typeDescription }: PersonName): string {
+  if (typeDescription === null) return i18n.t(`sources:nameKinds.${kind}`);
+  return formatCode(typeDescription);
+}
+
+/** Returns "Godparent" for GODP, and the file's own words where it has any. */
+export function formatRole({ kind, text }: Role): string {
+  return text === null ? i18n.t(`sources:roles.${kind}`) : formatCode(text);
+}
+
+/** Formats a ROLE or RELA value outside an association. */
+export function formatRoleValue(value: string): string {
+  const kind = findRoleKind(value);
+  return kind ? formatRole({ kind, text: null }) : formatCode(value);
+}
+
+/** Returns "Best man" for "best_man" and "Challenged" for "CHALLENGED". Prose keeps its form. */
+export function formatCode(value: string): string {
+  if (!CODE.test(value)) return WEB_ADDRESS.test(value) ? value : capitalizeText(value);
+  const words = value.replace(CODE_PREFIX, '').replaceAll('_', ' ').toLowerCase();
+  return i18n.t(`sources:codes.${words}`, { defaultValue: capitalizeText(words) });
+}
+
+/** Returns "Family with Ann Cole" for a family in the details of `person`. */
+export function formatFamilyHeading(person: Person, family: Family): string {
+  const isPartner = getPartners(family).includes(person);
+  const spouse = isPartner ? getSpouseInFamily(person, family) : null;
+  if (!spouse) return i18n.t('sources:evidence.familyHeading');
+  return i18n.t('sources:evidence.familyHeadingWithSpouse', { name: formatPersonName(spouse) });
 }
 
 /** Returns "Name, Birth, Census". A citation of a whole record names no subject. */

@@ -4,21 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
+import { AssociationList } from '@/components/evidence/AssociationList';
 import { MenuRow } from '@/components/MenuRow';
 import { PagedList } from '@/components/PagedList';
 import { Section } from '@/components/Section';
-import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import type { GedNode } from '@/domain/model/GedNode';
 
+import type { EvidenceRow } from './buildEvidenceRows';
 import { CitationCard } from './CitationCard';
 import { FactCard } from './FactCard';
-
-export type EvidenceRow =
-  | { readonly kind: 'heading'; readonly title: string; readonly detail?: string }
-  | { readonly kind: 'fact'; readonly version: FactVersion }
-  | { readonly kind: 'citation'; readonly node: GedNode }
-  | { readonly kind: 'uncited' };
 
 interface EvidenceListProps {
   readonly tree: FamilyTree;
@@ -46,6 +40,8 @@ export function EvidenceList({
         return <Section title={row.title} detail={row.detail} />;
       case 'fact':
         return <FactCard version={row.version} />;
+      case 'people':
+        return <AssociationList people={row.people} />;
       case 'citation':
         return <CitationCard tree={tree} node={row.node} />;
       case 'uncited':

@@ -7,6 +7,11 @@ import { RequirePerson } from '@/components/file/RequirePerson';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
+import {
+  associationIndex,
+  type AssociationIndex,
+} from '@/domain/analysis/evidence/associationIndex';
+import { findSharedEvents } from '@/domain/analysis/evidence/listAssociations';
 import { readEventEvidence } from '@/domain/analysis/evidence/readEventEvidence';
 import { readPersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
 import { getEventId } from '@/domain/model/events';
@@ -14,6 +19,7 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
+import { useTreeIndex } from '@/hooks/useTreeIndex';
 import { formatEventPeople, formatEventType } from '@/i18n/format/formatEvent';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName } from '@/i18n/format/formatText';
@@ -31,25 +37,39 @@ export function EvidenceScreen({ route }: RootScreenProps<'Evidence'>): ReactNod
   return (
     <Screen title={t('evidence.title')}>
       <RequirePerson xref={xref}>
-        {(person, { tree }) => {
-          const events = [person, ...person.familyAsSpouse].flatMap((owner) => owner.events);
-          const event = events.find((candidate) => getEventId(candidate) === eventId);
-          if (event) return <EventEvidenceList tree={tree} event={event} />;
-          return <PersonEvidenceList tree={tree} person={person} />;
-        }}
+        {(person, { tree }) => <EvidenceContent tree={tree} person={person} eventId={eventId} />}
       </RequirePerson>
     </Screen>
   );
 }
 
+interface EvidenceContentProps {
+  readonly tree: FamilyTree;
+  readonly person: Person;
+  readonly eventId: string | undefined;
+}
+
+function EvidenceContent({ tree, person, eventId }: EvidenceContentProps): ReactNode {
+  const state = useTreeIndex(associationIndex, tree);
+  const associations = state.status === 'done' ? state.result : null;
+  const events = [
+    ...[person, ...person.familyAsSpouse].flatMap((owner) => owner.events),
+    ...(associations ? findSharedEvents(associations, person).keys() : []),
+  ];
+  const event = events.find((candidate) => getEventId(candidate) === eventId);
+  if (event) return <EventEvidenceList tree={tree} event={event} associations={associations} />;
+  return <PersonEvidenceList tree={tree} person={person} />;
+}
+
 interface EventEvidenceListProps {
   readonly tree: FamilyTree;
   readonly event: GedEvent;
+  readonly associations: AssociationIndex | null;
 }
 
-function EventEvidenceList({ tree, event }: EventEvidenceListProps): ReactNode {
+function EventEvidenceList({ tree, event, associations }: EventEvidenceListProps): ReactNode {
   const evidence = useMemo(() => readEventEvidence(tree, event), [tree, event]);
-  const rows = useMemo(() => buildEventRows(evidence), [evidence]);
+  const rows = useMemo(() => buildEventRows(evidence, associations), [evidence, associations]);
   return (
     <EvidenceList
       tree={tree}

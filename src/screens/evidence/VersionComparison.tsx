@@ -8,7 +8,7 @@ import { CitationCount } from '@/components/evidence/CitationCount';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { useExpandableList } from '@/components/useExpandableList';
-import type { FactVersion } from '@/domain/analysis/evidence/readEventEvidence';
+import type { FactVersion } from '@/domain/analysis/evidence/readFactVersion';
 import { getEventDate } from '@/domain/model/events';
 import { formatDate } from '@/i18n/format/formatDate';
 

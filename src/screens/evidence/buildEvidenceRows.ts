@@ -1,20 +1,39 @@
-import { findCitationNodes } from '@/domain/analysis/evidence/findCitationNodes';
+import type { AssociationIndex } from '@/domain/analysis/evidence/associationIndex';
+import { listEventAssociates } from '@/domain/analysis/evidence/listAssociations';
 import type { EventEvidence } from '@/domain/analysis/evidence/readEventEvidence';
+import type { FactVersion } from '@/domain/analysis/evidence/readFactVersion';
 import type { PersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
 import type { GedNode } from '@/domain/model/GedNode';
-import type { Family, Person } from '@/domain/model/records';
-import { getSpouseInFamily } from '@/domain/model/relatives';
-import { formatPersonName } from '@/i18n/format/formatText';
+import type { GedEvent, Person } from '@/domain/model/records';
+import { getEventPeople } from '@/domain/model/relatives';
+import {
+  formatAssociate,
+  formatPrincipal,
+  type AssociationTexts,
+} from '@/i18n/format/formatAssociation';
+import { formatFamilyHeading } from '@/i18n/format/formatEvidence';
 import { i18n } from '@/i18n/i18n';
 
-import type { EvidenceRow } from './EvidenceList';
+export type EvidenceRow =
+  | { readonly kind: 'heading'; readonly title: string; readonly detail?: string }
+  | { readonly kind: 'fact'; readonly version: FactVersion }
+  | { readonly kind: 'people'; readonly people: readonly AssociationTexts[] }
+  | { readonly kind: 'citation'; readonly node: GedNode }
+  | { readonly kind: 'uncited' };
 
-export function buildEventRows({ versions }: EventEvidence): EvidenceRow[] {
+/** `associations` is null until the index is built. */
+export function buildEventRows(
+  { versions }: EventEvidence,
+  associations: AssociationIndex | null,
+): EvidenceRow[] {
   return versions.flatMap((version, index): EvidenceRow[] => {
-    const factRow: EvidenceRow = { kind: 'fact', version };
+    const factRows: EvidenceRow[] = [
+      { kind: 'fact', version },
+      ...(associations ? buildPeopleRows(version.event, associations) : []),
+    ];
     if (versions.length === 1) {
       return [
-        factRow,
+        ...factRows,
         ...buildCitationRows(i18n.t('sources:evidence.citations'), version.citationNodes),
       ];
     }
@@ -24,22 +43,41 @@ export function buildEventRows({ versions }: EventEvidence): EvidenceRow[] {
     const citationsTitle = i18n.t('sources:evidence.versionCitations', { number });
     return [
       { kind: 'heading', title, detail },
-      factRow,
+      ...factRows,
       ...buildCitationRows(citationsTitle, version.citationNodes),
     ];
   });
 }
 
-export function buildPersonRows(person: Person, evidence: PersonEvidence): EvidenceRow[] {
-  const nameRows = evidence.names.flatMap(({ text, node }) => {
-    const citationNodes = findCitationNodes(node);
-    const title = i18n.t('sources:evidence.nameHeading', { name: text });
-    return citationNodes.length > 0 ? buildCitationRows(title, citationNodes) : [];
-  });
-  const recordRows = evidence.recordCitations.flatMap(({ record, citationNodes }) =>
-    buildCitationRows(formatRecordHeading(person, record), citationNodes),
-  );
-  return [...recordRows, ...nameRows];
+export function buildPersonRows(person: Person, { names, records }: PersonEvidence): EvidenceRow[] {
+  const recordGroups = records.map(({ record, citationNodes }) => ({
+    title:
+      record.kind === 'person'
+        ? i18n.t('sources:evidence.personHeading')
+        : formatFamilyHeading(person, record),
+    citationNodes,
+  }));
+  const nameGroups = names.map(({ text, citationNodes }) => ({
+    title: i18n.t('sources:evidence.nameHeading', { name: text }),
+    citationNodes,
+  }));
+  return [...recordGroups, ...nameGroups]
+    .filter(({ citationNodes }) => citationNodes.length > 0)
+    .flatMap(({ title, citationNodes }) => buildCitationRows(title, citationNodes));
+}
+
+/** An event with associates lists its own people too, since an associate can open it. */
+function buildPeopleRows(event: GedEvent, associations: AssociationIndex): EvidenceRow[] {
+  const associates = listEventAssociates(associations, event);
+  if (associates.length === 0) return [];
+  const people = [
+    ...getEventPeople(event).map(formatPrincipal),
+    ...associates.map((association) => formatAssociate(association, null)),
+  ];
+  return [
+    { kind: 'heading', title: i18n.t('sources:evidence.people') },
+    { kind: 'people', people },
+  ];
 }
 
 function buildCitationRows(title: string, nodes: readonly GedNode[]): EvidenceRow[] {
@@ -47,11 +85,4 @@ function buildCitationRows(title: string, nodes: readonly GedNode[]): EvidenceRo
   const detail = i18n.t('sources:citationCount', { count: nodes.length });
   const citationRows = nodes.map((node): EvidenceRow => ({ kind: 'citation', node }));
   return [{ kind: 'heading', title, detail }, ...citationRows];
-}
-
-function formatRecordHeading(person: Person, record: Person | Family): string {
-  if (record.kind === 'person') return i18n.t('sources:evidence.personHeading');
-  const spouse = getSpouseInFamily(person, record);
-  if (!spouse) return i18n.t('sources:evidence.familyHeading');
-  return i18n.t('sources:evidence.familyHeadingWithSpouse', { name: formatPersonName(spouse) });
 }

@@ -12,7 +12,6 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
 
-import { FileNotesSection } from './FileNotesSection';
 import { HomePersonRow } from './HomePersonRow';
 import { LifeEventsSection } from './LifeEventsSection';
 import { PersonActions } from './PersonActions';
@@ -67,7 +66,6 @@ export const PersonDetails = memo(function PersonDetails({
       <Deferred>
         <PersonPhotosSection person={person} />
         <RelativesSections person={person} />
-        {records && <FileNotesSection person={person} notes={records.notes} />}
         {state.status === 'failed' && (
           <Banner
             color="error"

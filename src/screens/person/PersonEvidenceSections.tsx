@@ -1,15 +1,15 @@
-import { useCallback, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
-import { AssociationRow } from '@/components/evidence/AssociationRow';
+import { AssociationList } from '@/components/evidence/AssociationList';
 import { CitationCount } from '@/components/evidence/CitationCount';
-import { ListRow } from '@/components/ListRow';
+import { FieldList } from '@/components/evidence/FieldList';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
 import { TaskResult } from '@/components/TaskResult';
 import { useExpandableList } from '@/components/useExpandableList';
-import { findCitationNodes } from '@/domain/analysis/evidence/findCitationNodes';
+import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import {
   readPersonEvidence,
   type PersonEvidence,
@@ -18,55 +18,88 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
-import { formatNameKind } from '@/i18n/format/formatEvidence';
+import { useTreeIndex } from '@/hooks/useTreeIndex';
 
-const INITIAL_ROW_COUNT = 6;
+import { FileNotesSection } from './FileNotesSection';
+import {
+  formatAssociationSections,
+  formatDetailGroups,
+  formatNames,
+  formatNotes,
+  type DetailGroup,
+} from './formatPersonEvidence';
+import { NamesSection } from './NamesSection';
+
+const INITIAL_GROUP_COUNT = 4;
 
 interface PersonEvidenceSectionsProps {
   readonly tree: FamilyTree;
   readonly person: Person;
 }
 
-interface EvidenceSectionProps {
-  readonly xref: string;
-  readonly evidence: PersonEvidence;
-}
-
-/** The sections of Person details for names, associated people, sources and the raw record. */
-export function PersonEvidenceSections({ tree, person }: PersonEvidenceSectionsProps): ReactNode {
+/** The sections of Person details that follow the relatives and come from the file. */
+export const PersonEvidenceSections = memo(function PersonEvidenceSections({
+  tree,
+  person,
+}: PersonEvidenceSectionsProps): ReactNode {
   const { t } = useTranslation('sources');
+  const navigation = useAppNavigation();
   const state = useChunkedTask(useCallback(() => readPersonEvidence(tree, person), [tree, person]));
+
+  function openCitations(): void {
+    navigation.push('Evidence', { xref: person.xref });
+  }
+
   return (
-    <TaskResult state={state} progressLabel={t('reading')}>
-      {(evidence) => (
-        <>
-          <NamesSection xref={person.xref} evidence={evidence} />
-          <AssociatesSection evidence={evidence} />
-          <SourcesSection xref={person.xref} evidence={evidence} />
-        </>
-      )}
+    <>
+      <AssociationSections tree={tree} person={person} />
+      <TaskResult state={state} progressLabel={t('reading')}>
+        {(evidence) => (
+          <>
+            <FileNotesSection
+              tree={tree}
+              notes={formatNotes(person, evidence)}
+              onOpenCitations={openCitations}
+            />
+            <NamesSection names={formatNames(evidence)} onOpenCitations={openCitations} />
+            <MoreDetailsSection groups={formatDetailGroups(person, evidence)} />
+            <SourcesSection
+              xref={person.xref}
+              evidence={evidence}
+              onOpenCitations={openCitations}
+            />
+          </>
+        )}
+      </TaskResult>
+    </>
+  );
+});
+
+function AssociationSections({ tree, person }: PersonEvidenceSectionsProps): ReactNode {
+  const { t } = useTranslation('sources');
+  const state = useTreeIndex(associationIndex, tree);
+  return (
+    <TaskResult state={state} progressLabel={t('person.findingAssociates')}>
+      {(index) =>
+        formatAssociationSections(person, index).map(({ title, people }) => (
+          <Section key={title} title={title}>
+            <AssociationList people={people} />
+          </Section>
+        ))
+      }
     </TaskResult>
   );
 }
 
-function NamesSection({ xref, evidence: { names } }: EvidenceSectionProps): ReactNode {
+function MoreDetailsSection({ groups }: { readonly groups: readonly DetailGroup[] }): ReactNode {
   const { t } = useTranslation('sources');
-  const navigation = useAppNavigation();
-  const { visibleItems, showMoreButton } = useExpandableList(names, INITIAL_ROW_COUNT);
-  const rows = visibleItems.map((name) => ({ name, count: findCitationNodes(name.node).length }));
-  // The header already shows a single name that has no citation.
-  if (rows.length <= 1 && !rows[0]?.count) return null;
+  const { visibleItems, showMoreButton } = useExpandableList(groups, INITIAL_GROUP_COUNT);
+  if (groups.length === 0) return null;
   return (
-    <Section title={t('person.names')}>
+    <Section title={t('moreDetails')}>
       <RowGroup>
-        {rows.map(({ name, count }, index) => (
-          <ListRow
-            key={index}
-            title={name.text}
-            subtitle={formatNameKind(name)}
-            trailing={<CitationCount count={count} />}
-            onPress={count > 0 ? () => navigation.push('Evidence', { xref }) : undefined}
-          />
+        {visibleItems.map(({ title, fields }, index) => (
+          <FieldList key={index} title={title} fields={fields} />
         ))}
         {showMoreButton}
       </RowGroup>
@@ -74,29 +107,17 @@ function NamesSection({ xref, evidence: { names } }: EvidenceSectionProps): Reac
   );
 }
 
-function AssociatesSection({ evidence }: Pick<EvidenceSectionProps, 'evidence'>): ReactNode {
-  const { t } = useTranslation('sources');
-  const { associations } = evidence;
-  const { visibleItems, showMoreButton } = useExpandableList(associations, INITIAL_ROW_COUNT);
-  if (associations.length === 0) return null;
-  return (
-    <Section title={t('person.associates')}>
-      <RowGroup>
-        {visibleItems.map((association, index) => (
-          <AssociationRow key={index} association={association} event={association.event} />
-        ))}
-        {showMoreButton}
-      </RowGroup>
-    </Section>
-  );
+interface SourcesSectionProps {
+  readonly xref: string;
+  readonly evidence: PersonEvidence;
+  readonly onOpenCitations: () => void;
 }
 
-function SourcesSection({ xref, evidence }: EvidenceSectionProps): ReactNode {
+function SourcesSection({ xref, evidence, onOpenCitations }: SourcesSectionProps): ReactNode {
   const { t } = useTranslation('sources');
   const navigation = useAppNavigation();
-  const count =
-    evidence.recordCitations.flatMap(({ citationNodes }) => citationNodes).length +
-    evidence.names.flatMap(({ node }) => findCitationNodes(node)).length;
+  const holders = [...evidence.records, ...evidence.names];
+  const count = holders.flatMap(({ citationNodes }) => citationNodes).length;
   return (
     <Section title={t('person.sources')}>
       <RowGroup>
@@ -105,7 +126,7 @@ function SourcesSection({ xref, evidence }: EvidenceSectionProps): ReactNode {
           title={t('person.citations')}
           subtitle={t(count > 0 ? 'person.citationsHint' : 'person.noCitations')}
           trailing={<CitationCount count={count} />}
-          onPress={() => navigation.push('Evidence', { xref })}
+          onPress={onOpenCitations}
         />
         <MenuRow
           icon="code-slash-outline"

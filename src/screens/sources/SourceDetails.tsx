@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
-import { createFields, FieldList } from '@/components/evidence/FieldList';
+import { FieldList } from '@/components/evidence/FieldList';
 import { IconTile } from '@/components/IconTile';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
 import type { Repository, Source } from '@/domain/analysis/evidence/readSource';
+import { formatCardFields, formatDetail } from '@/i18n/format/formatDetails';
 import { formatSourceTitle } from '@/i18n/format/formatEvidence';
 
 /** Some programs put a whole bibliography entry in the title. */
@@ -17,12 +18,7 @@ const MAX_LARGE_TITLE_LENGTH = 60;
 export function SourceDetails({ source }: { readonly source: Source }): ReactNode {
   const { t } = useTranslation('sources');
   const title = formatSourceTitle(source);
-  const fields = createFields([
-    ['publication', source.publication],
-    ['transcription', source.transcriptions],
-    ['note', source.notes],
-    ['webAddress', source.webAddresses],
-  ]);
+  const { mainFields, moreFields } = formatCardFields(source.details);
   return (
     <>
       <View style={styles.titles}>
@@ -42,9 +38,10 @@ export function SourceDetails({ source }: { readonly source: Source }): ReactNod
           </AppText>
         )}
       </View>
-      {fields.length > 0 && (
+      {source.details.length > 0 && (
         <RowGroup>
-          <FieldList fields={fields} />
+          {mainFields.length > 0 && <FieldList fields={mainFields} />}
+          {moreFields.length > 0 && <FieldList title={t('moreDetails')} fields={moreFields} />}
         </RowGroup>
       )}
       {source.repositories.length > 0 && (
@@ -60,17 +57,10 @@ export function SourceDetails({ source }: { readonly source: Source }): ReactNod
 
 function RepositoryCard({ repository }: { readonly repository: Repository }): ReactNode {
   const { t } = useTranslation('sources');
-  const fields = createFields([
-    ['callNumber', repository.callNumbers],
-    ['webAddress', repository.webAddresses],
-  ]);
+  const fields = repository.details.map(formatDetail);
   return (
     <RowGroup>
-      <MenuRow
-        icon="library-outline"
-        title={repository.name ?? t('source.unnamedRepository')}
-        subtitle={repository.address}
-      />
+      <MenuRow icon="library-outline" title={repository.name ?? t('source.unnamedRepository')} />
       {fields.length > 0 && <FieldList fields={fields} />}
     </RowGroup>
   );

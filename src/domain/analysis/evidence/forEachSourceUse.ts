@@ -7,13 +7,21 @@ export interface SourceUse {
   readonly subject: GedEvent | 'name' | 'record';
 }
 
+/** The citations in notes, media and other records that people and families link to. */
+export interface LinkedCitations {
+  /** The tags of those records, which are also the tags of the links. */
+  readonly recordTags: Set<string>;
+  readonly sourceXrefsByXref: Map<string, string[]>;
+}
+
 /**
- * Consumes `record` and visits each of its citations that points to a source. It builds no nodes,
- * which would double the time of a pass over the whole file.
+ * Consumes `record` and visits each of its citations that points to a source, also through one of
+ * `linkedCitations`. It builds no nodes, which would double the time of a pass over the whole file.
  */
 export function forEachSourceUse(
   reader: LineReader,
   record: Person | Family,
+  linkedCitations: LinkedCitations,
   visitUse: (sourceXref: string, use: SourceUse) => void,
 ): void {
   let eventIndex = 0;
@@ -35,6 +43,10 @@ export function forEachSourceUse(
         if (sourceXref !== null) visitUse(sourceXref, { record, subject });
         reader.skipStructure();
       } else {
+        if (linkedCitations.recordTags.has(reader.line.tag)) {
+          const sourceXrefs = linkedCitations.sourceXrefsByXref.get(reader.getPointer() ?? '');
+          for (const sourceXref of sourceXrefs ?? []) visitUse(sourceXref, { record, subject });
+        }
         reader.skipLine();
       }
     } while (reader.line.level > level);

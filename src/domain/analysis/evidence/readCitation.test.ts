@@ -26,25 +26,32 @@ function readCitations(lines: string[]) {
 
 test('reads the title and author of the source as plain text', () => {
   expect(readCitations(['1 SOUR @S1@'])).toMatchObject([
-    { sourceXref: '@S1@', title: 'Register', author: 'The vicar' },
+    { source: { xref: '@S1@', title: 'Register', author: 'The vicar' } },
   ]);
 });
 
 test('falls back to the abbreviated title', () => {
-  expect(readCitations(['1 SOUR @S2@'])).toMatchObject([{ title: 'Census' }]);
+  expect(readCitations(['1 SOUR @S2@'])).toMatchObject([{ source: { title: 'Census' } }]);
 });
 
 test('reads the repository with its call number and address', () => {
   expect(readCitations(['1 SOUR @S1@'])[0]?.repositories).toMatchObject([
-    { name: 'Archive', callNumbers: ['P/4'], address: 'Castle St, Clun, UK' },
+    {
+      name: 'Archive',
+      details: [
+        { label: 'callNumber', text: 'P/4' },
+        { label: 'address', text: 'Castle St, Clun, UK' },
+      ],
+    },
   ]);
 });
 
 test('reads the page and the transcription', () => {
   const lines = ['1 SOUR @S1@', '2 PAGE Folio 4', '2 DATA', '3 TEXT Ada, daughter of'];
 
-  expect(readCitations(lines)).toMatchObject([
-    { page: 'Folio 4', transcriptions: ['Ada, daughter of'] },
+  expect(readCitations(lines)[0]?.details).toMatchObject([
+    { label: 'page', text: 'Folio 4' },
+    { label: 'transcription', text: 'Ada, daughter of' },
   ]);
 });
 
@@ -59,25 +66,45 @@ test.each([
 
 test('reads an inline source', () => {
   expect(readCitations(['1 SOUR A letter', '2 TEXT Dear Ada'])).toMatchObject([
-    { sourceXref: null, title: 'A letter', transcriptions: ['Dear Ada'] },
+    { source: null, description: 'A letter', details: [{ text: 'Dear Ada' }] },
   ]);
 });
 
 test('keeps the page of a citation whose source is missing', () => {
   expect(readCitations(['1 SOUR @S9@', '2 PAGE 12'])).toMatchObject([
-    { sourceXref: null, page: '12' },
+    { source: null, details: [{ label: 'page', text: '12' }] },
   ]);
 });
 
 test('reads web addresses from links and remote media', () => {
   const lines = ['1 SOUR @S1@', '2 _LINK https://example.org/entry', '2 OBJE @M1@'];
 
-  expect(readCitations(lines)[0]?.webAddresses).toEqual([
-    'https://example.org/entry',
-    'https://example.org/scan',
+  expect(readCitations(lines)[0]?.details).toMatchObject([
+    { label: 'webAddress', text: 'https://example.org/entry' },
+    { label: 'media', qualifiers: [{ label: 'webAddress', text: 'https://example.org/scan' }] },
   ]);
 });
 
-test('does not count a citation inside the note of another', () => {
-  expect(readCitations(['1 SOUR @S1@', '2 NOTE Text', '3 SOUR @S2@'])).toHaveLength(1);
+test('reads the date of the entry', () => {
+  expect(readCitations(['1 SOUR @S1@', '2 DATA', '3 DATE 9 MAR 1850'])[0]?.details).toMatchObject([
+    { label: 'entryDate', text: '9 MAR 1850' },
+  ]);
+});
+
+test('labels a REF that holds a URL as a web address', () => {
+  expect(readCitations(['1 SOUR @S1@', '2 REF https://example.org/7'])[0]?.details).toMatchObject([
+    { label: 'webAddress', text: 'https://example.org/7' },
+  ]);
+});
+
+test('keeps a QUAY outside the scale as a detail', () => {
+  expect(readCitations(['1 SOUR @S1@', '2 QUAY hearsay'])[0]?.details).toMatchObject([
+    { label: 'quality', text: 'hearsay' },
+  ]);
+});
+
+test('reads a citation inside the note of another as a qualifier of that note', () => {
+  expect(readCitations(['1 SOUR @S1@', '2 NOTE Text', '3 SOUR @S2@'])).toMatchObject([
+    { details: [{ label: 'note', qualifiers: [{ label: 'source', text: 'Census' }] }] },
+  ]);
 });

@@ -1,12 +1,8 @@
-import { findCitationNodes } from './findCitationNodes';
-import { readAssociations, type Association } from './readAssociations';
-import { getAddress, readWebAddresses } from './readFields';
-import { readNotes } from '../../gedcom/readNotes';
+import { readFactVersion, type FactVersion } from './readFactVersion';
 import { readRecord } from '../../gedcom/readRecord';
 import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
-import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { GedEvent } from '../../model/records';
 import { foldText } from '../../text/foldText';
 
@@ -14,17 +10,6 @@ import { foldText } from '../../text/foldText';
 const SINGLE_OCCURRENCE_TYPES: ReadonlySet<string> = new Set(
   'BIRT CHR BAPM DEAT BURI CREM MARR DIV'.split(' '),
 );
-
-export interface FactVersion {
-  readonly event: GedEvent;
-  readonly cause: string | null;
-  readonly address: string | null;
-  readonly agency: string | null;
-  readonly notes: readonly string[];
-  readonly webAddresses: readonly string[];
-  readonly associations: readonly Association[];
-  readonly citationNodes: readonly GedNode[];
-}
 
 export interface EventEvidence {
   /** In file order, in which the first is the preferred one. */
@@ -44,19 +29,6 @@ export function readEventEvidence(tree: FamilyTree, event: GedEvent): EventEvide
     return node ? [readFactVersion(tree, version, node)] : [];
   });
   return { versions, hasConflict: hasConflict(events) };
-}
-
-function readFactVersion(tree: FamilyTree, event: GedEvent, node: GedNode): FactVersion {
-  return {
-    event,
-    cause: getChildValue(node, 'CAUS'),
-    address: getAddress(node),
-    agency: getChildValue(node, 'AGNC'),
-    notes: readNotes(tree, node),
-    webAddresses: readWebAddresses(tree, node),
-    associations: readAssociations(tree, node),
-    citationNodes: findCitationNodes(node),
-  };
 }
 
 function hasConflict(events: readonly GedEvent[]): boolean {

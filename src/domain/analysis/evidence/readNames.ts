@@ -1,5 +1,6 @@
 import { findChild, getChildValue, type GedNode } from '../../model/GedNode';
 import { NAME_KINDS_BY_TAG, type NameKind } from '../../model/NameKind';
+import { replaceUnderscores } from '../../model/names';
 
 export interface PersonName {
   /** Without the slashes around the surname. */
@@ -32,7 +33,7 @@ export function readNames(record: GedNode): PersonName[] {
 }
 
 function readName(node: GedNode, defaultKind: NameKind): PersonName {
-  const text = node.value.replace(/[/\s]+/g, ' ').trim();
+  const text = replaceUnderscores(node.value.replace(/[/\s]+/g, ' ').trim());
   const typeNode = findChild(node, 'TYPE');
   const type = typeNode && (getChildValue(typeNode, 'PHRASE') ?? typeNode.value.trim());
   const standardKind = STANDARD_NAME_TYPES.find((kind) => kind === type?.toLowerCase());

@@ -1,9 +1,8 @@
-import { getAddress, getPlainTexts, readWebAddresses } from './readFields';
+import { readDetails, type Detail } from './readDetails';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
-import { readNotes } from '../../gedcom/readNotes';
-import { resolveNode } from '../../gedcom/readRecord';
+import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { findChildren, getChildValue, type GedNode } from '../../model/GedNode';
+import { findChild, findChildren, type GedNode } from '../../model/GedNode';
 
 export interface SourceLabel {
   readonly title: string | null;
@@ -12,46 +11,48 @@ export interface SourceLabel {
 
 export interface Repository {
   readonly name: string | null;
-  readonly callNumbers: readonly string[];
-  readonly address: string | null;
-  readonly webAddresses: readonly string[];
+  readonly details: readonly Detail[];
 }
 
 export interface Source extends SourceLabel {
-  readonly publication: string | null;
   readonly repositories: readonly Repository[];
-  readonly transcriptions: readonly string[];
-  readonly notes: readonly string[];
-  readonly webAddresses: readonly string[];
+  readonly details: readonly Detail[];
 }
 
 export function getSourceLabel(record: GedNode): SourceLabel {
-  const title = getPlainTexts(record, 'TITL')[0] ?? getPlainTexts(record, 'ABBR')[0];
   return {
-    title: title ?? (convertToPlainText(record.value) || null),
-    author: getPlainTexts(record, 'AUTH')[0] ?? null,
+    title: getPlainText(findTitleNode(record) ?? record),
+    author: getPlainText(findChild(record, 'AUTH')),
   };
 }
 
 export function readSource(tree: FamilyTree, record: GedNode): Source {
+  const node = inlineLinkedRecords(tree, record);
+  const values = [findTitleNode(node), findChild(node, 'AUTH')].filter((child) => child !== null);
   return {
     ...getSourceLabel(record),
-    publication: getPlainTexts(record, 'PUBL')[0] ?? null,
     repositories: readRepositories(tree, record),
-    transcriptions: getPlainTexts(record, 'TEXT'),
-    notes: readNotes(tree, record),
-    webAddresses: readWebAddresses(tree, record),
+    details: readDetails(tree, node, { values, structures: findChildren(node, 'REPO') }),
   };
 }
 
 export function readRepositories(tree: FamilyTree, sourceRecord: GedNode): Repository[] {
-  return findChildren(sourceRecord, 'REPO').map((link) => {
-    const record = resolveNode(tree, link) ?? link;
+  const links = findChildren(sourceRecord, 'REPO');
+  return inlineLinkedRecords(tree, { ...sourceRecord, children: links }).children.map((node) => {
+    // A repository without a record may have its name in a substructure.
+    const nameNode = node.value.trim() === '' ? findChild(node, 'NAME') : node;
     return {
-      name: getChildValue(record, 'NAME') ?? (record.value.trim() || null),
-      callNumbers: getPlainTexts(link, 'CALN'),
-      address: getAddress(record),
-      webAddresses: readWebAddresses(tree, record),
+      name: getPlainText(nameNode),
+      details: readDetails(tree, node, { values: nameNode ? [nameNode] : [] }),
     };
   });
+}
+
+function findTitleNode(record: GedNode): GedNode | null {
+  const titleNodes = [...findChildren(record, 'TITL'), ...findChildren(record, 'ABBR')];
+  return titleNodes.find((node) => getPlainText(node) !== null) ?? null;
+}
+
+function getPlainText(node: GedNode | null): string | null {
+  return (node && convertToPlainText(node.value)) || null;
 }

@@ -1,7 +1,9 @@
-import { forEachSourceUse, type SourceUse } from './forEachSourceUse';
+import { findCitationNodes } from './findCitationNodes';
+import { forEachSourceUse, type LinkedCitations, type SourceUse } from './forEachSourceUse';
 import { getSourceLabel, type SourceLabel } from './readSource';
 import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
 import type { LineReader } from '../../gedcom/lines/LineReader';
+import { readNode } from '../../gedcom/lines/readNode';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
@@ -44,6 +46,7 @@ export function* searchSources(
 
 function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
   const entriesByXref = new Map<string, SourceEntry>();
+  const linkedCitations: LinkedCitations = { recordTags: new Set(), sourceXrefsByXref: new Map() };
 
   function addEntry(record: SupportingRecord): void {
     if (record.tag !== 'SOUR') return;
@@ -56,8 +59,16 @@ function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
     });
   }
 
+  function addLinkedCitations(reader: LineReader, { tag, xref }: SupportingRecord): void {
+    if (tag === 'SOUR') return;
+    const sourceXrefs = findCitationNodes(readNode(reader)).flatMap(({ pointer }) => pointer ?? []);
+    if (sourceXrefs.length === 0) return;
+    linkedCitations.recordTags.add(tag);
+    linkedCitations.sourceXrefsByXref.set(xref, sourceXrefs);
+  }
+
   function addUses(reader: LineReader, record: Person | Family): void {
-    forEachSourceUse(reader, record, (sourceXref, use) =>
+    forEachSourceUse(reader, record, linkedCitations, (sourceXref, use) =>
       entriesByXref.get(sourceXref)?.uses.push(use),
     );
   }
@@ -65,9 +76,12 @@ function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
   const supportingRecords = [...tree.supportingRecordsByXref.values()];
   yield* scaleProgress(forEachInBatches(supportingRecords, addEntry, RECORD_BATCH_SIZE), 0, 0.1);
   if (entriesByXref.size > 0) {
-    const peopleScan = forEachMatchingRecord(tree, tree.people, ['SOUR'], addUses);
-    yield* scaleProgress(peopleScan, 0.1, 0.8);
-    const familyScan = forEachMatchingRecord(tree, tree.families, ['SOUR'], addUses);
+    const linkScan = forEachMatchingRecord(tree, supportingRecords, ['SOUR'], addLinkedCitations);
+    yield* scaleProgress(linkScan, 0.1, 0.2);
+    const tags = ['SOUR', ...linkedCitations.recordTags];
+    const peopleScan = forEachMatchingRecord(tree, tree.people, tags, addUses);
+    yield* scaleProgress(peopleScan, 0.2, 0.8);
+    const familyScan = forEachMatchingRecord(tree, tree.families, tags, addUses);
     yield* scaleProgress(familyScan, 0.8, 0.95);
   }
   const sorting = sortInChunks([...entriesByXref.values()], compareKeys);

@@ -62,7 +62,7 @@ function isDisprovenType(pedigree: Pedigree | null, value: string): boolean {
 }
 
 /** Returns null for a value that states no type. */
-function parsePedigree(value: string): Pedigree | null {
+export function parsePedigree(value: string): Pedigree | null {
   const type = value.toLowerCase();
   if (type === '' || type === 'unknown') return null;
   if (type === 'natural' || type === 'birth' || type === 'biological') return 'birth';

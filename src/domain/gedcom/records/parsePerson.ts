@@ -32,7 +32,7 @@ function parseUid(reader: LineReader, draft: TreeDraft, person: PersonDraft): vo
   draft.uidValues.push(reader.readStructureValue());
 }
 
-function parseSex(value: string): Sex {
+export function parseSex(value: string): Sex {
   const sex = value.toUpperCase();
   if (sex === 'M' || sex === 'MALE') return 'M';
   return sex === 'F' || sex === 'FEMALE' ? 'F' : 'U';
