@@ -1,14 +1,18 @@
 import { runChunkedTask, TaskAbortedError } from './runChunkedTask';
 
-/** Each step advances the fake clock past one time slice. */
+let timeMs = 0;
+
+/** Each step advances the fake clock by one time slice. */
 function* createSlowTask(stepCount: number, onStep = () => {}) {
   for (let stepIndex = 1; stepIndex <= stepCount; stepIndex++) {
     onStep();
-    jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 10);
+    timeMs += 8;
     yield stepIndex / stepCount;
   }
   return 'result';
 }
+
+beforeEach(() => jest.spyOn(performance, 'now').mockImplementation(() => timeMs));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -24,13 +28,45 @@ test('reports the progress after each time slice', async () => {
   expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
-test('lets a timer run between two time slices', async () => {
-  const log = [];
-  setTimeout(() => log.push('timer'), 0);
+describe('when idle callbacks run ahead of all timers, as on iOS', () => {
+  beforeEach(() => {
+    jest.spyOn(globalThis, 'requestIdleCallback').mockImplementation((callback) => {
+      queueMicrotask(() => callback({ didTimeout: false, timeRemaining: () => 50 }));
+      return 0;
+    });
+  });
 
-  await runChunkedTask(createSlowTask(2, () => log.push('step')));
+  /** Returns the longest time during `runTasks` in which no timer fired. */
+  async function measureMaxTimerDelayMs(runTasks: () => Promise<unknown>) {
+    const timesMs = [timeMs];
+    const interval = setInterval(() => timesMs.push(timeMs), 0);
+    await runTasks();
+    clearInterval(interval);
+    timesMs.push(timeMs);
+    return Math.max(...timesMs.slice(1).map((endMs, index) => endMs - timesMs[index]));
+  }
 
-  expect(log).toEqual(['step', 'timer', 'step']);
+  test('timers fire at least every 50 ms during a long task', async () => {
+    const delayMs = await measureMaxTimerDelayMs(() => runChunkedTask(createSlowTask(100)));
+
+    expect(delayMs).toBeLessThanOrEqual(50);
+  });
+
+  test('timers fire at least every 50 ms during two concurrent tasks', async () => {
+    const delayMs = await measureMaxTimerDelayMs(() =>
+      Promise.all([runChunkedTask(createSlowTask(100)), runChunkedTask(createSlowTask(100))]),
+    );
+
+    expect(delayMs).toBeLessThanOrEqual(50);
+  });
+
+  test('timers fire at least every 50 ms during a sequence of short tasks', async () => {
+    const delayMs = await measureMaxTimerDelayMs(async () => {
+      for (let index = 0; index < 50; index++) await runChunkedTask(createSlowTask(2));
+    });
+
+    expect(delayMs).toBeLessThanOrEqual(50);
+  });
 });
 
 test('runs no further time slice before an idle callback', async () => {

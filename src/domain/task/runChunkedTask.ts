@@ -1,6 +1,11 @@
 import type { ChunkedTask } from './ChunkedTask';
 
 const TIME_SLICE_MS = 8;
+/** Leaves two time slices, for two concurrent tasks, before a timer is 50 ms late. */
+const MAX_TIME_WITHOUT_TIMERS_MS = 32;
+
+/** Every timer that was due at this time has fired. It is shared, since any task can block timers. */
+let timersFiredUntilMs = 0;
 
 export class TaskAbortedError extends Error {
   constructor() {
@@ -26,9 +31,23 @@ export async function runChunkedTask<Result>(
     const step = runTimeSlice(task);
     if (step.done) return step.value;
     onProgress?.(step.value);
+    await waitForOverdueTimers();
     await waitForIdleCallback();
   }
   throw new TaskAbortedError();
+}
+
+/**
+ * On iOS, timers fire from the run loop, to which the scheduler returns only when its queue is
+ * empty: an unbroken chain of idle callbacks blocks them. Where timers fire between the slices,
+ * as on Android, they are rarely overdue.
+ */
+async function waitForOverdueTimers(): Promise<void> {
+  const nowMs = performance.now();
+  const nextTimer = new Promise((resolve) => setTimeout(resolve, 0)).then(() => {
+    timersFiredUntilMs = nowMs;
+  });
+  if (nowMs - timersFiredUntilMs >= MAX_TIME_WITHOUT_TIMERS_MS) await nextTimer;
 }
 
 /**
