@@ -1,4 +1,5 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { buf as updateCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
 
 import type { ChunkedTask } from '../../task/ChunkedTask';
 import { assertFileSize, GedcomError } from '../GedcomError';
@@ -16,15 +17,13 @@ export function* readArchiveEntry(entry: ArchiveEntry): ChunkedTask<Uint8Array> 
   assertFileSize(entry.byteCount);
   const output = new Uint8Array(entry.byteCount);
   let outputLength = 0;
-  // This stream is the only incremental CRC-32 that fflate exports.
-  const checksumStream = new ZipPassThrough(entry.path);
-  checksumStream.ondata = () => undefined;
+  let signedCrc32 = 0;
 
-  function appendOutput(bytes: Uint8Array, isFinal: boolean): void {
+  function appendOutput(bytes: Uint8Array): void {
     // Throws a RangeError beyond the stated size.
     output.set(bytes, outputLength);
     outputLength += bytes.length;
-    checksumStream.push(bytes, isFinal);
+    signedCrc32 = updateCrc32(bytes, signedCrc32);
   }
 
   const input = entry.compressedBytes;
@@ -40,7 +39,7 @@ export function* readArchiveEntry(entry: ArchiveEntry): ChunkedTask<Uint8Array> 
     yield offset / input.length;
   }
 
-  const crc32 = checksumStream.crc >>> 0;
+  const crc32 = signedCrc32 >>> 0;
   if (outputLength !== entry.byteCount || crc32 !== entry.crc32) {
     throw new GedcomError(
       'archiveCorrupt',
