@@ -10,6 +10,7 @@ describe('createSafeFileName', () => {
     ['C:\\John "Jack" Smith?.ged', 'C John Jack Smith.ged'],
     ['Ada\n\u0000Cole.ged', 'Ada Cole.ged'],
     ['John Smith Jr..ged', 'John Smith Jr.ged'],
+    ['Mary [Unknown].ged', 'Mary (Unknown).ged'],
     ['???.ged', 'Goldbough.ged'],
     ['..', 'Goldbough'],
   ])('turns %j into %j', (fileName, expectedName) => {

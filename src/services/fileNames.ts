@@ -1,5 +1,5 @@
-/** Path separators, characters that FAT and Windows reserve, controls and direction overrides. */
-const UNSAFE_CHARACTERS = /[\\/:*?"<>|%#\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]/g;
+/** Path separators, what FAT, Windows and URIs reserve, controls and direction overrides. */
+const UNSAFE_CHARACTERS = /[\\/:*?"<>|^%#\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069]/g;
 const SURROUNDING_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
 const EXTENSION = /\.[a-z0-9]{1,8}$/i;
 
@@ -10,7 +10,12 @@ const FALLBACK_BASE_NAME = 'Goldbough';
 /** Turns `fileName`, which may hold any text from a GEDCOM file, into one portable path segment. */
 export function createSafeFileName(fileName: string): string {
   const { baseName, extension } = splitFileName(fileName);
-  const cleanBaseName = baseName.replace(UNSAFE_CHARACTERS, ' ').replace(/\s+/g, ' ');
+  const cleanBaseName = baseName
+    // expo-file-system leaves brackets unencoded in a URI, which java.net.URI then rejects.
+    .replace(/\[/g, '(')
+    .replace(/\]/g, ')')
+    .replace(UNSAFE_CHARACTERS, ' ')
+    .replace(/\s+/g, ' ');
   const safeBaseName = Array.from(cleanBaseName)
     .slice(0, MAX_BASE_NAME_CODE_POINTS)
     .join('')

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { createTextFile } from '@tests/support/mockFileSystem';
 
@@ -43,6 +43,18 @@ test('shareFile shares a temporary file under a safe name', async () => {
   expect(await new File(uri).text()).toBe('0 HEAD');
 });
 
+test('shareFile creates a URI that java.net.URI accepts, whatever ASCII the name holds', async () => {
+  const javaFileUri = /^file:\/\/\/([\w.!~*'():@&=+$,;/-]|%[0-9A-F]{2})+$/;
+  const characters = Array.from({ length: 128 }, (_, code) => String.fromCharCode(code));
+
+  for (const character of characters) {
+    await sharing.shareFile({ ...OUTPUT_FILE, fileName: `Mary ${character} Cole.ged` });
+  }
+
+  const uris = jest.mocked(shareAsync).mock.calls.map(([uri]) => uri);
+  expect(uris.filter((uri) => !javaFileUri.test(uri))).toEqual([]);
+});
+
 describe('saveFile', () => {
   const mockDirectoryPicker = () => jest.spyOn(Directory, 'pickDirectoryAsync');
 
@@ -65,6 +77,17 @@ describe('saveFile', () => {
 
     expect(await sharing.saveFile(OUTPUT_FILE)).toBe('Ada (2).ged');
     expect(await existingFile.text()).toBe('existing');
+  });
+
+  test('finds a collision on Android, where a URI ends in a document id', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const directory = chooseEmptyDirectory();
+    await createTextFile(new File(directory, 'Ada.ged').uri, 'existing');
+    jest
+      .spyOn(directory, 'list')
+      .mockReturnValue([new File('content://downloads/document/msf%3A34')]);
+
+    expect(await sharing.saveFile(OUTPUT_FILE)).toBe('Ada (2).ged');
   });
 
   test('leaves no partial file when the write fails', async () => {

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { createSafeFileName, createUnusedFileName } from '../fileNames';
 import type { OutputFile, SharingService } from '../Services';
@@ -32,8 +32,7 @@ async function shareFile({ fileName, mimeType, bytes }: OutputFile): Promise<voi
 async function saveFile({ fileName, mimeType, bytes }: OutputFile): Promise<string | null> {
   const directory = await pickDirectory();
   if (!directory) return null;
-  const existingNames = directory.list().map((entry) => entry.name);
-  const savedName = createUnusedFileName(createSafeFileName(fileName), existingNames);
+  const savedName = createUnusedFileName(createSafeFileName(fileName), listDisplayNames(directory));
   const file = directory.createFile(savedName, mimeType);
   try {
     await file.write(bytes);
@@ -42,6 +41,15 @@ async function saveFile({ fileName, mimeType, bytes }: OutputFile): Promise<stri
     throw error;
   }
   return savedName;
+}
+
+/**
+ * On Android an entry's `name` is the end of its URI, which may be a document id such as "msf:34".
+ * `info` has the display names, but it also measures all subdirectories, which iOS can skip.
+ */
+function listDisplayNames(directory: Directory): readonly string[] {
+  if (Platform.OS === 'android') return directory.info().files ?? [];
+  return directory.list().map((entry) => entry.name);
 }
 
 async function pickDirectory(): Promise<Directory | null> {
