@@ -6,6 +6,8 @@ import { computeCropLayout, type ImageFit } from '@/domain/analysis/photos/crop'
 import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
 import type { Size } from '@/domain/model/geometry';
 
+import { limitDecodedSize } from './limitDecodedSize';
+
 /** A face is usually near the top of a portrait, so covering trims more from the bottom. */
 const COVER_POSITION = { top: '15%', left: '50%' };
 
@@ -56,7 +58,9 @@ function CroppedImage({
           // A disk cache would keep copies of the photos after their file is deleted.
           cachePolicy="memory"
           onError={() => setHasFailed(true)}
-          style={layout?.imageRectangle ?? size}
+          // Without it, iOS decodes the whole image and only then scales it down.
+          enforceEarlyResizing
+          style={layout ? limitDecodedSize(layout.imageRectangle, imageSize, size) : size}
         />
       </View>
     </View>

@@ -11,7 +11,7 @@ export interface Crop {
 
 export type ImageFit = 'cover' | 'contain';
 
-interface Rectangle extends Size {
+export interface Rectangle extends Size {
   readonly left: number;
   readonly top: number;
 }
