@@ -11,6 +11,7 @@ const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAs
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const PREBUILD_TIMEOUT_MS = 300_000;
+const MAIN_ACTIVITY_PATH = 'android/app/src/main/java/app/goldbough/MainActivity.kt';
 const GEDCOM_MIME_TYPES = [
   'application/octet-stream',
   'application/x-gedcom',
@@ -104,6 +105,24 @@ describe('Android', () => {
     expect(getMainApplicationOrThrow(await readManifest()).$['android:allowBackup']).toBe('false');
   });
 
+  test('does not mirror its layout in a right-to-left locale', async () => {
+    expect(getMainApplicationOrThrow(await readManifest()).$['android:supportsRtl']).toBe('false');
+  });
+
+  test('drops a replayed launch intent before React Native and expo-sharing read it', () => {
+    const [beforeSuperCall] = readGeneratedFile(MAIN_ACTIVITY_PATH).split('super.onCreate(');
+
+    expect(beforeSuperCall).toMatch(
+      /fun onCreate.*FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*intent = Intent\(Intent\.ACTION_MAIN\)/s,
+    );
+  });
+
+  test('keeps a new intent for Linking.getInitialURL', () => {
+    expect(readGeneratedFile(MAIN_ACTIVITY_PATH)).toMatch(
+      /override fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)\s+super\.onNewIntent\(intent\)/,
+    );
+  });
+
   test('raises the size limit of AsyncStorage', () => {
     expect(readGeneratedFile('android/gradle.properties')).toMatch(
       /^AsyncStorage_db_size_in_MB=100$/m,
@@ -134,6 +153,10 @@ describe('iOS', () => {
         UTTypeTagSpecification: { 'public.filename-extension': ['gdz'] },
       },
     ]);
+  });
+
+  test('includes AsyncStorage in the device backup, as it does the trees', () => {
+    expect(readInfoPlist().RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
   test('receives copies instead of opening documents in place', () => {

@@ -13,6 +13,8 @@ function launchWithUrl(url: string | null) {
   return incomingFiles.getLaunchFile();
 }
 
+beforeEach(() => jest.mocked(getSharedPayloads).mockReturnValue([]));
+
 afterEach(() => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
@@ -39,6 +41,13 @@ test('a URL event reaches the listener', () => {
   jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: CONTENT_URI });
 
   expect(listener).toHaveBeenCalledWith({ uri: CONTENT_URI, fileName: null });
+});
+
+test('a SEND intent that reached a restored Android activity before JavaScript gives its file', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.mocked(getSharedPayloads).mockReturnValue([{ value: CONTENT_URI, shareType: 'file' }]);
+
+  expect(await launchWithUrl(null)).toEqual({ uri: CONTENT_URI, fileName: null });
 });
 
 describe('the URL of a SEND intent', () => {

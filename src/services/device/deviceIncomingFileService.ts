@@ -8,6 +8,7 @@ const LOCAL_FILE_URI = /^(content|file):/;
 const SHARE_INTENT_URL = /^[^:]+:\/\/expo-sharing$/;
 
 export const deviceIncomingFileService: IncomingFileService = {
+  // A SEND intent that recreates the activity has a payload, but no initial URL.
   getLaunchFile: async () => consumeFile(await Linking.getInitialURL()),
   subscribe(listener) {
     const subscription = Linking.addEventListener('url', ({ url }) => {
@@ -19,11 +20,10 @@ export const deviceIncomingFileService: IncomingFileService = {
 };
 
 function consumeFile(url: string | null | undefined): ExternalFile | null {
-  if (!url) return null;
   // On iOS, `getSharedPayloads` throws in an app without a share extension.
-  const isShareIntent = Platform.OS === 'android' && SHARE_INTENT_URL.test(url);
-  const uri = isShareIntent ? consumeSharedUri() : url;
-  return uri !== undefined && LOCAL_FILE_URI.test(uri) ? { uri, fileName: null } : null;
+  const mayHavePayload = Platform.OS === 'android' && (!url || SHARE_INTENT_URL.test(url));
+  const uri = mayHavePayload ? consumeSharedUri() : url;
+  return uri && LOCAL_FILE_URI.test(uri) ? { uri, fileName: null } : null;
 }
 
 function consumeSharedUri(): string | undefined {
