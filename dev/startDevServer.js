@@ -1,4 +1,5 @@
 // Starts the Expo dev server for dev/, with or without a network.
+// `--online` lets Expo use the signed-in account, for Expo Go on an iPhone.
 // Further arguments go to `expo start`, for example `npm run dev -- --port 8090`.
 const { spawn } = require('node:child_process');
 const { parseArgs } = require('node:util');
@@ -6,10 +7,9 @@ const { parseArgs } = require('node:util');
 const { lanNetwork } = require('lan-network');
 const { renderUnicodeCompact } = require('uqr');
 
-const LOOPBACK_ADDRESS = '127.0.0.1';
+const { createExpoCommand } = require('./createExpoCommand');
 
-/** Headless mode stops the DevTools download and mDNS, but it also hides Expo's own QR code. */
-const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const LOOPBACK_ADDRESS = '127.0.0.1';
 
 async function startDevServer() {
   const { port, localhost } = parseArgs({
@@ -22,11 +22,11 @@ async function startDevServer() {
   const address = localhost ? LOOPBACK_ADDRESS : (await lanNetwork({ noDhcp: true })).address;
   printConnectionDetails(address, port);
 
-  const expoArguments = ['start', __dirname, ...process.argv.slice(2)];
+  const { expoArguments, environment } = createExpoCommand(process.argv.slice(2));
   if (address === LOOPBACK_ADDRESS && !localhost) expoArguments.push('--localhost');
   const server = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: 'inherit',
-    env: { ...EXPO_ENVIRONMENT, ...process.env },
+    env: { ...environment, ...process.env },
   });
   server.on('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.on('SIGTERM', () => server.kill());
@@ -36,6 +36,7 @@ function printConnectionDetails(address, port) {
   const phoneUrl = `exp://${address}:${port}`;
   console.log(renderUnicodeCompact(phoneUrl));
   console.log(`Phone:   scan the code to open ${phoneUrl} in Expo Go`);
+  console.log('iPhone:  needs `npx expo login` and `npm run dev -- --online`; see README.md');
   console.log(`Browser: http://localhost:${port}\n`);
 }
 
