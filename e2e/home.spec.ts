@@ -46,5 +46,5 @@ test('a file dropped on the preview opens like an incoming file', async ({ page 
 
   await page.dispatchEvent('body', 'drop', { dataTransfer });
 
-  await expect(getHeading(page, 'Tree')).toBeVisible();
+  await expect(getButton(page, 'Change view')).toBeVisible();
 });

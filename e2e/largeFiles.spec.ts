@@ -63,7 +63,8 @@ test('the tree of 5,000 children mounts a bounded number of nodes', async ({ pag
   const text = buildGedcomText({ families: [{ husband: 'father', children }] });
   await pickFile(page, createTextFile('children.ged', text));
 
-  await tapButton(page, 'Fit to screen');
+  do await tapButton(page, 'Zoom out');
+  while (await getButton(page, 'Zoom out').isEnabled());
 
   expect(await countMountedButtons(page)).toBeLessThan(MAX_MOUNTED_BUTTON_COUNT);
 });

@@ -2,14 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
 
-import {
-  createTextFile,
-  getButton,
-  getHeading,
-  pickFile,
-  selectTab,
-  tapButton,
-} from './support/appActions';
+import { createTextFile, getButton, pickFile, selectTab, tapButton } from './support/appActions';
 import { getBox, moveFingers } from './support/touch';
 
 const INITIALS = [...'ABCDEFGHIJ'];
@@ -22,7 +15,7 @@ async function openSurnameIndex(page: Page) {
   const people = Object.fromEntries(surnames.map((name) => [name, { name: `Tam /${name}/` }]));
   await page.goto('/');
   await pickFile(page, createTextFile('surnames.ged', buildGedcomText({ people })));
-  await expect(getHeading(page, 'Tree')).toBeVisible();
+  await expect(getButton(page, 'Change view')).toBeVisible();
   await selectTab(page, 'People');
   await tapButton(page, 'Surnames');
 }

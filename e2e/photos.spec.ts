@@ -4,7 +4,7 @@ import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import { strToU8, zipSync } from 'fflate';
 
-import { getHeading, pickFile, selectTab, tapButton } from './support/appActions';
+import { getButton, getHeading, pickFile, selectTab, tapButton } from './support/appActions';
 import { getBox, moveFingers, pinchAround } from './support/touch';
 import { buildGedcomText } from '../tests/builders/buildGedcomText';
 
@@ -32,7 +32,7 @@ test.beforeEach(async ({ page }) => {
     mimeType: 'application/zip',
     buffer: Buffer.from(archive),
   });
-  await expect(getHeading(page, 'Tree')).toBeVisible();
+  await expect(getButton(page, 'Change view')).toBeVisible();
   await selectTab(page, 'People');
   await tapButton(page, /^Ada Cole/);
   await tapButton(page, 'Whole');

@@ -2,14 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
 
-import {
-  createTextFile,
-  getButton,
-  getHeading,
-  pickFile,
-  selectTab,
-  tapButton,
-} from './support/appActions';
+import { createTextFile, getButton, pickFile, selectTab, tapButton } from './support/appActions';
 
 /** More rows than the list holds at once: 60 births in each year from 1700 to 1899. */
 const PERSON_COUNT = 12_000;
@@ -29,7 +22,7 @@ test.beforeEach(async ({ page }) => {
   const text = buildGedcomText({ people: Object.fromEntries(entries) });
   await page.goto('/');
   await pickFile(page, createTextFile('births.ged', text));
-  await expect(getHeading(page, 'Tree')).toBeVisible();
+  await expect(getButton(page, 'Change view')).toBeVisible();
   await selectTab(page, 'More');
   await tapButton(page, 'Timeline');
 });

@@ -1,11 +1,18 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getButton, getHeading, openSampleTree, tapButton } from './support/appActions';
+import {
+  getButton,
+  getHeading,
+  openSampleTree,
+  selectTreeView,
+  tapButton,
+} from './support/appActions';
 import { getBox, moveFingers, pinchAround } from './support/touch';
 
 const NODE_WIDTH = 84;
 const SCREEN_CENTER = { x: 195, y: 422 };
 const SCREEN_HEIGHT = 844;
+const MOMENTUM_DURATION_MS = 900;
 
 function getFocusNode(page: Page) {
   return getButton(page, /center of the tree/);
@@ -13,6 +20,18 @@ function getFocusNode(page: Page) {
 
 async function getScale(page: Page) {
   return (await getBox(getFocusNode(page))).width / NODE_WIDTH;
+}
+
+function countWholeNodes(page: Page) {
+  return page.getByTestId('chart-viewport').evaluate((viewport) => {
+    const frame = viewport.getBoundingClientRect();
+    return [...viewport.querySelectorAll('[role=button]')].filter((node) => {
+      const { left, top, right, bottom } = node.getBoundingClientRect();
+      return (
+        left >= frame.left && top >= frame.top && right <= frame.right && bottom <= frame.bottom
+      );
+    }).length;
+  });
 }
 
 function getLongestSvgSide(page: Page) {
@@ -63,6 +82,48 @@ test('a pan moves the tree, and momentum carries it beyond the finger', async ({
   await moveFingers(page, [[start, end]], { stepCount: 10 });
 
   await expect.poll(async () => (await getBox(getFocusNode(page))).x).toBeLessThan(end.x);
+});
+
+test('after flicks into an empty corner, the camera rests on a person', async ({ page }) => {
+  await openSampleTree(page);
+  const [start, end] = [
+    { x: 340, y: 150 },
+    { x: 40, y: 600 },
+  ];
+
+  await moveFingers(page, [[start, end]], { stepCount: 6 });
+  await moveFingers(page, [[start, end]], { stepCount: 6 });
+  await page.waitForTimeout(MOMENTUM_DURATION_MS);
+
+  await expect.poll(() => countWholeNodes(page)).toBeGreaterThan(0);
+});
+
+test('searching for the focus person brings them back at a readable scale', async ({ page }) => {
+  await openSampleTree(page);
+  await pinchAround(page, SCREEN_CENTER, 360, 40);
+  await moveFingers(page, [[SCREEN_CENTER, { x: 40, y: 300 }]]);
+
+  await tapButton(page, 'Find a person');
+  await page.getByLabel('Search people', { exact: true }).fill('Eleanor Ashby');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Eleanor Ashby/ })
+    .tap();
+
+  await expect.poll(() => getScale(page)).toBeCloseTo(1);
+  await expect.poll(async () => (await getBox(getFocusNode(page))).x).toBeCloseTo(SCREEN_CENTER.x);
+});
+
+test('a second tap during the transition is ignored', async ({ page }) => {
+  await openSampleTree(page);
+  const { x, y } = await getBox(getButton(page, /^Thomas Ashby, father/));
+
+  await page.touchscreen.tap(x, y);
+  await page.waitForTimeout(250);
+  await page.touchscreen.tap(x, y);
+
+  await expect(getButton(page, /^Back to/)).toHaveAccessibleName('Back to Eleanor Ashby');
+  await expect(getFocusNode(page)).toHaveAccessibleName(/^Thomas Ashby/);
 });
 
 test('a pinch stops at 3×', async ({ page }) => {
@@ -118,9 +179,10 @@ test('a pan and a pinch cause no React render per frame', async ({ page }) => {
 
 test('no Svg of a seven-generation fan exceeds the screen at 3×', async ({ page }) => {
   await openSampleTree(page);
-  await tapButton(page, /^Fan$/);
-  await tapButton(page, '4 generations. Change');
-  await page.getByRole('menuitem', { name: '7 generations' }).tap();
+  await selectTreeView(page, 'Fan');
+  await tapButton(page, 'Change view');
+  for (let count = 4; count < 7; count++) await tapButton(page, /^Increase/);
+  await page.touchscreen.tap(8, 8);
 
   while (await getButton(page, 'Zoom in').isEnabled()) await tapButton(page, 'Zoom in');
 
@@ -129,7 +191,7 @@ test('no Svg of a seven-generation fan exceeds the screen at 3×', async ({ page
 
 test('the bar of known ancestors empties for a person without any', async ({ page }) => {
   await openSampleTree(page);
-  await tapButton(page, /^Fan$/);
+  await selectTreeView(page, 'Fan');
   const fill = page.getByTestId('progress-bar-fill');
   await expect(fill).toBeInViewport({ ratio: 0.5 });
 

@@ -19,6 +19,7 @@ import {
   scrollToHeading,
   selectMenuItem,
   selectTab,
+  selectTreeView,
   suspendHashing,
   suspendSnackbarTimeouts,
   suspendTasks,
@@ -27,7 +28,7 @@ import {
   type PickedFile,
   type Step,
 } from './steps';
-import { openSampleTree } from '../support/appActions';
+import { getButton, openSampleTree } from '../support/appActions';
 
 /** Maps each scene's name to the steps that reach it from the previous scene. */
 export type SceneGroup = Record<string, Step[]>;
@@ -35,6 +36,9 @@ export type SceneGroup = Record<string, Step[]>;
 const openFocusPerson = tapButton(/^Open details of/);
 const closeDialog = tapButton(/^Close$/);
 const writeNote = fillField('Your note', 'Ask Ruth about the letters.');
+const openViewSheet = tapButton('Change view');
+/** The middle of the backdrop may be behind the sheet. */
+const closeSheet: Step = (page) => getButton(page, /^Close$/).tap({ position: { x: 8, y: 8 } });
 const openTreeMenu = tapButton('More options');
 
 function pickPerson(name: string) {
@@ -45,7 +49,7 @@ function pickPerson(name: string) {
 export function createFileScenes(file: PickedFile): SceneGroup {
   return {
     tree: [openFile(file)],
-    fan: [tapButton(/^Fan$/)],
+    fan: [selectTreeView('Fan')],
     person: [openFocusPerson],
     people: [goBack, selectTab('People')],
     surnames: [tapButton('Surnames')],
@@ -92,13 +96,15 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   'task-states': {
     'fan-sources-failure': [
       openSampleTree,
-      tapButton(/^Fan$/),
+      selectTreeView('Fan'),
       failTextDecoding,
+      openViewSheet,
       tapButton(/^Sources/),
+      closeSheet,
       waitForText('Could not read the sources'),
     ],
     'tool-failure': [selectTab('More'), tapButton(/^Sources/), waitForText('That didn’t work')],
-    'before-crash': [goBack, selectTab('Tree'), tapButton(/^Family$/)],
+    'before-crash': [goBack, selectTab('Tree'), selectTreeView('Family')],
     crash: [failChartRendering, tapButton('Zoom in'), waitForText('Something went wrong')],
     'tool-progress': [
       launchApp,
@@ -111,11 +117,17 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   },
   tree: {
     family: [openSampleTree],
-    list: [openTreeMenu, selectMenuItem('Show as a list')],
+    'view-sheet': [openViewSheet],
+    list: [closeSheet, openTreeMenu, selectMenuItem('Show as a list')],
     key: [goBack, openTreeMenu, selectMenuItem('How to read the tree')],
     print: [closeDialog, openTreeMenu, selectMenuItem('Print or share')],
-    fan: [tapButton('Cancel'), tapButton(/^Fan$/)],
-    'fan-birthplaces': [tapButton('Birthplace'), tapButton('Change'), selectMenuItem('7')],
+    fan: [tapButton('Cancel'), selectTreeView('Fan')],
+    'fan-birthplaces': [
+      openViewSheet,
+      tapButton('Birthplace'),
+      ...Array.from({ length: 3 }, () => tapButton(/^Increase/)),
+      closeSheet,
+    ],
     'line-ends': [tapButton('still to find')],
     home: [goBack, selectTab('Home')],
     'person-picker': [tapButton('Find me in this tree')],

@@ -26,6 +26,10 @@ export function selectTab(name: Parameters<typeof actions.selectTab>[1]): Step {
   return (page) => actions.selectTab(page, name);
 }
 
+export function selectTreeView(name: string): Step {
+  return (page) => actions.selectTreeView(page, name);
+}
+
 /** A menu closes when the viewport is resized, so this reopens it until the next launch. */
 export function keepMenuOpen(buttonName: string): Step {
   return (page) =>
@@ -59,7 +63,9 @@ export function openFile(file: PickedFile): Step {
   return async (page) => {
     await page.goto('/');
     await actions.pickFile(page, file);
-    await expect(actions.getHeading(page, 'Tree')).toBeVisible({ timeout: IMPORT_TIMEOUT_MS });
+    await expect(actions.getButton(page, 'Change view')).toBeVisible({
+      timeout: IMPORT_TIMEOUT_MS,
+    });
   };
 }
 

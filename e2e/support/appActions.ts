@@ -17,10 +17,15 @@ export async function selectTab(page: Page, name: 'Home' | 'Tree' | 'People' | '
   await page.getByRole('tab', { name }).tap();
 }
 
+export async function selectTreeView(page: Page, name: string) {
+  await tapButton(page, 'Change view');
+  await page.getByRole('radio', { name, exact: true }).tap();
+}
+
 export async function openSampleTree(page: Page) {
   await page.goto('/');
   await tapButton(page, 'Explore a sample tree');
-  await expect(getHeading(page, 'Tree')).toBeVisible();
+  await expect(getButton(page, 'Change view')).toBeVisible();
 }
 
 /** Picks `file` in the picker that a button opens, without waiting for the import. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
@@ -14,21 +14,29 @@ interface StepperRowProps {
   readonly min: number;
   readonly max: number;
   readonly onChange: (value: number) => void;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
-export function StepperRow({ title, value, min, max, onChange }: StepperRowProps): ReactNode {
+export function StepperRow({
+  title,
+  value,
+  min,
+  max,
+  onChange,
+  style,
+}: StepperRowProps): ReactNode {
   const { t } = useTranslation();
-  const buttonStyle = [styles.button, { backgroundColor: usePalette().primaryContainer }];
+  const borderColor = usePalette().outlineVariant;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <AppText variant="rowTitle">{title}</AppText>
-      <View style={styles.stepper}>
+      <View style={[styles.stepper, { borderColor }]}>
         <IconButton
           icon="remove"
           label={t('actions.decrease', { label: title })}
           disabled={value <= min}
           onPress={() => onChange(value - 1)}
-          style={buttonStyle}
+          style={styles.button}
         />
         <AppText variant="heading" align="center" aria-live="polite" style={styles.value}>
           {value}
@@ -38,7 +46,7 @@ export function StepperRow({ title, value, min, max, onChange }: StepperRowProps
           label={t('actions.increase', { label: title })}
           disabled={value >= max}
           onPress={() => onChange(value + 1)}
-          style={buttonStyle}
+          style={styles.button}
         />
       </View>
     </View>
@@ -55,7 +63,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 8,
   },
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: CARD_RADIUS,
+  },
   button: { borderRadius: CARD_RADIUS },
-  value: { minWidth: 40 },
+  value: { minWidth: 24 },
 });

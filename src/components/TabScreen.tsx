@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
+import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { ScreenFrame } from './ScreenFrame';
+import { Touchable } from './Touchable';
 
 interface TabScreenProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** Makes the title a button, with a chevron. */
+  readonly titleAction?: { readonly label: string; readonly onPress: () => void };
   readonly leading?: ReactNode;
   readonly actions?: ReactNode;
   readonly isFullWidth?: boolean;
@@ -19,6 +23,7 @@ interface TabScreenProps {
 export function TabScreen({
   title,
   subtitle,
+  titleAction,
   leading,
   actions,
   isFullWidth,
@@ -28,19 +33,38 @@ export function TabScreen({
     <ScreenFrame hasTabBar isFullWidth={isFullWidth}>
       <View style={styles.header}>
         {leading}
-        <View style={styles.texts}>
-          <AppText variant="title" role="heading" numberOfLines={1}>
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText
-              variant="caption"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            >
-              {subtitle}
-            </AppText>
+        <View style={styles.titleArea}>
+          {/* A button would hide the heading inside it, so it is rendered behind the texts. */}
+          {titleAction && (
+            <Touchable
+              aria-label={titleAction.label}
+              onPress={titleAction.onPress}
+              style={styles.titleButton}
+            />
           )}
+          <View style={styles.texts}>
+            <View style={styles.titleLine}>
+              <AppText
+                variant="title"
+                role="heading"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              {titleAction && <Icon name="chevron-down" size={18} />}
+            </View>
+            {subtitle !== undefined && (
+              <AppText
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
+                {subtitle}
+              </AppText>
+            )}
+          </View>
         </View>
         <View style={styles.actions}>{actions}</View>
       </View>
@@ -59,6 +83,17 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     paddingVertical: 8,
   },
-  texts: { flex: 1 },
+  titleArea: { flex: 1 },
+  titleButton: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -8,
+    right: 0,
+    borderRadius: CARD_RADIUS,
+  },
+  texts: { pointerEvents: 'none' },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

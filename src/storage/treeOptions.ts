@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+import { DEFAULT_DEPTH } from '@/domain/layout/familyChart/FamilyChart';
+import {
+  DEFAULT_FAN_GENERATION_COUNT,
+  FAN_GENERATION_COUNTS,
+} from '@/domain/layout/fanChart/FanChart';
+
 export const TREE_VIEW_KINDS = [
   'family',
   'pedigree',
@@ -16,7 +22,10 @@ export const GENERATION_RANGES = {
   generationsUp: { min: 1, max: 6 },
   generationsDown: { min: 0, max: 5 },
   pedigreeGenerationCount: { min: 1, max: 8 },
-  fanGenerationCount: { min: 3, max: 7 },
+  fanGenerationCount: {
+    min: Math.min(...FAN_GENERATION_COUNTS),
+    max: Math.max(...FAN_GENERATION_COUNTS),
+  },
 } as const;
 
 export type GenerationOption = keyof typeof GENERATION_RANGES;
@@ -33,7 +42,7 @@ export const treeOptionsSchema = z.object({
   generationsDown: createGenerationSchema('generationsDown'),
   pedigreeGenerationCount: createGenerationSchema('pedigreeGenerationCount'),
   showsAncestorNumbers: z.boolean(),
-  fanGenerationCount: createGenerationSchema('fanGenerationCount'),
+  fanGenerationCount: z.literal(FAN_GENERATION_COUNTS),
   fanColorMode: z.enum(FAN_COLOR_MODES),
   isGestureHintDismissed: z.boolean(),
 });
@@ -44,11 +53,10 @@ export type FanColorMode = TreeOptions['fanColorMode'];
 
 export const DEFAULT_TREE_OPTIONS: TreeOptions = {
   treeView: 'family',
-  generationsUp: 3,
-  generationsDown: 2,
+  ...DEFAULT_DEPTH,
   pedigreeGenerationCount: 3,
   showsAncestorNumbers: false,
-  fanGenerationCount: 4,
+  fanGenerationCount: DEFAULT_FAN_GENERATION_COUNT,
   fanColorMode: 'line',
   isGestureHintDismissed: false,
 };

@@ -68,3 +68,11 @@ test('ignores a person of a file that is no longer open', async () => {
 
   expect(app.getFocusXref()).toBe('@zoe@');
 });
+
+test('requests centering for a person who already is the focus', async () => {
+  const app = await openFamily();
+
+  app.setFocus('hugh');
+
+  expect(app.stores.focus.getState()).toMatchObject({ centerRequestCount: 1, history: [] });
+});

@@ -13,7 +13,12 @@ export interface FocusState {
   readonly focusPerson: Person | null;
   /** The earlier focus people since the file was opened, oldest first. */
   readonly history: readonly Person[];
+  /** The number of requests to bring the focus person into view at a readable scale. */
+  readonly centerRequestCount: number;
+  /** Also requests that the chart is centred, even if `person` already is the focus. */
   setFocusPerson(person: Person): void;
+  /** Moves the focus to a person who is visible in the chart, which keeps its scale. */
+  moveFocusWithinChart(person: Person): void;
   returnToPreviousFocus(): void;
 }
 
@@ -56,12 +61,26 @@ export function createFocusStore({
         .updatePreferences(file.fileHash, { lastFocusXref: person.xref });
     }
 
+    function pushFocus(person: Person): void {
+      const { focusPerson, history } = get();
+      if (focusPerson && focusPerson !== person) moveFocus(person, [...history, focusPerson]);
+    }
+
+    function requestCentering(): void {
+      set({ centerRequestCount: get().centerRequestCount + 1 });
+    }
+
     return {
       focusPerson: null,
       history: [],
+      centerRequestCount: 0,
       setFocusPerson(person) {
-        const { focusPerson, history } = get();
-        if (focusPerson && focusPerson !== person) moveFocus(person, [...history, focusPerson]);
+        pushFocus(person);
+        requestCentering();
+      },
+      moveFocusWithinChart(person) {
+        if (person === get().focusPerson) requestCentering();
+        else pushFocus(person);
       },
       returnToPreviousFocus() {
         const { history } = get();

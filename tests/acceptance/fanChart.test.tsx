@@ -6,14 +6,15 @@ import {
   findFocusNode,
   findNode,
   longPressNode,
-  selectMenuItem,
+  pressViewOptions,
+  selectTreeView,
   tapNode,
 } from '@tests/support/chartActions';
 import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
 
 beforeEach(async () => {
   await renderAppWithFile(ELEANOR_FAMILY);
-  await pressButton('Fan');
+  await selectTreeView('Fan');
 });
 
 test('counts the known ancestors of four generations', () => {
@@ -25,7 +26,7 @@ test('shows each unknown ancestor as a gap', () => {
 });
 
 test('extends to seven generations', async () => {
-  await selectMenuItem('4 generations. Change', '7 generations');
+  await pressViewOptions(...Array(3).fill('Increase Generations'));
 
   expect(screen.getByText('3 of 254 ancestors known')).toBeOnTheScreen();
 });
@@ -33,7 +34,7 @@ test('extends to seven generations', async () => {
 test('a tap re-centers, and the family tree shares that focus', async () => {
   await tapNode('Samuel Ashby');
 
-  await pressButton('Family');
+  await selectTreeView('Family');
 
   expect(await findFocusNode()).toHaveAccessibleName(/^Samuel Ashby/);
 });
@@ -60,7 +61,7 @@ test.each([
   ['Birthplace', ['Ludlow', 'No birthplace']],
   ['Sources', ['Has sources', 'No sources']],
 ])('colouring by %s has a legend', async (modeName, expectedLabels) => {
-  await pressButton(modeName);
+  await pressViewOptions(modeName);
 
   await waitFor(() =>
     expect(screen.getByLabelText('Legend')).toHaveTextContent(expectedLabels.join('')),
@@ -73,7 +74,7 @@ describe('when the sources cannot be read', () => {
       yield 0;
       throw new Error('Injected task failure');
     });
-    await pressButton('Sources');
+    await pressViewOptions('Sources');
   });
 
   afterEach(() => jest.restoreAllMocks());

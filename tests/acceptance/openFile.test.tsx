@@ -28,7 +28,7 @@ test('acceptance check 2: an opened file shows the Tree and is listed on Home', 
 
   await renderAppWithFile({ families: [{ husband: 'father', wife: 'mother', children }] });
 
-  expect(screen.getByRole('heading', { name: 'Tree' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Family' })).toBeVisible();
   await pressTab('Home');
   expect(screen.getByText('family.ged')).toBeVisible();
   expect(screen.getByText('50 people · GEDCOM 5.5.1 · Just now')).toBeVisible();
@@ -63,7 +63,7 @@ test('a file without people is refused, with the offer to choose another', async
   services.setPickedFile(ADA_TREE);
   await pressButton('Choose another file');
 
-  expect(await screen.findByRole('heading', { name: 'Tree' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Family' })).toBeVisible();
 });
 
 test('the sample tree is imported like any other file', async () => {

@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
-import { selectMenuItem, tapNode } from '@tests/support/chartActions';
+import {
+  pressViewOptions,
+  selectMenuItem,
+  selectTreeView,
+  tapNode,
+} from '@tests/support/chartActions';
 import { injectFailure, type TestServices } from '@tests/support/createTestServices';
 import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
 
@@ -34,7 +39,7 @@ test('shares the family tree as a PDF that is named after the focus person', asy
 
 test('prints the fan chart', async () => {
   const { printedPages } = await renderAppWithFile(ELEANOR_FAMILY);
-  await pressButton('Fan');
+  await selectTreeView('Fan');
   await openPrintDialog();
 
   await pressButton('Print…');
@@ -43,12 +48,13 @@ test('prints the fan chart', async () => {
 });
 
 test.each([
-  ['Family tree.pdf', []],
-  ['Ancestors.pdf', ['Fan', 'Birthplace']],
-])('%s hides a living focus person by default', async (expectedFileName, buttonNames) => {
+  ['Family tree.pdf', 'Family', []],
+  ['Ancestors.pdf', 'Fan', ['Birthplace']],
+])('%s hides a living focus person by default', async (expectedFileName, viewName, optionNames) => {
   const services = await renderAppWithFile(ELEANOR_FAMILY);
   await tapNode('Ruth Okafor');
-  for (const name of buttonNames) await pressButton(name);
+  await selectTreeView(viewName);
+  await pressViewOptions(...optionNames);
   await openPrintDialog();
 
   const { fileName, html } = await sharePdf(services);

@@ -6,10 +6,18 @@ import {
   findFocusNode,
   findNode,
   longPressNode,
+  pressViewOptions,
   selectMenuItem,
+  selectTreeView,
   tapNode,
 } from '@tests/support/chartActions';
-import { pressButton, pressTab, renderApp, renderAppWithFile } from '@tests/support/renderApp';
+import {
+  pressButton,
+  pressTab,
+  renderApp,
+  renderAppWithFile,
+  restartApp,
+} from '@tests/support/renderApp';
 import { pressAndroidBackButton } from '@tests/support/systemEvents';
 
 function findDetailsHeading(fullName: string) {
@@ -115,6 +123,43 @@ test('a search result becomes the focus', async () => {
   expect(await findFocusNode()).toHaveAccessibleName(/^Hélène Marchand/);
 });
 
+describe('the view sheet', () => {
+  test('fewer generations up remove the grandparents', async () => {
+    await renderAppWithFile(ELEANOR_FAMILY);
+
+    await pressViewOptions('Decrease Generations up', 'Decrease Generations up');
+
+    await waitFor(() => expect(screen.queryByLabelText(/^Samuel Ashby, /)).toBeNull());
+  });
+
+  test('the view and its options are remembered after a restart', async () => {
+    const services = await renderAppWithFile(ELEANOR_FAMILY);
+    await selectTreeView('Fan');
+    await pressViewOptions('Increase Generations');
+
+    await restartApp(services);
+    await pressTab('Tree');
+
+    expect(await screen.findByRole('heading', { name: 'Fan' })).toBeOnTheScreen();
+    expect(screen.getByText('5 generations')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['it is closed', () => pressButton('Hide these tips')],
+  ['a tap', () => tapNode('Thomas Ashby')],
+])('the gesture hint does not return after %s', async (_trigger, finishHint) => {
+  const services = await renderAppWithFile(ELEANOR_FAMILY);
+  await screen.findByText('Hold for details');
+  await finishHint();
+
+  await restartApp(services);
+  await pressTab('Tree');
+
+  await findFocusNode();
+  expect(screen.queryByText('Hold for details')).toBeNull();
+});
+
 describe('with a home person', () => {
   beforeEach(async () => {
     await renderAppWithFile(ELEANOR_FAMILY);
@@ -140,7 +185,7 @@ test('a family of 5,000 children mounts few nodes, also at the smallest scale', 
   const children = Array.from({ length: 5000 }, (_, index) => `child${index}`);
   await renderAppWithFile({ families: [{ husband: 'father', children }] });
 
-  await pressButton('Fit to screen');
+  for (let count = 0; count < 4; count++) await pressButton('Zoom out');
 
   await waitFor(() => expect(screen.getByLabelText('Zoom out')).toBeDisabled());
   expect(screen.getAllByLabelText(/, child$/).length).toBeLessThan(100);

@@ -14,7 +14,14 @@ export function findLayoutFaults(layout: Layout): string[] {
   );
 }
 
-function findOverflows(layout: Layout, { parent }: TestInstance, box: LayoutBox) {
+/** Skips a parent with `display: contents`, such as a gesture detector, which has no frame. */
+function findFramingParent(layout: Layout, { parent }: TestInstance): TestInstance | null {
+  const hasNoFrame = parent && layout.get(parent)?.style.display === 'contents';
+  return hasNoFrame ? findFramingParent(layout, parent) : parent;
+}
+
+function findOverflows(layout: Layout, element: TestInstance, box: LayoutBox) {
+  const parent = findFramingParent(layout, element);
   const parentFrame = parent && layout.get(parent)?.frame;
   if (!parentFrame || box.style.position === 'absolute') return [];
   const { left, top, right, bottom } = box.marginFrame;

@@ -10,6 +10,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ShareTextDialog } from '@/components/ShareTextDialog';
+import { Sheet } from '@/components/Sheet';
 import { StepperRow } from '@/components/StepperRow';
 import { SwitchRow } from '@/components/SwitchRow';
 
@@ -64,6 +65,11 @@ const SAMPLES = {
   Section: <Section title={TITLE} detail="12 people" />,
   SegmentedControl: <SegmentedControl options={OPTIONS} value="Dark" {...HANDLERS} />,
   ShareTextDialog: <ShareTextDialog subject="personSummary" text={LONG_TEXT} {...HANDLERS} />,
+  Sheet: (
+    <Sheet title={TITLE} {...HANDLERS}>
+      <AppText>{LONG_TEXT}</AppText>
+    </Sheet>
+  ),
   StepperRow: (
     <RowGroup>
       <StepperRow title="Generations" value={4} min={1} max={9} {...HANDLERS} />

@@ -28,8 +28,21 @@ export async function selectMenuItem(buttonName: string | RegExp, itemName: stri
   await fireEvent.press(await screen.findByRole('menuitem', { name: itemName }));
 }
 
+export async function selectTreeView(name: string) {
+  await pressButton('Change view');
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+/** Presses each of `buttonNames` in the view sheet, and closes it. */
+export async function pressViewOptions(...buttonNames: string[]) {
+  await pressButton('Change view');
+  for (const name of buttonNames) await pressButton(name);
+  await pressButton('Close');
+}
+
 /** Waits for any transition to end, and fires the gesture where the node is then drawn. */
 async function fireGestureOnNode(gestureTestId: string, fullName: string) {
+  await waitFor(() => screen.getByTestId('chart-scene', { includeHiddenElements: true }));
   const item = (await findNode(fullName)).parent;
   const scene = item?.parent;
   await waitFor(() => expect(getAnimatedStyle(scene).opacity).toBe(1));

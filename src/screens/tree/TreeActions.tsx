@@ -1,45 +1,45 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { PersonPickerModal } from '@/components/people/PersonPickerModal';
-import type { ChartNode } from '@/domain/layout/Chart';
-import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
-import type { FanChart } from '@/domain/layout/fanChart/FanChart';
-import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
 
-import { ChartListModal } from './ChartListModal';
-import { ChartKeyDialog } from './family/ChartKeyDialog';
-import type { FanColorMode } from './fan/createFanLegend';
 import { PopupMenu, type PopupMenuItem } from './PopupMenu';
-import { PrintChartDialog } from './print/PrintChartDialog';
-import type { FocusActions } from './useFocusActions';
+import { PreviousFocusButton } from './PreviousFocusButton';
+import {
+  TREE_OVERLAY_KINDS,
+  type TreeOverlayKind,
+  type TreeView,
+  type TreeViewProps,
+} from './TreeView';
 
-type Overlay = 'search' | 'homePersonPicker' | 'list' | 'print' | 'key';
+const OVERLAY_ICONS: Readonly<Record<TreeOverlayKind, IconName>> = {
+  list: 'list-outline',
+  print: 'print-outline',
+  key: 'help-circle-outline',
+};
 
 interface TreeActionsProps {
-  readonly tree: FamilyTree;
-  readonly chart: FamilyChart | FanChart;
-  readonly colorMode: FanColorMode;
-  readonly actions: FocusActions;
+  readonly overlays: TreeView['overlays'];
+  readonly viewProps: TreeViewProps;
 }
 
-/** The search button and the overflow menu, with everything that they open. */
-export function TreeActions({ tree, chart, colorMode, actions }: TreeActionsProps): ReactNode {
+/** The header's buttons and its overflow menu, with everything that they open. */
+export function TreeActions({ overlays, viewProps }: TreeActionsProps): ReactNode {
   const { t } = useTranslation(['tree', 'homePerson']);
+  const { tree, actions } = viewProps;
   const homePerson = useHomePerson();
   const setHomePerson = useSetHomePerson();
-  const [overlay, setOverlay] = useState<Overlay | null>(null);
-
-  function closeOverlay(): void {
-    setOverlay(null);
-  }
+  const [picker, setPicker] = useState<'search' | 'homePerson' | null>(null);
+  const [overlayKind, setOverlayKind] = useState<TreeOverlayKind | null>(null);
+  const Overlay = overlayKind && overlays[overlayKind];
 
   function selectPerson(person: Person): void {
-    if (overlay === 'homePersonPicker') setHomePerson(person);
-    closeOverlay();
+    if (picker === 'homePerson') setHomePerson(person);
+    setPicker(null);
     actions.recenterChart(person);
   }
 
@@ -47,20 +47,22 @@ export function TreeActions({ tree, chart, colorMode, actions }: TreeActionsProp
     {
       label: homePerson ? t('menu.goToHomePerson') : t('homePerson:suggestion.action'),
       icon: 'person-circle-outline',
-      onPress: () =>
-        homePerson ? actions.recenterChart(homePerson) : setOverlay('homePersonPicker'),
+      onPress: () => (homePerson ? actions.recenterChart(homePerson) : setPicker('homePerson')),
     },
-    { label: t('menu.showList'), icon: 'list-outline', onPress: () => setOverlay('list') },
-    { label: t('menu.print'), icon: 'print-outline', onPress: () => setOverlay('print') },
-    { label: t('menu.showKey'), icon: 'help-circle-outline', onPress: () => setOverlay('key') },
+    ...TREE_OVERLAY_KINDS.filter((kind) => kind in overlays).map((kind) => ({
+      label: t(`menu.${kind}`),
+      icon: OVERLAY_ICONS[kind],
+      onPress: () => setOverlayKind(kind),
+    })),
   ];
 
   return (
     <>
+      <PreviousFocusButton onPress={actions.goBack} />
       <IconButton
         icon="search-outline"
         label={t('findPerson')}
-        onPress={() => setOverlay('search')}
+        onPress={() => setPicker('search')}
       />
       <PopupMenu
         items={menuItems}
@@ -70,29 +72,12 @@ export function TreeActions({ tree, chart, colorMode, actions }: TreeActionsProp
       />
       <PersonPickerModal
         tree={tree}
-        visible={overlay === 'search' || overlay === 'homePersonPicker'}
-        title={overlay === 'search' ? t('findPerson') : t('homePerson:suggestion.pickerTitle')}
+        visible={picker !== null}
+        title={picker === 'search' ? t('findPerson') : t('homePerson:suggestion.pickerTitle')}
         onSelect={selectPerson}
-        onDismiss={closeOverlay}
+        onDismiss={() => setPicker(null)}
       />
-      {overlay === 'list' && (
-        <ChartListModal<ChartNode>
-          title={t('listTitle')}
-          nodes={chart.nodes}
-          focusPerson={chart.focusPerson}
-          actions={actions}
-          onDismiss={closeOverlay}
-        />
-      )}
-      {overlay === 'print' && (
-        <PrintChartDialog
-          tree={tree}
-          chart={chart}
-          colorMode={colorMode}
-          onDismiss={closeOverlay}
-        />
-      )}
-      {overlay === 'key' && <ChartKeyDialog onDismiss={closeOverlay} />}
+      {Overlay && <Overlay {...viewProps} onDismiss={() => setOverlayKind(null)} />}
     </>
   );
 }

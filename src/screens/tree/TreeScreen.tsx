@@ -1,31 +1,25 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Divider } from '@/components/Divider';
 import { EncodingNotice } from '@/components/file/EncodingNotice';
 import { NoFileState } from '@/components/file/RequireFile';
 import { TabScreen } from '@/components/TabScreen';
-import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
-import { DEFAULT_FAN_GENERATION_COUNT } from '@/domain/layout/fanChart/FanChart';
-import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
-import type { FamilyTree } from '@/domain/model/FamilyTree';
-import type { Person } from '@/domain/model/records';
-import { useFocusPerson } from '@/hooks/useFocusPerson';
-import { useOpenFileStore } from '@/stores/StoresContext';
+import { useFocusStore, useOpenFileStore } from '@/stores/StoresContext';
 
-import { ChartKindControl, type ChartKind } from './ChartKindControl';
-import { FamilyChartView } from './family/FamilyChartView';
-import type { FanColorMode } from './fan/createFanLegend';
-import { FanChartView } from './fan/FanChartView';
-import { FocusBar } from './FocusBar';
+import { FAMILY_VIEW } from './family/familyView';
+import { ViewSheet } from './sheet/ViewSheet';
 import { TreeActions } from './TreeActions';
+import type { TreeViewProps } from './TreeView';
+import { TREE_VIEWS } from './treeViews';
 import { useFocusActions } from './useFocusActions';
+import { useTreeOptions } from './useTreeOptions';
 
 export function TreeScreen(): ReactNode {
   const { t } = useTranslation('tree');
   const openFile = useOpenFileStore((state) => state.openFile);
-  const { focusPerson, previousPerson } = useFocusPerson();
+  const focusPerson = useFocusStore((state) => state.focusPerson);
   if (!openFile || !focusPerson) {
     return (
       <TabScreen title={t('title')}>
@@ -33,71 +27,41 @@ export function TreeScreen(): ReactNode {
       </TabScreen>
     );
   }
-  return (
-    <OpenTreeScreen
-      key={openFile.openId}
-      tree={openFile.tree}
-      focusPerson={focusPerson}
-      previousPerson={previousPerson}
-    />
-  );
+  return <OpenTreeScreen key={openFile.openId} tree={openFile.tree} focusPerson={focusPerson} />;
 }
 
-interface OpenTreeScreenProps {
-  readonly tree: FamilyTree;
-  readonly focusPerson: Person;
-  readonly previousPerson: Person | null;
-}
-
-function OpenTreeScreen({ tree, focusPerson, previousPerson }: OpenTreeScreenProps): ReactNode {
+function OpenTreeScreen({
+  tree,
+  focusPerson,
+}: Pick<TreeViewProps, 'tree' | 'focusPerson'>): ReactNode {
   const { t } = useTranslation('tree');
   const actions = useFocusActions();
-  const [chartKind, setChartKind] = useState<ChartKind>('family');
-  const [generationCount, setGenerationCount] = useState(DEFAULT_FAN_GENERATION_COUNT);
-  const [colorMode, setColorMode] = useState<FanColorMode>('line');
+  const options = useTreeOptions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const chart = useMemo(
-    () =>
-      chartKind === 'family'
-        ? layOutFamilyChart(focusPerson)
-        : layOutFanChart(focusPerson, generationCount),
-    [chartKind, focusPerson, generationCount],
-  );
-
-  const headerActions = (
-    <>
-      <ChartKindControl value={chartKind} onChange={setChartKind} />
-      <TreeActions tree={tree} chart={chart} colorMode={colorMode} actions={actions} />
-    </>
-  );
-
+  const { formatSubtitle, Content, Options, overlays } =
+    TREE_VIEWS[options.treeView] ?? FAMILY_VIEW;
+  const viewProps: TreeViewProps = { tree, focusPerson, options, actions };
   return (
-    <TabScreen title={t('title')} actions={headerActions} isFullWidth>
-      <ScrollView style={styles.noticeArea}>
-        <EncodingNotice style={styles.notice} />
-      </ScrollView>
+    <TabScreen
+      title={t(`views.${options.treeView}`)}
+      subtitle={formatSubtitle(viewProps)}
+      titleAction={{ label: t('views.change'), onPress: () => setIsSheetOpen(true) }}
+      actions={<TreeActions overlays={overlays} viewProps={viewProps} />}
+      isFullWidth
+    >
       <Divider />
-      <View style={styles.content}>
-        {chart.kind === 'family' ? (
-          <FamilyChartView chart={chart} actions={actions} />
-        ) : (
-          <FanChartView
-            tree={tree}
-            chart={chart}
-            colorMode={colorMode}
-            actions={actions}
-            onColorModeChange={setColorMode}
-            onGenerationCountChange={setGenerationCount}
-          />
-        )}
-        <FocusBar person={focusPerson} previousPerson={previousPerson} onBack={actions.goBack} />
-      </View>
+      <EncodingNotice style={styles.notice} />
+      <Content {...viewProps} />
+      {isSheetOpen && (
+        <ViewSheet onDismiss={() => setIsSheetOpen(false)}>
+          {Options && <Options {...viewProps} />}
+        </ViewSheet>
+      )}
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  noticeArea: { flexGrow: 0, maxHeight: '36%' },
-  notice: { marginHorizontal: 12, marginBottom: 12 },
-  content: { flex: 1 },
+  notice: { marginHorizontal: 12, marginTop: 8 },
 });

@@ -16,22 +16,25 @@ export interface FocusActions extends NodeActions {
 export function useFocusActions(): FocusActions {
   const { haptics } = useServices();
   const openPerson = useOpenPerson();
-  const { setFocusPerson, returnToPreviousFocus } = useFocusPerson();
+  const { setFocusPerson, moveFocusWithinChart, returnToPreviousFocus } = useFocusPerson();
 
-  return useMemo((): FocusActions => {
-    function recenterChart(person: Person): void {
-      haptics.playLightImpact();
-      setFocusPerson(person);
-    }
-    return {
-      recenterChart,
+  return useMemo(
+    (): FocusActions => ({
+      recenterChart(person) {
+        haptics.playLightImpact();
+        setFocusPerson(person);
+      },
       goBack() {
         haptics.playLightImpact();
         returnToPreviousFocus();
       },
-      activateNode: ({ person, relation }) =>
-        relation ? recenterChart(person) : openPerson(person),
+      activateNode({ person, relation }) {
+        if (!relation) return openPerson(person);
+        haptics.playLightImpact();
+        moveFocusWithinChart(person);
+      },
       openDetails: ({ person }) => openPerson(person),
-    };
-  }, [haptics, openPerson, setFocusPerson, returnToPreviousFocus]);
+    }),
+    [haptics, openPerson, setFocusPerson, moveFocusWithinChart, returnToPreviousFocus],
+  );
 }

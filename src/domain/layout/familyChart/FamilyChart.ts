@@ -3,6 +3,13 @@ import type { Chart, ChartNode } from '../Chart';
 
 export const NODE_SIZE: Size = { width: 84, height: 88 };
 
+export interface FamilyChartDepth {
+  readonly generationsUp: number;
+  readonly generationsDown: number;
+}
+
+export const DEFAULT_DEPTH: FamilyChartDepth = { generationsUp: 3, generationsDown: 2 };
+
 export interface FamilyNode extends ChartNode {
   /** The number of nodes in the chart that show this person. */
   readonly occurrenceCount: number;

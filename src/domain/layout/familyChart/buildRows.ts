@@ -1,6 +1,7 @@
 import { buildAncestorRow, buildParentGroup } from './buildAncestorRow';
 import { buildDescendantRow, buildFocusRow } from './buildDescendantRows';
-import type { Row, RowNode } from './Row';
+import type { FamilyChartDepth } from './FamilyChart';
+import type { Row, RowFamily, RowNode } from './Row';
 import type { Person } from '../../model/records';
 import { getPrimaryChildLink } from '../../model/relatives';
 
@@ -12,24 +13,32 @@ const DISTANT_ANCESTOR_GAP = 12;
 const EMPTY_ROW: Row = { nodes: [], families: [] };
 
 /**
- * Returns the rows from the great-grandparents to the grandchildren, positioned horizontally.
+ * Returns the rows from the earliest ancestors to the latest descendants, positioned horizontally.
  * Each row is placed after its neighbour nearer to the focus and never moves that neighbour, so
- * near relatives stay near and distant rows spread outward. The fixed depth bounds any cycle.
+ * near relatives stay near and distant rows spread outward. The depth bounds any cycle.
  */
-export function buildRows(focusPerson: Person): Row[] {
+export function buildRows(focusPerson: Person, depth: FamilyChartDepth): Row[] {
   const focusNode: RowNode = { person: focusPerson, relation: null, x: 0 };
   const focusLink = getPrimaryChildLink(focusPerson);
 
-  const parents = focusLink ? buildParentGroup(focusNode, focusLink, DEFAULT_GAP) : EMPTY_ROW;
-  const grandparents = buildAncestorRow(getAncestorNodes(parents), DISTANT_ANCESTOR_GAP);
-  const greatGrandparents = buildAncestorRow(getAncestorNodes(grandparents), DISTANT_ANCESTOR_GAP);
+  let ancestorRow = focusLink ? buildParentGroup(focusNode, focusLink, DEFAULT_GAP) : EMPTY_ROW;
+  const focusRow = buildFocusRow(focusNode, focusLink, ancestorRow, FOCUS_ROW_GAP);
+  const rows = [ancestorRow, focusRow];
 
-  const focusRow = buildFocusRow(focusNode, focusLink, parents, FOCUS_ROW_GAP);
-  const focusFamilies = focusRow.families.filter((family) => family.partnerNode === focusNode);
-  const children = buildDescendantRow(focusFamilies, DEFAULT_GAP);
-  const grandchildren = buildDescendantRow(children.families, DEFAULT_GAP);
+  for (let generation = 2; generation <= depth.generationsUp; generation++) {
+    ancestorRow = buildAncestorRow(getAncestorNodes(ancestorRow), DISTANT_ANCESTOR_GAP);
+    rows.unshift(ancestorRow);
+  }
 
-  return [greatGrandparents, grandparents, parents, focusRow, children, grandchildren];
+  let families: readonly RowFamily[] = focusRow.families.filter(
+    (family) => family.partnerNode === focusNode,
+  );
+  for (let generation = 1; generation <= depth.generationsDown; generation++) {
+    const row = buildDescendantRow(families, DEFAULT_GAP);
+    rows.push(row);
+    families = row.families;
+  }
+  return rows;
 }
 
 function getAncestorNodes(row: Row): RowNode[] {

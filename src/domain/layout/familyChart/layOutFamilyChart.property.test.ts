@@ -27,7 +27,7 @@ const familySpecs = fc.array(
 function assertForEveryChart(checkChart: (chart: FamilyChart) => void) {
   const property = fc.property(familySpecs, (families) => {
     const tree = buildTree({ people: { p0: {} }, families });
-    tree.people.map(layOutFamilyChart).forEach(checkChart);
+    tree.people.map((person) => layOutFamilyChart(person)).forEach(checkChart);
   });
   return fc.assert(property, { seed: 1837, numRuns: 60 });
 }

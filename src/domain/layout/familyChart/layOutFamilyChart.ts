@@ -1,16 +1,23 @@
 import { buildRows } from './buildRows';
-import { NODE_SIZE, type FamilyChart, type FamilyLink, type FamilyNode } from './FamilyChart';
+import {
+  DEFAULT_DEPTH,
+  NODE_SIZE,
+  type FamilyChart,
+  type FamilyChartDepth,
+  type FamilyLink,
+  type FamilyNode,
+} from './FamilyChart';
 import { routeChildLinks, routeSpouseLink } from './routeLinks';
 import { stackRows, type StackedRow } from './stackRows';
 import { enclosePoints, expandBounds } from '../../model/geometry';
 import type { ChildLink, Family, Person } from '../../model/records';
 
-/**
- * Lays out `focusPerson` with 3 generations of ancestors, 2 of descendants, the siblings, and the
- * spouses of them all.
- */
-export function layOutFamilyChart(focusPerson: Person): FamilyChart {
-  const rows = stackRows(buildRows(focusPerson));
+/** Lays out `focusPerson` with ancestors, descendants, siblings, and the spouses of them all. */
+export function layOutFamilyChart(
+  focusPerson: Person,
+  depth: FamilyChartDepth = DEFAULT_DEPTH,
+): FamilyChart {
+  const rows = stackRows(buildRows(focusPerson, depth));
   const nodes = createNodes(rows);
   const links = rows.flatMap(createLinks);
 

@@ -1,34 +1,24 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Deferred } from '@/components/Deferred';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Point, type Size } from '@/domain/model/geometry';
+import { applyOpacity } from '@/theme/colors';
+import { usePalette } from '@/theme/themes';
 
-import {
-  convertFromViewport,
-  getFittingPose,
-  zoomPoseAtFocus,
-  type CameraPose,
-  type Viewport,
-} from './cameraPose';
+import { convertFromViewport } from './cameraPose';
+import { FocusCard } from './FocusCard';
+import { GestureHint } from './GestureHint';
 import { getMountedRegion } from './mountedRegion';
 import type { NodeActions } from './nodeAccessibility';
 import { SceneView } from './SceneView';
-import { useCamera } from './useCamera';
+import { useChartCamera, type GetStartPose } from './useChartCamera';
 import { useNodeGestures } from './useNodeGestures';
 import { useScenes, type Scene } from './useScenes';
-import { useStartPose } from './useStartPose';
 import { ZoomControl } from './ZoomControl';
-
-const MAX_INITIAL_SCALE = 2;
 
 export interface ChartContentProps<ContentChart extends Chart> {
   readonly chart: ContentChart;
@@ -42,29 +32,31 @@ export interface ChartContentProps<ContentChart extends Chart> {
 interface ChartCanvasProps<CanvasChart extends Chart> {
   readonly chart: CanvasChart;
   readonly actions: NodeActions;
-  readonly bottomInset: number;
-  readonly zoomControlStyle: StyleProp<ViewStyle>;
   readonly findNode: (chart: CanvasChart, point: Point) => ChartNode | null;
-  /** Returns the pose, in chart coordinates, in which a new chart is shown. */
-  readonly getStartPose: (bounds: Bounds, viewport: Viewport, scale: number) => CameraPose;
+  readonly getStartPose: GetStartPose;
   readonly renderContent: (props: ChartContentProps<CanvasChart>) => ReactNode;
+  /** Shown between the chart and the controls. */
+  readonly footer?: ReactNode;
 }
 
-/** Shows `chart` with pan, zoom, tap and long-press, and animates from one chart to the next. */
+/**
+ * Shows `chart` with pan, zoom, tap and long-press, and animates from one chart to the next. The
+ * controls are below the viewport, so they never cover a person.
+ */
 export function ChartCanvas<CanvasChart extends Chart>({
   chart: requestedChart,
   actions,
-  bottomInset,
-  zoomControlStyle,
   findNode,
   getStartPose,
   renderContent,
+  footer,
 }: ChartCanvasProps<CanvasChart>): ReactNode {
   // A new chart renders in time slices, while the previous one stays on the screen.
   const chart = useDeferredValue(requestedChart);
-  const { width, height, fontScale } = useWindowDimensions();
+  const { background } = usePalette();
+  const { width, height } = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
-  const viewport = { width, height, ...measuredSize, bottomInset };
+  const viewport = measuredSize ?? { width, height };
 
   const [activatedNode, setActivatedNode] = useState<ChartNode | null>(null);
   const nodeActions = useMemo(
@@ -79,38 +71,25 @@ export function ChartCanvas<CanvasChart extends Chart>({
   );
 
   const { scene, exitingScene } = useScenes(chart, activatedNode);
-  const { origin } = scene;
-  const camera = useCamera(
-    getStartPose(chart.bounds, viewport, Math.min(fontScale, MAX_INITIAL_SCALE)),
-    viewport,
-    translateBounds(chart.bounds, origin.x, origin.y),
-  );
+  const camera = useChartCamera(scene, viewport, getStartPose);
   const { scale } = camera.renderedPose;
 
   function findNodeAt(viewportPoint: Point): ChartNode | null {
+    // The second touch of a double tap would hit whichever node is passing under the finger.
+    if (chart !== requestedChart || exitingScene) return null;
     const point = convertFromViewport(viewportPoint, camera.getPose(), viewport);
-    return findNode(chart, { x: point.x - origin.x, y: point.y - origin.y });
+    return findNode(chart, { x: point.x - scene.origin.x, y: point.y - scene.origin.y });
   }
   const { gesture, pressedNode } = useNodeGestures(camera.gesture, findNodeAt, nodeActions);
 
-  function translatePoseToScene(chartPose: CameraPose): CameraPose {
-    return { ...chartPose, x: origin.x + chartPose.x, y: origin.y + chartPose.y };
-  }
-  useStartPose(
-    camera,
-    translatePoseToScene(getStartPose(chart.bounds, viewport, scale)),
-    scene.id,
-    viewport,
-  );
-
   function renderScene(renderedScene: Scene<CanvasChart>): ReactNode {
-    const { id, chart: sceneChart, origin: sceneOrigin } = renderedScene;
+    const { id, chart: sceneChart, origin } = renderedScene;
     const cameraRegion = getMountedRegion(camera.renderedPose, viewport);
-    const region = translateBounds(cameraRegion, -sceneOrigin.x, -sceneOrigin.y);
+    const region = translateBounds(cameraRegion, -origin.x, -origin.y);
     return (
       <SceneView
         key={id}
-        origin={sceneOrigin}
+        origin={origin}
         bounds={sceneChart.bounds}
         pose={camera.animatedPose}
         isExiting={renderedScene === exitingScene}
@@ -133,18 +112,17 @@ export function ChartCanvas<CanvasChart extends Chart>({
           }}
         >
           <Deferred>{(exitingScene ? [exitingScene, scene] : [scene]).map(renderScene)}</Deferred>
+          <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
         </View>
       </GestureDetector>
-      <ZoomControl
-        scale={scale}
-        onZoom={(factor) =>
-          camera.moveTo(zoomPoseAtFocus(camera.getPose(), scale * factor, origin, viewport), true)
-        }
-        onFit={() =>
-          camera.moveTo(translatePoseToScene(getFittingPose(chart.bounds, viewport)), true)
-        }
-        style={zoomControlStyle}
-      />
+      {footer}
+      <View style={styles.controls}>
+        <GestureHint hasTapped={activatedNode !== null} />
+        <View style={styles.controlRow}>
+          <FocusCard person={requestedChart.focusPerson} />
+          <ZoomControl scale={scale} onZoom={camera.zoomTo} onCenter={camera.centerChart} />
+        </View>
+      </View>
     </View>
   );
 }
@@ -152,4 +130,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
 const styles = StyleSheet.create({
   canvas: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
+  fade: { position: 'absolute', bottom: 0, width: '100%', height: 10, pointerEvents: 'none' },
+  controls: { gap: 8, paddingHorizontal: 12, paddingBottom: 10 },
+  controlRow: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
 });

@@ -57,7 +57,11 @@ export function SceneView({
     marginTop: -halfHeight,
   };
   return (
-    <Animated.View aria-hidden={isExiting} style={[styles.scene, frame, animatedStyle]}>
+    <Animated.View
+      testID="chart-scene"
+      aria-hidden={isExiting}
+      style={[styles.scene, frame, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -17,19 +17,12 @@ const FIT_MARGIN = 10;
 /** Fitting enlarges a small chart only this far. */
 const MAX_FIT_SCALE = 2;
 
-/** The focus node may leave the middle by this fraction of the height, to show more rows. */
-const MAX_FOCUS_SHIFT = 0.12;
-/** The distance that the focus node's centre keeps from the bottom inset, in chart units. */
-const FOCUS_CLEARANCE = 72;
+/** The distance from the viewport's edge at which an anchor's item is whole, in chart units. */
+const ANCHOR_MARGIN = 64;
 
 /** The point that appears in the middle of the viewport, and the scale. */
 export interface CameraPose extends Point {
   readonly scale: number;
-}
-
-export interface Viewport extends Size {
-  /** The height of the controls that cover the bottom edge. */
-  readonly bottomInset: number;
 }
 
 function clampScale(scale: number): number {
@@ -69,27 +62,48 @@ export function zoomPoseAtFocus(
   return zoomPose(pose, targetScale, isFocusVisible ? focusPoint : pose);
 }
 
+/** Returns `pose` if it shows one of `anchors`, and otherwise the nearest pose that does. */
+export function getRestingPose(
+  pose: CameraPose,
+  anchors: readonly Point[],
+  viewport: Size,
+): CameraPose {
+  'worklet';
+  const rangeX = Math.max(viewport.width / 2 / pose.scale - ANCHOR_MARGIN, 0);
+  const rangeY = Math.max(viewport.height / 2 / pose.scale - ANCHOR_MARGIN, 0);
+  let restingPose = pose;
+  let minDistance = Infinity;
+  for (const anchor of anchors) {
+    const x = clamp(pose.x, anchor.x - rangeX, anchor.x + rangeX);
+    const y = clamp(pose.y, anchor.y - rangeY, anchor.y + rangeY);
+    const distance = Math.abs(x - pose.x) + Math.abs(y - pose.y);
+    if (distance < minDistance) {
+      minDistance = distance;
+      restingPose = { x, y, scale: pose.scale };
+    }
+  }
+  return restingPose;
+}
+
 /** Shows all of `bounds`, or the part around the origin if they are too wide for `MIN_SCALE`. */
-export function getFittingPose(bounds: Bounds, viewport: Viewport): CameraPose {
+export function getFittingPose(bounds: Bounds, viewport: Size): CameraPose {
   const size = getSize(bounds);
   const center = getCenter(bounds);
   const widthScale = (viewport.width - 2 * FIT_MARGIN) / size.width;
-  const heightScale = (viewport.height - viewport.bottomInset - 2 * FIT_MARGIN) / size.height;
+  const heightScale = (viewport.height - 2 * FIT_MARGIN) / size.height;
   const scale = clampScale(Math.min(widthScale, heightScale, MAX_FIT_SCALE));
   const hiddenWidth = Math.max(size.width * (1 - widthScale / scale), 0);
   return {
     x: clamp(0, center.x - hiddenWidth / 2, center.x + hiddenWidth / 2),
-    y: center.y + viewport.bottomInset / 2 / scale,
+    y: center.y,
     scale,
   };
 }
 
-/** Centres the origin at `scale`, with a small vertical shift that shows more of `bounds`. */
-export function getFocusPose(bounds: Bounds, viewport: Viewport, scale: number): CameraPose {
-  const centeredY = getCenter(bounds).y + viewport.bottomInset / 2 / scale;
-  const topAlignedY = bounds.top + (viewport.height / 2 - 2 * FIT_MARGIN) / scale;
-  const maxShift = (MAX_FOCUS_SHIFT * viewport.height) / scale;
-  const shiftedY = clamp(Math.min(centeredY, topAlignedY), -maxShift, maxShift);
-  const minY = FOCUS_CLEARANCE - (viewport.height / 2 - viewport.bottomInset) / scale;
-  return { x: 0, y: Math.max(shiftedY, minY), scale };
+/** Centres the origin at `scale`, shifted vertically as far as that shows more of `bounds`. */
+export function getFocusPose(bounds: Bounds, viewport: Size, scale: number): CameraPose {
+  const visibleHeight = (viewport.height - 2 * FIT_MARGIN) / scale;
+  const hiddenHeight = Math.max(getSize(bounds).height - visibleHeight, 0);
+  const centerY = getCenter(bounds).y;
+  return { x: 0, y: clamp(0, centerY - hiddenHeight / 2, centerY + hiddenHeight / 2), scale };
 }

@@ -8,21 +8,27 @@ import {
 import {
   cancelAnimation,
   clamp,
+  Easing,
   useAnimatedReaction,
+  useReducedMotion,
   useSharedValue,
-  withDecay,
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Bounds, Size } from '@/domain/model/geometry';
+import type { Bounds, Point, Size } from '@/domain/model/geometry';
 
-import { convertFromViewport, zoomPose, type CameraPose } from './cameraPose';
+import { convertFromViewport, getRestingPose, zoomPose, type CameraPose } from './cameraPose';
 import { isNearRegionEdge } from './mountedRegion';
 
-/** Reanimated skips timing and decay animations when the system asks for reduced motion. */
+/** Reanimated skips timing animations when the system asks for reduced motion. */
 export const TRANSITION = { duration: 300 };
+
+// A decay animation would not reveal where it ends. This one starts at the finger's velocity too:
+// a cubic ease-out starts at three times its mean velocity.
+const MOMENTUM = { duration: 900, easing: Easing.out(Easing.cubic) };
+const MOMENTUM_SECONDS = MOMENTUM.duration / 3 / 1000;
 
 export type AnimatedPose = Readonly<Record<keyof CameraPose, SharedValue<number>>>;
 
@@ -36,15 +42,26 @@ export interface Camera {
   readonly moveTo: (pose: CameraPose, isAnimated: boolean) => void;
 }
 
-/** The middle of `viewport` can be moved anywhere within `contentBounds`. */
-export function useCamera(initialPose: CameraPose, viewport: Size, contentBounds: Bounds): Camera {
+export interface CameraContent {
+  /** The middle of the viewport can be dragged anywhere within them. */
+  readonly bounds: Bounds;
+  /** The camera comes to rest only where one of them is visible. Memoise the array. */
+  readonly anchors: readonly Point[];
+}
+
+export function useCamera(
+  initialPose: CameraPose,
+  viewport: Size,
+  { bounds, anchors }: CameraContent,
+): Camera {
   const x = useSharedValue(initialPose.x);
   const y = useSharedValue(initialPose.y);
   const scale = useSharedValue(initialPose.scale);
   const isGestureDriven = useSharedValue(false);
   const requestedPose = useSharedValue(initialPose);
   const [renderedPose, setRenderedPose] = useState(initialPose);
-  const { left, top, right, bottom } = contentBounds;
+  const { left, top, right, bottom } = bounds;
+  const momentumSeconds = useReducedMotion() ? 0 : MOMENTUM_SECONDS;
 
   // A worklet captures its variables where it is defined, so each precedes its callers.
   const getPose = (): CameraPose => {
@@ -65,6 +82,19 @@ export function useCamera(initialPose: CameraPose, viewport: Size, contentBounds
     scheduleOnRN(setRenderedPose, pose);
   };
 
+  const comeToRest = (velocityX: number, velocityY: number): void => {
+    'worklet';
+    const pose = getPose();
+    const targetPose = {
+      x: clamp(pose.x - (velocityX * momentumSeconds) / pose.scale, left, right),
+      y: clamp(pose.y - (velocityY * momentumSeconds) / pose.scale, top, bottom),
+      scale: pose.scale,
+    };
+    const restingPose = getRestingPose(targetPose, anchors, viewport);
+    x.set(withTiming(restingPose.x, MOMENTUM));
+    y.set(withTiming(restingPose.y, MOMENTUM));
+  };
+
   useAnimatedReaction(
     () => ({ x: x.get(), y: y.get(), scale: scale.get() }),
     (pose) => {
@@ -75,6 +105,7 @@ export function useCamera(initialPose: CameraPose, viewport: Size, contentBounds
   );
 
   const pan = usePanGesture({
+    testID: 'chart-pan',
     averageTouches: true,
     onBegin: () => {
       // A touch stops the momentum of an earlier pan, but not a transition.
@@ -86,8 +117,11 @@ export function useCamera(initialPose: CameraPose, viewport: Size, contentBounds
       setPosition(x.get() - changeX / scale.get(), y.get() - changeY / scale.get());
     },
     onDeactivate: ({ velocityX, velocityY }) => {
-      x.set(withDecay({ velocity: -velocityX / scale.get(), clamp: [left, right] }));
-      y.set(withDecay({ velocity: -velocityY / scale.get(), clamp: [top, bottom] }));
+      comeToRest(velocityX, velocityY);
+    },
+    onFinalize: ({ canceled }) => {
+      // The touch was a pinch, or it stopped the momentum and never moved.
+      if (canceled && isGestureDriven.get()) comeToRest(0, 0);
     },
   });
 

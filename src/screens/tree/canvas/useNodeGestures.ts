@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   useCompetingGestures,
   useLongPressGesture,
@@ -21,7 +21,8 @@ interface NodeGestures {
 
 /**
  * Adds tap and long-press to `cameraGesture`. They compete with it, since a simultaneous tap would
- * fire after a pinch, and they run on the JavaScript thread, which owns the chart.
+ * fire after a pinch, and they run on the JavaScript thread, which owns the chart. A tap acts
+ * on the node that was under the finger when the touch began.
  */
 export function useNodeGestures(
   cameraGesture: ComposedGesture,
@@ -29,15 +30,18 @@ export function useNodeGestures(
   actions: NodeActions,
 ): NodeGestures {
   const [pressedNode, setPressedNode] = useState<ChartNode | null>(null);
+  const touchedNodeRef = useRef<ChartNode | null>(null);
 
   const tap = useTapGesture({
     testID: 'chart-tap',
     disableReanimated: true,
     maxDistance: MAX_TOUCH_DISTANCE,
-    onBegin: (event) => setPressedNode(findNodeAt(event)),
-    onActivate: (event) => {
-      const node = findNodeAt(event);
-      if (node) actions.activateNode(node);
+    onBegin: (event) => {
+      touchedNodeRef.current = findNodeAt(event);
+      setPressedNode(touchedNodeRef.current);
+    },
+    onActivate: () => {
+      if (touchedNodeRef.current) actions.activateNode(touchedNodeRef.current);
     },
     onFinalize: () => setPressedNode(null),
   });

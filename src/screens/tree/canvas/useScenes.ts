@@ -5,6 +5,9 @@ import { ORIGIN, type Point } from '@/domain/model/geometry';
 
 import { TRANSITION } from './useCamera';
 
+/** The previous scene outlasts its fade-out by this long, which covers a slow double tap. */
+const EXIT_DELAY_MS = 100;
+
 /** A chart placed in the camera's coordinate space. */
 export interface Scene<SceneChart extends Chart> {
   readonly id: number;
@@ -15,7 +18,7 @@ export interface Scene<SceneChart extends Chart> {
 
 interface Scenes<SceneChart extends Chart> {
   readonly scene: Scene<SceneChart>;
-  /** The previous scene, for as long as it fades out. */
+  /** The previous scene, for as long as the transition lasts. */
   readonly exitingScene: Scene<SceneChart> | null;
 }
 
@@ -40,7 +43,7 @@ export function useScenes<SceneChart extends Chart>(
 
   useEffect(() => {
     if (!exitingScene) return undefined;
-    const timer = setTimeout(() => setExitingScene(null), TRANSITION.duration);
+    const timer = setTimeout(() => setExitingScene(null), TRANSITION.duration + EXIT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [exitingScene]);
 

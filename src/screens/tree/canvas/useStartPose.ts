@@ -5,24 +5,43 @@ import type { Size } from '@/domain/model/geometry';
 import type { CameraPose } from './cameraPose';
 import type { Camera } from './useCamera';
 
+interface StartPoseOptions {
+  readonly getStartPose: (scale: number) => CameraPose;
+  readonly initialScale: number;
+  readonly viewport: Size;
+  /** A change animates the camera to the start pose, at its current scale. */
+  readonly sceneId: number;
+  /** A change animates the camera to the start pose, at `initialScale`. */
+  readonly centerRequestCount: number;
+}
+
 /**
- * Animates `camera` to `startPose` for each new `sceneId`. When `viewport` is resized, as by the
- * keyboard or a rotation, the camera follows `startPose` unless the user has moved it away.
+ * Moves `camera` to its start pose. When `viewport` is resized, as by the keyboard or a rotation,
+ * the camera follows that pose unless the user has moved it away. Returns a function that does what
+ * a change of `centerRequestCount` does.
  */
 export function useStartPose(
   camera: Camera,
-  startPose: CameraPose,
-  sceneId: number,
-  viewport: Size,
-): void {
+  { getStartPose, initialScale, viewport, sceneId, centerRequestCount }: StartPoseOptions,
+): () => void {
   const [appliedPoses] = useState(() => new WeakSet([camera.renderedPose]));
 
-  const applyStartPose = useEffectEvent((isNewScene: boolean) => {
-    if (!isNewScene && !appliedPoses.has(camera.renderedPose)) return;
-    appliedPoses.add(startPose);
-    camera.moveTo(startPose, isNewScene);
-  });
+  function moveToStart(scale: number, isAnimated: boolean): void {
+    const pose = getStartPose(scale);
+    appliedPoses.add(pose);
+    camera.moveTo(pose, isAnimated);
+  }
+  const centerCamera = (): void => moveToStart(initialScale, true);
 
-  useEffect(() => applyStartPose(false), [viewport.width, viewport.height]);
-  useEffect(() => applyStartPose(true), [sceneId]);
+  const handleResize = useEffectEvent(() => {
+    if (appliedPoses.has(camera.renderedPose)) moveToStart(camera.renderedPose.scale, false);
+  });
+  const handleNewScene = useEffectEvent(() => moveToStart(camera.renderedPose.scale, true));
+  const handleCenterRequest = useEffectEvent(centerCamera);
+
+  useEffect(() => handleResize(), [viewport.width, viewport.height]);
+  useEffect(() => handleNewScene(), [sceneId]);
+  // Last, so that its scale wins when the request also changed the scene.
+  useEffect(() => handleCenterRequest(), [centerRequestCount]);
+  return centerCamera;
 }

@@ -24,7 +24,7 @@ export function ChartKeyDialog({ onDismiss }: { readonly onDismiss: () => void }
   return (
     <AppDialog
       visible
-      title={t('menu.showKey')}
+      title={t('menu.key')}
       message={t('key.gestures')}
       actions={<AppButton mode="text" label={t('common:actions.close')} onPress={onDismiss} />}
       onDismiss={onDismiss}

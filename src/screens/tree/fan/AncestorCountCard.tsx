@@ -4,14 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Touchable } from '@/components/Touchable';
-import {
-  FAN_GENERATION_COUNTS,
-  type FanChart,
-  type FanGenerationCount,
-} from '@/domain/layout/fanChart/FanChart';
+import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import {
   CARD_PADDING,
   MAX_CONTROL_FONT_SCALE,
@@ -21,20 +16,14 @@ import {
 
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { ChartListModal } from '../ChartListModal';
-import { PopupMenu } from '../PopupMenu';
 
 interface AncestorCountCardProps {
   readonly chart: FanChart;
   readonly actions: NodeActions;
-  readonly onGenerationCountChange: (generationCount: FanGenerationCount) => void;
 }
 
-/** Counts the known ancestors, sets the number of generations and lists where each line ends. */
-export function AncestorCountCard({
-  chart,
-  actions,
-  onGenerationCountChange,
-}: AncestorCountCardProps): ReactNode {
+/** Counts the known ancestors and lists where each line ends. */
+export function AncestorCountCard({ chart, actions }: AncestorCountCardProps): ReactNode {
   const { t } = useTranslation('fan');
   const [areLineEndsVisible, setAreLineEndsVisible] = useState(false);
   const knownCount = chart.nodes.length - 1;
@@ -51,29 +40,6 @@ export function AncestorCountCard({
         >
           {summary}
         </AppText>
-        <PopupMenu
-          items={FAN_GENERATION_COUNTS.map((count) => ({
-            label: t('generationCount', { count }),
-            icon: count === chart.generationCount ? 'radio-button-on' : 'radio-button-off',
-            onPress: () => onGenerationCountChange(count),
-          }))}
-          renderButton={(openMenu) => (
-            <Touchable
-              aria-label={t('changeGenerationCount', { count: chart.generationCount })}
-              onPress={openMenu}
-              style={styles.generationButton}
-            >
-              <AppText
-                variant="caption"
-                color="primary"
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              >
-                {t('generationCount', { count: chart.generationCount })}
-              </AppText>
-              <Icon name="chevron-down" size={14} />
-            </Touchable>
-          )}
-        />
       </View>
       <View style={styles.progress}>
         <ProgressBar progress={knownCount / totalCount} label={summary} />
@@ -108,14 +74,6 @@ const styles = StyleSheet.create({
   card: { marginHorizontal: SCREEN_MARGIN, padding: 0 },
   summaryLine: { flexDirection: 'row', alignItems: 'center', paddingLeft: CARD_PADDING },
   summary: { flex: 1, paddingVertical: 8 },
-  generationButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    minHeight: MIN_TOUCH_TARGET_SIZE,
-    paddingLeft: 4,
-    paddingRight: 12,
-  },
   progress: { paddingHorizontal: CARD_PADDING },
   footer: {
     justifyContent: 'center',

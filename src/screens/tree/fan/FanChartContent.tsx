@@ -8,6 +8,7 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { expandBounds, intersectsBounds } from '@/domain/model/geometry';
 import type { Person } from '@/domain/model/records';
 import { formatCaption } from '@/i18n/format/formatCaption';
+import type { FanColorMode } from '@/storage/treeOptions';
 import { getFanGapStyle, getFanSegmentStyle } from '@/theme/chartStyles';
 import { usePalette } from '@/theme/themes';
 
@@ -17,7 +18,7 @@ import { ChartItem, ChartShape, getResolution } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { NodeButton } from '../canvas/NodeButton';
 import { formatNodeLabel } from '../formatNodeLabel';
-import { findLegendEntry, type FanColorMode, type LegendEntry } from './createFanLegend';
+import { findLegendEntry, type LegendEntry } from './createFanLegend';
 import { useFanLegend } from './useFanLegend';
 
 const STROKE_MARGIN = 2;

@@ -6,12 +6,12 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { FanColorMode } from '@/storage/treeOptions';
 import { FAN_SWATCH_OPACITY } from '@/theme/chartStyles';
 import { applyOpacity } from '@/theme/colors';
 import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import type { FanColorMode } from './createFanLegend';
 import { useFanLegend } from './useFanLegend';
 
 interface FanLegendProps {

@@ -1,10 +1,11 @@
 import { findSourcedXrefs } from '@/domain/analysis/evidence/findSourcedXrefs';
 import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import type { FanColorMode } from '@/storage/treeOptions';
 import { buildPedigreeFamilies } from '@tests/builders/buildPedigreeFamilies';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { createFanLegend, type FanColorMode } from './createFanLegend';
+import { createFanLegend } from './createFanLegend';
 
 const tree = buildTree({
   people: {

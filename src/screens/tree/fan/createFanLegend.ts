@@ -2,12 +2,9 @@ import { groupByBirthplace } from '@/domain/analysis/places/groupByBirthplace';
 import type { FanNode } from '@/domain/layout/fanChart/FanChart';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
+import type { FanColorMode } from '@/storage/treeOptions';
 import { SEX_COLOR_ROLES } from '@/theme/colors';
 import type { ColorRole } from '@/theme/palettes';
-
-export const FAN_COLOR_MODES = ['line', 'sex', 'birthplace', 'sources'] as const;
-
-export type FanColorMode = (typeof FAN_COLOR_MODES)[number];
 
 export interface LegendEntry {
   readonly label: string;

@@ -5,8 +5,9 @@ import type { Chart } from '@/domain/layout/Chart';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
+import type { FanColorMode } from '@/storage/treeOptions';
 
-import { createFanLegend, type FanColorMode, type LegendEntry } from './createFanLegend';
+import { createFanLegend, type LegendEntry } from './createFanLegend';
 
 interface FanLegendState {
   readonly legend: readonly LegendEntry[];

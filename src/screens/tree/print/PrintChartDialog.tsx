@@ -3,25 +3,21 @@ import { useMemo, type ReactNode } from 'react';
 import { PrintDialog } from '@/components/print/PrintDialog';
 import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
-import type { FamilyTree } from '@/domain/model/FamilyTree';
 
 import { createFamilyDrawing } from './createFamilyDrawing';
 import { createFanDrawing } from './createFanDrawing';
-import type { FanColorMode } from '../fan/createFanLegend';
 import { useSourcedXrefs } from '../fan/useFanLegend';
+import type { TreeOverlayProps } from '../TreeView';
 
-interface PrintChartDialogProps {
-  readonly tree: FamilyTree;
+interface PrintChartDialogProps extends TreeOverlayProps {
   readonly chart: FamilyChart | FanChart;
-  readonly colorMode: FanColorMode;
-  readonly onDismiss: () => void;
 }
 
 /** Prints the chart that the screen shows. */
 export function PrintChartDialog({
   tree,
   chart,
-  colorMode,
+  options: { fanColorMode: colorMode },
   onDismiss,
 }: PrintChartDialogProps): ReactNode {
   const people = useMemo(() => chart.nodes.map((node) => node.person), [chart]);

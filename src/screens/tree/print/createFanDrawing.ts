@@ -8,16 +8,12 @@ import { formatCaption } from '@/i18n/format/formatCaption';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
+import type { FanColorMode } from '@/storage/treeOptions';
 import { getFanGapStyle, getFanSegmentStyle } from '@/theme/chartStyles';
 import { LIGHT_PALETTE as palette } from '@/theme/palettes';
 
 import { MAX_SCALE } from '../canvas/cameraPose';
-import {
-  createFanLegend,
-  findLegendEntry,
-  type FanColorMode,
-  type LegendEntry,
-} from '../fan/createFanLegend';
+import { createFanLegend, findLegendEntry, type LegendEntry } from '../fan/createFanLegend';
 
 /** Three lines, with the name at about 8 points. */
 const MIN_LABEL_HEIGHT_POINTS = 30;

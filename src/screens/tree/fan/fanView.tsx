@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipRow } from '@/components/ChipRow';
+import { FilterChip } from '@/components/FilterChip';
+import { i18n } from '@/i18n/i18n';
+import { FAN_COLOR_MODES } from '@/storage/treeOptions';
+
+import { FanChartView } from './FanChartView';
+import { useFanChart } from './useFanChart';
+import { ChartListModal } from '../ChartListModal';
+import { PrintChartDialog } from '../print/PrintChartDialog';
+import { GenerationStepper } from '../sheet/GenerationStepper';
+import type { TreeOverlayProps, TreeView, TreeViewProps } from '../TreeView';
+import { useUpdateTreeOptions } from '../useTreeOptions';
+
+export const FAN_VIEW: TreeView = {
+  formatSubtitle: ({ options }) =>
+    i18n.t('fan:generationCount', { count: options.fanGenerationCount }),
+  Content: FanChartView,
+  Options: FanOptions,
+  overlays: { list: FanList, print: FanPrintDialog },
+};
+
+function FanOptions({ options }: TreeViewProps): ReactNode {
+  const { t } = useTranslation(['fan', 'tree']);
+  const updateOptions = useUpdateTreeOptions();
+  return (
+    <>
+      <GenerationStepper title={t('tree:options.generations')} option="fanGenerationCount" />
+      <ChipRow>
+        {FAN_COLOR_MODES.map((mode) => (
+          <FilterChip
+            key={mode}
+            label={t(`colorModes.${mode}`)}
+            isSelected={mode === options.fanColorMode}
+            onPress={() => updateOptions({ fanColorMode: mode })}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
+
+function FanList(props: TreeOverlayProps): ReactNode {
+  const { t } = useTranslation('tree');
+  const { nodes } = useFanChart(props);
+  return <ChartListModal title={t('listTitle')} nodes={nodes} {...props} />;
+}
+
+function FanPrintDialog(props: TreeOverlayProps): ReactNode {
+  return <PrintChartDialog chart={useFanChart(props)} {...props} />;
+}
