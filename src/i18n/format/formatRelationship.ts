@@ -75,6 +75,11 @@ function formatChain(
     .reduce((owner, relative) => i18n.t(`relationship:${joinKey}`, { owner, relative }));
 }
 
+/** Returns one term as a label, such as "Half-sister". */
+export function formatKinshipLabel(kinship: Kinship): string {
+  return capitalizeText(formatKinship(kinship));
+}
+
 export function formatKinship(
   kinship: Kinship,
   maxRepeatedGreatCount: number = MAX_COMPACT_GREAT_COUNT,
@@ -85,7 +90,9 @@ export function formatKinship(
       : i18n.t(`relationship:terms.${kinship.term}.${kinship.sex}`, {
           prefix: formatPrefix(kinship, maxRepeatedGreatCount),
         });
-  return i18n.t(`relationship:pedigrees.${kinship.pedigree}`, { term });
+  const isDescendant = kinship.term === 'child' || kinship.term === 'grandchild';
+  const context = isDescendant ? 'descendant' : undefined;
+  return i18n.t(`relationship:pedigrees.${kinship.pedigree}`, { term, context });
 }
 
 function formatPrefix({ isHalf, greatCount }: Kinship, maxRepeatedGreatCount: number): string {

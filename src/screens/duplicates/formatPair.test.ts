@@ -30,7 +30,7 @@ test.each<[MatchingFact[], string]>([
 
 test('names the contradiction in place of the matching facts', () => {
   expect(formatRankReason({ ...pair, matchingFacts: ['child'], contradiction: 'spouses' })).toBe(
-    'Married to each other',
+    'Recorded as a couple',
   );
 });
 

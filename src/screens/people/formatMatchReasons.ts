@@ -1,6 +1,7 @@
 import type { MatchReason } from '@/domain/analysis/search/findMatchReasons';
 import { getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
+import { getCoupleStatus } from '@/domain/model/unions';
 import { foldText } from '@/domain/text/foldText';
 import { splitPlaceParts } from '@/domain/text/placeNames';
 import { formatDateYear } from '@/i18n/format/formatDate';
@@ -25,10 +26,12 @@ function formatReason(reason: MatchReason, words: readonly string[]): string | n
       return i18n.t('people:broader.reasons.similarName', { name: term.text });
     case 'otherName':
       return i18n.t('people:broader.reasons.otherName', { name: term.name });
-    case 'spouseSurname':
-      return i18n.t('people:broader.reasons.spouseSurname', {
+    case 'spouseSurname': {
+      const { isMarriage } = getCoupleStatus(term.person, term.spouse);
+      return i18n.t(`people:broader.reasons.${isMarriage ? 'spouseSurname' : 'partnerSurname'}`, {
         name: formatPersonName(term.spouse),
       });
+    }
     default:
       return formatEventReason(term.event, words);
   }

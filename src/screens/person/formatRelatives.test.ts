@@ -47,6 +47,12 @@ test('marks only the parent who adopted', () => {
   ]);
 });
 
+test('marks an adopted child', () => {
+  const families = [{ wife: 'ada', children: ['ben'], lines: ['2 PEDI adopted'] }];
+
+  expect(formatGroups(families)).toEqual([['Children', 'Adopted son']]);
+});
+
 test('lists a disproven parent apart, without their other children', () => {
   const families = [
     { husband: 'tom', children: ['ben', 'ada'], lines: ['2 STAT disproven'] },

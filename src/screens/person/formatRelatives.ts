@@ -1,17 +1,20 @@
-import { getSiblingKind } from '@/domain/analysis/person/findSiblings';
 import type {
   FamilyGroup,
   Relative,
   RelativeGroup,
 } from '@/domain/analysis/person/listRelativeGroups';
-import { getSpouseKinship } from '@/domain/analysis/relationship/kinship';
+import {
+  getLinealKinship,
+  getSiblingKinship,
+  getSpouseKinship,
+} from '@/domain/analysis/relationship/kinship';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
 import { getCoupleStatus } from '@/domain/model/unions';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatEventType } from '@/i18n/format/formatEvent';
-import { formatKinship } from '@/i18n/format/formatRelationship';
-import { capitalizeText, joinDetails } from '@/i18n/format/formatText';
+import { formatKinshipLabel } from '@/i18n/format/formatRelationship';
+import { joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 /** Returns, for example, "Parents" or "Partner and children". */
@@ -36,11 +39,11 @@ export function formatRelativeRole(subject: Person, relative: Relative): string 
   switch (relative.role) {
     case 'parent':
     case 'child':
-      return i18n.t(`person:roles.${relative.role}.${relative.pedigree}.${person.sex}`);
+      return formatKinshipLabel(getLinealKinship(person, relative.role, relative.pedigree));
     case 'sibling':
-      return i18n.t(`person:roles.sibling.${getSiblingKind(subject, person)}.${person.sex}`);
+      return formatKinshipLabel(getSiblingKinship(subject, person));
     case 'spouse':
-      return capitalizeText(formatKinship(getSpouseKinship(subject, person)));
+      return formatKinshipLabel(getSpouseKinship(subject, person));
     case 'disprovenParent':
     case 'disprovenChild':
       return i18n.t(`person:roles.${relative.role}.${person.sex}`);

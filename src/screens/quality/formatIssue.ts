@@ -4,6 +4,7 @@ import { getBirthDate, getDeathDate, getEventDate, getMarriageDate } from '@/dom
 import type { GedDate } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { getChildren, getParents, getSpouses } from '@/domain/model/relatives';
+import { getCoupleStatus } from '@/domain/model/unions';
 import { formatAge } from '@/i18n/format/formatAge';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
@@ -63,7 +64,10 @@ function appendAge(message: string, person: Person, date: GedDate | null): strin
 /** A relative's name is the only way to find an unnamed person in another program. */
 function formatClosestRelative(person: Person): string | null {
   const [spouse] = getSpouses(person);
-  if (spouse) return i18n.t('quality:messages.spouseOf', { name: formatPersonName(spouse) });
+  if (spouse) {
+    const key = getCoupleStatus(person, spouse).isMarriage ? 'spouseOf' : 'partnerOf';
+    return i18n.t(`quality:messages.${key}`, { name: formatPersonName(spouse) });
+  }
   const [parent] = getParents(person);
   if (parent) return i18n.t('quality:messages.childOf', { name: formatPersonName(parent) });
   const [child] = getChildren(person);

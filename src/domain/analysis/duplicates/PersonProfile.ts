@@ -3,8 +3,9 @@ import { memoize } from '../../memoize';
 import { getPreferredEvent, getEventDate } from '../../model/events';
 import { hasYear, type DateWithYear } from '../../model/GedDate';
 import { getGenerationNumeral } from '../../model/names';
+import { getMainParents } from '../../model/parents';
 import type { Family, GedEvent, Person } from '../../model/records';
-import { getChildren, getParents, getPrimaryChildLink, getSpouses } from '../../model/relatives';
+import { getChildren, getParents, getSpouses } from '../../model/relatives';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
 import { splitPlaceParts } from '../../text/placeNames';
 
@@ -66,7 +67,7 @@ export function createProfileReader(): (person: Person) => PersonProfile {
   return memoize((person: Person): PersonProfile => {
     const birth = getPreferredEvent(person, 'BIRT');
     const death = getPreferredEvent(person, 'DEAT');
-    const parentFamily = getPrimaryChildLink(person)?.family ?? null;
+    const { father, mother } = getMainParents(person);
     const parents = getParents(person);
     const spouses = getSpouses(person).slice(0, MAX_COMPARED_RELATIVE_COUNT);
     const children = getChildren(person).slice(0, MAX_COMPARED_RELATIVE_COUNT);
@@ -80,9 +81,9 @@ export function createProfileReader(): (person: Person) => PersonProfile {
         findFirstYear([person]) ??
         findFirstYear([...person.familyAsSpouse, ...spouses, ...parents, ...children]),
       generationNumeral: getGenerationNumeral(person),
-      parentFamily,
-      father: parentFamily?.husband ? getRelativeProfile(parentFamily.husband) : null,
-      mother: parentFamily?.wife ? getRelativeProfile(parentFamily.wife) : null,
+      parentFamily: (father ?? mother ?? person.familyAsChild[0])?.family ?? null,
+      father: father && getRelativeProfile(father.parent),
+      mother: mother && getRelativeProfile(mother.parent),
       parents,
       spouses: spouses.map(getRelativeProfile),
       children: children.map(getRelativeProfile),

@@ -1,6 +1,7 @@
 import { getPathPedigree, type Relationship } from './Relationship';
 import type { Pedigree, Person, Sex } from '../../model/records';
 import { getCoupleStatus } from '../../model/unions';
+import { getSiblingKind } from '../person/findSiblings';
 
 export const COUPLE_TERMS = ['spouse', 'formerSpouse', 'partner', 'formerPartner'] as const;
 
@@ -102,6 +103,30 @@ export function getKinshipAtDistances(
   }
   const cousinDegree = Math.min(firstDistance, secondDistance) - 1;
   return { ...kinship, cousinDegree, cousinRemoval: generationGap };
+}
+
+/** `sibling` is one of `findSiblings(person)`. */
+export function getSiblingKinship(person: Person, sibling: Person): Kinship {
+  const kind = getSiblingKind(person, sibling);
+  const isHalf = kind === 'half';
+  return getKinshipAtDistances(
+    { firstDistance: 1, secondDistance: 1, pedigree: isHalf ? 'birth' : kind, isHalf },
+    sibling,
+  );
+}
+
+/** Returns the kinship of a direct ancestor or descendant, `linkCount` generations away. */
+export function getLinealKinship(
+  relative: Person,
+  direction: 'parent' | 'child',
+  pedigree: Pedigree,
+  linkCount = 1,
+): Kinship {
+  const [firstDistance, secondDistance] = direction === 'parent' ? [linkCount, 0] : [0, linkCount];
+  return getKinshipAtDistances(
+    { firstDistance, secondDistance, pedigree, isHalf: false },
+    relative,
+  );
 }
 
 /** Returns what `spouse` is to `person`: a spouse or a partner, present or former. */

@@ -10,7 +10,7 @@ const MAX_POSSIBLE_YEAR_SPAN = 10;
 export type SearchTerm = { readonly text: string } & (
   | { readonly kind: 'name' }
   | { readonly kind: 'otherName'; readonly name: string }
-  | { readonly kind: 'spouseSurname'; readonly spouse: Person }
+  | { readonly kind: 'spouseSurname'; readonly person: Person; readonly spouse: Person }
   | { readonly kind: 'year' | 'possibleYear' | 'place'; readonly event: GedEvent }
 );
 
@@ -42,7 +42,7 @@ export function forEachBroadTerm(
     const spouse = getSpouseInFamily(person, family);
     if (!spouse) continue;
     for (const text of splitAtSpaces(spouse.surname))
-      visitTerm({ kind: 'spouseSurname', text, spouse });
+      visitTerm({ kind: 'spouseSurname', text, person, spouse });
   }
 }
 
