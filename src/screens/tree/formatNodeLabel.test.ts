@@ -32,7 +32,7 @@ test.each([
   'Ann Test, great-grandmother',
   'Hal Test, half-brother',
   'Ivy Test, wife of Hal Test',
-  'Mia Test, adoptive daughter',
+  'Mia Test, adopted daughter',
   'Ben Test, son of Mia Test',
 ])('labels a node "%s"', (expectedLabel) => {
   expect(nodes.map((node) => formatNodeLabel(node, focusPerson))).toContain(expectedLabel);

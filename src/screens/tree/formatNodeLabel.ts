@@ -1,5 +1,9 @@
-import { getSiblingKind } from '@/domain/analysis/person/findSiblings';
-import { getKinshipAtDistances } from '@/domain/analysis/relationship/kinship';
+import {
+  getLinealKinship,
+  getSiblingKinship,
+  getSpouseKinship,
+  type Kinship,
+} from '@/domain/analysis/relationship/kinship';
 import type { ChartNode, ChartRelation } from '@/domain/layout/Chart';
 import type { Person } from '@/domain/model/records';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
@@ -20,24 +24,20 @@ export function formatNodeLabel(node: ChartNode, focusPerson: Person, detail?: s
 /** Returns, for example, "grandmother" or "wife of Arthur Ashby". */
 export function formatRelation({ person, relation }: ChartNode, focusPerson: Person): string {
   if (!relation) return i18n.t('tree:node.focus');
-  const term = formatTerm(relation, person, focusPerson);
+  const term = formatKinship(getKinship(relation, person, relation.relative ?? focusPerson));
   return relation.relative
     ? i18n.t('tree:node.relationOf', { relation: term, name: formatPersonName(relation.relative) })
     : term;
 }
 
-function formatTerm(relation: ChartRelation, person: Person, focusPerson: Person): string {
-  const { kind, pedigree, linkCount } = relation;
-  if (kind === 'spouse') return i18n.t(`relationship:terms.spouse.${person.sex}`);
-  const linkType = kind === 'sibling' ? getSiblingKind(focusPerson, person) : pedigree;
-  const kinship = getKinshipAtDistances(
-    {
-      firstDistance: kind === 'child' ? 0 : linkCount,
-      secondDistance: kind === 'parent' ? 0 : linkCount,
-      pedigree: linkType === 'half' ? 'birth' : linkType,
-      isHalf: linkType === 'half',
-    },
-    person,
-  );
-  return formatKinship(kinship);
+function getKinship(relation: ChartRelation, person: Person, relative: Person): Kinship {
+  switch (relation.kind) {
+    case 'spouse':
+      return getSpouseKinship(relative, person);
+    case 'sibling':
+      return getSiblingKinship(relative, person);
+    case 'parent':
+    case 'child':
+      return getLinealKinship(person, relation.kind, relation.pedigree, relation.linkCount);
+  }
 }

@@ -83,7 +83,7 @@ export function getLineKinship(relationship: Relationship): Kinship {
 }
 
 /** Returns what `relative`, at `secondDistance` from a common ancestor, is to the other person. */
-export function getKinshipAtDistances(
+function getKinshipAtDistances(
   { firstDistance, secondDistance, pedigree, isHalf }: KinshipDistances,
   relative: Person,
 ): Kinship {
