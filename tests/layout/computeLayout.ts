@@ -6,7 +6,7 @@ import { applyYogaStyle } from './applyYogaStyle';
 import { measureText } from './measureText';
 
 /** In points, from the top left corner of the window. */
-export interface Frame {
+interface Frame {
   readonly left: number;
   readonly top: number;
   readonly right: number;
