@@ -1,9 +1,14 @@
+import { SourceSerif4_400Regular_Italic } from '@expo-google-fonts/source-serif-4/400Regular_Italic';
 import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
 import type { TextStyle } from 'react-native';
 
 export const SERIF_FONT_FAMILY = 'SourceSerif4-SemiBold';
+const SERIF_ITALIC_FONT_FAMILY = 'SourceSerif4-Italic';
 
-export const BUNDLED_FONTS = { [SERIF_FONT_FAMILY]: SourceSerif4_600SemiBold };
+export const BUNDLED_FONTS = {
+  [SERIF_FONT_FAMILY]: SourceSerif4_600SemiBold,
+  [SERIF_ITALIC_FONT_FAMILY]: SourceSerif4_400Regular_Italic,
+};
 
 export const TEXT_STYLES = {
   display: { fontFamily: SERIF_FONT_FAMILY, fontSize: 38, lineHeight: 48 },
@@ -12,6 +17,7 @@ export const TEXT_STYLES = {
   figure: { fontFamily: SERIF_FONT_FAMILY, fontSize: 16, lineHeight: 22 },
   rowTitle: { fontSize: 16, lineHeight: 22, fontWeight: '500' },
   body: { fontSize: 14, lineHeight: 21 },
+  quote: { fontFamily: SERIF_ITALIC_FONT_FAMILY, fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '500' },
   caption: { fontSize: 13, lineHeight: 18 },
   smallLabel: { fontSize: 12, lineHeight: 16, fontWeight: '500' },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getEventCategory, getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
 import { formatYearCaption } from '@/i18n/format/formatDate';
-import { formatEventPeople, formatEventType } from '@/i18n/format/formatEvent';
+import { formatEventPeople, formatEventTypeWithRank } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
 import { applyOpacity, TEXT_TINT_OPACITY } from '@/theme/colors';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
@@ -58,7 +58,7 @@ function EventTypeChip({ event }: Pick<EventListRowProps, 'event'>): ReactNode {
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
-        {formatEventType(event)}
+        {formatEventTypeWithRank(event)}
       </AppText>
     </View>
   );

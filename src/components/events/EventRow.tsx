@@ -25,6 +25,8 @@ interface EventRowProps {
   readonly event: GedEvent;
   readonly title: ReactNode;
   readonly subtitle?: ReactNode;
+  /** Shown under the subtitle. */
+  readonly children?: ReactNode;
   /** Shown under the year, such as an age or a day and month. */
   readonly dateCaption?: string | null;
   /** It may be a button only when the row has no `onPress`, since buttons must not nest. */
@@ -39,6 +41,7 @@ export function EventRow({
   event,
   title,
   subtitle,
+  children,
   dateCaption,
   trailing,
   isFirst,
@@ -68,6 +71,7 @@ export function EventRow({
             {subtitle}
           </AppText>
         )}
+        {children}
       </View>
     </>
   );

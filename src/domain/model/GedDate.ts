@@ -5,6 +5,9 @@ export type Calendar = 'gregorian' | 'julian' | 'hebrew' | 'frenchRepublican' | 
 
 export type Era = 'CE' | 'BCE';
 
+/** ABT, EST and CAL widen both bounds by this much. */
+export const APPROXIMATION_MARGIN_YEARS = 2;
+
 export interface GedDate {
   /** The DATE value as the file has it. */
   readonly raw: string;
@@ -24,6 +27,8 @@ export interface GedDate {
   readonly earliestKey: number;
   /** Sort key of the latest possible day; Infinity when the bound is open or unknown. */
   readonly latestKey: number;
+  /** Only for a period (FROM), in which something lasted: the date on which it began. */
+  readonly periodStart?: GedDate;
 }
 
 export interface DateWithYear extends GedDate {
@@ -70,6 +75,16 @@ export function splitDateKey(key: number): { year: number; month: number; day: n
 export function addYearsToKey(key: number, yearCount: number): number {
   const shiftedKey = closeYearZeroGap(key) + yearCount * YEAR_KEY_UNIT;
   return shiftedKey < YEAR_KEY_UNIT ? shiftedKey - YEAR_KEY_UNIT : shiftedKey;
+}
+
+/** Returns `date` with the bounds that it would have without ABT, EST or CAL. */
+export function removeApproximationMargin(date: GedDate): GedDate {
+  if (date.qualifier !== 'abt' && date.qualifier !== 'est') return date;
+  return {
+    ...date,
+    earliestKey: addYearsToKey(date.earliestKey, APPROXIMATION_MARGIN_YEARS),
+    latestKey: addYearsToKey(date.latestKey, -APPROXIMATION_MARGIN_YEARS),
+  };
 }
 
 /** Counts completed years; the result is negative exactly when `endKey` precedes `startKey`. */

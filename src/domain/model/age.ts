@@ -11,9 +11,16 @@ export type Age =
   | { readonly kind: 'exact' | 'approximate' | 'atLeast' | 'atMost'; readonly years: number }
   | { readonly kind: 'range'; readonly years: number; readonly maxYears: number };
 
-/** Returns the age to show, or null when a year is missing or `date` precedes `birthDate`. */
-export function computeAge(birthDate: GedDate | null, date: GedDate | null): Age | null {
+const MAX_RANGE_YEARS = 10;
+
+/**
+ * Returns the age to show, which for a period is the age at its start. It is null when a year is
+ * missing, `eventDate` precedes `birthDate`, or their ranges exceed `MAX_RANGE_YEARS` in total.
+ */
+export function computeAge(birthDate: GedDate | null, eventDate: GedDate | null): Age | null {
+  const date = eventDate?.periodStart ?? eventDate;
   if (!hasYear(birthDate) || !hasYear(date)) return null;
+  if (countRangeYears(birthDate) + countRangeYears(date) > MAX_RANGE_YEARS) return null;
   const minYears = Math.max(0, countYearsBetweenKeys(birthDate.latestKey, date.earliestKey));
   const maxYears = countYearsBetweenKeys(birthDate.earliestKey, date.latestKey);
   if (maxYears < 0) return null;
@@ -51,6 +58,10 @@ export function computeMaximumAgeYears(
   return areDirectlyComparable(birthDate, date)
     ? countYearsAtCoarserPrecision(birthDate, date)
     : countYearsBetweenKeys(birthDate.earliestKey, date.latestKey);
+}
+
+function countRangeYears({ qualifier, earliestKey, latestKey }: GedDate): number {
+  return qualifier === 'bet' ? countYearsBetweenKeys(earliestKey, latestKey) : 0;
 }
 
 /** A year or month of one calendar is a range in every other. */

@@ -18,6 +18,11 @@ export function getEventCategory(event: GedEvent): EventCategory {
   }
 }
 
+/** An event of such a type is named by its `typeDescription`. */
+export function isGenericEventType(type: string): boolean {
+  return type === 'EVEN' || type === 'FACT';
+}
+
 /** Returns an id that is unique in the tree and the same on every open of the file. */
 export function getEventId(event: GedEvent): string {
   return `${event.owner.kind}:${event.owner.index}:${event.nodeIndex}`;
@@ -43,7 +48,7 @@ export function getPreferredEvent(owner: Person | Family, type: string): GedEven
 }
 
 /** The lowest rank is preferred, and file order decides among equal ranks. */
-function rankEvent(event: GedEvent): number {
+export function rankEvent(event: GedEvent): number {
   const mark = event.qualifiers?.mark;
   if (mark === 'primary') return 0;
   if (mark === 'disproven') return 4;

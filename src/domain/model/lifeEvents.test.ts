@@ -67,3 +67,52 @@ test('marks an age that is counted from a baptism as approximate', () => {
     { kind: 'approximate', years: 58 },
   ]);
 });
+
+test.each([
+  ['a dated funeral', ['1 EVEN', '2 TYPE Funeral', '2 DATE 2 OCT 1900']],
+  ['an undated funeral', ['1 _FUN', '2 PLAC Clun']],
+])('puts %s between the death and the burial', (_name, funeralLines) => {
+  const lines = ['1 BURI', '2 DATE 1900', ...funeralLines, '1 DEAT', '2 DATE OCT 1900'];
+
+  expect(getEventTypes({ lines })).toEqual(['DEAT', 'FUNERAL', 'BURI']);
+});
+
+test.each(['SDATE', '_SDATE'])('orders an undated event by its %s', (tag) => {
+  const lines = ['1 RETI', '2 DATE 1915', '1 EDUC Village school', `2 ${tag} 1857`];
+
+  expect(getEventTypes({ lines })).toEqual(['EDUC', 'RETI']);
+});
+
+test('computes no age from a sort date', () => {
+  const person = buildPerson({ birthDate: '1850', lines: ['1 EDUC', '2 SDATE 1857'] });
+
+  expect(getLifeEvents(person).at(-1)?.age).toBeNull();
+});
+
+test('puts an undated marriage before its dated divorce', () => {
+  const tree = buildTree({
+    families: [{ wife: 'ada', lines: ['1 MARR', '1 DIV', '2 DATE 1930'] }],
+  });
+
+  const types = getLifeEvents(getPerson(tree, 'ada')).map(({ event }) => event.type);
+
+  expect(types).toEqual(['MARR', 'DIV']);
+});
+
+test('lists the versions of a birth as one event', () => {
+  const person = buildPerson({ birthDate: '1850', lines: ['1 BIRT', '2 DATE 1851'] });
+
+  expect(getLifeEvents(person)).toMatchObject([
+    { event: { dateText: '1850' }, otherVersions: [{ dateText: '1851' }] },
+  ]);
+});
+
+test.each([
+  ['a burial', '1870', ['1 BURI', '2 DATE 1870']],
+  ['a posthumous award', '1870', ['1 _AWARD', '2 DATE 1875']],
+  ['an event 130 years after the birth', undefined, ['1 EVEN', '2 DATE 1930']],
+])('gives %s no age', (_name, deathDate, lines) => {
+  const person = buildPerson({ birthDate: '1800', deathDate, lines });
+
+  expect(getLifeEvents(person).at(-1)?.age).toBeNull();
+});

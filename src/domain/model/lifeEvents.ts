@@ -1,84 +1,52 @@
 import type { Age } from './age';
 import { getEventDate } from './events';
-import { hasYear, type GedDate } from './GedDate';
-import { computeAgeAtDate, getLifeStart } from './lifeSpan';
+import { getStage, STAGES } from './eventStages';
+import { groupEventVersions } from './eventVersions';
+import { isCertainlyBefore } from './isCertainlyBefore';
+import {
+  computeAgeAtDate,
+  getLifeEnd,
+  getLifeStart,
+  MAX_LIVING_AGE_YEARS,
+  type LifeSpanBound,
+} from './lifeSpan';
 import type { GedEvent, Person } from './records';
+import { sortLifeEvents } from './sortLifeEvents';
 
-interface LifeEvent {
+export interface LifeEvent {
+  /** The preferred version of the occurrence. */
   readonly event: GedEvent;
-  /** Null for an undated event and for the event from which ages are counted. */
+  readonly otherVersions: readonly GedEvent[];
+  /** Computed from the dates. Null for an undated event, at the start of life and after death. */
   readonly age: Age | null;
 }
 
-/** The order in which events happen. Every type that is not listed belongs to `life`. */
-const STAGES = { birth: 0, christening: 1, life: 2, death: 3, burial: 4, probate: 5 };
-
-const STAGES_BY_TYPE: Partial<Record<string, number>> = {
-  BIRT: STAGES.birth,
-  CHR: STAGES.christening,
-  BAPM: STAGES.christening,
-  DEAT: STAGES.death,
-  BURI: STAGES.burial,
-  CREM: STAGES.burial,
-  PROB: STAGES.probate,
-};
-
-interface SortEntry {
-  readonly event: GedEvent;
-  readonly earliestKey: number;
-  readonly sortKey: number;
-}
-
-/**
- * Returns the events of `person` and their families in date order. Where the dates are missing or
- * leave the order open, as for a death on 2 NOV 1989 and a burial in 1989, the stage decides.
- */
+/** Returns each occurrence of an event of `person` and their families once, in date order. */
 export function getLifeEvents(person: Person): LifeEvent[] {
-  const events = person.events.concat(person.familyAsSpouse.flatMap((family) => family.events));
-  const undatedEvents = events.filter((event) => !hasYear(getEventDate(event)));
+  const groups = [person, ...person.familyAsSpouse].flatMap(({ events }) =>
+    groupEventVersions(events),
+  );
+  const otherVersionsByEvent = new Map(groups.map(([event, ...others]) => [event, others]));
   const start = getLifeStart(person);
-  return insertByStage(sortDatedEvents(events), undatedEvents).map((event) => {
-    const isStart = event.type === 'BIRT' || event.type === start?.type;
-    return { event, age: isStart ? null : computeAgeAtDate(start, getEventDate(event)) };
-  });
+  const end = getLifeEnd(person);
+  return sortLifeEvents([...otherVersionsByEvent.keys()]).map((event) => ({
+    event,
+    otherVersions: otherVersionsByEvent.get(event) ?? [],
+    age: computeAgeAtEvent(event, start, end),
+  }));
 }
 
-/** Omits the undated events. */
-function sortDatedEvents(events: readonly GedEvent[]): GedEvent[] {
-  const entries: SortEntry[] = [];
-  for (const stage of Object.values(STAGES)) {
-    const earlierEntries = [...entries];
-    for (const event of events) {
-      const date = getEventDate(event);
-      if (getStage(event) !== stage || !hasYear(date)) continue;
-      const sortKey = computeSortKey(date, earlierEntries);
-      entries.push({ event, earliestKey: date.earliestKey, sortKey });
-    }
-  }
-  return entries.sort((first, second) => first.sortKey - second.sortKey).map(({ event }) => event);
-}
-
-/** Moves `date` behind every event of an earlier stage that its bounds allow it to follow. */
-function computeSortKey(date: GedDate, earlierEntries: readonly SortEntry[]): number {
-  let { sortKey } = date;
-  for (const entry of earlierEntries) {
-    if (entry.earliestKey <= date.latestKey && entry.sortKey > sortKey) sortKey = entry.sortKey;
-  }
-  return sortKey;
-}
-
-/** Inserts each of `undatedEvents` before the first event of a later stage. */
-function insertByStage(sortedEvents: GedEvent[], undatedEvents: readonly GedEvent[]): GedEvent[] {
-  let events = sortedEvents;
-  for (const stage of Object.values(STAGES)) {
-    const stageEvents = undatedEvents.filter((event) => getStage(event) === stage);
-    const laterIndex = events.findIndex((event) => getStage(event) > stage);
-    const index = laterIndex === -1 ? events.length : laterIndex;
-    events = events.slice(0, index).concat(stageEvents, events.slice(index));
-  }
-  return events;
-}
-
-function getStage(event: GedEvent): number {
-  return STAGES_BY_TYPE[event.type] ?? STAGES.life;
+function computeAgeAtEvent(
+  event: GedEvent,
+  start: LifeSpanBound | null,
+  end: LifeSpanBound | null,
+): Age | null {
+  const stage = getStage(event);
+  if (stage === STAGES.birth || stage > STAGES.death || event.type === start?.type) return null;
+  const date = getEventDate(event);
+  const age = computeAgeAtDate(start, date);
+  if (stage === STAGES.death || age === null) return age;
+  const isPosthumous =
+    isCertainlyBefore(end?.date ?? null, date) || age.years > MAX_LIVING_AGE_YEARS;
+  return isPosthumous ? null : age;
 }

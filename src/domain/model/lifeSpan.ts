@@ -1,10 +1,15 @@
 import { computeAge, type Age } from './age';
-import { END_TYPES, isLifeEnd } from './death';
+import { isLifeEnd } from './death';
 import { getPreferredEvent, getEventDate } from './events';
 import { hasYear, type DateWithYear, type GedDate } from './GedDate';
+import { getRecordedAgeText, parseRecordedAge, type RecordedAge } from './recordedAge';
 import type { Person } from './records';
 
 const START_TYPES = ['BIRT', 'CHR', 'BAPM'] as const;
+const END_TYPES = ['DEAT', 'BURI', 'CREM'] as const;
+
+/** Only a dated death gives a higher age. Any other event at such an age is posthumous. */
+export const MAX_LIVING_AGE_YEARS = 120;
 
 export interface LifeSpanBound {
   /** Any type other than BIRT and DEAT is a fallback, which the UI labels. */
@@ -31,10 +36,20 @@ export function computeAgeAtDate(start: LifeSpanBound | null, date: GedDate | nu
   return start?.type === 'BIRT' ? age : markApproximate(age);
 }
 
-export function computeAgeAtDeath(person: Person): Age | null {
+/** Returns the age recorded at the death, else the one that the dates give. */
+export function computeAgeAtDeath(person: Person): RecordedAge | null {
   const end = getLifeEnd(person);
   const age = end && computeAgeAtDate(getLifeStart(person), end.date);
-  return end?.type === 'DEAT' ? age : markApproximate(age);
+  const recordedAge = findRecordedAge(person, 'DEAT');
+  if (end?.type === 'DEAT') return recordedAge ?? age ?? findRecordedAge(person, 'BURI');
+  const ageAtBurial = age && age.years <= MAX_LIVING_AGE_YEARS ? markApproximate(age) : null;
+  return recordedAge ?? findRecordedAge(person, 'BURI') ?? ageAtBurial;
+}
+
+function findRecordedAge(person: Person, type: string): RecordedAge | null {
+  const event = getPreferredEvent(person, type);
+  const ageText = event && getRecordedAgeText(event, person);
+  return ageText === null ? null : parseRecordedAge(ageText);
 }
 
 function markApproximate(age: Age | null): Age | null {

@@ -1,6 +1,6 @@
 import type { Age } from '@/domain/model/age';
 
-import { formatAge, formatAgeAtDeath } from './formatAge';
+import { formatAge, formatAgeAtDeath, formatAgeText } from './formatAge';
 
 test.each<[Age, string]>([
   [{ kind: 'exact', years: 23 }, 'age 23'],
@@ -16,4 +16,13 @@ test.each<[Age, string]>([
 
 test('shows an age at death', () => {
   expect(formatAgeAtDeath({ kind: 'exact', years: 85 })).toBe('aged 85');
+});
+
+test.each([
+  ['72y 1m 5d', '72 years 1 month 5 days'],
+  ['< 8y', '< 8 years'],
+  ['STILLBORN', 'Stillborn'],
+  ['of full age', 'of full age'],
+])('shows the recorded age "%s" in full as "%s"', (ageText, expectedText) => {
+  expect(formatAgeText(ageText)).toBe(expectedText);
 });

@@ -3,9 +3,10 @@ import type { Detail, DetailLine } from '@/domain/analysis/evidence/readDetails'
 import { getFileName } from '@/domain/analysis/photos/imageCatalog';
 import { parseDate } from '@/domain/gedcom/date/parseDate';
 import type { DetailLabel } from '@/domain/gedcom/details/detailLabels';
-import { isEventTag } from '@/domain/gedcom/records/eventTags';
+import { getTagKind, isEventTag } from '@/domain/gedcom/records/eventTags';
 
 import { i18n } from '../i18n';
+import { formatAgeText } from './formatAge';
 import { formatDate } from './formatDate';
 import { formatEventType, formatRecordPeople } from './formatEvent';
 import { formatCode, formatRoleValue } from './formatEvidence';
@@ -20,6 +21,9 @@ const MAIN_LABELS: readonly DetailLabel[] = [
 ];
 
 const VALUE_FORMATTERS: Partial<Record<DetailLabel, (text: string) => string>> = {
+  age: formatAgeText,
+  husbandAge: formatAgeText,
+  wifeAge: formatAgeText,
   date: formatDateValue,
   entryDate: formatDateValue,
   reminderDate: formatDateValue,
@@ -107,7 +111,7 @@ function formatCoordinate(text: string): string {
 function formatEventTag(text: string): string {
   const tags = text.split(/,\s*/);
   if (!tags.every(isEventTag)) return formatCode(text);
-  const names = tags.map((type) => formatEventType({ type, typeDescription: null }));
+  const names = tags.map((tag) => formatEventType({ typeDescription: null, ...getTagKind(tag) }));
   return names.join(i18n.t('sources:listSeparator'));
 }
 

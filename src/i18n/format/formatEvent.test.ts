@@ -1,6 +1,7 @@
+import { KINDS_BY_VENDOR_TAG } from '@/domain/gedcom/records/eventTags';
 import { buildPerson, buildTree } from '@tests/builders/buildTree';
 
-import { formatEventLabel, formatEventPeople } from './formatEvent';
+import { formatEventLabel, formatEventPeople, formatEventTypeWithRank } from './formatEvent';
 
 test.each([
   [['1 OCCU Blacksmith'], 'Occupation: Blacksmith'],
@@ -10,6 +11,11 @@ test.each([
   [['1 GRAD', '2 TYPE College'], 'Graduation: College'],
   [['1 _MILT', '2 DATE 1917'], 'Military service'],
   [['1 _XYZ', '2 DATE 1917'], 'Event'],
+  [['1 _INTE'], 'Interment'],
+  [['1 EVEN Earl', '2 TYPE TitleOfNobility'], 'Title of nobility: Earl'],
+  [['1 EVEN', '2 TYPE LifeSketch'], 'Life sketch'],
+  [['1 BAPM', '2 TYPE BAPM'], 'Baptism'],
+  [['1 _NMR', '2 DATE 1970'], 'Partnership'],
 ])('labels %j as "%s"', (lines, expectedLabel) => {
   expect(buildPerson({ lines }).events.map(formatEventLabel)).toEqual([expectedLabel]);
 });
@@ -22,4 +28,22 @@ test.each([
   const { families } = buildTree({ families: [{ ...members, marriageDate: '1927' }] });
 
   expect(families[0]?.events.map(formatEventPeople)).toEqual([expectedText]);
+});
+
+test.each([...KINDS_BY_VENDOR_TAG.keys()])('has a title for %s', (tag) => {
+  expect(buildPerson({ lines: [`1 ${tag}`] }).events.map(formatEventLabel)).not.toEqual(['Event']);
+});
+
+test('marks a version that is not the preferred one', () => {
+  const { events } = buildPerson({ birthDate: '1850', lines: ['1 BIRT', '2 DATE 1851'] });
+
+  expect(events.map(formatEventTypeWithRank)).toEqual(['Birth', 'Birth (alternative)']);
+});
+
+test('omits the description that Gramps generates', () => {
+  const { people } = buildTree({
+    people: { Ada: { lines: ['1 BIRT', '2 TYPE Birth of Ada Test'] } },
+  });
+
+  expect(people[0]?.events.map(formatEventLabel)).toEqual(['Birth']);
 });

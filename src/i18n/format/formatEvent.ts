@@ -1,26 +1,50 @@
+import { findEventSubtype } from '@/domain/gedcom/records/eventDescriptions';
+import { isGenericEventType } from '@/domain/model/events';
+import { isSupersededVersion } from '@/domain/model/eventVersions';
 import type { Family, GedEvent, Person } from '@/domain/model/records';
-import { getRecordPeople } from '@/domain/model/relatives';
+import { getEventPeople, getRecordPeople } from '@/domain/model/relatives';
+import { convertCodeToWords } from '@/domain/text/convertCodeToWords';
 
 import { i18n } from '../i18n';
-import { formatPersonName } from './formatText';
+import { capitalizeText, formatPersonName } from './formatText';
 
-/** These tags are generic: their TYPE names the event. */
-const GENERIC_TYPES = new Set(['EVEN', 'FACT', '_ATTR']);
+type EventKind = Pick<GedEvent, 'type' | 'typeDescription'>;
 
-/** Returns "Birth", or the TYPE of a generic or custom event. It never returns a tag. */
-export function formatEventType(event: Pick<GedEvent, 'type' | 'typeDescription'>): string {
+/** Returns "Birth", "Civil marriage", or the TYPE of a custom event. It never returns a code. */
+export function formatEventType(event: EventKind): string {
+  const subtype = findEventSubtype(event);
+  if (subtype) return i18n.t(`events:subtypes.${subtype}`);
   const { type, typeDescription } = event;
-  if (typeDescription !== null && GENERIC_TYPES.has(type)) return typeDescription;
-  const typeName = i18n.t(`events:types.${type}`, { defaultValue: '' });
-  return typeName || (typeDescription ?? i18n.t('events:types.EVEN'));
+  if (typeDescription !== null && isNamedByDescription(type)) {
+    return capitalizeText(convertCodeToWords(typeDescription));
+  }
+  return i18n.t(`events:types.${type}`, { defaultValue: i18n.t('events:types.EVEN') });
+}
+
+/** Returns the type, marked as in "Birth (alternative)" if another version is preferred. */
+export function formatEventTypeWithRank(event: GedEvent): string {
+  const type = formatEventType(event);
+  if (!isSupersededVersion(event)) return type;
+  const isDisproven = event.qualifiers?.mark === 'disproven';
+  return i18n.t(isDisproven ? 'events:disprovenType' : 'events:alternativeType', { type });
+}
+
+/** Returns the event's value, else its TYPE; null if that only repeats `formatEventType`. */
+export function formatEventValue(event: GedEvent): string | null {
+  const value = event.value ?? formatTypeDescription(event);
+  return value?.toLowerCase() === formatEventType(event).toLowerCase() ? null : value;
+}
+
+/** Returns whether `formatEventType` already says what the event's TYPE does. */
+export function isTypeInTitle(event: EventKind): boolean {
+  return isNamedByDescription(event.type) || findEventSubtype(event) !== undefined;
 }
 
 /** Returns the type with the event's value: "Occupation: Blacksmith". */
 export function formatEventLabel(event: GedEvent): string {
   const type = formatEventType(event);
-  const value = event.value ?? event.typeDescription;
-  if (value === null || value.toLowerCase() === type.toLowerCase()) return type;
-  return i18n.t('events:labelWithValue', { type, value });
+  const value = formatEventValue(event);
+  return value === null ? type : i18n.t('events:labelWithValue', { type, value });
 }
 
 export function formatEventPeople(event: GedEvent): string {
@@ -32,4 +56,20 @@ export function formatRecordPeople(record: Person | Family): string {
   const [first, second] = getRecordPeople(record).map(formatPersonName);
   if (first === undefined) return i18n.t('events:unknownCouple');
   return second === undefined ? first : i18n.t('events:couple', { first, second });
+}
+
+function formatTypeDescription(event: GedEvent): string | null {
+  const description = event.typeDescription;
+  if (description === null || isTypeInTitle(event)) return null;
+  return isGeneratedDescription(event, description) ? null : convertCodeToWords(description);
+}
+
+function isNamedByDescription(type: string): boolean {
+  return isGenericEventType(type) || !i18n.exists(`events:types.${type}`);
+}
+
+/** Gramps describes each event as "Birth of Anna Smith". */
+function isGeneratedDescription(event: GedEvent, description: string): boolean {
+  const givenName = getEventPeople(event)[0]?.givenName;
+  return Boolean(givenName && /^\w+ of /.test(description) && description.includes(givenName));
 }

@@ -6,14 +6,12 @@ import type { SourceLabel } from '@/domain/analysis/evidence/readSource';
 import { findRoleKind } from '@/domain/gedcom/details/associationTags';
 import type { Family, Person } from '@/domain/model/records';
 import { getPartners, getSpouseInFamily } from '@/domain/model/relatives';
+import { convertCodeToWords } from '@/domain/text/convertCodeToWords';
 
 import { i18n } from '../i18n';
 import { formatEventType } from './formatEvent';
 import { capitalizeText, formatPersonName } from './formatText';
 
-/** An enumeration value such as "CONFIDENTIAL, LOCKED", "best_man" or "MYHERITAGE:REL_FRIENDS". */
-const CODE = /^(?:[A-Z]+:)?(?:[A-Z_]{4,}(?:, ?[A-Z_]+)*|\w*_\w+)$/;
-const CODE_PREFIX = /^(?:[A-Z]+:(?:REL_)?|_+)/;
 const WEB_ADDRESS = /^https?:/;
 
 export function formatSourceTitle({ title }: SourceLabel): string {
@@ -42,9 +40,9 @@ export function formatRoleValue(value: string): string {
 
 /** Returns "Best man" for "best_man" and "Challenged" for "CHALLENGED". Prose keeps its form. */
 export function formatCode(value: string): string {
-  if (!CODE.test(value)) return WEB_ADDRESS.test(value) ? value : capitalizeText(value);
-  const words = value.replace(CODE_PREFIX, '').replaceAll('_', ' ').toLowerCase();
-  return i18n.t(`sources:codes.${words}`, { defaultValue: capitalizeText(words) });
+  const words = convertCodeToWords(value);
+  if (words === value) return WEB_ADDRESS.test(value) ? value : capitalizeText(value);
+  return i18n.t(`sources:codes.${words.toLowerCase()}`, { defaultValue: words });
 }
 
 /** Returns "Family with Ann Cole" for a family in the details of `person`. */

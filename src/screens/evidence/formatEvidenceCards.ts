@@ -3,9 +3,10 @@ import type { FactVersion } from '@/domain/analysis/evidence/readFactVersion';
 import type { Repository } from '@/domain/analysis/evidence/readSource';
 import { getEventDate } from '@/domain/model/events';
 import { normalizePlaceName } from '@/domain/text/placeNames';
+import { formatAgeText } from '@/i18n/format/formatAge';
 import { formatDate } from '@/i18n/format/formatDate';
 import { createField, formatCardFields, type CardFields } from '@/i18n/format/formatDetails';
-import { formatEventType } from '@/i18n/format/formatEvent';
+import { isTypeInTitle } from '@/i18n/format/formatEvent';
 import { formatCitationTitle, formatCode } from '@/i18n/format/formatEvidence';
 import { joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
@@ -24,13 +25,15 @@ interface CitationCardTexts extends CardFields {
 export function formatFactCard({ event, details }: FactVersion): FactCardTexts {
   const { mainFields, moreFields } = formatCardFields(details);
   const type = event.typeDescription && formatCode(event.typeDescription);
-  const isTypeInHeading = type?.toLowerCase() === formatEventType(event).toLowerCase();
+  // An age that the file gives as the event's value is in no detail.
+  const ageText = details.some(({ label }) => label === 'age') ? null : event.qualifiers?.ageText;
   return {
     date: formatDate(getEventDate(event)) || i18n.t('sources:evidence.noDate'),
     place: normalizePlaceName(event.place),
     mainFields: [
       ...(event.value ? [createField('description', event.value)] : []),
-      ...(type && !isTypeInHeading ? [createField('type', type)] : []),
+      ...(type && !isTypeInTitle(event) ? [createField('type', type)] : []),
+      ...(ageText ? [createField('age', formatAgeText(ageText))] : []),
       ...mainFields,
     ],
     moreFields,

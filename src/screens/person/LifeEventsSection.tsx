@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,31 +8,43 @@ import { EventRow } from '@/components/events/EventRow';
 import { CitationCount } from '@/components/evidence/CitationCount';
 import { Section } from '@/components/Section';
 import { useExpandableList } from '@/components/useExpandableList';
-import { getEventDate, getEventId } from '@/domain/model/events';
-import { hasYear } from '@/domain/model/GedDate';
+import { readEventSummaries } from '@/domain/analysis/person/readEventSummaries';
+import { getEventId } from '@/domain/model/events';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { formatAge } from '@/i18n/format/formatAge';
-import { formatDate, formatYear } from '@/i18n/format/formatDate';
-import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+import { useChunkedTask } from '@/hooks/useChunkedTask';
 
-import { formatLifeEventTitle } from './formatLifeEventTitle';
+import { formatLifeEventRow, type LifeEventRow } from './formatLifeEventRow';
 import { PlaceChips } from './PlaceChips';
 
 const INITIAL_EVENT_COUNT = 30;
 
 interface LifeEventsSectionProps {
+  readonly tree: FamilyTree;
   readonly person: Person;
   /** Undefined until the person's records are read. */
   readonly citationCounts: ReadonlyMap<GedEvent, number> | undefined;
 }
 
-export function LifeEventsSection({ person, citationCounts }: LifeEventsSectionProps): ReactNode {
+export function LifeEventsSection({
+  tree,
+  person,
+  citationCounts,
+}: LifeEventsSectionProps): ReactNode {
   const { t } = useTranslation('person');
   const navigation = useAppNavigation();
   const lifeEvents = useMemo(() => getLifeEvents(person), [person]);
   const { visibleItems, showMoreButton } = useExpandableList(lifeEvents, INITIAL_EVENT_COUNT);
+  const state = useChunkedTask(
+    useCallback(() => readEventSummaries(tree, lifeEvents), [tree, lifeEvents]),
+  );
+  const summaries = state.status === 'done' ? state.result : null;
+
+  function countCitations(versions: readonly GedEvent[]): number {
+    return versions.reduce((count, version) => count + (citationCounts?.get(version) ?? 0), 0);
+  }
 
   if (lifeEvents.length === 0) {
     return (
@@ -46,21 +58,27 @@ export function LifeEventsSection({ person, citationCounts }: LifeEventsSectionP
   return (
     <Section title={t('sections.lifeEvents')}>
       <Card style={styles.card}>
-        {visibleItems.map(({ event, age }, index) => (
-          <EventRow
-            key={getEventId(event)}
-            event={event}
-            title={formatLifeEventTitle(person, event)}
-            subtitle={formatSubtitle(event)}
-            dateCaption={age && formatAge(age)}
-            trailing={<CitationCount count={citationCounts?.get(event) ?? 0} />}
-            isFirst={index === 0}
-            isLast={index === lifeEvents.length - 1}
-            onPress={() =>
-              navigation.push('Evidence', { xref: person.xref, eventId: getEventId(event) })
-            }
-          />
-        ))}
+        {visibleItems.map((lifeEvent, index) => {
+          const { event, otherVersions } = lifeEvent;
+          const row = formatLifeEventRow(person, lifeEvent, summaries?.get(event));
+          return (
+            <EventRow
+              key={getEventId(event)}
+              event={event}
+              title={row.title}
+              subtitle={row.subtitle}
+              dateCaption={row.ageCaption}
+              trailing={<CitationCount count={countCitations([event, ...otherVersions])} />}
+              isFirst={index === 0}
+              isLast={index === lifeEvents.length - 1}
+              onPress={() =>
+                navigation.push('Evidence', { xref: person.xref, eventId: getEventId(event) })
+              }
+            >
+              <RowFooter remarks={row.remarks} excerpt={row.excerpt} />
+            </EventRow>
+          );
+        })}
         {showMoreButton}
       </Card>
       <PlaceChips events={visibleItems.map(({ event }) => event)} />
@@ -68,13 +86,30 @@ export function LifeEventsSection({ person, citationCounts }: LifeEventsSectionP
   );
 }
 
-/** Leaves out a date that would only repeat the year column. */
-function formatSubtitle(event: GedEvent): string {
-  const date = getEventDate(event);
-  const isYearOnly = hasYear(date) && formatDate(date) === formatYear(date.year);
-  return formatDateAndPlace(isYearOnly ? { ...event, dateText: null } : event);
+function RowFooter({ remarks, excerpt }: Pick<LifeEventRow, 'remarks' | 'excerpt'>): ReactNode {
+  return (
+    <>
+      {remarks.map((remark) => (
+        <AppText
+          key={remark}
+          variant="caption"
+          color="primary"
+          numberOfLines={4}
+          style={styles.footerLine}
+        >
+          {remark}
+        </AppText>
+      ))}
+      {excerpt !== null && (
+        <AppText variant="quote" color="onSurfaceVariant" style={styles.footerLine}>
+          {excerpt}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, paddingVertical: 4 },
+  footerLine: { marginTop: 2 },
 });

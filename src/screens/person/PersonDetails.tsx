@@ -62,7 +62,7 @@ export const PersonDetails = memo(function PersonDetails({
     >
       <PersonHeader person={person} />
       <PersonActions person={person} />
-      <LifeEventsSection person={person} citationCounts={records?.citationCounts} />
+      <LifeEventsSection tree={tree} person={person} citationCounts={records?.citationCounts} />
       <Deferred>
         <PersonPhotosSection person={person} />
         <RelativesSections person={person} />

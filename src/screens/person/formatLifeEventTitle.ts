@@ -5,12 +5,15 @@ import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 /** Names an event in the life of `person`: "Birth", "Married James Okafor". */
-export function formatLifeEventTitle(person: Person, event: GedEvent): string {
-  const label = formatEventLabel(event);
+export function formatLifeEventTitle(
+  person: Person,
+  event: GedEvent,
+  label = formatEventLabel(event),
+): string {
   const spouse = event.owner.kind === 'family' ? getSpouseInFamily(person, event.owner) : null;
   if (!spouse) return label;
   const name = formatPersonName(spouse);
-  return event.type === 'MARR'
+  return label === i18n.t('events:types.MARR')
     ? i18n.t('person:marriageTo', { name })
     : i18n.t('person:familyEvent', { label, name });
 }

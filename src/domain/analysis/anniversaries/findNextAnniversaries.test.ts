@@ -49,3 +49,9 @@ test('puts the most recent birth or death first, and other events last', () => {
 
   expect(result?.events.map((event) => event.type)).toEqual(['DEAT', 'BIRT', 'CENS']);
 });
+
+test('skips a birth date that is not the preferred one', () => {
+  const ada = { birthDate: '8 APR 1904', lines: ['1 BIRT', '2 DATE 6 APR 1904'] };
+
+  expect(findAnniversaries(ada, 2026_04_06)?.daysAhead).toBe(2);
+});

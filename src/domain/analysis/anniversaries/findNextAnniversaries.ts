@@ -1,4 +1,5 @@
 import { getEventCategory, getEventDate } from '../../model/events';
+import { isSupersededVersion } from '../../model/eventVersions';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { createDateKey, createLocalDateKey, splitDateKey } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
@@ -27,18 +28,21 @@ export function* findNextAnniversaries(
   const index = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.9);
   if (!index.hasAnniversary.includes(1)) return null;
   const today = splitDateKey(todayKey);
+  const searchedKeys = new Set<number>();
   for (let daysAhead = 0; daysAhead <= MAX_DAYS_AHEAD; daysAhead += 1) {
     const date = new Date(today.year, today.month - 1, today.day + daysAhead);
     const anniversaryKey = createDateKey(0, date.getMonth() + 1, date.getDate());
-    if (index.hasAnniversary[anniversaryKey]) {
-      const matches = yield* scaleProgress(selectEvents(index, anniversaryKey), 0.9, 0.95);
-      const events = yield* scaleProgress(sortInChunks(matches, compareEvents), 0.95, 1);
-      return { dateKey: createLocalDateKey(date), daysAhead, events };
-    }
+    if (!index.hasAnniversary[anniversaryKey] || searchedKeys.has(anniversaryKey)) continue;
+    searchedKeys.add(anniversaryKey);
+    const matches = yield* scaleProgress(selectEvents(index, anniversaryKey), 0.9, 0.9);
+    if (matches.length === 0) continue;
+    const events = yield* scaleProgress(sortInChunks(matches, compareEvents), 0.9, 1);
+    return { dateKey: createLocalDateKey(date), daysAhead, events };
   }
   return null;
 }
 
+/** A version of a fact that is not the preferred one has no anniversary. */
 function* selectEvents(
   { events, anniversaryKeys }: EventDateIndex,
   anniversaryKey: number,
@@ -47,7 +51,7 @@ function* selectEvents(
   yield* forEachBatch(events.length, EVENT_BATCH_SIZE, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
       const event = anniversaryKeys[index] === anniversaryKey && events[index];
-      if (event) matches.push(event);
+      if (event && !isSupersededVersion(event)) matches.push(event);
     }
   });
   return matches;

@@ -1,6 +1,7 @@
 import { readAssociations } from './readAssociations';
 import { readEvidence, type Evidence } from './readEvidence';
 import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
+import { findDescribedKind } from '../../gedcom/records/eventDescriptions';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { GedEvent } from '../../model/records';
@@ -35,7 +36,10 @@ function findFieldNodes(eventNode: GedNode, event: GedEvent): GedNode[] {
       case 'PLAC':
         return normalizePlaceName(value) === normalizePlaceName(event.place) ? node : [];
       case 'TYPE':
-        return value === event.typeDescription ? node : [];
+        // A TYPE such as "TitleOfNobility" has become the event's type.
+        return value === event.typeDescription || findDescribedKind(value)?.type === event.type
+          ? node
+          : [];
       default:
         return [];
     }

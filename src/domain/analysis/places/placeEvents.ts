@@ -1,5 +1,5 @@
 import type { Place } from './placeIndex';
-import { getEventDate } from '../../model/events';
+import { getEventDate, isGenericEventType } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
@@ -82,7 +82,7 @@ function compareGroups(first: EventsOfType, second: EventsOfType): number {
 
 /** The TYPE of a generic or custom event is what names it. */
 function getTypeKey({ type, typeDescription }: GedEvent): string {
-  const isNamedByDescription = type === 'EVEN' || type === 'FACT' || type.startsWith('_');
+  const isNamedByDescription = isGenericEventType(type) || type.startsWith('_');
   return typeDescription !== null && isNamedByDescription ? `${type} ${typeDescription}` : type;
 }
 

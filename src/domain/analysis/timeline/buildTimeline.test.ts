@@ -87,3 +87,32 @@ test('orders the earliest and the latest dates that the parser accepts', () => {
 
   expect(rows.filter((row) => typeof row === 'string')).toEqual(dates);
 });
+
+test('lists a death dated by its year after the same person’s birth in that year', () => {
+  const spec = {
+    people: { ada: { lines: ['1 DEAT', '2 DATE 1850', '1 BIRT', '2 DATE JUN 1850'] } },
+  };
+
+  expect(listRows(spec)).toEqual([1850, 'JUN 1850', '1850']);
+});
+
+test('lists a death dated by its year after the same person’s wedding in that year', () => {
+  const spec = {
+    people: { ada: { deathDate: '1850' } },
+    families: [{ wife: 'ada', marriageDate: '3 MAY 1850' }],
+  };
+
+  expect(listRows(spec)).toEqual([1850, '3 MAY 1850', '1850']);
+});
+
+test('does not move a death behind another person’s birth', () => {
+  const spec = { people: { ada: { birthDate: 'JUN 1850' }, tam: { deathDate: '1850' } } };
+
+  expect(listRows(spec)).toEqual([1850, '1850', 'JUN 1850']);
+});
+
+test('keeps an approximate death in its own year', () => {
+  const spec = { people: { ada: { birthDate: '1850', deathDate: 'ABT 1849' } } };
+
+  expect(listRows(spec)).toEqual([1840, 'ABT 1849', 1850, '1850']);
+});

@@ -2,9 +2,14 @@ import { convertLastDate, convertWrittenDate, createUndatedValue } from './conve
 import { DATE_KEYWORDS, removeDiacritics, type WrittenQualifier } from './dateKeywords';
 import { readDateExpression, type DateExpression } from './readDateExpression';
 import { MAX_DATE_LENGTH } from './tokenizeDate';
-import { addYearsToKey, hasYear, type DateQualifier, type GedDate } from '../../model/GedDate';
+import {
+  addYearsToKey,
+  APPROXIMATION_MARGIN_YEARS,
+  hasYear,
+  type DateQualifier,
+  type GedDate,
+} from '../../model/GedDate';
 
-const APPROXIMATION_MARGIN_YEARS = 2;
 /** A higher number is more likely a Hebrew year. */
 const MAX_LONE_YEAR = 2999;
 /** A calendar or era beside an unknown word: the year may not be a year of the common era. */
@@ -15,8 +20,16 @@ export function parseDate(raw: string): GedDate {
   const expression = readDateExpression(raw) ?? readLoneYear(raw);
   if (expression === null) return createUndatedValue(raw);
 
+  const startDate = convertWrittenDate(raw, expression.start);
+  const date = convertExpression(expression, startDate);
+  return expression.qualifier === 'from' && hasYear(date)
+    ? { ...date, periodStart: startDate }
+    : date;
+}
+
+function convertExpression(expression: DateExpression, startDate: GedDate): GedDate {
   const { qualifier, start, end } = expression;
-  const startDate = convertWrittenDate(raw, start);
+  const { raw } = startDate;
   if (end === null && start.endYear === null) {
     return qualifier === null ? startDate : applyQualifier(startDate, qualifier);
   }

@@ -1,4 +1,5 @@
 import { DATE_KEYWORDS, removeDiacritics, type DateKeyword } from './dateKeywords';
+import { rewriteQuarter } from './rewriteQuarter';
 
 export type DateToken = number | DateKeyword;
 
@@ -56,7 +57,7 @@ function buildTokenTable(): ReadonlyMap<string, DateToken> {
 function splitPunctuatedText(text: string): string[] {
   const normalizedText = REWRITE_RULES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    removeDiacritics(text),
+    rewriteQuarter(removeDiacritics(text)),
   );
   return normalizedText.match(WORD_PATTERN) ?? [];
 }

@@ -37,8 +37,10 @@ test('drops the assertion Y from the value', () => {
   expect(parseEvents('1 DEAT Y')).toMatchObject([{ type: 'DEAT', value: null }]);
 });
 
-test.each(['_MILT', '_VOYAGE'])('reads the dated extension %s as an event', (type) => {
-  expect(parseEvents(`1 ${type}`, '2 DATE 1917')).toMatchObject([{ type, dateText: '1917' }]);
+test('reads an unknown tag with a date as an event', () => {
+  expect(parseEvents('1 _VOYAGE', '2 DATE 1917')).toMatchObject([
+    { type: '_VOYAGE', dateText: '1917' },
+  ]);
 });
 
 test('ignores the date of a citation', () => {
@@ -78,4 +80,31 @@ test('counts the events of people and families', () => {
   });
 
   expect(tree.eventCount).toBe(2);
+});
+
+test.each([
+  ['1 _INTE', 'BURI'],
+  ['1 _FNRL', 'FUNERAL'],
+  ['1 _HEIG 180 cm', 'HEIGHT'],
+  ['1 EVEN\n2 TYPE MilitaryService', 'MILITARY_SERVICE'],
+  ['1 EVEN\n2 TYPE _MILT', 'MILITARY_SERVICE'],
+  ['1 _ATTR\n2 TYPE Occupation', 'OCCU'],
+  ['1 EVEN\n2 TYPE Alt. Birth', 'BIRT'],
+])('reads the undated %j as %s', (lines, type) => {
+  expect(parseEvents(lines)).toMatchObject([{ type }]);
+});
+
+test.each([
+  '1 DEAT',
+  '1 DEAT\n2 DATE\n2 _UID 0123',
+  '1 DEAT Living',
+  '1 DEAT Y\n2 DATE Living',
+  '1 DEAT\n2 DATE (Private)\n2 PLAC Clun',
+  '1 BURI\n2 DATE Private',
+])('makes no event of the placeholder %j', (lines) => {
+  expect(parseEvents(lines)).toEqual([]);
+});
+
+test('keeps an undated death that has a note', () => {
+  expect(parseEvents('1 DEAT', '2 NOTE Lost at sea')).toMatchObject([{ type: 'DEAT' }]);
 });

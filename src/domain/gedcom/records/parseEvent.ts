@@ -1,3 +1,5 @@
+import { completeEvent } from './completeEvent';
+import { DOCUMENTATION_TAGS, isDeathPlaceholder } from './deathPlaceholders';
 import { isEventTag, isUnknownTag } from './eventTags';
 import { parseEventQualifier } from './parseEventQualifier';
 import { parseAdoptiveFamily } from './parseLinks';
@@ -30,6 +32,7 @@ export function parseEvent(
   };
   const lineValue = reader.readValue();
   if (lineValue !== '') assignValue(event, lineValue.trim());
+  let isDocumented = false;
   while (reader.line.level > level) {
     const { tag } = reader.line;
     if (tag === 'DATE' && event.dateText === null) event.dateText = readDateText(reader) || null;
@@ -38,11 +41,16 @@ export function parseEvent(
     else if (tag === '_STAT' && type === 'MARR') parseMarriageStatus(reader, event);
     else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
       parseAdoptiveFamily(reader, draft, owner);
-    } else parseEventQualifier(reader, event);
+    } else {
+      if (event.dateText === null && DOCUMENTATION_TAGS.has(tag)) isDocumented = true;
+      parseEventQualifier(reader, event);
+    }
   }
   const hasDateOrPlace = event.dateText !== null || event.place !== null;
   // PAF writes "DIV N" for a divorce that did not happen.
   if (!hasDateOrPlace && (event.value === 'N' || !isEventTag(type))) return;
+  completeEvent(event);
+  if (isDeathPlaceholder(event, isDocumented)) return;
   owner.events = appendItem(owner.events, event);
   draft.eventCount += 1;
 }

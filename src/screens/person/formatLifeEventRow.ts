@@ -1,0 +1,108 @@
+import type { EventSummary } from '@/domain/analysis/person/readEventSummaries';
+import { getEventDate } from '@/domain/model/events';
+import { hasYear } from '@/domain/model/GedDate';
+import type { LifeEvent } from '@/domain/model/lifeEvents';
+import {
+  areAgesInConflict,
+  getRecordedAgeText,
+  parseRecordedAge,
+} from '@/domain/model/recordedAge';
+import type { GedEvent, Person } from '@/domain/model/records';
+import { normalizePlaceName } from '@/domain/text/placeNames';
+import { formatAge } from '@/i18n/format/formatAge';
+import { formatDate, formatYear } from '@/i18n/format/formatDate';
+import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+import { formatEventTypeWithRank, formatEventValue } from '@/i18n/format/formatEvent';
+import { joinDetails } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
+
+import { formatLifeEventTitle } from './formatLifeEventTitle';
+
+/** A longer value is prose, which goes under the title. */
+const MAX_TITLE_VALUE_LENGTH = 60;
+const MAX_LISTED_VERSION_COUNT = 3;
+/** Facts copied from FamilySearch have it in place of a missing date or place. */
+const UNKNOWN_PLACEHOLDER = '<unknown>';
+
+export interface LifeEventRow {
+  readonly title: string;
+  /** The value if the title lacks it, the date, the cemetery or address, and the place. */
+  readonly subtitle: string;
+  readonly ageCaption: string | null;
+  /** Lines about a recorded age and the other versions of the fact. */
+  readonly remarks: readonly string[];
+  readonly excerpt: string | null;
+}
+
+/** `summary` is undefined until the records are read. */
+export function formatLifeEventRow(
+  person: Person,
+  lifeEvent: LifeEvent,
+  summary: EventSummary | undefined,
+): LifeEventRow {
+  const { event } = lifeEvent;
+  const type = formatEventTypeWithRank(event);
+  const value = formatEventValue(event);
+  const isValueInTitle =
+    value !== null && value.length <= MAX_TITLE_VALUE_LENGTH && event.type !== 'MARR';
+  const label = isValueInTitle ? i18n.t('events:labelWithValue', { type, value }) : type;
+  const { ageCaption, ageRemark } = formatAges(person, lifeEvent);
+  return {
+    title: formatLifeEventTitle(person, event, label),
+    subtitle: [formatDateAndLocation(event, summary?.location), isValueInTitle ? null : value]
+      .filter(Boolean)
+      .join('\n'),
+    ageCaption,
+    remarks: [...(ageRemark ? [ageRemark] : []), ...formatOtherVersions(lifeEvent)],
+    excerpt: summary?.noteExcerpt ? i18n.t('events:row.note', { text: summary.noteExcerpt }) : null,
+  };
+}
+
+/** Leaves out a date that only repeats the year column, and a location that the place holds. */
+function formatDateAndLocation(event: GedEvent, location: string | null | undefined): string {
+  const date = getEventDate(event);
+  const dateText = formatDate(date);
+  const place = normalizePlaceName(event.place);
+  const details = [
+    hasYear(date) && dateText === formatYear(date.year) ? null : dateText,
+    location && !place.includes(location) ? location : null,
+    place,
+  ];
+  return joinDetails(details.filter((detail) => detail !== UNKNOWN_PLACEHOLDER));
+}
+
+/** A recorded age takes the place of the computed one, which a remark gives if it differs. */
+function formatAges(
+  person: Person,
+  { event, age }: LifeEvent,
+): { ageCaption: string | null; ageRemark: string | null } {
+  const ageText = getRecordedAgeText(event, person);
+  const recordedAge = ageText === null ? null : parseRecordedAge(ageText);
+  if (recordedAge === null) {
+    return {
+      ageCaption: age && formatAge(age),
+      ageRemark: ageText && i18n.t('events:row.recordedAge', { age: ageText }),
+    };
+  }
+  const hasConflict = age !== null && areAgesInConflict(recordedAge, age);
+  return {
+    ageCaption: formatAge(recordedAge),
+    ageRemark: hasConflict ? i18n.t('events:row.computedAge', { age: formatAge(age) }) : null,
+  };
+}
+
+/** Returns a line for each version whose date or place the preferred one does not state. */
+function formatOtherVersions({ event, otherVersions }: LifeEvent): string[] {
+  const preferredText = formatDateAndPlace(event);
+  const lines = otherVersions.flatMap((version) => {
+    const details = formatDateAndPlace(version);
+    if (preferredText.includes(details)) return [];
+    const isDisproven = version.qualifiers?.mark === 'disproven';
+    return i18n.t(isDisproven ? 'events:row.disproven' : 'events:row.alternative', { details });
+  });
+  const distinctLines = [...new Set(lines)];
+  const count = distinctLines.length - MAX_LISTED_VERSION_COUNT;
+  if (count <= 0) return distinctLines;
+  const moreLine = i18n.t('events:row.moreVersions', { count });
+  return [...distinctLines.slice(0, MAX_LISTED_VERSION_COUNT), moreLine];
+}
