@@ -57,3 +57,16 @@ test('lists a spouse once after two marriages to them', () => {
 
   expect(getSpouses(getPerson(tree, 'tam')).map((spouse) => spouse.xref)).toEqual(['@orla@']);
 });
+
+test('a dated partnership takes its position among the marriages', () => {
+  const tree = buildTree({
+    families: [
+      { husband: 'tom', wife: 'wife', marriageDate: '1910' },
+      { husband: 'tom', wife: 'partner', marriageDate: '1900', lines: ['1 _MSTAT Partners'] },
+    ],
+  });
+
+  const families = getFamiliesInMarriageOrder(getPerson(tree, 'tom'));
+
+  expect(families.map(({ xref }) => xref)).toEqual(['@F2@', '@F1@']);
+});

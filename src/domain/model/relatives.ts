@@ -1,6 +1,9 @@
-import { getBirthDate, getMarriageDate } from './events';
+import { getBirthDate, getEventDate, getMarriageDate, getPreferredEvent } from './events';
 import { hasYear, type GedDate } from './GedDate';
 import type { ChildLink, Family, GedEvent, Pedigree, Person } from './records';
+
+/** The event type of a dated union that is no marriage, whichever tag the file gives it. */
+export const PARTNERSHIP_EVENT_TYPE = '_NMR';
 
 export interface ParentLink {
   readonly parent: Person;
@@ -98,7 +101,11 @@ export function getPrimaryChildLink(person: Person): ChildLink | null {
 }
 
 export function getFamiliesInMarriageOrder(person: Person): Family[] {
-  return sortByDate(person.familyAsSpouse, getMarriageDate);
+  return sortByDate(
+    person.familyAsSpouse,
+    (family) =>
+      getMarriageDate(family) ?? getEventDate(getPreferredEvent(family, PARTNERSHIP_EVENT_TYPE)),
+  );
 }
 
 export function getChildLinksInBirthOrder(family: Family): ChildLink[] {

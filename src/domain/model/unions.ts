@@ -2,10 +2,7 @@ import { getEventDate } from './events';
 import { hasYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
 import type { Family, GedEvent, Person } from './records';
-import { getSpouseInFamily, sortByDate } from './relatives';
-
-/** The event type of a dated union that is no marriage, whichever tag the file gives it. */
-export const PARTNERSHIP_EVENT_TYPE = '_NMR';
+import { getSpouseInFamily, PARTNERSHIP_EVENT_TYPE, sortByDate } from './relatives';
 
 export interface UnionStatus {
   /** False for partners who did not marry. They have no in-laws and no steprelatives. */

@@ -3,7 +3,7 @@ import { parseEventStatement, type UnionStatement } from './unionStatements';
 import { getEventDate } from '../../model/events';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { GedEvent } from '../../model/records';
-import { PARTNERSHIP_EVENT_TYPE } from '../../model/unions';
+import { PARTNERSHIP_EVENT_TYPE } from '../../model/relatives';
 
 /**
  * Sets `family.statedUnion` from `statuses`, the statements of its status tags, and from its
