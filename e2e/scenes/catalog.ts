@@ -1,4 +1,5 @@
 import {
+  BLENDED_FAMILY_FILE,
   DAMAGED_FILE,
   LONG_NAME_FILE,
   NEWER_SAMPLE_FILE,
@@ -162,6 +163,12 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
       openFocusPerson,
       tapButton(/ Birth/),
     ],
+    'disproven-parents': [
+      openFile(BLENDED_FAMILY_FILE),
+      openFocusPerson,
+      scrollToHeading('Parents'),
+    ],
+    partners: [scrollToHeading('Spouse')],
   },
   explore: {
     timeline: [openSampleTree, selectTab('More'), tapButton(/^Timeline/)],

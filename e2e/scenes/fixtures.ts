@@ -69,3 +69,37 @@ export const LONG_NAME_FILE = {
     }),
   ),
 };
+
+/** Orla has disproven parents, an adoptive father, a partner, and a husband she married twice. */
+export const BLENDED_FAMILY_FILE = createTextFile(
+  'Blended family.ged',
+  buildGedcomText({
+    people: {
+      orla: { name: 'Orla /Venn/', sex: 'F', birthDate: '1860', deathDate: '1941' },
+      hugh: { name: 'Hugh /Venn/', sex: 'M', birthDate: '1831', deathDate: '1902' },
+      ida: { name: 'Ida /Moss/', sex: 'F', birthDate: '1838', deathDate: '1915' },
+      bram: { name: 'Bram /Holt/', sex: 'M', birthDate: '1829', deathDate: '1866' },
+      tam: { name: 'Tam /Rusk/', sex: 'M', birthDate: '1857', deathDate: '1930' },
+      noel: { name: 'Noel /Pike/', sex: 'M', birthDate: '1855', deathDate: '1889' },
+      una: { name: 'Una /Pike/', sex: 'F', birthDate: '1887', deathDate: '1970' },
+    },
+    families: [
+      { husband: 'hugh', wife: 'ida', children: ['orla'], lines: ['2 _PEDI Adopted (father)'] },
+      { husband: 'bram', children: ['orla'], lines: ['2 STAT disproven'] },
+      {
+        husband: 'tam',
+        wife: 'orla',
+        marriageDate: '1880',
+        marriagePlace: 'Ludlow, England',
+        lines: ['1 DIV', '2 DATE 1885', '1 MARR', '2 DATE 1890'],
+      },
+      {
+        husband: 'noel',
+        wife: 'orla',
+        children: ['una'],
+        marriageDate: '1886',
+        lines: ['1 _MSTAT Partners'],
+      },
+    ],
+  }),
+);
