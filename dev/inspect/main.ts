@@ -26,13 +26,14 @@ const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
   relationships FILE XREF_A:XREF_B...
   quality FILE
   duplicates FILE
-  export FILE --root XREF [--scope ${BRANCH_SCOPES.join('|')}] [--depth COUNT]`;
+  export FILE --root XREF [--scope ${BRANCH_SCOPES.join('|')}] [--depth COUNT] [--include-details]`;
 
 const optionsSchema = z.object({
   encoding: z.enum(TEXT_ENCODINGS).optional(),
   root: z.string().optional(),
   scope: z.enum(BRANCH_SCOPES).default(DEFAULT_EXPORT_OPTIONS.scope),
   depth: z.coerce.number().default(DEFAULT_EXPORT_OPTIONS.depth),
+  'include-details': z.boolean().default(DEFAULT_EXPORT_OPTIONS.includesDetails),
 });
 
 /** Returns bytes, which are printed as they are, or a value that is printed as JSON. */
@@ -55,8 +56,8 @@ const COMMANDS: Record<string, Command> = {
     }),
   quality: listQualityIssues,
   duplicates: listDuplicates,
-  export: (tree, _operands, { root, scope, depth }) =>
-    exportBranch(tree, getPersonByXref(tree, root), { scope, depth }),
+  export: (tree, _operands, { root, scope, depth, 'include-details': includesDetails }) =>
+    exportBranch(tree, getPersonByXref(tree, root), { scope, depth, includesDetails }),
 };
 
 function runCommand(): object {
@@ -67,6 +68,7 @@ function runCommand(): object {
       root: { type: 'string' },
       scope: { type: 'string' },
       depth: { type: 'string' },
+      'include-details': { type: 'boolean' },
     },
   });
   const [commandName = '', filePath, ...operands] = positionals;

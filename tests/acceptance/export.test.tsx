@@ -4,6 +4,8 @@ import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { injectFailure, type TestServices } from '@tests/support/createTestServices';
 import { openFile, pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 
+const DETAILS_SWITCH = 'Include notes, sources and other facts';
+
 const FOUR_GENERATIONS: TreeSpec = {
   people: {
     root: { name: 'Samuel /Venn/', deathDate: '1950' },
@@ -74,6 +76,27 @@ test('turning the switch off exports living people in full', async () => {
   await fireEvent(screen.getByLabelText('Hide details of living people'), 'valueChange', false);
 
   expect((await saveExport(services)).text).toContain('1 NAME Orla /Quill/');
+});
+
+test('turning the switch off removes the second switch', async () => {
+  await openExport();
+
+  await fireEvent(screen.getByLabelText('Hide details of living people'), 'valueChange', false);
+
+  expect(screen.queryByLabelText(DETAILS_SWITCH)).toBeNull();
+});
+
+test('the second switch adds the details that it counts', async () => {
+  const services = await renderAppWithFile({
+    people: { root: { deathDate: '1900', lines: ['1 OCCU Miner', '1 NOTE Kept bees'] } },
+  });
+  await pressTab('More');
+  await pressButton(/Export/);
+  await screen.findByText('Adds 1 note, 0 sources and 1 other fact');
+
+  await fireEvent(screen.getByLabelText(DETAILS_SWITCH), 'valueChange', true);
+
+  expect((await saveExport(services)).text).toContain('1 OCCU Miner\n1 NOTE Kept bees');
 });
 
 test('a failed save is reported and can be retried', async () => {

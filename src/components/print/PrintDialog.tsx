@@ -2,11 +2,11 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  createChartPrivacy,
-  NO_CHART_PRIVACY,
-  type ChartPrivacy,
-} from '@/domain/analysis/privacy/createChartPrivacy';
+  createPrintPrivacy,
+  type PrintPrivacy,
+} from '@/domain/analysis/privacy/createPrintPrivacy';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { createLocalDateKey } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
 import { useServices } from '@/stores/StoresContext';
@@ -30,7 +30,7 @@ interface PrintDialogProps {
   readonly tree: FamilyTree;
   /** Everyone whom the drawing shows. Memoised. */
   readonly people: readonly Person[];
-  readonly createDrawing: (privacy: ChartPrivacy) => Drawing;
+  readonly createDrawing: (privacy: PrintPrivacy) => Drawing;
   readonly onDismiss: () => void;
 }
 
@@ -50,17 +50,15 @@ export function PrintDialog({
 
   const privacyTask = useChunkedTask(
     useCallback(() => {
-      const currentYear = clock.getCurrentDate().getFullYear();
-      return createChartPrivacy(
-        tree,
-        people,
-        currentYear,
-        t('placeholderNames', { returnObjects: true }),
-      );
-    }, [tree, people, clock, t]),
+      return createPrintPrivacy(tree, people, {
+        hidesLivingPeople,
+        includesDetails: false,
+        todayKey: createLocalDateKey(clock.getCurrentDate()),
+        placeholderNames: t('placeholderNames', { returnObjects: true }),
+      });
+    }, [tree, people, hidesLivingPeople, clock, t]),
   );
-  const checkedPrivacy = privacyTask.status === 'done' ? privacyTask.result : null;
-  const privacy = hidesLivingPeople ? checkedPrivacy : NO_CHART_PRIVACY;
+  const privacy = privacyTask.status === 'done' ? privacyTask.result : null;
   const drawing = privacy && createDrawing(privacy);
   const layout = drawing && choosePageLayout(drawing);
 
@@ -90,8 +88,9 @@ export function PrintDialog({
 
   function formatPrivacyStatus(): string {
     if (!hidesLivingPeople) return t('nothingHidden');
-    if (!checkedPrivacy) return t('checking');
-    return t('hiddenCount', { count: new Set(people.filter(checkedPrivacy.isHidden)).size });
+    if (!privacy) return t('checking');
+    const hiddenPeople = people.map(privacy.getPerson).filter((person) => person.isHidden);
+    return t('hiddenCount', { count: new Set(hiddenPeople).size });
   }
 
   function renderButton(destination: Destination, mode: 'contained' | 'outlined'): ReactNode {

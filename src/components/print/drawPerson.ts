@@ -1,6 +1,11 @@
-import { fitCaption, LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
+import type { PrintablePerson } from '@/domain/analysis/privacy/printableRecords';
+import {
+  fitCaption,
+  LINE_HEIGHT_RATIO,
+  type Caption,
+  type CaptionLine,
+} from '@/domain/layout/fitCaption';
 import { expandBounds, getCenter, getSize, type Bounds, type Point } from '@/domain/model/geometry';
-import type { Person } from '@/domain/model/records';
 import { formatCaption } from '@/i18n/format/formatCaption';
 import { FOCUS_OUTLINE_OFFSET, FOCUS_OUTLINE_WIDTH, NODE_RADIUS } from '@/theme/chartStyles';
 import { SEX_COLOR_ROLES } from '@/theme/colors';
@@ -19,10 +24,13 @@ const BOX_FONT_SIZES = { maxFontSize: 14, minFontSize: 9 };
 const BASELINE_RATIO = 0.95;
 
 /** Draws a box in the colour of the person's sex, with their name and life span. */
-export function drawPersonBox(person: Person, bounds: Bounds, isOutlined: boolean): Markup[] {
+export function drawPersonBox(
+  person: PrintablePerson,
+  bounds: Bounds,
+  isOutlined: boolean,
+): Markup[] {
   const color = palette[SEX_COLOR_ROLES[person.sex]];
   const maxWidth = getSize(bounds).width - 2 * BOX_PADDING;
-  const lines = fitCaption(formatCaption(person), BOX_LINE_COUNT, { maxWidth, ...BOX_FONT_SIZES });
   const boxStyle = { fill: color, fillOpacity: BOX_TINT_OPACITY, stroke: color };
   const outlineStyle = { fill: 'none', stroke: palette.gold, strokeWidth: FOCUS_OUTLINE_WIDTH };
   return [
@@ -30,7 +38,11 @@ export function drawPersonBox(person: Person, bounds: Bounds, isOutlined: boolea
     ...(isOutlined
       ? [createElement('rect', { ...getBoxFrame(bounds, FOCUS_OUTLINE_OFFSET), ...outlineStyle })]
       : []),
-    drawCaption(lines, getCenter(bounds)),
+    drawCaption(
+      person,
+      (caption) => fitCaption(caption, BOX_LINE_COUNT, { maxWidth, ...BOX_FONT_SIZES }),
+      getCenter(bounds),
+    ),
   ];
 }
 
@@ -39,15 +51,22 @@ export function drawPlaceholderBox(text: string, bounds: Bounds): Markup[] {
   const boxStyle = { fill: 'none', stroke: palette.outline, strokeDasharray: '4 3' };
   return [
     createElement('rect', { ...getBoxFrame(bounds, 0), ...boxStyle }),
-    drawCaption(
-      [{ part: 'surname', text, fontSize: BOX_FONT_SIZES.maxFontSize }],
-      getCenter(bounds),
-    ),
+    drawLines([{ part: 'surname', text, fontSize: BOX_FONT_SIZES.maxFontSize }], getCenter(bounds)),
   ];
 }
 
-/** Draws `lines` as a block that is centred on `center`. */
+/** Draws the name and the life span of `person`, in the lines that `fitLines` chooses. */
 export function drawCaption(
+  person: PrintablePerson,
+  fitLines: (caption: Caption) => readonly CaptionLine[],
+  center: Point,
+  rotationDegrees: number = 0,
+): Markup {
+  return drawLines(fitLines(formatCaption(person)), center, rotationDegrees);
+}
+
+/** Draws `lines` as a block that is centred on `center`. */
+function drawLines(
   lines: readonly CaptionLine[],
   center: Point,
   rotationDegrees: number = 0,

@@ -1,4 +1,6 @@
+import { addDetailCounts, type DetailCounts } from './detailCounts';
 import { mapPointers, prepareRecord, type ExportContext, type ExportRecord } from './prepareRecord';
+import { memoize } from '../memoize';
 import type { SupportingRecord } from '../model/FamilyTree';
 import type { RecordLocation } from '../model/RecordLocation';
 import type { Person } from '../model/records';
@@ -8,13 +10,22 @@ import { sortInChunks } from '../task/sortInChunks';
 /** They describe the original file and its submitter. */
 const UNEXPORTED_RECORD_TAGS: ReadonlySet<string> = new Set(['HEAD', 'SUBM', 'SUBN', 'TRLR']);
 
+export interface ExportContent {
+  /** In output order: the root, the other people, the families and the supporting records. */
+  readonly records: readonly ExportRecord[];
+  readonly detailCounts: Readonly<DetailCounts>;
+}
+
 export function* listExportRecords(
   context: ExportContext,
   root: Person,
-): ChunkedTask<ExportRecord[]> {
+): ChunkedTask<ExportContent> {
   const records = yield* scaleProgress(listBranchRecords(context, root), 0, 0.05);
-  yield* scaleProgress(appendSupportingRecords(context, records), 0.05, 1);
-  return records;
+  const detailCounts = { notes: 0, sources: 0, otherFacts: 0 };
+  if (context.redaction?.includesDetails !== false) {
+    yield* scaleProgress(appendSupportingRecords(context, records, detailCounts), 0.05, 1);
+  }
+  return { records, detailCounts };
 }
 
 /** Programs open a file at its first person. The rest stay in file order, to decode a chunk once. */
@@ -38,12 +49,16 @@ function* listBranchRecords(
 function* appendSupportingRecords(
   context: ExportContext,
   records: ExportRecord[],
+  detailCounts: DetailCounts,
 ): ChunkedTask<void> {
   const visitedRecords = new Set<SupportingRecord>();
+  const isOmitted = memoize((record: SupportingRecord) => prepareRecord(context, record) === null);
   let discoveredRecords: SupportingRecord[] = [];
 
+  // A citation of a record that is left out goes with it, and so does what only it points to.
   function visitTarget(target: ExportRecord): string | null {
     if (!isExportable(context, target)) return null;
+    if ('tag' in target && context.redaction && isOmitted(target)) return null;
     if ('tag' in target && !visitedRecords.has(target)) {
       visitedRecords.add(target);
       discoveredRecords.push(target);
@@ -55,7 +70,7 @@ function* appendSupportingRecords(
     const node = prepareRecord(context, record);
     if (node === null) return;
     if ('tag' in record) records.push(record);
-    mapPointers(context.tree, node, visitTarget);
+    addDetailCounts(detailCounts, mapPointers(context.tree, node, visitTarget));
   }
 
   let progress = 0.8;
@@ -70,11 +85,8 @@ function* appendSupportingRecords(
   }
 }
 
-function isExportable({ branch, redaction }: ExportContext, record: ExportRecord): boolean {
-  if ('tag' in record) {
-    const isRestricted = redaction?.restrictedSupportingRecords.has(record);
-    return !isRestricted && !UNEXPORTED_RECORD_TAGS.has(record.tag);
-  }
+function isExportable({ branch }: ExportContext, record: ExportRecord): boolean {
+  if ('tag' in record) return !UNEXPORTED_RECORD_TAGS.has(record.tag);
   return record.kind === 'person' ? branch.people.has(record) : branch.families.has(record);
 }
 

@@ -1,22 +1,9 @@
 import { MONTH_CODES } from '../gedcom/date/monthNames';
 import { parseDate } from '../gedcom/date/parseDate';
-import {
-  getLastWrittenDate,
-  readDateExpression,
-  splitDatePhrase,
-  type DateExpression,
-} from '../gedcom/date/readDateExpression';
-import type { WrittenDate } from '../gedcom/date/WrittenDate';
+import { readDateExpression, splitDatePhrase } from '../gedcom/date/readDateExpression';
+import { serializeDate, serializeExpression } from '../gedcom/date/serializeDate';
 import { createNode } from '../model/editNodes';
-import type { GedDate } from '../model/GedDate';
 import type { GedNode } from '../model/GedNode';
-
-const CALENDAR_ESCAPES = {
-  gregorian: '',
-  julian: '@#DJULIAN@',
-  hebrew: '@#DHEBREW@',
-  frenchRepublican: '@#DFRENCH R@',
-};
 
 const GREGORIAN_MONTH = `(?:${MONTH_CODES.gregorian.join('|')})`;
 const DATE = `(?:(?:\\d\\d? )?${GREGORIAN_MONTH} )?\\d{3,4}(?:/\\d\\d)?`;
@@ -41,42 +28,8 @@ function splitIntoValueAndPhrase(raw: string): { value: string; phrase: string }
   const date = parseDate(raw);
   if (date.year === null) return { value: `(${raw})`, phrase: '' };
   const expression = readDateExpression(raw);
-  if (expression === null) {
-    return { value: `${date.qualifier.toUpperCase()} ${date.year}`, phrase: `(${raw})` };
-  }
+  if (expression === null) return { value: serializeDate(raw) ?? '', phrase: `(${raw})` };
   const { dateText, phrase } = splitDatePhrase(raw);
-  return { value: serializeExpression(date, expression) ?? `(${dateText})`, phrase };
-}
-
-/** Returns null when the syntax cannot express `date` in full. */
-function serializeExpression(date: GedDate, expression: DateExpression): string | null {
-  const { qualifier, start, end, hasDescription } = expression;
-  if (hasDescription || !isSerializable(start) || !isSerializable(end ?? start)) return null;
-  const startText = serializeWrittenDate(start);
-  if (date.qualifier === 'bet') {
-    const endText = serializeWrittenDate(getLastWrittenDate(expression));
-    return qualifier === 'from'
-      ? `FROM ${startText} TO ${endText}`
-      : `BET ${startText} AND ${endText}`;
-  }
-  if (end !== null || start.endYear !== null || qualifier === 'bet') return null;
-  if (qualifier === null) return startText;
-  const isCalculated = qualifier === 'est' && /^CAL/i.test(date.raw);
-  return `${isCalculated ? 'CAL' : qualifier.toUpperCase()} ${startText}`;
-}
-
-function isSerializable({ calendar, month, day, isAmbiguous }: WrittenDate): boolean {
-  return month === null ? day === null && !isAmbiguous : month <= MONTH_CODES[calendar].length;
-}
-
-function serializeWrittenDate(written: WrittenDate): string {
-  const { calendar, era, year, month, day, isDualYear } = written;
-  const parts = [
-    CALENDAR_ESCAPES[calendar],
-    day,
-    month && MONTH_CODES[calendar][month - 1],
-    year && isDualYear ? `${year - 1}/${`${year}`.slice(-2)}` : year,
-    era === 'BCE' && 'B.C.',
-  ];
-  return parts.filter(Boolean).join(' ');
+  const value = expression.hasDescription ? null : serializeExpression(date, expression);
+  return { value: value ?? `(${dateText})`, phrase };
 }

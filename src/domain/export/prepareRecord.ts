@@ -1,39 +1,44 @@
+import { redactRecord } from './redactRecord';
 import { replaceFamilyLinks } from './replaceFamilyLinks';
 import type { Branch } from './selectBranch';
-import {
-  redactFamily,
-  redactPerson,
-  redactSupportingRecord,
-  type Redaction,
-} from '../analysis/privacy/redactRecord';
+import { convertVersion7Record } from './version7/convertVersion7Record';
+import type { Redaction } from '../analysis/privacy/createRedactor';
+import { redactSupportingRecord } from '../analysis/privacy/redactDetail';
+import { hasRestrictedParentage } from '../analysis/privacy/restrictions';
 import { findRecordLocation, readRecord } from '../gedcom/readRecord';
 import { createNode, mapChildren } from '../model/editNodes';
 import type { FamilyTree, SupportingRecord } from '../model/FamilyTree';
 import type { GedNode } from '../model/GedNode';
 import type { Family, Person } from '../model/records';
-import { convertVersion7Record } from './version7/convertVersion7Record';
 
 const PERSON_POINTER_TAGS: ReadonlySet<string> = new Set(['HUSB', 'WIFE', 'CHIL', 'ASSO', 'ALIA']);
 const FAMILY_POINTER_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS']);
 
 export type ExportRecord = Person | Family | SupportingRecord;
 
+export interface ExportRedaction extends Redaction {
+  /** From `getCloseXrefIndex`. Without `includesDetails` no pointer leads to such a record. */
+  readonly closeXrefs: ReadonlySet<string>;
+}
+
 export interface ExportContext {
   readonly tree: FamilyTree;
   readonly branch: Branch;
   /** Null when nothing is hidden. */
-  readonly redaction: Redaction | null;
+  readonly redaction: ExportRedaction | null;
 }
 
 /** Reads `record`, redacts it and converts it to 5.5.1. Returns null when it is left out whole. */
 export function prepareRecord(context: ExportContext, record: ExportRecord): GedNode | null {
   const { tree, branch, redaction } = context;
   const originalNode = readRecord(tree, record);
-  const redactedNode = redaction ? redactRecord(originalNode, record, redaction) : originalNode;
+  const redactedNode = redaction ? redactAnyRecord(originalNode, record, redaction) : originalNode;
   if (redactedNode === null) return null;
   const node = tree.majorVersion >= 7 ? convertVersion7Record(redactedNode) : redactedNode;
   if ('tag' in record) return node;
-  const linkedNode = replaceFamilyLinks(node, record, branch);
+  const linkedNode = replaceFamilyLinks(node, record, branch, (child) =>
+    showsLinkTypes(context, child),
+  );
   return record.kind === 'person' ? normalizeSex(linkedNode, record) : linkedNode;
 }
 
@@ -61,10 +66,19 @@ function findPointerTarget(tree: FamilyTree, tag: string, xref: string): ExportR
   return findRecordLocation(tree, xref);
 }
 
-function redactRecord(node: GedNode, record: ExportRecord, redaction: Redaction): GedNode | null {
-  if ('tag' in record) return redactSupportingRecord(node, record, redaction);
-  if (record.kind === 'person') return redactPerson(node, record, redaction);
-  return redactFamily(node, record, redaction);
+function redactAnyRecord(
+  node: GedNode,
+  record: ExportRecord,
+  redaction: ExportRedaction,
+): GedNode | null {
+  return 'tag' in record
+    ? redactSupportingRecord(node, redaction.closeXrefs.has(record.xref), redaction)
+    : redactRecord(node, record, redaction);
+}
+
+function showsLinkTypes({ tree, redaction }: ExportContext, child: Person): boolean {
+  if (redaction === null) return true;
+  return !redaction.hiddenPeople.has(child) && !hasRestrictedParentage(readRecord(tree, child));
 }
 
 /** 5.5.1 allows only M, F and U. Any other value is kept in an extension. */

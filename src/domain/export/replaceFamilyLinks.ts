@@ -1,19 +1,21 @@
 import type { Branch } from './selectBranch';
 import { createNode, createPointerNode } from '../model/editNodes';
-import type { GedNode } from '../model/GedNode';
+import { findChild, type GedNode } from '../model/GedNode';
 import type { ChildLink, Family, Person } from '../model/records';
 
-const LINK_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL']);
+export const LINK_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL']);
 const PEDIGREE_TAGS: ReadonlySet<string> = new Set(['PEDI', '_PEDI', '_FREL', '_MREL']);
 
 /**
  * Replaces the family links of `node` with those of the model that stay inside `branch`, so that
- * each appears once and in both directions. A link keeps its original substructures.
+ * each appears once and in both directions. A link keeps the substructures that it has in `node`.
+ * Without its type a disproven link would read as true, so it is then left out.
  */
 export function replaceFamilyLinks(
   node: GedNode,
   record: Person | Family,
   branch: Branch,
+  showsLinkTypes: (child: Person) => boolean,
 ): GedNode {
   const children = node.children.filter((child) => !LINK_TAGS.has(child.tag));
   const originalLinks = new Map<string, GedNode>();
@@ -35,10 +37,19 @@ export function replaceFamilyLinks(
     addMemberLink('HUSB', record.husband);
     addMemberLink('WIFE', record.wife);
     for (const link of record.childLinks) addMemberLink('CHIL', link.child);
+    for (const { child } of record.disprovenChildLinks) {
+      if (showsLinkTypes(child)) addMemberLink('CHIL', child);
+    }
   } else {
     for (const link of record.familyAsChild) {
       if (!branch.families.has(link.family)) continue;
-      children.push(addPedigree(getLinkNode('FAMC', link.family), link));
+      const linkNode = getLinkNode('FAMC', link.family);
+      const isByBirth = link.husbandPedigree === 'birth' && link.wifePedigree === 'birth';
+      children.push(isByBirth || !showsLinkTypes(record) ? linkNode : addPedigree(linkNode, link));
+    }
+    for (const { family } of record.disprovenFamilyAsChild) {
+      if (!branch.families.has(family) || !showsLinkTypes(record)) continue;
+      children.push(addDisprovenStatus(getLinkNode('FAMC', family)));
     }
     for (const family of record.familyAsSpouse) {
       if (branch.families.has(family)) children.push(getLinkNode('FAMS', family));
@@ -49,7 +60,6 @@ export function replaceFamilyLinks(
 
 /** The structure that stated the pedigree type may be gone, and the link would read as by birth. */
 function addPedigree(linkNode: GedNode, { husbandPedigree, wifePedigree }: ChildLink): GedNode {
-  if (husbandPedigree === 'birth' && wifePedigree === 'birth') return linkNode;
   if (linkNode.children.some((child) => PEDIGREE_TAGS.has(child.tag))) return linkNode;
   const isStandardType = husbandPedigree === 'adopted' || husbandPedigree === 'foster';
   const pedigreeNodes =
@@ -57,4 +67,9 @@ function addPedigree(linkNode: GedNode, { husbandPedigree, wifePedigree }: Child
       ? [createNode('PEDI', husbandPedigree)]
       : [createNode('_FREL', husbandPedigree), createNode('_MREL', wifePedigree)];
   return { ...linkNode, children: [...pedigreeNodes, ...linkNode.children] };
+}
+
+function addDisprovenStatus(linkNode: GedNode): GedNode {
+  if (findChild(linkNode, 'STAT')) return linkNode;
+  return { ...linkNode, children: [createNode('STAT', 'disproven'), ...linkNode.children] };
 }

@@ -75,6 +75,7 @@ const optionsArbitrary = fc.record({
   depth: fc.integer({ min: 1, max: 10 }),
   includesSpouses: fc.boolean(),
   hidesLivingPeople: fc.boolean(),
+  includesDetails: fc.boolean(),
 });
 
 function describeRecord(tree: FamilyTree, record: Person | Family) {

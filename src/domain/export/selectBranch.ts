@@ -83,7 +83,9 @@ function* selectFamilies(people: ReadonlySet<Person>): ChunkedTask<Set<Family>> 
   const memberCounts = new Map<Family, number>();
 
   function countMember(person: Person): void {
-    const parentFamilies = person.familyAsChild.map((link) => link.family);
+    const parentFamilies = person.familyAsChild
+      .concat(person.disprovenFamilyAsChild)
+      .map((link) => link.family);
     for (const family of new Set([...parentFamilies, ...person.familyAsSpouse])) {
       const memberCount = (memberCounts.get(family) ?? 0) + 1;
       memberCounts.set(family, memberCount);

@@ -62,13 +62,15 @@ test('keeps names, facts, notes and extensions as written', () => {
 });
 
 test('writes exactly the supporting records that the branch reaches', () => {
-  const xrefs = readExportedRecords(exportTreeSpec(CITED_SOURCE)).map(({ pointer }) => pointer);
+  const xrefs = readExportedRecords(exportUnredacted(CITED_SOURCE)).map(({ pointer }) => pointer);
 
   expect(xrefs.filter(Boolean)).toEqual(['@SUBMITTER@', '@root@', '@S1@', '@R1@', '@N1@']);
 });
 
 test('counts the exported sources in the plan', () => {
-  expect(planTreeExport(buildTree(CITED_SOURCE)).sourceCount).toBe(1);
+  const plan = planTreeExport(buildTree(CITED_SOURCE), { hidesLivingPeople: false });
+
+  expect(plan.detailCounts.sources).toBe(1);
 });
 
 test('drops a pointer to a missing record', () => {
@@ -94,6 +96,19 @@ test('writes a one-sided link in both directions', () => {
   expect(exportRootLines([], { families: [{ wife: 'mother', children: ['root'] }] })).toEqual([
     '1 FAMC @F1@',
   ]);
+});
+
+test('keeps a disproven link with its note', () => {
+  const lines = ['1 FAMC @F1@', '2 STAT disproven', '2 NOTE By a DNA test'];
+  const families = [{ husband: 'father' }, { husband: 'father', children: ['root'] }];
+
+  expect(exportRootLines(lines, { families })).toEqual(['1 FAMC @F2@', ...lines]);
+});
+
+test('keeps the status that NO MARR gives a couple', () => {
+  const families = [{ husband: 'root', wife: 'partner', lines: ['1 NO MARR'] }];
+
+  expect(exportUnredacted({ version: '7.0', families })).toContain('1 _NMR Y');
 });
 
 test('leaves out the original submitter', () => {

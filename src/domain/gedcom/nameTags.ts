@@ -16,6 +16,7 @@ export const NAME_PIECES_BY_TAG: ReadonlyMap<string, NamePiece> = new Map([
   ['NPFX', 'prefix'],
   ['GIVN', 'givenName'],
   ['SECG', 'secondGivenName'],
+  ['_SECG', 'secondGivenName'],
   ['_MIDN', 'secondGivenName'],
   ['PATR', 'patronymic'],
   ['_PATR', 'patronymic'],

@@ -34,7 +34,7 @@ export interface FamilyTree {
   readonly peopleByXref: ReadonlyMap<string, Person>;
   readonly familiesByXref: ReadonlyMap<string, Family>;
   readonly supportingRecordsByXref: ReadonlyMap<string, SupportingRecord>;
-  /** The people whose record has a RESN or _PRIV line, in file order and once for each line. */
+  /** The people whose record has one of `RESTRICTION_TAGS`, in file order and once for each line. */
   readonly restrictionOwners: readonly Person[];
   /** The people whose record may have a name besides `fullName`, in file order and once each. */
   readonly otherNameOwners: readonly Person[];

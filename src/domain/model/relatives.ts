@@ -86,6 +86,16 @@ export function getChildren(person: Person): Person[] {
   return removeDuplicates(children);
 }
 
+export function getBirthChildren(person: Person): Person[] {
+  const children: Person[] = [];
+  for (const family of person.familyAsSpouse) {
+    for (const link of family.childLinks) {
+      if (getPedigreeToParent(link, person) === 'birth') children.push(link.child);
+    }
+  }
+  return children;
+}
+
 /** Returns the pedigree type between the link's child and `parent`, a partner of its family. */
 export function getPedigreeToParent(link: ChildLink, parent: Person): Pedigree {
   return link.family.husband === parent ? link.husbandPedigree : link.wifePedigree;

@@ -16,6 +16,7 @@ import { useServices } from '@/stores/StoresContext';
 
 import { ExportActions } from './ExportActions';
 import { ExportOptionsSection } from './ExportOptionsSection';
+import { ExportPrivacySection } from './ExportPrivacySection';
 import { ExportSummary, type ExportActivity } from './ExportSummary';
 import { useExportDelivery } from './useExportDelivery';
 
@@ -66,14 +67,17 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
             />
           </RowGroup>
         </Section>
-        <ExportOptionsSection
-          options={request}
+        <ExportOptionsSection options={request} onChange={updateRequest} />
+        <ExportPrivacySection
+          tree={tree}
+          request={request}
           hiddenCounts={latestPlan?.redaction ? latestPlan.hiddenCounts : null}
           onChange={updateRequest}
         />
         <ExportSummary
           branch={selectionTask.status === 'done' ? selectionTask.result : null}
-          sourceCount={latestPlan?.sourceCount ?? null}
+          options={request}
+          sourceCount={latestPlan?.detailCounts.sources ?? 0}
           activity={getActivity()}
         />
         {planTask.status === 'failed' && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
+import type { PrivacyOptions } from '@/domain/analysis/privacy/createRedactor';
 import type { Branch } from '@/domain/export/selectBranch';
 import { joinDetails } from '@/i18n/format/formatText';
 
@@ -15,15 +16,21 @@ export interface ExportActivity {
 interface ExportSummaryProps {
   /** Null until the first branch is selected. */
   readonly branch: Branch | null;
-  readonly sourceCount: number | null;
+  readonly options: PrivacyOptions;
+  readonly sourceCount: number;
   readonly activity: ExportActivity | null;
 }
 
-export function ExportSummary({ branch, sourceCount, activity }: ExportSummaryProps): ReactNode {
+export function ExportSummary({
+  branch,
+  options,
+  sourceCount,
+  activity,
+}: ExportSummaryProps): ReactNode {
   const { t } = useTranslation(['export', 'common', 'sources']);
   const details = joinDetails([
     branch && t('common:familyCount', { count: branch.families.size }),
-    sourceCount === null ? null : t('sources:sourceCount', { count: sourceCount }),
+    sourceCount === 0 ? null : t('sources:sourceCount', { count: sourceCount }),
     t('format'),
   ]);
   return (
@@ -33,6 +40,9 @@ export function ExportSummary({ branch, sourceCount, activity }: ExportSummaryPr
       </AppText>
       <AppText align="center">{details}</AppText>
       <AppText variant="caption" align="center">
+        {t(`contents.${getContentsKey(options)}`)}
+      </AppText>
+      <AppText variant="caption" align="center">
         {t(activity?.name ?? 'userDataNotice')}
       </AppText>
       <View style={styles.progress}>
@@ -40,6 +50,11 @@ export function ExportSummary({ branch, sourceCount, activity }: ExportSummaryPr
       </View>
     </View>
   );
+}
+
+function getContentsKey(options: PrivacyOptions): 'everything' | 'details' | 'allowlist' {
+  if (!options.hidesLivingPeople) return 'everything';
+  return options.includesDetails ? 'details' : 'allowlist';
 }
 
 const styles = StyleSheet.create({

@@ -41,6 +41,16 @@ test('names the role of a parent who is not a birth parent', () => {
 });
 
 test.each([
+  ['Dentist, tel. 0113 555 0101', 'Dentist'],
+  ['Dentist (ada@@example.org) in Clun', 'Dentist in Clun'],
+])('omits the contact detail inside the value "%s"', (value, expectedValue) => {
+  const summary = formatSummaryOfAda({ people: { ada: { lines: [`1 OCCU ${value}`] } } });
+
+  expect(summary.split('\n').at(-1)).toBe(`• Occupation: ${expectedValue}`);
+});
+
+test.each([
+  ['a confidential birth', ['1 BIRT', '2 DATE 1880', '2 RESN confidential']],
   ['a social security number', ['1 SSN 078-05-1120']],
   ['an identity number', ['1 IDNO 4455', '2 TYPE Passport']],
   ['a social security number written as a generic fact', ['1 FACT 078-05-1120', '2 TYPE SSN']],

@@ -14,7 +14,12 @@ import { formatRelativeRole } from './formatRelatives';
 
 /** Returns the plain text that Share and Copy summary send, without the user's note. */
 export function formatPersonSummary(tree: FamilyTree, person: Person): string {
-  const eventLines = listShareableEvents(tree, person).map((event) =>
+  const events = listShareableEvents(tree, person);
+  const lifeSpan = formatLifeSpan({
+    ...person,
+    events: events.filter(({ owner }) => owner === person),
+  });
+  const eventLines = events.map((event) =>
     joinDetails([formatLifeEventTitle(person, event), formatDateAndPlace(event)]),
   );
   const relatives = listRelativeGroups(person).flatMap((group) => group.relatives);
@@ -32,7 +37,7 @@ export function formatPersonSummary(tree: FamilyTree, person: Person): string {
   }
 
   const paragraphs = [
-    `${formatPersonName(person)}\n${formatLifeSpan(person)}`.trim(),
+    `${formatPersonName(person)}\n${lifeSpan}`.trim(),
     formatList(i18n.t('person:sections.lifeEvents'), eventLines),
     formatList(i18n.t('person:sections.parents'), formatRelatives('parent')),
     formatList(

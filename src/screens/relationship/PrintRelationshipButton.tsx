@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { PrintDialog } from '@/components/print/PrintDialog';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
-import { layOutRelationshipPath } from '@/domain/layout/relationshipPath/layOutRelationshipPath';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { Person } from '@/domain/model/records';
 
 import { createRelationshipDrawing } from './createRelationshipDrawing';
-
-const PATH_WIDTH = 440;
 
 interface PrintRelationshipButtonProps {
   readonly tree: FamilyTree;
@@ -23,8 +21,7 @@ export function PrintRelationshipButton({
 }: PrintRelationshipButtonProps): ReactNode {
   const { t } = useTranslation('print');
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const path = useMemo(() => layOutRelationshipPath(relationship, PATH_WIDTH), [relationship]);
-  const people = useMemo(() => path.nodes.flatMap((node) => node.person ?? []), [path]);
+  const people = useMemo(() => listPathPeople(relationship), [relationship]);
   return (
     <>
       <IconButton
@@ -36,10 +33,15 @@ export function PrintRelationshipButton({
         <PrintDialog
           tree={tree}
           people={people}
-          createDrawing={(privacy) => createRelationshipDrawing(relationship, path, privacy)}
+          createDrawing={(privacy) => createRelationshipDrawing(relationship, privacy)}
           onDismiss={() => setIsDialogVisible(false)}
         />
       )}
     </>
   );
+}
+
+function listPathPeople({ first, second, commonAncestors }: Relationship): Person[] {
+  const linePeople = [...first.line, ...second.line].map((member) => member.person);
+  return [first.person, second.person, ...linePeople, ...commonAncestors];
 }

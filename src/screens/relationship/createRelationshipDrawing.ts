@@ -1,23 +1,28 @@
 import type { Drawing } from '@/components/print/Drawing';
 import { drawPersonBox, drawPlaceholderBox, MIN_BOX_SCALE } from '@/components/print/drawPerson';
 import { createElement, type Markup } from '@/components/print/markup';
-import type { ChartPrivacy } from '@/domain/analysis/privacy/createChartPrivacy';
+import type { PrintPrivacy } from '@/domain/analysis/privacy/createPrintPrivacy';
 import { getKinshipChain } from '@/domain/analysis/relationship/getKinshipChain';
-import { COUPLE_TERMS, type Kinship } from '@/domain/analysis/relationship/kinship';
-import type { Relationship } from '@/domain/analysis/relationship/Relationship';
+import type { Relationship, RelationshipSide } from '@/domain/analysis/relationship/Relationship';
 import { createRoundedPath } from '@/domain/layout/createRoundedPath';
-import type { PathNode, RelationshipPath } from '@/domain/layout/relationshipPath/RelationshipPath';
+import { layOutRelationshipPath } from '@/domain/layout/relationshipPath/layOutRelationshipPath';
+import type { PathNode } from '@/domain/layout/relationshipPath/RelationshipPath';
 import { formatPossessedChain } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { LIGHT_PALETTE } from '@/theme/palettes';
 
-export function createRelationshipDrawing(
-  relationship: Relationship,
-  path: RelationshipPath,
-  privacy: ChartPrivacy,
-): Drawing {
+const PATH_WIDTH = 440;
+
+export function createRelationshipDrawing(original: Relationship, privacy: PrintPrivacy): Drawing {
+  const relationship = {
+    first: getPrintableSide(original.first, privacy),
+    second: getPrintableSide(original.second, privacy),
+    commonAncestors: original.commonAncestors.map(privacy.getPerson),
+    isHalf: original.isHalf,
+  };
+  const path = layOutRelationshipPath(relationship, PATH_WIDTH);
   return {
     ...formatHeadings(relationship, privacy),
     bounds: { left: 0, top: 0, right: path.width, bottom: path.height },
@@ -34,45 +39,39 @@ export function createRelationshipDrawing(
   };
 }
 
-function drawNode({ person, bounds, isEndpoint }: PathNode, privacy: ChartPrivacy): Markup[] {
+function drawNode({ person, bounds, isEndpoint }: PathNode, privacy: PrintPrivacy): Markup[] {
   return person
-    ? drawPersonBox(privacy.getPublicPerson(person), bounds, isEndpoint)
+    ? drawPersonBox(privacy.getPerson(person), bounds, isEndpoint)
     : drawPlaceholderBox(i18n.t('relationship:path.unrecordedParents'), bounds);
+}
+
+function getPrintableSide(side: RelationshipSide, { getPerson }: PrintPrivacy): RelationshipSide {
+  return {
+    person: getPerson(side.person),
+    spouse: side.spouse && getPerson(side.spouse),
+    line: side.line.map((member) => {
+      const person = getPerson(member.person);
+      return { person, pedigree: person.showsLinkTypes ? member.pedigree : 'birth' };
+    }),
+  };
 }
 
 function formatHeadings(
   relationship: Relationship,
-  { isHidden }: ChartPrivacy,
+  { getPerson }: PrintPrivacy,
 ): Pick<Drawing, 'title' | 'subtitle'> {
-  const { first, second } = relationship;
+  const first = getPerson(relationship.first.person);
+  const second = getPerson(relationship.second.person);
   const names = {
-    first: isHidden(first.person)
-      ? i18n.t('print:page.hiddenFirstPerson')
-      : formatPersonName(first.person),
-    second: isHidden(second.person)
-      ? i18n.t('print:page.hiddenSecondPerson')
-      : formatPersonName(second.person),
+    first: first.showsName ? formatPersonName(first) : i18n.t('print:page.hiddenFirstPerson'),
+    second: second.showsName ? formatPersonName(second) : i18n.t('print:page.hiddenSecondPerson'),
   };
-  // The terms describe the second person and both partners of each marriage on the path.
-  const describedPeople = [
-    first.spouse && first.person,
-    first.spouse,
-    second.spouse,
-    second.person,
-  ];
-  const describesHiddenPerson = describedPeople.some((person) => person && isHidden(person));
-  const chain = getKinshipChain(relationship);
-  const terms = formatPossessedChain(describesHiddenPerson ? chain.map(removeDetails) : chain);
+  const terms = formatPossessedChain(getKinshipChain(relationship));
   return {
-    title: [first.person, second.person].some(isHidden)
-      ? i18n.t('print:page.relationship')
-      : i18n.t('print:page.relationshipOf', names),
+    title:
+      first.showsName && second.showsName
+        ? i18n.t('print:page.relationshipOf', names)
+        : i18n.t('print:page.relationship'),
     subtitle: i18n.t('relationship:sentence', { ...names, relationship: terms }),
   };
-}
-
-/** Returns a term that reveals neither a sex nor a couple's status. */
-function removeDetails(kinship: Kinship): Kinship {
-  const isCoupleTerm = COUPLE_TERMS.some((term) => term === kinship.term);
-  return { ...kinship, sex: 'U', term: isCoupleTerm ? 'partner' : kinship.term };
 }

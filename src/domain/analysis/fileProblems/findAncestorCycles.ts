@@ -1,6 +1,6 @@
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
-import { getBirthParents, getPedigreeToParent } from '../../model/relatives';
+import { getBirthChildren, getBirthParents } from '../../model/relatives';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { ancestorOrderIndex } from '../ancestorOrderIndex';
@@ -37,11 +37,4 @@ export function* findAncestorCycles(tree: FamilyTree): ChunkedTask<Person[]> {
   );
   yield* scaleProgress(downwardTraversal, 0.7, 1);
   return cycleMembers;
-}
-
-function getBirthChildren(person: Person): Person[] {
-  return person.familyAsSpouse
-    .flatMap((family) => family.childLinks)
-    .filter((link) => getPedigreeToParent(link, person) === 'birth')
-    .map((link) => link.child);
 }

@@ -1,57 +1,66 @@
 import { getBirthDate, getDeathDate, getEventDate } from '../../model/events';
 import { getKeyYear, type GedDate } from '../../model/GedDate';
+import { getLifeEnd } from '../../model/lifeSpan';
 import type { Person } from '../../model/records';
-import { getBirthParents } from '../../model/relatives';
+import { getBirthChildren, getBirthParents } from '../../model/relatives';
 import { CENTURY_YEARS } from '../../model/yearPeriods';
 
+export const MAX_LIVING_AGE_YEARS = 110;
 const MIN_MARRIAGE_AGE_YEARS = 12;
 const MAX_POSTHUMOUS_BIRTH_YEARS = 1;
 
-/** An upper bound before this year comes from a wrong link or a mistyped date, and is ignored. */
-export function getEarliestBirthYear(person: Person): number {
-  return getEarliestYear(getBirthDate(person));
+/** These may take place centuries after a birth. */
+const POSTHUMOUS_EVENT_TYPE = /^(?:BURI|CREM|PROB|BAPL|CONL|ENDL|INIL|SLGC|SLGS)$/;
+
+export interface BirthYearBounds {
+  /** A birth or an upper bound before this year comes from a wrong link or a mistyped date. */
+  readonly earliestYear: number;
+  /** Follows from dates alone, without any estimate. Infinity when there is none. */
+  readonly latestYear: number;
 }
 
-/** No other date, and no relative, can change an exact birth year. */
-export function getExactBirthYear(person: Person): number | null {
-  const birthDate = getBirthDate(person);
-  const latestYear = getLatestYear(birthDate);
-  return latestYear === getEarliestYear(birthDate) ? latestYear : null;
-}
+export function getBirthYearBounds(person: Person): BirthYearBounds {
+  let earliestYear = -Infinity;
+  const upperBounds: number[] = [];
 
-/** Returns the latest birth year that follows from a date without any estimate, else Infinity. */
-export function getDirectUpperBound(person: Person): number {
-  const exactYear = getExactBirthYear(person);
-  if (exactYear !== null) return exactYear;
-
-  const earliestYear = getEarliestBirthYear(person);
-  let latestYear = Infinity;
-  function applyDate(date: GedDate | null, offsetYears: number): void {
-    const year = getLatestYear(date) + offsetYears;
-    if (year >= earliestYear && year < latestYear) latestYear = year;
+  function addLowerBound(date: GedDate | null, offsetYears: number): void {
+    if (date) earliestYear = Math.max(earliestYear, getKeyYear(date.earliestKey) + offsetYears);
   }
 
-  for (const event of person.events) applyDate(getEventDate(event), 0);
+  function addUpperBound(date: GedDate | null, offsetYears: number): void {
+    if (date && !mayLackCentury(date)) upperBounds.push(getKeyYear(date.latestKey) + offsetYears);
+  }
+
+  for (const event of person.events) {
+    const date = getEventDate(event);
+    addUpperBound(date, 0);
+    if (event.type === 'BIRT') addLowerBound(date, 0);
+    else if (!POSTHUMOUS_EVENT_TYPE.test(event.type)) addLowerBound(date, -MAX_LIVING_AGE_YEARS);
+  }
+  addLowerBound(getLifeEnd(person)?.date ?? null, -MAX_LIVING_AGE_YEARS);
   for (const family of person.familyAsSpouse) {
     for (const event of family.events) {
-      if (event.type === 'MARR') applyDate(getEventDate(event), -MIN_MARRIAGE_AGE_YEARS);
+      if (event.type !== 'MARR') continue;
+      addUpperBound(getEventDate(event), -MIN_MARRIAGE_AGE_YEARS);
+      addLowerBound(getEventDate(event), -MAX_LIVING_AGE_YEARS);
     }
   }
   for (const parent of getBirthParents(person)) {
-    applyDate(getDeathDate(parent), MAX_POSTHUMOUS_BIRTH_YEARS);
+    addUpperBound(getDeathDate(parent), MAX_POSTHUMOUS_BIRTH_YEARS);
+    addLowerBound(getBirthDate(parent), 0);
   }
-  return latestYear;
+  for (const child of getBirthChildren(person)) {
+    addLowerBound(getBirthDate(child), -MAX_LIVING_AGE_YEARS);
+  }
+
+  const latestYear = upperBounds.reduce(
+    (minYear, year) => (year >= earliestYear ? Math.min(minYear, year) : minYear),
+    Infinity,
+  );
+  return { earliestYear, latestYear };
 }
 
-function getEarliestYear(date: GedDate | null): number {
-  return date === null ? -Infinity : getKeyYear(date.earliestKey);
-}
-
-function getLatestYear(date: GedDate | null): number {
-  return date === null || mayLackCentury(date) ? Infinity : getKeyYear(date.latestKey);
-}
-
-/** "15 MAR 85" is more often 1985 than a date of the first century. */
-function mayLackCentury({ year, month, era }: GedDate): boolean {
-  return era === 'CE' && month !== null && year !== null && year < CENTURY_YEARS;
+/** "15 MAR 85" and "ABT 85" are more often 1985 than a date of the first century. */
+function mayLackCentury({ year, era }: GedDate): boolean {
+  return era === 'CE' && year !== null && year < CENTURY_YEARS;
 }

@@ -3,14 +3,15 @@ import { buildLine } from '@tests/builders/buildRelationships';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { getHiddenPeopleIndex } from './hiddenPeopleIndex';
+import { createDateKey } from '../../model/GedDate';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
-const CURRENT_YEAR = 2026;
+const TODAY_KEY = createDateKey(2026, 6, 15);
 const EARLIEST_LIVING_BIRTH_YEAR = 1916;
 
 function getHiddenReason(spec: TreeSpec) {
   const tree = buildTree(spec);
-  const hiddenPeople = runTaskToCompletion(getHiddenPeopleIndex(CURRENT_YEAR).load(tree));
+  const hiddenPeople = runTaskToCompletion(getHiddenPeopleIndex(TODAY_KEY).load(tree));
   return hiddenPeople.get(getPerson(tree, 'subject')) ?? null;
 }
 
@@ -22,12 +23,18 @@ test('treats a person without any date as living', () => {
   expect(getReasonForPerson({})).toBe('living');
 });
 
-test.each(['1 DEAT Y', '1 DEAT', '1 BURI', '1 CREM'])('shows a person with %s', (line) => {
-  expect(getReasonForPerson({ birthDate: '1990', lines: [line] })).toBeNull();
+test('shows a person with evidence of death', () => {
+  expect(getReasonForPerson({ birthDate: '1990', lines: ['1 DEAT Y'] })).toBeNull();
 });
 
-test('does not take DEAT N for a death', () => {
-  expect(getReasonForPerson({ birthDate: '1990', lines: ['1 DEAT N'] })).toBe('living');
+test.each([
+  [['1 DEAT']],
+  [['1 DEAT N']],
+  [['1 DEAT', '2 DATE Living']],
+  [['1 DEAT', '2 DATE 16 JUN 2026']],
+  [['1 BURI', '2 PLAC Family plot']],
+])('does not take %j for a death', (lines) => {
+  expect(getReasonForPerson({ birthDate: '1990', lines })).toBe('living');
 });
 
 test.each(['AFT 1800', 'ABT 1914', 'BET 1900 AND 1920'])(
@@ -123,6 +130,71 @@ test('keeps a recorded birth that a wrongly linked parent contradicts', () => {
   expect(reason).toBe('living');
 });
 
+describe('a mistyped year', () => {
+  const MISTYPED = { birthDate: '1790' };
+
+  test.each<[string, TreeSpec]>([
+    [
+      'a parent’s birth',
+      {
+        people: { subject: MISTYPED, mother: { birthDate: '1950' } },
+        families: [{ wife: 'mother', children: ['subject'] }],
+      },
+    ],
+    [
+      'a marriage',
+      { people: { subject: MISTYPED }, families: [{ husband: 'subject', marriageDate: '1998' }] },
+    ],
+    [
+      'a child’s birth',
+      {
+        people: { subject: MISTYPED, child: { birthDate: '2000' } },
+        families: [{ husband: 'subject', children: ['child'] }],
+      },
+    ],
+    ['a life event', { people: { subject: { ...MISTYPED, lines: ['1 GRAD', '2 DATE 1992'] } } }],
+    [
+      'another birth',
+      { people: { subject: { birthDate: '1890', lines: ['1 BIRT', '2 DATE 1990'] } } },
+    ],
+  ])('is ignored when %s contradicts it', (_description, spec) => {
+    expect(getHiddenReason(spec)).toBe('living');
+  });
+
+  test.each<[string, Record<string, PersonSpec>]>([
+    ['the mother’s birth', { father: MISTYPED, mother: { birthDate: '1972' } }],
+    ['the child’s own event', { father: MISTYPED, subject: { lines: ['1 GRAD', '2 DATE 2022'] } }],
+    ['the father’s death', { father: { ...MISTYPED, deathDate: '2020' } }],
+  ])('of a father gives no bound when %s contradicts it', (_description, people) => {
+    const families = [{ husband: 'father', wife: 'mother', children: ['subject'] }];
+
+    expect(getHiddenReason({ people, families })).toBe('living');
+  });
+
+  test('is not assumed from an ordinance after death', () => {
+    expect(getReasonForPerson({ birthDate: '1790', lines: ['1 BAPL', '2 DATE 1995'] })).toBeNull();
+  });
+});
+
+test.each([
+  ['subject', 'father', 'grandfather'],
+  ['father', 'grandfather', 'subject'],
+  ['grandfather', 'subject', 'father'],
+])('takes no bound through an ancestor cycle in the record order %s, %s, %s', (...ids) => {
+  const reason = getHiddenReason({
+    people: Object.fromEntries(
+      ids.map((id) => [id, id === 'grandfather' ? { birthDate: '1900' } : {}]),
+    ),
+    families: [
+      ...buildLine('subject', 'father', 1),
+      ...buildLine('father', 'grandfather', 1),
+      ...buildLine('grandfather', 'subject', 1),
+    ],
+  });
+
+  expect(reason).toBe('living');
+});
+
 test('does not age a person repeatedly around an ancestor cycle', () => {
   const reason = getHiddenReason({
     people: { child: { birthDate: '1930' } },
@@ -148,9 +220,12 @@ test('does not age a person repeatedly through a marriage to a distant ancestor'
   expect(reason).toBe('living');
 });
 
-test.each(['15 MAR 85', 'MAR 85'])('takes "%s" for a year without its century', (birthDate) => {
-  expect(getReasonForPerson({ birthDate })).toBe('living');
-});
+test.each(['15 MAR 85', 'MAR 85', 'ABT 85'])(
+  'takes "%s" for a year without its century',
+  (birthDate) => {
+    expect(getReasonForPerson({ birthDate })).toBe('living');
+  },
+);
 
 test('propagates a bound through 20,000 generations', () => {
   const families = Array.from({ length: 20_000 }, (_, index) => ({
@@ -161,17 +236,21 @@ test('propagates a bound through 20,000 generations', () => {
   expect(getHiddenReason({ people: { P20000: { birthDate: '2020' } }, families })).toBeNull();
 });
 
-test.each(['1 RESN confidential', '1 RESN privacy', '1 RESN LOCKED, PRIVACY', '1 _PRIV Y'])(
-  'treats a dead person with %s as private',
-  (line) => {
-    expect(getReasonForPerson({ deathDate: '1900', lines: [line] })).toBe('private');
-  },
-);
+test.each([
+  '1 RESN confidential',
+  '1 RESN privacy',
+  '1 RESN LOCKED, PRIVACY',
+  '1 _PRIV Y',
+  '1 _HID Y',
+  '1 _FLGS\n2 __PRIVATE Private',
+])('treats a dead person with %s as private', (line) => {
+  expect(getReasonForPerson({ deathDate: '1900', lines: [line] })).toBe('private');
+});
 
 test('shows a person who is only locked', () => {
   expect(getReasonForPerson({ deathDate: '1900', lines: ['1 RESN locked'] })).toBeNull();
 });
 
 test('shows a person of whom only one fact is restricted', () => {
-  expect(getReasonForPerson({ lines: ['1 DEAT', '2 RESN privacy'] })).toBeNull();
+  expect(getReasonForPerson({ lines: ['1 DEAT Y', '2 RESN privacy'] })).toBeNull();
 });

@@ -1,15 +1,14 @@
-import { getDirectUpperBound, getEarliestBirthYear } from './birthYearBounds';
+import { getBirthYearBounds, MAX_LIVING_AGE_YEARS } from './birthYearBounds';
 import { estimateLatestBirthYears } from './estimateLatestBirthYears';
 import { isRestricted } from './restrictions';
 import { forEachRecord } from '../../gedcom/readRecord';
+import { hasEvidenceOfDeath } from '../../model/death';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { hasDeathRecord } from '../../model/lifeSpan';
+import { getKeyYear } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { filterInBatches } from '../../task/filterInBatches';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
 
-const MAX_LIVING_AGE_YEARS = 110;
 const BATCH_SIZE = 100;
 
 export type HiddenReason = 'living' | 'private';
@@ -17,70 +16,34 @@ export type HiddenReason = 'living' | 'private';
 /** The people whose details must not leave the phone. A person who is absent is visible. */
 export type HiddenPeople = ReadonlyMap<Person, HiddenReason>;
 
-export const getHiddenPeopleIndex = defineKeyedTreeIndex((tree, currentYear) =>
-  findHiddenPeople(tree, tree.people, currentYear),
-);
+/** The key is today's, from `createLocalDateKey`. */
+export const getHiddenPeopleIndex = defineKeyedTreeIndex(findHiddenPeople);
 
-/** The result is undefined for anyone outside `people`. */
-export function* findHiddenPeople(
-  tree: FamilyTree,
-  people: readonly Person[],
-  currentYear: number,
-): ChunkedTask<HiddenPeople> {
+function* findHiddenPeople(tree: FamilyTree, todayKey: number): ChunkedTask<HiddenPeople> {
+  const minBirthYear = getKeyYear(todayKey) - MAX_LIVING_AGE_YEARS;
   const hiddenPeople = new Map<Person, HiddenReason>();
-  const livingSearch = forEachLivingPerson(tree, people, currentYear, (person) =>
-    hiddenPeople.set(person, 'living'),
-  );
-  yield* scaleProgress(livingSearch, 0, 0.9);
-  const privateSearch = forEachPrivatePerson(tree, people, (person) =>
-    hiddenPeople.set(person, 'private'),
-  );
-  yield* scaleProgress(privateSearch, 0.9, 1);
-  return hiddenPeople;
-}
-
-function* forEachLivingPerson(
-  tree: FamilyTree,
-  people: readonly Person[],
-  currentYear: number,
-  visitPerson: (person: Person) => void,
-): ChunkedTask<void> {
-  const minBirthYear = currentYear - MAX_LIVING_AGE_YEARS;
   const undecidedPeople: Person[] = [];
 
   function classifyByDates(person: Person): void {
-    if (hasDeathRecord(person)) return;
-    if (getEarliestBirthYear(person) >= minBirthYear) visitPerson(person);
-    else if (getDirectUpperBound(person) >= minBirthYear) undecidedPeople.push(person);
+    if (hasEvidenceOfDeath(person, todayKey)) return;
+    const { earliestYear, latestYear } = getBirthYearBounds(person);
+    if (earliestYear >= minBirthYear) hiddenPeople.set(person, 'living');
+    else if (latestYear >= minBirthYear) undecidedPeople.push(person);
   }
 
-  yield* scaleProgress(forEachInBatches(people, classifyByDates, BATCH_SIZE), 0, 0.5);
-  if (undecidedPeople.length === 0) return;
-  const latestYears = yield* scaleProgress(estimateLatestBirthYears(tree, undecidedPeople), 0.5, 1);
-  const classification = forEachInBatches(undecidedPeople, (person) => {
-    if ((latestYears[person.index] ?? Infinity) >= minBirthYear) visitPerson(person);
+  yield* scaleProgress(forEachInBatches(tree.people, classifyByDates, BATCH_SIZE), 0, 0.45);
+  if (undecidedPeople.length > 0) {
+    const estimation = estimateLatestBirthYears(tree, undecidedPeople);
+    const latestYears = yield* scaleProgress(estimation, 0.45, 0.9);
+    const classification = forEachInBatches(undecidedPeople, (person) => {
+      const latestYear = latestYears[person.index] ?? Infinity;
+      if (latestYear >= minBirthYear) hiddenPeople.set(person, 'living');
+    });
+    yield* scaleProgress(classification, 0.9, 0.9);
+  }
+  const restrictionScan = forEachRecord(tree, tree.restrictionOwners, (record, person) => {
+    if (isRestricted(record)) hiddenPeople.set(person, 'private');
   });
-  yield* scaleProgress(classification, 1, 1);
-}
-
-function* forEachPrivatePerson(
-  tree: FamilyTree,
-  people: readonly Person[],
-  visitPerson: (person: Person) => void,
-): ChunkedTask<void> {
-  const owners = new Set<Person>();
-  yield* scaleProgress(
-    forEachInBatches(tree.restrictionOwners, (owner) => owners.add(owner)),
-    0,
-    0.1,
-  );
-  const candidates = yield* scaleProgress(
-    filterInBatches(people, (person) => owners.has(person)),
-    0.1,
-    0.2,
-  );
-  const reading = forEachRecord(tree, candidates, (record, person) => {
-    if (isRestricted(record)) visitPerson(person);
-  });
-  yield* scaleProgress(reading, 0.2, 1);
+  yield* scaleProgress(restrictionScan, 0.9, 1);
+  return hiddenPeople;
 }

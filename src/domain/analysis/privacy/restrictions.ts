@@ -1,30 +1,42 @@
-import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
-import { readNode } from '../../gedcom/lines/readNode';
+import { resolveNode } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { RESTRICTION_TAGS, type GedNode } from '../../model/GedNode';
-import type { RecordLocation } from '../../model/RecordLocation';
-import type { ChunkedTask } from '../../task/ChunkedTask';
+import { findChild, findChildren, RESTRICTION_TAGS, type GedNode } from '../../model/GedNode';
+import type { Family } from '../../model/records';
+import { getUnionStatus, type UnionStatus } from '../../model/unions';
 
-/** `parsePerson` lists the people who have one of these in `FamilyTree.restrictionOwners`. */
 const RESTRICTING_NOTICE = /confidential|privacy/i;
+const NEGATIVE_FLAG = /^\s*(?:n|no|0|false)\s*$/i;
 
-/** Returns whether RESN, or the `_PRIV` flag of some programs, marks `node` as not to be shared. */
+/** Returns whether RESN, or a program's flag such as `_PRIV`, marks `node` as not to be shared. */
 export function isRestricted(node: GedNode): boolean {
-  return node.children.some(
-    ({ tag, value }) =>
-      (tag === 'RESN' && RESTRICTING_NOTICE.test(value)) ||
-      (tag === '_PRIV' && value.trim().toUpperCase() !== 'N'),
+  return node.children.some((child) => {
+    if (child.tag === 'RESN') return RESTRICTING_NOTICE.test(child.value);
+    if (child.tag === '_FLGS') return findChild(child, '__PRIVATE') !== null;
+    return RESTRICTION_TAGS.includes(child.tag) && !NEGATIVE_FLAG.test(child.value);
+  });
+}
+
+/** Examines the primary name, from which `Person.fullName` comes. */
+export function hasRestrictedName(recordNode: GedNode): boolean {
+  const nameNode = findChild(recordNode, 'NAME');
+  return nameNode !== null && [nameNode, ...nameNode.children].some(isRestricted);
+}
+
+/** The type of a link to a parent would disclose a restricted adoption. */
+export function hasRestrictedParentage({ children }: GedNode): boolean {
+  return children.some((node) => ['ADOP', 'FAMC'].includes(node.tag) && isRestricted(node));
+}
+
+/** Any of a person's media may be chosen as the portrait. */
+export function hasRestrictedMedia(tree: FamilyTree, recordNode: GedNode): boolean {
+  return findChildren(recordNode, 'OBJE').some(
+    (link) => isRestricted(link) || isRestricted(resolveNode(tree, link) ?? link),
   );
 }
 
-/** `records` must be in file order. */
-export function* findRestrictedRecords<Location extends RecordLocation>(
-  tree: FamilyTree,
-  records: readonly Location[],
-): ChunkedTask<Set<Location>> {
-  const restrictedRecords = new Set<Location>();
-  yield* forEachMatchingRecord(tree, records, RESTRICTION_TAGS, (reader, record) => {
-    if (isRestricted(readNode(reader))) restrictedRecords.add(record);
-  });
-  return restrictedRecords;
+/** Returns the status that the family's unrestricted events give it. */
+export function getPublicUnionStatus(family: Family, recordNode: GedNode): UnionStatus {
+  const restrictions = recordNode.children.map(isRestricted);
+  const events = family.events.filter(({ nodeIndex }) => !restrictions[nodeIndex]);
+  return getUnionStatus({ ...family, events });
 }

@@ -3,8 +3,6 @@ import type { Pedigree, Person, Sex } from '../../model/records';
 import { getCoupleStatus } from '../../model/unions';
 import { getSiblingKind } from '../person/findSiblings';
 
-export const COUPLE_TERMS = ['spouse', 'formerSpouse', 'partner', 'formerPartner'] as const;
-
 export type KinshipTerm =
   | 'self'
   | 'parent'
@@ -17,7 +15,10 @@ export type KinshipTerm =
   | 'siblingChild'
   | 'siblingGrandchild'
   | 'cousin'
-  | (typeof COUPLE_TERMS)[number]
+  | 'spouse'
+  | 'formerSpouse'
+  | 'partner'
+  | 'formerPartner'
   | 'parentInLaw'
   | 'childInLaw'
   | 'siblingInLaw'

@@ -106,7 +106,8 @@ function convertAssociation(node: GedNode, tag: string): GedNode[] {
 /** As an extension with a date, `NO MARR` would read as an event that happened. */
 function convertNonEvent(node: GedNode): GedNode[] {
   const period = getChildValue(node, 'DATE') ?? '';
-  return convertToNote(node, `No ${node.value} event ${period}`.trim());
+  const notes = convertToNote(node, `No ${node.value} event ${period}`.trim());
+  return node.value === 'MARR' && period === '' ? [createNode('_NMR', 'Y'), ...notes] : notes;
 }
 
 function convertToNote(node: GedNode, summary: string): GedNode[] {

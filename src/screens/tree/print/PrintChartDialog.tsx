@@ -29,7 +29,7 @@ export function PrintChartDialog({
       people={people}
       createDrawing={(privacy) =>
         chart.kind === 'family'
-          ? createFamilyDrawing(chart, privacy)
+          ? createFamilyDrawing(chart.focusPerson, privacy)
           : createFanDrawing(chart, colorMode, sourcedXrefs, privacy)
       }
       onDismiss={onDismiss}

@@ -1,7 +1,7 @@
 import type { Drawing } from '@/components/print/Drawing';
 import { drawPersonBox, MIN_BOX_SCALE } from '@/components/print/drawPerson';
 import { createElement, type Markup } from '@/components/print/markup';
-import type { ChartPrivacy } from '@/domain/analysis/privacy/createChartPrivacy';
+import type { PrintPrivacy } from '@/domain/analysis/privacy/createPrintPrivacy';
 import { createLinkPaths } from '@/domain/layout/familyChart/createLinkTiles';
 import {
   LINK_KINDS,
@@ -9,7 +9,9 @@ import {
   type FamilyChart,
   type FamilyNode,
 } from '@/domain/layout/familyChart/FamilyChart';
+import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
 import { createBounds } from '@/domain/model/geometry';
+import type { Person } from '@/domain/model/records';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
@@ -19,11 +21,13 @@ import { LIGHT_PALETTE as palette } from '@/theme/palettes';
 const BADGE_FONT_SIZE = 10;
 const BADGE_INSET = 6;
 
-export function createFamilyDrawing(chart: FamilyChart, privacy: ChartPrivacy): Drawing {
-  const focusPerson = privacy.getPublicPerson(chart.focusPerson);
+/** The chart is laid out again, since its order and its lines would disclose births and adoptions. */
+export function createFamilyDrawing(person: Person, privacy: PrintPrivacy): Drawing {
+  const focusPerson = privacy.getPerson(person);
+  const chart = layOutFamilyChart(focusPerson);
   const personCount = new Set(chart.nodes.map((node) => node.person)).size;
   return {
-    title: privacy.isHidden(chart.focusPerson)
+    title: !focusPerson.showsName
       ? i18n.t('print:page.family')
       : i18n.t('print:page.familyOf', { name: formatPersonName(focusPerson) }),
     subtitle: joinDetails([
@@ -44,9 +48,9 @@ function drawLinks({ links }: FamilyChart): Markup[] {
   );
 }
 
-function drawNode(node: FamilyNode, privacy: ChartPrivacy): Markup[] {
+function drawNode(node: FamilyNode, privacy: PrintPrivacy): Markup[] {
   const bounds = createBounds(node.center, NODE_SIZE);
-  const box = drawPersonBox(privacy.getPublicPerson(node.person), bounds, node.relation === null);
+  const box = drawPersonBox(privacy.getPerson(node.person), bounds, node.relation === null);
   if (node.occurrenceCount === 1) return box;
   const badge = createElement(
     'text',

@@ -1,0 +1,49 @@
+import { getChildValue, type GedNode } from '../../model/GedNode';
+
+/** Standard tags, and the extensions of programs that predate them. */
+const CONTACT_TAG =
+  /^_?(?:SSN|IDNO|MILTID|PRMN|ADDR|PHONE?|TEL|MOBILE|CELL|FAX|E_?MAIL?|WWW|WEB|SKYPE(?:ID)?|JABBERID|WT_USER)$/;
+/** The TYPE with which programs write such data as a generic fact. */
+const CONTACT_TYPE =
+  /^(?:ssn\b.*|soc(?:ial|\.)? ?sec.*|national id.*|passport (?:number|no\.?)|(?:tele)?phone.*|mobile.*|fax|e-?mail.*|address|web ?(?:site|address))$/i;
+/** The address of a church, a cemetery or a public census, and the web address of a source. */
+const PUBLIC_ADDRESS_PATH =
+  /^(?:(?:BAPM|CHRA?|CONF|MARR|BURI|CREM|CENS)\.ADDR|(?:SOUR|DATA|REPO)\._?(?:WWW|WEB))$/;
+
+const EMAIL_ADDRESS = /<?[^\s<>(),;:@]{1,64}@[^\s<>(),;:@]{1,255}\.[a-z]{2,}>?/gi;
+/** Captures a label or the preceding character, and digits that are no part of a word or a URL. */
+const NUMBER =
+  /(\b(?:tel|telephone|telefon|phone|ph|mobile|cell|fax|ssn)\b\W{0,3}?|^|[^\w/=#.-])(\+?\(?\d[\d ()./-]{4,24}\d)(?!\w)/gi;
+const DATE_OR_YEAR =
+  /(?:^|[ (/-])(?:(?:\d\d?[./-]\d\d?[./-])?(?:1\d|20)\d\d(?:-\d\d-\d\d)?)(?=$|[ )./-])/g;
+/** "555-0101", "12 34 56 78", "+44 1902 1987" and "(212) 555-1987", even if they seem to hold a year. */
+const PHONE_NUMBER_FORM =
+  /^(?:\d{3}-\d{4}|\d\d(?: \d\d){3}|(?:\+|\(?\d{3}\)?[ .-]\d{3}[ .-]\d{4}).*)$/;
+/** No date starts like "0113 555 1987". */
+const TRUNK_PREFIX = /^\(?0\d\d/;
+const MIN_LABELLED_DIGIT_COUNT = 6;
+const MIN_UNLABELLED_DIGIT_COUNT = 9;
+
+/** Returns whether `node`, a child of `parentTag`, is an identity number or a contact detail. */
+export function isContactStructure(node: GedNode, parentTag: string): boolean {
+  if (CONTACT_TAG.test(node.tag)) return !PUBLIC_ADDRESS_PATH.test(`${parentTag}.${node.tag}`);
+  return CONTACT_TYPE.test(getChildValue(node, 'TYPE') ?? '');
+}
+
+/** Removes each e-mail address, phone number and social security number from `text`. */
+export function removeContactDetails(text: string): string {
+  const textWithoutEmail = text.includes('@') ? text.replace(EMAIL_ADDRESS, '') : text;
+  return textWithoutEmail.replace(NUMBER, (match, prefix: string, number: string) => {
+    const isLabelled = prefix.length > 1;
+    if (isLabelled) return countDigits(number) >= MIN_LABELLED_DIGIT_COUNT ? '' : match;
+    const digitCount = countDigits(
+      TRUNK_PREFIX.test(number) ? number : number.replace(DATE_OR_YEAR, ''),
+    );
+    const isContact = digitCount >= MIN_UNLABELLED_DIGIT_COUNT || PHONE_NUMBER_FORM.test(number);
+    return isContact ? prefix : match;
+  });
+}
+
+function countDigits(text: string): number {
+  return text.replace(/\D/g, '').length;
+}

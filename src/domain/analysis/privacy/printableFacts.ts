@@ -1,0 +1,52 @@
+import type { Redactor } from './createRedactor';
+import { isRestricted } from './restrictions';
+import { getPreferredEvent } from '../../model/events';
+import { getChildValue, type GedNode } from '../../model/GedNode';
+import type { Family, GedEvent, Person } from '../../model/records';
+import { getAddress } from '../evidence/readFields';
+
+/** Returns the events of `record` as an export would hold them, or whole without `redactor`. */
+export function listPrintableEvents(
+  record: Person | Family,
+  recordNode: GedNode,
+  redactor: Redactor | null,
+  owner: Person | Family,
+): GedEvent[] {
+  return record.events.flatMap((event): GedEvent | [] => {
+    if (redactor === null) return { ...event, owner };
+    const originalNode = recordNode.children[event.nodeIndex];
+    const node = originalNode && redactor.redactFact(originalNode, event);
+    if (!node) return [];
+    const mark = event.qualifiers?.mark;
+    return {
+      owner,
+      nodeIndex: event.nodeIndex,
+      type: event.type,
+      typeDescription: getChildValue(node, 'TYPE') && event.typeDescription,
+      value: node.value === '' ? null : event.value,
+      dateText: getChildValue(node, 'DATE'),
+      place: getChildValue(node, 'PLAC'),
+      qualifiers: mark ? { mark } : null,
+      isAsserted: true,
+      parseDate: event.parseDate,
+      cachedDate: null,
+    };
+  });
+}
+
+/** The cemetery is scrubbed like a place. */
+export function readCemetery(
+  person: Person,
+  recordNode: GedNode,
+  redactor: Redactor | null,
+): string | null {
+  const burialNode = recordNode.children[getPreferredEvent(person, 'BURI')?.nodeIndex ?? -1];
+  if (!burialNode) return null;
+  const cemetery =
+    getChildValue(burialNode, 'CEME') ??
+    getChildValue(burialNode, '_CEME') ??
+    getAddress(burialNode);
+  if (cemetery === null || redactor === null) return cemetery;
+  if ([burialNode, ...burialNode.children].some(isRestricted)) return null;
+  return redactor.scrubPlace(cemetery) || null;
+}
