@@ -9,6 +9,7 @@ import { buildTree, parseGedcomText } from '@tests/builders/buildTree';
 import { exportTreeSpec, planTreeExport, readExportedLines } from '@tests/support/exportGedcom';
 
 import { getBirthDate } from '../model/events';
+import { groupEventVersions } from '../model/eventVersions';
 import { getDisprovenParents } from '../model/parents';
 import { getParentLinks } from '../model/relatives';
 import { getUnionStatus } from '../model/unions';
@@ -189,6 +190,14 @@ describe('a reopened export', () => {
     const tree = reopenExport(buildLivingFamily({ greatGrandfather }));
 
     expect(getBirthDate(tree.people[0]!)?.year).toBe(1846);
+  });
+
+  test('keeps a civil and a religious marriage apart', () => {
+    const distantFamily = ['1 MARR Y', '2 TYPE Civil', '1 MARR Y', '2 TYPE Religious'];
+
+    const { events } = reopenExport(buildLivingFamily({ distantFamily })).families[0]!;
+
+    expect(groupEventVersions(events)).toHaveLength(2);
   });
 
   test('keeps the type of a link that the family states', () => {

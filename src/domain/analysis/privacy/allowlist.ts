@@ -1,7 +1,9 @@
 import { serializeDate } from '../../gedcom/date/serializeDate';
 import { NAME_PIECES_BY_TAG } from '../../gedcom/nameTags';
+import { findEventSubtype } from '../../gedcom/records/eventDescriptions';
+import { createNode } from '../../model/editNodes';
 import { getPreferredEvent } from '../../model/events';
-import { getChildValue, type GedNode } from '../../model/GedNode';
+import { findChild, getChildValue, type GedNode } from '../../model/GedNode';
 import { NAME_KINDS_BY_TAG } from '../../model/NameKind';
 import type { GedEvent } from '../../model/records';
 
@@ -53,6 +55,12 @@ export function getEventRule(event: GedEvent): AllowRule | undefined {
   const { owner, type, qualifiers } = event;
   const isRejected = qualifiers?.mark === 'alternative' && event !== getPreferredEvent(owner, type);
   return ALLOWED_EVENT_TYPES[owner.kind].includes(type) && !isRejected ? EVENT_RULE : undefined;
+}
+
+/** A TYPE from a closed list, such as "Civil", tells two ceremonies from two versions of one. */
+export function addSubtype(node: GedNode, event: GedEvent): GedNode {
+  if (!event.typeDescription || !findEventSubtype(event) || findChild(node, 'TYPE')) return node;
+  return { ...node, children: [createNode('TYPE', event.typeDescription), ...node.children] };
 }
 
 function allowValues(pattern: RegExp): AllowRule {

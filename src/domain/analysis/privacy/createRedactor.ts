@@ -1,4 +1,4 @@
-import { getEventRule, getPersonRule, type AllowRule } from './allowlist';
+import { addSubtype, getEventRule, getPersonRule, type AllowRule } from './allowlist';
 import { splitWords } from './hiddenNames';
 import { hasSensitiveText, redactDetail } from './redactDetail';
 import type { RedactionIndex } from './redactionIndex';
@@ -71,7 +71,8 @@ export function createRedactor(
 
   function redactFact(node: GedNode, event?: GedEvent): GedNode | null {
     const personRule = record.kind === 'person' ? getPersonRule(node.tag) : undefined;
-    return redactNode(node, recordNode.tag, event ? getEventRule(event) : personRule);
+    const fact = redactNode(node, recordNode.tag, event ? getEventRule(event) : personRule);
+    return fact && event ? addSubtype(fact, event) : fact;
   }
 
   return { includesDetails, redactFact, scrubPlace };
