@@ -29,6 +29,7 @@ describe('getUnionStatus', () => {
     '1 DIV N',
     '1 DIVF|2 DATE 1900',
     '1 NO DIV',
+    '1 DIV|2 DATE 1900|2 _PROOF disproven',
     '1 NO MARR|2 DATE TO 1900',
     '1 EVEN|2 TYPE MYHERITAGE:REL_UNKNOWN',
     '1 EVEN|2 TYPE Marriage dispensation',
@@ -131,4 +132,12 @@ test('getCoupleStatus gives a lasting marriage for a remarriage in a second fami
   const status = getCoupleStatus(getPerson(tree, 'tom'), getPerson(tree, 'ann'));
 
   expect(status).toEqual({ isMarriage: true, hasEnded: false });
+});
+
+test('getUnionEvents omits an alternative date of the marriage', () => {
+  const family = buildFamily(
+    splitLines('1 MARR|2 DATE 1880|1 EVEN|2 TYPE Alt. Marriage|2 DATE 1881'),
+  );
+
+  expect(getUnionEvents(family)).toMatchObject([{ dateText: '1880' }]);
 });

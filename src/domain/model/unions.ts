@@ -1,4 +1,5 @@
 import { getEventDate } from './events';
+import { isSupersededVersion } from './eventVersions';
 import { hasYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
 import type { Family, GedEvent, Person } from './records';
@@ -32,24 +33,26 @@ export function getCoupleStatus(person: Person, partner: Person): UnionStatus {
   };
 }
 
-/** Returns the events that start or end the union, in date order. */
+/** Returns the preferred version of each event that starts or ends the union, in date order. */
 export function getUnionEvents(family: Family): GedEvent[] {
   const events = family.events.filter(
     (event) =>
-      event.type === 'MARR' ||
-      event.type === PARTNERSHIP_EVENT_TYPE ||
-      isDissolution(family, event),
+      (event.type === 'MARR' ||
+        event.type === PARTNERSHIP_EVENT_TYPE ||
+        isDissolution(family, event)) &&
+      !isSupersededVersion(event),
   );
   return sortByDate(events, getEventDate);
 }
 
 /** Returns a divorce or annulment that no marriage follows: the earliest one that has a date. */
 export function findFinalDissolution(family: Family): GedEvent | null {
-  const dissolutions = family.events.filter(
-    (event) => isDissolution(family, event) && !isFollowedByMarriage(family, event),
+  const events = getUnionEvents(family);
+  const marriages = events.filter((event) => event.type === 'MARR');
+  const dissolutions = events.filter(
+    (event) => isDissolution(family, event) && !isFollowedByMarriage(event, marriages),
   );
-  const datedDissolutions = dissolutions.filter((event) => hasYear(getEventDate(event)));
-  return sortByDate(datedDissolutions, getEventDate)[0] ?? dissolutions[0] ?? null;
+  return dissolutions.find((event) => hasYear(getEventDate(event))) ?? dissolutions[0] ?? null;
 }
 
 function isDissolution(family: Family, event: GedEvent): boolean {
@@ -58,10 +61,9 @@ function isDissolution(family: Family, event: GedEvent): boolean {
 }
 
 /** Where the dates overlap, a marriage follows only if it is a second one and is listed later. */
-function isFollowedByMarriage(family: Family, dissolution: GedEvent): boolean {
+function isFollowedByMarriage(dissolution: GedEvent, marriages: readonly GedEvent[]): boolean {
   const endDate = getEventDate(dissolution);
   if (!hasYear(endDate)) return false;
-  const marriages = family.events.filter((event) => event.type === 'MARR');
   return marriages.some((marriage, index) => {
     const date = getEventDate(marriage);
     if (isCertainlyBefore(endDate, date)) return true;

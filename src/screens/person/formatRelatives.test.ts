@@ -79,3 +79,12 @@ test('names twins with a stepfather full siblings', () => {
     'Brother',
   ]);
 });
+
+test('names the dated start of an unmarried couple a partnership', () => {
+  const lines = ['1 EVEN', '2 TYPE MYHERITAGE:REL_PARTNERS', '2 DATE 1970'];
+  const [family] = buildTree({ families: [{ husband: 'tom', wife: 'ada', lines }] }).families;
+
+  expect(getUnionEvents(family).map(formatUnionEvent)).toEqual([
+    expect.stringMatching(/^Partnership.*1970$/),
+  ]);
+});
