@@ -2,6 +2,7 @@ import { haveDisjointDates, haveDisjointPlaces } from './disjointFacts';
 import { getEventDate, rankEvent } from './events';
 import { countYearsBetweenKeys, hasYear, type DateWithYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
+import { isDissolution } from './isDissolution';
 import type { GedEvent } from './records';
 
 /** The versions of one occurrence of an event, with the preferred one first. */
@@ -11,10 +12,10 @@ export type EventVersions = [GedEvent, ...GedEvent[]];
 const UNIQUE_TYPES = ['BIRT', 'DEAT', 'CREM'];
 /** Several events of such a type are versions unless the file sets them apart. */
 const RARELY_REPEATED_TYPES = ['CHR', 'BAPM', 'BURI', 'MARR', 'DIV'];
-/** The types whose event, between two events of the key's type, sets those apart. */
-const SEPARATING_TYPES: Partial<Record<string, readonly string[]>> = {
-  MARR: ['DIV', 'ANUL'],
-  DIV: ['MARR'],
+/** Tests for an event that, between two events of the key's type, sets those apart. */
+const SEPARATOR_TESTS: Partial<Record<string, (event: GedEvent) => boolean>> = {
+  MARR: isDissolution,
+  DIV: ({ type }) => type === 'MARR',
 };
 /** Two baptisms or burials that lie this far apart are not one with a doubtful date. */
 const MIN_REPEAT_INTERVAL_YEARS = 10;
@@ -89,13 +90,11 @@ function isRepeat(first: GedEvent, second: GedEvent): boolean {
 }
 
 function isSeparated(earlier: GedEvent, later: GedEvent): boolean {
-  const types = SEPARATING_TYPES[earlier.type];
-  if (types === undefined) return false;
+  const isSeparator = SEPARATOR_TESTS[earlier.type];
+  if (isSeparator === undefined) return false;
   return earlier.owner.events
     .slice(0, MAX_COMPARED_EVENT_COUNT)
-    .some(
-      (event) => types.includes(event.type) && isEarlier(earlier, event) && isEarlier(event, later),
-    );
+    .some((event) => isSeparator(event) && isEarlier(earlier, event) && isEarlier(event, later));
 }
 
 /** File order decides where the dates overlap or are missing. */

@@ -50,7 +50,7 @@ export interface Family extends RecordLocation {
   /** For listing only: a disproven link makes nobody a relative. */
   readonly disprovenChildLinks: readonly ChildLink[];
   readonly events: readonly GedEvent[];
-  /** For `model/unions.ts` only. Call `getUnionStatus`. */
+  /** For the model only. Call `getUnionStatus`. */
   readonly statedUnion: StatedUnion;
 }
 

@@ -29,6 +29,7 @@ describe('getUnionStatus', () => {
     '1 DIV N',
     '1 DIVF|2 DATE 1900',
     '1 NO DIV',
+    '1 MARR|2 DATE 1193|1 EVEN|2 TYPE Dissolved|2 DATE 1195|1 MARR|2 DATE 1200',
     '1 DIV|2 DATE 1900|2 _PROOF disproven',
     '1 NO MARR|2 DATE TO 1900',
     '1 EVEN|2 TYPE MYHERITAGE:REL_UNKNOWN',

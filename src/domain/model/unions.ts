@@ -2,6 +2,7 @@ import { getEventDate } from './events';
 import { isSupersededVersion } from './eventVersions';
 import { hasYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
+import { isDissolution } from './isDissolution';
 import type { Family, GedEvent, Person } from './records';
 import { getSpouseInFamily, PARTNERSHIP_EVENT_TYPE, sortByDate } from './relatives';
 
@@ -37,9 +38,7 @@ export function getCoupleStatus(person: Person, partner: Person): UnionStatus {
 export function getUnionEvents(family: Family): GedEvent[] {
   const events = family.events.filter(
     (event) =>
-      (event.type === 'MARR' ||
-        event.type === PARTNERSHIP_EVENT_TYPE ||
-        isDissolution(family, event)) &&
+      (event.type === 'MARR' || event.type === PARTNERSHIP_EVENT_TYPE || isDissolution(event)) &&
       !isSupersededVersion(event),
   );
   return sortByDate(events, getEventDate);
@@ -50,14 +49,9 @@ export function findFinalDissolution(family: Family): GedEvent | null {
   const events = getUnionEvents(family);
   const marriages = events.filter((event) => event.type === 'MARR');
   const dissolutions = events.filter(
-    (event) => isDissolution(family, event) && !isFollowedByMarriage(event, marriages),
+    (event) => isDissolution(event) && !isFollowedByMarriage(event, marriages),
   );
   return dissolutions.find((event) => hasYear(getEventDate(event))) ?? dissolutions[0] ?? null;
-}
-
-function isDissolution(family: Family, event: GedEvent): boolean {
-  const { type } = event;
-  return type === 'DIV' || type === 'ANUL' || family.statedUnion.dissolutions.includes(event);
 }
 
 /** Where the dates overlap, a marriage follows only if it is a second one and is listed later. */
