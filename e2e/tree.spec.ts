@@ -9,7 +9,7 @@ import {
 } from './support/appActions';
 import { getBox, moveFingers, pinchAround } from './support/touch';
 
-const NODE_WIDTH = 84;
+const NODE_WIDTH = 86;
 const SCREEN_CENTER = { x: 195, y: 422 };
 const SCREEN_HEIGHT = 844;
 const MOMENTUM_DURATION_MS = 900;

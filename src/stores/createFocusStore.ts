@@ -15,6 +15,9 @@ export interface FocusState {
   readonly history: readonly Person[];
   /** The number of requests to bring the focus person into view at a readable scale. */
   readonly centerRequestCount: number;
+  /** The index into `getParentSets(person)` that the user chose since the file was opened. */
+  readonly parentSetIndexes: ReadonlyMap<Person, number>;
+  selectParentSet(person: Person, index: number): void;
   /** Also requests that the chart is centred, even if `person` already is the focus. */
   setFocusPerson(person: Person): void;
   /** Moves the focus to a person who is visible in the chart, which keeps its scale. */
@@ -48,7 +51,11 @@ export function createFocusStore({
   return createStore<FocusState>()((set, get) => {
     openFile.subscribe(({ openFile: file }, previousState) => {
       if (file?.tree === previousState.openFile?.tree) return;
-      set({ focusPerson: file && findInitialFocus(file), history: [] });
+      set({
+        focusPerson: file && findInitialFocus(file),
+        history: [],
+        parentSetIndexes: new Map(),
+      });
     });
 
     function moveFocus(person: Person, history: readonly Person[]): void {
@@ -74,6 +81,10 @@ export function createFocusStore({
       focusPerson: null,
       history: [],
       centerRequestCount: 0,
+      parentSetIndexes: new Map(),
+      selectParentSet(person, index) {
+        set({ parentSetIndexes: new Map(get().parentSetIndexes).set(person, index) });
+      },
       setFocusPerson(person) {
         pushFocus(person);
         requestCentering();

@@ -1,15 +1,22 @@
 import type { LinkKind } from '@/domain/layout/familyChart/FamilyChart';
 import type { FanNode } from '@/domain/layout/fanChart/FanChart';
+import type { Sex } from '@/domain/model/records';
 
+import { mixColors, SEX_COLOR_ROLES } from './colors';
 import type { ColorRole, Palette } from './palettes';
 
 // The screen and the printed page draw charts with the same values.
 
 export const NODE_RADIUS = 12;
-/** The opacity of the sex colour at the top and the bottom of a node. */
-export const NODE_TINT_OPACITIES = { top: 0.24, bottom: 0.07 };
 export const FOCUS_OUTLINE_WIDTH = 4;
-export const FOCUS_OUTLINE_OFFSET = 3;
+export const FOCUS_OUTLINE_OFFSET = 2;
+
+const TINT_ROLES: Readonly<Record<Sex, ColorRole>> = {
+  M: 'maleTint',
+  F: 'femaleTint',
+  U: 'unknownSexTint',
+};
+const MARRIED_IN_BORDER_RATIO = 0.55;
 
 /** The opacity of a fan's first ring. It falls by one step in each further ring. */
 export const FAN_SWATCH_OPACITY = 0.46;
@@ -28,6 +35,24 @@ type ShapeStyle = {
   readonly strokeLinecap?: 'round';
 };
 
+interface NodeColors {
+  readonly border: string;
+  /** The start and the end of a gradient. */
+  readonly fill: readonly [string, string];
+}
+
+/** A node has a tint that fades to the surface. Someone who married in has only a faint border. */
+export function getNodeColors(sex: Sex, palette: Palette, isMarriedIn = false): NodeColors {
+  const color = palette[SEX_COLOR_ROLES[sex]];
+  const { background, surface } = palette;
+  return isMarriedIn
+    ? {
+        border: mixColors(color, background, MARRIED_IN_BORDER_RATIO),
+        fill: [background, background],
+      }
+    : { border: color, fill: [palette[TINT_ROLES[sex]], surface] };
+}
+
 export function getLinkStyle(kind: LinkKind, palette: Palette): ShapeStyle {
   const solidStyle = { fill: 'none', stroke: palette.outline, strokeWidth: 1.75 };
   switch (kind) {
@@ -36,7 +61,9 @@ export function getLinkStyle(kind: LinkKind, palette: Palette): ShapeStyle {
     case 'nonBirth':
       return { ...solidStyle, ...DOTTED_STROKE };
     case 'spouse':
-      return { fill: 'none', stroke: palette.primary, strokeWidth: 2, strokeDasharray: '3 2' };
+      return { fill: 'none', stroke: palette.goldLine, strokeWidth: 1.75, strokeDasharray: '3 2' };
+    case 'homePath':
+      return { fill: 'none', stroke: palette.goldLine, strokeWidth: 3.5 };
   }
 }
 
@@ -50,7 +77,7 @@ export function getFanSegmentStyle(
   const fillStyle = color
     ? { fill: palette[color], fillOpacity: Math.max(ringOpacity, MIN_FAN_OPACITY) }
     : { fill: relation ? palette.surfaceVariant : palette.surface };
-  if (!relation) return { ...fillStyle, stroke: palette.primary, strokeWidth: 3 };
+  if (!relation) return { ...fillStyle, stroke: palette.goldLine, strokeWidth: 3 };
   if (relation.pedigree === 'birth') return fillStyle;
   return { ...fillStyle, ...DOTTED_STROKE, stroke: palette.onSurfaceVariant, strokeWidth: 1.5 };
 }

@@ -1,7 +1,7 @@
 import { colord, extend } from 'colord';
 import accessibilityPlugin from 'colord/plugins/a11y';
 
-import { FAN_SWATCH_OPACITY, NODE_TINT_OPACITIES } from './chartStyles';
+import { FAN_SWATCH_OPACITY } from './chartStyles';
 import { TEXT_TINT_OPACITY } from './colors';
 import { DARK_PALETTE, LIGHT_PALETTE, type ColorRole } from './palettes';
 
@@ -44,6 +44,7 @@ describe.each([
     ),
     ...combineRoles(NEUTRAL_TEXT_ROLES, ['navigationBar', 'surfaceVariant', 'primaryContainer']),
     ...combineRoles(['onGold'], ['gold']),
+    ...combineRoles(['onSurfaceVariant'], ['maleTint', 'femaleTint', 'unknownSexTint']),
   ])('%s text has enough contrast on %s', (textRole, backgroundRole) => {
     const contrast = colord(palette[textRole]).contrast(palette[backgroundRole]);
 
@@ -59,10 +60,8 @@ describe.each([
     },
   );
 
-  test.each(SEX_ROLES)('a surname has enough contrast on a %s node', (role) => {
-    const tint = compositeTint(palette[role], NODE_TINT_OPACITIES.top, palette.background);
-
-    expect(tint.contrast(palette.onSurfaceVariant)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  test.each(BASE_ROLES)('a gold line has enough contrast on %s', (role) => {
+    expect(colord(palette.goldLine).contrast(palette[role])).toBeGreaterThanOrEqual(3);
   });
 
   test.each([...SEX_ROLES, ...CATEGORY_ROLES])(

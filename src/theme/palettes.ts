@@ -14,12 +14,18 @@ export interface Palette {
   /** Fills, such as the primary button and chart bars. Text and icons use `primary`. */
   readonly gold: string;
   readonly onGold: string;
+  /** Lines that carry meaning, such as the focus outline. They need a contrast of 3:1. */
+  readonly goldLine: string;
   readonly error: string;
   readonly success: string;
   readonly warning: string;
   readonly male: string;
   readonly female: string;
   readonly unknownSex: string;
+  /** The top of a chart node: the sex colour over the surface, 22% in dark and 11% in light. */
+  readonly maleTint: string;
+  readonly femaleTint: string;
+  readonly unknownSexTint: string;
   readonly birth: string;
   readonly marriage: string;
   readonly death: string;
@@ -49,12 +55,16 @@ export const DARK_PALETTE: Palette = {
   primaryContainer: '#3A3A2E',
   gold: '#D4AF37',
   onGold: '#0A1628',
+  goldLine: '#D4AF37',
   error: '#FF8A80',
   success: '#5CC887',
   warning: '#F5A742',
   male: '#6AA9E9',
   female: '#EE7BAE',
   unknownSex: '#93A1B5',
+  maleTint: '#2C4A6D',
+  femaleTint: '#494060',
+  unknownSexTint: '#354862',
   birth: '#5CC887',
   marriage: '#B79CF2',
   death: '#9AA7B8',
@@ -81,12 +91,16 @@ export const LIGHT_PALETTE: Palette = {
   primaryContainer: '#F3E5B3',
   gold: '#D4AF37',
   onGold: '#0A1628',
+  goldLine: '#AD8614',
   error: '#B3261E',
   success: '#1B7340',
   warning: '#9A5700',
   male: '#1F66B0',
   female: '#B82468',
   unknownSex: '#5F6E82',
+  maleTint: '#E6EEF6',
+  femaleTint: '#F7E7EE',
+  unknownSexTint: '#EDEFF1',
   birth: '#1B7340',
   marriage: '#6B45C0',
   death: '#5A6675',

@@ -1,17 +1,24 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Platform } from 'react-native';
 
+import { App } from '@/App';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
   findFocusNode,
   findNode,
+  getChartOffsetX,
   longPressNode,
+  panChart,
   pressViewOptions,
   selectMenuItem,
   selectTreeView,
+  tapChartButton,
   tapNode,
 } from '@tests/support/chartActions';
+import { createTestServices } from '@tests/support/createTestServices';
 import {
+  openFile,
   pressButton,
   pressTab,
   renderApp,
@@ -160,6 +167,54 @@ test.each([
   expect(screen.queryByText('Hold for details')).toBeNull();
 });
 
+test('a node at the highest zoom adds the birthplace', async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+  await tapNode('Thomas Ashby');
+
+  await pressButton('Zoom in');
+
+  expect((await findFocusNode()).parent).toHaveTextContent('Thomas Ashby1875–1948Ludlow');
+});
+
+test('"Other parents" switches to the adoptive parents', async () => {
+  await renderAppWithFile({
+    people: { Alice: { lines: ['1 FAMC @F1@', '2 PEDI adopted'] }, Adam: { sex: 'M' } },
+    families: [
+      { husband: 'Adam', children: ['Alice'] },
+      { wife: 'Beth', children: ['Alice'] },
+    ],
+  });
+  await tapChartButton('Other parents of Alice Test');
+
+  await fireEvent.press(await screen.findByRole('radio', { name: /Adoptive father/ }));
+
+  expect(await findNode('Adam Test')).toHaveAccessibleName('Adam Test, adoptive father');
+});
+
+test('a short pan causes no render', async () => {
+  const onRender = jest.fn();
+  const services = createTestServices();
+  await render(
+    <Profiler id="app" onRender={onRender}>
+      <App services={services} />
+    </Profiler>,
+  );
+  await openFile(services, ELEANOR_FAMILY);
+  await findFocusNode();
+  // Background tasks and the tab's transition render too, until they are done.
+  await waitFor(async () => {
+    onRender.mockClear();
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    expect(onRender).not.toHaveBeenCalled();
+  });
+  const startX = await getChartOffsetX();
+
+  await panChart(Array.from({ length: 20 }, (_, index) => index * 2));
+
+  expect(onRender).not.toHaveBeenCalled();
+  await waitFor(async () => expect(await getChartOffsetX()).toBeGreaterThan(startX));
+});
+
 describe('with a home person', () => {
   beforeEach(async () => {
     await renderAppWithFile(ELEANOR_FAMILY);
@@ -172,6 +227,10 @@ describe('with a home person', () => {
     await selectMenuItem('More options', 'Center on me');
 
     expect(await findFocusNode()).toHaveAccessibleName(/^Ruth Okafor/);
+  });
+
+  test('their node is tagged "You"', async () => {
+    expect(await findNode('Ruth Okafor')).toHaveAccessibleName(/, You$/);
   });
 
   test('the relationship in the bottom bar opens its path', async () => {

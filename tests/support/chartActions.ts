@@ -3,6 +3,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import type { TestInstance } from 'test-renderer';
 
 import { pressButton } from './renderApp';
 
@@ -16,11 +17,25 @@ export function findFocusNode() {
 }
 
 export async function tapNode(fullName: string) {
-  await fireGestureOnNode('chart-tap', fullName);
+  await fireGestureOnItem('chart-tap', () => findNode(fullName));
+}
+
+export async function tapChartButton(label: string) {
+  await fireGestureOnItem('chart-tap', () => screen.findByLabelText(label));
+}
+
+/** Drags the chart through each of `translationsX`. */
+export async function panChart(translationsX: number[]) {
+  const events = translationsX.map((translationX) => ({ translationX, velocityX: 0 }));
+  await act(() => fireGestureHandler(getByGestureTestId('chart-pan'), events));
+}
+
+export async function getChartOffsetX() {
+  return getAnimatedStyle(await findOnlyScene()).transform[0].translateX;
 }
 
 export async function longPressNode(fullName: string) {
-  await fireGestureOnNode('chart-long-press', fullName);
+  await fireGestureOnItem('chart-long-press', () => findNode(fullName));
 }
 
 export async function selectMenuItem(buttonName: string | RegExp, itemName: string) {
@@ -40,10 +55,15 @@ export async function pressViewOptions(...buttonNames: string[]) {
   await pressButton('Close');
 }
 
-/** Waits for any transition to end, and fires the gesture where the node is then drawn. */
-async function fireGestureOnNode(gestureTestId: string, fullName: string) {
-  await waitFor(() => screen.getByTestId('chart-scene', { includeHiddenElements: true }));
-  const item = (await findNode(fullName)).parent;
+/** Waits until the previous scene of a transition is gone. */
+function findOnlyScene() {
+  return screen.findByTestId('chart-scene', { includeHiddenElements: true });
+}
+
+/** Waits for any transition to end, and fires the gesture where the button is then drawn. */
+async function fireGestureOnItem(gestureTestId: string, findButton: () => Promise<TestInstance>) {
+  await findOnlyScene();
+  const item = (await findButton()).parent;
   const scene = item?.parent;
   await waitFor(() => expect(getAnimatedStyle(scene).opacity).toBe(1));
 

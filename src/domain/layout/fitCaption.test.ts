@@ -21,7 +21,7 @@ test('shrinks a name that is slightly too wide', () => {
 test('truncates a name that is too wide at the smallest font size', () => {
   expect(fitTexts({ surname: 'Featherstonehaugh-Cholmondeley' })).toEqual([
     'Ada',
-    'Featherstoneh…',
+    'Featherstone…',
   ]);
 });
 
@@ -48,4 +48,23 @@ test('uses a single line for the given name', () => {
   expect(fitTexts({ givenName: 'Shulan', surname: 'Wen', isSurnameFirst: true }, 1)).toEqual([
     'Shulan',
   ]);
+});
+
+describe('a life span that is too wide at the smallest font size', () => {
+  const caption = {
+    givenName: 'Ada',
+    surname: '',
+    isSurnameFirst: false,
+    lifeSpan: 'bap. 1491–bur. 1546/1547',
+  };
+
+  test('is left out instead of being cut', () => {
+    expect(fitTexts(caption)).toEqual(['Ada']);
+  });
+
+  test('shrinks further if the constraints allow that', () => {
+    const lines = fitCaption(caption, 3, { ...CONSTRAINTS, minLifeSpanFontSize: 0 });
+
+    expect(lines.at(-1)?.text).toBe(caption.lifeSpan);
+  });
 });

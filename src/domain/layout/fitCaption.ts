@@ -9,10 +9,15 @@ export interface Caption {
   readonly lifeSpan: string;
 }
 
-type CaptionPart = 'givenName' | 'surname' | 'lifeSpan';
+type CaptionPart = 'givenName' | 'surname' | 'lifeSpan' | 'place';
 
 export interface CaptionLine extends FittedText {
   readonly part: CaptionPart;
+}
+
+interface CaptionConstraints extends TextConstraints {
+  /** Years are never cut: a life span that needs less is left out. The default is `minFontSize`. */
+  readonly minLifeSpanFontSize?: number;
 }
 
 export const LINE_HEIGHT_RATIO = 1.2;
@@ -24,22 +29,30 @@ const LIFE_SPAN_FONT_RATIO = 11 / 13;
 export function fitCaption(
   caption: Caption,
   maxLineCount: number,
-  constraints: TextConstraints,
+  constraints: CaptionConstraints,
 ): CaptionLine[] {
-  const fitDetail = (part: CaptionPart, text: string, fontRatio: number): CaptionLine => {
-    const maxFontSize = Math.max(constraints.maxFontSize * fontRatio, constraints.minFontSize);
-    return { part, ...fitText(text, { ...constraints, maxFontSize }) };
-  };
+  const { minFontSize, minLifeSpanFontSize = minFontSize } = constraints;
+  const getDetailConstraints = (fontRatio: number): TextConstraints => ({
+    ...constraints,
+    maxFontSize: Math.max(constraints.maxFontSize * fontRatio, minFontSize),
+  });
 
   const givenName: CaptionLine = { part: 'givenName', ...fitWords(caption.givenName, constraints) };
   // Without a surname, the words that the given name dropped take its line.
   const surnameText = caption.surname || getDroppedWords(caption.givenName, givenName.text);
-  const surname = fitDetail('surname', surnameText, SURNAME_FONT_RATIO);
-  const lifeSpan = fitDetail('lifeSpan', caption.lifeSpan, LIFE_SPAN_FONT_RATIO);
+  const surname: CaptionLine = {
+    part: 'surname',
+    ...fitText(surnameText, getDetailConstraints(SURNAME_FONT_RATIO)),
+  };
+  const lifeSpan: CaptionLine = {
+    part: 'lifeSpan',
+    ...fitText(caption.lifeSpan, { ...getDetailConstraints(LIFE_SPAN_FONT_RATIO), minFontSize: 0 }),
+  };
+  const lifeSpanLines = lifeSpan.fontSize >= minLifeSpanFontSize ? [lifeSpan] : [];
 
   const nameLines =
     caption.isSurnameFirst && maxLineCount > 1 ? [surname, givenName] : [givenName, surname];
-  return [...nameLines, lifeSpan].filter((line) => line.text !== '').slice(0, maxLineCount);
+  return [...nameLines, ...lifeSpanLines].filter((line) => line.text !== '').slice(0, maxLineCount);
 }
 
 function getDroppedWords(text: string, fittedText: string): string {

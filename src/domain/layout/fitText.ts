@@ -1,13 +1,15 @@
 const ELLIPSIS = '…';
 
-/** Upper estimates of glyph widths in a semibold sans-serif font, in em. */
-const NARROW_WIDTH = 0.3;
+/** Estimates of glyph widths in the semibold serif and in the system font, in em. */
+const NARROW_WIDTH = 0.32;
+const SEMI_NARROW_WIDTH = 0.42;
 const REGULAR_WIDTH = 0.57;
 const CAPITAL_WIDTH = 0.68;
 const WIDE_WIDTH = 0.88;
 const FULL_WIDTH = 1;
 
-const NARROW_CHARACTERS = " .,'’()-Ifijlrt";
+const NARROW_CHARACTERS = " .,'’-ijl";
+const SEMI_NARROW_CHARACTERS = '()Ifrt';
 const WIDE_CHARACTERS = `MWmwЖМФШЩЫЮжмфшщыю${ELLIPSIS}`;
 /** Chinese, Japanese and Korean characters start here. */
 const FIRST_FULL_WIDTH_CHARACTER = '\u2E80';
@@ -64,6 +66,7 @@ function truncateText(text: string, maxWidthEm: number): string {
 
 function estimateCharacterWidth(character: string): number {
   if (NARROW_CHARACTERS.includes(character)) return NARROW_WIDTH;
+  if (SEMI_NARROW_CHARACTERS.includes(character)) return SEMI_NARROW_WIDTH;
   if (WIDE_CHARACTERS.includes(character)) return WIDE_WIDTH;
   if (character >= FIRST_FULL_WIDTH_CHARACTER) return FULL_WIDTH;
   return character === character.toLowerCase() ? REGULAR_WIDTH : CAPITAL_WIDTH;

@@ -11,8 +11,7 @@ import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
-import { NODE_TINT_OPACITIES } from '@/theme/chartStyles';
-import { applyOpacity, SEX_COLOR_ROLES } from '@/theme/colors';
+import { getNodeColors } from '@/theme/chartStyles';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -41,7 +40,7 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
     );
   }
 
-  const color = palette[SEX_COLOR_ROLES[person.sex]];
+  const colors = getNodeColors(person.sex, palette);
   const name = formatPersonName(person);
   const caption = relationship
     ? formatCompactRelationshipLabel(relationship)
@@ -53,13 +52,7 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
       style={[styles.node, frame]}
     >
       {isEndpoint && <View style={[styles.ring, { borderColor: palette.primary }]} />}
-      <LinearGradient
-        colors={[
-          applyOpacity(color, NODE_TINT_OPACITIES.top),
-          applyOpacity(color, NODE_TINT_OPACITIES.bottom),
-        ]}
-        style={[styles.content, { borderColor: color }]}
-      >
+      <LinearGradient colors={colors.fill} style={[styles.content, { borderColor: colors.border }]}>
         <AppText
           variant="label"
           align="center"

@@ -50,8 +50,8 @@ function OpenTreeScreen({
       actions={<TreeActions overlays={overlays} viewProps={viewProps} />}
       isFullWidth
     >
-      <Divider />
       <EncodingNotice style={styles.notice} />
+      <Divider />
       <Content {...viewProps} />
       {isSheetOpen && (
         <ViewSheet onDismiss={() => setIsSheetOpen(false)}>
@@ -63,5 +63,5 @@ function OpenTreeScreen({
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: 12, marginTop: 8 },
+  notice: { marginHorizontal: 12, marginBottom: 8 },
 });

@@ -1,4 +1,4 @@
-import type { Family, Person } from '../../model/records';
+import type { Family, Pedigree, Person } from '../../model/records';
 import type { ChartRelation } from '../Chart';
 
 export interface RowNode {
@@ -10,12 +10,13 @@ export interface RowNode {
 
 export interface RowChild {
   readonly node: RowNode;
-  readonly isBirthChild: boolean;
+  readonly pedigree: Pedigree;
 }
 
 /** A family as the chart draws it: its partners in one row and its children in the next. */
 export interface RowFamily {
-  readonly family: Family;
+  /** Null for two parents whom the file does not record as a couple. */
+  readonly family: Family | null;
   /** The partner through whom the chart reached the family; null for a family without partners. */
   readonly partnerNode: RowNode | null;
   readonly spouseNode: RowNode | null;
@@ -24,7 +25,7 @@ export interface RowFamily {
   /** Where the line to the children leaves the row. */
   stemX: number;
   /** From left to right. */
-  readonly children: RowChild[];
+  children: RowChild[];
 }
 
 /** One generation, or a run of adjacent nodes in it. Both lists are ordered from left to right. */

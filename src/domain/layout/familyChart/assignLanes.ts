@@ -4,7 +4,7 @@ import type { RowFamily } from './Row';
 const LINE_CLEARANCE = 12;
 
 /** A family with children, and the lane of the horizontal line that leads to them. */
-export interface LaneAssignment {
+interface LaneAssignment {
   readonly rowFamily: RowFamily;
   /** Lane 0 is nearest to the parents. */
   laneIndex: number;

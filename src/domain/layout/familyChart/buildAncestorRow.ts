@@ -1,11 +1,3 @@
-import type { ChildLink, Family, Person } from '../../model/records';
-import {
-  getFamiliesInMarriageOrder,
-  getPartners,
-  getPedigreeToParent,
-  getPrimaryChildLink,
-} from '../../model/relatives';
-import { extendRelation } from '../Chart';
 import {
   arrangeSpousesAround,
   arrangeSpousesBeside,
@@ -16,35 +8,57 @@ import { createRowChild } from './createRowChild';
 import { NODE_SIZE } from './FamilyChart';
 import { createSortedRow, moveRow, separateGroups } from './positionRows';
 import type { Row, RowFamily, RowNode } from './Row';
+import { getSetLinks, getSetPedigree, type ParentSet } from '../../model/parents';
+import type { Family, Person } from '../../model/records';
+import { getFamiliesInMarriageOrder } from '../../model/relatives';
+import { getCoupleFamilies } from '../../model/unions';
+import { extendRelation } from '../Chart';
 
 /** Returns the parents of `childNodes`, each couple as nearly above its child as it can be. */
-export function buildAncestorRow(childNodes: readonly RowNode[], gap: number): Row {
-  const groups: Row[] = [];
-  for (const childNode of childNodes) {
-    const link = getPrimaryChildLink(childNode.person);
-    if (!link || getPartners(link.family).length === 0) continue;
-    const group = buildParentGroup(childNode, link, gap);
-    for (const rowFamily of group.families) {
-      if (rowFamily.family === link.family) {
-        rowFamily.children.push(createRowChild(childNode, link));
-      }
-    }
-    groups.push(group);
-  }
+export function buildAncestorRow(
+  childNodes: readonly RowNode[],
+  selectParents: (person: Person) => ParentSet | undefined,
+  gap: number,
+): Row {
+  const groups = childNodes.flatMap((childNode) => {
+    const parents = selectParents(childNode.person);
+    return parents ? buildParentGroup(childNode, parents, gap) : [];
+  });
   return separateGroups(groups, gap);
 }
 
-/** Returns the parents of `link` side by side above `childNode`, with their other spouses. */
-export function buildParentGroup(childNode: RowNode, link: ChildLink, gap: number): Row {
-  const createNode = (person: Person): RowNode => ({
-    person,
-    relation: extendRelation(childNode, 'parent', getPedigreeToParent(link, person)),
+/** Returns `parents` side by side above `childNode` and linked to it, with their other spouses. */
+function buildParentGroup(childNode: RowNode, parents: ParentSet, gap: number): Row {
+  const [firstNode, secondNode] = getSetLinks(parents).map(({ parent, pedigree }): RowNode => ({
+    person: parent,
+    relation: extendRelation(childNode, 'parent', pedigree),
     x: 0,
-  });
-  const parentNodes = getPartners(link.family).map(createNode);
-  const group = arrangeParents(link.family, parentNodes, getSpouseSides(childNode), gap);
+  }));
+  if (!firstNode) throw new RangeError('parents must have a father or a mother');
+
+  const family = findParentFamily(parents);
+  const group = secondNode
+    ? arrangeCouple(family, firstNode, secondNode, getSpouseSides(childNode), gap)
+    : arrangeSpousesAround(firstNode, getFamiliesInMarriageOrder(firstNode.person), 1, gap);
   moveRow(group, childNode.x);
+
+  const link = childNode.person.familyAsChild.find((childLink) => childLink.family === family);
+  group.families
+    .find((rowFamily) => rowFamily.family === family)
+    ?.children.push(
+      link
+        ? createRowChild(childNode, link)
+        : { node: childNode, pedigree: getSetPedigree(parents) },
+    );
   return group;
+}
+
+/** Returns null for two parents from different families who were never recorded as a couple. */
+function findParentFamily({ father, mother }: ParentSet): Family | null {
+  if (!father || !mother || father.family === mother.family) {
+    return (father ?? mother)?.family ?? null;
+  }
+  return getCoupleFamilies(father.parent, mother.parent)[0] ?? null;
 }
 
 /**
@@ -56,13 +70,13 @@ function getSpouseSides({ relation, x }: RowNode): readonly [Side, Side] {
   return x < 0 ? [-1, -1] : [1, 1];
 }
 
-function arrangeParents(
-  family: Family,
-  parentNodes: readonly RowNode[],
+function arrangeCouple(
+  family: Family | null,
+  partnerNode: RowNode,
+  spouseNode: RowNode,
   [leftSide, rightSide]: readonly [Side, Side],
   gap: number,
 ): Row {
-  const [partnerNode = null, spouseNode = null] = parentNodes;
   const couple: RowFamily = {
     family,
     partnerNode,
@@ -71,16 +85,6 @@ function arrangeParents(
     stemX: 0,
     children: [],
   };
-  if (!partnerNode) return { nodes: [], families: [couple] };
-  if (!spouseNode) {
-    return arrangeSpousesAround(
-      partnerNode,
-      getFamiliesInMarriageOrder(partnerNode.person),
-      1,
-      gap,
-    );
-  }
-
   partnerNode.x = -(NODE_SIZE.width + gap) / 2;
   spouseNode.x = -partnerNode.x;
   const leftFamilies = getOtherFamilies(partnerNode, family);
@@ -101,6 +105,6 @@ function arrangeParents(
   );
 }
 
-function getOtherFamilies({ person }: RowNode, excludedFamily: Family): Family[] {
+function getOtherFamilies({ person }: RowNode, excludedFamily: Family | null): Family[] {
   return getFamiliesInMarriageOrder(person).filter((family) => family !== excludedFamily);
 }

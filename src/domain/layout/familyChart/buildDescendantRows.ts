@@ -1,37 +1,48 @@
+import { arrangeSpousesAround, arrangeSpousesBeside } from './arrangeSpouses';
+import { createRowChild } from './createRowChild';
+import { moveRow, packGroups, separateGroups } from './positionRows';
+import { findSiblings } from '../../analysis/person/findSiblings';
+import { extendRelation, type ChartRelation } from '../Chart';
+import type { Row, RowFamily, RowNode } from './Row';
 import type { ChildLink, Family, Person } from '../../model/records';
 import {
   getChildLinksInBirthOrder,
   getFamiliesInMarriageOrder,
   getPedigreeToParent,
 } from '../../model/relatives';
-import { extendRelation } from '../Chart';
-import { arrangeSpousesAround, arrangeSpousesBeside } from './arrangeSpouses';
-import { createRowChild } from './createRowChild';
-import { moveRow, packGroups, separateGroups } from './positionRows';
-import type { Row, RowFamily, RowNode } from './Row';
 
 /** Added to the node gap between the children of different families. */
-const FAMILY_GAP = 20;
+const FAMILY_GAP = 16;
 
-/** Returns `focusNode` at the origin, among its siblings and half-siblings from `parentRow`. */
-export function buildFocusRow(
-  focusNode: RowNode,
-  focusLink: ChildLink | null,
-  parentRow: Row,
-  gap: number,
-): Row {
-  const relation = extendRelation(focusNode, 'sibling');
+/**
+ * Returns `focusNode` at the origin, among the other children of `parentRow`. If that row has a
+ * family, `focusNode` is already its child.
+ */
+export function buildFocusRow(focusNode: RowNode, parentRow: Row, gap: number): Row {
+  const siblings = new Set(findSiblings(focusNode.person));
+  const siblingRelation = extendRelation(focusNode, 'sibling');
+
   for (const rowFamily of parentRow.families) {
-    for (const link of getChildLinksInBirthOrder(rowFamily.family)) {
-      if (link === focusLink) {
-        rowFamily.children.push(createRowChild(focusNode, link));
-      } else if (link.child !== focusNode.person) {
-        rowFamily.children.push(createRowChild({ person: link.child, relation, x: 0 }, link));
-      }
-    }
+    const { family, partnerNode, children: focusChildren } = rowFamily;
+    const children = (family ? getChildLinksInBirthOrder(family) : []).flatMap((link) => {
+      if (link.child === focusNode.person) return focusChildren;
+      const relation =
+        siblings.has(link.child) || !partnerNode
+          ? siblingRelation
+          : getChildRelation(partnerNode, link);
+      return createRowChild({ person: link.child, relation, x: 0 }, link);
+    });
+    // Parents who come from two families have no link of their own to the focus person.
+    rowFamily.children = children.concat(
+      focusChildren.filter((child) => !children.includes(child)),
+    );
   }
-  const nodes = focusLink ? parentRow.families.flatMap(getChildNodes) : [focusNode];
-  const row = packWithSpouses(nodes, nodes.indexOf(focusNode), gap, new Set());
+
+  const nodes =
+    parentRow.families.length > 0 ? parentRow.families.flatMap(getChildNodes) : [focusNode];
+  const row = packWithSpouses(nodes, nodes.indexOf(focusNode), gap, new Set(), (node) =>
+    node === focusNode ? arrangeSpousesAround : arrangeSpousesBeside,
+  );
   moveRow(row, -focusNode.x);
   return row;
 }
@@ -43,12 +54,11 @@ export function buildDescendantRow(families: readonly RowFamily[], gap: number):
   const groups: Row[] = [];
   for (const rowFamily of families) {
     const { family, partnerNode, children, stemX } = rowFamily;
-    if (!partnerNode || family.childLinks.length === 0 || expandedFamilies.has(family)) continue;
+    if (!partnerNode || !family?.childLinks.length || expandedFamilies.has(family)) continue;
     expandedFamilies.add(family);
 
     for (const link of getChildLinksInBirthOrder(family)) {
-      const pedigree = getPedigreeToParent(link, partnerNode.person);
-      const relation = extendRelation(partnerNode, 'child', pedigree);
+      const relation = getChildRelation(partnerNode, link);
       children.push(createRowChild({ person: link.child, relation, x: 0 }, link));
     }
     const childNodes = getChildNodes(rowFamily);
@@ -57,6 +67,7 @@ export function buildDescendantRow(families: readonly RowFamily[], gap: number):
       Math.floor(childNodes.length / 2),
       gap,
       expandedPeople,
+      () => arrangeSpousesAround,
     );
     moveRow(group, stemX - getMiddleX(childNodes));
     groups.push(group);
@@ -73,6 +84,7 @@ function packWithSpouses(
   middleIndex: number,
   gap: number,
   expandedPeople: Set<Person>,
+  getArrangement: (node: RowNode) => typeof arrangeSpousesAround,
 ): Row {
   const groups = nodes.map((node, index): Row => {
     const { person } = node;
@@ -80,10 +92,14 @@ function packWithSpouses(
       return { nodes: [node], families: [] };
     }
     expandedPeople.add(person);
-    const arrange = node.relation?.kind === 'sibling' ? arrangeSpousesBeside : arrangeSpousesAround;
+    const arrange = getArrangement(node);
     return arrange(node, getFamiliesInMarriageOrder(person), index < middleIndex ? -1 : 1, gap);
   });
   return packGroups(groups, gap);
+}
+
+function getChildRelation(parentNode: RowNode, link: ChildLink): ChartRelation {
+  return extendRelation(parentNode, 'child', getPedigreeToParent(link, parentNode.person));
 }
 
 function getChildNodes(rowFamily: RowFamily): RowNode[] {

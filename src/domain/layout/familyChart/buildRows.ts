@@ -1,46 +1,78 @@
-import { buildAncestorRow, buildParentGroup } from './buildAncestorRow';
+import { buildAncestorRow } from './buildAncestorRow';
 import { buildDescendantRow, buildFocusRow } from './buildDescendantRows';
-import type { FamilyChartDepth } from './FamilyChart';
+import { createRowChild } from './createRowChild';
+import { MAX_NODE_COUNT, type FamilyChartOptions } from './FamilyChart';
 import type { Row, RowFamily, RowNode } from './Row';
+import { getParentSets, type ParentSet } from '../../model/parents';
 import type { Person } from '../../model/records';
-import { getPrimaryChildLink } from '../../model/relatives';
 
-const FOCUS_ROW_GAP = 28;
-const DEFAULT_GAP = 18;
-/** Four grandparents fit a width of 372 points. */
-const DISTANT_ANCESTOR_GAP = 12;
+const FOCUS_ROW_GAP = 22;
+const DEFAULT_GAP = 14;
+/** Four grandparents fit a width of 374 points. */
+const DISTANT_ANCESTOR_GAP = 10;
 
-const EMPTY_ROW: Row = { nodes: [], families: [] };
+interface ChartRows {
+  readonly rows: readonly Row[];
+  readonly isTruncated: boolean;
+}
 
 /**
  * Returns the rows from the earliest ancestors to the latest descendants, positioned horizontally.
  * Each row is placed after its neighbour nearer to the focus and never moves that neighbour, so
  * near relatives stay near and distant rows spread outward. The depth bounds any cycle.
  */
-export function buildRows(focusPerson: Person, depth: FamilyChartDepth): Row[] {
-  const focusNode: RowNode = { person: focusPerson, relation: null, x: 0 };
-  const focusLink = getPrimaryChildLink(focusPerson);
+export function buildRows(focusNode: RowNode, options: FamilyChartOptions): ChartRows {
+  const selectParents = (person: Person): ParentSet | undefined =>
+    getParentSets(person)[options.parentSetIndexes?.get(person) ?? 0];
 
-  let ancestorRow = focusLink ? buildParentGroup(focusNode, focusLink, DEFAULT_GAP) : EMPTY_ROW;
-  const focusRow = buildFocusRow(focusNode, focusLink, ancestorRow, FOCUS_ROW_GAP);
-  const rows = [ancestorRow, focusRow];
+  const knownParents = buildAncestorRow([focusNode], selectParents, DEFAULT_GAP);
+  const parentRow = knownParents.nodes.length > 0 ? knownParents : buildParentlessRow(focusNode);
+  const focusRow = buildFocusRow(focusNode, parentRow, FOCUS_ROW_GAP);
+  const focusFamilies = focusRow.families.filter((family) => family.partnerNode === focusNode);
+  let descendantRow = buildDescendantRow(
+    options.generationsDown > 0 ? focusFamilies : [],
+    DEFAULT_GAP,
+  );
+  const rows = [parentRow, focusRow, descendantRow];
 
-  for (let generation = 2; generation <= depth.generationsUp; generation++) {
-    ancestorRow = buildAncestorRow(getAncestorNodes(ancestorRow), DISTANT_ANCESTOR_GAP);
+  let isTruncated = false;
+  const hasRoomFor = (row: Row): boolean =>
+    row.nodes.length === 0 ||
+    rows.reduce((count, { nodes }) => count + nodes.length, row.nodes.length) <= MAX_NODE_COUNT;
+
+  let ancestorRow = parentRow;
+  for (let generation = 2; generation <= options.generationsUp; generation++) {
+    const childNodes = ancestorRow.nodes.filter((node) => node.relation?.kind === 'parent');
+    ancestorRow = buildAncestorRow(childNodes, selectParents, DISTANT_ANCESTOR_GAP);
+    if (!hasRoomFor(ancestorRow)) {
+      isTruncated = true;
+      break;
+    }
     rows.unshift(ancestorRow);
   }
 
-  let families: readonly RowFamily[] = focusRow.families.filter(
-    (family) => family.partnerNode === focusNode,
-  );
-  for (let generation = 1; generation <= depth.generationsDown; generation++) {
-    const row = buildDescendantRow(families, DEFAULT_GAP);
-    rows.push(row);
-    families = row.families;
+  for (let generation = 2; generation <= options.generationsDown; generation++) {
+    const { families } = descendantRow;
+    descendantRow = buildDescendantRow(families, DEFAULT_GAP);
+    if (!hasRoomFor(descendantRow)) {
+      for (const rowFamily of families) rowFamily.children = [];
+      isTruncated = true;
+      break;
+    }
+    rows.push(descendantRow);
   }
-  return rows;
+  return { rows, isTruncated };
 }
 
-function getAncestorNodes(row: Row): RowNode[] {
-  return row.nodes.filter((node) => node.relation?.kind === 'parent');
+/** A family without recorded parents has no nodes, but it joins its children. */
+function buildParentlessRow(focusNode: RowNode): Row {
+  const families = focusNode.person.familyAsChild.slice(0, 1).map((link): RowFamily => ({
+    family: link.family,
+    partnerNode: null,
+    spouseNode: null,
+    archLevel: 0,
+    stemX: 0,
+    children: [createRowChild(focusNode, link)],
+  }));
+  return { nodes: [], families };
 }

@@ -4,6 +4,7 @@ import { buildTree } from '@tests/builders/buildTree';
 
 import { NODE_SIZE, type FamilyChart, type FamilyLink } from './FamilyChart';
 import { layOutFamilyChart } from './layOutFamilyChart';
+import { getNodeBounds, getPortraitBounds } from './nodeGeometry';
 import {
   containsPoint,
   createBounds,
@@ -11,6 +12,7 @@ import {
   intersectsBounds,
   type Bounds,
 } from '../../model/geometry';
+import { getParentSets } from '../../model/parents';
 
 /** Few ids, so that remarriage, pedigree collapse and ancestor cycles are frequent. */
 const personId = fc.integer({ min: 0, max: 24 }).map((number) => `p${number}`);
@@ -24,15 +26,26 @@ const familySpecs = fc.array(
   { maxLength: 30, size: 'max' },
 );
 
-function assertForEveryChart(checkChart: (chart: FamilyChart) => void) {
-  const property = fc.property(familySpecs, (families) => {
-    const tree = buildTree({ people: { p0: {} }, families });
-    tree.people.map((person) => layOutFamilyChart(person)).forEach(checkChart);
-  });
-  return fc.assert(property, { seed: 1837, numRuns: 60 });
+const DEPTHS = [1, 2, 3, 4, 5, 6].flatMap((generationsUp) =>
+  [0, 1, 2, 3, 4, 5].map((generationsDown) => ({ generationsUp, generationsDown })),
+);
+
+/** Checks every depth, each on its own trees, with a random focus, home person and parents. */
+async function assertForEveryChart(checkChart: (chart: FamilyChart) => void) {
+  for (const [seed, depth] of DEPTHS.entries()) {
+    const property = fc.property(familySpecs, fc.nat(), fc.nat(), (families, first, second) => {
+      const { people } = buildTree({ people: { p0: {} }, families });
+      const parentSetIndexes = new Map(
+        people.map((person) => [person, second % Math.max(getParentSets(person).length, 1)]),
+      );
+      const options = { ...depth, homePerson: people[second % people.length], parentSetIndexes };
+      checkChart(layOutFamilyChart(people[first % people.length]!, options));
+    });
+    await fc.assert(property, { seed, numRuns: 15 });
+  }
 }
 
-function getNodeBounds(chart: FamilyChart) {
+function getBoxBounds(chart: FamilyChart) {
   return chart.nodes.map((node) => createBounds(node.center, NODE_SIZE));
 }
 
@@ -46,25 +59,27 @@ function findIntersecting(candidates: Bounds[], others: Bounds[]) {
   );
 }
 
-test('no two nodes overlap', async () => {
+test('no two nodes overlap, with their portraits and tags', async () => {
   await assertForEveryChart((chart) => {
-    const nodeBounds = getNodeBounds(chart);
+    const nodeBounds = chart.nodes.map(getNodeBounds);
 
     expect(findIntersecting(nodeBounds, nodeBounds)).toEqual([]);
   });
 });
 
-test('no link passes through a node', async () => {
+test('no link passes through a box or a portrait', async () => {
   await assertForEveryChart((chart) => {
-    expect(findIntersecting(chart.links.flatMap(getSegmentBounds), getNodeBounds(chart))).toEqual(
-      [],
-    );
+    const obstacles = getBoxBounds(chart).concat(chart.nodes.map(getPortraitBounds));
+
+    expect(findIntersecting(chart.links.flatMap(getSegmentBounds), obstacles)).toEqual([]);
   });
 });
 
 test('no two links to children cross', async () => {
   await assertForEveryChart((chart) => {
-    const segments = chart.links.filter((link) => link.kind !== 'spouse').flatMap(getSegmentBounds);
+    const segments = chart.links
+      .filter(({ kind }) => kind === 'birth' || kind === 'nonBirth')
+      .flatMap(getSegmentBounds);
 
     expect(findIntersecting(segments, segments)).toEqual([]);
   });

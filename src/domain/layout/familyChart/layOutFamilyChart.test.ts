@@ -1,23 +1,8 @@
-import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildPedigreeFamilies } from '@tests/builders/buildPedigreeFamilies';
-import { buildTree, getPerson } from '@tests/builders/buildTree';
+import { getIds, getNode, layOutSpec } from '@tests/support/familyChart';
 
-import { NODE_SIZE, type FamilyChart } from './FamilyChart';
-import { layOutFamilyChart } from './layOutFamilyChart';
-
-function layOutSpec(spec: TreeSpec, focusId = 'focus') {
-  return layOutFamilyChart(getPerson(buildTree(spec), focusId));
-}
-
-function getNode(chart: FamilyChart, id: string) {
-  const node = chart.nodes.find(({ person }) => person.xref === `@${id}@`);
-  if (!node) throw new Error(`The chart has no node for id ${id}`);
-  return node;
-}
-
-function getIds(nodes: FamilyChart['nodes']) {
-  return nodes.map((node) => node.person.givenName);
-}
+import { MAX_NODE_COUNT, NODE_SIZE, type FamilyChart } from './FamilyChart';
+import { PORTRAIT_TOP_DISTANCE } from './nodeGeometry';
 
 /** Returns the ids in the row of `id`, from left to right. */
 function getRowIds(chart: FamilyChart, id: string) {
@@ -28,7 +13,7 @@ function getRowIds(chart: FamilyChart, id: string) {
 function getLinkToChild(chart: FamilyChart, id: string) {
   const { x, y } = getNode(chart, id).center;
   return chart.links.find(
-    ({ points }) => points.at(-1)?.x === x && points.at(-1)?.y === y - NODE_SIZE.height / 2,
+    ({ points }) => points.at(-1)?.x === x && points.at(-1)?.y === y - PORTRAIT_TOP_DISTANCE,
   );
 }
 
@@ -39,11 +24,43 @@ describe('generations', () => {
     expect(chart.nodes.map((node) => node.center)).toEqual([{ x: 0, y: 0 }]);
   });
 
-  test('draws 3 generations of ancestors and 2 of descendants', () => {
-    const ids = ['up4', 'up3', 'up2', 'up1', 'focus', 'down1', 'down2', 'down3'];
-    const families = ids.slice(1).map((id, index) => ({ husband: ids[index], children: [id] }));
+  const LINE_IDS = 'up7 up6 up5 up4 up3 up2 up1 focus down1 down2 down3 down4 down5 down6'.split(
+    ' ',
+  );
+  const LINE = {
+    families: LINE_IDS.slice(1).map((id, index) => ({ husband: LINE_IDS[index], children: [id] })),
+  };
 
-    expect(getIds(layOutSpec({ families }).nodes)).toEqual(ids.slice(1, -1));
+  test.each([
+    [{}, ['up3', 'down2']],
+    [{ generationsUp: 1, generationsDown: 0 }, ['up1', 'focus']],
+    [{ generationsUp: 6, generationsDown: 5 }, ['up6', 'down5']],
+  ])('with the depth %j spans %j', (depth, expectedIds) => {
+    const ids = getIds(layOutSpec(LINE, depth).nodes);
+
+    expect([ids[0], ids.at(-1)]).toEqual(expectedIds);
+  });
+
+  test('continues the line above an ancestor whose parents are not drawn', () => {
+    expect(getLinkToChild(layOutSpec(LINE), 'up3')).toBeDefined();
+  });
+
+  describe('with more grandchildren than a chart holds', () => {
+    const children = Array.from({ length: MAX_NODE_COUNT }, (_, index) => `grandchild${index}`);
+    const chart = layOutSpec({
+      families: [
+        { husband: 'focus', children: ['child'] },
+        { husband: 'child', children },
+      ],
+    });
+
+    test('leaves their generation out and reports that', () => {
+      expect([getIds(chart.nodes), chart.isTruncated]).toEqual([['focus', 'child'], true]);
+    });
+
+    test('draws no link to them', () => {
+      expect(chart.links).toHaveLength(1);
+    });
   });
 
   test('fits four grandparents in a width of 375, also when they remarried', () => {
@@ -51,7 +68,10 @@ describe('generations', () => {
       { husband: 'second', wife: 'p5' },
       { husband: 'p6', wife: 'third' },
     ];
-    const chart = layOutSpec({ families: [...buildPedigreeFamilies(3), ...remarriages] }, 'p1');
+    const chart = layOutSpec(
+      { families: [...buildPedigreeFamilies(3), ...remarriages] },
+      { focusId: 'p1' },
+    );
 
     const offsets = ['p4', 'p5', 'p6', 'p7'].map((id) => Math.abs(getNode(chart, id).center.x));
     expect(Math.max(...offsets) + NODE_SIZE.width / 2).toBeLessThan(375 / 2);
@@ -154,50 +174,92 @@ describe('links', () => {
   });
 });
 
-describe('badges and markers', () => {
-  test('counts the nodes of a person who is their own ancestor', () => {
+describe('the path to the home person', () => {
+  const FAMILY = {
+    families: [
+      { husband: 'father', wife: 'mother', children: ['focus', 'sister'] },
+      { husband: 'focus', wife: 'wife', children: ['son', 'daughter'] },
+      { wife: 'daughter', children: ['grandchild'] },
+    ],
+    people: { stranger: {} },
+  };
+
+  function layOutPath(homeId: string) {
+    const chart = layOutSpec(FAMILY, { homeId });
+    return { chart, links: chart.links.filter((link) => link.kind === 'homePath') };
+  }
+
+  test('descends one link for each generation', () => {
+    const { chart, links } = layOutPath('grandchild');
+
+    expect(links.map(({ points }) => points.at(-1)?.x)).toEqual(
+      ['daughter', 'grandchild'].map((id) => getNode(chart, id).center.x),
+    );
+  });
+
+  test('ends on the side of a parent', () => {
+    const { chart, links } = layOutPath('mother');
+
+    const { x, y } = getNode(chart, 'mother').center;
+    expect(links.map(({ points }) => points.at(-1))).toEqual([{ x: x - NODE_SIZE.width / 2, y }]);
+  });
+
+  test('reaches a sibling without climbing to the parents', () => {
+    const { chart, links } = layOutPath('sister');
+
+    expect(links[0]?.bounds.top).toBeGreaterThan(getNode(chart, 'mother').center.y);
+  });
+
+  test.each(['focus', 'stranger'])('is absent when the home person is the %s', (homeId) => {
+    expect(layOutPath(homeId).links).toEqual([]);
+  });
+});
+
+describe('sets of parents', () => {
+  const ADOPTION = {
+    people: { focus: { lines: ['1 FAMC @F1@', '2 PEDI adopted'] } },
+    families: [
+      { husband: 'adopter', children: ['focus', 'adoptiveBrother'] },
+      { wife: 'mother', children: ['focus'] },
+    ],
+  };
+
+  test('draws the birth parents by default', () => {
+    expect(getIds(layOutSpec(ADOPTION).nodes)).toEqual(['mother', 'focus']);
+  });
+
+  test('draws the selected parents with their other children', () => {
+    const chart = layOutSpec(ADOPTION, { parentSetIndex: 1 });
+
+    expect(getIds(chart.nodes)).toEqual(['adopter', 'focus', 'adoptiveBrother']);
+  });
+
+  describe('from two families', () => {
     const chart = layOutSpec({
       families: [
         { husband: 'father', children: ['focus'] },
-        { husband: 'focus', children: ['father'] },
+        { wife: 'mother', children: ['focus'] },
       ],
     });
 
-    expect(getNode(chart, 'focus').occurrenceCount).toBe(3);
+    test('draws both birth parents above one node of their child', () => {
+      expect(getIds(chart.nodes)).toEqual(['father', 'mother', 'focus']);
+    });
+
+    test('does not link them as spouses', () => {
+      expect(chart.links.map((link) => link.kind)).toEqual(['birth', 'birth']);
+    });
   });
 
-  test('draws the children of two married descendants once', () => {
+  test("does not follow a stepparent's ancestors", () => {
     const chart = layOutSpec({
+      people: { focus: { lines: ['1 FAMC @F1@', '2 _MREL step'] } },
       families: [
-        { husband: 'focus', children: ['son', 'daughter'] },
-        { husband: 'son', wife: 'daughter', children: ['grandchild'] },
+        { husband: 'father', wife: 'stepmother', children: ['focus'] },
+        { husband: 'stepGrandfather', children: ['stepmother'] },
       ],
     });
 
-    expect(getNode(chart, 'grandchild').occurrenceCount).toBe(1);
-  });
-
-  test('marks only the nodes whose parents are not drawn', () => {
-    const { nodes } = layOutSpec({
-      families: [
-        { husband: 'father', children: ['focus'] },
-        { husband: 'focus', wife: 'wife' },
-        { husband: 'fatherInLaw', children: ['wife'] },
-      ],
-    });
-
-    expect(getIds(nodes.filter((node) => node.hasHiddenParents))).toEqual(['wife']);
-  });
-
-  test('marks only the nodes whose children are not drawn', () => {
-    const { nodes } = layOutSpec({
-      families: [
-        { husband: 'focus', children: ['child'] },
-        { husband: 'child', children: ['grandchild'] },
-        { husband: 'grandchild', children: ['greatGrandchild'] },
-      ],
-    });
-
-    expect(getIds(nodes.filter((node) => node.hasHiddenChildren))).toEqual(['grandchild']);
+    expect(getIds(chart.nodes)).toEqual(['father', 'stepmother', 'focus']);
   });
 });

@@ -1,72 +1,92 @@
 import { buildRows } from './buildRows';
 import {
   DEFAULT_DEPTH,
-  NODE_SIZE,
   type FamilyChart,
-  type FamilyChartDepth,
-  type FamilyLink,
+  type FamilyChartOptions,
   type FamilyNode,
+  type NodeTag,
 } from './FamilyChart';
-import { routeChildLinks, routeSpouseLink } from './routeLinks';
+import { listNodeTags } from './listNodeTags';
+import { getNodeBounds, getTagCenter, PORTRAIT_TOP_DISTANCE } from './nodeGeometry';
+import { routeHomePath } from './routeHomePath';
+import { routeLinks, type Route } from './routeLinks';
+import type { RowNode } from './Row';
 import { stackRows, type StackedRow } from './stackRows';
-import { enclosePoints, expandBounds } from '../../model/geometry';
-import type { ChildLink, Family, Person } from '../../model/records';
+import { enclosePoints, type Bounds, type Point } from '../../model/geometry';
+import type { Person } from '../../model/records';
+import { getParents } from '../../model/relatives';
+import type { ChartNode } from '../Chart';
+
+const CONTINUATION_LENGTH = 9;
 
 /** Lays out `focusPerson` with ancestors, descendants, siblings, and the spouses of them all. */
 export function layOutFamilyChart(
   focusPerson: Person,
-  depth: FamilyChartDepth = DEFAULT_DEPTH,
+  options: FamilyChartOptions = DEFAULT_DEPTH,
 ): FamilyChart {
-  const rows = stackRows(buildRows(focusPerson, depth));
-  const nodes = createNodes(rows);
-  const links = rows.flatMap(createLinks);
-
-  const centerBounds = enclosePoints(nodes.map((node) => node.center));
-  const nodeBounds = expandBounds(centerBounds, NODE_SIZE.width / 2, NODE_SIZE.height / 2);
-  const top = links.reduce((minY, link) => Math.min(minY, link.bounds.top), nodeBounds.top);
-  return { kind: 'family', focusPerson, nodes, links, bounds: { ...nodeBounds, top } };
-}
-
-function createNodes(rows: readonly StackedRow[]): FamilyNode[] {
-  const occurrenceCounts = new Map<Person, number>();
-  for (const row of rows) {
-    for (const { person } of row.nodes) {
-      occurrenceCounts.set(person, (occurrenceCounts.get(person) ?? 0) + 1);
-    }
-  }
-  const isHidden = (person: Person | null): boolean =>
-    person !== null && !occurrenceCounts.has(person);
-  const hasHiddenParent = ({ family }: ChildLink): boolean =>
-    isHidden(family.husband) || isHidden(family.wife);
-  const hasHiddenChild = (family: Family): boolean =>
-    family.childLinks.some((link) => isHidden(link.child));
+  const { homePerson = null } = options;
+  const focusNode: RowNode = { person: focusPerson, relation: null, x: 0 };
+  const { rows, isTruncated } = buildRows(focusNode, options);
+  const tagsByNode = listNodeTags(rows, homePerson);
+  const getTags = (node: RowNode): readonly NodeTag[] => tagsByNode.get(node) ?? [];
+  const stackedRows = stackRows(rows, (node) => getTags(node).length);
 
   const nodes: FamilyNode[] = [];
-  for (const row of rows) {
-    for (const { person, relation, x } of row.nodes) {
-      nodes.push({
-        id: nodes.length,
-        person,
-        relation,
-        center: { x, y: row.centerY },
-        occurrenceCount: occurrenceCounts.get(person) ?? 1,
-        hasHiddenParents: person.familyAsChild.some(hasHiddenParent),
-        hasHiddenChildren:
-          relation?.kind !== 'parent' && person.familyAsSpouse.some(hasHiddenChild),
-      });
+  for (const row of stackedRows) {
+    for (const rowNode of row.nodes) {
+      const { person, relation, x } = rowNode;
+      const center = { x, y: row.centerY };
+      nodes.push(createNode({ id: nodes.length, person, relation, center }, getTags(rowNode)));
     }
   }
-  return nodes;
+  const links = [
+    ...stackedRows.slice(0, 1).flatMap(routeContinuations),
+    ...stackedRows.flatMap(routeLinks),
+    ...routeHomePath(stackedRows, focusNode, homePerson),
+  ].map(({ kind, rowIndex, points }) => ({
+    kind,
+    rowIndex,
+    points,
+    bounds: enclosePoints(points),
+  }));
+
+  const itemBounds = nodes.map(getNodeBounds).concat(links.map((link) => link.bounds));
+  const bounds = enclosePoints(itemBounds.flatMap(getCorners));
+  return { kind: 'family', focusPerson, nodes, links, bounds, isTruncated };
 }
 
-function createLinks(row: StackedRow, rowIndex: number): FamilyLink[] {
-  const spouseRoutes = row.families.flatMap((rowFamily) =>
-    routeSpouseLink(rowFamily, row.centerY, row.getArchY(rowFamily.archLevel)),
-  );
-  const childRoutes = row.lanes.flatMap(({ rowFamily, laneIndex }) =>
-    routeChildLinks(rowFamily, row.centerY, row.getLaneY(laneIndex), row.childRowY),
-  );
-  return spouseRoutes
-    .concat(childRoutes)
-    .map(({ kind, points }) => ({ kind, rowIndex, points, bounds: enclosePoints(points) }));
+function createNode(node: ChartNode, tags: readonly NodeTag[]): FamilyNode {
+  const switchIndex = tags.findIndex((tag) => tag.kind === 'otherParents');
+  return {
+    ...node,
+    isMarriedIn: node.relation?.kind === 'spouse',
+    occurrenceCount: tags.find((tag) => tag.kind === 'occurrences')?.count ?? 1,
+    tags,
+    parentSwitch:
+      switchIndex < 0
+        ? null
+        : { ...node, center: getTagCenter(node.center, switchIndex), isParentSwitch: true },
+  };
+}
+
+/** Returns a short line above each ancestor of the top row who has parents. */
+function routeContinuations({ nodes, centerY, index }: StackedRow): Route[] {
+  const y = centerY - PORTRAIT_TOP_DISTANCE;
+  return nodes
+    .filter(({ person, relation }) => relation?.kind === 'parent' && getParents(person).length > 0)
+    .map(({ x }) => ({
+      kind: 'birth',
+      rowIndex: index,
+      points: [
+        { x, y: y - CONTINUATION_LENGTH },
+        { x, y },
+      ],
+    }));
+}
+
+function getCorners({ left, top, right, bottom }: Bounds): Point[] {
+  return [
+    { x: left, y: top },
+    { x: right, y: bottom },
+  ];
 }

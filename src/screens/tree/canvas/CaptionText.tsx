@@ -4,16 +4,23 @@ import { StyleSheet, Text } from 'react-native';
 import { LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
+import { SERIF_FONT_FAMILY } from '@/theme/typography';
 
 interface CaptionTextProps {
   readonly lines: readonly CaptionLine[];
   readonly resolution: number;
+  readonly nameColor?: ColorRole;
   /** The colour of the surname and the life span. */
   readonly detailColor: ColorRole;
 }
 
 /** The system font scale applies to the camera's initial scale instead of to this text. */
-export function CaptionText({ lines, resolution, detailColor }: CaptionTextProps): ReactNode {
+export function CaptionText({
+  lines,
+  resolution,
+  nameColor = 'onSurface',
+  detailColor,
+}: CaptionTextProps): ReactNode {
   const palette = usePalette();
   return lines.map(({ part, text, fontSize }) => (
     <Text
@@ -21,11 +28,13 @@ export function CaptionText({ lines, resolution, detailColor }: CaptionTextProps
       aria-hidden
       allowFontScaling={false}
       numberOfLines={1}
+      // The font sizes come from estimated widths, and years must never be cut.
+      adjustsFontSizeToFit={part === 'lifeSpan'}
       style={[
         styles.line,
         part === 'givenName' && styles.givenName,
         {
-          color: part === 'givenName' ? palette.onSurface : palette[detailColor],
+          color: palette[part === 'givenName' ? nameColor : detailColor],
           fontSize: fontSize * resolution,
           lineHeight: fontSize * LINE_HEIGHT_RATIO * resolution,
         },
@@ -38,5 +47,5 @@ export function CaptionText({ lines, resolution, detailColor }: CaptionTextProps
 
 const styles = StyleSheet.create({
   line: { alignSelf: 'stretch', flexShrink: 0, textAlign: 'center' },
-  givenName: { fontWeight: '600' },
+  givenName: { fontFamily: SERIF_FONT_FAMILY },
 });

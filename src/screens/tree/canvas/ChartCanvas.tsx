@@ -32,7 +32,7 @@ export interface ChartContentProps<ContentChart extends Chart> {
 interface ChartCanvasProps<CanvasChart extends Chart> {
   readonly chart: CanvasChart;
   readonly actions: NodeActions;
-  readonly findNode: (chart: CanvasChart, point: Point) => ChartNode | null;
+  readonly findNode: (chart: CanvasChart, point: Point, scale: number) => ChartNode | null;
   readonly getStartPose: GetStartPose;
   readonly renderContent: (props: ChartContentProps<CanvasChart>) => ReactNode;
   /** Shown between the chart and the controls. */
@@ -78,7 +78,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
     // The second touch of a double tap would hit whichever node is passing under the finger.
     if (chart !== requestedChart || exitingScene) return null;
     const point = convertFromViewport(viewportPoint, camera.getPose(), viewport);
-    return findNode(chart, { x: point.x - scene.origin.x, y: point.y - scene.origin.y });
+    return findNode(chart, { x: point.x - scene.origin.x, y: point.y - scene.origin.y }, scale);
   }
   const { gesture, pressedNode } = useNodeGestures(camera.gesture, findNodeAt, nodeActions);
 

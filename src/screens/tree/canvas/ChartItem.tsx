@@ -1,22 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Svg, type SvgProps } from 'react-native-svg';
+import { Svg } from 'react-native-svg';
 
-import {
-  getCenter,
-  getSize,
-  roundBoundsOutward,
-  type Bounds,
-  type Point,
-  type Size,
-} from '@/domain/model/geometry';
+import { getSize, type Bounds, type Point, type Size } from '@/domain/model/geometry';
 
 /** A drawing still looks sharp when it is magnified by this factor. */
 const MAX_MAGNIFICATION = 1.1;
 
-/** Returns the factor by which items are drawn larger, so that they are sharp at `scale`. */
+/** Finer steps would redraw more often, and coarser ones would take larger bitmaps. */
+const RESOLUTION_STEP = 0.25;
+
+/** Returns the factor on the size at which items are drawn, so that they are sharp at `scale`. */
 export function getResolution(scale: number): number {
-  return Math.ceil(scale / MAX_MAGNIFICATION);
+  return Math.ceil(scale / MAX_MAGNIFICATION / RESOLUTION_STEP) * RESOLUTION_STEP;
 }
 
 interface ChartItemProps extends ViewProps {
@@ -38,12 +34,20 @@ export function ChartItem({
 }: ChartItemProps): ReactNode {
   const width = size.width * resolution;
   const height = size.height * resolution;
+  const left = center.x - width / 2;
+  const top = center.y - height / 2;
   const frame = {
     width,
     height,
-    marginLeft: center.x - width / 2,
-    marginTop: center.y - height / 2,
-    transform: [{ rotate: `${rotationDegrees.toFixed(2)}deg` }, { scale: 1 / resolution }],
+    marginLeft: Math.round(left),
+    marginTop: Math.round(top),
+    transform: [
+      // Layout snaps to pixels, which the camera would magnify into steps between adjacent shapes.
+      { translateX: left - Math.round(left) },
+      { translateY: top - Math.round(top) },
+      { rotate: `${rotationDegrees.toFixed(2)}deg` },
+      { scale: 1 / resolution },
+    ],
   };
   return <View style={[styles.item, frame, style]} {...viewProps} />;
 }
@@ -58,28 +62,22 @@ interface ChartShapeProps {
 
 export function ChartShape({ bounds, resolution, children }: ChartShapeProps): ReactNode {
   // A native `Svg` truncates its size to an integer, which would distort the drawing.
-  const frame = roundBoundsOutward(bounds);
+  const { width, height } = getSize(bounds);
+  const svgSize = { width: Math.ceil(width * resolution), height: Math.ceil(height * resolution) };
+  const size = { width: svgSize.width / resolution, height: svgSize.height / resolution };
   return (
     <ChartItem
       aria-hidden
-      center={getCenter(frame)}
-      size={getSize(frame)}
+      center={{ x: bounds.left + size.width / 2, y: bounds.top + size.height / 2 }}
+      size={size}
       resolution={resolution}
       style={styles.shape}
     >
-      <Svg {...getSvgFrame(frame, resolution)}>{children}</Svg>
+      <Svg {...svgSize} viewBox={`${bounds.left} ${bounds.top} ${size.width} ${size.height}`}>
+        {children}
+      </Svg>
     </ChartItem>
   );
-}
-
-/** Returns the props of an `Svg` that shows `bounds` at `resolution`. */
-export function getSvgFrame(bounds: Bounds, resolution: number): SvgProps {
-  const { width, height } = getSize(bounds);
-  return {
-    width: width * resolution,
-    height: height * resolution,
-    viewBox: `${bounds.left} ${bounds.top} ${width} ${height}`,
-  };
 }
 
 const styles = StyleSheet.create({

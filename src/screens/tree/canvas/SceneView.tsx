@@ -48,8 +48,8 @@ export function SceneView({
 
   // Android gives neither touches nor screen reader focus to a child outside its parent, so the
   // view encloses the chart. It is symmetric, which makes the chart's origin its transform origin.
-  const halfWidth = Math.max(-bounds.left, bounds.right);
-  const halfHeight = Math.max(-bounds.top, bounds.bottom);
+  const halfWidth = Math.ceil(Math.max(-bounds.left, bounds.right));
+  const halfHeight = Math.ceil(Math.max(-bounds.top, bounds.bottom));
   const frame = {
     width: 2 * halfWidth,
     height: 2 * halfHeight,

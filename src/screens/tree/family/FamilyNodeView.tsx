@@ -1,34 +1,29 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
-import { fitCaption } from '@/domain/layout/fitCaption';
+import { getPortraitBounds, PORTRAIT_INSET } from '@/domain/layout/familyChart/nodeGeometry';
+import { getSize } from '@/domain/model/geometry';
 import type { Person } from '@/domain/model/records';
-import { formatCaption } from '@/i18n/format/formatCaption';
-import { NODE_RADIUS } from '@/theme/chartStyles';
-import { applyOpacity } from '@/theme/colors';
-import { usePalette } from '@/theme/themes';
 
-import { CaptionText } from '../canvas/CaptionText';
+import type { DetailLevel } from './detailLevel';
+import { formatNodeTag } from './formatNodeTag';
+import { NodeCaption } from './NodeCaption';
 import { ChartItem } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
+import { NodeBox } from '../canvas/NodeBox';
 import { NodeButton } from '../canvas/NodeButton';
 import { formatNodeLabel } from '../formatNodeLabel';
-import { NodeShape } from './NodeShape';
-import { OccurrenceBadge } from './OccurrenceBadge';
 
-const AVATAR_SIZE = 28;
-const AVATAR_GAP = 4;
-const PADDING = 6;
-const BADGE_INSET = 4;
-const LINE_COUNT = 3;
-const TEXT_CONSTRAINTS = { maxWidth: NODE_SIZE.width - PADDING, maxFontSize: 13, minFontSize: 10 };
+/** At the compact level a portrait grows downward by this much, into the room of the surname. */
+const COMPACT_PORTRAIT_GROWTH = 18;
+const BOTTOM_PADDING = 4;
 
 interface FamilyNodeViewProps {
   readonly node: FamilyNode;
   readonly focusPerson: Person;
+  readonly detailLevel: DetailLevel;
   readonly resolution: number;
   readonly isPressed: boolean;
   readonly actions: NodeActions;
@@ -37,47 +32,38 @@ interface FamilyNodeViewProps {
 export const FamilyNodeView = memo(function FamilyNodeView({
   node,
   focusPerson,
+  detailLevel,
   resolution,
   isPressed,
   actions,
 }: FamilyNodeViewProps): ReactNode {
-  const { t } = useTranslation('tree');
-  const palette = usePalette();
-  const { person, occurrenceCount } = node;
-  const occurrenceText =
-    occurrenceCount > 1 ? t('node.occurrenceCount', { count: occurrenceCount }) : undefined;
-  const hasHiddenRelatives = node.hasHiddenParents || node.hasHiddenChildren;
-  const focusStyle = node.relation === null && {
-    borderRadius: NODE_RADIUS * resolution,
-    boxShadow: `0px 0px ${28 * resolution}px ${applyOpacity(palette.gold, 0.55)}`,
-  };
+  const { person, isMarriedIn } = node;
+  const growth = detailLevel === 'compact' ? COMPACT_PORTRAIT_GROWTH : 0;
+  const portraitSize = getSize(getPortraitBounds(node)).width;
+  const portraitStyle = { marginTop: (PORTRAIT_INSET - portraitSize) * resolution };
+  const tagTexts = node.tags.filter((tag) => tag.kind !== 'otherParents').map(formatNodeTag);
   return (
-    <ChartItem
-      center={node.center}
-      size={NODE_SIZE}
-      resolution={resolution}
-      style={[styles.node, { gap: AVATAR_GAP * resolution }, focusStyle]}
-    >
-      <NodeShape node={node} resolution={resolution} isPressed={isPressed} />
-      <PersonAvatar person={person} size={AVATAR_SIZE * resolution} />
-      <View style={styles.caption}>
-        <CaptionText
-          lines={fitCaption(formatCaption(person), LINE_COUNT, TEXT_CONSTRAINTS)}
-          resolution={resolution}
-          detailColor="onSurfaceVariant"
+    <ChartItem center={node.center} size={NODE_SIZE} resolution={resolution}>
+      <NodeBox
+        sex={person.sex}
+        resolution={resolution}
+        isFocus={node.relation === null}
+        isPressed={isPressed}
+        isMarriedIn={isMarriedIn}
+      />
+      <View style={[styles.portrait, portraitStyle]}>
+        <PersonAvatar
+          person={person}
+          size={(portraitSize + growth) * resolution}
+          ring={isMarriedIn ? 'soft' : 'strong'}
         />
       </View>
-      {occurrenceCount > 1 && (
-        <OccurrenceBadge
-          count={occurrenceCount}
-          resolution={resolution}
-          style={[styles.badge, { margin: BADGE_INSET * resolution }]}
-        />
-      )}
+      <View style={[styles.caption, { paddingBottom: BOTTOM_PADDING * resolution }]}>
+        <NodeCaption node={node} detailLevel={detailLevel} resolution={resolution} />
+      </View>
       <NodeButton
         node={node}
-        label={formatNodeLabel(node, focusPerson, occurrenceText)}
-        hint={hasHiddenRelatives ? t('node.hasHiddenRelatives') : undefined}
+        label={formatNodeLabel(node, focusPerson, tagTexts.join(', '))}
         actions={actions}
       />
     </ChartItem>
@@ -85,7 +71,6 @@ export const FamilyNodeView = memo(function FamilyNodeView({
 });
 
 const styles = StyleSheet.create({
-  node: { alignItems: 'center', justifyContent: 'center' },
-  caption: { alignSelf: 'stretch' },
-  badge: { position: 'absolute', top: 0, right: 0 },
+  portrait: { alignSelf: 'center' },
+  caption: { flex: 1, justifyContent: 'center' },
 });

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
+import { MAX_NODE_COUNT } from '@/domain/layout/familyChart/FamilyChart';
 import { i18n } from '@/i18n/i18n';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { ChartKeyDialog } from './ChartKeyDialog';
 import { FamilyChartView } from './FamilyChartView';
@@ -25,6 +29,9 @@ function FamilyOptions(): ReactNode {
     <>
       <GenerationStepper title={t('options.generationsUp')} option="generationsUp" />
       <GenerationStepper title={t('options.generationsDown')} option="generationsDown" />
+      <AppText variant="caption" style={styles.limit}>
+        {t('family.limit', { limit: MAX_NODE_COUNT })}
+      </AppText>
     </>
   );
 }
@@ -38,3 +45,7 @@ function FamilyList(props: TreeOverlayProps): ReactNode {
 function FamilyPrintDialog(props: TreeOverlayProps): ReactNode {
   return <PrintChartDialog chart={useFamilyChart(props)} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  limit: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+});

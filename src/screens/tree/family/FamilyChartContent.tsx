@@ -1,0 +1,58 @@
+import { Fragment, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { createLinkTiles } from '@/domain/layout/familyChart/createLinkTiles';
+import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
+import { getNodeBounds } from '@/domain/layout/familyChart/nodeGeometry';
+import { intersectsBounds } from '@/domain/model/geometry';
+
+import { getDetailLevel } from './detailLevel';
+import { FamilyNodeView } from './FamilyNodeView';
+import { LinkTileView } from './LinkTileView';
+import { NodeTags } from './NodeTags';
+import type { ChartContentProps } from '../canvas/ChartCanvas';
+import { getResolution } from '../canvas/ChartItem';
+
+/** In points, at any resolution. */
+const LINK_CELL_SIZE = 240;
+
+export function FamilyChartContent({
+  chart,
+  region,
+  scale,
+  pressedNode,
+  actions,
+}: ChartContentProps<FamilyChart>): ReactNode {
+  const detailLevel = getDetailLevel(scale, useWindowDimensions().fontScale);
+  const resolution = getResolution(scale);
+  const tiles = createLinkTiles(chart.links, region, LINK_CELL_SIZE / resolution);
+  const nodes = chart.nodes.filter((node) => intersectsBounds(getNodeBounds(node), region));
+  return (
+    <>
+      {tiles.map(({ key, bounds, paths }) => (
+        <LinkTileView key={key} {...bounds} {...paths} resolution={resolution} />
+      ))}
+      {nodes.map((node) => (
+        <Fragment key={node.id}>
+          <FamilyNodeView
+            node={node}
+            focusPerson={chart.focusPerson}
+            detailLevel={detailLevel}
+            resolution={resolution}
+            isPressed={node === pressedNode}
+            actions={actions}
+          />
+          {node.tags.length > 0 && (
+            <NodeTags
+              node={node}
+              resolution={resolution}
+              isCompact={detailLevel === 'compact'}
+              isSwitchPressed={pressedNode !== null && node.parentSwitch === pressedNode}
+              actions={actions}
+            />
+          )}
+        </Fragment>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
+import { fitCaption, LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
+import { fitText } from '@/domain/layout/fitText';
+import { getBirthPlace } from '@/domain/model/events';
+import type { Person } from '@/domain/model/records';
+import { formatCaption } from '@/i18n/format/formatCaption';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { formatPersonName, formatShortPlace } from '@/i18n/format/formatText';
+import { usePalette } from '@/theme/themes';
+import { SERIF_FONT_FAMILY } from '@/theme/typography';
+
+import type { DetailLevel } from './detailLevel';
+import { CaptionText } from '../canvas/CaptionText';
+
+const MAX_WIDTH = NODE_SIZE.width - 8;
+const COMPACT_TEXT = { maxWidth: MAX_WIDTH, maxFontSize: 22, minFontSize: 12 };
+const STANDARD_TEXT = {
+  maxWidth: MAX_WIDTH,
+  maxFontSize: 13.5,
+  minFontSize: 10,
+  minLifeSpanFontSize: 0,
+};
+/** Wrapping between words fills about this much of the name's two lines. */
+const FULL_NAME_TEXT = { maxWidth: 1.7 * MAX_WIDTH, maxFontSize: 11, minFontSize: 7 };
+const FULL_DETAIL_TEXT = { maxWidth: MAX_WIDTH, maxFontSize: 8.5, minFontSize: 7 };
+const FULL_NAME_LINE_COUNT = 3;
+
+interface NodeCaptionProps {
+  readonly node: FamilyNode;
+  readonly detailLevel: DetailLevel;
+  readonly resolution: number;
+}
+
+export function NodeCaption({ node, detailLevel, resolution }: NodeCaptionProps): ReactNode {
+  const palette = usePalette();
+  const nameColor = node.isMarriedIn ? 'onSurfaceVariant' : 'onSurface';
+  return (
+    <>
+      {detailLevel === 'full' && (
+        <FullName person={node.person} color={palette[nameColor]} resolution={resolution} />
+      )}
+      <CaptionText
+        lines={fitLines(node.person, detailLevel)}
+        resolution={resolution}
+        nameColor={nameColor}
+        detailColor="onSurfaceVariant"
+      />
+    </>
+  );
+}
+
+function fitLines(person: Person, detailLevel: DetailLevel): CaptionLine[] {
+  switch (detailLevel) {
+    case 'compact':
+      return fitCaption(formatCaption(person), 1, COMPACT_TEXT);
+    case 'standard':
+      return fitCaption(formatCaption(person), 3, STANDARD_TEXT);
+    case 'full': {
+      const birthplace = formatShortPlace(getBirthPlace(person)) ?? '';
+      const lines: CaptionLine[] = [
+        {
+          part: 'lifeSpan',
+          ...fitText(formatLifeSpan(person), { ...FULL_DETAIL_TEXT, minFontSize: 0 }),
+        },
+        { part: 'place', ...fitText(birthplace, FULL_DETAIL_TEXT) },
+      ];
+      return lines.filter((line) => line.text !== '');
+    }
+  }
+}
+
+interface FullNameProps {
+  readonly person: Person;
+  readonly color: string;
+  readonly resolution: number;
+}
+
+function FullName({ person, color, resolution }: FullNameProps): ReactNode {
+  const name = formatPersonName(person);
+  const fontSize = fitText(name, FULL_NAME_TEXT).fontSize * resolution;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      numberOfLines={FULL_NAME_LINE_COUNT}
+      style={[styles.fullName, { color, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
+    >
+      {name}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullName: { marginHorizontal: '4%', fontFamily: SERIF_FONT_FAMILY, textAlign: 'center' },
+});
