@@ -19,10 +19,7 @@ test('shrinks a name that is slightly too wide', () => {
 });
 
 test('truncates a name that is too wide at the smallest font size', () => {
-  expect(fitTexts({ surname: 'Featherstonehaugh-Cholmondeley' })).toEqual([
-    'Ada',
-    'Featherstone…',
-  ]);
+  expect(fitTexts({ surname: 'Featherstonehaugh-Cholmondeley' })).toEqual(['Ada', 'Featherstone…']);
 });
 
 test('gives Chinese characters a full em', () => {
