@@ -1,4 +1,5 @@
 import type { Bounds, Point, Size } from '../../model/geometry';
+import type { Ancestor } from '../ancestors/collectAncestors';
 import type { Chart, ChartNode } from '../Chart';
 
 export const FAN_GENERATION_COUNTS = [3, 4, 5, 6, 7] as const;
@@ -25,10 +26,20 @@ export interface FanSegment {
   /** SVG path data. */
   readonly path: string;
   readonly bounds: Bounds;
+  /** The segment turned about the origin to point up, where its bounds are the tightest. */
+  readonly uprightShape: UprightShape;
   /** The grandparent's line, from 0 to 3. A parent is in their father's, the focus person in none. */
   readonly lineIndex: number | null;
   readonly center: Point;
   readonly labelBox: LabelBox;
+}
+
+interface UprightShape {
+  /** SVG path data. */
+  readonly path: string;
+  readonly bounds: Bounds;
+  /** The clockwise rotation about the origin that returns the shape to its position. */
+  readonly rotationDegrees: number;
 }
 
 /** A rectangle inside a segment, around its `center`. */
@@ -37,17 +48,13 @@ interface LabelBox extends Size {
   readonly rotationDegrees: number;
 }
 
-export type FanNode = FanSegment & ChartNode;
-
-/** A person inside the fan with at least one unknown parent. */
-export interface LineEnd extends FanNode {
-  readonly missingParent: 'father' | 'mother' | 'both';
-}
+export type FanNode = FanSegment & ChartNode & Ancestor;
 
 export interface FanChart extends Chart<FanNode> {
   readonly kind: 'fan';
   readonly generationCount: FanGenerationCount;
   /** The segments of unknown ancestors. */
   readonly gaps: readonly FanSegment[];
-  readonly lineEnds: readonly LineEnd[];
+  /** The people inside the outer ring with a parent who is not drawn: each once, nearest first. */
+  readonly lineEnds: readonly FanNode[];
 }

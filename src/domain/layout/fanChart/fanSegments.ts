@@ -4,6 +4,7 @@ import type { FanGenerationCount, FanSegment, Sector } from './FanChart';
 import { layOutLabel } from './layOutLabel';
 import { getSectorBounds } from './polarGeometry';
 import type { Bounds } from '../../model/geometry';
+import { getGeneration } from '../ancestors/collectAncestors';
 
 const FAN_ANGLE = (250 / 180) * Math.PI;
 
@@ -52,7 +53,7 @@ export function getFanBounds(generationCount: FanGenerationCount): Bounds {
 }
 
 function createSegment(id: number, generationCount: FanGenerationCount): FanSegment {
-  const generation = id.toString(2).length - 1;
+  const generation = getGeneration(id);
   const ringSize = 2 ** generation;
   const indexInRing = id - ringSize;
   const sector = createSector(generation, indexInRing, generationCount);
@@ -62,8 +63,19 @@ function createSegment(id: number, generationCount: FanGenerationCount): FanSegm
     sector,
     path: createSectorPath(sector) ?? '',
     bounds: getSectorBounds(sector),
+    uprightShape: createUprightShape(sector),
     lineIndex: generation === 0 ? null : Math.floor((indexInRing / ringSize) * LINE_COUNT),
     ...layOutLabel(generation, sector),
+  };
+}
+
+function createUprightShape(sector: Sector): FanSegment['uprightShape'] {
+  const halfAngle = (sector.endAngle - sector.startAngle) / 2;
+  const uprightSector = { ...sector, startAngle: -halfAngle, endAngle: halfAngle };
+  return {
+    path: createSectorPath(uprightSector) ?? '',
+    bounds: getSectorBounds(uprightSector),
+    rotationDegrees: ((sector.startAngle + halfAngle) / Math.PI) * 180,
   };
 }
 

@@ -11,6 +11,7 @@ import fileDetails from './fileDetails.json';
 import fileImport from './fileImport.json';
 import home from './home.json';
 import homePerson from './homePerson.json';
+import lineage from './lineage.json';
 import more from './more.json';
 import myNotes from './myNotes.json';
 import people from './people.json';
@@ -43,6 +44,7 @@ export const en = {
   fileImport,
   home,
   homePerson,
+  lineage,
   more,
   myNotes,
   people,

@@ -14,6 +14,7 @@ import {
   SCREEN_MARGIN,
 } from '@/theme/metrics';
 
+import { formatLineEnd } from './formatLineEnd';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { ChartListModal } from '../ChartListModal';
 
@@ -61,7 +62,7 @@ export function AncestorCountCard({ chart, actions }: AncestorCountCardProps): R
           message={t('lineEnds.message')}
           nodes={chart.lineEnds}
           focusPerson={chart.focusPerson}
-          formatReason={({ missingParent }) => t(`lineEnds.${missingParent}`)}
+          formatReason={formatLineEnd}
           actions={actions}
           onDismiss={() => setAreLineEndsVisible(false)}
         />
