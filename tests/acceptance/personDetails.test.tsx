@@ -41,21 +41,38 @@ async function writeUserNote(text: string) {
   await fireEvent(input, 'blur');
 }
 
-test('shows the life span, the events and the notes of the person', async () => {
+test('the header shows the sex, the life span and the age at death', async () => {
   await openAda();
 
   expect(screen.getByText('Female · 1880–1950 · aged 70')).toBeOnTheScreen();
+});
+
+test('a life event shows the age at that event', async () => {
+  await openAda();
+
   expect(screen.getByRole('button', { name: /Married John Smith/ })).toHaveTextContent(/age 24/);
+});
+
+test('shows the notes in the file', async () => {
+  await openAda();
+
   expect(screen.getByText('Kept bees')).toBeOnTheScreen();
 });
 
-test('lists each relative with their role, and the spouse with the marriage', async () => {
+test.each([
+  [/Father/, /Hugh Cole/],
+  [/Half-sister/, /Ivy Cole/],
+  [/Husband/, /John Smith/],
+  [/Adopted son/, /Ben Smith/],
+])('lists a relative with the role %s', async (role, name) => {
   await openAda();
 
-  expect(screen.getByRole('button', { name: /Father/ })).toHaveTextContent(/Hugh Cole/);
-  expect(screen.getByRole('button', { name: /Half-sister/ })).toHaveTextContent(/Ivy Cole/);
-  expect(screen.getByRole('button', { name: /Husband/ })).toHaveTextContent(/John Smith/);
-  expect(screen.getByRole('button', { name: /Adopted son/ })).toHaveTextContent(/Ben Smith/);
+  expect(screen.getByRole('button', { name: role })).toHaveTextContent(name);
+});
+
+test('lists the marriage under the spouse', async () => {
+  await openAda();
+
   expect(screen.getByText('Marriage · 4 June 1904 · Clun')).toBeOnTheScreen();
 });
 
@@ -150,13 +167,21 @@ describe('sharing', () => {
     expect(screen.getByText(/My note\s+Ask about the locket/)).toBeOnTheScreen();
   });
 
-  test('"Copy summary" copies the text and confirms it', async () => {
+  test('"Copy summary" copies the text', async () => {
     const { copiedTexts } = await openAda();
 
     await pressButton('Share');
     await pressButton('Copy summary');
 
     expect(copiedTexts).toEqual([expect.stringContaining('Ada Cole\n1880–1950')]);
+  });
+
+  test('"Copy summary" confirms the copy', async () => {
+    await openAda();
+
+    await pressButton('Share');
+    await pressButton('Copy summary');
+
     expect(await screen.findByText('Summary copied')).toBeOnTheScreen();
   });
 

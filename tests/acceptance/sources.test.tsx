@@ -39,7 +39,7 @@ async function searchSources(query: string) {
 
 test('an event with a citation count opens where the fact comes from', async () => {
   await openClara();
-  await screen.findAllByLabelText('1 citation');
+  await screen.findAllByLabelText('2 citations');
 
   await pressButton(/9 January 1852/);
 
@@ -53,7 +53,14 @@ test('an event with a citation count opens where the fact comes from', async () 
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-  expect(screen.getByText('https://example.org/31')).toHaveProp('selectable', true);
+});
+
+test('the web address of a citation is selectable text', async () => {
+  await openClara();
+
+  await pressButton(/9 January 1852/);
+
+  expect(await screen.findByText('https://example.org/31')).toHaveProp('selectable', true);
 });
 
 test('conflicting births are listed on one screen', async () => {
@@ -65,11 +72,16 @@ test('conflicting births are listed on one screen', async () => {
   expect(screen.getAllByText('9 January 1852')).not.toHaveLength(0);
 });
 
-test('Person details lists other names and associated people', async () => {
+test('Person details lists other names', async () => {
   await openClara();
 
   expect(await screen.findByText('Clarrie')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Ada Cole/ })).toHaveTextContent(/Godmother/);
+});
+
+test('Person details lists associated people with their role', async () => {
+  await openClara();
+
+  expect(await screen.findByRole('button', { name: /Ada Cole/ })).toHaveTextContent(/Godmother/);
 });
 
 test('the raw record follows a pointer to another record', async () => {

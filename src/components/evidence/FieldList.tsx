@@ -26,7 +26,7 @@ export function FieldList({ fields, title, style, children }: FieldListProps): R
   return (
     <View style={[styles.list, style]}>
       {Boolean(title) && (
-        <AppText variant="label" role="heading" color="primary">
+        <AppText variant="sectionTitle" role="heading" color="caption">
           {title}
         </AppText>
       )}

@@ -116,3 +116,27 @@ test.each([
 
   expect(getLifeEvents(person).at(-1)?.age).toBeNull();
 });
+
+describe('a shared event', () => {
+  function getEventsWithSharedBurial() {
+    const tree = buildTree({
+      people: {
+        ada: { birthDate: '1 JAN 1850', lines: ['1 DEAT', '2 DATE 1900'] },
+        ben: { lines: ['1 BURI', '2 DATE 1 JUN 1900'] },
+      },
+    });
+    return getLifeEvents(getPerson(tree, 'ada'), getPerson(tree, 'ben').events);
+  }
+
+  test("comes before the person's death when the dates leave the order open", () => {
+    expect(getEventsWithSharedBurial().map(({ event }) => event.type)).toEqual([
+      'BIRT',
+      'BURI',
+      'DEAT',
+    ]);
+  });
+
+  test("has the person's age, even if it is a burial", () => {
+    expect(getEventsWithSharedBurial()[1].age).toMatchObject({ years: 50 });
+  });
+});

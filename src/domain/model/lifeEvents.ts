@@ -21,28 +21,37 @@ export interface LifeEvent {
   readonly age: Age | null;
 }
 
-/** Returns each occurrence of an event of `person` and their families once, in date order. */
-export function getLifeEvents(person: Person): LifeEvent[] {
+/**
+ * Returns each occurrence of an event of `person` and their families once, in date order, among
+ * `sharedEvents`: the events of other people in which `person` took part.
+ */
+export function getLifeEvents(person: Person, sharedEvents: readonly GedEvent[] = []): LifeEvent[] {
   const groups = [person, ...person.familyAsSpouse].flatMap(({ events }) =>
     groupEventVersions(events),
   );
   const otherVersionsByEvent = new Map(groups.map(([event, ...others]) => [event, others]));
   const start = getLifeStart(person);
   const end = getLifeEnd(person);
-  return sortLifeEvents([...otherVersionsByEvent.keys()]).map((event) => ({
-    event,
-    otherVersions: otherVersionsByEvent.get(event) ?? [],
-    age: computeAgeAtEvent(event, start, end),
-  }));
+  // Someone else's birth or burial is an ordinary event in this life.
+  const getOwnStage = (event: GedEvent): number =>
+    otherVersionsByEvent.has(event) ? getStage(event) : STAGES.life;
+  return sortLifeEvents([...otherVersionsByEvent.keys(), ...sharedEvents], getOwnStage).map(
+    (event) => ({
+      event,
+      otherVersions: otherVersionsByEvent.get(event) ?? [],
+      age: computeAgeAtEvent(event, getOwnStage(event), start, end),
+    }),
+  );
 }
 
 function computeAgeAtEvent(
   event: GedEvent,
+  stage: number,
   start: LifeSpanBound | null,
   end: LifeSpanBound | null,
 ): Age | null {
-  const stage = getStage(event);
-  if (stage === STAGES.birth || stage > STAGES.death || event.type === start?.type) return null;
+  const isLifeStart = stage < STAGES.life && event.type === start?.type;
+  if (stage === STAGES.birth || stage > STAGES.death || isLifeStart) return null;
   const date = getEventDate(event);
   const age = computeAgeAtDate(start, date);
   if (stage === STAGES.death || age === null) return age;

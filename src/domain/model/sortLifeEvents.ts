@@ -1,7 +1,9 @@
 import { getEventDate } from './events';
-import { computeOrderKey, getStage, STAGES } from './eventStages';
+import { computeOrderKey, STAGES } from './eventStages';
 import { hasYear, type GedDate } from './GedDate';
 import type { GedEvent } from './records';
+
+type StageGetter = (event: GedEvent) => number;
 
 interface SortEntry {
   readonly event: GedEvent;
@@ -14,9 +16,10 @@ interface SortEntry {
  * Returns the `events` of one person in date order. Where the dates are missing or leave the order
  * open, as for a death on 2 NOV 1989 and a burial in 1989, the stage decides.
  */
-export function sortLifeEvents(events: readonly GedEvent[]): GedEvent[] {
+export function sortLifeEvents(events: readonly GedEvent[], getStage: StageGetter): GedEvent[] {
   const undatedEvents = events.filter((event) => getOrderDate(event) === null);
-  return moveUndatedMarriages(insertByStage(sortDatedEvents(events), undatedEvents));
+  const sortedEvents = sortDatedEvents(events, getStage);
+  return moveUndatedMarriages(insertByStage(sortedEvents, undatedEvents, getStage));
 }
 
 /** Returns the sort date if it is readable, else the date; null without a year. */
@@ -27,7 +30,7 @@ function getOrderDate(event: GedEvent): GedDate | null {
 }
 
 /** Omits the undated events. */
-function sortDatedEvents(events: readonly GedEvent[]): GedEvent[] {
+function sortDatedEvents(events: readonly GedEvent[], getStage: StageGetter): GedEvent[] {
   const entries: SortEntry[] = [];
   for (const stage of Object.values(STAGES)) {
     const earlierDates = entries.map(({ date, orderKey }) => ({ ...date, sortKey: orderKey }));
@@ -48,7 +51,11 @@ function compareEntries(first: SortEntry, second: SortEntry): number {
 }
 
 /** Inserts each of `undatedEvents` before the first event of a later stage. */
-function insertByStage(sortedEvents: GedEvent[], undatedEvents: readonly GedEvent[]): GedEvent[] {
+function insertByStage(
+  sortedEvents: GedEvent[],
+  undatedEvents: readonly GedEvent[],
+  getStage: StageGetter,
+): GedEvent[] {
   let events = sortedEvents;
   for (const stage of Object.values(STAGES)) {
     const stageEvents = undatedEvents.filter((event) => getStage(event) === stage);

@@ -1,9 +1,11 @@
 import type { Association } from '@/domain/analysis/evidence/readAssociations';
+import { getEventDate } from '@/domain/model/events';
 import { getCardName } from '@/domain/model/names';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getRecordSubjects } from '@/domain/model/relatives';
 
 import { i18n } from '../i18n';
+import { formatDateYear } from './formatDate';
 import { formatEventType, formatRecordPeople } from './formatEvent';
 import { formatRole } from './formatEvidence';
 import { formatLifeSpan } from './formatLifeSpan';
@@ -16,17 +18,19 @@ export interface AssociationTexts {
   readonly subtitle: string;
 }
 
-/** Describes the associate, as in "Tam Rusk", "Witness · Marriage · 1820–1890". */
+/** Describes the associate, as in "Tam Rusk", "Witness · 1820–1890" or "Witness · Marriage · 1851". */
 export function formatAssociate(
   { associate, role }: Association,
   namedEvent: GedEvent | null,
 ): AssociationTexts {
-  const caption = joinDetails([formatRole(role), namedEvent && formatEventType(namedEvent)]);
-  if (typeof associate === 'string') return { person: null, title: associate, subtitle: caption };
+  const person = typeof associate === 'string' ? null : associate;
+  const context = namedEvent
+    ? [formatEventType(namedEvent), formatDateYear(getEventDate(namedEvent))]
+    : [person && formatLifeSpan(person)];
   return {
-    person: associate,
-    title: formatPersonName(associate),
-    subtitle: joinDetails([caption, formatLifeSpan(associate)]),
+    person,
+    title: typeof associate === 'string' ? associate : formatPersonName(associate),
+    subtitle: joinDetails([formatRole(role), ...context]),
   };
 }
 

@@ -20,6 +20,9 @@ const MAIN_LABELS: readonly DetailLabel[] = [
   ...(['address', 'phone', 'email', 'agency', 'note', 'webAddress'] as const),
 ];
 
+/** A qualifier with such a label often repeats the place or address above it. */
+const NAME_LABELS: readonly DetailLabel[] = ['name', 'placeRecord'];
+
 const VALUE_FORMATTERS: Partial<Record<DetailLabel, (text: string) => string>> = {
   age: formatAgeText,
   husbandAge: formatAgeText,
@@ -64,10 +67,13 @@ export function createField(label: Exclude<DetailLabel, 'event'>, text: string):
 }
 
 export function formatDetail(detail: Detail): Field {
+  const qualifiers = detail.qualifiers.filter(
+    ({ label, text }) => !NAME_LABELS.includes(label) || text !== detail.text,
+  );
   return {
     label: formatLabel(detail),
     text: formatValue(detail),
-    qualifiers: detail.qualifiers.map(formatQualifier).filter((line) => line !== ''),
+    qualifiers: qualifiers.map(formatQualifier).filter((line) => line !== ''),
     isQuotation: detail.label === 'transcription',
   };
 }

@@ -47,8 +47,11 @@ export function formatCode(value: string): string {
 
 /** Returns "Family with Ann Cole" for a family in the details of `person`. */
 export function formatFamilyHeading(person: Person, family: Family): string {
-  const isPartner = getPartners(family).includes(person);
-  const spouse = isPartner ? getSpouseInFamily(person, family) : null;
+  if (person.disprovenFamilyAsChild.some((link) => link.family === family)) {
+    return i18n.t('sources:evidence.disprovenFamilyHeading');
+  }
+  if (getPartners(family).length === 0) return i18n.t('sources:evidence.parentsFamilyHeading');
+  const spouse = getSpouseInFamily(person, family);
   if (!spouse) return i18n.t('sources:evidence.familyHeading');
   return i18n.t('sources:evidence.familyHeadingWithSpouse', { name: formatPersonName(spouse) });
 }

@@ -1,16 +1,13 @@
-import { memo, useCallback, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { Deferred } from '@/components/Deferred';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
-import { readPersonRecords } from '@/domain/analysis/person/readPersonRecords';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
-import { useChunkedTask } from '@/hooks/useChunkedTask';
 
 import { HomePersonRow } from './HomePersonRow';
 import { LifeEventsSection } from './LifeEventsSection';
@@ -39,10 +36,7 @@ export const PersonDetails = memo(function PersonDetails({
   onScrollToUserNote,
   onNameVisibilityChange,
 }: PersonDetailsProps): ReactNode {
-  const { t } = useTranslation(['person', 'common']);
-
-  const state = useChunkedTask(useCallback(() => readPersonRecords(tree, person), [tree, person]));
-  const records = state.status === 'done' ? state.result : null;
+  const { t } = useTranslation('person');
   const [isNoteFocused, setIsNoteFocused] = useState(false);
 
   /** The keyboard shrinks the scroll view, and each new line of the note extends its content. */
@@ -62,17 +56,10 @@ export const PersonDetails = memo(function PersonDetails({
     >
       <PersonHeader person={person} />
       <PersonActions person={person} />
-      <LifeEventsSection tree={tree} person={person} citationCounts={records?.citationCounts} />
+      <LifeEventsSection tree={tree} person={person} />
       <Deferred>
         <PersonPhotosSection person={person} />
         <RelativesSections person={person} />
-        {state.status === 'failed' && (
-          <Banner
-            color="error"
-            message={t('recordsFailed')}
-            action={{ label: t('common:actions.retry'), onPress: state.retry }}
-          />
-        )}
         <PersonEvidenceSections tree={tree} person={person} />
         <RowGroup>
           <HomePersonRow person={person} />

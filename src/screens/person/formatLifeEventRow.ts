@@ -1,3 +1,4 @@
+import type { Role } from '@/domain/analysis/evidence/readAssociations';
 import type { EventSummary } from '@/domain/analysis/person/readEventSummaries';
 import { getEventDate } from '@/domain/model/events';
 import { hasYear } from '@/domain/model/GedDate';
@@ -8,11 +9,18 @@ import {
   parseRecordedAge,
 } from '@/domain/model/recordedAge';
 import type { GedEvent, Person } from '@/domain/model/records';
+import { getEventPeople } from '@/domain/model/relatives';
 import { normalizePlaceName } from '@/domain/text/placeNames';
 import { formatAge } from '@/i18n/format/formatAge';
 import { formatDate, formatYear } from '@/i18n/format/formatDate';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
-import { formatEventTypeWithRank, formatEventValue } from '@/i18n/format/formatEvent';
+import {
+  formatEventPeople,
+  formatEventType,
+  formatEventTypeWithRank,
+  formatEventValue,
+} from '@/i18n/format/formatEvent';
+import { formatRole } from '@/i18n/format/formatEvidence';
 import { joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
@@ -55,6 +63,24 @@ export function formatLifeEventRow(
     ageCaption,
     remarks: [...(ageRemark ? [ageRemark] : []), ...formatOtherVersions(lifeEvent)],
     excerpt: summary?.noteExcerpt ? i18n.t('events:row.note', { text: summary.noteExcerpt }) : null,
+  };
+}
+
+/** Describes someone else's event, in which the person had `roles`. */
+export function formatSharedEventRow(
+  { event, age }: LifeEvent,
+  roles: readonly Role[],
+): LifeEventRow {
+  const type = formatEventType(event);
+  const name = getEventPeople(event).length > 0 ? formatEventPeople(event) : null;
+  return {
+    title: name === null ? type : i18n.t('sources:person.sharedEvent', { type, name }),
+    subtitle: formatDateAndLocation(event, null),
+    ageCaption: age && formatAge(age),
+    remarks: roles.map((role) =>
+      i18n.t('sources:person.sharedEventRole', { role: formatRole(role) }),
+    ),
+    excerpt: null,
   };
 }
 

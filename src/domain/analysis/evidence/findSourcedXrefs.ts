@@ -1,4 +1,5 @@
 import { findCitationNodes } from './findCitationNodes';
+import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
 import { forEachRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
@@ -11,7 +12,7 @@ export function* findSourcedXrefs(
 ): ChunkedTask<ReadonlySet<string>> {
   const sourcedRecords = new Set<Person | Family>();
   yield* forEachRecord(tree, [...new Set(people.flatMap(getOwnRecords))], (node, record) => {
-    if (findCitationNodes(node).length > 0) sourcedRecords.add(record);
+    if (findCitationNodes(inlineLinkedRecords(tree, node)).length > 0) sourcedRecords.add(record);
   });
   const sourcedPeople = people.filter((person) =>
     getOwnRecords(person).some((record) => sourcedRecords.has(record)),

@@ -6,7 +6,7 @@ import { getFamiliesInMarriageOrder, getPartners } from '../../model/relatives';
  * partner, and their families as a child that have no partner to show them.
  */
 export function listDetailRecords(person: Person): (Person | Family)[] {
-  const parentlessFamilies = person.familyAsChild
+  const parentlessFamilies = [...person.familyAsChild, ...person.disprovenFamilyAsChild]
     .map(({ family }) => family)
     .filter((family) => getPartners(family).length === 0);
   return [person, ...getFamiliesInMarriageOrder(person), ...parentlessFamilies];

@@ -56,6 +56,7 @@ export function readRecordEvidence(
     ...noteNodes,
     ...children.filter((child) => isShownSex(child, record)),
     ...children.flatMap(findShownLinkNodes),
+    ...children.filter(isBareMarriage),
     ...readAssociations(tree, node, record, null).flatMap(({ valueNodes }) => valueNodes),
   ];
   const { citationNodes, details } = readEvidence(tree, node, { values, structures: nameNodes });
@@ -71,6 +72,11 @@ function convertStatusEvent(node: GedNode): GedNode {
   if (!statusNode) return node;
   const otherChildren = node.children.filter((child) => child !== statusNode);
   return createNode('_STAT', statusNode.value, otherChildren);
+}
+
+/** Programs write "MARR Y" for any couple, and a status line then overrides it. */
+function isBareMarriage({ tag, value }: GedNode): boolean {
+  return tag === 'MARR' && value.trim().toUpperCase() === 'Y';
 }
 
 function isShownSex({ tag, value }: GedNode, record: Person | Family): boolean {

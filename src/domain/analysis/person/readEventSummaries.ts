@@ -1,3 +1,4 @@
+import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
 import { readNotes } from '../../gedcom/readNotes';
 import { readRecord } from '../../gedcom/readRecord';
 import { CEMETERY_TAGS } from '../../gedcom/records/eventTags';
@@ -6,6 +7,7 @@ import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { LifeEvent } from '../../model/lifeEvents';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
+import { findCitationNodes } from '../evidence/findCitationNodes';
 import { getAddress } from '../evidence/readFields';
 
 /** An event can need a record or a note that is megabytes long. */
@@ -18,6 +20,8 @@ export interface EventSummary {
   readonly location: string | null;
   /** The start of the first note, on one line. It ends with an ellipsis if text is left out. */
   readonly noteExcerpt: string | null;
+  /** For all versions together. */
+  readonly citationCount: number;
 }
 
 /** Returns the summary of each of `lifeEvents`, by its preferred version. */
@@ -38,9 +42,13 @@ export function* readEventSummaries(
       ...otherVersions.flatMap(({ nodeIndex }) => record.children[nodeIndex] ?? []),
     ];
     const [note] = nodes.flatMap((versionNode) => readNotes(tree, versionNode));
+    const citationNodes = nodes.flatMap((versionNode) =>
+      findCitationNodes(inlineLinkedRecords(tree, versionNode)),
+    );
     summaries.set(event, {
       location: getCemetery(node) ?? getAddress(node),
       noteExcerpt: note === undefined ? null : createExcerpt(note),
+      citationCount: citationNodes.length,
     });
   }
 

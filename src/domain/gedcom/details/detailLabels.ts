@@ -1,4 +1,4 @@
-import { isEventTag } from '../records/eventTags';
+import { CEMETERY_TAGS, isEventTag } from '../records/eventTags';
 
 /** The tags of each label. "PARENT.TAG" applies only under PARENT, and takes precedence. */
 const TAGS_BY_LABEL = [
@@ -33,8 +33,6 @@ const TAGS_BY_LABEL = [
 
   // People and families
   ['sex', 'SEX'],
-  ['race', 'RACE'],
-  ['citizenship', 'CITN'],
   ['signature', 'SIGN'],
   ['alias', 'ALIA'],
   ['associate', 'ASSO _ASSO _SHAR _SHAN'],
@@ -54,6 +52,8 @@ const TAGS_BY_LABEL = [
   ['married', '_MARRIED'],
   ['currentPartners', '_CURRENT'],
   ['absentEvent', 'NO'],
+  // The parser makes an event of every DEAT except a placeholder such as "Living".
+  ['deathPlaceholder', 'DEAT'],
   ['restriction', 'RESN'],
 
   // Markers, whose tag is the statement
@@ -84,7 +84,7 @@ const TAGS_BY_LABEL = [
   ['latitude', 'LATI'],
   ['longitude', 'LONG'],
   ['locator', '_MAIDENHEAD'],
-  ['cemetery', 'CEME _CEME'],
+  ['cemetery', CEMETERY_TAGS.join(' ')],
   ['address', 'ADDR ADR1 ADR2 ADR3 CITY STAE CTRY'],
   ['postalCode', 'POST _POST'],
   ['phone', 'PHON'],

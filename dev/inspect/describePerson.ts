@@ -1,0 +1,125 @@
+import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
+import { findSharedEvents } from '@/domain/analysis/evidence/listAssociations';
+import { readEventEvidence } from '@/domain/analysis/evidence/readEventEvidence';
+import { readPersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
+import { listRelativeGroups } from '@/domain/analysis/person/listRelativeGroups';
+import { readEventSummaries } from '@/domain/analysis/person/readEventSummaries';
+import { buildImageCatalog, getFileName } from '@/domain/analysis/photos/imageCatalog';
+import { readPersonPhotos } from '@/domain/analysis/photos/readPersonPhotos';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { getLifeEvents } from '@/domain/model/lifeEvents';
+import type { Person } from '@/domain/model/records';
+import { getUnionEvents } from '@/domain/model/unions';
+import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
+import { buildEventRows, buildPersonRows } from '@/screens/evidence/buildEvidenceRows';
+import { formatLifeEventRow, formatSharedEventRow } from '@/screens/person/formatLifeEventRow';
+import {
+  formatAssociationSections,
+  formatDetailGroups,
+  formatNames,
+  formatNotes,
+} from '@/screens/person/formatPersonEvidence';
+import { formatPersonHeaderCaption } from '@/screens/person/formatPersonHeaderCaption';
+import {
+  formatGroupDetail,
+  formatGroupTitle,
+  formatRelativeRole,
+  formatUnionEvent,
+} from '@/screens/person/formatRelatives';
+
+import {
+  describeAssociation,
+  describeEvidenceRows,
+  describeField,
+  describeSection,
+  indentLines,
+} from './describeEvidence';
+
+/** Returns the text of Person details, with that of each Evidence screen under the row that opens it. */
+export function describePerson(tree: FamilyTree, person: Person): string {
+  const associations = runTaskToCompletion(associationIndex.load(tree));
+  const sections = [
+    [formatPersonName(person), formatPersonHeaderCaption(person)],
+    describeLifeEvents(tree, person),
+    describePhotos(tree, person),
+    ...describeRelatives(person),
+    ...formatAssociationSections(person, associations).map(({ title, people }) =>
+      describeSection(title, people.map(describeAssociation)),
+    ),
+    ...describePersonEvidence(tree, person),
+  ];
+  return sections
+    .filter((lines) => lines.length > 0)
+    .map((lines) => lines.join('\n'))
+    .join('\n\n');
+}
+
+function describeLifeEvents(tree: FamilyTree, person: Person): string[] {
+  const associations = runTaskToCompletion(associationIndex.load(tree));
+  const rolesByEvent = findSharedEvents(associations, person);
+  const lifeEvents = getLifeEvents(person, [...rolesByEvent.keys()]);
+  const summaries = runTaskToCompletion(readEventSummaries(tree, getLifeEvents(person)));
+  const lines = lifeEvents.flatMap((lifeEvent) => {
+    const { event } = lifeEvent;
+    const roles = rolesByEvent.get(event);
+    const row = roles
+      ? formatSharedEventRow(lifeEvent, roles)
+      : formatLifeEventRow(person, lifeEvent, summaries.get(event));
+    const evidenceRows = buildEventRows(readEventEvidence(tree, event), associations);
+    const evidenceLines = describeEvidenceRows(tree, evidenceRows);
+    return [
+      joinDetails([row.title, row.ageCaption]),
+      ...indentLines([row.subtitle, ...row.remarks, row.excerpt]),
+      ...indentLines(describeSection(i18n.t('sources:evidence.title'), evidenceLines)),
+    ];
+  });
+  return describeSection(i18n.t('person:sections.lifeEvents'), lines);
+}
+
+/** The command extracts no images, so the gallery lists each as unavailable. */
+function describePhotos(tree: FamilyTree, person: Person): string[] {
+  const emptyCatalog = runTaskToCompletion(buildImageCatalog([]));
+  const lines = readPersonPhotos(tree, person, emptyCatalog).unavailablePhotos.map(
+    ({ caption, filePath }) => joinDetails([caption, getFileName(filePath)]),
+  );
+  return describeSection(i18n.t('photos:title'), lines);
+}
+
+function describeRelatives(person: Person): string[][] {
+  return listRelativeGroups(person).map((group) => {
+    const unionEvents = group.kind === 'family' ? getUnionEvents(group.family) : [];
+    const lines = group.relatives.flatMap((relative) => [
+      joinDetails([
+        formatPersonName(relative.person),
+        formatRelativeRole(person, relative),
+        formatLifeSpan(relative.person),
+      ]),
+      ...indentLines(relative.role === 'spouse' ? unionEvents.map(formatUnionEvent) : []),
+    ]);
+    const title = joinDetails([formatGroupTitle(person, group), formatGroupDetail(group)]);
+    return describeSection(title, lines);
+  });
+}
+
+function describePersonEvidence(tree: FamilyTree, person: Person): string[][] {
+  const evidence = runTaskToCompletion(readPersonEvidence(tree, person));
+  const noteLines = formatNotes(person, evidence).flatMap(({ caption, text }) => [caption, text]);
+  const nameLines = formatNames(evidence).flatMap(({ text, kind, fields }) => [
+    joinDetails([text, kind]),
+    ...indentLines(fields.flatMap(describeField)),
+  ]);
+  const detailLines = formatDetailGroups(person, evidence).flatMap(({ title, fields }) => {
+    const lines = fields.flatMap(describeField);
+    return title === null ? lines : describeSection(title, lines);
+  });
+  const citationLines = describeEvidenceRows(tree, buildPersonRows(person, evidence));
+  return [
+    describeSection(i18n.t('person:sections.fileNotes'), noteLines),
+    describeSection(i18n.t('sources:person.names'), nameLines),
+    describeSection(i18n.t('sources:moreDetails'), detailLines),
+    describeSection(i18n.t('sources:person.citations'), citationLines),
+  ];
+}
