@@ -10,6 +10,8 @@ const CONTACT_TYPE =
 const PUBLIC_ADDRESS_PATH =
   /^(?:(?:BAPM|CHRA?|CONF|MARR|BURI|CREM|CENS)\.ADDR|(?:SOUR|DATA|REPO)\._?(?:WWW|WEB))$/;
 
+/** A quick test that most values fail. */
+const MAY_HOLD_CONTACT = /@|\d[\d ()./-]{5}/;
 const EMAIL_ADDRESS = /<?[^\s<>(),;:@]{1,64}@[^\s<>(),;:@]{1,255}\.[a-z]{2,}>?/gi;
 /** Captures a label or the preceding character, and digits that are no part of a word or a URL. */
 const NUMBER =
@@ -32,6 +34,7 @@ export function isContactStructure(node: GedNode, parentTag: string): boolean {
 
 /** Removes each e-mail address, phone number and social security number from `text`. */
 export function removeContactDetails(text: string): string {
+  if (!MAY_HOLD_CONTACT.test(text)) return text;
   const textWithoutEmail = text.includes('@') ? text.replace(EMAIL_ADDRESS, '') : text;
   return textWithoutEmail.replace(NUMBER, (match, prefix: string, number: string) => {
     const isLabelled = prefix.length > 1;

@@ -9,6 +9,7 @@ import { buildPrintPrivacy } from '@tests/support/buildPrintPrivacy';
 
 import type { PrintPrivacyOptions } from './createPrintPrivacy';
 import { getBirthPlace } from '../../model/events';
+import { getMainParents } from '../../model/parents';
 import { getChildren, getParentLinks } from '../../model/relatives';
 import { getUnionStatus } from '../../model/unions';
 
@@ -50,6 +51,12 @@ describe('a hidden person', () => {
     const person = getPrintable('living', { living: ['1 FAMC @F3@', '2 PEDI adopted'] });
 
     expect(getParentLinks(person)).toMatchObject([{ pedigree: 'birth' }]);
+  });
+
+  test('keeps the parents that a chart follows', () => {
+    const person = getPrintable('living', { living: ['1 FAMC @F1@', '2 PEDI foster'] });
+
+    expect(getMainParents(person).father?.parent.givenName).toBe('father');
   });
 
   test('takes the status from their family', () => {

@@ -53,6 +53,8 @@ export function createRedactor(
   }
 
   function scrubPlace(place: string): string {
+    if (!isClose && !hasSensitiveText({ tag: 'PLAC', value: place }, redaction))
+      return place.trim();
     const parts = splitPlaceParts(place);
     const publicParts = parts.filter(isPublicPlacePart);
     return publicParts.length === parts.length ? place.trim() : publicParts.join(PART_SEPARATOR);

@@ -65,9 +65,12 @@ export function* collectHiddenNames(
   }
 
   function hasFullName(text: string): boolean {
+    if (surnamesByGivenName.size === 0) return false;
     return splitWords(text).some((word, index, words) => {
       const surnames = surnamesByGivenName.get(word);
-      return SURNAME_OFFSETS.some((offset) => surnames?.has(words[index + offset] ?? ''));
+      return (
+        surnames && SURNAME_OFFSETS.some((offset) => surnames.has(words[index + offset] ?? ''))
+      );
     });
   }
 

@@ -9,6 +9,7 @@ import {
 } from './restrictions';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
+import { getMainParents } from '../../model/parents';
 import type { ChildLink, Family, GedEvent, Person } from '../../model/records';
 import { getUnionStatus } from '../../model/unions';
 
@@ -57,7 +58,9 @@ export function createPrintablePerson(person: Person, context: PrintContext): Pr
   const isHidden = redaction !== null && redactor === null;
   const showsName =
     context.revealedPeople.includes(person) || !(isHidden || (redactor && hasRestrictedName(node)));
+  const showsLinkTypes = !(isHidden || (redactor && hasRestrictedParentage(node)));
   const placeholder = context.placeholderNames[redaction?.hiddenPeople.get(person) ?? 'private'];
+  const childLinks = showsLinkTypes ? person.familyAsChild : sortMainLinksFirst(person);
   const printablePerson = {
     [PRINTABLE]: true as const,
     kind: person.kind,
@@ -68,7 +71,7 @@ export function createPrintablePerson(person: Person, context: PrintContext): Pr
     isHidden,
     showsName,
     showsPortrait: !(isHidden || (redactor && hasRestrictedMedia(tree, node))),
-    showsLinkTypes: !(isHidden || (redactor && hasRestrictedParentage(node))),
+    showsLinkTypes,
     givenName: showsName ? person.givenName : placeholder,
     surname: showsName ? person.surname : '',
     fullName: showsName ? person.fullName : placeholder,
@@ -78,7 +81,7 @@ export function createPrintablePerson(person: Person, context: PrintContext): Pr
     events: new Array<GedEvent>(),
     disprovenFamilyAsChild: [],
     get familyAsChild() {
-      return context.getLinks(person.familyAsChild);
+      return context.getLinks(childLinks);
     },
     get familyAsSpouse() {
       return person.familyAsSpouse.map(context.getFamily);
@@ -130,4 +133,14 @@ export function createPrintableLink(link: ChildLink, context: PrintContext): Chi
     husbandPedigree: child.showsLinkTypes ? link.husbandPedigree : 'birth',
     wifePedigree: child.showsLinkTypes ? link.wifePedigree : 'birth',
   };
+}
+
+/** Among links without types a chart follows the first, which must be the one that the screen shows. */
+function sortMainLinksFirst(person: Person): ChildLink[] {
+  const { father, mother } = getMainParents(person);
+  const countMainParents = ({ family }: ChildLink): number =>
+    Number(family === father?.family) + Number(family === mother?.family);
+  return [...person.familyAsChild].sort(
+    (first, second) => countMainParents(second) - countMainParents(first),
+  );
 }

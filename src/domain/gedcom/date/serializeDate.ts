@@ -11,8 +11,14 @@ const CALENDAR_ESCAPES = {
   frenchRepublican: '@#DFRENCH R@',
 };
 
+/** Most dates have this form, and need no parsing. */
+const PLAIN_DATE = new RegExp(
+  `^(?:(?:[1-9]\\d? )?(?:${MONTH_CODES.gregorian.join('|')}) )?[12]\\d{3}$`,
+);
+
 /** Rewrites the parsed value of `raw` in 5.5.1, with none of its text. Null without a year. */
 export function serializeDate(raw: string): string | null {
+  if (PLAIN_DATE.test(raw)) return raw;
   const date = parseDate(raw);
   if (!hasYear(date)) return null;
   const expression = readDateExpression(raw);
