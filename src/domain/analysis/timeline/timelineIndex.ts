@@ -45,7 +45,8 @@ function* buildSortColumns({
       const stage = getStage(event);
       // A birth and an exact day never move.
       const isFixed = stage === STAGES.birth || anniversaryKeys[index] !== 0;
-      const key = isFixed ? (sortKeys[index] ?? 0) : computeTimelineKey(event);
+      const sortKey = sortKeys[index] ?? 0;
+      const key = isFixed ? sortKey : computeTimelineKey(event, sortKey, stage);
       const year = getKeyYear(key);
       setKey(years, index, year + YEAR_OFFSET);
       setKey(days, index, (key - createDateKey(year, 0, 0)) * STAGE_COUNT + stage);
