@@ -37,7 +37,8 @@ function moveBehindEarlierStages(
     const otherDate = otherEvent.dateText === null ? null : getEventDate(otherEvent);
     // The comparisons are in order of cost, since nearly every event fails one of the first two.
     if (otherDate === null || otherDate.sortKey <= key) continue;
-    if (otherDate.sortKey > startKey + MAX_KEY_DIFFERENCE || getStage(otherEvent) >= stage) continue;
+    if (otherDate.sortKey > startKey + MAX_KEY_DIFFERENCE || getStage(otherEvent) >= stage)
+      continue;
     if (!isCertainlyBefore(getEventDate(event), otherDate)) key = otherDate.sortKey;
   }
   return key;

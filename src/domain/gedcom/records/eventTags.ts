@@ -7,16 +7,18 @@ export interface EventKind {
   readonly typeDescription?: string;
 }
 
-const STANDARD_EVENT_TAGS = [
-  'ADOP BAPM BARM BASM BIRT BLES BURI CENS CHR CHRA CONF CREM DEAT EMIG EVEN FCOM GRAD IMMI NATU',
-  'ORDN PROB RETI WILL',
-  // Family events
-  'ANUL DIV DIVF ENGA MARB MARC MARL MARR MARS',
-  // Attributes
-  'CAST DSCR EDUC FACT IDNO NATI NCHI NMR OCCU PROP RELI RESI SSN TITL',
-  // Latter-day Saint ordinances
-  'BAPL CONL ENDL INIL SLGC SLGS',
-].flatMap((tags) => tags.split(' '));
+const STANDARD_EVENT_TAGS = new Set(
+  [
+    'ADOP BAPM BARM BASM BIRT BLES BURI CENS CHR CHRA CONF CREM DEAT EMIG EVEN FCOM GRAD IMMI NATU',
+    'ORDN PROB RETI WILL',
+    // Family events
+    'ANUL DIV DIVF ENGA MARB MARC MARL MARR MARS',
+    // Attributes
+    'CAST DSCR EDUC FACT IDNO NATI NCHI NMR OCCU PROP RELI RESI SSN TITL',
+    // Latter-day Saint ordinances
+    'BAPL CONL ENDL INIL SLGC SLGS',
+  ].flatMap((tags) => tags.split(' ')),
+);
 
 /** Vendors' tags for events and facts, with the standard type or else a type in words. */
 export const KINDS_BY_VENDOR_TAG: ReadonlyMap<string, EventKind> = new Map(
@@ -93,8 +95,6 @@ export const KINDS_BY_VENDOR_TAG: ReadonlyMap<string, EventKind> = new Map(
   }),
 );
 
-const EVENT_TAGS = new Set([...STANDARD_EVENT_TAGS, ...KINDS_BY_VENDOR_TAG.keys()]);
-
 /** The substructures of a burial that name its cemetery. */
 export const CEMETERY_TAGS: readonly string[] = ['CEME', '_CEME', '_CEMETERY'];
 
@@ -109,7 +109,11 @@ export function getTagKind(eventTag: string): EventKind {
 
 /** A structure with such a tag is an event, dated or not. */
 export function isEventTag(tag: string): boolean {
-  return EVENT_TAGS.has(tag);
+  return STANDARD_EVENT_TAGS.has(tag) || KINDS_BY_VENDOR_TAG.has(tag);
+}
+
+export function isStandardEventTag(tag: string): boolean {
+  return STANDARD_EVENT_TAGS.has(tag);
 }
 
 /** A structure with such a tag is an event when it has a date or a place. */

@@ -1,6 +1,6 @@
-import { completeEvent } from './completeEvent';
-import { DOCUMENTATION_TAGS, isDeathPlaceholder } from './deathPlaceholders';
-import { isEventTag, isUnknownTag } from './eventTags';
+import { applyAgeValue, applyTypeDescription } from './completeEvent';
+import { isDeathPlaceholder } from './deathPlaceholders';
+import { isEventTag, isUnknownTag, KINDS_BY_VENDOR_TAG, type EventKind } from './eventTags';
 import { parseEventQualifier } from './parseEventQualifier';
 import { parseAdoptiveFamily } from './parseLinks';
 import { appendItem } from './recordLists';
@@ -15,8 +15,10 @@ export function parseEvent(
   draft: TreeDraft,
   owner: PersonDraft | FamilyDraft,
   nodeIndex: number,
+  vendorKind?: EventKind,
 ): void {
-  const { level, tag: type } = reader.line;
+  const { level, tag: eventTag } = reader.line;
+  const type = vendorKind === undefined ? eventTag : vendorKind.type;
   const event: Mutable<GedEvent> = {
     typeDescription: null,
     value: null,
@@ -37,32 +39,38 @@ export function parseEvent(
     const { tag } = reader.line;
     if (tag === 'DATE' && event.dateText === null) event.dateText = readDateText(reader) || null;
     else if (tag === 'PLAC' && event.place === null) event.place = readPlace(reader, draft);
-    else if (tag === 'TYPE') event.typeDescription = reader.readStructureValue() || null;
+    else if (tag === 'SOUR' || tag === 'NOTE') {
+      isDocumented = true;
+      reader.skipStructure();
+    } else if (tag === 'TYPE') event.typeDescription = reader.readStructureValue() || null;
     else if (tag === '_STAT' && type === 'MARR') parseMarriageStatus(reader, event);
     else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
       parseAdoptiveFamily(reader, draft, owner);
     } else {
-      if (event.dateText === null && DOCUMENTATION_TAGS.has(tag)) isDocumented = true;
+      isDocumented ||= tag === 'SNOTE' || tag === 'OBJE';
       parseEventQualifier(reader, event);
     }
   }
   const hasDateOrPlace = event.dateText !== null || event.place !== null;
   // PAF writes "DIV N" for a divorce that did not happen.
-  if (!hasDateOrPlace && (event.value === 'N' || !isEventTag(type))) return;
-  completeEvent(event);
+  if (!hasDateOrPlace && (event.value === 'N' || !isEventTag(eventTag))) return;
+  if (vendorKind?.typeDescription) event.typeDescription ??= vendorKind.typeDescription;
+  if (event.typeDescription !== null) applyTypeDescription(event, event.typeDescription, eventTag);
+  if (event.value !== null && type === 'DEAT') applyAgeValue(event, event.value);
   if (isDeathPlaceholder(event, isDocumented)) return;
   owner.events = appendItem(owner.events, event);
   draft.eventCount += 1;
 }
 
-/** Consumes a substructure of a record whose tag is not that of a known event. */
+/** Consumes a substructure of a record whose tag is not that of a standard event. */
 export function parseOtherStructure(
   reader: LineReader,
   draft: TreeDraft,
   owner: PersonDraft | FamilyDraft,
   nodeIndex: number,
 ): void {
-  if (isUnknownTag(reader.line.tag)) parseEvent(reader, draft, owner, nodeIndex);
+  const { tag } = reader.line;
+  if (isUnknownTag(tag)) parseEvent(reader, draft, owner, nodeIndex, KINDS_BY_VENDOR_TAG.get(tag));
   else reader.skipStructure();
 }
 

@@ -1,5 +1,5 @@
 import { completeUnion } from './completeUnion';
-import { isEventTag } from './eventTags';
+import { isStandardEventTag } from './eventTags';
 import { parseEvent, parseOtherStructure } from './parseEvent';
 import { parseChild, parsePartner } from './parseLinks';
 import { appendItem, NO_ITEMS } from './recordLists';
@@ -22,7 +22,7 @@ export function parseFamily(reader: LineReader, draft: TreeDraft, family: Family
     } else {
       const status = isUnionStatusTag(tag) && parseStatusStatement(tag, reader.getLineValue());
       if (status) statuses = appendItem(statuses, status);
-      if (isEventTag(tag)) parseEvent(reader, draft, family, nodeIndex);
+      if (isStandardEventTag(tag)) parseEvent(reader, draft, family, nodeIndex);
       else parseOtherStructure(reader, draft, family, nodeIndex);
     }
   }

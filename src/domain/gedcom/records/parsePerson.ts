@@ -1,4 +1,4 @@
-import { isEventTag } from './eventTags';
+import { isStandardEventTag } from './eventTags';
 import { parseEvent, parseOtherStructure } from './parseEvent';
 import { parseFamilyAsChild, parseFamilyAsSpouse } from './parseLinks';
 import { addOtherNameOwner, parseName } from './parseName';
@@ -17,7 +17,7 @@ export function parsePerson(reader: LineReader, draft: TreeDraft, person: Person
     else if (tag === 'SEX') person.sex = parseSex(reader.readStructureValue());
     else if (tag === 'FAMC') parseFamilyAsChild(reader, draft, person);
     else if (tag === 'FAMS') parseFamilyAsSpouse(reader, draft, person);
-    else if (isEventTag(tag)) parseEvent(reader, draft, person, nodeIndex);
+    else if (isStandardEventTag(tag)) parseEvent(reader, draft, person, nodeIndex);
     else if (tag === 'UID' || tag === '_UID') parseUid(reader, draft, person);
     else {
       if (RESTRICTION_TAGS.includes(tag)) draft.restrictionOwners.push(person);
