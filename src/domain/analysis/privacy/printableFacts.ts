@@ -1,5 +1,6 @@
 import type { Redactor } from './createRedactor';
 import { isRestricted } from './restrictions';
+import { CEMETERY_TAGS } from '../../gedcom/records/eventTags';
 import { getPreferredEvent } from '../../model/events';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';
@@ -42,10 +43,8 @@ export function readCemetery(
 ): string | null {
   const burialNode = recordNode.children[getPreferredEvent(person, 'BURI')?.nodeIndex ?? -1];
   if (!burialNode) return null;
-  const cemetery =
-    getChildValue(burialNode, 'CEME') ??
-    getChildValue(burialNode, '_CEME') ??
-    getAddress(burialNode);
+  const names = CEMETERY_TAGS.map((tag) => getChildValue(burialNode, tag));
+  const cemetery = names.find(Boolean) ?? getAddress(burialNode);
   if (cemetery === null || redactor === null) return cemetery;
   if ([burialNode, ...burialNode.children].some(isRestricted)) return null;
   return redactor.scrubPlace(cemetery) || null;
