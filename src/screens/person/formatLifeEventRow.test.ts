@@ -65,7 +65,7 @@ test('remarks on a recorded age that the dates contradict', () => {
 
   expect(row).toMatchObject({
     ageCaption: 'age 28',
-    remarks: ['Age as recorded; the dates give age 31'],
+    remarks: ['As recorded; dates give age 31'],
   });
 });
 
@@ -92,6 +92,12 @@ test('lists the other versions of a fact under the preferred one', () => {
     subtitle: '4 May 1846',
     remarks: ['Also recorded as 1851', 'Disproven: 1849'],
   });
+});
+
+test('names the whole place of a version that differs only in its region', () => {
+  const row = formatLastRow('1 BIRT\n2 PLAC Newport, Essex', '1 BIRT\n2 PLAC Newport, Wales');
+
+  expect(row?.remarks).toEqual(['Also recorded as Newport, Wales']);
 });
 
 test('omits a version that adds nothing', () => {

@@ -1,6 +1,7 @@
 import type { Role } from '@/domain/analysis/evidence/readAssociations';
 import type { EventSummary } from '@/domain/analysis/person/readEventSummaries';
 import { getEventDate } from '@/domain/model/events';
+import { hasConflict } from '@/domain/model/eventVersions';
 import { hasYear } from '@/domain/model/GedDate';
 import type { LifeEvent } from '@/domain/model/lifeEvents';
 import {
@@ -21,7 +22,7 @@ import {
   formatEventValue,
 } from '@/i18n/format/formatEvent';
 import { formatRole } from '@/i18n/format/formatEvidence';
-import { joinDetails } from '@/i18n/format/formatText';
+import { formatShortPlace, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 import { formatLifeEventTitle } from './formatLifeEventTitle';
@@ -110,10 +111,10 @@ function formatAges(
       ageRemark: ageText && i18n.t('events:row.recordedAge', { age: ageText }),
     };
   }
-  const hasConflict = age !== null && areAgesInConflict(recordedAge, age);
+  const isContradicted = age !== null && areAgesInConflict(recordedAge, age);
   return {
     ageCaption: formatAge(recordedAge),
-    ageRemark: hasConflict ? i18n.t('events:row.computedAge', { age: formatAge(age) }) : null,
+    ageRemark: isContradicted ? i18n.t('events:row.computedAge', { age: formatAge(age) }) : null,
   };
 }
 
@@ -121,8 +122,13 @@ function formatAges(
 function formatOtherVersions({ event, otherVersions }: LifeEvent): string[] {
   const preferredText = formatDateAndPlace(event);
   const lines = otherVersions.flatMap((version) => {
-    const details = formatDateAndPlace(version);
-    if (preferredText.includes(details)) return [];
+    const shortDetails = joinDetails([
+      formatDate(getEventDate(version)),
+      formatShortPlace(version.place),
+    ]);
+    const doesShortFormDiffer = !preferredText.includes(shortDetails);
+    if (!doesShortFormDiffer && !hasConflict([event, version])) return [];
+    const details = doesShortFormDiffer ? shortDetails : formatDateAndPlace(version);
     const isDisproven = version.qualifiers?.mark === 'disproven';
     return i18n.t(isDisproven ? 'events:row.disproven' : 'events:row.alternative', { details });
   });
