@@ -1,5 +1,6 @@
 import { findDuplicates } from '@/domain/analysis/duplicates/findDuplicates';
 import { fileProblemIndex } from '@/domain/analysis/fileProblems/fileProblemIndex';
+import { matchTrees } from '@/domain/analysis/matching/matchTrees';
 import { checkQuality } from '@/domain/analysis/quality/checkQuality';
 import {
   findRelationships,
@@ -84,6 +85,14 @@ export function listDuplicates(tree: FamilyTree): object[] {
     xrefB: second.xref,
     nameSimilarity,
   }));
+}
+
+export function listMatches(tree: FamilyTree, otherTree: FamilyTree): object[] {
+  const { source } = runTaskToCompletion(matchTrees(tree, otherTree));
+  return tree.people.flatMap((person) => {
+    const counterpart = source.getCounterpart(person);
+    return counterpart ? [{ xrefA: person.xref, xrefB: counterpart.xref }] : [];
+  });
 }
 
 export function exportBranch(

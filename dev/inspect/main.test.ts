@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -41,6 +41,16 @@ test('relationships prints the distances and the labels of a pair', () => {
   expect(JSON.parse(runInspect('relationships', GEDCOM_TEXT, ['@ivo@:@tam@']).stdout)).toEqual([
     { distanceA: 1, distanceB: 0, labels: ['Father'] },
   ]);
+});
+
+test('match prints the certain matches', () => {
+  const samplePath = path.join(__dirname, '../../assets/sample/ashby-family.ged');
+  const sampleText = readFileSync(samplePath, 'utf8').replaceAll('@I', '@P');
+
+  expect(JSON.parse(runInspect('match', sampleText, [samplePath]).stdout)).toContainEqual({
+    xrefA: '@P1@',
+    xrefB: '@I1@',
+  });
 });
 
 test('a refused file exits with status 1 and its error code', () => {

@@ -13,6 +13,7 @@ import {
   summarizeRelationship,
   getPersonByXref,
   listDuplicates,
+  listMatches,
   listQualityIssues,
   summarizePerson,
   summarizeTree,
@@ -26,6 +27,7 @@ const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
   relationships FILE XREF_A:XREF_B...
   quality FILE
   duplicates FILE
+  match FILE OTHER_FILE
   export FILE --root XREF [--scope ${BRANCH_SCOPES.join('|')}] [--depth COUNT] [--include-details]`;
 
 const optionsSchema = z.object({
@@ -56,6 +58,10 @@ const COMMANDS: Record<string, Command> = {
     }),
   quality: listQualityIssues,
   duplicates: listDuplicates,
+  match(tree, [otherFilePath], { encoding }) {
+    if (!otherFilePath) throw new Error(USAGE);
+    return listMatches(tree, loadTree(otherFilePath, encoding));
+  },
   export: (tree, _operands, { root, scope, depth, 'include-details': includesDetails }) =>
     exportBranch(tree, getPersonByXref(tree, root), { scope, depth, includesDetails }),
 };

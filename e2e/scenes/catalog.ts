@@ -186,6 +186,8 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   tools: {
     export: [openSampleTree, selectTab('More'), tapButton(/^Export/)],
     'export-saved': [tapButton('Save file'), waitForText('Saved as')],
+    'export-details': [(page) => page.getByLabel('Include notes, sources and other facts').tap()],
+    'export-unhidden': [(page) => page.getByLabel('Hide details of living people').tap()],
     quality: [goBack, tapButton(/^Data quality/)],
     'quality-share': [tapButton('Share the list')],
     duplicates: [tapButton('Cancel'), goBack, tapButton(/^Duplicate finder/)],
@@ -211,9 +213,10 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     'delete-all': [tapButton('Delete all app data')],
     'carry-over-offer': [launchApp, pickFile(NEWER_SAMPLE_FILE), waitForText('Not now')],
     'file-details': [tapButton('Not now'), selectTab('More'), tapButton(/^File details/)],
-    changes: [tapButton('What changed')],
+    compare: [tapButton('Compare with another file')],
+    changes: [tapButton('Ashby family')],
     'removed-person': [(page) => page.getByRole('radio').last().tap(), tapButton(/^Arthur Ashby/)],
-    'carry-over': [closeDialog, goBack, tapButton('Bring over notes')],
+    'carry-over': [closeDialog, goBack, goBack, tapButton('Bring over notes')],
     assignment: [tapButton('Choose a person'), ...pickPerson('Walter Ashby')],
   },
   'long-names': {

@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PickerFilter } from '@/services/FileService';
+import type { ExternalFile, PickerFilter } from '@/services/FileService';
 import { useServices, useStores } from '@/stores/StoresContext';
 
 import { useSnackbar } from './useSnackbar';
 
-/** Returns a callback that opens the system picker and imports the chosen file. */
-export function usePickFile(): () => void {
+/** Returns a callback that opens the system picker. Without `onPick`, it imports the file. */
+export function usePickFile(onPick?: (file: ExternalFile) => void): () => void {
   const { t } = useTranslation('fileImport');
   const { files } = useServices();
   const { openFile } = useStores();
@@ -24,7 +24,7 @@ export function usePickFile(): () => void {
         isPickerOpen.current = false;
       })
       .then(
-        (file) => (file ? openFile.getState().importFile(file) : handleCancel(filter)),
+        (file) => (file ? (onPick ?? openFile.getState().importFile)(file) : handleCancel(filter)),
         () => handleFailure(filter),
       );
   }

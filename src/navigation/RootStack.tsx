@@ -5,7 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '@/screens/about/AboutScreen';
 import { LicensesScreen } from '@/screens/about/LicensesScreen';
 import { CarryOverScreen } from '@/screens/carryOver/CarryOverScreen';
-import { ChangesScreen } from '@/screens/changes/ChangesScreen';
+import { CompareScreen } from '@/screens/compare/CompareScreen';
+import { ComparisonScreen } from '@/screens/compare/ComparisonScreen';
 import { DismissedDuplicatesScreen } from '@/screens/duplicates/DismissedDuplicatesScreen';
 import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
 import { EvidenceScreen } from '@/screens/evidence/EvidenceScreen';
@@ -68,7 +69,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="FileDetails" component={FileDetailsScreen} />
       <Stack.Screen name="MyNotes" component={MyNotesScreen} />
       <Stack.Screen name="CarryOver" component={CarryOverScreen} />
-      <Stack.Screen name="Changes" component={ChangesScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="Comparison" component={ComparisonScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />

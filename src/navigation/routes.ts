@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ComparedFile } from '@/stores/comparison/compareWithFile';
+
 export type TabParamList = {
   Home: undefined;
   Tree: undefined;
@@ -34,7 +36,8 @@ export type RootStackParamList = {
   FileDetails: undefined;
   MyNotes: undefined;
   CarryOver: { sourceFileHash: string };
-  Changes: { previousFileHash: string };
+  Compare: undefined;
+  Comparison: { file: ComparedFile };
   Settings: undefined;
   About: undefined;
   Licenses: undefined;

@@ -5,12 +5,13 @@ import path from 'node:path';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
 import { checkFamilyChart, checkSearch, runPersonAnalyses, runTreeAnalyses } from './checkAnalyses';
-import { checkCarryOverBetweenExports, checkSelfComparison } from './checkCarryOver';
+import { checkCarryOverBetweenExports, checkMatching, checkUnrelatedTree } from './checkCarryOver';
 import { checkExportRoundTrip } from './checkExportRoundTrip';
 import { readManifest, readRelationshipPairs, type ManifestEntry } from './manifest';
 import { checkCounts, checkRelationshipPair, checkSamples, loadCorpusTree } from './manifestChecks';
 import { loadTree } from '../../dev/inspect/loadTree';
 
+const SAMPLE_FILE_PATH = path.join(__dirname, '../../assets/sample/ashby-family.ged');
 const FOCUS_PERSON_COUNT = 50;
 const EXPORT_ROOT_COUNT = 8;
 /** Files with this suffix are exports of one family from different programs. */
@@ -27,7 +28,8 @@ function checkFile(filePath: string, entry: ManifestEntry) {
   checkSamples(tree, entry);
   for (const pair of readRelationshipPairs(filePath)) checkRelationshipPair(tree, pair);
   runTreeAnalyses(tree);
-  checkSelfComparison(tree);
+  const matchingRemark = checkMatching(tree);
+  checkUnrelatedTree(tree, loadTree(SAMPLE_FILE_PATH));
   if (filePath.endsWith(SAME_FAMILY_SUFFIX)) {
     const exportPaths = globSync(path.join(path.dirname(filePath), `*${SAME_FAMILY_SUFFIX}`));
     checkCarryOverBetweenExports(exportPaths.map((exportPath) => loadTree(exportPath)));
@@ -41,7 +43,8 @@ function checkFile(filePath: string, entry: ManifestEntry) {
     checkExportRoundTrip(tree, root, { hidesLivingPeople: false });
     checkExportRoundTrip(tree, root, { hidesLivingPeople: true });
   }
-  return tree.encoding === tree.declaredEncoding ? tree.encoding : `${tree.encoding}, chosen`;
+  const isChosen = tree.encoding !== tree.declaredEncoding;
+  return `${tree.encoding}${isChosen ? ', chosen' : ''}; ${matchingRemark}`;
 }
 
 function samplePeople({ people }: FamilyTree, maxCount: number) {

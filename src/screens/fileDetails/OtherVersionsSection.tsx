@@ -16,9 +16,9 @@ import { countAnnotations } from '@/stores/annotations/groupAnnotationsByFile';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useRecentFiles, useServices } from '@/stores/StoresContext';
 
-/** Links to "What changed" and to the carry-over. It renders nothing without another file. */
+/** Links to the comparison and to the carry-over. It renders nothing without another file. */
 export function OtherVersionsSection({ openFile }: { readonly openFile: OpenFile }): ReactNode {
-  const { t } = useTranslation(['carryOver', 'common']);
+  const { t } = useTranslation(['carryOver', 'more']);
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const recentFiles = useRecentFiles().filter(({ id }) => id !== openFile.fileHash);
@@ -40,18 +40,11 @@ export function OtherVersionsSection({ openFile }: { readonly openFile: OpenFile
     <Section title={t('versions.title')}>
       <RowGroup>
         {recentFiles.length > 0 && (
-          <FileChoiceRow
-            icon="git-compare-outline"
-            title={t('versions.compare')}
-            dialogTitle={t('versions.compareWith')}
-            choices={recentFiles.map((file) =>
-              createChoice(
-                file.id,
-                file.fileName,
-                t('common:personCount', { count: file.personCount }),
-              ),
-            )}
-            onChoose={(previousFileHash) => navigation.navigate('Changes', { previousFileHash })}
+          <MenuRow
+            icon="swap-horizontal-outline"
+            title={t('more:Compare.title')}
+            subtitle={t('more:Compare.subtitle')}
+            onPress={() => navigation.navigate('Compare')}
           />
         )}
         {annotatedFiles.length > 0 && (

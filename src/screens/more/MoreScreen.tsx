@@ -29,6 +29,7 @@ const MENU_SECTIONS = [
       { route: 'Relationship', icon: 'git-compare-outline' },
       { route: 'Quality', icon: 'shield-checkmark-outline' },
       { route: 'Duplicates', icon: 'copy-outline' },
+      { route: 'Compare', icon: 'swap-horizontal-outline' },
       { route: 'Export', icon: 'download-outline' },
     ],
   },

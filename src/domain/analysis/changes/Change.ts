@@ -1,33 +1,36 @@
-import type { GedDate } from '../../model/GedDate';
-import type { GedEvent, Person } from '../../model/records';
+import type { Pedigree, Person, Sex } from '../../model/records';
+import type { UnionStatus } from '../../model/unions';
+import type { PersonSummary, RelativeKind } from '../comparison/describePerson';
+import type { EventFacts } from '../comparison/EventFacts';
 
-export interface EventFacts extends Pick<GedEvent, 'type' | 'typeDescription' | 'place'> {
-  readonly date: GedDate | null;
+export type ParentLinkType = Pedigree | 'disproven';
+
+export interface DetailedEventFacts extends EventFacts {
+  readonly address: string | null;
+  readonly cause: string | null;
 }
 
-export type RelativeRole = 'parents' | 'spouses' | 'children';
+/** `before` is null for an addition, and `after` for a removal. */
+interface Difference<Kind, Value> {
+  readonly kind: Kind;
+  readonly before: Value | null;
+  readonly after: Value | null;
+}
 
-/** `before` is null for an addition, and `after` for a removal. A relative is given by name. */
+export interface EventChange extends Difference<'event', DetailedEventFacts> {
+  /** The other partner of a family's event. */
+  readonly partnerName: string | null;
+}
+
 export type Change =
-  | {
-      readonly kind: 'name' | RelativeRole;
-      readonly before: string | null;
-      readonly after: string | null;
-    }
-  | {
-      readonly kind: 'event';
-      readonly before: EventFacts | null;
-      readonly after: EventFacts | null;
-    };
+  | Difference<'name' | 'otherNames' | 'address', string>
+  | Difference<'sex', Sex>
+  | Difference<RelativeKind, PersonSummary>
+  | EventChange
+  | (Difference<'parentLink', ParentLinkType> & { readonly parentName: string })
+  | (Difference<'union', UnionStatus> & { readonly partnerName: string });
 
 export interface ChangedPerson {
   readonly person: Person;
   readonly changes: readonly Change[];
-}
-
-/** A person whom only the previous file has. */
-export interface RemovedPerson extends Pick<Person, 'fullName' | 'givenName' | 'surname' | 'sex'> {
-  readonly birthDate: GedDate | null;
-  readonly deathDate: GedDate | null;
-  readonly relativeNames: Readonly<Record<RelativeRole, readonly string[]>>;
 }

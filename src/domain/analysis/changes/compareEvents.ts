@@ -1,59 +1,85 @@
-import type { Change, EventFacts } from './Change';
-import { getEventDate } from '../../model/events';
+import type { DetailedEventFacts, EventChange } from './Change';
+import { subtractByKey } from './subtractByKey';
+import type { Version, Versions } from './Version';
 import { hasYear, type GedDate } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
+import { copyEventFacts, getEventKind } from '../comparison/EventFacts';
 
-/** Returns the differences in dates and places. The order of events and their notation are none. */
-export function compareEvents(before: readonly GedEvent[], after: readonly GedEvent[]): Change[] {
+/** Returns the added, removed and edited events. Their order and notation are no difference. */
+export function compareEvents(
+  before: readonly GedEvent[],
+  after: readonly GedEvent[],
+  versions: Versions,
+  partnerName: string | null = null,
+): EventChange[] {
   const isUnchanged =
     before.length === after.length &&
-    before.every((event, index) => isWrittenAlike(event, after[index]));
+    before.every((event, index) => isWrittenAlike(event, after[index], versions));
   if (isUnchanged) return [];
 
-  const factsBefore = before.map(copyFacts);
-  const factsAfter = after.map(copyFacts);
-  const addedEvents = subtractEvents(factsAfter, factsBefore);
-  const edits = subtractEvents(factsBefore, factsAfter).map((removed): Change => {
-    const index = addedEvents.findIndex((added) => getEventName(added) === getEventName(removed));
-    const [replacement = null] = index < 0 ? [] : addedEvents.splice(index, 1);
-    return { kind: 'event', before: removed, after: replacement };
-  });
-  return edits.concat(addedEvents.map((added) => ({ kind: 'event', before: null, after: added })));
+  const factsBefore = listFacts(before, versions.previous);
+  const factsAfter = listFacts(after, versions.current);
+  const added = subtractByKey(factsAfter, factsBefore, getEventKey);
+  const removed = subtractByKey(factsBefore, factsAfter, getEventKey);
+
+  /** One residence of several is an edit of another only when the two share a value. */
+  function takeReplacement(facts: DetailedEventFacts): DetailedEventFacts | null {
+    const isSameKind = (other: DetailedEventFacts): boolean =>
+      getEventKind(other) === getEventKind(facts);
+    const candidates = added.filter(isSameKind);
+    const isOnlyPair = candidates.length === 1 && removed.filter(isSameKind).length === 1;
+    const replacement = candidates.find((other) => isOnlyPair || hasCommonValue(facts, other));
+    if (replacement) added.splice(added.indexOf(replacement), 1);
+    return replacement ?? null;
+  }
+
+  const edits = removed.map((facts) => ({ before: facts, after: takeReplacement(facts) }));
+  const additions = added.map((facts) => ({ before: null, after: facts }));
+  return [...edits, ...additions].map((change) => ({ kind: 'event', partnerName, ...change }));
 }
 
-function isWrittenAlike(first: GedEvent, second: GedEvent | undefined): boolean {
+function isWrittenAlike(
+  first: GedEvent,
+  second: GedEvent | undefined,
+  { previous, current }: Versions,
+): boolean {
   return (
     first.type === second?.type &&
+    first.dateText === second.dateText &&
     first.place === second.place &&
-    first.dateText === second.dateText
+    first.value === second.value &&
+    first.typeDescription === second.typeDescription &&
+    !previous.details.events.has(first) &&
+    !current.details.events.has(second)
   );
 }
 
-function subtractEvents(
-  events: readonly EventFacts[],
-  others: readonly EventFacts[],
-): EventFacts[] {
-  const otherKeys = new Set(others.map(getEventKey));
-  return events.filter(
-    (facts) => (facts.date ?? facts.place) !== null && !otherKeys.has(getEventKey(facts)),
+/** Some programs write an empty birth for everyone, which states nothing. */
+function listFacts(events: readonly GedEvent[], { details }: Version): DetailedEventFacts[] {
+  return events
+    .map((event) => ({
+      ...copyEventFacts(event),
+      ...(details.events.get(event) ?? { address: null, cause: null }),
+    }))
+    .filter((facts) => facts.type !== 'BIRT' || listValues(facts).some(Boolean));
+}
+
+function hasCommonValue(first: DetailedEventFacts, second: DetailedEventFacts): boolean {
+  const values = listValues(second);
+  return listValues(first).some((value, index) => Boolean(value) && value === values[index]);
+}
+
+function getEventKey(facts: DetailedEventFacts): string {
+  return [getEventKind(facts), facts.typeDescription?.toLowerCase(), ...listValues(facts)].join(
+    '|',
   );
 }
 
-/** A change holds a copy, because an event refers to its owner and so to its whole tree. */
-function copyFacts(event: GedEvent): EventFacts {
-  const { type, typeDescription, place } = event;
-  return { type, typeDescription, date: getEventDate(event), place };
-}
-
-function getEventName({ type, typeDescription }: EventFacts): string | null {
-  return type === 'EVEN' || type === 'FACT' ? typeDescription : type;
-}
-
-function getEventKey({ type, date, place }: EventFacts): string {
-  return `${type}|${getDateKey(date)}|${place?.replace(/\s*,\s*/g, ',') ?? ''}`;
+function listValues({ date, place, value, address, cause }: DetailedEventFacts): (string | null)[] {
+  return [getDateKey(date), place, value, address, cause];
 }
 
 /** Returns a key that is equal for all notations of one date, such as "ABT 1900" and "about 1900". */
-function getDateKey(date: GedDate | null): string {
-  return hasYear(date) ? `${date.earliestKey}:${date.latestKey}` : (date?.raw ?? '');
+function getDateKey(date: GedDate | null): string | null {
+  return hasYear(date) ? `${date.earliestKey}:${date.latestKey}` : (date?.raw ?? null);
 }

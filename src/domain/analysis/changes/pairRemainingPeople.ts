@@ -1,105 +1,100 @@
-import { EDIT_RULES, getSignature, type RecordIdentity } from './pairingRules';
-import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
-import { getChildren } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
-import { findUniquePairs, indexByKeys } from '../matching/findUniquePairs';
-import { identityIndex } from '../matching/identityIndex';
-import type { VersionMatch } from '../matching/matchVersions';
+import { appendToGroup } from '../appendToGroup';
+import { createSignature } from '../matching/createSignature';
+import { hasRelatedName } from '../matching/findLeaders';
+import { listCloseRelatives } from '../matching/Identity';
+import { addLink, type Linkage, type LinkRule } from '../matching/Linkage';
+import { linkPeople } from '../matching/linkPeople';
+import type { MatchSide } from '../matching/MatchSide';
+import { SAME_TREE_RULE } from '../matching/matchTrees';
+import { areUidsDisjoint, getUniqueUids } from '../matching/uidIndex';
+import { SAME_DAY_POINTS } from '../matching/weighDates';
+import type { Evidence } from '../matching/weighEvidence';
 
-const IDENTITY_BATCH_SIZE = 100;
+const SIGNATURE_BATCH_SIZE = 50;
 
-type Identities = readonly RecordIdentity[];
-
-export interface Pairing {
-  /** Returns the person of the current tree who is paired with one of the previous tree. */
-  readonly getCounterpart: (previousPerson: Person) => Person | undefined;
-  readonly added: readonly Person[];
-}
+const EDIT_RULE: LinkRule = {
+  ...SAME_TREE_RULE,
+  isEligible: isProbableEdit,
+  requiresCertainty: false,
+};
 
 /**
  * Extends the certain matches with probable ones, so that an unedited or corrected person is not
  * reported as removed and added. These pairs only describe changes; no note follows them.
  */
-export function* pairRemainingPeople({
-  previousTree,
-  tree,
-  matches,
-}: VersionMatch): ChunkedTask<Pairing> {
-  const probablePairs = new Map<Person, Person>();
-  const isTargetPaired = new Uint8Array(tree.people.length);
-  const getCounterpart = (source: Person): Person | undefined =>
-    matches.get(source) ?? probablePairs.get(source);
-  const isRemoved = (source: Person): boolean => !getCounterpart(source);
-  const isAdded = (target: Person): boolean => !isTargetPaired[target.index];
-
-  function addPair(source: RecordIdentity, target: RecordIdentity | undefined): void {
-    if (!target) return;
-    probablePairs.set(source.owner, target.owner);
-    isTargetPaired[target.owner.index] = 1;
-  }
-
-  const marking = forEachInBatches(previousTree.people, (source) => {
-    const target = matches.get(source);
-    if (target) isTargetPaired[target.index] = 1;
-  });
-  yield* scaleProgress(marking, 0, 0.1);
-  let sources = yield* scaleProgress(listIdentities(previousTree, isRemoved), 0.1, 0.3);
-  let targets = yield* scaleProgress(listIdentities(tree, isAdded), 0.3, 0.5);
-
-  const stages: (() => ChunkedTask<void>)[] = [
-    () => pairIdenticalPeople(sources, targets, addPair),
-    ...EDIT_RULES.map((rule) => () => findUniquePairs(sources, targets, rule, addPair)),
-  ];
-  function* runStage(stage: ChunkedTask<void>): ChunkedTask<void> {
-    yield* stage;
-    sources = yield* scaleProgress(
-      filterInBatches(sources, ({ owner }) => isRemoved(owner)),
-      1,
-      1,
-    );
-    targets = yield* scaleProgress(
-      filterInBatches(targets, ({ owner }) => isAdded(owner)),
-      1,
-      1,
-    );
-  }
-  const getProgress = (stageCount: number): number => 0.5 + (0.5 * stageCount) / stages.length;
-  for (const [index, createStage] of stages.entries()) {
-    yield* scaleProgress(runStage(createStage()), getProgress(index), getProgress(index + 1));
-  }
-  return { getCounterpart, added: targets.map(({ owner }) => owner) };
+export function* pairRemainingPeople(linkage: Linkage): ChunkedTask<void> {
+  yield* scaleProgress(linkPeople(linkage, EDIT_RULE), 0, 0.4);
+  yield* scaleProgress(pairIdenticalPeople(linkage), 0.4, 0.8);
+  yield* scaleProgress(linkPeople(linkage, EDIT_RULE), 0.8, 1);
 }
 
-function* listIdentities(
-  tree: FamilyTree,
-  isIncluded: (person: Person) => boolean,
-): ChunkedTask<Identities> {
-  const { getIdentity, getName } = yield* scaleProgress(identityIndex.load(tree), 0, 0);
-  const identities: RecordIdentity[] = [];
-  function addIdentity(person: Person): void {
-    if (!isIncluded(person)) return;
-    identities.push({ ...getIdentity(person), children: getChildren(person).map(getName) });
+function isProbableEdit(evidence: Evidence): boolean {
+  const { points, datePoints, factConflictCount, hasRelativeConflict } = evidence;
+  const isConsistent = factConflictCount === 0 && !hasRelativeConflict;
+  if (!hasRelatedName(evidence)) {
+    // Siblings share their parents and twins a year, so a new name needs more.
+    const isConfirmed =
+      datePoints >= SAME_DAY_POINTS ||
+      evidence.hasSameGivenName ||
+      (evidence.ownFamilyCount > 0 && (datePoints > 0 || evidence.hasPlaceholderName));
+    return isConsistent && isConfirmed;
   }
-  yield* forEachInBatches(tree.people, addIdentity, IDENTITY_BATCH_SIZE);
-  return identities;
+  if (points === 0) return isConsistent && evidence.nameAgreement !== 'variant';
+  const isOnlySibling = datePoints === 0 && evidence.ownFamilyCount === 0;
+  if (evidence.nameAgreement === 'variant' && isOnlySibling) return isConsistent;
+  return factConflictCount <= (isOnlySibling ? 1 : 2);
 }
 
-/** Pairs people with equal names, dates and relatives in file order, since nothing else differs. */
-function* pairIdenticalPeople(
-  sources: Identities,
-  targets: Identities,
-  addPair: (source: RecordIdentity, target: RecordIdentity | undefined) => void,
-): ChunkedTask<void> {
-  const listKeys = (person: RecordIdentity): string[] => [getSignature(person)];
-  const sourceGroups = yield* scaleProgress(indexByKeys(sources, listKeys), 0, 0.5);
-  const targetGroups = yield* scaleProgress(indexByKeys(targets, listKeys), 0.5, 1);
-  for (const [signature, sourceGroup] of sourceGroups) {
-    const remainingTargets = targetGroups.get(signature)?.values();
-    const pairing = forEachInBatches(sourceGroup, (source) =>
-      addPair(source, remainingTargets?.next().value),
-    );
-    yield* scaleProgress(pairing, 1, 1);
+/** Pairs records that nothing tells apart in file order, and then their relatives. */
+function* pairIdenticalPeople(linkage: Linkage): ChunkedTask<void> {
+  const { source, target } = linkage;
+  const sources = yield* scaleProgress(listUnmatchedPeople(source), 0, 0.1);
+  const targets = yield* scaleProgress(listUnmatchedPeople(target), 0.1, 0.2);
+  const targetsByKey = new Map<string, Person[]>();
+  const grouping = forEachInBatches(
+    targets.reverse(),
+    (person) => appendToGroup(targetsByKey, createSignature(person), person),
+    SIGNATURE_BATCH_SIZE,
+  );
+  yield* scaleProgress(grouping, 0.2, 0.5);
+
+  for (const [index, person] of sources.entries()) {
+    const progress = 0.5 + (0.5 * index) / sources.length;
+    yield progress;
+    if (source.getCounterpart(person)) continue;
+    const counterpart = takeCounterpart(linkage, person, targetsByKey.get(createSignature(person)));
+    if (!counterpart) continue;
+    addLink(linkage, person, counterpart);
+    const linking = linkPeople(linkage, EDIT_RULE, listCloseRelatives(person));
+    yield* scaleProgress(linking, progress, progress);
   }
+}
+
+/** `candidates` are in reverse file order. The result has the same matched relatives. */
+function takeCounterpart(
+  { source, target, sharesUids }: Linkage,
+  person: Person,
+  candidates: Person[] = [],
+): Person | undefined {
+  const uids = sharesUids ? getUniqueUids(source.uids, person) : [];
+  const matchedRelatives = listCloseRelatives(person).flatMap(
+    (relative) => source.getCounterpart(relative) ?? [],
+  );
+  for (let index = candidates.length - 1; index >= 0; index--) {
+    const candidate = candidates[index];
+    if (!candidate || target.getCounterpart(candidate)) continue;
+    if (areUidsDisjoint(uids, getUniqueUids(target.uids, candidate))) continue;
+    const relatives = new Set(listCloseRelatives(candidate));
+    if (matchedRelatives.every((relative) => relatives.has(relative))) {
+      return candidates.splice(index, 1)[0];
+    }
+  }
+  return undefined;
+}
+
+function listUnmatchedPeople(side: MatchSide): ChunkedTask<Person[]> {
+  return filterInBatches(side.tree.people, (person) => !side.getCounterpart(person));
 }

@@ -1,131 +1,80 @@
-import type { LifeBounds } from './LifeBounds';
+import type { Name } from './compareNames';
+import { getLifeBounds, type LifeBounds } from './LifeBounds';
 import type { Person, Sex } from '../../model/records';
-import { foldText } from '../../text/foldText';
+import { getChildren, getParents, getSpouses } from '../../model/relatives';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
 
-export interface FoldedName {
-  /** The folded full name. */
-  readonly nameKey: string;
+/** Bounds the time to compare two lists of relatives, which is quadratic. */
+const MAX_RELATIVE_COUNT = 40;
+const NO_RELATIVES: readonly Identity[] = [];
+
+/** The facts of one person that matching compares, from a tree or from a fingerprint. */
+export interface Identity {
+  readonly name: Name;
   readonly isPlaceholder: boolean;
-}
-
-/** The facts that matching compares. */
-export interface Identity extends FoldedName, LifeBounds {
-  readonly uids: readonly string[];
   readonly sex: Sex;
-  readonly parents: readonly FoldedName[];
-  readonly spouses: readonly FoldedName[];
+  readonly bounds: LifeBounds;
+  /** The same person in the other tree, once that is known. */
+  readonly counterpart: Identity | null;
 }
 
-export function createFoldedName(
-  name: Pick<Person, 'fullName' | 'givenName' | 'surname'>,
-): FoldedName {
-  return { nameKey: foldText(name.fullName), isPlaceholder: isPlaceholderName(name) };
+export interface PersonIdentity extends Identity {
+  readonly person: Person;
+  counterpart: PersonIdentity | null;
 }
 
-/**
- * Returns whether two namesakes agree in a full date or a relative's name, and contradict each
- * other in nothing. A placeholder name such as "Baby Smith" needs both agreements.
- */
-export function isConfirmedNamesake(first: Identity, second: Identity): boolean {
-  const isConfirmed = first.isPlaceholder
-    ? hasCommonFullDate(first, second) && hasCommonRelative(first, second)
-    : hasCommonFullDate(first, second) || hasCommonRelative(first, second);
-  return isConfirmed && !hasContradiction(first, second);
+/** An identity with its relatives. */
+export interface Profile<Member extends Identity = Identity> {
+  readonly identity: Member;
+  readonly parents: readonly Member[];
+  readonly spouses: readonly Member[];
+  readonly children: readonly Member[];
+  /** The relatives of those. Between two trees, matched relatives take their place. */
+  readonly indirectRelatives: readonly Identity[];
 }
 
-/** Two identities that satisfy `isConfirmedNamesake` have at least one of these keys in common. */
-export function listEvidenceKeys(identity: Identity): (string | number)[] {
-  const keys: (string | number)[] = [];
-  if (hasFullBirthDate(identity)) keys.push(identity.earliestBirthKey);
-  if (hasFullDeathDate(identity)) keys.push(identity.earliestDeathKey);
-  for (const relative of identity.parents.concat(identity.spouses)) {
-    if (!relative.isPlaceholder) keys.push(relative.nameKey);
-  }
-  return keys;
+export function createIdentity(person: Person, bounds = getLifeBounds(person)): PersonIdentity {
+  return {
+    person,
+    name: person,
+    isPlaceholder: isPlaceholderName(person),
+    sex: person.sex,
+    bounds,
+    counterpart: null,
+  };
 }
 
-export function hasCommonUid(
-  first: Pick<Identity, 'uids'>,
-  second: Pick<Identity, 'uids'>,
-): boolean {
-  return first.uids.some((uid) => second.uids.includes(uid));
+export function createProfile(
+  person: Person,
+  getIdentity: (person: Person) => PersonIdentity,
+): Profile<PersonIdentity> {
+  return {
+    identity: getIdentity(person),
+    parents: limitRelatives(getParents(person)).map(getIdentity),
+    spouses: limitRelatives(getSpouses(person)).map(getIdentity),
+    children: limitRelatives(getChildren(person)).map(getIdentity),
+    indirectRelatives: NO_RELATIVES,
+  };
+}
+
+export function listCloseRelatives(person: Person): Person[] {
+  return getParents(person).concat(getSpouses(person), getChildren(person));
+}
+
+/** Returns the siblings, grandparents, grandchildren and in-laws of `person`, in no set order. */
+export function listIndirectRelatives(person: Person): Person[] {
+  const closeRelatives = limitRelatives(listCloseRelatives(person));
+  const relatives = new Set(
+    closeRelatives.flatMap((relative) => limitRelatives(listCloseRelatives(relative))),
+  );
+  for (const excluded of [person, ...closeRelatives]) relatives.delete(excluded);
+  return limitRelatives([...relatives]);
 }
 
 export function hasConflictingSex(first: Identity, second: Identity): boolean {
   return first.sex !== second.sex && first.sex !== 'U' && second.sex !== 'U';
 }
 
-export function hasConflictingDates(first: Identity, second: Identity): boolean {
-  return hasEarlierDate(first, second) || hasEarlierDate(second, first);
-}
-
-export function hasContradiction(first: Identity, second: Identity): boolean {
-  return (
-    hasConflictingSex(first, second) ||
-    hasConflictingDates(first, second) ||
-    hasConflictingRelatives(first, second)
-  );
-}
-
-/** When a full date and one relative agree, another relative's differing name is a correction. */
-function hasConflictingRelatives(first: Identity, second: Identity): boolean {
-  return (
-    (doNamesConflict(first.parents, second.parents) ||
-      doNamesConflict(first.spouses, second.spouses)) &&
-    !(hasCommonFullDate(first, second) && hasCommonRelative(first, second))
-  );
-}
-
-export function hasCommonFullDate(first: Identity, second: Identity): boolean {
-  const isSameBirth = first.earliestBirthKey === second.earliestBirthKey;
-  const isSameDeath = first.earliestDeathKey === second.earliestDeathKey;
-  return (
-    (isSameBirth && hasFullBirthDate(first) && hasFullBirthDate(second)) ||
-    (isSameDeath && hasFullDeathDate(first) && hasFullDeathDate(second))
-  );
-}
-
-export function hasCommonRelative(first: Identity, second: Identity): boolean {
-  return (
-    hasCommonName(first.parents, second.parents) || hasCommonName(first.spouses, second.spouses)
-  );
-}
-
-function hasFullBirthDate(identity: Identity): boolean {
-  return identity.earliestBirthKey === identity.latestBirthKey;
-}
-
-function hasFullDeathDate(identity: Identity): boolean {
-  return identity.earliestDeathKey === identity.latestDeathKey;
-}
-
-/** Returns whether `first` was certainly born, or certainly died, before `second`. */
-function hasEarlierDate(first: Identity, second: Identity): boolean {
-  return (
-    first.latestBirthKey < second.earliestBirthKey ||
-    first.latestDeathKey < second.earliestDeathKey ||
-    // A death before the person's own birth is a mistyped date, which both files may have.
-    (first.latestDeathKey < second.earliestBirthKey &&
-      first.latestDeathKey >= first.earliestBirthKey)
-  );
-}
-
-type Names = readonly FoldedName[];
-
-export function hasCommonName(first: Names, second: Names): boolean {
-  return first.some((name) => !name.isPlaceholder && includesName(second, name));
-}
-
-/** A relative that only one list has is a missing value; the lists conflict when each has one. */
-function doNamesConflict(first: Names, second: Names): boolean {
-  return hasAdditionalName(first, second) && hasAdditionalName(second, first);
-}
-
-function hasAdditionalName(names: Names, otherNames: Names): boolean {
-  return names.some((name) => !name.isPlaceholder && !includesName(otherNames, name));
-}
-
-function includesName(names: Names, { nameKey }: FoldedName): boolean {
-  return names.some((name) => name.nameKey === nameKey);
+function limitRelatives(relatives: Person[]): Person[] {
+  return relatives.length > MAX_RELATIVE_COUNT ? relatives.slice(0, MAX_RELATIVE_COUNT) : relatives;
 }

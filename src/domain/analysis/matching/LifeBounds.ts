@@ -1,54 +1,68 @@
-import { getBirthDate, getDeathDate } from '../../model/events';
 import { hasYear, type GedDate } from '../../model/GedDate';
-import { getLifeEnd, getLifeStart } from '../../model/lifeSpan';
+import { getLifeEnd, getLifeStart, type LifeSpanBound } from '../../model/lifeSpan';
 import type { Person } from '../../model/records';
 
 /** One year, as a difference of sort keys: a baptism or burial follows within this time. */
-const MAX_CEREMONY_DELAY = 10_000;
+export const MAX_CEREMONY_DELAY = 10_000;
 
-interface LifeDates {
-  readonly birthDate: GedDate | null;
-  readonly deathDate: GedDate | null;
-  /** Null when the birth is dated. */
-  readonly baptismDate: GedDate | null;
-  /** Null when the death is dated. */
-  readonly burialDate: GedDate | null;
-}
-
-/** The bounds of the birth and death dates, which take far less memory than `LifeDates`. */
+/** The dates between which a person was born and died. An unknown bound is infinite. */
 export interface LifeBounds {
+  /** The date of the birth, else of the baptism. */
+  readonly startDate: GedDate | null;
+  /** The date of the death, else of the burial. */
+  readonly endDate: GedDate | null;
   readonly earliestBirthKey: number;
   readonly latestBirthKey: number;
   readonly earliestDeathKey: number;
   readonly latestDeathKey: number;
 }
 
-export function getLifeDates(person: Person): LifeDates {
-  const birthDate = getBirthDate(person);
-  const deathDate = getDeathDate(person);
+export function getLifeBounds(person: Person): LifeBounds {
+  return createLifeBounds(getLifeStart(person), getLifeEnd(person));
+}
+
+export function createLifeBounds(
+  start: LifeSpanBound | null,
+  end: LifeSpanBound | null,
+): LifeBounds {
   return {
-    birthDate,
-    deathDate,
-    baptismDate: hasYear(birthDate) ? null : (getLifeStart(person)?.date ?? null),
-    burialDate: hasYear(deathDate) ? null : (getLifeEnd(person)?.date ?? null),
+    startDate: start?.date ?? null,
+    endDate: end?.date ?? null,
+    earliestBirthKey: getEarliestKey(start),
+    latestBirthKey: start?.date.latestKey ?? Infinity,
+    earliestDeathKey: getEarliestKey(end),
+    latestDeathKey: end?.date.latestKey ?? Infinity,
   };
 }
 
-export function createLifeBounds({
-  birthDate,
-  deathDate,
-  baptismDate,
-  burialDate,
-}: LifeDates): LifeBounds {
-  return {
-    earliestBirthKey: getEarliestKey(birthDate, baptismDate),
-    latestBirthKey: (baptismDate ?? birthDate)?.latestKey ?? Infinity,
-    earliestDeathKey: getEarliestKey(deathDate, burialDate),
-    latestDeathKey: (burialDate ?? deathDate)?.latestKey ?? Infinity,
-  };
+export function createBound(
+  type: LifeSpanBound['type'],
+  date: GedDate | null,
+): LifeSpanBound | null {
+  return hasYear(date) ? { type, date } : null;
 }
 
-function getEarliestKey(date: GedDate | null, ceremonyDate: GedDate | null): number {
-  if (ceremonyDate) return ceremonyDate.earliestKey - MAX_CEREMONY_DELAY;
-  return date?.earliestKey ?? -Infinity;
+/** Counts which of the birth and the death differ by more than `tolerance`, a key difference. */
+export function countDateConflicts(first: LifeBounds, second: LifeBounds, tolerance = 0): number {
+  const isBirthConflict =
+    first.latestBirthKey + tolerance < second.earliestBirthKey ||
+    second.latestBirthKey + tolerance < first.earliestBirthKey;
+  const isDeathConflict =
+    first.latestDeathKey + tolerance < second.earliestDeathKey ||
+    second.latestDeathKey + tolerance < first.earliestDeathKey;
+  if (isBirthConflict || isDeathConflict) return isBirthConflict && isDeathConflict ? 2 : 1;
+  return diedBeforeBirth(first, second) || diedBeforeBirth(second, first) ? 1 : 0;
+}
+
+/** A death before the person's own birth is a mistyped date, which both files may have. */
+function diedBeforeBirth(first: LifeBounds, second: LifeBounds): boolean {
+  return (
+    first.latestDeathKey < second.earliestBirthKey && first.latestDeathKey >= first.earliestBirthKey
+  );
+}
+
+function getEarliestKey(bound: LifeSpanBound | null): number {
+  if (!bound) return -Infinity;
+  const isCeremony = bound.type !== 'BIRT' && bound.type !== 'DEAT';
+  return bound.date.earliestKey - (isCeremony ? MAX_CEREMONY_DELAY : 0);
 }

@@ -12,6 +12,17 @@ export interface RelativeFingerprint {
   readonly deathDate?: string;
 }
 
+/** Finds a person with too few facts for a match, while the record and the tree stay the same. */
+export interface UnchangedRecord {
+  /** The CRC-32 of `createSignature`. */
+  readonly checksum: number;
+  /** The sum of the checksums of all namesakes. */
+  readonly namesakesChecksum: number;
+  /** These two describe the tree. */
+  readonly personCount: number;
+  readonly sampledNameKeys: readonly string[];
+}
+
 /**
  * The facts that identify a person without an xref, which programs renumber on export. A
  * fingerprint of storage format 1 has none of the optional fields.
@@ -46,4 +57,6 @@ export interface PersonFingerprint {
   readonly namesakePoints?: number;
   /** A relative's UID. A file that has it keeps UIDs, so another UID there means another person. */
   readonly relativeUid?: string;
+  /** Set only where the other fields are not enough. */
+  readonly unchangedRecord?: UnchangedRecord;
 }

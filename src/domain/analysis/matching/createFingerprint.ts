@@ -1,56 +1,79 @@
-import { createFoldedName, hasCommonFullDate, hasCommonRelative, type Identity } from './Identity';
-import { createIdentity } from './identityIndex';
-import { getLifeDates } from './LifeBounds';
-import type { PersonFingerprint } from './PersonFingerprint';
-import { readUniqueUids } from './readUids';
+import { compareWithNamesakes } from './compareWithNamesakes';
+import { listCloseRelatives, listIndirectRelatives } from './Identity';
+import { getLifeBounds } from './LifeBounds';
+import { matchByFacts } from './matchByFacts';
+import { describeRecord } from './matchUnchangedRecord';
+import { getNamesakes, namesakeIndex } from './namesakeIndex';
+import type { PersonFingerprint, RelativeFingerprint } from './PersonFingerprint';
+import { getUniqueUids, uidIndex } from './uidIndex';
+import { getBirthDate, getDeathDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
+import { hasYear } from '../../model/GedDate';
 import type { Person } from '../../model/records';
-import { getParents, getSpouses } from '../../model/relatives';
+import { getChildren, getParents, getSpouses } from '../../model/relatives';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
-import { findNamesakes } from '../search/findNamesakes';
-import { searchIndex } from '../search/searchIndex';
 
-/** Bounds the time of one call. With more namesakes, the strongest overlap is assumed. */
-const MAX_COMPARED_NAMESAKE_COUNT = 200;
+const MAX_PARENT_COUNT = 4;
+const MAX_SPOUSE_COUNT = 4;
+const MAX_RELATIVE_COUNT = 10;
+/** Indirect relatives fill the list up to this length. */
+const MIN_RELATIVE_COUNT = 6;
 
+/** Builds the tree's indexes unless `createFingerprints` or a match has, which blocks the caller. */
 export function createFingerprint(tree: FamilyTree, person: Person): PersonFingerprint {
-  const { birthDate, deathDate, baptismDate, burialDate } = getLifeDates(person);
-  return {
-    uids: readUniqueUids(tree, person),
+  const uids = runTaskToCompletion(uidIndex.load(tree));
+  const birthDate = getBirthDate(person);
+  const deathDate = getDeathDate(person);
+  const { startDate, endDate } = getLifeBounds(person);
+  const [relativeUid] = listCloseRelatives(person).flatMap((other) => getUniqueUids(uids, other));
+  const facts: PersonFingerprint = {
+    uids: getUniqueUids(uids, person),
     fullName: person.fullName,
     givenName: person.givenName,
     surname: person.surname,
     sex: person.sex,
     birthDate: birthDate?.raw ?? null,
     deathDate: deathDate?.raw ?? null,
-    baptismDate: baptismDate?.raw ?? null,
-    burialDate: burialDate?.raw ?? null,
-    parentNames: listKnownNames(getParents(person)),
-    spouseNames: listKnownNames(getSpouses(person)),
-    namesakeOverlap: findNamesakeOverlap(tree, person),
+    baptismDate: hasYear(birthDate) ? null : (startDate?.raw ?? null),
+    burialDate: hasYear(deathDate) ? null : (endDate?.raw ?? null),
+    parentNames: selectNamed(getParents(person), MAX_PARENT_COUNT).map(({ fullName }) => fullName),
+    spouseNames: selectNamed(getSpouses(person), MAX_SPOUSE_COUNT).map(({ fullName }) => fullName),
+    namesakeOverlap: 'none',
+    relatives: listRelatives(person),
+    ...(relativeUid && { relativeUid }),
   };
+
+  const index = runTaskToCompletion(namesakeIndex.load(tree));
+  const fingerprint = { ...facts, ...compareWithNamesakes(index, person, facts) };
+  const namesakes = getNamesakes(index, index.nameKeys[person.index]);
+  if (matchByFacts(fingerprint, namesakes) === person) return fingerprint;
+  const unchangedRecord = describeRecord(tree, index, person);
+  return unchangedRecord ? { ...fingerprint, unchangedRecord } : fingerprint;
 }
 
-function listKnownNames(people: readonly Person[]): string[] {
-  return people.filter((person) => !isPlaceholderName(person)).map((person) => person.fullName);
+function listRelatives(person: Person): RelativeFingerprint[] {
+  const relatives: RelativeFingerprint[] = [];
+  function addRelatives(role: RelativeFingerprint['role'], people: Person[], count: number): void {
+    for (const relative of selectNamed(people, count)) {
+      const { startDate, endDate } = getLifeBounds(relative);
+      relatives.push({
+        role,
+        fullName: relative.fullName,
+        ...(startDate && { birthDate: startDate.raw }),
+        ...(endDate && { deathDate: endDate.raw }),
+      });
+    }
+  }
+  addRelatives('parent', getParents(person), MAX_PARENT_COUNT);
+  addRelatives('spouse', getSpouses(person), MAX_SPOUSE_COUNT);
+  addRelatives('child', getChildren(person), MAX_RELATIVE_COUNT - relatives.length);
+  if (relatives.length < MIN_RELATIVE_COUNT) {
+    addRelatives('indirect', listIndirectRelatives(person), MIN_RELATIVE_COUNT - relatives.length);
+  }
+  return relatives;
 }
 
-function findNamesakeOverlap(
-  tree: FamilyTree,
-  person: Person,
-): PersonFingerprint['namesakeOverlap'] {
-  // The search index is built right after parsing, so this normally returns the cached value.
-  const index = runTaskToCompletion(searchIndex.load(tree));
-  const namesakes = findNamesakes(index, person);
-  if (namesakes.length > MAX_COMPARED_NAMESAKE_COUNT) return 'date';
-  const identity = createIdentityWithoutUids(person);
-  const others = namesakes.map(createIdentityWithoutUids);
-  if (others.some((other) => hasCommonFullDate(identity, other))) return 'date';
-  return others.some((other) => hasCommonRelative(identity, other)) ? 'relative' : 'none';
-}
-
-/** UIDs do not tell namesakes apart in an export of another program. */
-function createIdentityWithoutUids(person: Person): Identity {
-  return createIdentity(person, [], createFoldedName);
+function selectNamed(people: readonly Person[], maxCount: number): Person[] {
+  return people.filter((person) => !isPlaceholderName(person)).slice(0, maxCount);
 }

@@ -1,5 +1,5 @@
 import { createFingerprint } from './createFingerprint';
-import { identityIndex } from './identityIndex';
+import { createMatchSide } from './MatchSide';
 import type { PersonFingerprint } from './PersonFingerprint';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
@@ -10,7 +10,7 @@ export function* createFingerprints(
   tree: FamilyTree,
   people: readonly Person[],
 ): ChunkedTask<Map<Person, PersonFingerprint>> {
-  yield* scaleProgress(identityIndex.load(tree), 0, 0.5);
+  yield* scaleProgress(createMatchSide(tree), 0, 0.5);
   const fingerprints = new Map<Person, PersonFingerprint>();
   const creation = forEachInBatches(
     people,

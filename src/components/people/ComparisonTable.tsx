@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+
+import type { FactComparison } from '@/i18n/format/formatFactComparisons';
+
+import { AppText } from '../AppText';
+
+const LABEL_WIDTH = 64;
+/** Below this window width, in units of the font scale, each label stands above its values. */
+const MIN_WIDTH_FOR_LABEL_COLUMN = 350;
+
+interface ComparisonTableProps {
+  readonly firstHeading: ReactNode;
+  readonly secondHeading: ReactNode;
+  readonly facts: readonly FactComparison[];
+}
+
+/** Shows the facts of two people side by side, and marks those that differ. */
+export function ComparisonTable({
+  firstHeading,
+  secondHeading,
+  facts,
+}: ComparisonTableProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const hasLabelColumn = width / fontScale >= MIN_WIDTH_FOR_LABEL_COLUMN;
+  const labelStyle: ViewStyle = { width: hasLabelColumn ? LABEL_WIDTH * fontScale : '100%' };
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={labelStyle} />
+        <View style={styles.cell}>{firstHeading}</View>
+        <View style={styles.cell}>{secondHeading}</View>
+      </View>
+      {facts.map((fact, index) => (
+        <FactRow key={index} fact={fact} labelStyle={labelStyle} />
+      ))}
+    </View>
+  );
+}
+
+interface FactRowProps {
+  readonly fact: FactComparison;
+  readonly labelStyle: ViewStyle;
+}
+
+function FactRow({
+  fact: { label, firstValue, secondValue },
+  labelStyle,
+}: FactRowProps): ReactNode {
+  const { t } = useTranslation('changes');
+  const isDifferent = firstValue !== secondValue;
+  const accessibilityLabel = t(isDifferent ? 'facts.differentLabel' : 'facts.sameLabel', {
+    label,
+    first: firstValue || t('facts.missingLabel'),
+    second: secondValue || t('facts.missingLabel'),
+  });
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={accessibilityLabel}
+      style={[styles.row, styles.factRow]}
+    >
+      <View style={[styles.label, labelStyle]}>
+        <AppText variant="caption">{label}</AppText>
+        {isDifferent && firstValue !== '' && secondValue !== '' && (
+          <AppText variant="caption" color="primary">
+            {t('facts.differenceMark')}
+          </AppText>
+        )}
+      </View>
+      {[firstValue, secondValue].map((value, index) => (
+        <FactValue key={index} value={value || t('facts.missing')} isDifferent={isDifferent} />
+      ))}
+    </View>
+  );
+}
+
+interface FactValueProps {
+  readonly value: string;
+  readonly isDifferent: boolean;
+}
+
+function FactValue({ value, isDifferent }: FactValueProps): ReactNode {
+  return (
+    <View style={styles.cell}>
+      {value.split('\n').map((line, index) => (
+        <AppText
+          key={index}
+          color={isDifferent ? 'primary' : undefined}
+          numberOfLines={4}
+          style={styles.value}
+        >
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  factRow: { paddingBottom: 8 },
+  label: { flexDirection: 'row', gap: 4 },
+  cell: { flex: 1, gap: 4 },
+  value: { lineHeight: 18 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppButton } from '@/components/AppButton';
+import { AppDialog } from '@/components/AppDialog';
+import { AppText } from '@/components/AppText';
+import {
+  RELATIVE_KINDS,
+  type PersonDescription,
+} from '@/domain/analysis/comparison/describePerson';
+import { formatPersonName } from '@/i18n/format/formatText';
+
+import { formatEventFacts } from './formatFacts';
+
+interface RemovedPersonDialogProps {
+  readonly person: PersonDescription;
+  /** The name of the previous file. */
+  readonly fileName: string;
+  readonly onDismiss: () => void;
+}
+
+/** The details of a person whom the open file lacks, and who therefore has no Person details. */
+export function RemovedPersonDialog({
+  person,
+  fileName,
+  onDismiss,
+}: RemovedPersonDialogProps): ReactNode {
+  const { t } = useTranslation(['changes', 'common']);
+  const facts = [
+    { label: t('removedPerson.born'), value: person.birth && formatEventFacts(person.birth) },
+    { label: t('removedPerson.died'), value: person.death && formatEventFacts(person.death) },
+    ...RELATIVE_KINDS.map((kind) => ({
+      label: t(`removedPerson.${kind}`),
+      value: person[kind].map(formatPersonName).join(', '),
+    })),
+  ].filter(({ value }) => value);
+  return (
+    <AppDialog
+      visible
+      title={formatPersonName(person)}
+      message={t('removedPerson.message', { fileName })}
+      actions={<AppButton mode="text" label={t('common:actions.close')} onPress={onDismiss} />}
+      onDismiss={onDismiss}
+    >
+      {facts.map(({ label, value }) => (
+        <View key={label} accessible>
+          <AppText variant="sectionTitle">{label}</AppText>
+          <AppText color="onSurface">{value}</AppText>
+        </View>
+      ))}
+    </AppDialog>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Finding } from '@/domain/analysis/peopleInCommon/Finding';
+import { formatDate } from '@/i18n/format/formatDate';
+import { formatEventType } from '@/i18n/format/formatEvent';
+import { formatPersonName } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
+
+import { formatEventFacts, formatPersonSummary } from './formatFacts';
+
+/** Returns "A father for Sarah Bevan". */
+export function formatFindingTitle(finding: Finding): string {
+  const name = formatPersonName(finding.person);
+  if ('relative' in finding) return i18n.t(`changes:findings.${finding.kind}`, { name });
+  return i18n.t(`changes:findings.${finding.kind}`, { name, type: formatEventType(finding.event) });
+}
+
+/** Returns what the other tree has. */
+export function formatFindingValue(finding: Finding): string {
+  switch (finding.kind) {
+    case 'father':
+    case 'mother':
+    case 'spouse':
+    case 'child':
+      return formatPersonSummary(finding.relative);
+    case 'event':
+      return formatEventFacts(finding.event);
+    case 'date':
+    case 'exactDate':
+      return formatDate(finding.event.date);
+    case 'place':
+      return finding.event.place ?? '';
+  }
+}
