@@ -98,6 +98,8 @@ function formatLabel({ label, tag }: DetailLine): string {
 function formatValue({ label, text, record }: DetailLine): string {
   if (record) return formatRecordPeople(record);
   if (text === '') return '';
+  // The Y of a death dated "Living" asserts nothing.
+  if (label === 'deathPlaceholder' && text === 'Y') return '';
   if (text === 'Y' || text === 'N') return i18n.t(`sources:answers.${text}`);
   return VALUE_FORMATTERS[label]?.(text) ?? text;
 }
