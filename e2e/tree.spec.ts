@@ -1,12 +1,18 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { buildGedcomText, type FamilySpec } from '@tests/builders/buildGedcomText';
+import { buildPedigreeFamilies } from '@tests/builders/buildPedigreeFamilies';
+
 import {
+  createTextFile,
+  pickFile,
   getButton,
   getHeading,
   openSampleTree,
   selectTreeView,
   tapButton,
 } from './support/appActions';
+import { MAX_SVG_MEGABYTES, measurePeakSvgMegabytes } from './support/svgBitmaps';
 import { getBox, moveFingers, pinchAround } from './support/touch';
 
 const NODE_WIDTH = 86;
@@ -32,6 +38,16 @@ function countWholeNodes(page: Page) {
       );
     }).length;
   });
+}
+
+/** Gives `id` and each descendant a spouse and three children, for `generationCount` generations. */
+function buildDescendantFamilies(id: string, generationCount: number): FamilySpec[] {
+  if (generationCount === 0) return [];
+  const children = ['a', 'b', 'c'].map((suffix) => id + suffix);
+  return [
+    { husband: id, wife: `${id}w`, children },
+    ...children.flatMap((child) => buildDescendantFamilies(child, generationCount - 1)),
+  ];
 }
 
 function getLongestSvgSide(page: Page) {
@@ -175,6 +191,28 @@ test('a pan and a pinch cause no React render per frame', async ({ page }) => {
 
   expect(initialCommitCount).toBeGreaterThan(0);
   expect(counter.commitCount - initialCommitCount).toBeLessThan(stepCount / 5);
+});
+
+test('the Svg bitmaps of a dense chart of the greatest depth stay within the budget', async ({
+  page,
+}) => {
+  const families = [...buildPedigreeFamilies(6), ...buildDescendantFamilies('p1', 5)];
+  await page.goto('/');
+  await pickFile(
+    page,
+    createTextFile('dense.ged', buildGedcomText({ people: { p1: {} }, families })),
+  );
+  await tapButton(page, 'Change view');
+  for (let count = 0; count < 3; count++) {
+    await tapButton(page, 'Increase Generations up');
+    await tapButton(page, 'Increase Generations down');
+  }
+  await page.touchscreen.tap(8, 8);
+
+  const megabytes = await measurePeakSvgMegabytes(page);
+
+  console.log(`Peak of the family chart's Svg bitmaps: ${megabytes.toFixed(0)} MB`);
+  expect(megabytes).toBeLessThan(MAX_SVG_MEGABYTES);
 });
 
 test('no Svg of a seven-generation fan exceeds the screen at 3×', async ({ page }) => {
