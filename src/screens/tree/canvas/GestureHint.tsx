@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -17,6 +17,8 @@ const GESTURES = [
 ] as const satisfies readonly { name: string; icon: IconName }[];
 
 const MAX_FONT_SCALE = 1.2;
+/** In a narrower window, measured in units of the font scale, the words take the icons' room. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 /**
  * Teaches the gestures once. After `hasTapped` it is not shown on a later visit, but it stays until
@@ -25,6 +27,7 @@ const MAX_FONT_SCALE = 1.2;
 export function GestureHint({ hasTapped }: { readonly hasTapped: boolean }): ReactNode {
   const { t } = useTranslation('tree');
   const backgroundColor = usePalette().primaryContainer;
+  const { width, fontScale } = useWindowDimensions();
   const { isGestureHintDismissed } = useTreeOptions();
   const updateOptions = useUpdateTreeOptions();
   const [isVisible, setIsVisible] = useState(!isGestureHintDismissed);
@@ -39,7 +42,7 @@ export function GestureHint({ hasTapped }: { readonly hasTapped: boolean }): Rea
     <View style={[styles.hint, { backgroundColor }]}>
       {GESTURES.map(({ name, icon }) => (
         <View key={name} style={styles.gesture}>
-          <Icon name={icon} size={18} />
+          {width / fontScale >= MIN_WIDTH_FOR_ICONS && <Icon name={icon} size={18} />}
           <AppText
             variant="smallLabel"
             color="primary"
