@@ -81,7 +81,7 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
           style={styles.backdrop}
         />
         <Animated.View style={[styles.frame, !isMotionReduced && SLIDE_IN]}>
-          <Animated.View testID="sheet" style={[styles.panel, panelStyle, dragStyle]}>
+          <Animated.View style={[styles.panel, panelStyle, dragStyle]}>
             <GestureDetector gesture={drag}>
               <View collapsable={false} style={styles.header}>
                 <View style={[styles.handle, { backgroundColor: palette.outline }]} />

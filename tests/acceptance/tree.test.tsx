@@ -1,6 +1,7 @@
-import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/App';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
@@ -137,6 +138,16 @@ describe('the view sheet', () => {
     await pressViewOptions('Decrease Generations up', 'Decrease Generations up');
 
     await waitFor(() => expect(screen.queryByLabelText(/^Samuel Ashby, /)).toBeNull());
+  });
+
+  test('a drag down closes it', async () => {
+    await renderAppWithFile(ELEANOR_FAMILY);
+    await pressButton('Change view');
+    await screen.findByRole('heading', { name: 'View' });
+
+    await act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: 200 }]));
+
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'View' })).toBeNull());
   });
 
   test('the view and its options are remembered after a restart', async () => {

@@ -22,6 +22,8 @@ interface CaptionConstraints extends TextConstraints {
 
 export const LINE_HEIGHT_RATIO = 1.2;
 
+/** The given name is set in the serif, whose lowercase letters are wider than estimated. */
+const SERIF_WIDTH_RATIO = 1.06;
 const SURNAME_FONT_RATIO = 12 / 13;
 const LIFE_SPAN_FONT_RATIO = 11 / 13;
 
@@ -37,7 +39,13 @@ export function fitCaption(
     maxFontSize: Math.max(constraints.maxFontSize * fontRatio, minFontSize),
   });
 
-  const givenName: CaptionLine = { part: 'givenName', ...fitWords(caption.givenName, constraints) };
+  const givenName: CaptionLine = {
+    part: 'givenName',
+    ...fitWords(caption.givenName, {
+      ...constraints,
+      maxWidth: constraints.maxWidth / SERIF_WIDTH_RATIO,
+    }),
+  };
   // Without a surname, the words that the given name dropped take its line.
   const surnameText = caption.surname || getDroppedWords(caption.givenName, givenName.text);
   const surname: CaptionLine = {

@@ -55,15 +55,6 @@ export function translateBounds(bounds: Bounds, offsetX: number, offsetY: number
   };
 }
 
-export function roundBoundsOutward({ left, top, right, bottom }: Bounds): Bounds {
-  return {
-    left: Math.floor(left),
-    top: Math.floor(top),
-    right: Math.ceil(right),
-    bottom: Math.ceil(bottom),
-  };
-}
-
 export function getCenter({ left, top, right, bottom }: Bounds): Point {
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
 }

@@ -101,15 +101,6 @@ export function getPedigreeToParent(link: ChildLink, parent: Person): Pedigree {
   return link.family.husband === parent ? link.husbandPedigree : link.wifePedigree;
 }
 
-/** Returns the link that charts draw: most birth parents, then most parents, then file order. */
-export function getPrimaryChildLink(person: Person): ChildLink | null {
-  let primaryLink: ChildLink | null = null;
-  for (const link of person.familyAsChild) {
-    if (primaryLink === null || compareChildLinks(link, primaryLink) < 0) primaryLink = link;
-  }
-  return primaryLink;
-}
-
 export function getFamiliesInMarriageOrder(person: Person): Family[] {
   return sortByDate(
     person.familyAsSpouse,
@@ -126,18 +117,6 @@ export function getChildLinksInBirthOrder(family: Family): ChildLink[] {
 function removeDuplicates(people: Person[]): Person[] {
   const isDistinct = people.length < 2 || (people.length === 2 && people[0] !== people[1]);
   return isDistinct ? people : [...new Set(people)];
-}
-
-function compareChildLinks(first: ChildLink, second: ChildLink): number {
-  return (
-    countBirthParents(second) - countBirthParents(first) ||
-    getPartners(second.family).length - getPartners(first.family).length
-  );
-}
-
-function countBirthParents(link: ChildLink): number {
-  const parents = getPartners(link.family);
-  return parents.filter((parent) => getPedigreeToParent(link, parent) === 'birth').length;
 }
 
 /** File order is chronological by convention, so an undated item stays after its predecessor. */

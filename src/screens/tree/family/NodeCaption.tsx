@@ -23,10 +23,10 @@ const STANDARD_TEXT = {
   minFontSize: 10,
   minLifeSpanFontSize: 0,
 };
-/** Wrapping between words fills about this much of the name's two lines. */
-const FULL_NAME_TEXT = { maxWidth: 1.7 * MAX_WIDTH, maxFontSize: 11, minFontSize: 7 };
+/** A name of this width wraps to two lines. At the smallest size, three fit its height. */
+const FULL_NAME_TEXT = { maxWidth: 1.3 * MAX_WIDTH, maxFontSize: 11, minFontSize: 7.5 };
 const FULL_DETAIL_TEXT = { maxWidth: MAX_WIDTH, maxFontSize: 8.5, minFontSize: 7 };
-const FULL_NAME_LINE_COUNT = 3;
+const FULL_NAME_HEIGHT = 28;
 
 interface NodeCaptionProps {
   readonly node: FamilyNode;
@@ -80,13 +80,15 @@ interface FullNameProps {
 
 function FullName({ person, color, resolution }: FullNameProps): ReactNode {
   const name = formatPersonName(person);
-  const fontSize = fitText(name, FULL_NAME_TEXT).fontSize * resolution;
+  const { fontSize } = fitText(name, FULL_NAME_TEXT);
+  const lineHeight = fontSize * LINE_HEIGHT_RATIO;
+  const style = { color, fontSize: fontSize * resolution, lineHeight: lineHeight * resolution };
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      numberOfLines={FULL_NAME_LINE_COUNT}
-      style={[styles.fullName, { color, fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
+      numberOfLines={Math.floor(FULL_NAME_HEIGHT / lineHeight)}
+      style={[styles.fullName, style]}
     >
       {name}
     </Text>

@@ -9,6 +9,9 @@ export function formatNodeTag(tag: NodeTag): string {
     case 'pedigree':
       return i18n.t(`tree:tags.pedigree.${tag.pedigree}`);
     case 'occurrences':
+      return i18n.t(tag.count === 2 ? 'tree:tags.twice' : 'tree:tags.occurrences', {
+        count: tag.count,
+      });
     case 'children':
     case 'moreChildren':
       return i18n.t(`tree:tags.${tag.kind}`, { count: tag.count });
