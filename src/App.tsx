@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppThemeProvider } from './components/AppThemeProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { HomeRelationshipsProvider } from './components/people/HomeRelationshipsProvider';
 import { SnackbarProvider } from './components/SnackbarProvider';
 import { i18n } from './i18n/i18n';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -48,13 +49,15 @@ export function App({ services }: AppProps): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <StoresProvider stores={stores} services={services}>
-            <AppThemeProvider>
-              <SnackbarProvider>
-                <ErrorBoundary>
-                  <AppNavigator />
-                </ErrorBoundary>
-              </SnackbarProvider>
-            </AppThemeProvider>
+            <HomeRelationshipsProvider>
+              <AppThemeProvider>
+                <SnackbarProvider>
+                  <ErrorBoundary>
+                    <AppNavigator />
+                  </ErrorBoundary>
+                </SnackbarProvider>
+              </AppThemeProvider>
+            </HomeRelationshipsProvider>
           </StoresProvider>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -6,7 +6,7 @@ import {
   getClosestRelationship,
 } from '@/domain/analysis/relationship/findRelationships';
 import type { Person } from '@/domain/model/records';
-import { formatPossessedRelationship } from '@/i18n/format/formatRelationship';
+import { formatYourRelationship } from '@/i18n/format/formatHomeRelationship';
 
 import { useAppNavigation } from './useAppNavigation';
 import { useChunkedTask } from './useChunkedTask';
@@ -37,17 +37,9 @@ export function useHomeRelationshipResult(person: Person | null): HomeRelationsh
   if (!homePerson || !person || searchTask.status !== 'done') return null;
 
   const relationship = getClosestRelationship(searchTask.result);
-  const isHomePerson = person === homePerson;
-
-  function formatLabel(): string {
-    if (!relationship) return t('unrelated');
-    if (isHomePerson) return t('you');
-    return t('yourRelative', { relationship: formatPossessedRelationship(relationship) });
-  }
-
-  const secondXref = isHomePerson ? undefined : person.xref;
+  const secondXref = person === homePerson ? undefined : person.xref;
   return {
-    label: formatLabel(),
+    label: relationship ? formatYourRelationship(relationship) : t('unrelated'),
     isRelated: relationship !== null,
     openPath: () => navigation.push('Relationship', { firstXref: homePerson.xref, secondXref }),
   };

@@ -132,3 +132,14 @@ test('a declined suggestion does not return after a restart', async () => {
 
   expect(screen.queryByText(SUGGESTION_ACTION)).toBeNull();
 });
+
+test.each(['Eleanor Ashby 1904–? · Grandmother', 'Karin Lind You', 'Nora Cole'])(
+  'People has the row "%s"',
+  async (name) => {
+    await renderAppWithHomePerson();
+
+    await pressTab('People');
+
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  },
+);

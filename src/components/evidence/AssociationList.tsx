@@ -30,7 +30,8 @@ export function AssociationList({
 
 function AssociationRow({ person, ...texts }: AssociationTexts): ReactNode {
   const openPerson = useOpenPerson();
-  if (person) return <PersonRow person={person} {...texts} onPress={() => openPerson(person)} />;
+  if (person)
+    return <PersonRow person={person} {...texts} hasRole onPress={() => openPerson(person)} />;
   const icon = <IconTile icon="person-outline" color="unknownSex" isRound />;
   return <ListRow leading={icon} {...texts} />;
 }

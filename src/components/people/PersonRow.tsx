@@ -1,8 +1,13 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import type { Person } from '@/domain/model/records';
+import { useRelationshipToHome } from '@/hooks/useRelationshipToHome';
+import {
+  formatHomeRelationship,
+  formatYourRelationship,
+} from '@/i18n/format/formatHomeRelationship';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
-import { formatPersonName } from '@/i18n/format/formatText';
+import { DETAIL_SEPARATOR, formatPersonName } from '@/i18n/format/formatText';
 
 import { AppText } from '../AppText';
 import { ListRow, type ListRowProps } from '../ListRow';
@@ -10,36 +15,57 @@ import { PersonAvatar } from './PersonAvatar';
 
 interface PersonRowProps extends Partial<Omit<ListRowProps, 'leading'>> {
   readonly person: Person;
-  /** A highlighted line below `subtitle` with the reason why the person is listed. */
+  /** Whether `subtitle` relates the person to somebody else, which needs "Your uncle" for "Uncle". */
+  readonly hasRole?: boolean;
+  /** Further text below `subtitle`. */
+  readonly detail?: ReactNode;
+  /** A highlighted last line with the reason why the person is listed. */
   readonly reason?: string;
 }
 
-/** A row with the person's avatar; `title` and `subtitle` default to the name and life span. */
+/**
+ * A row with the person's avatar, and in gold their relationship to the home person. `title` and
+ * `subtitle` default to the name and life span.
+ */
 export function PersonRow({
   person,
   title = formatPersonName(person),
   subtitle = formatLifeSpan(person),
+  hasRole = false,
+  detail,
   reason,
   ...rowProps
 }: PersonRowProps): ReactNode {
+  const relationship = useRelationshipToHome(person);
+  const formatRelationship = hasRole ? formatYourRelationship : formatHomeRelationship;
+  const relationshipText = relationship && <GoldText text={formatRelationship(relationship)} />;
+  const firstLine = joinNodes([subtitle, relationshipText], DETAIL_SEPARATOR);
   return (
     <ListRow
       leading={<PersonAvatar person={person} />}
       title={title}
-      subtitle={reason ? appendReason(subtitle, reason) : subtitle}
+      subtitle={joinNodes([firstLine, detail, reason && <GoldText text={reason} />], '\n')}
       {...rowProps}
     />
   );
 }
 
-function appendReason(subtitle: ReactNode, reason: string): ReactNode {
+function GoldText({ text }: { readonly text: string }): ReactNode {
   return (
-    <>
-      {subtitle}
-      {Boolean(subtitle) && '\n'}
-      <AppText variant="caption" color="primary">
-        {reason}
-      </AppText>
-    </>
+    <AppText variant="caption" color="primary">
+      {text}
+    </AppText>
   );
+}
+
+/** Skips the empty `nodes`, and returns null if all are empty. */
+function joinNodes(nodes: readonly ReactNode[], separator: string): ReactNode {
+  const parts = nodes.filter(Boolean);
+  if (parts.length <= 1) return parts[0] ?? null;
+  return parts.map((part, index) => (
+    <Fragment key={index}>
+      {index > 0 && separator}
+      {part}
+    </Fragment>
+  ));
 }

@@ -3,6 +3,8 @@ import { splitPlaceParts } from '@/domain/text/placeNames';
 
 import { i18n } from '../i18n';
 
+export const DETAIL_SEPARATOR = ' · ';
+
 export function formatPersonName(person: Pick<Person, 'fullName'>): string {
   return person.fullName || i18n.t('unnamedPerson');
 }
@@ -13,7 +15,7 @@ export function formatNumber(value: number): string {
 
 /** Joins the non-empty `parts` with middle dots, as in "1904–1989 · Bristol". */
 export function joinDetails(parts: readonly (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join(DETAIL_SEPARATOR);
 }
 
 /** Returns the most specific part of `place`: "Ludlow" for "Ludlow, Shropshire, England". */

@@ -27,6 +27,7 @@ export function RelativeRow({ relative, roleLabel, unionEvents }: RelativeRowPro
       <PersonRow
         person={relative}
         subtitle={joinDetails([roleLabel, formatLifeSpan(relative)])}
+        hasRole
         onPress={() => openPerson(relative)}
       />
       {unionEvents.map((event) => (

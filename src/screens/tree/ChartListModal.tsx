@@ -51,6 +51,7 @@ export function ChartListModal<Node extends ChartNode>({
       <PersonRow
         person={node.person}
         subtitle={joinDetails([formatLifeSpan(node.person), formatRelation(node, focusPerson)])}
+        hasRole
         reason={formatReason?.(node)}
         onPress={() => rowActions.activateNode(node)}
         style={styles.row}

@@ -6,7 +6,7 @@ const MAX_PATHS_PER_ANCESTOR = 3;
 const BATCH_SIZE = 1000;
 
 /** A family without recorded parents stands for the unnamed parents of its children. */
-type Ancestor = Person | Family;
+export type Ancestor = Person | Family;
 
 /** A linked list that descends from `ancestor` to one of the start people. */
 export interface AncestorPath<Top extends Ancestor = Ancestor> {
@@ -25,15 +25,23 @@ export interface Ancestry {
   readonly isTruncated: boolean;
 }
 
-interface AncestryOptions {
+/** Whether a search continues to `ancestor`, who is `distance` generations above its start. */
+export type AncestorFilter = (ancestor: Person, distance: number) => boolean;
+
+export interface SearchLimits {
   readonly maxDistance: number;
+  /** The default includes everyone. */
+  readonly isIncluded?: AncestorFilter;
+}
+
+interface AncestryOptions extends SearchLimits {
   readonly isBloodOnly: boolean;
 }
 
 /** Searches the parent links breadth first from `startPeople`. */
 export function* collectAncestry(
   startPeople: readonly Person[],
-  { maxDistance, isBloodOnly }: AncestryOptions,
+  { maxDistance, isIncluded, isBloodOnly }: AncestryOptions,
 ): ChunkedTask<Ancestry> {
   const queue = startPeople.map((ancestor): AncestorPath<Person> => ({
     ancestor,
@@ -53,6 +61,7 @@ export function* collectAncestry(
   ): void {
     if (isBloodOnly && pedigree !== 'birth') return;
     const distance = childPath.distance + 1;
+    if (isIncluded && ancestor.kind === 'person' && !isIncluded(ancestor, distance)) return;
     const knownPaths = pathsByAncestor.get(ancestor);
     if (distance > maxDistance) {
       isTruncated ||= !knownPaths;

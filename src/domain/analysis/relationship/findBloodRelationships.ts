@@ -1,4 +1,4 @@
-import { collectAncestry } from './collectAncestry';
+import { collectAncestry, type AncestorFilter } from './collectAncestry';
 import { buildRelationship, findPathPairs, type PathPair } from './pathPairs';
 import type { Relationship } from './Relationship';
 import type { Person } from '../../model/records';
@@ -17,8 +17,9 @@ export interface BloodSearchResult {
 export function* findBloodRelationships(
   first: Person,
   second: Person,
+  isIncluded?: AncestorFilter,
 ): ChunkedTask<BloodSearchResult> {
-  const options = { maxDistance: MAX_GENERATION_COUNT, isBloodOnly: true };
+  const options = { maxDistance: MAX_GENERATION_COUNT, isIncluded, isBloodOnly: true };
   const firstAncestry = yield* scaleProgress(collectAncestry([first], options), 0, 0.4);
   const secondAncestry = yield* scaleProgress(collectAncestry([second], options), 0.4, 0.8);
   const pairs = yield* scaleProgress(findPathPairs(firstAncestry, secondAncestry), 0.8, 1);

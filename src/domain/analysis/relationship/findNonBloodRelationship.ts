@@ -1,4 +1,4 @@
-import { collectAncestry, type Ancestry } from './collectAncestry';
+import { collectAncestry, type Ancestry, type SearchLimits } from './collectAncestry';
 import { isStepparent } from './isStepparent';
 import { getSpouseKinship } from './kinship';
 import { buildRelationship, findPathPairs } from './pathPairs';
@@ -22,10 +22,10 @@ import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 export function* findNonBloodRelationship(
   first: Person,
   second: Person,
-  maxDistance: number,
+  limits: SearchLimits,
 ): ChunkedTask<Relationship | null> {
-  const firstAncestries = yield* scaleProgress(collectAncestries(first, maxDistance), 0, 0.5);
-  const secondAncestries = yield* scaleProgress(collectAncestries(second, maxDistance), 0.5, 1);
+  const firstAncestries = yield* scaleProgress(collectAncestries(first, limits), 0, 0.5);
+  const secondAncestries = yield* scaleProgress(collectAncestries(second, limits), 0.5, 1);
 
   function* findShortest(
     firstAncestry: Ancestry,
@@ -73,8 +73,8 @@ function countWeakUnions({ first, second }: Relationship): number {
 }
 
 /** Returns the ancestry of `person` and the joint ancestry of their spouses. */
-function* collectAncestries(person: Person, maxDistance: number): ChunkedTask<Ancestry[]> {
-  const options = { maxDistance, isBloodOnly: false };
+function* collectAncestries(person: Person, limits: SearchLimits): ChunkedTask<Ancestry[]> {
+  const options = { ...limits, isBloodOnly: false };
   return [
     yield* scaleProgress(collectAncestry([person], options), 0, 0.5),
     yield* scaleProgress(collectAncestry(getSpouses(person), options), 0.5, 1),

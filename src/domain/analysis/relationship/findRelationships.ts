@@ -1,3 +1,4 @@
+import type { AncestorFilter } from './collectAncestry';
 import {
   findBloodRelationships,
   MAX_GENERATION_COUNT,
@@ -9,7 +10,7 @@ import type { Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 /** In an intermarried family every relative is also the spouse of some remote cousin. */
-const MAX_NON_BLOOD_DISTANCE_FOR_BLOOD_RELATIVES = 5;
+export const MAX_NON_BLOOD_DISTANCE_FOR_BLOOD_RELATIVES = 5;
 
 export interface RelationshipResult extends BloodSearchResult {
   /** The closest link by marriage or adoption. */
@@ -26,17 +27,23 @@ const EMPTY_RESULT: RelationshipResult = {
 export function* findRelationships(
   first: Person | null,
   second: Person | null,
+  isIncluded?: AncestorFilter,
 ): ChunkedTask<RelationshipResult> {
   if (!first || !second) return EMPTY_RESULT;
   // Searching in file order makes both directions choose the same path among equally short ones.
-  if (first.index > second.index) return reverseResult(yield* findRelationships(second, first));
+  if (first.index > second.index)
+    return reverseResult(yield* findRelationships(second, first, isIncluded));
 
-  const bloodResult = yield* scaleProgress(findBloodRelationships(first, second), 0, 0.5);
+  const bloodResult = yield* scaleProgress(
+    findBloodRelationships(first, second, isIncluded),
+    0,
+    0.5,
+  );
   const maxDistance =
     bloodResult.bloodRelationships.length > 0
       ? MAX_NON_BLOOD_DISTANCE_FOR_BLOOD_RELATIVES
       : MAX_GENERATION_COUNT;
-  const nonBloodTask = findNonBloodRelationship(first, second, maxDistance);
+  const nonBloodTask = findNonBloodRelationship(first, second, { maxDistance, isIncluded });
   return { ...bloodResult, nonBloodRelationship: yield* scaleProgress(nonBloodTask, 0.5, 1) };
 }
 
