@@ -1,10 +1,14 @@
+import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { readCitation } from '@/domain/analysis/evidence/readCitation';
+import { readEventEvidence } from '@/domain/analysis/evidence/readEventEvidence';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { GedEvent } from '@/domain/model/records';
+import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import type { AssociationTexts } from '@/i18n/format/formatAssociation';
 import type { CardFields, Field } from '@/i18n/format/formatDetails';
 import { joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
-import type { EvidenceRow } from '@/screens/evidence/buildEvidenceRows';
+import { buildEventRows, type EvidenceRow } from '@/screens/evidence/buildEvidenceRows';
 import { formatCitationCard, formatFactCard } from '@/screens/evidence/formatEvidenceCards';
 
 type OptionalText = string | null | undefined;
@@ -29,7 +33,12 @@ export function describeAssociation({ title, subtitle }: AssociationTexts): stri
   return joinDetails([title, subtitle]);
 }
 
-/** Returns the text of the Evidence screen. */
+/** Returns the text of the Evidence screen for `event`. */
+export function describeEvent(tree: FamilyTree, event: GedEvent): string[] {
+  const associations = runTaskToCompletion(associationIndex.load(tree));
+  return describeEvidenceRows(tree, buildEventRows(readEventEvidence(tree, event), associations));
+}
+
 export function describeEvidenceRows(tree: FamilyTree, rows: readonly EvidenceRow[]): string[] {
   return rows.flatMap((row) => {
     switch (row.kind) {

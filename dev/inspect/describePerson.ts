@@ -1,6 +1,5 @@
 import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { findSharedEvents } from '@/domain/analysis/evidence/listAssociations';
-import { readEventEvidence } from '@/domain/analysis/evidence/readEventEvidence';
 import { readPersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
 import { listRelativeGroups } from '@/domain/analysis/person/listRelativeGroups';
 import { readEventSummaries } from '@/domain/analysis/person/readEventSummaries';
@@ -14,7 +13,7 @@ import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
-import { buildEventRows, buildPersonRows } from '@/screens/evidence/buildEvidenceRows';
+import { buildPersonRows } from '@/screens/evidence/buildEvidenceRows';
 import { formatLifeEventRow, formatSharedEventRow } from '@/screens/person/formatLifeEventRow';
 import {
   formatAssociationSections,
@@ -32,6 +31,7 @@ import {
 
 import {
   describeAssociation,
+  describeEvent,
   describeEvidenceRows,
   describeField,
   describeSection,
@@ -68,12 +68,10 @@ function describeLifeEvents(tree: FamilyTree, person: Person): string[] {
     const row = roles
       ? formatSharedEventRow(lifeEvent, roles)
       : formatLifeEventRow(person, lifeEvent, summaries.get(event));
-    const evidenceRows = buildEventRows(readEventEvidence(tree, event), associations);
-    const evidenceLines = describeEvidenceRows(tree, evidenceRows);
     return [
       joinDetails([row.title, row.ageCaption]),
       ...indentLines([row.subtitle, ...row.remarks, row.excerpt]),
-      ...indentLines(describeSection(i18n.t('sources:evidence.title'), evidenceLines)),
+      ...indentLines(describeSection(i18n.t('sources:evidence.title'), describeEvent(tree, event))),
     ];
   });
   return describeSection(i18n.t('person:sections.lifeEvents'), lines);

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { openPersonDetails } from '@tests/support/peopleActions';
-import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
+import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 
 async function openNora(lines: string[], recordLines: string[] = []) {
   await renderAppWithFile({ people: { nora: { name: 'Nora /Pike/', lines } }, recordLines });
@@ -58,6 +58,20 @@ describe('Evidence', () => {
 
     expect((await screen.findByText('More details')).parent).toHaveTextContent(/Top left/);
   });
+});
+
+test('the Timeline opens the evidence for an event of a family without members', async () => {
+  await renderAppWithFile({
+    people: { nora: {} },
+    families: [{ lines: ['1 MARR', '2 DATE 1802', '2 NOTE The names are illegible'] }],
+  });
+  await pressTab('More');
+  await pressButton(/Timeline/);
+
+  await pressButton(/Unknown couple/);
+  await pressButton('Show the evidence');
+
+  expect(await screen.findByText('The names are illegible')).toBeOnTheScreen();
 });
 
 describe('an associate', () => {

@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getEventDate } from '@/domain/model/events';
+import { getEventDate, getEventId } from '@/domain/model/events';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getRecordSubjects } from '@/domain/model/relatives';
-import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { useAppNavigation, useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { joinDetails } from '@/i18n/format/formatText';
@@ -22,7 +22,8 @@ interface EventPersonChooser {
 }
 
 export function useEventPersonChooser(): EventPersonChooser {
-  const { t } = useTranslation(['common', 'events']);
+  const { t } = useTranslation(['common', 'events', 'sources']);
+  const navigation = useAppNavigation();
   const openPerson = useOpenPerson();
   const [familyEvent, setFamilyEvent] = useState<GedEvent | null>(null);
 
@@ -44,6 +45,11 @@ export function useEventPersonChooser(): EventPersonChooser {
     openPerson(person);
   }
 
+  function openEvidence(event: GedEvent): void {
+    closeDialog();
+    navigation.push('Evidence', { xref: event.owner.xref, eventId: getEventId(event) });
+  }
+
   const people = familyEvent ? getRecordSubjects(familyEvent.owner) : [];
   const chooserDialog = familyEvent && (
     <AppDialog
@@ -57,12 +63,18 @@ export function useEventPersonChooser(): EventPersonChooser {
       actions={<AppButton mode="text" label={t('actions.close')} onPress={closeDialog} />}
       onDismiss={closeDialog}
     >
-      {people.length > 0 && (
+      {people.length > 0 ? (
         <RowGroup>
           {people.map((person) => (
             <PersonRow key={person.xref} person={person} onPress={() => selectPerson(person)} />
           ))}
         </RowGroup>
+      ) : (
+        <AppButton
+          mode="outlined"
+          label={t('sources:evidence.open')}
+          onPress={() => openEvidence(familyEvent)}
+        />
       )}
     </AppDialog>
   );

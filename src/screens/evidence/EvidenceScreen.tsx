@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { EventIcon } from '@/components/events/EventIcon';
+import { RequireFile } from '@/components/file/RequireFile';
 import { RequirePerson } from '@/components/file/RequirePerson';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
-import {
-  associationIndex,
-  type AssociationIndex,
-} from '@/domain/analysis/evidence/associationIndex';
-import { findSharedEvents } from '@/domain/analysis/evidence/listAssociations';
+import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { readEventEvidence } from '@/domain/analysis/evidence/readEventEvidence';
 import { readPersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
 import { getEventId } from '@/domain/model/events';
@@ -36,38 +33,30 @@ export function EvidenceScreen({ route }: RootScreenProps<'Evidence'>): ReactNod
   const { xref, eventId } = route.params;
   return (
     <Screen title={t('evidence.title')}>
-      <RequirePerson xref={xref}>
-        {(person, { tree }) => <EvidenceContent tree={tree} person={person} eventId={eventId} />}
-      </RequirePerson>
+      <RequireFile>
+        {({ tree }) => {
+          const owner = tree.peopleByXref.get(xref) ?? tree.familiesByXref.get(xref);
+          const event = owner?.events.find((candidate) => getEventId(candidate) === eventId);
+          if (event) return <EventEvidenceList tree={tree} event={event} />;
+          return (
+            <RequirePerson xref={xref}>
+              {(person) => <PersonEvidenceList tree={tree} person={person} />}
+            </RequirePerson>
+          );
+        }}
+      </RequireFile>
     </Screen>
   );
-}
-
-interface EvidenceContentProps {
-  readonly tree: FamilyTree;
-  readonly person: Person;
-  readonly eventId: string | undefined;
-}
-
-function EvidenceContent({ tree, person, eventId }: EvidenceContentProps): ReactNode {
-  const state = useTreeIndex(associationIndex, tree);
-  const associations = state.status === 'done' ? state.result : null;
-  const events = [
-    ...[person, ...person.familyAsSpouse].flatMap((owner) => owner.events),
-    ...(associations ? findSharedEvents(associations, person).keys() : []),
-  ];
-  const event = events.find((candidate) => getEventId(candidate) === eventId);
-  if (event) return <EventEvidenceList tree={tree} event={event} associations={associations} />;
-  return <PersonEvidenceList tree={tree} person={person} />;
 }
 
 interface EventEvidenceListProps {
   readonly tree: FamilyTree;
   readonly event: GedEvent;
-  readonly associations: AssociationIndex | null;
 }
 
-function EventEvidenceList({ tree, event, associations }: EventEvidenceListProps): ReactNode {
+function EventEvidenceList({ tree, event }: EventEvidenceListProps): ReactNode {
+  const state = useTreeIndex(associationIndex, tree);
+  const associations = state.status === 'done' ? state.result : null;
   const evidence = useMemo(() => readEventEvidence(tree, event), [tree, event]);
   const rows = useMemo(() => buildEventRows(evidence, associations), [evidence, associations]);
   return (

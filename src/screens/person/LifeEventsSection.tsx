@@ -81,7 +81,7 @@ export const LifeEventsSection = memo(function LifeEventsSection({
               isFirst={index === 0}
               isLast={index === lifeEvents.length - 1}
               onPress={() =>
-                navigation.push('Evidence', { xref: person.xref, eventId: getEventId(event) })
+                navigation.push('Evidence', { xref: event.owner.xref, eventId: getEventId(event) })
               }
             >
               <RowFooter remarks={row.remarks} excerpt={row.excerpt} />

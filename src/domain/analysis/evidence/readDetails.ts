@@ -1,4 +1,4 @@
-import { joinAddress, removeAddressParts } from './readFields';
+import { joinAddress, removeAddressParts } from './addresses';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import {
   getDetailLabel,

@@ -7,8 +7,8 @@ import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { LifeEvent } from '../../model/lifeEvents';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
+import { getAddress } from '../evidence/addresses';
 import { findCitationNodes } from '../evidence/findCitationNodes';
-import { getAddress } from '../evidence/readFields';
 
 /** An event can need a record or a note that is megabytes long. */
 const EVENT_BATCH_SIZE = 1;

@@ -4,7 +4,7 @@ import { CEMETERY_TAGS } from '../../gedcom/records/eventTags';
 import { getPreferredEvent } from '../../model/events';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';
-import { getAddress } from '../evidence/readFields';
+import { getAddress } from '../evidence/addresses';
 
 /** Returns the events of `record` as an export would hold them, or whole without `redactor`. */
 export function listPrintableEvents(

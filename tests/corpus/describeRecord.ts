@@ -1,26 +1,40 @@
-import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { serializeRecord } from '@/domain/export/serializeRecord';
 import { findRecordLocation, readRecord } from '@/domain/gedcom/readRecord';
+import { getEventDate } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { hasYear } from '@/domain/model/GedDate';
 import type { GedNode } from '@/domain/model/GedNode';
 import type { Family, Person } from '@/domain/model/records';
 import { getRecordPeople } from '@/domain/model/relatives';
-import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { formatEventType } from '@/i18n/format/formatEvent';
 
+import { describeEvent } from '../../dev/inspect/describeEvidence';
 import { describePerson } from '../../dev/inspect/describePerson';
 import { parseBytes } from '../builders/parseLines';
 
 /** Two links lead from a person to their parents, spouses and children. */
 const LINK_DEPTH = 2;
+/** A file without a person is refused. */
+const FILE_START = '0 HEAD\n1 CHAR UTF-8\n0 @UNRELATED@ INDI\n';
 
-/** Returns whose details must show `record`. Without partners, a child or a witness has to. */
-export function findRecordViewers(tree: FamilyTree, record: Person | Family): Person[] {
+/** Returns whose details show `record`: its partners, or else its first child. */
+export function findRecordViewers(record: Person | Family): Person[] {
   const people = getRecordPeople(record);
   if (people.length > 0 || record.kind === 'person') return people;
-  const children = [...record.childLinks, ...record.disprovenChildLinks].map(({ child }) => child);
-  const { associationsBySubject } = runTaskToCompletion(associationIndex.load(tree));
-  const associates = (associationsBySubject.get(record) ?? []).map(({ associate }) => associate);
-  return [...children, ...associates].filter((person) => typeof person !== 'string').slice(0, 1);
+  return [...record.childLinks, ...record.disprovenChildLinks]
+    .slice(0, 1)
+    .map(({ child }) => child);
+}
+
+/** Returns the text of the screens that show `record`. */
+export function describeRecord(tree: FamilyTree, record: Person | Family) {
+  const viewers = findRecordViewers(record);
+  if (viewers.length > 0) return viewers.map((person) => describePerson(tree, person)).join('\n');
+  // Only the Timeline and the places lead to the events of a family without members.
+  return record.events
+    .filter((event) => hasYear(getEventDate(event)) || event.place !== null)
+    .flatMap((event) => [formatEventType(event), ...describeEvent(tree, event)])
+    .join('\n');
 }
 
 /** Returns the screens' text for `record` in a file of `editedNode` and the records near it. */
@@ -37,12 +51,13 @@ export function describeEditedRecord(
     }
   }
   const recordTexts = [...nodesByXref].map(([xref, node]) => serializeRecord(node, xref));
-  const text = ['0 HEAD\n1 CHAR UTF-8\n', ...recordTexts, '0 TRLR\n'].join('');
+  const text = [FILE_START, ...recordTexts, '0 TRLR\n'].join('');
   const editedTree = parseBytes(new TextEncoder().encode(text));
-  return findRecordViewers(tree, record)
-    .flatMap(({ xref }) => editedTree.peopleByXref.get(xref) ?? [])
-    .map((person) => describePerson(editedTree, person))
-    .join('\n');
+  const { peopleByXref, familiesByXref } = editedTree;
+  return describeRecord(
+    editedTree,
+    (peopleByXref.get(record.xref) ?? familiesByXref.get(record.xref))!,
+  );
 }
 
 function listPointers(node: GedNode): string[] {

@@ -2,11 +2,6 @@ import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { findChild, type GedNode } from '../../model/GedNode';
 
 const ADDRESS_PART_TAGS = ['ADR1', 'ADR2', 'ADR3', 'CITY', 'STAE', 'POST', 'CTRY'];
-const WEB_ADDRESS_TAG = /^_?(?:WWW|WEB|URL|LINK)$/;
-
-export function isWebAddress(node: GedNode): boolean {
-  return WEB_ADDRESS_TAG.test(node.tag);
-}
 
 export function getAddress(node: GedNode): string | null {
   const addressNode = findChild(node, 'ADDR');
