@@ -17,6 +17,9 @@ const LINK_DEPTH = 2;
 /** A file without a person is refused. */
 const FILE_START = '0 HEAD\n1 CHAR UTF-8\n0 @UNRELATED@ INDI\n';
 
+/** A person's text is needed again for each of their families. */
+const textsByPerson = new WeakMap<Person, string>();
+
 /** Returns whose details show `record`: its partners, or else its first child. */
 export function findRecordViewers(record: Person | Family): Person[] {
   const people = getRecordPeople(record);
@@ -29,7 +32,7 @@ export function findRecordViewers(record: Person | Family): Person[] {
 /** Returns the text of the screens that show `record`. */
 export function describeRecord(tree: FamilyTree, record: Person | Family) {
   const viewers = findRecordViewers(record);
-  if (viewers.length > 0) return viewers.map((person) => describePerson(tree, person)).join('\n');
+  if (viewers.length > 0) return viewers.map((person) => getPersonText(tree, person)).join('\n');
   // Only the Timeline and the places lead to the events of a family without members.
   return record.events
     .filter((event) => hasYear(getEventDate(event)) || event.place !== null)
@@ -58,6 +61,12 @@ export function describeEditedRecord(
     editedTree,
     (peopleByXref.get(record.xref) ?? familiesByXref.get(record.xref))!,
   );
+}
+
+function getPersonText(tree: FamilyTree, person: Person) {
+  const text = textsByPerson.get(person) ?? describePerson(tree, person);
+  textsByPerson.set(person, text);
+  return text;
 }
 
 function listPointers(node: GedNode): string[] {

@@ -1,11 +1,14 @@
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
-import { findChild, type GedNode } from '../../model/GedNode';
+import { CEMETERY_TAGS } from '../../gedcom/records/eventTags';
+import { findChild, getChildValue, type GedNode } from '../../model/GedNode';
 
 const ADDRESS_PART_TAGS = ['ADR1', 'ADR2', 'ADR3', 'CITY', 'STAE', 'POST', 'CTRY'];
 
-export function getAddress(node: GedNode): string | null {
-  const addressNode = findChild(node, 'ADDR');
-  return (addressNode && joinAddress(addressNode)) || null;
+/** Returns the cemetery of an event, else its address. */
+export function getEventLocation(eventNode: GedNode): string | null {
+  const cemetery = CEMETERY_TAGS.map((tag) => getChildValue(eventNode, tag)).find(Boolean);
+  const addressNode = findChild(eventNode, 'ADDR');
+  return cemetery || (addressNode && joinAddress(addressNode)) || null;
 }
 
 /** Returns the lines of the ADDR value, followed by each of its parts that they do not hold. */

@@ -1,13 +1,12 @@
 import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
 import { readNotes } from '../../gedcom/readNotes';
 import { readRecord } from '../../gedcom/readRecord';
-import { CEMETERY_TAGS } from '../../gedcom/records/eventTags';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { getChildValue, type GedNode } from '../../model/GedNode';
+import type { GedNode } from '../../model/GedNode';
 import type { LifeEvent } from '../../model/lifeEvents';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
-import { getAddress } from '../evidence/addresses';
+import { getEventLocation } from '../evidence/addresses';
 import { findCitationNodes } from '../evidence/findCitationNodes';
 
 /** An event can need a record or a note that is megabytes long. */
@@ -46,7 +45,7 @@ export function* readEventSummaries(
       findCitationNodes(inlineLinkedRecords(tree, versionNode)),
     );
     summaries.set(event, {
-      location: getCemetery(node) ?? getAddress(node),
+      location: getEventLocation(node),
       noteExcerpt: note === undefined ? null : createExcerpt(note),
       citationCount: citationNodes.length,
     });
@@ -54,10 +53,6 @@ export function* readEventSummaries(
 
   yield* forEachInBatches(lifeEvents, readSummary, EVENT_BATCH_SIZE);
   return summaries;
-}
-
-function getCemetery(node: GedNode): string | null {
-  return CEMETERY_TAGS.map((tag) => getChildValue(node, tag)).find(Boolean) ?? null;
 }
 
 /** Cuts at a word boundary, unless the script has no spaces. */

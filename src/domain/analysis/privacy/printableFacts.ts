@@ -1,10 +1,9 @@
 import type { Redactor } from './createRedactor';
 import { isRestricted } from './restrictions';
-import { CEMETERY_TAGS } from '../../gedcom/records/eventTags';
 import { getPreferredEvent } from '../../model/events';
-import { getChildValue, type GedNode } from '../../model/GedNode';
+import type { GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';
-import { getAddress } from '../evidence/addresses';
+import { getEventLocation } from '../evidence/addresses';
 
 /** Returns the events of `record` as an export would hold them, or whole without `redactor`. */
 export function listPrintableEvents(
@@ -43,8 +42,7 @@ export function readCemetery(
 ): string | null {
   const burialNode = recordNode.children[getPreferredEvent(person, 'BURI')?.nodeIndex ?? -1];
   if (!burialNode) return null;
-  const names = CEMETERY_TAGS.map((tag) => getChildValue(burialNode, tag));
-  const cemetery = names.find(Boolean) ?? getAddress(burialNode);
+  const cemetery = getEventLocation(burialNode);
   if (cemetery === null || redactor === null) return cemetery;
   if ([burialNode, ...burialNode.children].some(isRestricted)) return null;
   return redactor.scrubPlace(cemetery) || null;
