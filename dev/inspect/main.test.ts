@@ -37,6 +37,10 @@ test('people prints the named person as JSON', () => {
   ]);
 });
 
+test('person prints the text of Person details', () => {
+  expect(runInspect('person', GEDCOM_TEXT, ['@tam@']).stdout).toMatch(/^Tam Venn\nMale · 1702/);
+});
+
 test('relationships prints the distances and the labels of a pair', () => {
   expect(JSON.parse(runInspect('relationships', GEDCOM_TEXT, ['@ivo@:@tam@']).stdout)).toEqual([
     { distanceA: 1, distanceB: 0, labels: ['Father'] },

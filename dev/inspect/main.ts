@@ -18,12 +18,14 @@ import {
   summarizePerson,
   summarizeTree,
 } from './commands';
+import { describePerson } from './describePerson';
 import { loadTree } from './loadTree';
 
 const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
 
   summary FILE
   people FILE [XREF...]
+  person FILE XREF
   relationships FILE XREF_A:XREF_B...
   quality FILE
   duplicates FILE
@@ -51,6 +53,8 @@ const COMMANDS: Record<string, Command> = {
     (xrefs.length > 0 ? xrefs.map((xref) => getPersonByXref(tree, xref)) : tree.people).map(
       summarizePerson,
     ),
+  person: (tree, [xref]) =>
+    new TextEncoder().encode(`${describePerson(tree, getPersonByXref(tree, xref))}\n`),
   relationships: (tree, pairs) =>
     pairs.map((pair) => {
       const [xrefA, xrefB] = pair.split(/:(?=@)/);

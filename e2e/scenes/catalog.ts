@@ -1,6 +1,7 @@
 import {
   BLENDED_FAMILY_FILE,
   DAMAGED_FILE,
+  DETAILED_FILE,
   LONG_NAME_FILE,
   NEWER_SAMPLE_FILE,
   NON_GEDCOM_FILE,
@@ -169,6 +170,16 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
       scrollToHeading('Parents'),
     ],
     partners: [scrollToHeading('Spouse')],
+  },
+  details: {
+    'shared-event': [openFile(DETAILED_FILE), openFocusPerson, waitForText('Role: Niece')],
+    'more-details': [scrollToHeading('Associated people')],
+    evidence: [tapButton(/^1920 .*Burial/)],
+    'roles-for-others': [
+      goBack,
+      tapButton(/^Hugh Dale Godfather/),
+      waitForText('Roles for other people'),
+    ],
   },
   explore: {
     timeline: [openSampleTree, selectTab('More'), tapButton(/^Timeline/)],

@@ -26,6 +26,30 @@ export const DAMAGED_FILE = createTextFile(
     .replace('0 TRLR\n', ''),
 );
 
+export const DETAILED_FILE = createTextFile(
+  'Pike family.ged',
+  buildGedcomText({
+    people: {
+      nora: {
+        name: 'Nora /Pike/',
+        sex: 'F',
+        lines: [
+          '2 NOTE Written Pyke in the parish register',
+          ...['1 BURI', '2 DATE 5 JAN 1920', '2 CEME Hill Top Cemetery', '2 PLAC Clun', '3 MAP'],
+          ...['4 LATI N52.4214', '4 LONG W3.0297', '2 _SHAN Rev. A. Cole', '3 ROLE Officiant'],
+          ...['1 NOTE She wove linen.', '2 SOUR Family bible', '1 REFN 4411', '2 TYPE Card index'],
+          ...['1 _GUILD Company of Glovers', '1 ASSO @hugh@', '2 RELA GODF'],
+        ],
+      },
+      hugh: {
+        name: 'Hugh /Dale/',
+        sex: 'M',
+        lines: ['1 CENS', '2 DATE 3 APR 1881', '2 _SHAR @nora@', '3 ROLE Niece'],
+      },
+    },
+  }),
+);
+
 /** The sample with Eleanor's death date corrected and her brother Arthur replaced. */
 export const NEWER_SAMPLE_FILE = createTextFile(
   'Ashby family, March.ged',

@@ -7,6 +7,7 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { checkFamilyChart, checkSearch, runPersonAnalyses, runTreeAnalyses } from './checkAnalyses';
 import { checkCarryOverBetweenExports, checkMatching, checkUnrelatedTree } from './checkCarryOver';
 import { checkExportRoundTrip } from './checkExportRoundTrip';
+import { checkNothingHidden } from './checkNothingHidden';
 import { readManifest, readRelationshipPairs, type ManifestEntry } from './manifest';
 import { checkCounts, checkRelationshipPair, checkSamples, loadCorpusTree } from './manifestChecks';
 import { loadTree } from '../../dev/inspect/loadTree';
@@ -43,8 +44,10 @@ function checkFile(filePath: string, entry: ManifestEntry) {
     checkExportRoundTrip(tree, root, { hidesLivingPeople: false });
     checkExportRoundTrip(tree, root, { hidesLivingPeople: true });
   }
+  const valueCounts = Object.entries(checkNothingHidden(tree)).filter(([, count]) => count > 0);
+  const valueRemark = valueCounts.map(([outcome, count]) => `${count} ${outcome}`).join(', ');
   const isChosen = tree.encoding !== tree.declaredEncoding;
-  return `${tree.encoding}${isChosen ? ', chosen' : ''}; ${matchingRemark}`;
+  return `${tree.encoding}${isChosen ? ', chosen' : ''}; ${matchingRemark}; values: ${valueRemark}`;
 }
 
 function samplePeople({ people }: FamilyTree, maxCount: number) {

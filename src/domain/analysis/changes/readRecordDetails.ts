@@ -5,7 +5,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { getAddress } from '../evidence/readFields';
+import { getAddress } from '../evidence/addresses';
 import { readNames } from '../evidence/readNames';
 
 const DETAIL_TAGS = [' ADDR', ' CAUS'];

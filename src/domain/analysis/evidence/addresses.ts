@@ -7,8 +7,12 @@ const ADDRESS_PART_TAGS = ['ADR1', 'ADR2', 'ADR3', 'CITY', 'STAE', 'POST', 'CTRY
 /** Returns the cemetery of an event, else its address. */
 export function getEventLocation(eventNode: GedNode): string | null {
   const cemetery = CEMETERY_TAGS.map((tag) => getChildValue(eventNode, tag)).find(Boolean);
-  const addressNode = findChild(eventNode, 'ADDR');
-  return cemetery || (addressNode && joinAddress(addressNode)) || null;
+  return cemetery ?? getAddress(eventNode);
+}
+
+export function getAddress(node: GedNode): string | null {
+  const addressNode = findChild(node, 'ADDR');
+  return (addressNode && joinAddress(addressNode)) || null;
 }
 
 /** Returns the lines of the ADDR value, followed by each of its parts that they do not hold. */

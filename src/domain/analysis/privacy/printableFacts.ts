@@ -1,7 +1,7 @@
 import type { Redactor } from './createRedactor';
 import { isRestricted } from './restrictions';
 import { getPreferredEvent } from '../../model/events';
-import type { GedNode } from '../../model/GedNode';
+import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getEventLocation } from '../evidence/addresses';
 
