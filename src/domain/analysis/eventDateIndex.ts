@@ -3,7 +3,6 @@ import { getEventDate } from '../model/events';
 import type { FamilyTree } from '../model/FamilyTree';
 import { createDateKey } from '../model/GedDate';
 import type { GedEvent } from '../model/records';
-import type { YearRange } from '../model/yearPeriods';
 import type { ChunkedTask } from '../task/ChunkedTask';
 import { defineTreeIndex } from '../task/TreeIndex';
 
@@ -19,8 +18,6 @@ export interface EventDateIndex {
   readonly anniversaryKeys: Int32Array;
   /** 1 at each key above 0 that `anniversaryKeys` holds. */
   readonly hasAnniversary: Uint8Array;
-  /** The lowest and the highest `GedDate.year`; null when no date has a year. */
-  readonly yearRange: YearRange | null;
 }
 
 /** Building it parses every date of the tree. */
@@ -32,8 +29,6 @@ function* buildEventDateIndex(tree: FamilyTree): ChunkedTask<EventDateIndex> {
   const anniversaryKeys = new Int32Array(tree.eventCount);
   const hasAnniversary = new Uint8Array(LAST_ANNIVERSARY_KEY + 1);
   let rowCount = 0;
-  let startYear = Infinity;
-  let endYear = -Infinity;
 
   yield* forEachEvent(tree, (event) => {
     const date = getEventDate(event);
@@ -45,8 +40,6 @@ function* buildEventDateIndex(tree: FamilyTree): ChunkedTask<EventDateIndex> {
       anniversaryKeys[rowCount] = anniversaryKey;
       hasAnniversary[anniversaryKey] = 1;
     }
-    if (date.year !== null && date.year < startYear) startYear = date.year;
-    if (date.year !== null && date.year > endYear) endYear = date.year;
     rowCount += 1;
   });
 
@@ -56,6 +49,5 @@ function* buildEventDateIndex(tree: FamilyTree): ChunkedTask<EventDateIndex> {
     sortKeys: sortKeys.subarray(0, rowCount),
     anniversaryKeys: anniversaryKeys.subarray(0, rowCount),
     hasAnniversary,
-    yearRange: startYear <= endYear ? { startYear, endYear } : null,
   };
 }

@@ -2,10 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { PersonPickerModal } from '@/components/people/PersonPickerModal';
+import { HomePersonPicker } from '@/components/people/HomePersonPicker';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import type { Person } from '@/domain/model/records';
-import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
+import { useHomePerson } from '@/hooks/useHomePerson';
 import { useFilePreferencesStore, useOpenFileStore } from '@/stores/StoresContext';
 
 interface HomePersonSuggestionProps {
@@ -17,7 +16,6 @@ export function HomePersonSuggestion({ tree }: HomePersonSuggestionProps): React
   const { t } = useTranslation('homePerson');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const homePerson = useHomePerson();
-  const setHomePerson = useSetHomePerson();
   const fileHash = useOpenFileStore((state) => state.openFile?.fileHash);
   const updatePreferences = useFilePreferencesStore((state) => state.updatePreferences);
   const isDismissed = useFilePreferencesStore(
@@ -25,11 +23,6 @@ export function HomePersonSuggestion({ tree }: HomePersonSuggestionProps): React
       fileHash !== undefined && state.records.get(fileHash)?.isHomePersonSuggestionDismissed,
   );
   if (fileHash === undefined || homePerson || isDismissed) return null;
-
-  function selectPerson(person: Person): void {
-    setIsPickerVisible(false);
-    setHomePerson(person);
-  }
 
   return (
     <>
@@ -41,13 +34,13 @@ export function HomePersonSuggestion({ tree }: HomePersonSuggestionProps): React
           void updatePreferences(fileHash, { isHomePersonSuggestionDismissed: true })
         }
       />
-      <PersonPickerModal
-        tree={tree}
-        visible={isPickerVisible}
-        title={t('suggestion.pickerTitle')}
-        onSelect={selectPerson}
-        onDismiss={() => setIsPickerVisible(false)}
-      />
+      {isPickerVisible && (
+        <HomePersonPicker
+          tree={tree}
+          onSelect={() => setIsPickerVisible(false)}
+          onDismiss={() => setIsPickerVisible(false)}
+        />
+      )}
     </>
   );
 }

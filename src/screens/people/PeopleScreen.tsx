@@ -2,9 +2,12 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoFileState } from '@/components/file/RequireFile';
+import { EmptyScopeState } from '@/components/scope/EmptyScopeState';
+import { ScopeChip } from '@/components/scope/ScopeChip';
 import { TabScreen } from '@/components/TabScreen';
 import { TaskResult } from '@/components/TaskResult';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
+import { usePersonScope } from '@/hooks/usePersonScope';
 import { i18n } from '@/i18n/i18n';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useOpenFileStore } from '@/stores/StoresContext';
@@ -37,7 +40,13 @@ function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode
   const [filters, setFilters] = useState(INITIAL_FILTERS);
   const options = useMemo(() => ({ ...filters, query }), [filters, query]);
   const isDebouncing = debouncedQuery !== query;
-  const searchTask = usePeopleSearch(openFile, options, isDebouncing);
+  const { tree } = openFile;
+  const { scope, setScope, membersIndex } = usePersonScope(tree);
+  const searchTask = usePeopleSearch(openFile, options, membersIndex, isDebouncing);
+  const scopeChip = useMemo(
+    () => <ScopeChip tree={tree} scope={scope} onChange={setScope} />,
+    [tree, scope, setScope],
+  );
 
   const changeOptions = useCallback(
     ({ query: newQuery, ...filterChanges }: Partial<SearchOptions>) => {
@@ -56,18 +65,16 @@ function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode
       )}
       actions={<BroaderSearchChip isBroad={options.isBroad} onChange={changeOptions} />}
     >
-      <SearchControls options={options} onChange={changeOptions} />
+      <SearchControls options={options} scopeChip={scopeChip} onChange={changeOptions} />
       <TaskResult
         state={searchTask}
         progressLabel={t(options.isBroad ? 'broader.progress' : 'preparing')}
       >
-        {(result) =>
-          result.people.length > 0 ? (
-            <PeopleResults result={result} />
-          ) : (
-            <NoPeopleState filter={result.filter} onChange={changeOptions} />
-          )
-        }
+        {(result) => {
+          if (result.people.length > 0) return <PeopleResults result={result} />;
+          if (scope.kind !== 'everyone') return <EmptyScopeState onChange={setScope} />;
+          return <NoPeopleState filter={result.filter} onChange={changeOptions} />;
+        }}
       </TaskResult>
     </TabScreen>
   );

@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import type { SearchOptions } from './usePeopleSearch';
 
@@ -16,6 +16,7 @@ const MIN_COLUMN_WIDTH = 320;
 
 interface SearchControlsProps {
   readonly options: SearchOptions;
+  readonly scopeChip: ReactNode;
   readonly onChange: (changes: Partial<SearchOptions>) => void;
 }
 
@@ -26,6 +27,7 @@ type OptionControlProps<Name extends keyof SearchOptions> = Pick<SearchOptions, 
 /** Memoized, so that the start and the end of a search do not render the field again. */
 export const SearchControls = memo(function SearchControls({
   options,
+  scopeChip,
   onChange,
 }: SearchControlsProps): ReactNode {
   const { t } = useTranslation('people');
@@ -39,7 +41,14 @@ export const SearchControls = memo(function SearchControls({
           onChangeText={(query) => onChange({ query })}
         />
       </View>
-      <SearchFilters view={view} isBookmarkedOnly={isBookmarkedOnly} onChange={onChange} />
+      <View style={styles.column}>
+        <SearchFilters
+          view={view}
+          isBookmarkedOnly={isBookmarkedOnly}
+          scopeChip={scopeChip}
+          onChange={onChange}
+        />
+      </View>
     </View>
   );
 });
@@ -47,24 +56,27 @@ export const SearchControls = memo(function SearchControls({
 const SearchFilters = memo(function SearchFilters({
   view,
   isBookmarkedOnly,
+  scopeChip,
   onChange,
-}: OptionControlProps<'view' | 'isBookmarkedOnly'>): ReactNode {
+}: OptionControlProps<'view' | 'isBookmarkedOnly'> &
+  Pick<SearchControlsProps, 'scopeChip'>): ReactNode {
   const { t } = useTranslation('people');
   return (
-    <View style={[styles.column, styles.filters]}>
+    <ChipRow>
       <SegmentedControl
         options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
         value={view}
         onChange={(newView) => onChange({ view: newView })}
         style={styles.viewControl}
       />
+      {scopeChip}
       <FilterChip
         label={t('bookmarked')}
         icon={isBookmarkedOnly ? 'star' : 'star-outline'}
         isSelected={isBookmarkedOnly}
         onPress={() => onChange({ isBookmarkedOnly: !isBookmarkedOnly })}
       />
-    </View>
+    </ChipRow>
   );
 });
 
@@ -94,15 +106,6 @@ const styles = StyleSheet.create({
     marginBottom: 2,
   },
   column: { flexBasis: MIN_COLUMN_WIDTH, flexGrow: 1, flexShrink: 1 },
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 6,
-  },
-  viewControl: { flexGrow: 1, flexBasis: 144, maxWidth: 184 },
+  viewControl: { width: 140 },
   broaderChip: { marginRight: 16, paddingVertical: 6 },
 });

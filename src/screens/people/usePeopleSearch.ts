@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { selectMembers, type ScopeMembers } from '@/domain/analysis/scope/ScopeMembers';
 import {
   filterPeople,
   type FilteredPeople,
@@ -9,8 +10,9 @@ import {
 import { buildSurnameList, type SurnameList } from '@/domain/analysis/surnames/buildSurnameList';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
+import type { TreeIndex } from '@/domain/task/TreeIndex';
 import type { TaskState } from '@/hooks/useAsyncTask';
-import { useSearchTask } from '@/hooks/useSearchTask';
+import { useScopedTask } from '@/hooks/usePersonScope';
 import { selectFileRecords } from '@/stores/annotations/selectFileRecords';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useBookmarksStore } from '@/stores/StoresContext';
@@ -30,6 +32,7 @@ export interface SearchResult extends FilteredPeople {
 export function usePeopleSearch(
   { tree, fileHash }: OpenFile,
   options: SearchOptions,
+  membersIndex: TreeIndex<ScopeMembers>,
   isDebouncing: boolean,
 ): TaskState<SearchResult> {
   const { query, view, isBroad, isBookmarkedOnly } = options;
@@ -40,18 +43,21 @@ export function usePeopleSearch(
     ),
   );
   const createTask = useCallback(
-    () => buildSearchResult(tree, { query, isBroad, xrefs }, view),
+    (members: ScopeMembers) => buildSearchResult(tree, { query, isBroad, xrefs }, view, members),
     [tree, query, isBroad, xrefs, view],
   );
-  return useSearchTask(createTask, isDebouncing);
+  return useScopedTask(tree, membersIndex, createTask, isDebouncing);
 }
 
 function* buildSearchResult(
   tree: FamilyTree,
   filter: PeopleFilter,
   view: SearchOptions['view'],
+  members: ScopeMembers,
 ): ChunkedTask<SearchResult> {
-  const result = yield* scaleProgress(filterPeople(tree, filter), 0, 0.9);
+  const matches = yield* scaleProgress(filterPeople(tree, filter), 0, 0.8);
+  const people = yield* scaleProgress(selectMembers(matches.people, members), 0.8, 0.9);
+  const result = { ...matches, people };
   if (view === 'all') return { ...result, surnameList: null };
   const surnameList = yield* scaleProgress(buildSurnameList(tree, result.people), 0.9, 1);
   return { ...result, surnameList };

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import type { Place } from '@/domain/analysis/places/placeIndex';
-import type { CenturyBirths } from '@/domain/analysis/statistics/statisticsIndex';
+import type { CenturyBirths, RankedItem } from '@/domain/analysis/statistics/statisticsIndex';
 import type { NameGroup } from '@/domain/analysis/surnames/surnameIndex';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDecadeOrCentury } from '@/i18n/format/formatYearRange';
@@ -55,26 +55,34 @@ export function CenturyChart({
   );
 }
 
-export function SurnameChart({ surnames }: { readonly surnames: readonly NameGroup[] }): ReactNode {
+interface SurnameChartProps {
+  readonly surnames: readonly RankedItem<NameGroup>[];
+}
+
+export function SurnameChart({ surnames }: SurnameChartProps): ReactNode {
   const { t } = useTranslation('statistics');
   const navigation = useAppNavigation();
-  const bars = surnames.map(({ name, people }) => ({
+  const bars = surnames.map(({ item: { name }, count }) => ({
     label: name,
-    value: people.length,
-    accessibilityLabel: t('surnames.bar', { label: name, count: people.length }),
+    value: count,
+    accessibilityLabel: t('surnames.bar', { label: name, count }),
     onPress: () => navigation.push('Surname', { surname: name }),
   }));
   return <BarChart bars={bars} color="gold" labelWidth="34%" />;
 }
 
-export function PlaceChart({ places }: { readonly places: readonly Place[] }): ReactNode {
+interface PlaceChartProps {
+  readonly places: readonly RankedItem<Place>[];
+}
+
+export function PlaceChart({ places }: PlaceChartProps): ReactNode {
   const { t } = useTranslation('statistics');
   const navigation = useAppNavigation();
-  const bars = places.map(({ name, fullName, events }) => ({
+  const bars = places.map(({ item: { name, fullName }, count }) => ({
     label: name,
     detail: fullName.slice(name.length),
-    value: events.length,
-    accessibilityLabel: t('places.bar', { label: fullName, count: events.length }),
+    value: count,
+    accessibilityLabel: t('places.bar', { label: fullName, count }),
     onPress: () => navigation.push('Place', { name: fullName }),
   }));
   return <BarChart bars={bars} color="category5" labelWidth="100%" />;

@@ -2,20 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FigureGrid } from '@/components/FigureGrid';
-import type { FamilyTree } from '@/domain/model/FamilyTree';
-import type { YearRange } from '@/domain/model/yearPeriods';
-import { formatTreeTotals } from '@/i18n/format/formatTreeTotals';
+import type { ScopeTotals } from '@/domain/analysis/statistics/countTotals';
+import { formatTotals } from '@/i18n/format/formatTreeTotals';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
 
-interface TotalsProps {
-  readonly tree: FamilyTree;
-  readonly yearRange: YearRange | null;
-}
-
-export function Totals({ tree, yearRange }: TotalsProps): ReactNode {
+export function Totals({ yearRange, ...counts }: ScopeTotals): ReactNode {
   const { t } = useTranslation('statistics');
   const totals = [
-    ...formatTreeTotals(tree),
+    ...formatTotals(counts),
     {
       label: t('totals.years'),
       value: yearRange ? formatYearRange(yearRange) : t('totals.noYears'),

@@ -5,13 +5,16 @@ import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { RequireFile } from '@/components/file/RequireFile';
 import { FilterChip } from '@/components/FilterChip';
+import { EmptyScopeState } from '@/components/scope/EmptyScopeState';
+import { ScopeChip } from '@/components/scope/ScopeChip';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
+import type { ScopeMembers } from '@/domain/analysis/scope/ScopeMembers';
 import { buildTimeline } from '@/domain/analysis/timeline/buildTimeline';
 import { EVENT_CATEGORIES, type EventCategory } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useOpenTab } from '@/hooks/useAppNavigation';
-import { useSearchTask } from '@/hooks/useSearchTask';
+import { usePersonScope, useScopedTask } from '@/hooks/usePersonScope';
 
 import { TimelineList } from './TimelineList';
 
@@ -28,8 +31,14 @@ function FilteredTimeline({ tree }: { readonly tree: FamilyTree }): ReactNode {
   const { t } = useTranslation('timeline');
   const openTab = useOpenTab();
   const [categories, setCategories] = useState<readonly EventCategory[]>(EVENT_CATEGORIES);
-  const task = useSearchTask(
-    useCallback(() => buildTimeline(tree, categories), [tree, categories]),
+  const { scope, setScope, membersIndex } = usePersonScope(tree);
+  const task = useScopedTask(
+    tree,
+    membersIndex,
+    useCallback(
+      (members: ScopeMembers) => buildTimeline(tree, categories, members),
+      [tree, categories],
+    ),
   );
 
   function toggleCategory(category: EventCategory): void {
@@ -50,17 +59,21 @@ function FilteredTimeline({ tree }: { readonly tree: FamilyTree }): ReactNode {
       />
     );
   }
-  const noMatchState = (
-    <EmptyState
-      icon="funnel-outline"
-      title={t('noMatch.title')}
-      message={t('noMatch.message')}
-      action={{ label: t('noMatch.action'), onPress: () => setCategories(EVENT_CATEGORIES) }}
-    />
-  );
+  const noMatchState =
+    categories.length === EVENT_CATEGORIES.length ? (
+      <EmptyScopeState onChange={setScope} />
+    ) : (
+      <EmptyState
+        icon="funnel-outline"
+        title={t('noMatch.title')}
+        message={t('noMatch.message')}
+        action={{ label: t('noMatch.action'), onPress: () => setCategories(EVENT_CATEGORIES) }}
+      />
+    );
   return (
     <>
       <ChipRow>
+        <ScopeChip tree={tree} scope={scope} onChange={setScope} />
         {EVENT_CATEGORIES.map((category) => (
           <FilterChip
             key={category}

@@ -9,17 +9,21 @@ export function isDescentPedigree(pedigree: Pedigree): boolean {
   return pedigree === 'birth' || pedigree === 'adopted';
 }
 
+export function forEachDescentChild(parent: Person, visitChild: (child: Person) => void): void {
+  for (const family of parent.familyAsSpouse) {
+    for (const link of family.childLinks) {
+      if (isDescentPedigree(getPedigreeToParent(link, parent))) visitChild(link.child);
+    }
+  }
+}
+
 /** Counts the different people who descend from `ancestor`, who is not among them in a cycle. */
 export function* countDescendants(ancestor: Person): ChunkedTask<number> {
   // Iterating a set also visits the members that are added meanwhile.
   const people = new Set([ancestor]);
   let visitedCount = 0;
   for (const parent of people) {
-    for (const family of parent.familyAsSpouse) {
-      for (const link of family.childLinks) {
-        if (isDescentPedigree(getPedigreeToParent(link, parent))) people.add(link.child);
-      }
-    }
+    forEachDescentChild(parent, (child) => people.add(child));
     // The total is unknown until the end.
     if (++visitedCount % BATCH_SIZE === 0) yield 0;
   }

@@ -55,10 +55,10 @@ export function* buildHomePaths(
   const getLineLength = yield* measurePathLengths(personCount, starts, isBloodOnly);
 
   function getLength(person: Person): number {
-    const lengths = listEndGroups(person).flatMap((people, marriageCount) =>
-      people.map((member) => getLineLength(member) + marriageCount),
-    );
-    return lengths.reduce((shortest, length) => Math.min(shortest, length), NO_PATH_LENGTH);
+    let length = getLineLength(person);
+    if (isBloodOnly) return length;
+    for (const spouse of getSpouses(person)) length = Math.min(length, getLineLength(spouse) + 1);
+    return length;
   }
 
   function getAscent(person: Person): number {

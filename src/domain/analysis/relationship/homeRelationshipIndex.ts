@@ -20,6 +20,10 @@ export interface HomeRelationships {
   readonly getRelationship: (person: Person) => Relationship | null;
   /** True for the home person too. It takes constant time. */
   readonly isBloodRelative: (person: Person) => boolean;
+  /** Returns the number of birth links on the shortest path to a person, or `Infinity`. */
+  readonly getBloodDistance: (person: Person) => number;
+  /** Like `getBloodDistance`, over links of any type and a marriage at either end. */
+  readonly getDistance: (person: Person) => number;
 }
 
 /** Returns the index of everyone's relationship to the person at an index of `FamilyTree.people`. */
@@ -69,5 +73,14 @@ function* buildHomeRelationships(
     return getClosestRelationship(runTaskToCompletion(search));
   };
 
-  return { getRelationship, isBloodRelative };
+  return {
+    getRelationship,
+    isBloodRelative,
+    getBloodDistance: (person) => convertToDistance(bloodPaths.getLength(person)),
+    getDistance: (person) => convertToDistance(allPaths.getLength(person)),
+  };
+}
+
+function convertToDistance(pathLength: number): number {
+  return pathLength === NO_PATH_LENGTH ? Infinity : pathLength;
 }

@@ -1,8 +1,9 @@
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { statisticsIndex } from './statisticsIndex';
+import { loadStatistics, statisticsIndex } from './statisticsIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { loadScopeMembers } from '../scope/ScopeMembers';
 
 function computeStatistics(specs: PersonSpec[]) {
   const people = Object.fromEntries(specs.map((spec, index) => [`I${index}`, spec]));
@@ -13,7 +14,7 @@ function rankSurnames(surnames: string[]) {
   const { topSurnames } = computeStatistics(
     surnames.map((surname) => ({ name: `Ada /${surname}/` })),
   );
-  return topSurnames.map(({ name, people }) => [name, people.length]);
+  return topSurnames.map(({ item, count }) => [item.name, count]);
 }
 
 test('finds the earliest and the latest year', () => {
@@ -72,5 +73,26 @@ test('ranks places by their own events, not by those of the places within them',
     { birthPlace: 'Ludlow, England' },
   ]);
 
-  expect(topPlaces.map((place) => place.fullName)).toEqual(['Ludlow, England', 'Clun, England']);
+  expect(topPlaces.map(({ item }) => item.fullName)).toEqual(['Ludlow, England', 'Clun, England']);
+});
+
+test('counts only the members of a scope', () => {
+  const tree = buildTree({
+    people: {
+      me: { name: 'Ada /Venn/', birthDate: '1950', birthPlace: 'Clun' },
+      father: { name: 'Tam /Venn/', birthDate: '1899', birthPlace: 'Clun' },
+    },
+    families: [{ husband: 'father', children: ['me'], marriageDate: '1920' }, { wife: 'me' }],
+  });
+  const members = runTaskToCompletion(loadScopeMembers(tree, 'ancestors', tree.people[0]));
+
+  expect(runTaskToCompletion(loadStatistics(tree, members))).toMatchObject({
+    personCount: 1,
+    familyCount: 1,
+    eventCount: 2,
+    yearRange: { startYear: 1899, endYear: 1920 },
+    centuries: [{ startYear: 1800, birthCount: 1 }],
+    topSurnames: [{ count: 1 }],
+    topPlaces: [{ count: 1 }],
+  });
 });

@@ -6,6 +6,7 @@ import type { GedEvent } from '../../model/records';
 import { getDecadeYears, type YearRange } from '../../model/yearPeriods';
 import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { eventDateIndex } from '../eventDateIndex';
+import { createEveryoneMembers } from '../scope/ScopeMembers';
 
 const EVENT_BATCH_SIZE = 2000;
 
@@ -22,7 +23,7 @@ export interface Timeline {
   readonly rows: readonly TimelineRow[];
   /** The decades that have events; each is also in `rows`. */
   readonly decades: readonly Decade[];
-  /** Whether the tree has a dated event of any category. */
+  /** Whether the tree has a dated event of any category, in any scope. */
   readonly hasDatedEvents: boolean;
 }
 
@@ -34,10 +35,11 @@ export function isDecadeRow(row: TimelineRow): row is Decade {
   return 'rowIndex' in row;
 }
 
-/** Returns the dated events of `categories` in ascending order, under decade headers. */
+/** Returns the dated events of `categories` and `members` in ascending order, under decade headers. */
 export function* buildTimeline(
   tree: FamilyTree,
   categories: readonly EventCategory[],
+  members = createEveryoneMembers(tree),
 ): ChunkedTask<Timeline> {
   const { events, sortKeys } = yield* scaleProgress(eventDateIndex.load(tree), 0, 0.65);
   const sortedIndices = yield* scaleProgress(timelineIndex.load(tree), 0.65, 0.8);
@@ -54,6 +56,7 @@ export function* buildTimeline(
     // A date without a year has the sort key 0.
     if (!event || !sortKey) return;
     hasDatedEvents = true;
+    if (!members.isEveryone && !members.hasEvent(event)) return;
     if (isFiltered && !categories.includes(getEventCategory(event))) return;
     if (decade === null || sortKey >= nextDecadeKey) {
       decade = { ...getDecadeYears(getKeyYear(sortKey)), rowIndex: rows.length, eventCount: 0 };
