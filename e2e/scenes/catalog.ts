@@ -157,13 +157,14 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     relationship: [tapButton('Choose the second person'), ...pickPerson('George Barlow')],
     'in-law': [tapButton(/^George Barlow/), ...pickPerson('Herbert Tudge')],
     unrelated: [tapButton(/^Herbert Tudge/), ...pickPerson('Louisa Faure')],
-    'conflicting-facts': [
+    'fact-versions': [
       goBack,
       goBack,
       tapButton(/^Clara Whitlock/),
       openFocusPerson,
-      tapButton(/ Birth/),
+      waitForText('Also recorded as'),
     ],
+    'conflicting-facts': [tapButton(/ Birth/)],
     'disproven-parents': [
       openFile(BLENDED_FAMILY_FILE),
       openFocusPerson,
