@@ -40,6 +40,10 @@ export const browserFileService: FileService = {
     );
     return [...new Set(entryNames)];
   },
+  async getDirectoryByteCount(path) {
+    const contents = await Promise.all((await listPathsUnder(path)).map(readFile));
+    return contents.reduce((total, bytes) => total + bytes.length, 0);
+  },
   deleteDirectory: async (path) => delMany(await listPathsUnder(path), fileStore),
   // The stand-ins write no temporary files.
   deleteTemporaryFiles: () => Promise.resolve(),

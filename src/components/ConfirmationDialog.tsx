@@ -8,6 +8,8 @@ interface ConfirmationDialogProps {
   readonly visible: boolean;
   readonly title: string;
   readonly message: string;
+  /** Shown below `message`. */
+  readonly children?: ReactNode;
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
   readonly isDestructive?: boolean;

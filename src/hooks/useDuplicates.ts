@@ -1,12 +1,13 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { DuplicatePair, DuplicateResult } from '@/domain/analysis/duplicates/DuplicatePair';
 import { excludeDismissedPairs } from '@/domain/analysis/duplicates/findDuplicates';
 import { getCachedDuplicates, loadDuplicates } from '@/domain/analysis/duplicates/loadDuplicates';
-import { getPairRecordId } from '@/storage/recordIds';
-import { selectFileRecords } from '@/stores/annotations/selectFileRecords';
+import { getPairKey } from '@/storage/recordIds';
+import { countFileAnnotations } from '@/stores/annotations/countAnnotations';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useDismissedDuplicatesStore, useOpenFileStore, useStores } from '@/stores/StoresContext';
+import { useFileAnnotations, useOpenFileStore, useStores } from '@/stores/StoresContext';
 
 import type { TaskState } from './useAsyncTask';
 import { useChunkedTask } from './useChunkedTask';
@@ -24,24 +25,21 @@ interface DuplicateScan {
 
 /** Scans `openFile` while the calling component is mounted, or returns its finished scan. */
 export function useDuplicateScan({ tree, fileHash }: OpenFile): DuplicateScan {
-  const { dismissedDuplicates } = useStores();
+  const { annotations } = useStores();
   const [partialResult, setPartialResult] = useState<DuplicateResult | null>(null);
 
   const createTask = useCallback(() => {
-    const dismissedCount = selectFileRecords(dismissedDuplicates.getState(), fileHash).length;
+    const dismissedCount = countFileAnnotations(annotations.getState().records, fileHash).pairCount;
     let nextUpdateTime = performance.now() + FIRST_PARTIAL_RESULT_DELAY_MS;
     return loadDuplicates(tree, dismissedCount, (getResult) => {
       if (performance.now() < nextUpdateTime) return;
       nextUpdateTime = performance.now() + PARTIAL_RESULT_INTERVAL_MS;
       setPartialResult(getResult());
     });
-  }, [dismissedDuplicates, fileHash, tree]);
+  }, [annotations, fileHash, tree]);
 
   const state = useChunkedTask(createTask);
-  const result = useUndismissedPairs(
-    state.status === 'done' ? state.result : partialResult,
-    fileHash,
-  );
+  const result = useUndismissedPairs(state.status === 'done' ? state.result : partialResult);
   return { state, result };
 }
 
@@ -51,21 +49,17 @@ export function useDuplicateScan({ tree, fileHash }: OpenFile): DuplicateScan {
  */
 export function useDuplicateCount(): number | null {
   const openFile = useOpenFileStore((state) => state.openFile);
-  const result = useUndismissedPairs(
-    openFile && getCachedDuplicates(openFile.tree),
-    openFile?.fileHash ?? '',
-  );
+  const result = useUndismissedPairs(openFile && getCachedDuplicates(openFile.tree));
   return result && result.totalCount - result.unlikelyCount;
 }
 
-function useUndismissedPairs(
-  result: DuplicateResult | null,
-  fileHash: string,
-): DuplicateResult | null {
-  const dismissedRecords = useDismissedDuplicatesStore((state) => state.records);
+function useUndismissedPairs(result: DuplicateResult | null): DuplicateResult | null {
+  const dismissedKeys = useFileAnnotations(
+    useShallow(({ dismissedPairsByKey }) => new Set(dismissedPairsByKey.keys())),
+  );
   return useMemo(() => {
     const isDismissed = ({ first, second }: DuplicatePair): boolean =>
-      dismissedRecords.has(getPairRecordId(fileHash, first.xref, second.xref));
+      dismissedKeys.has(getPairKey(first.xref, second.xref));
     return result && excludeDismissedPairs(result, isDismissed);
-  }, [dismissedRecords, fileHash, result]);
+  }, [dismissedKeys, result]);
 }

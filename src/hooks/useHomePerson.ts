@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Person } from '@/domain/model/records';
 import { formatPersonName } from '@/i18n/format/formatText';
 import {
+  useAnnotationsStore,
+  useFileAnnotations,
   useFilePreferencesStore,
-  useHomePeopleStore,
   useOpenFileStore,
 } from '@/stores/StoresContext';
 
@@ -13,9 +14,7 @@ import { useSnackbar } from './useSnackbar';
 /** Returns the person of the open file whom the user marked with "This is me". */
 export function useHomePerson(): Person | null {
   const openFile = useOpenFileStore((state) => state.openFile);
-  const xref = useHomePeopleStore(
-    (state) => openFile && state.records.get(openFile.fileHash)?.xref,
-  );
+  const xref = useFileAnnotations(({ homeXref }) => homeXref);
   if (!openFile || !xref) return null;
   return openFile.tree.peopleByXref.get(xref) ?? null;
 }
@@ -26,7 +25,7 @@ export function useSetHomePerson(): (person: Person | null) => void {
   const showSnackbar = useSnackbar();
   const previousHomePerson = useHomePerson();
   const openFile = useOpenFileStore((state) => state.openFile);
-  const setHomePerson = useHomePeopleStore((state) => state.setHomePerson);
+  const setHomePerson = useAnnotationsStore((state) => state.setHomePerson);
   const updatePreferences = useFilePreferencesStore((state) => state.updatePreferences);
 
   async function saveHomePerson(person: Person | null): Promise<void> {

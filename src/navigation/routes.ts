@@ -35,7 +35,7 @@ export type RootStackParamList = {
   Export: { rootXref?: string } | undefined;
   FileDetails: undefined;
   MyNotes: undefined;
-  CarryOver: { sourceFileHash: string };
+  CarryOver: undefined;
   Compare: undefined;
   Comparison: { file: ComparedFile };
   Settings: undefined;

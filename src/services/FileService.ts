@@ -41,6 +41,8 @@ export interface FileService {
   getFileUri(path: string): Promise<string>;
   /** Returns the names of the directory's entries, or none when it does not exist. */
   listDirectory(path: string): Promise<readonly string[]>;
+  /** Returns the size of all files under the directory, or 0 when it does not exist. */
+  getDirectoryByteCount(path: string): Promise<number>;
   /** Deletes the directory with its contents. Does nothing when it does not exist. */
   deleteDirectory(path: string): Promise<void>;
   /** Deletes the files that importing, sharing and printing have left behind. */

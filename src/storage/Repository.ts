@@ -18,8 +18,8 @@ export interface Repository<Item extends StoredRecord> {
   load(): Promise<LoadResult<Item>>;
   /**
    * Makes the storage hold `records`, which differ from it at `changedIds`. It requires a
-   * successful `load`, without which it would overwrite data that it has not seen. A refused value
-   * does not block the others.
+   * successful `load`, without which it would overwrite data that it has not seen. It writes in the
+   * order of `changedIds`, and removes keys last. A refused value blocks only the removals.
    */
   save(
     records: ReadonlyMap<string, Item>,

@@ -1,13 +1,22 @@
 import { z } from 'zod';
 
+import { convertAnnotations } from './format1/convertAnnotations';
+import { format1AnnotationsSchema } from './format1/schemas';
+import { isValid } from './isValid';
 import { parseJson } from './parseJson';
-import { getPairRecordId, getPersonRecordId } from './recordIds';
-import { annotationsSchema, STORAGE_FORMAT_VERSION, type Annotations } from './schemas';
+import { annotatedPersonSchema, knownFileSchema, STORAGE_FORMAT_VERSION } from './schemas';
 
 const BACKUP_FORMAT = 'goldbough-backup';
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
+const backupSchema = z.object({
+  people: z.array(annotatedPersonSchema),
+  files: z.array(knownFileSchema),
+  chosenEncodings: z.array(z.object({ fileHash: z.string(), encoding: z.string() })),
+});
+
+export type Backup = z.infer<typeof backupSchema>;
 export type BackupProblem = 'notABackup' | 'newerVersion' | 'corrupt';
 
 export class InvalidBackupError extends Error {
@@ -17,39 +26,22 @@ export class InvalidBackupError extends Error {
   }
 }
 
-export function serializeBackup(annotations: Annotations): Uint8Array {
-  const backup = { format: BACKUP_FORMAT, version: STORAGE_FORMAT_VERSION, ...annotations };
-  return new TextEncoder().encode(JSON.stringify(backup));
+export function serializeBackup(backup: Backup): Uint8Array {
+  const json = { format: BACKUP_FORMAT, version: STORAGE_FORMAT_VERSION, ...backup };
+  return new TextEncoder().encode(JSON.stringify(json));
 }
 
-/** Throws `InvalidBackupError` unless the whole file is valid. */
-export function parseBackup(bytes: Uint8Array): Annotations {
+/** Reads a backup of either format. Throws `InvalidBackupError` unless the whole file is valid. */
+export function parseBackup(bytes: Uint8Array): Backup {
   const text = new TextDecoder().decode(bytes);
   const json = parseJson(text);
-  const header = headerSchema.safeParse(json).data;
-  if (!header)
+  const version = headerSchema.safeParse(json).data?.version;
+  if (!version)
     throw new InvalidBackupError(text.includes(BACKUP_FORMAT) ? 'corrupt' : 'notABackup');
-  if (header.version > STORAGE_FORMAT_VERSION) throw new InvalidBackupError('newerVersion');
+  if (version > STORAGE_FORMAT_VERSION) throw new InvalidBackupError('newerVersion');
 
-  const annotations = annotationsSchema.safeParse(json).data;
-  if (!annotations || !hasConsistentIds(annotations)) throw new InvalidBackupError('corrupt');
-  return annotations;
-}
-
-/** A record is looked up by its id, so an id that contradicts its xref would show on another person. */
-function hasConsistentIds({
-  notes,
-  bookmarks,
-  dismissedDuplicates,
-  homePeople,
-}: Annotations): boolean {
-  return (
-    [...notes, ...bookmarks].every(
-      ({ id, fileHash, xref }) => id === getPersonRecordId(fileHash, xref),
-    ) &&
-    dismissedDuplicates.every(
-      ({ id, fileHash, xrefA, xrefB }) => id === getPairRecordId(fileHash, xrefA, xrefB),
-    ) &&
-    homePeople.every(({ id, fileHash }) => id === fileHash)
-  );
+  if (version === STORAGE_FORMAT_VERSION && isValid(backupSchema, json)) return json;
+  if (version === 1 && isValid(format1AnnotationsSchema, json))
+    return { ...convertAnnotations(json), chosenEncodings: [] };
+  throw new InvalidBackupError('corrupt');
 }

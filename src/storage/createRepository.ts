@@ -6,6 +6,10 @@ import type { LoadResult, Repository, StoredRecord, WriteRefusal } from './Repos
 import { isValueTooLarge, parseRecords, serializeRecords } from './storedValue';
 
 export type StorageServices = Pick<Services, 'keyValueStorage' | 'clock'>;
+export type KeyLayout = 'singleKey' | 'keyPerRecord';
+
+/** Bounds the time for which serializing one batch blocks the JavaScript thread. */
+const MAX_KEYS_PER_WRITE = 200;
 
 /**
  * Stores the records under the key `name`, or each under `name:id` for `keyPerRecord`.
@@ -16,7 +20,7 @@ export function createRepository<Item extends StoredRecord>(
   { keyValueStorage, clock }: StorageServices,
   name: string,
   recordSchema: z.ZodType<Item>,
-  keyLayout: 'singleKey' | 'keyPerRecord' = 'singleKey',
+  keyLayout: KeyLayout = 'singleKey',
 ): Repository<Item> {
   const corruptValuesByKey = new Map<string, string>();
   const newerVersionKeys = new Set<string>();
@@ -68,8 +72,8 @@ export function createRepository<Item extends StoredRecord>(
   }
 
   async function writeValues(recordsByKey: Map<string, Item[]>): Promise<WriteRefusal | null> {
-    const entries: [string, string][] = [];
     const emptyKeys: string[] = [];
+    let entries: [string, string][] = [];
     let refusal: WriteRefusal | null = null;
     for (const [key, records] of recordsByKey) {
       const value = serializeRecords(records);
@@ -77,10 +81,13 @@ export function createRepository<Item extends StoredRecord>(
       else if (isValueTooLarge(value)) refusal = 'valueTooLarge';
       else if (records.length === 0) emptyKeys.push(key);
       else entries.push([key, value]);
+      if (entries.length < MAX_KEYS_PER_WRITE) continue;
+      await keyValueStorage.setItems(entries);
+      entries = [];
     }
-    // Removing first frees space in a full storage.
-    if (emptyKeys.length > 0) await keyValueStorage.removeItems(emptyKeys);
     if (entries.length > 0) await keyValueStorage.setItems(entries);
+    // A removed record may have been merged into another, which must be written first.
+    if (emptyKeys.length > 0 && !refusal) await keyValueStorage.removeItems(emptyKeys);
     return refusal;
   }
 

@@ -1,60 +1,46 @@
 import { z } from 'zod';
 
-import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
-
+import { fingerprintSchema } from './fingerprintSchema';
 import { treeOptionsSchema } from './treeOptions';
 
-// Storage format 1. Backup files hold the same records, and every later release must read both.
-export const STORAGE_FORMAT_VERSION = 1;
+/** An optional field or a new key needs no new version. See docs/storage.md. */
+export const STORAGE_FORMAT_VERSION = 2;
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
-const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime();
 
-const fingerprintSchema: z.ZodType<PersonFingerprint> = z.object({
-  uids: z.array(z.string()),
-  fullName: z.string(),
-  givenName: z.string(),
-  surname: z.string(),
-  sex: z.enum(['M', 'F', 'U']),
-  birthDate: z.string().nullable(),
-  deathDate: z.string().nullable(),
-  baptismDate: z.string().nullable(),
-  burialDate: z.string().nullable(),
-  parentNames: z.array(z.string()),
-  spouseNames: z.array(z.string()),
-  namesakeOverlap: z.enum(['date', 'relative', 'none']),
-});
+// A deleted annotation stays as a tombstone, so that an older backup does not add it again.
+const flagSchema = z.object({ isSet: z.boolean(), updatedAt: timestampSchema });
+// `text` has no maximum here: merging two notes can exceed the editor's limit.
+const noteSchema = z.object({ text: z.string(), updatedAt: timestampSchema });
 
-const annotationSchema = z.object({ id: z.string(), fileHash: z.string(), fileName: z.string() });
-
-const personAnnotationSchema = annotationSchema.extend({
-  xref: z.string(),
+/** One person with all of their annotations and links, so that one write changes them together. */
+export const annotatedPersonSchema = z.object({
+  id: z.string(),
   fingerprint: fingerprintSchema,
+  /** The xref in each file, by file key. Null where the user skipped or removed the link. */
+  links: z.record(z.string(), z.string().nullable()),
+  note: noteSchema.optional(),
+  bookmark: flagSchema.optional(),
+  home: flagSchema.optional(),
+  /** Keyed by the other person's id. Only one of the two people holds the flag. */
+  dismissedPairs: z.record(z.string(), flagSchema).optional(),
+  /** The ids of the records that this one has absorbed, and so supersedes. */
+  mergedIds: z.array(z.string()).optional(),
+  /** The fingerprint before the link to `fileKey` replaced it. Removing that link restores it. */
+  beforeLink: z.object({ fileKey: z.string(), fingerprint: fingerprintSchema }).optional(),
+  hasManualLink: z.boolean().optional(),
 });
 
-export const bookmarkSchema = personAnnotationSchema.extend({ createdAt: timestampSchema });
-
-// `text` has no maximum here: merging two versions of a note can exceed the editor's limit.
-export const userNoteSchema = personAnnotationSchema.extend({
-  text: z.string(),
-  updatedAt: timestampSchema,
-});
-
-export const homePersonSchema = personAnnotationSchema.extend({ createdAt: timestampSchema });
-
-export const dismissedDuplicateSchema = annotationSchema.extend({
-  xrefA: z.string(),
-  xrefB: z.string(),
-  fingerprintA: fingerprintSchema,
-  fingerprintB: fingerprintSchema,
-});
-
-export const annotationsSchema = z.object({
-  notes: z.array(userNoteSchema),
-  bookmarks: z.array(bookmarkSchema),
-  dismissedDuplicates: z.array(dismissedDuplicateSchema),
-  homePeople: z.array(homePersonSchema),
+/** Describes a file that was opened, also after its row and its copy are gone. */
+export const knownFileSchema = z.object({
+  /** The file key. */
+  id: z.string(),
+  fileName: z.string(),
+  // Format 1 did not store these two for a file that was no longer recent.
+  personCount: z.int().nonnegative().optional(),
+  addedAt: timestampSchema.optional(),
 });
 
 export const recentFileSchema = z.object({
@@ -69,6 +55,8 @@ export const recentFileSchema = z.object({
   familyCount: z.int().nonnegative(),
   openedAt: timestampSchema,
   lastError: z.string().nullable(),
+  /** Set from the user's removal until the copy is deleted. Only this flag permits the deletion. */
+  isRemoved: z.boolean().optional(),
 });
 
 // In the two schemas below a field is absent until it is set, so records merge field by field.
@@ -87,19 +75,16 @@ export const filePreferencesSchema = z.object({
   chosenEncoding: z.string().nullable().optional(),
   isEncodingNoticeDismissed: z.boolean().optional(),
   isHomePersonSuggestionDismissed: z.boolean().optional(),
-  /** Set once the search for the file's carry-over offer has started. */
+  /** Set once the user has answered the file's carry-over offer. */
   isCarryOverOfferClosed: z.boolean().optional(),
-  /** The xrefs that the user chose for people of other files, keyed by `getPersonRecordId`. */
+  /** Written only by format 1: the xrefs that the user chose, keyed by `<hash>:<xref>`. */
   assignedXrefs: z.record(z.string(), z.string()).optional(),
 });
 
-export type Annotation = z.infer<typeof annotationSchema>;
-export type PersonAnnotation = z.infer<typeof personAnnotationSchema>;
-export type Bookmark = z.infer<typeof bookmarkSchema>;
-export type UserNote = z.infer<typeof userNoteSchema>;
-export type HomePerson = z.infer<typeof homePersonSchema>;
-export type DismissedDuplicate = z.infer<typeof dismissedDuplicateSchema>;
-export type Annotations = z.infer<typeof annotationsSchema>;
+export type Flag = z.infer<typeof flagSchema>;
+export type Note = z.infer<typeof noteSchema>;
+export type AnnotatedPerson = z.infer<typeof annotatedPersonSchema>;
+export type KnownFile = z.infer<typeof knownFileSchema>;
 export type RecentFile = z.infer<typeof recentFileSchema>;
 export type StoredSettings = z.infer<typeof settingsSchema>;
 export type FilePreferences = z.infer<typeof filePreferencesSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isValid } from './isValid';
 import { parseJson } from './parseJson';
 import type { LoadResult } from './Repository';
 import { STORAGE_FORMAT_VERSION } from './schemas';
@@ -22,9 +23,7 @@ export function parseRecords<Item>(value: string, recordSchema: z.ZodType<Item>)
 
   const entries = storedValueSchema.safeParse(json).data?.records;
   if (!entries) return { records: [], problem: 'corrupt' };
-  const records = entries
-    .map((entry) => recordSchema.safeParse(entry).data)
-    .filter((record) => record !== undefined);
+  const records = entries.filter((entry) => isValid(recordSchema, entry));
   return { records, problem: records.length < entries.length ? 'corrupt' : null };
 }
 

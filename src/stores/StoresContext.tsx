@@ -5,10 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Services } from '@/services/Services';
 import type { RecentFile } from '@/storage/schemas';
 
-import type { BookmarksState } from './annotations/createBookmarksStore';
-import type { DismissedDuplicatesState } from './annotations/createDismissedDuplicatesStore';
-import type { HomePeopleState } from './annotations/createHomePeopleStore';
-import type { NotesState } from './annotations/createNotesStore';
+import type { AnnotationsState } from './annotations/createAnnotationsStore';
+import { getFileAnnotations, type FileAnnotations } from './annotations/fileAnnotations';
 import type { FilePreferencesState } from './createFilePreferencesStore';
 import type { FocusState } from './createFocusStore';
 import type { OpenFileState } from './createOpenFileStore';
@@ -62,22 +60,16 @@ export function useFilePreferencesStore<Value>(
   return useStore(useStores().filePreferences, selectValue);
 }
 
-export function useNotesStore<Value>(selectValue: (state: NotesState) => Value): Value {
-  return useStore(useStores().notes, selectValue);
+export function useAnnotationsStore<Value>(selectValue: (state: AnnotationsState) => Value): Value {
+  return useStore(useStores().annotations, selectValue);
 }
 
-export function useBookmarksStore<Value>(selectValue: (state: BookmarksState) => Value): Value {
-  return useStore(useStores().bookmarks, selectValue);
-}
-
-export function useDismissedDuplicatesStore<Value>(
-  selectValue: (state: DismissedDuplicatesState) => Value,
+/** Selects from the annotations of the open file, which are empty while no file is open. */
+export function useFileAnnotations<Value>(
+  selectValue: (annotations: FileAnnotations) => Value,
 ): Value {
-  return useStore(useStores().dismissedDuplicates, selectValue);
-}
-
-export function useHomePeopleStore<Value>(selectValue: (state: HomePeopleState) => Value): Value {
-  return useStore(useStores().homePeople, selectValue);
+  const fileHash = useOpenFileStore((state) => state.openFile?.fileHash ?? '');
+  return useAnnotationsStore(({ records }) => selectValue(getFileAnnotations(records, fileHash)));
 }
 
 export function useSettingsStore<Value>(selectValue: (settings: Settings) => Value): Value {

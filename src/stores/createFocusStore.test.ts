@@ -17,7 +17,7 @@ async function openFamily(services = createTestServices()) {
     getFocusXref: () => stores.focus.getState().focusPerson?.xref,
     setFocus: (id: string) => stores.focus.getState().setFocusPerson(getPerson(file.tree, id)),
     setHomePerson: (id: string) =>
-      stores.homePeople.getState().setHomePerson(file, getPerson(file.tree, id)),
+      stores.annotations.getState().setHomePerson(file, getPerson(file.tree, id)),
   };
 }
 

@@ -3,7 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Person } from '@/domain/model/records';
 import { getPartners } from '@/domain/model/relatives';
 
-import type { HomePeopleState } from './annotations/createHomePeopleStore';
+import type { AnnotationsState } from './annotations/createAnnotationsStore';
+import { getFileAnnotations } from './annotations/fileAnnotations';
 import type { FilePreferencesState } from './createFilePreferencesStore';
 import type { OpenFileState } from './createOpenFileStore';
 import type { OpenFile } from './OpenFile';
@@ -28,17 +29,17 @@ export interface FocusState {
 interface FocusDependencies {
   readonly openFile: StoreApi<OpenFileState>;
   readonly filePreferences: StoreApi<FilePreferencesState>;
-  readonly homePeople: StoreApi<HomePeopleState>;
+  readonly annotations: StoreApi<AnnotationsState>;
 }
 
 export function createFocusStore({
   openFile,
   filePreferences,
-  homePeople,
+  annotations,
 }: FocusDependencies): StoreApi<FocusState> {
   function findInitialFocus({ fileHash, tree }: OpenFile): Person | null {
     const lastFocusXref = filePreferences.getState().records.get(fileHash)?.lastFocusXref;
-    const homeXref = homePeople.getState().records.get(fileHash)?.xref;
+    const { homeXref } = getFileAnnotations(annotations.getState().records, fileHash);
     return (
       tree.peopleByXref.get(lastFocusXref ?? '') ??
       tree.peopleByXref.get(homeXref ?? '') ??

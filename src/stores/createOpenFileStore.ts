@@ -17,6 +17,7 @@ import type {
   OpenFileDependencies,
   OpenFileState,
 } from './fileImport/OpenFileState';
+import { relistCopies } from './fileImport/relistCopies';
 
 export type { OpenFileState };
 
@@ -27,6 +28,9 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
   return createStore<OpenFileState>()((set, get, store) => {
     const recentFiles = createRecentFileManager(dependencies, isImportingNewFile);
     const runner = createImportRunner(dependencies, recentFiles, store);
+    const relistController = new AbortController();
+    /** Settles when every import, also an aborted one, has stopped writing files. */
+    let fileWrites: Promise<unknown> = Promise.resolve();
     let isLaunchHandled = false;
     /** The file that was open before this launch. It reopens when another import opens nothing. */
     let lastRunFileId: string | null = null;
@@ -39,10 +43,13 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       fileName: string | null,
       readContent: () => Promise<ExternalFileContent>,
     ): Promise<void> {
-      await runner.runImport({ mode: 'foreground', fileName, fileHash: null }, async (context) =>
-        importFile(await readContent().catch(rethrowWithReason('unreadable')), context),
-      );
-      await Promise.allSettled([recentFiles.deleteUnlistedCopies(), reopenLastRunFile()]);
+      await runner.runImport({ mode: 'foreground', fileName, fileHash: null }, async (context) => {
+        const content = await readContent().catch(rethrowWithReason('unreadable'));
+        const importing = importFile(content, context);
+        fileWrites = Promise.allSettled([fileWrites, importing]).then(() => undefined);
+        return importing;
+      });
+      await Promise.allSettled([recentFiles.deleteUnusedCopies(), reopenLastRunFile()]);
     }
 
     function importExternalFile(file: ExternalFile): Promise<void> {
@@ -60,7 +67,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
 
     async function reopenLastRunFile(): Promise<void> {
       const file = recents.getState().records.get(lastRunFileId ?? '');
-      if (file) await reopenInBackgroundIfIdle(file);
+      if (file && !file.isRemoved) await reopenInBackgroundIfIdle(file);
     }
 
     async function reopenWithEncoding(encoding: TextEncoding | null): Promise<void> {
@@ -76,7 +83,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       await filePreferences.getState().updatePreferences(fileHash, { chosenEncoding: encoding });
     }
 
-    async function handleLaunch(): Promise<void> {
+    async function handleLaunch(fallbackFileName: string): Promise<void> {
       if (isLaunchHandled) return;
       isLaunchHandled = true;
       lastRunFileId = selectSettings(settings.getState()).lastFileId;
@@ -88,10 +95,14 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       // A failed clean-up needs no message, because the next launch repeats it.
       await Promise.allSettled([
         !isImportingNewFile() && files.deleteTemporaryFiles(),
-        recentFiles.deleteUnlistedCopies(),
+        recentFiles.deleteUnusedCopies(),
         recentFiles.refreshAvailability(),
         reopenLastRunFile(),
       ]);
+      await relistCopies(dependencies, fallbackFileName, relistController.signal).then(
+        reopenLastRunFile,
+        () => undefined,
+      );
     }
 
     function closeFile(): void {
@@ -126,6 +137,8 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       },
       async deleteAllFiles() {
         closeFile();
+        relistController.abort();
+        await fileWrites;
         await Promise.all([deleteAllCopies(files), files.deleteTemporaryFiles()]);
       },
     };

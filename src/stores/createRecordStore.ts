@@ -23,22 +23,22 @@ export interface RecordState<Item> {
   saveChanges(): Promise<boolean>;
   putRecords(records: readonly Item[]): Promise<boolean>;
   removeRecords(ids: readonly string[]): Promise<boolean>;
-  /** Waits for running writes, then empties the memory without changing the storage. */
-  unloadRecords(): Promise<void>;
+  /**
+   * Waits for running writes, and holds back all later storage access. The returned function drops
+   * the records and the unsaved edits from memory, and ends the suspension.
+   */
+  suspendStorageAccess(): Promise<() => void>;
 }
 
 export type RecordStore<Item> = Pick<StoreApi<RecordState<Item>>, 'getState' | 'subscribe'>;
 
 interface RecordStoreOptions<Item extends StoredRecord, Actions> {
   readonly repository: Repository<Item>;
-  /** Combines a stored record with one that was created while the storage was unreadable. */
-  readonly mergeRecords?: (stored: Item, unsaved: Item) => Item;
   readonly createActions: (getState: () => RecordState<Item>) => Actions;
 }
 
 export function createRecordStore<Item extends StoredRecord, Actions extends object>({
   repository,
-  mergeRecords = (stored, unsaved) => ({ ...stored, ...unsaved }),
   createActions,
 }: RecordStoreOptions<Item, Actions>): StoreApi<RecordState<Item> & Actions> {
   return createStore<RecordState<Item> & Actions>()((set, get) => {
@@ -65,10 +65,9 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
         return false;
       }
       const records = new Map(result.records.map((record) => [record.id, record]));
-      for (const [id, unsaved] of get().records) {
-        const stored = records.get(id);
-        records.set(id, stored ? mergeRecords(stored, unsaved) : unsaved);
-      }
+      // These records were created while the storage was unreadable.
+      for (const [id, unsaved] of get().records)
+        records.set(id, { ...records.get(id), ...unsaved });
       isLoaded = true;
       updateState({ records, readProblem: result.problem });
       return true;
@@ -117,6 +116,20 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
       });
     }
 
+    function suspendStorageAccess(): Promise<() => void> {
+      const runningOperations = lastOperation;
+      return new Promise((resolveSuspension) => {
+        lastOperation = new Promise<void>((resume) => {
+          void runningOperations.then(() =>
+            resolveSuspension(function resetStore() {
+              resetState();
+              resume();
+            }),
+          );
+        });
+      });
+    }
+
     return {
       ...createActions(get),
       records: new Map(),
@@ -124,7 +137,7 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
       saveProblem: null,
       saveFailureCount: 0,
       loadRecords: () => enqueueOperation(loadOnce),
-      unloadRecords: () => enqueueOperation(resetState),
+      suspendStorageAccess,
       saveChanges: () => enqueueOperation(saveUnsavedRecords),
       stageChanges,
       putRecords(records) {

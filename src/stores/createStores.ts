@@ -4,18 +4,17 @@ import type { Services } from '@/services/Services';
 import { createRepositories } from '@/storage/createRepositories';
 import type { StoredRecord } from '@/storage/Repository';
 
-import { createBookmarksStore, type BookmarksState } from './annotations/createBookmarksStore';
 import {
-  createDismissedDuplicatesStore,
-  type DismissedDuplicatesState,
-} from './annotations/createDismissedDuplicatesStore';
-import { createHomePeopleStore, type HomePeopleState } from './annotations/createHomePeopleStore';
-import { createNotesStore, type NotesState } from './annotations/createNotesStore';
+  createAnnotationsStore,
+  type AnnotationsState,
+} from './annotations/createAnnotationsStore';
+import { createCarryOverStore, type CarryOverState } from './carryOver/createCarryOverStore';
 import {
   createFilePreferencesStore,
   type FilePreferencesState,
 } from './createFilePreferencesStore';
 import { createFocusStore, type FocusState } from './createFocusStore';
+import { createKnownFilesStore, type KnownFilesState } from './createKnownFilesStore';
 import { createOpenFileStore, type OpenFileState } from './createOpenFileStore';
 import { createRecentsStore, type RecentsState } from './createRecentsStore';
 import type { RecordStore } from './createRecordStore';
@@ -24,17 +23,19 @@ import { createSettingsStore, type SettingsState } from './createSettingsStore';
 export interface Stores {
   readonly openFile: StoreApi<OpenFileState>;
   readonly focus: StoreApi<FocusState>;
+  readonly carryOver: StoreApi<CarryOverState>;
   readonly recents: StoreApi<RecentsState>;
   readonly settings: StoreApi<SettingsState>;
   readonly filePreferences: StoreApi<FilePreferencesState>;
-  readonly notes: StoreApi<NotesState>;
-  readonly bookmarks: StoreApi<BookmarksState>;
-  readonly dismissedDuplicates: StoreApi<DismissedDuplicatesState>;
-  readonly homePeople: StoreApi<HomePeopleState>;
-  /** All of the above except `openFile` and `focus`. */
+  readonly knownFiles: StoreApi<KnownFilesState>;
+  readonly annotations: StoreApi<AnnotationsState>;
+  /** All of the above except `openFile`, `focus` and `carryOver`. */
   readonly persistedStores: readonly RecordStore<StoredRecord>[];
-  /** Never rejects: a store whose read fails starts empty and sets its `readProblem`. */
-  loadPersistedState(): Promise<void>;
+  /**
+   * Resolves to whether every store is loaded. Never rejects: a store whose read fails starts empty
+   * and sets its `readProblem`, and the next call repeats that read.
+   */
+  loadPersistedState(): Promise<boolean>;
   /** Writes the staged edits and those whose write has failed. Never rejects. */
   savePersistedState(): Promise<void>;
 }
@@ -45,22 +46,21 @@ export function createStores(services: Services): Stores {
     recents: createRecentsStore(repositories.recents),
     settings: createSettingsStore(repositories.settings),
     filePreferences: createFilePreferencesStore(repositories.filePreferences),
-    notes: createNotesStore(repositories.notes, services.clock),
-    bookmarks: createBookmarksStore(repositories.bookmarks, services.clock),
-    dismissedDuplicates: createDismissedDuplicatesStore(repositories.dismissedDuplicates),
-    homePeople: createHomePeopleStore(repositories.homePeople, services.clock),
+    knownFiles: createKnownFilesStore(repositories.knownFiles),
+    annotations: createAnnotationsStore(repositories.annotatedPeople, services.clock),
   };
-  const { recents, settings, filePreferences, homePeople } = stores;
-  const openFile = createOpenFileStore({ services, recents, settings, filePreferences });
+  const openFile = createOpenFileStore({ ...stores, services });
   const persistedStores = Object.values(stores);
 
   return {
     ...stores,
     openFile,
-    focus: createFocusStore({ openFile, filePreferences, homePeople }),
+    focus: createFocusStore({ ...stores, openFile }),
+    carryOver: createCarryOverStore({ ...stores, openFile }),
     persistedStores,
     async loadPersistedState() {
-      await Promise.all(persistedStores.map((store) => store.getState().loadRecords()));
+      const loads = persistedStores.map((store) => store.getState().loadRecords());
+      return (await Promise.all(loads)).every(Boolean);
     },
     async savePersistedState() {
       await Promise.all(persistedStores.map((store) => store.getState().saveChanges()));

@@ -3,10 +3,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { launchStores } from '@tests/support/launchStores';
 import { shortenTimeSlices } from '@tests/support/shortenTimeSlices';
 
-import { getAnnotations } from './annotations/annotationStores';
-import { applyCarryOver } from './carryOver/applyCarryOver';
-import { claimCarryOverOffer } from './carryOver/claimCarryOverOffer';
-import { findCarryOverOffer } from './carryOver/findCarryOverOffer';
 import { deleteAllAppData } from './deleteAllAppData';
 
 const ADA = { name: 'Ada /Cole/', birthDate: '2 MAY 1880' };
@@ -32,27 +28,49 @@ test('a running write does not outlast the deletion', async () => {
   expect(services.storedValues).toEqual(new Map());
 });
 
-test('a running carry-over copies nothing after the deletion', async () => {
-  const { stores, services, openFile } = await launchWithNewerExport();
-  const offer = await findCarryOverOffer(stores, services, openFile);
+test.each(['listKeys', 'removeItems'] as const)(
+  'a write that starts during %s stores nothing',
+  async (methodName) => {
+    const { stores, services, openFile, saveNote } = await launchWithNewerExport();
+    const method = services.keyValueStorage[methodName];
+    let saving: Promise<boolean> | undefined;
+    jest.spyOn(services.keyValueStorage, methodName).mockImplementationOnce(async (keys) => {
+      const result = await method(keys);
+      saving = saveNote(openFile, 'I2', 'Overlapping');
+      return delay(10, result);
+    });
+
+    await deleteAllAppData(stores, services.keyValueStorage);
+    await saving;
+
+    expect(services.storedValues).toEqual(new Map());
+  },
+);
+
+test('a running carry-over stores nothing after the deletion', async () => {
+  const { stores, services, openFile, getOffer } = await launchWithNewerExport();
   shortenTimeSlices();
 
   await Promise.all([
-    applyCarryOver({ stores, clock: services.clock, openFile }, offer!.plan),
+    stores.carryOver.getState().acceptMatches(openFile, getOffer()!.items),
     deleteAllAppData(stores, services.keyValueStorage),
   ]);
 
-  expect(getAnnotations(stores).notes).toEqual([]);
+  expect(services.storedValues).toEqual(new Map());
 });
 
-test('a running search for an offer stores nothing after the deletion', async () => {
-  const { stores, services, openFile } = await launchWithNewerExport();
-  shortenTimeSlices();
+test('a copy that is being written does not outlast the deletion', async () => {
+  const { stores, services, importContent } = await launchStores();
+  const { writeFile } = services.files;
+  let deletion: Promise<void> | undefined;
+  services.files.writeFile = async (...parameters) => {
+    deletion = deleteAllAppData(stores, services.keyValueStorage);
+    await delay(10);
+    await writeFile(...parameters);
+  };
 
-  await Promise.all([
-    claimCarryOverOffer(stores, services, openFile),
-    delay(0).then(() => deleteAllAppData(stores, services.keyValueStorage)),
-  ]);
+  await importContent({ people: { I1: ADA } });
+  await deletion;
 
-  expect(services.storedValues).toEqual(new Map());
+  expect(services.storedFiles).toEqual(new Map());
 });

@@ -1,23 +1,17 @@
+import { buildExport } from '@tests/builders/buildExport';
+import { readStoredAnnotations } from '@tests/support/annotatedFile';
 import type { TestServices } from '@tests/support/createTestServices';
-import { launchStores, loadStores, type LaunchedApp } from '@tests/support/launchStores';
-
-import { getAnnotations } from './annotations/annotationStores';
-import { applyCarryOver } from './carryOver/applyCarryOver';
-import { findCarryOverOffer } from './carryOver/findCarryOverOffer';
+import { interruptRun, type Interruption } from '@tests/support/interruptRun';
+import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 
 const ADA = { name: 'Ada /Cole/', birthDate: '2 MAY 1880' };
 const BEN = { name: 'Ben /Cole/', birthDate: '9 JUL 1882' };
-const EARLIER_ANNOTATIONS = ['old.ged, Ada Cole: About Ada', 'old.ged, Ben Cole: bookmark'];
-const ALL_ANNOTATIONS = [
-  'new.ged, Ada Cole: About Ada',
-  'new.ged, Ben Cole: About Ben',
-  'new.ged, Ben Cole: bookmark',
-  ...EARLIER_ANNOTATIONS,
-];
+const OLD_EXPORT = { people: { I1: ADA, I2: BEN } };
+const NEW_EXPORT = { people: { I1: BEN, I2: ADA } };
 
 async function createServicesWithEarlierRun() {
   const app = await launchStores();
-  const file = await app.openContent({ people: { I1: ADA, I2: BEN } }, 'old.ged');
+  const file = await app.openContent(OLD_EXPORT, 'old.ged');
   await app.saveNote(file, 'I1', 'About Ada');
   await app.toggleBookmark(file, 'I2');
   return app.services;
@@ -25,55 +19,18 @@ async function createServicesWithEarlierRun() {
 
 /** Opens a newer export, accepts its carry-over offer and writes a note. */
 async function runWorkflow(services: TestServices) {
-  const { stores, getState, getOpenFileName, importContent, saveNote } =
-    await launchStores(services);
-  await importContent({ people: { I1: BEN, I2: ADA } }, 'new.ged');
-  if (getOpenFileName() !== 'new.ged') return;
-  const openFile = getState().openFile!;
-  const offer = await findCarryOverOffer(stores, services, openFile);
-  if (offer) await applyCarryOver({ stores, clock: services.clock, openFile }, offer.plan);
-  await saveNote(openFile, 'I1', 'About Ben');
+  const app = await launchStores(services);
+  await app.importContent(NEW_EXPORT, 'new.ged');
+  if (app.getOpenFileName() !== 'new.ged') return;
+  const openFile = app.getState().openFile!;
+  await app.acceptMatches(openFile);
+  await app.saveNote(openFile, 'I1', 'About Ben');
 }
-
-/** Returns services that call `beforeCall` ahead of each storage and file call. */
-function interceptCalls(services: TestServices, beforeCall: () => Promise<void>): TestServices {
-  function interceptMethods<Service extends object>(service: Service) {
-    const methods = Object.entries(service).map(([name, method]) => [
-      name,
-      (...parameters: unknown[]) => beforeCall().then(() => method(...parameters)),
-    ]);
-    return { ...service, ...Object.fromEntries(methods) };
-  }
-  return {
-    ...services,
-    files: interceptMethods(services.files),
-    keyValueStorage: interceptMethods(services.keyValueStorage),
-  };
-}
-
-type Interruption = 'failure' | 'crash';
 
 /** Returns the services after the run, or null when the workflow has no call at `callIndex`. */
 async function interruptWorkflow(interruption: Interruption, callIndex: number) {
   const services = await createServicesWithEarlierRun();
-  const crash = Promise.withResolvers<void>();
-  let callCount = 0;
-
-  async function interruptCall() {
-    const index = callCount++;
-    if (interruption === 'failure' && index === callIndex) throw new Error('Injected failure');
-    if (interruption === 'crash' && index >= callIndex) await new Promise(() => crash.resolve());
-  }
-
-  await Promise.race([runWorkflow(interceptCalls(services, interruptCall)), crash.promise]);
-  return callCount > callIndex ? services : null;
-}
-
-async function readStoredAnnotations(services: TestServices) {
-  const { notes, bookmarks } = getAnnotations(await loadStores(services));
-  return [...notes, ...bookmarks.map((bookmark) => ({ ...bookmark, text: 'bookmark' }))]
-    .map(({ fileName, fingerprint, text }) => `${fileName}, ${fingerprint.fullName}: ${text}`)
-    .sort();
+  return (await interruptRun(services, interruption, callIndex, runWorkflow)) ? services : null;
 }
 
 async function listReopenableFileNames(app: LaunchedApp) {
@@ -100,9 +57,10 @@ describe.each<Interruption>(['failure', 'crash'])('a %s at any storage or file c
 
   test('keeps the earlier annotations', async () => {
     for (const services of interruptedRuns) {
-      expect(await readStoredAnnotations(services)).toEqual(
-        expect.arrayContaining(EARLIER_ANNOTATIONS),
-      );
+      expect(await readStoredAnnotations(services, buildExport(OLD_EXPORT))).toMatchObject({
+        notes: { 'Ada Cole': 'About Ada' },
+        bookmarks: ['Ben Cole'],
+      });
     }
   });
 
@@ -116,7 +74,10 @@ describe.each<Interruption>(['failure', 'crash'])('a %s at any storage or file c
     for (const services of interruptedRuns) {
       await runWorkflow(services);
 
-      expect(await readStoredAnnotations(services)).toEqual(ALL_ANNOTATIONS);
+      expect(await readStoredAnnotations(services, buildExport(NEW_EXPORT))).toMatchObject({
+        notes: { 'Ada Cole': 'About Ada', 'Ben Cole': 'About Ben' },
+        bookmarks: ['Ben Cole'],
+      });
     }
   });
 });

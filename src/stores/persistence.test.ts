@@ -1,4 +1,4 @@
-import { buildBookmark, buildNote } from '@tests/builders/buildAnnotations';
+import { buildNote } from '@tests/builders/buildAnnotations';
 import {
   createTestServices,
   injectFailure,
@@ -6,13 +6,12 @@ import {
 } from '@tests/support/createTestServices';
 import { loadStores } from '@tests/support/launchStores';
 
-import { getAnnotations } from './annotations/annotationStores';
 import { selectSettings } from './createSettingsStore';
 import type { Stores } from './createStores';
 
-const NOTE_KEY = 'note:hash:@I1@';
-const BOOKMARKS_KEY = 'bookmarks';
-const NEWER_VALUE = JSON.stringify({ version: 2, entries: {} });
+const NOTE_KEY = 'person:hash:@I1@';
+const PREFERENCES_KEY = 'filePreferences';
+const NEWER_VALUE = JSON.stringify({ version: 3, entries: {} });
 
 let services: TestServices;
 
@@ -20,20 +19,22 @@ beforeEach(() => {
   services = createTestServices();
 });
 
-const saveBookmark = (stores: Stores, xref: string) =>
-  stores.bookmarks.getState().putRecords([buildBookmark(xref)]);
+const buildFocus = (xref: string) => ({ id: `hash of ${xref}`, lastFocusXref: xref });
+const saveFocus = (stores: Stores, xref: string) =>
+  stores.filePreferences.getState().putRecords([buildFocus(xref)]);
 const saveNote = (stores: Stores, xref: string, text: string) =>
-  stores.notes.getState().putRecords([buildNote(xref, text)]);
-const getBookmarkedXrefs = (stores: Stores) =>
-  getAnnotations(stores).bookmarks.map(({ xref }) => xref);
-const getNoteTexts = (stores: Stores) => getAnnotations(stores).notes.map(({ text }) => text);
+  stores.annotations.getState().putRecords([buildNote(xref, text)]);
+const getFocusXrefs = (stores: Stores) =>
+  [...stores.filePreferences.getState().records.values()].map(({ lastFocusXref }) => lastFocusXref);
+const getPeople = (stores: Stores) => [...stores.annotations.getState().records.values()];
+const getNoteTexts = (stores: Stores) => getPeople(stores).map(({ note }) => note?.text);
 const getBackupValues = () =>
   [...services.storedValues].filter(([key]) => key.startsWith('backup:')).map(([, value]) => value);
 
 describe('a read error at launch', () => {
   async function loadStoresWithReadError(methodName: 'getItems' | 'listKeys' = 'getItems') {
     const earlierStores = await loadStores(services);
-    await saveBookmark(earlierStores, '@I1@');
+    await saveFocus(earlierStores, '@I1@');
     await saveNote(earlierStores, '@I1@', 'Earlier');
     await earlierStores.settings.getState().updateSettings({ theme: 'dark' });
     const restoreReads = injectFailure(services.keyValueStorage, methodName);
@@ -45,7 +46,7 @@ describe('a read error at launch', () => {
     async (methodName) => {
       const { stores } = await loadStoresWithReadError(methodName);
 
-      expect(stores.notes.getState()).toMatchObject({
+      expect(stores.annotations.getState()).toMatchObject({
         records: new Map(),
         readProblem: 'readError',
       });
@@ -56,18 +57,9 @@ describe('a read error at launch', () => {
     const { stores, restoreReads } = await loadStoresWithReadError();
     restoreReads();
 
-    await saveBookmark(stores, '@I2@');
+    await saveFocus(stores, '@I2@');
 
-    expect(getBookmarkedXrefs(await loadStores(services))).toEqual(['@I1@', '@I2@']);
-  });
-
-  test('keeps the stored text of a note that is written again', async () => {
-    const { stores, restoreReads } = await loadStoresWithReadError();
-    restoreReads();
-
-    await saveNote(stores, '@I1@', 'Later');
-
-    expect(getNoteTexts(await loadStores(services))).toEqual(['Earlier\n\nLater']);
+    expect(getFocusXrefs(await loadStores(services))).toEqual(['@I1@', '@I2@']);
   });
 
   test('keeps the stored settings that are not changed', async () => {
@@ -87,7 +79,7 @@ describe('a read error at launch', () => {
     const { stores } = await loadStoresWithReadError();
     const valuesBefore = new Map(services.storedValues);
 
-    expect(await saveBookmark(stores, '@I2@')).toBe(false);
+    expect(await saveFocus(stores, '@I2@')).toBe(false);
     expect(services.storedValues).toEqual(valuesBefore);
   });
 });
@@ -96,39 +88,42 @@ describe('a corrupt value', () => {
   test.each(['{"version":1,"rec', 'null', '[]', '{"version":1}'])(
     '%s starts empty and is reported',
     async (value) => {
-      services.storedValues.set(BOOKMARKS_KEY, value);
+      services.storedValues.set(PREFERENCES_KEY, value);
 
-      const { bookmarks } = await loadStores(services);
+      const { filePreferences } = await loadStores(services);
 
-      expect(bookmarks.getState()).toMatchObject({ records: new Map(), readProblem: 'corrupt' });
+      expect(filePreferences.getState()).toMatchObject({
+        records: new Map(),
+        readProblem: 'corrupt',
+      });
     },
   );
 
   test('is copied to a backup key before the next write', async () => {
-    services.storedValues.set(BOOKMARKS_KEY, '{broken');
+    services.storedValues.set(PREFERENCES_KEY, '{broken');
 
-    await saveBookmark(await loadStores(services), '@I1@');
+    await saveFocus(await loadStores(services), '@I1@');
 
     expect(getBackupValues()).toEqual(['{broken']);
-    expect(getBookmarkedXrefs(await loadStores(services))).toEqual(['@I1@']);
+    expect(getFocusXrefs(await loadStores(services))).toEqual(['@I1@']);
   });
 
   test('is not replaced when its backup fails', async () => {
-    services.storedValues.set(BOOKMARKS_KEY, '{broken');
+    services.storedValues.set(PREFERENCES_KEY, '{broken');
     jest.spyOn(services.keyValueStorage, 'setItems').mockRejectedValueOnce(new Error('Disk full'));
 
-    expect(await saveBookmark(await loadStores(services), '@I1@')).toBe(false);
-    expect(services.storedValues.get(BOOKMARKS_KEY)).toBe('{broken');
+    expect(await saveFocus(await loadStores(services), '@I1@')).toBe(false);
+    expect(services.storedValues.get(PREFERENCES_KEY)).toBe('{broken');
   });
 
   test('with one invalid record still gives the valid ones', async () => {
-    const records = [buildBookmark('@I1@'), { id: 7 }, buildBookmark('@I3@')];
-    services.storedValues.set(BOOKMARKS_KEY, JSON.stringify({ version: 1, records }));
+    const records = [buildFocus('@I1@'), { id: 7 }, buildFocus('@I3@')];
+    services.storedValues.set(PREFERENCES_KEY, JSON.stringify({ version: 1, records }));
 
     const stores = await loadStores(services);
 
-    expect(getBookmarkedXrefs(stores)).toEqual(['@I1@', '@I3@']);
-    expect(stores.bookmarks.getState().readProblem).toBe('corrupt');
+    expect(getFocusXrefs(stores)).toEqual(['@I1@', '@I3@']);
+    expect(stores.filePreferences.getState().readProblem).toBe('corrupt');
   });
 
   test('of one note moves to a backup key when any note is saved', async () => {
@@ -137,22 +132,24 @@ describe('a corrupt value', () => {
     await saveNote(await loadStores(services), '@I2@', 'Other');
 
     expect(getBackupValues()).toEqual(['{broken']);
-    expect((await loadStores(services)).notes.getState().readProblem).toBeNull();
+    expect((await loadStores(services)).annotations.getState().readProblem).toBeNull();
   });
 });
 
 describe('a value of a newer format version', () => {
   test('is reported', async () => {
-    services.storedValues.set(BOOKMARKS_KEY, NEWER_VALUE);
+    services.storedValues.set(PREFERENCES_KEY, NEWER_VALUE);
 
-    expect((await loadStores(services)).bookmarks.getState().readProblem).toBe('newerVersion');
+    expect((await loadStores(services)).filePreferences.getState().readProblem).toBe(
+      'newerVersion',
+    );
   });
 
   test('is never replaced', async () => {
-    services.storedValues.set(BOOKMARKS_KEY, NEWER_VALUE);
+    services.storedValues.set(PREFERENCES_KEY, NEWER_VALUE);
 
-    expect(await saveBookmark(await loadStores(services), '@I1@')).toBe(false);
-    expect(services.storedValues.get(BOOKMARKS_KEY)).toBe(NEWER_VALUE);
+    expect(await saveFocus(await loadStores(services), '@I1@')).toBe(false);
+    expect(services.storedValues.get(PREFERENCES_KEY)).toBe(NEWER_VALUE);
   });
 
   test('in one note does not block the other notes', async () => {
@@ -196,13 +193,24 @@ describe('a failed write', () => {
     const stores = await loadStores(services);
     await saveNote(stores, '@I1@', 'Earlier');
     const restoreRemovals = injectFailure(services.keyValueStorage, 'removeItems');
-    expect(await stores.notes.getState().removeRecords(['hash:@I1@'])).toBe(false);
+    expect(await stores.annotations.getState().removeRecords(['hash:@I1@'])).toBe(false);
     restoreRemovals();
 
-    await stores.notes.getState().saveChanges();
+    await stores.annotations.getState().saveChanges();
 
     expect(getNoteTexts(await loadStores(services))).toEqual([]);
   });
+});
+
+test('a field of a later release is kept when its record is changed', async () => {
+  const records = [{ id: 'app', language: 'fr' }];
+  services.storedValues.set('settings', JSON.stringify({ version: 2, records }));
+
+  await (await loadStores(services)).settings.getState().updateSettings({ theme: 'dark' });
+
+  expect(JSON.parse(services.storedValues.get('settings')!).records).toEqual([
+    { id: 'app', language: 'fr', theme: 'dark' },
+  ]);
 });
 
 test('a slow write does not overwrite a later edit', async () => {
@@ -227,9 +235,9 @@ test('concurrent edits of one key are all saved', async () => {
   const stores = await loadStores(services);
   const xrefs = Array.from({ length: 50 }, (_, index) => `@I${index}@`);
 
-  await Promise.all(xrefs.map((xref) => saveBookmark(stores, xref)));
+  await Promise.all(xrefs.map((xref) => saveFocus(stores, xref)));
 
-  expect(getBookmarkedXrefs(await loadStores(services))).toEqual(xrefs);
+  expect(getFocusXrefs(await loadStores(services))).toEqual(xrefs);
 });
 
 test('2,000 full-length notes save and load', async () => {
@@ -237,32 +245,32 @@ test('2,000 full-length notes save and load', async () => {
     buildNote(`@I${index}@`, String(index).padEnd(5000, '家')),
   );
 
-  await (await loadStores(services)).notes.getState().putRecords(notes);
+  await (await loadStores(services)).annotations.getState().putRecords(notes);
 
-  expect(getAnnotations(await loadStores(services)).notes).toEqual(notes);
+  expect(getPeople(await loadStores(services))).toEqual(notes);
 });
 
 describe('a value that Android could not read back', () => {
   async function exceedValueLimit() {
     const stores = await loadStores(services);
-    await saveBookmark(stores, '@I1@');
-    const bookmarks = Array.from({ length: 10_000 }, (_, index) => buildBookmark(`@X${index}@`));
-    await stores.bookmarks.getState().putRecords(bookmarks);
+    await saveFocus(stores, '@I1@');
+    const records = Array.from({ length: 50_000 }, (_, index) => buildFocus(`@X${index}@`));
+    await stores.filePreferences.getState().putRecords(records);
     return stores;
   }
 
   test('is not written', async () => {
     await exceedValueLimit();
 
-    expect(getBookmarkedXrefs(await loadStores(services))).toEqual(['@I1@']);
+    expect(getFocusXrefs(await loadStores(services))).toEqual(['@I1@']);
   });
 
   test('is written once enough of its records are removed', async () => {
     const stores = await exceedValueLimit();
-    const excessIds = [...stores.bookmarks.getState().records.keys()].slice(2);
+    const excessIds = [...stores.filePreferences.getState().records.keys()].slice(2);
 
-    await stores.bookmarks.getState().removeRecords(excessIds);
+    await stores.filePreferences.getState().removeRecords(excessIds);
 
-    expect(getBookmarkedXrefs(await loadStores(services))).toEqual(['@I1@', '@X0@']);
+    expect(getFocusXrefs(await loadStores(services))).toEqual(['@I1@', '@X0@']);
   });
 });

@@ -7,6 +7,7 @@ import {
   readStoredNotes,
   THOMAS,
 } from '@tests/support/annotatedFile';
+import type { TestServices } from '@tests/support/createTestServices';
 import { openFile, pressButton, pressTab, renderApp, restartApp } from '@tests/support/renderApp';
 
 const NEW_EXPORT = {
@@ -30,7 +31,7 @@ async function pressInFileDetails(name: RegExp) {
   await pressButton(name);
 }
 
-test('accepting the offer copies the notes to the newer export', async () => {
+test('accepting the offer links the notes to the newer export', async () => {
   const services = await openNewExport();
   await screen.findByText('Bring over 1 note and 1 bookmark from Cole.ged?');
 
@@ -59,23 +60,60 @@ test('a declined offer stays available in File details', async () => {
   await pressInFileDetails(/Bring over notes and bookmarks/);
   await pressButton('Bring over');
 
-  expect(await screen.findByText('Everything is here')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
 });
 
-test('an unmatched note can be assigned to a person', async () => {
-  const services = await openNewExport({ thomas: 'About Thomas' });
-  await pressButton('Bring over');
+test('the matches can be reviewed before they are accepted', async () => {
+  const services = await openNewExport();
 
-  await pressButton('Choose a person for Thomas Howard');
-  await fireEvent.press(
-    await within(screen.getByLabelText('Who is Thomas Howard?')).findByText('Thomas Howard'),
-  );
-  await pressButton('Yes, same person');
+  await pressButton('Review first');
 
-  await screen.findByText('Everything is here');
-  expect(await readStoredNotes(services)).toContainEqual([
-    'Cole 2.ged',
-    'Thomas Howard',
-    'About Thomas',
-  ]);
+  expect(await screen.findByText('In this file: Ada Cole')).toBeOnTheScreen();
+  expect(await readStoredNotes(services)).toEqual([['Cole.ged', 'Ada Cole', 'About Ada']]);
+});
+
+describe('an unmatched note', () => {
+  const ORIGINAL_NOTE = ['Cole.ged', 'Thomas Howard', 'About Thomas'];
+  let services: TestServices;
+
+  async function choosePerson(buttonName: string, fullName: string) {
+    await pressButton(buttonName);
+    const picker = within(screen.getByLabelText('Who is Thomas Howard?'));
+    await fireEvent.changeText(picker.getByLabelText('Search people'), fullName);
+    await fireEvent.press(await picker.findByText(fullName));
+    await pressButton('Yes, same person');
+    await screen.findByText(`In this file: ${fullName}`);
+  }
+
+  beforeEach(async () => {
+    services = await openNewExport({ thomas: 'About Thomas' });
+    await pressButton('Bring over');
+  });
+
+  test('can be skipped', async () => {
+    await pressButton('Skip Thomas Howard');
+
+    expect(await screen.findByText('Nothing left to review')).toBeOnTheScreen();
+  });
+
+  test('can be assigned, and then moved to another person', async () => {
+    await choosePerson('Choose a person for Thomas Howard', 'Zoe Cole');
+
+    await choosePerson('Change the person for Thomas Howard', 'Thomas Howard');
+
+    expect(await readStoredNotes(services)).toEqual([
+      ORIGINAL_NOTE,
+      ['Cole 2.ged', 'Thomas Howard', 'About Thomas'],
+    ]);
+  });
+
+  test('can be assigned, and then unlinked', async () => {
+    await choosePerson('Choose a person for Thomas Howard', 'Zoe Cole');
+
+    await pressButton('Remove link of Thomas Howard');
+    await pressButton('Remove link');
+
+    await screen.findByText('Skipped');
+    expect(await readStoredNotes(services)).toEqual([ORIGINAL_NOTE]);
+  });
 });

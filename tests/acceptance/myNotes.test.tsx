@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createServicesWithNotes, readStoredNotes } from '@tests/support/annotatedFile';
+import { ADA, BEN, createServicesWithNotes, readStoredNotes } from '@tests/support/annotatedFile';
 import type { TestServices } from '@tests/support/createTestServices';
+import { launchStores } from '@tests/support/launchStores';
 import { pressButton, pressTab, renderApp } from '@tests/support/renderApp';
 
 let services: TestServices;
@@ -23,6 +24,22 @@ test('a note opens its person', async () => {
   await pressButton(/Ada Cole/);
 
   expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Née in Clun?');
+});
+
+test('a note that two exports share is listed once, with both exports', async () => {
+  const app = await launchStores(services);
+  const linking = app
+    .openContent({ people: { I1: BEN, I2: ADA } }, 'Cole.ged')
+    .then(app.acceptMatches);
+  await jest.runAllTimersAsync();
+  await linking;
+  await openMyNotes();
+
+  await pressButton('1 more export');
+
+  expect(screen.getAllByText('Née in Clun?')).toHaveLength(1);
+  expect(screen.getByText(/^2 people · Added Jun 15, 2026.+ · Current file$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^3 people · Added Jun 15, 2026/)).toBeOnTheScreen();
 });
 
 test('the search looks inside notes and ignores accents', async () => {
@@ -53,7 +70,7 @@ describe('the notes of a file that is gone', () => {
   });
 
   test('stay readable', () => {
-    expect(screen.getByText('1 note and 1 bookmark · Not in recent files')).toBeOnTheScreen();
+    expect(screen.getByText(/^3 people · Added .+ · Not in recent files$/)).toBeOnTheScreen();
     expect(screen.getByText('Née in Clun?')).toBeOnTheScreen();
   });
 

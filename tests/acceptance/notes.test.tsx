@@ -67,6 +67,16 @@ test.each([
   expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
+test('a blank note stays in the field and is not stored', async () => {
+  const services = await typeNoteOnAda();
+
+  await fireEvent.changeText(await findNoteInput(), ' \n');
+  await fireEvent(await findNoteInput(), 'blur');
+
+  expect(await findNoteInput()).toHaveProp('value', ' \n');
+  expect(await readStoredNotes(services)).toEqual([]);
+});
+
 test('a note is limited to 5,000 characters', async () => {
   await typeNoteOnAda();
 

@@ -3,15 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { parseBackup } from '@/storage/backupFile';
 import { UNDO_PERIOD_MS } from '@/stores/fileImport/createRecentFileManager';
 import { DARK_PALETTE } from '@/theme/palettes';
-import { buildNote } from '@tests/builders/buildAnnotations';
-import { createServicesWithNotes, readStoredNotes } from '@tests/support/annotatedFile';
+import { ADA, BEN, createServicesWithNotes, readStoredNotes } from '@tests/support/annotatedFile';
 import {
   createTestServices,
   injectFailure,
   type TestServices,
 } from '@tests/support/createTestServices';
-import { loadStores } from '@tests/support/launchStores';
-import { pressButton, pressTab, renderApp, restartApp } from '@tests/support/renderApp';
+import { openFile, pressButton, pressTab, renderApp, restartApp } from '@tests/support/renderApp';
 
 const STORED_NOTES = [['Cole.ged', 'Ada Cole', 'About Ada']];
 
@@ -61,19 +59,31 @@ test('clearing the recent files deletes their copies and keeps the notes', async
   expect(await readStoredNotes(services)).toEqual(STORED_NOTES);
 });
 
-test('deleting the bookmarks and notes of the current file keeps those of other files', async () => {
-  await (await loadStores(services)).notes.getState().putRecords([buildNote('@I1@', 'Elsewhere')]);
+test('deleting the bookmarks and notes of the current file names the files that keep them', async () => {
   await renderApp(services);
-  // The other file's note is on a person of this file, so its carry-over is offered.
-  await pressButton('Not now');
+  await openFile(services, { people: { I1: BEN, I2: ADA } }, 'Cole 2.ged');
+  await pressButton('Bring over');
   await navigateToSettings();
-  await screen.findByText('1 note and 1 bookmark in Cole.ged');
 
   await pressButton(/Delete all bookmarks and notes/);
+  expect(screen.getByText(/This other file keeps 1 note and 1 bookmark/)).toBeOnTheScreen();
   await pressButton('Delete');
 
-  await screen.findByText('None in Cole.ged');
-  expect((await readStoredNotes(services)).map(([, , text]) => text)).toEqual(['Elsewhere']);
+  await screen.findByText('None in Cole 2.ged');
+  expect(await readStoredNotes(services)).toEqual(STORED_NOTES);
+});
+
+test('the space that trees and photos take is shown', async () => {
+  const [gedcomPath] = services.storedFiles.keys();
+  services.storedFiles.set(
+    gedcomPath.replace('tree.ged', 'images/1.jpg'),
+    new Uint8Array(2.5 * 2 ** 20),
+  );
+
+  await openSettings();
+
+  expect(await screen.findByText('1 KB')).toBeOnTheScreen();
+  expect(screen.getByText('2.5 MB')).toBeOnTheScreen();
 });
 
 describe('deleting all app data', () => {
@@ -129,7 +139,7 @@ test('a backup can be sent through the share sheet', async () => {
   await pressButton(/Send a backup/);
 
   await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
-  expect(parseBackup(services.sharedFiles[0].bytes).notes).toHaveLength(1);
+  expect(parseBackup(services.sharedFiles[0].bytes).people).toHaveLength(2);
 });
 
 test('a backup that cannot be sent is reported', async () => {
@@ -139,6 +149,23 @@ test('a backup that cannot be sent is reported', async () => {
   await pressButton(/Send a backup/);
 
   expect(await screen.findByText('Could not send the backup')).toBeOnTheScreen();
+});
+
+test('Restore asks before it restores what was deleted after the backup', async () => {
+  await openSettings();
+  await pressButton(/Back up notes and bookmarks/);
+  await screen.findByText(/^Saved as “Goldbough backup/);
+  await pressButton(/Delete all bookmarks and notes/);
+  await pressButton('Delete');
+  services.setPickedFile(services.savedFiles[0].bytes);
+
+  await pressButton(/Restore/);
+  await screen.findByText('Also restore 1 note and 1 bookmark that you deleted?');
+  expect(await readStoredNotes(services)).toEqual([]);
+  await pressButton('Restore deleted items');
+
+  await screen.findByText('Restored 1 note and 1 bookmark');
+  expect(await readStoredNotes(services)).toEqual(STORED_NOTES);
 });
 
 test('a backup that cannot be written is reported', async () => {

@@ -28,7 +28,7 @@ test('the notice of a read error disappears after a successful retry', async () 
   await waitFor(() => expect(screen.queryByText(/could not be read/)).toBeNull());
 });
 
-test('a bookmark beyond the size limit of its file gives the cause and the remedy', async () => {
+test('a bookmark beyond the size limit of a value gives the cause', async () => {
   const uidLines = Array.from({ length: 2000 }, (_, index) => `1 _UID ${'X'.repeat(1000)}${index}`);
   await renderAppWithFile(
     ['0 HEAD', '0 @I1@ INDI', '1 NAME Ada /Cole/', ...uidLines, '0 TRLR'].join('\n'),
@@ -37,7 +37,7 @@ test('a bookmark beyond the size limit of its file gives the cause and the remed
 
   await pressButton('Bookmark Ada Cole');
 
-  expect(await screen.findByText(/^Could not save.+more bookmarks.+Remove some/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Could not save.+too large/)).toBeOnTheScreen();
 });
 
 test('a failed write is reported above a modal', async () => {
@@ -60,7 +60,7 @@ test('a failed write is repeated when the app goes to the background', async () 
 
   await changeAppState('background');
 
-  expect((await loadStores(services)).bookmarks.getState().records.size).toBe(1);
+  expect((await loadStores(services)).annotations.getState().records.size).toBe(1);
 });
 
 if (Platform.OS === 'ios') {

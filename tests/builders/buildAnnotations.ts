@@ -1,6 +1,5 @@
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
-import { getPersonRecordId } from '@/storage/recordIds';
-import type { Annotations, Bookmark, UserNote } from '@/storage/schemas';
+import type { AnnotatedPerson } from '@/storage/schemas';
 
 const TIMESTAMP = '2026-01-02T03:04:05.000Z';
 
@@ -19,19 +18,7 @@ const FINGERPRINT: PersonFingerprint = {
   namesakeOverlap: 'none',
 };
 
-function buildPersonAnnotation(xref: string, fileHash: string) {
-  const id = getPersonRecordId(fileHash, xref);
-  return { id, fileHash, fileName: 'Cole.ged', xref, fingerprint: FINGERPRINT };
-}
-
-export function buildNote(xref: string, text: string, fileHash = 'hash'): UserNote {
-  return { ...buildPersonAnnotation(xref, fileHash), text, updatedAt: TIMESTAMP };
-}
-
-export function buildBookmark(xref: string, fileHash = 'hash'): Bookmark {
-  return { ...buildPersonAnnotation(xref, fileHash), createdAt: TIMESTAMP };
-}
-
-export function buildAnnotations(annotations: Partial<Annotations>): Annotations {
-  return { notes: [], bookmarks: [], dismissedDuplicates: [], homePeople: [], ...annotations };
+export function buildNote(xref: string, text: string): AnnotatedPerson {
+  const note = { text, updatedAt: TIMESTAMP };
+  return { id: `hash:${xref}`, fingerprint: FINGERPRINT, links: { hash: xref }, note };
 }

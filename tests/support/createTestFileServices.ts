@@ -54,6 +54,11 @@ export function createTestFileServices() {
       );
       return [...new Set(entryNames)];
     },
+    getDirectoryByteCount: async (directoryPath) =>
+      listPathsUnder(directoryPath).reduce(
+        (total, filePath) => total + getRequiredValue(storedFiles, filePath).length,
+        0,
+      ),
     async deleteDirectory(directoryPath) {
       for (const filePath of listPathsUnder(directoryPath)) storedFiles.delete(filePath);
     },

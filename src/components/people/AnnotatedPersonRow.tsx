@@ -7,7 +7,8 @@ import {
   formatFingerprintRelatives,
 } from '@/i18n/format/formatAnnotations';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
-import type { AnnotatedPerson } from '@/stores/annotations/groupAnnotationsByFile';
+import type { AnnotatedPerson } from '@/storage/schemas';
+import { getNoteText, isFlagSet } from '@/stores/annotations/annotatedPerson';
 import { CARD_PADDING } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -23,6 +24,8 @@ interface AnnotatedPersonRowProps {
   readonly words?: readonly string[];
   /** Without it, relatives are named only for a person who has no dates. */
   readonly showsRelatives?: boolean;
+  /** Ends the subtitle. */
+  readonly remark?: string;
   readonly onPress?: () => void;
 }
 
@@ -31,11 +34,13 @@ export function AnnotatedPersonRow({
   person,
   words = [],
   showsRelatives = false,
+  remark,
   onPress,
 }: AnnotatedPersonRowProps): ReactNode {
   const { t } = useTranslation('myNotes');
   const borderColor = usePalette().gold;
-  const { fingerprint, noteText } = person;
+  const { fingerprint } = person;
+  const noteText = getNoteText(person);
   const lifeSpan = formatFingerprintLifeSpan(fingerprint);
   const relatives = showsRelatives || !lifeSpan ? formatFingerprintRelatives(fingerprint) : null;
   return (
@@ -43,11 +48,11 @@ export function AnnotatedPersonRow({
       <ListRow
         leading={<Avatar person={fingerprint} />}
         title={<HighlightedText text={formatPersonName(fingerprint)} words={words} />}
-        subtitle={joinDetails([lifeSpan, relatives])}
+        subtitle={joinDetails([lifeSpan, relatives, remark])}
         trailing={
           <>
-            {person.isHomePerson && <LabeledIcon name="home" label={t('homePerson')} />}
-            {person.isBookmarked && <LabeledIcon name="star" label={t('bookmarked')} />}
+            {isFlagSet(person.home) && <LabeledIcon name="home" label={t('homePerson')} />}
+            {isFlagSet(person.bookmark) && <LabeledIcon name="star" label={t('bookmarked')} />}
           </>
         }
         onPress={onPress}

@@ -1,6 +1,7 @@
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 import { parseDate } from '@/domain/gedcom/date/parseDate';
-import type { AnnotationCounts } from '@/stores/annotations/groupAnnotationsByFile';
+import type { KnownFile } from '@/storage/schemas';
+import type { AnnotationCounts } from '@/stores/annotations/countAnnotations';
 
 import { i18n } from '../i18n';
 import { formatLifeSpanFromDates } from './formatLifeSpan';
@@ -11,6 +12,25 @@ export function formatAnnotationCounts({ noteCount, bookmarkCount }: AnnotationC
   return joinWithAnd([
     noteCount > 0 ? i18n.t('myNotes:noteCount', { count: noteCount }) : '',
     bookmarkCount > 0 ? i18n.t('myNotes:bookmarkCount', { count: bookmarkCount }) : '',
+  ]);
+}
+
+/** Names the notes and bookmarks, or else the other annotations. Empty when all counts are 0. */
+export function formatAnnotationSummary(counts: AnnotationCounts): string {
+  return (
+    formatAnnotationCounts(counts) ||
+    joinWithAnd([
+      counts.pairCount > 0 ? i18n.t('myNotes:pairCount', { count: counts.pairCount }) : '',
+      counts.homeCount > 0 ? i18n.t('myNotes:homePersonMark') : '',
+    ])
+  );
+}
+
+/** Returns "42 people · Added Jun 15, 2026, 12:00 PM", which tells exports of one name apart. */
+export function formatFileDetails({ personCount, addedAt }: KnownFile): string {
+  return joinDetails([
+    personCount === undefined ? null : i18n.t('personCount', { count: personCount }),
+    addedAt === undefined ? null : i18n.t('myNotes:file.added', { date: new Date(addedAt) }),
   ]);
 }
 

@@ -3,106 +3,103 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { PagedList } from '@/components/PagedList';
 import { Section } from '@/components/Section';
-import { VirtualList } from '@/components/VirtualList';
 import type { Person } from '@/domain/model/records';
 import { formatNumber } from '@/i18n/format/formatText';
-import {
-  hasMissingAnnotations,
-  type CarryOverItem,
-  type CarryOverPlan,
-} from '@/stores/carryOver/planCarryOver';
+import type { PersonRecords } from '@/stores/annotations/annotationIndex';
+import { selectItems, type CarryOverItem } from '@/stores/carryOver/planCarryOver';
 import type { OpenFile } from '@/stores/OpenFile';
 
 import { AssignmentPicker } from './AssignmentPicker';
 import { CarryOverItemCard } from './CarryOverItemCard';
 import { CarryOverSummary } from './CarryOverSummary';
+import { LinkRemovalDialog } from './LinkRemovalDialog';
 import { useCarryOverActions } from './useCarryOverActions';
 
-const GROUPS = ['unmatched', 'conflicting', 'ready', 'copied'] as const;
-
-type Group = (typeof GROUPS)[number];
+const STATUS_ORDER = ['unmatched', 'matched', 'linked', 'skipped', 'unrelated'] as const;
 
 interface Row {
   readonly item: CarryOverItem;
-  /** Set on the first row of each group. */
-  readonly header: { readonly group: Group; readonly itemCount: number } | null;
+  /** The size of the item's group on its first row, and null on the others. */
+  readonly groupSize: number | null;
 }
 
 interface CarryOverListProps {
-  readonly plan: CarryOverPlan;
-  readonly sourceFileName: string;
+  readonly records: PersonRecords;
+  readonly items: readonly CarryOverItem[];
   readonly openFile: OpenFile;
 }
 
-export function CarryOverList({ plan, sourceFileName, openFile }: CarryOverListProps): ReactNode {
+export function CarryOverList({ records, items, openFile }: CarryOverListProps): ReactNode {
   const { t } = useTranslation('carryOver');
-  const { isCopying, copyAutomaticPart, copyItem } = useCarryOverActions(openFile);
+  const { linkMatchedPeople, setLink } = useCarryOverActions(openFile);
   const [itemToAssign, setItemToAssign] = useState<CarryOverItem | null>(null);
-  const rows = useMemo(() => createRows(plan), [plan]);
+  const [itemToUnlink, setItemToUnlink] = useState<CarryOverItem | null>(null);
+  const rows = useMemo(() => createRows(items), [items]);
 
-  function assignTarget(item: CarryOverItem, target: Person): void {
+  function applyChoice(item: CarryOverItem, target: Person | null): void {
     setItemToAssign(null);
-    void copyItem(item, target);
+    setItemToUnlink(null);
+    void setLink(item, target);
   }
 
   return (
     <>
-      <VirtualList
+      <PagedList
         data={rows}
-        keyExtractor={({ item }) => item.source.xref}
-        ListHeaderComponent={
+        resetKey={openFile}
+        header={
           <CarryOverSummary
-            plan={plan}
-            fileName={sourceFileName}
-            isCopying={isCopying}
-            onCopy={() => void copyAutomaticPart(plan)}
+            records={records}
+            items={items}
+            onAccept={() => linkMatchedPeople(items)}
           />
         }
-        renderItem={({ item: { item, header } }) => (
-          <View style={[styles.row, header && styles.firstRow]}>
-            {header && (
-              <Section
-                title={t(`groups.${header.group}.title`)}
-                detail={formatNumber(header.itemCount)}
-              >
-                <AppText variant="caption">{t(`groups.${header.group}.description`)}</AppText>
+        renderItem={({ item: { item, groupSize } }) => (
+          <View style={[styles.row, groupSize !== null && styles.firstRow]}>
+            {groupSize !== null && (
+              <Section title={t(`groups.${item.status}.title`)} detail={formatNumber(groupSize)}>
+                <AppText variant="caption">{t(`groups.${item.status}.description`)}</AppText>
               </Section>
             )}
             <CarryOverItemCard
               item={item}
-              onDecide={() =>
-                item.target ? assignTarget(item, item.target) : setItemToAssign(item)
-              }
+              onChoose={() => setItemToAssign(item)}
+              onSkip={() => applyChoice(item, null)}
+              onUnlink={() => setItemToUnlink(item)}
             />
           </View>
         )}
       />
       {itemToAssign && (
         <AssignmentPicker
-          source={itemToAssign.source}
+          source={itemToAssign.fingerprint}
           tree={openFile.tree}
-          onAssign={(target) => assignTarget(itemToAssign, target)}
+          onAssign={(target) => applyChoice(itemToAssign, target)}
           onDismiss={() => setItemToAssign(null)}
+        />
+      )}
+      {itemToUnlink && (
+        <LinkRemovalDialog
+          item={itemToUnlink}
+          onConfirm={() => applyChoice(itemToUnlink, null)}
+          onDismiss={() => setItemToUnlink(null)}
         />
       )}
     </>
   );
 }
 
-function createRows(plan: CarryOverPlan): Row[] {
-  return GROUPS.flatMap((group) => {
-    const items = plan.items.filter((item) => getGroup(item) === group);
-    const header = { group, itemCount: items.length };
-    return items.map((item, index) => ({ item, header: index === 0 ? header : null }));
+function createRows(items: readonly CarryOverItem[]): Row[] {
+  return STATUS_ORDER.flatMap((status) => {
+    // A manual link is the most likely one to need a change.
+    const group = selectItems(items, status).sort(
+      (first, second) =>
+        Number(second.person.hasManualLink ?? false) - Number(first.person.hasManualLink ?? false),
+    );
+    return group.map((item, index) => ({ item, groupSize: index === 0 ? group.length : null }));
   });
-}
-
-/** Returns null for an unmatched home person when the open file already has its own. */
-function getGroup(item: CarryOverItem): Group | null {
-  if (!hasMissingAnnotations(item)) return item.target && 'copied';
-  if (!item.target) return 'unmatched';
-  return item.hasNoteConflict ? 'conflicting' : 'ready';
 }
 
 const styles = StyleSheet.create({

@@ -1,64 +1,75 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { AppButton } from '@/components/AppButton';
+import { AppDialog } from '@/components/AppDialog';
+import { FileList } from '@/components/file/FileList';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { claimCarryOverOffer } from '@/stores/carryOver/claimCarryOverOffer';
-import type { Offer } from '@/stores/carryOver/findCarryOverOffer';
-import { needsDecision } from '@/stores/carryOver/planCarryOver';
+import { useLinkedFiles } from '@/hooks/useLinkedFiles';
+import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
+import type { Offer } from '@/stores/carryOver/findOffer';
+import { selectItems } from '@/stores/carryOver/planCarryOver';
 import type { OpenFile } from '@/stores/OpenFile';
-import {
-  useFilePreferencesStore,
-  useOpenFileStore,
-  useServices,
-  useStores,
-} from '@/stores/StoresContext';
+import { useOpenFileStore, useStores } from '@/stores/StoresContext';
 
-import { formatMissingAnnotations } from './formatMissingAnnotations';
 import { useCarryOverActions } from './useCarryOverActions';
 
-/** Offers, once for each file, to copy the annotations of another version of the same tree. */
+/** Offers to link the open file to the annotations of other exports of the same tree. */
 export function CarryOverOffer(): ReactNode {
   const openFile = useOpenFileStore((state) => state.openFile);
-  return openFile && <OfferDialog key={openFile.openId} openFile={openFile} />;
+  const offer = useStore(useStores().carryOver, (state) => state.offer);
+  return openFile && offer && <OfferDialog openFile={openFile} offer={offer} />;
 }
 
-function OfferDialog({ openFile }: { readonly openFile: OpenFile }): ReactNode {
+interface OfferDialogProps {
+  readonly openFile: OpenFile;
+  readonly offer: Offer;
+}
+
+function OfferDialog({ openFile, offer }: OfferDialogProps): ReactNode {
   const { t } = useTranslation('carryOver');
   const navigation = useAppNavigation();
   const stores = useStores();
-  const services = useServices();
-  const { copyAutomaticPart } = useCarryOverActions(openFile);
-  const [offer, setOffer] = useState<Offer | null>(null);
-  const isClosed = useFilePreferencesStore(
-    ({ records }) => records.get(openFile.fileHash)?.isCarryOverOfferClosed ?? false,
-  );
+  const { linkMatchedPeople } = useCarryOverActions(openFile);
+  const sourceFiles = useLinkedFiles()(offer.sourceFileKeys);
 
-  useEffect(() => {
-    if (!isClosed) void claimCarryOverOffer(stores, services, openFile).then(setOffer);
-  }, [isClosed, stores, services, openFile]);
-
-  async function acceptOffer({ source, plan }: Offer): Promise<void> {
-    setOffer(null);
-    await copyAutomaticPart(plan);
-    if (plan.items.some(needsDecision) && stores.openFile.getState().openFile === openFile) {
-      navigation.navigate('CarryOver', { sourceFileHash: source.fileHash });
-    }
+  function closeOffer(): void {
+    void stores.carryOver.getState().closeOffer(openFile);
   }
 
-  if (!offer) return null;
+  function reviewOffer(): void {
+    closeOffer();
+    navigation.navigate('CarryOver');
+  }
+
+  async function acceptOffer(): Promise<void> {
+    await linkMatchedPeople(offer.items);
+    const hasUnmatchedPeople = selectItems(offer.items, 'unmatched').length > 0;
+    if (hasUnmatchedPeople && stores.openFile.getState().openFile === openFile)
+      navigation.navigate('CarryOver');
+  }
+
+  const annotations = formatAnnotationSummary(offer.counts);
   return (
-    <ConfirmationDialog
+    <AppDialog
       visible
-      title={t('offer.title', {
-        annotations: formatMissingAnnotations(offer.plan),
-        fileName: offer.source.fileName,
-      })}
+      title={
+        sourceFiles.length === 1
+          ? t('offer.title', { annotations, fileName: sourceFiles[0]?.fileName })
+          : t('offer.titleForFiles', { annotations, count: sourceFiles.length })
+      }
       message={t('offer.message')}
-      confirmLabel={t('copy')}
-      cancelLabel={t('offer.decline')}
-      onConfirm={() => void acceptOffer(offer)}
-      onDismiss={() => setOffer(null)}
-    />
+      actions={
+        <>
+          <AppButton label={t('accept')} onPress={() => void acceptOffer()} />
+          <AppButton mode="outlined" label={t('offer.review')} onPress={reviewOffer} />
+          <AppButton mode="text" label={t('offer.decline')} onPress={closeOffer} />
+        </>
+      }
+      onDismiss={closeOffer}
+    >
+      <FileList files={sourceFiles} />
+    </AppDialog>
   );
 }

@@ -5,79 +5,53 @@ import { EmptyState } from '@/components/EmptyState';
 import { RequireFile } from '@/components/file/RequireFile';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
-import type { Person } from '@/domain/model/records';
-import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
+import { useAnnotationRecords } from '@/hooks/useAnnotationRecords';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
-import type { RootScreenProps } from '@/navigation/routes';
-import { matchSourceFile } from '@/stores/carryOver/matchSourceFile';
+import type { Matches } from '@/stores/carryOver/matchUnlinkedPeople';
 import { planCarryOver } from '@/stores/carryOver/planCarryOver';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useFilePreferencesStore, useServices, useStores } from '@/stores/StoresContext';
+import { useStores } from '@/stores/StoresContext';
 
 import { CarryOverList } from './CarryOverList';
 
-export function CarryOverScreen({ route }: RootScreenProps<'CarryOver'>): ReactNode {
+export function CarryOverScreen(): ReactNode {
   const { t } = useTranslation('carryOver');
   return (
     <Screen title={t('title')}>
-      <RequireFile>
-        {(openFile) => <SourceMatching openFile={openFile} {...route.params} />}
-      </RequireFile>
+      <RequireFile>{(openFile) => <Matching openFile={openFile} />}</RequireFile>
     </Screen>
   );
 }
 
-interface SourceMatchingProps {
-  readonly openFile: OpenFile;
-  readonly sourceFileHash: string;
-}
-
-function SourceMatching({ openFile, sourceFileHash }: SourceMatchingProps): ReactNode {
+function Matching({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation('carryOver');
-  const stores = useStores();
-  const services = useServices();
-  const { tree } = openFile;
+  const { carryOver } = useStores();
   const matchTask = useAsyncTask(
     useCallback(
-      (runOptions) => matchSourceFile(stores, services, { sourceFileHash, tree, ...runOptions }),
-      [stores, services, sourceFileHash, tree],
+      (runOptions) => carryOver.getState().matchPeople(openFile, runOptions),
+      [carryOver, openFile],
     ),
   );
   return (
     <TaskResult state={matchTask} progressLabel={t('matching')}>
-      {({ peopleBySourceXref }) => (
-        <MatchedSource
-          openFile={openFile}
-          sourceFileHash={sourceFileHash}
-          peopleBySourceXref={peopleBySourceXref}
-        />
-      )}
+      {(matches) => <LinkReview openFile={openFile} matches={matches} />}
     </TaskResult>
   );
 }
 
-interface MatchedSourceProps extends SourceMatchingProps {
-  readonly peopleBySourceXref: ReadonlyMap<string, Person>;
+interface LinkReviewProps {
+  readonly openFile: OpenFile;
+  readonly matches: Matches;
 }
 
-function MatchedSource({
-  openFile,
-  sourceFileHash,
-  peopleBySourceXref,
-}: MatchedSourceProps): ReactNode {
+function LinkReview({ openFile, matches }: LinkReviewProps): ReactNode {
   const { t } = useTranslation('carryOver');
-  const annotatedFiles = useAnnotatedFiles();
-  const assignedXrefs = useFilePreferencesStore(
-    ({ records }) => records.get(openFile.fileHash)?.assignedXrefs,
+  const records = useAnnotationRecords();
+  const items = useMemo(
+    () => planCarryOver(records, openFile, matches),
+    [records, openFile, matches],
   );
-  const source = annotatedFiles.find(({ fileHash }) => fileHash === sourceFileHash);
-  const plan = useMemo(
-    () =>
-      source &&
-      planCarryOver({ annotatedFiles, source, openFile, peopleBySourceXref, assignedXrefs }),
-    [annotatedFiles, source, openFile, peopleBySourceXref, assignedXrefs],
-  );
-
-  if (!source || !plan) return <EmptyState icon="copy-outline" title={t('empty')} />;
-  return <CarryOverList plan={plan} sourceFileName={source.fileName} openFile={openFile} />;
+  if (items.length === 0)
+    return <EmptyState icon="link-outline" title={t('empty.title')} message={t('empty.message')} />;
+  return <CarryOverList records={records} items={items} openFile={openFile} />;
 }

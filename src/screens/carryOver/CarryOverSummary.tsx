@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,40 +7,38 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import {
-  isComplete,
-  needsDecision,
-  selectAutomaticPart,
-  type CarryOverPlan,
-} from '@/stores/carryOver/planCarryOver';
-
-import { formatMissingAnnotations } from './formatMissingAnnotations';
+import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
+import type { PersonRecords } from '@/stores/annotations/annotationIndex';
+import { countOfferedAnnotations } from '@/stores/carryOver/countOfferedAnnotations';
+import { selectItems, type CarryOverItem } from '@/stores/carryOver/planCarryOver';
 
 interface CarryOverSummaryProps {
-  readonly plan: CarryOverPlan;
-  readonly fileName: string;
-  readonly isCopying: boolean;
-  readonly onCopy: () => void;
+  readonly records: PersonRecords;
+  readonly items: readonly CarryOverItem[];
+  readonly onAccept: () => Promise<void>;
 }
 
-export function CarryOverSummary({
-  plan,
-  fileName,
-  isCopying,
-  onCopy,
-}: CarryOverSummaryProps): ReactNode {
+export function CarryOverSummary({ records, items, onAccept }: CarryOverSummaryProps): ReactNode {
   const { t } = useTranslation('carryOver');
-  const automaticPart = selectAutomaticPart(plan);
-  const canCopy = !isComplete(automaticPart);
+  const [isAccepting, setIsAccepting] = useState(false);
+  const matchedItems = useMemo(() => selectItems(items, 'matched'), [items]);
+  const counts = useMemo(
+    () => countOfferedAnnotations(records, items, matchedItems),
+    [records, items, matchedItems],
+  );
+
+  async function acceptMatches(): Promise<void> {
+    setIsAccepting(true);
+    await onAccept();
+    setIsAccepting(false);
+  }
 
   function getStatus(): { icon: IconName; title: string } {
-    if (canCopy) {
-      return {
-        icon: 'copy-outline',
-        title: t('summary.ready', { annotations: formatMissingAnnotations(automaticPart) }),
-      };
-    }
-    const count = plan.items.filter(needsDecision).length;
+    const annotations = formatAnnotationSummary(counts);
+    if (annotations) return { icon: 'link-outline', title: t('summary.ready', { annotations }) };
+    if (matchedItems.length > 0)
+      return { icon: 'link-outline', title: t('summary.copies', { count: matchedItems.length }) };
+    const count = selectItems(items, 'unmatched').length;
     return count > 0
       ? { icon: 'help-outline', title: t('summary.undecided', { count }) }
       : { icon: 'checkmark-outline', title: t('summary.complete') };
@@ -54,10 +52,15 @@ export function CarryOverSummary({
         <AppText variant="heading" role="heading" align="center">
           {title}
         </AppText>
-        <AppText align="center">{t('summary.source', { fileName })}</AppText>
+        <AppText align="center">{t('summary.explanation')}</AppText>
       </View>
-      {canCopy && (
-        <AppButton label={t('copy')} isLoading={isCopying} onPress={onCopy} style={styles.button} />
+      {matchedItems.length > 0 && (
+        <AppButton
+          label={t('accept')}
+          isLoading={isAccepting}
+          onPress={() => void acceptMatches()}
+          style={styles.button}
+        />
       )}
     </Card>
   );

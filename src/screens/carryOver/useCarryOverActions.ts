@@ -1,48 +1,40 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Person } from '@/domain/model/records';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
 import { formatPersonName } from '@/i18n/format/formatText';
-import { applyCarryOver, assignItem } from '@/stores/carryOver/applyCarryOver';
-import {
-  isComplete,
-  selectAutomaticPart,
-  type CarryOverItem,
-  type CarryOverPlan,
-} from '@/stores/carryOver/planCarryOver';
+import { countOfferedAnnotations } from '@/stores/carryOver/countOfferedAnnotations';
+import { selectItems, type CarryOverItem } from '@/stores/carryOver/planCarryOver';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useServices, useStores } from '@/stores/StoresContext';
-
-import { formatMissingAnnotations } from './formatMissingAnnotations';
+import { useStores } from '@/stores/StoresContext';
 
 interface CarryOverActions {
-  readonly isCopying: boolean;
-  readonly copyAutomaticPart: (plan: CarryOverPlan) => Promise<void>;
-  readonly copyItem: (item: CarryOverItem, target: Person) => Promise<void>;
+  readonly linkMatchedPeople: (items: readonly CarryOverItem[]) => Promise<void>;
+  /** A null `target` skips the person or removes their link. */
+  readonly setLink: (item: CarryOverItem, target: Person | null) => Promise<void>;
 }
 
-/** A snackbar confirms each saved copy; `StorageNotices` reports a failed one. */
+/** A snackbar confirms each saved change; `StorageNotices` reports a failed one. */
 export function useCarryOverActions(openFile: OpenFile): CarryOverActions {
   const { t } = useTranslation('carryOver');
-  const context = { stores: useStores(), clock: useServices().clock, openFile };
+  const stores = useStores();
   const showSnackbar = useSnackbar();
-  const [isCopying, setIsCopying] = useState(false);
 
-  async function copyAutomaticPart(plan: CarryOverPlan): Promise<void> {
-    const automaticPart = selectAutomaticPart(plan);
-    if (isComplete(automaticPart)) return;
-    setIsCopying(true);
-    const isSaved = await applyCarryOver(context, automaticPart);
-    setIsCopying(false);
-    const annotations = formatMissingAnnotations(automaticPart);
-    if (isSaved) showSnackbar({ message: t('copied', { annotations }) });
+  async function linkMatchedPeople(items: readonly CarryOverItem[]): Promise<void> {
+    const { records } = stores.annotations.getState();
+    const counts = countOfferedAnnotations(records, items, selectItems(items, 'matched'));
+    const annotations = formatAnnotationSummary(counts);
+    const isSaved = await stores.carryOver.getState().acceptMatches(openFile, items);
+    if (isSaved && annotations) showSnackbar({ message: t('accepted', { annotations }) });
   }
 
-  async function copyItem(item: CarryOverItem, target: Person): Promise<void> {
-    const isSaved = await assignItem(context, item, target);
-    if (isSaved) showSnackbar({ message: t('assigned', { name: formatPersonName(target) }) });
+  async function setLink({ person, status }: CarryOverItem, target: Person | null): Promise<void> {
+    if (!(await stores.carryOver.getState().setLink(openFile, person.id, target))) return;
+    const name = formatPersonName(target ?? person.fingerprint);
+    const removalKey = status === 'linked' ? 'unlinked' : 'skipped';
+    showSnackbar({ message: t(target ? 'assigned' : removalKey, { name }) });
   }
 
-  return { isCopying, copyAutomaticPart, copyItem };
+  return { linkMatchedPeople, setLink };
 }

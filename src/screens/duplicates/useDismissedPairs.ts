@@ -1,23 +1,19 @@
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
-import { selectFileRecords } from '@/stores/annotations/selectFileRecords';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useDismissedDuplicatesStore } from '@/stores/StoresContext';
+import { useFileAnnotations } from '@/stores/StoresContext';
 
 import type { PersonPair } from './formatPair';
 
 /** Returns the file's pairs marked "Not a duplicate", the most recent first. */
-export function useDismissedPairs({ tree, fileHash }: OpenFile): PersonPair[] {
-  const records = useDismissedDuplicatesStore(
-    useShallow((state) => selectFileRecords(state, fileHash)),
-  );
+export function useDismissedPairs({ tree }: OpenFile): PersonPair[] {
+  const pairsByKey = useFileAnnotations(({ dismissedPairsByKey }) => dismissedPairsByKey);
   return useMemo(() => {
-    const pairs = records.flatMap(({ xrefA, xrefB }) => {
-      const first = tree.peopleByXref.get(xrefA);
-      const second = tree.peopleByXref.get(xrefB);
+    const pairs = [...pairsByKey.values()].flatMap(([pair]) => {
+      const first = pair && tree.peopleByXref.get(pair.ownerXref);
+      const second = pair && tree.peopleByXref.get(pair.otherXref);
       return first && second ? [{ first, second }] : [];
     });
     return pairs.reverse();
-  }, [records, tree]);
+  }, [pairsByKey, tree]);
 }

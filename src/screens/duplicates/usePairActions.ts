@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '@/hooks/useSnackbar';
-import { getPairRecordId } from '@/storage/recordIds';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useDismissedDuplicatesStore } from '@/stores/StoresContext';
+import { useAnnotationsStore } from '@/stores/StoresContext';
 
 import type { PersonPair } from './formatPair';
 
@@ -19,12 +18,11 @@ interface PairActions {
 export function usePairActions(openFile: OpenFile, { first, second }: PersonPair): PairActions {
   const { t } = useTranslation(['duplicates', 'common']);
   const showSnackbar = useSnackbar();
-  const dismissPair = useDismissedDuplicatesStore((state) => state.dismissPair);
-  const removeRecords = useDismissedDuplicatesStore((state) => state.removeRecords);
+  const dismissPair = useAnnotationsStore((state) => state.dismissPair);
+  const undismissPair = useAnnotationsStore((state) => state.undismissPair);
 
   const addDismissal: Change = () => dismissPair(openFile, first, second);
-  const removeDismissal: Change = () =>
-    removeRecords([getPairRecordId(openFile.fileHash, first.xref, second.xref)]);
+  const removeDismissal: Change = () => undismissPair(openFile, first, second);
 
   async function applyWithUndo(
     applyChange: Change,

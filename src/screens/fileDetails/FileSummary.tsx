@@ -6,21 +6,16 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { FigureGrid } from '@/components/FigureGrid';
 import { IconTile } from '@/components/IconTile';
+import { formatByteCount } from '@/i18n/format/formatByteCount';
 import { joinDetails } from '@/i18n/format/formatText';
 import { formatTreeTotals } from '@/i18n/format/formatTreeTotals';
 import type { OpenFile } from '@/stores/OpenFile';
-
-const SIZE_UNIT_FACTOR = 1024;
 
 export function FileSummary({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation('fileDetails');
   const { fileName, tree } = openFile;
   const byteCount = tree.chunks.reduce((total, chunk) => total + chunk.length, 0);
-  const kilobyteCount = Math.ceil(byteCount / SIZE_UNIT_FACTOR);
-  const size =
-    kilobyteCount < SIZE_UNIT_FACTOR
-      ? t('kilobytes', { value: kilobyteCount })
-      : t('megabytes', { value: kilobyteCount / SIZE_UNIT_FACTOR });
+  const size = formatByteCount(byteCount);
   return (
     <>
       <View style={styles.header}>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { i18n } from '@/i18n/i18n';
 import { useOpenFileStore, useServices } from '@/stores/StoresContext';
 
 /** Opens the launch file or the last file, and then each file that another app sends. */
@@ -9,7 +10,7 @@ export function useIncomingFiles(): void {
   const importFile = useOpenFileStore((state) => state.importFile);
 
   useEffect(() => {
-    void handleLaunch();
+    void handleLaunch(i18n.t('storage:recoveredFileName'));
     return incomingFiles.subscribe((file) => void importFile(file));
   }, [handleLaunch, importFile, incomingFiles]);
 }

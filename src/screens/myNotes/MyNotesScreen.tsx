@@ -8,28 +8,32 @@ import { SearchField } from '@/components/SearchField';
 import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { TaskResult } from '@/components/TaskResult';
 import { splitFoldedWords } from '@/domain/text/foldText';
-import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
+import { useAnnotationRecords } from '@/hooks/useAnnotationRecords';
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
+import { useLinkedFiles } from '@/hooks/useLinkedFiles';
 import { useSearchTask } from '@/hooks/useSearchTask';
+import { hasNoteOrBookmark } from '@/stores/annotations/annotatedPerson';
+import { getAnnotationIndex } from '@/stores/annotations/annotationIndex';
 
 import { formatToDoList } from './formatToDoList';
 import { NoteList } from './NoteList';
-import { hasNoteOrBookmark, searchAnnotatedFiles } from './searchAnnotatedFiles';
+import { searchTrees } from './searchTrees';
 
 export function MyNotesScreen(): ReactNode {
   const { t } = useTranslation('myNotes');
   const openTab = useOpenTab();
-  const files = useAnnotatedFiles();
+  const describeFiles = useLinkedFiles();
+  const records = useAnnotationRecords();
   const { query, debouncedQuery, setQuery } = useDebouncedQuery();
   const [toDoList, setToDoList] = useState<string | null>(null);
   const words = useMemo(() => splitFoldedWords(debouncedQuery), [debouncedQuery]);
   const searchTask = useSearchTask(
-    useCallback(() => searchAnnotatedFiles(files, words), [files, words]),
+    useCallback(() => searchTrees(records, words), [records, words]),
   );
-  const listedFiles = searchTask.status === 'done' ? searchTask.result : [];
+  const listedTrees = searchTask.status === 'done' ? searchTask.result : [];
 
-  if (!files.some((file) => file.people.some(hasNoteOrBookmark))) {
+  if (!getAnnotationIndex(records).annotatedPeople.some(hasNoteOrBookmark)) {
     return (
       <Screen title={t('title')}>
         <EmptyState
@@ -48,16 +52,16 @@ export function MyNotesScreen(): ReactNode {
         <IconButton
           icon="share-outline"
           label={t('share.action')}
-          disabled={listedFiles.length === 0}
-          onPress={() => setToDoList(formatToDoList(listedFiles))}
+          disabled={listedTrees.length === 0}
+          onPress={() => setToDoList(formatToDoList(listedTrees, describeFiles))}
         />
       }
     >
       <SearchField placeholder={t('searchPlaceholder')} value={query} onChangeText={setQuery} />
       <TaskResult state={searchTask} progressLabel={t('searching')}>
-        {(matchingFiles) =>
-          matchingFiles.length > 0 ? (
-            <NoteList files={matchingFiles} words={words} />
+        {(matchingTrees) =>
+          matchingTrees.length > 0 ? (
+            <NoteList trees={matchingTrees} words={words} />
           ) : (
             <EmptyState
               icon="search-outline"

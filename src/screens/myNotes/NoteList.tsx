@@ -1,59 +1,62 @@
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CardSegment } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
 import { AnnotatedPersonRow } from '@/components/people/AnnotatedPersonRow';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
-import type { AnnotatedFile } from '@/stores/annotations/groupAnnotationsByFile';
+import { getFileKey } from '@/storage/recordIds';
+import { getLinkedXref } from '@/stores/annotations/annotatedPerson';
+import type { AnnotatedTree } from '@/stores/annotations/groupByTree';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
-import { FileHeader } from './FileHeader';
+import { TreeHeader } from './TreeHeader';
 
 interface NoteListProps {
-  readonly files: readonly AnnotatedFile[];
+  readonly trees: readonly AnnotatedTree[];
   /** The folded words to highlight. */
   readonly words: readonly string[];
 }
 
-/** The people of each file under its name, starting with the open file. */
-export function NoteList({ files, words }: NoteListProps): ReactNode {
+/** The people of each tree under its files, starting with the tree of the open file. */
+export function NoteList({ trees, words }: NoteListProps): ReactNode {
+  const { t } = useTranslation('myNotes');
   const openPerson = useOpenPerson();
-  const openFileHash = useOpenFileStore((state) => state.openFile?.fileHash);
+  const openFileKey = useOpenFileStore(({ openFile }) => getFileKey(openFile?.fileHash ?? ''));
   const rows = useMemo(
     () =>
-      files
-        .map((file) => ({ file, isOpen: file.fileHash === openFileHash }))
+      trees
+        .map((tree) => ({ tree, isOpen: tree.fileKeys.includes(openFileKey) }))
         .sort((first, second) => Number(second.isOpen) - Number(first.isOpen))
         .flatMap((group) =>
-          group.file.people.map((person, index) => ({ ...group, person, index })),
+          group.tree.people.map((person, index) => ({ ...group, person, index })),
         ),
-    [files, openFileHash],
+    [trees, openFileKey],
   );
   return (
     <PagedList
       data={rows}
       resetKey={words}
-      renderItem={({ item: { file, isOpen, person, index } }) => (
-        <View>
-          {/* The key stops a recycled row from moving an open confirmation to another file. */}
-          {index === 0 && (
-            <FileHeader
-              key={file.fileHash}
-              file={file}
-              isOpen={isOpen}
-              isFiltered={words.length > 0}
-            />
-          )}
-          <CardSegment isFirst={index === 0} isLast={index === file.people.length - 1}>
-            <AnnotatedPersonRow
-              person={person}
-              words={words}
-              onPress={isOpen ? () => openPerson(person) : undefined}
-            />
-          </CardSegment>
-        </View>
-      )}
+      renderItem={({ item: { tree, isOpen, person, index } }) => {
+        const xref = getLinkedXref(person, openFileKey);
+        return (
+          <View>
+            {/* The key stops a recycled row from moving an open confirmation to another tree. */}
+            {index === 0 && (
+              <TreeHeader key={tree.fileKeys[0]} tree={tree} isFiltered={words.length > 0} />
+            )}
+            <CardSegment isFirst={index === 0} isLast={index === tree.people.length - 1}>
+              <AnnotatedPersonRow
+                person={person}
+                words={words}
+                remark={isOpen && xref === null ? t('notInCurrentFile') : undefined}
+                onPress={xref === null ? undefined : () => openPerson({ xref })}
+              />
+            </CardSegment>
+          </View>
+        );
+      }}
     />
   );
 }

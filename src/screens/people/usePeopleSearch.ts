@@ -13,9 +13,8 @@ import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import type { TreeIndex } from '@/domain/task/TreeIndex';
 import type { TaskState } from '@/hooks/useAsyncTask';
 import { useScopedTask } from '@/hooks/usePersonScope';
-import { selectFileRecords } from '@/stores/annotations/selectFileRecords';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useBookmarksStore } from '@/stores/StoresContext';
+import { useFileAnnotations } from '@/stores/StoresContext';
 
 export interface SearchOptions {
   readonly query: string;
@@ -30,17 +29,15 @@ export interface SearchResult extends FilteredPeople {
 }
 
 export function usePeopleSearch(
-  { tree, fileHash }: OpenFile,
+  { tree }: OpenFile,
   options: SearchOptions,
   membersIndex: TreeIndex<ScopeMembers>,
   isDebouncing: boolean,
 ): TaskState<SearchResult> {
   const { query, view, isBroad, isBookmarkedOnly } = options;
   // Null while the filter is off, so that a bookmark change re-renders only its own star.
-  const xrefs = useBookmarksStore(
-    useShallow((state) =>
-      isBookmarkedOnly ? selectFileRecords(state, fileHash).map(({ xref }) => xref) : null,
-    ),
+  const xrefs = useFileAnnotations(
+    useShallow(({ bookmarkedXrefs }) => (isBookmarkedOnly ? [...bookmarkedXrefs] : null)),
   );
   const createTask = useCallback(
     (members: ScopeMembers) => buildSearchResult(tree, { query, isBroad, xrefs }, view, members),

@@ -1,7 +1,7 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { Person } from '@/domain/model/records';
-import { useNotesStore, useOpenFileStore, useStores } from '@/stores/StoresContext';
+import { useAnnotationsStore, useOpenFileStore, useStores } from '@/stores/StoresContext';
 
 import { useUserNoteText } from './useUserNoteText';
 
@@ -16,11 +16,13 @@ interface UserNoteEditing {
 
 /** Edits the note on `person`. Besides `saveText`, a pause in typing and an unmount save it. */
 export function useUserNoteEditing(person: Person): UserNoteEditing {
-  const { notes } = useStores();
+  const { annotations } = useStores();
   const file = useOpenFileStore((state) => state.openFile);
-  const text = useUserNoteText(person);
-  const hasSaveFailed = useNotesStore((state) => state.saveFailureCount > 0);
-  const saveText = useCallback(() => void notes.getState().saveChanges(), [notes]);
+  // A blank text is not stored, but must stay in the field while the user types.
+  const [blankText, setBlankText] = useState('');
+  const text = useUserNoteText(person) || blankText;
+  const hasSaveFailed = useAnnotationsStore((state) => state.saveFailureCount > 0);
+  const saveText = useCallback(() => void annotations.getState().saveChanges(), [annotations]);
 
   useEffect(() => {
     const timer = setTimeout(saveText, SAVE_DEBOUNCE_MS);
@@ -32,7 +34,8 @@ export function useUserNoteEditing(person: Person): UserNoteEditing {
   }, [saveText]);
 
   function editText(nextText: string): void {
-    if (file) notes.getState().editNote(file, person, nextText);
+    setBlankText(nextText.trim() === '' ? nextText : '');
+    if (file) annotations.getState().editNote(file, person, nextText);
   }
 
   return { text, hasSaveFailed, editText, saveText };

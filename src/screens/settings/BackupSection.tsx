@@ -3,26 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
-import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
-import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
+import { useAnnotationRecords } from '@/hooks/useAnnotationRecords';
 import { useSnackbar } from '@/hooks/useSnackbar';
-import { formatAnnotationCounts } from '@/i18n/format/formatAnnotations';
+import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
 import type { OutputFile } from '@/services/Services';
-import type { Annotations } from '@/storage/schemas';
-import { createBackupFile, restoreBackup, type RestoreProblem } from '@/stores/annotations/backup';
-import { countAnnotations } from '@/stores/annotations/groupAnnotationsByFile';
+import { createBackupFile } from '@/stores/annotations/backup';
+import { countAllAnnotations } from '@/stores/annotations/countAnnotations';
 import { useServices, useStores } from '@/stores/StoresContext';
+
+import { RestoreRow } from './RestoreRow';
 
 export function BackupSection(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const stores = useStores();
   const services = useServices();
   const showSnackbar = useSnackbar();
-  const files = useAnnotatedFiles();
-  const counts = formatAnnotationCounts(countAnnotations(files.flatMap((file) => file.people)));
-  const [restoreProblem, setRestoreProblem] = useState<RestoreProblem | null>(null);
+  const counts = formatAnnotationSummary(countAllAnnotations(useAnnotationRecords()));
   // The native picker rejects a second call, such as that of a double tap.
   const [isBusy, setIsBusy] = useState(false);
 
@@ -46,62 +44,26 @@ export function BackupSection(): ReactNode {
     if (fileName !== null) showSnackbar({ message: t('backup.saved', { fileName }) });
   }
 
-  async function handleRestore(): Promise<void> {
-    setRestoreProblem(null);
-    setIsBusy(true);
-    const result = await restoreBackup(stores, services);
-    setIsBusy(false);
-    if (result.status === 'refused') setRestoreProblem(result.problem);
-    if (result.status === 'merged' && result.isSaved) confirmRestore(result.annotations);
-  }
-
-  function confirmRestore({ notes, bookmarks }: Annotations): void {
-    const annotations = formatAnnotationCounts({
-      noteCount: notes.length,
-      bookmarkCount: bookmarks.length,
-    });
-    showSnackbar({
-      message: annotations ? t('restore.doneWithCounts', { annotations }) : t('restore.done'),
-    });
-  }
-
   return (
     <Section title={t('backup.section')}>
       <RowGroup>
         <MenuRow
           icon="download-outline"
           title={t('backup.title')}
-          subtitle={files.length > 0 ? counts : t('backup.empty')}
-          disabled={isBusy || files.length === 0}
+          subtitle={counts || t('backup.empty')}
+          disabled={isBusy || counts === ''}
           onPress={() => void handleBackUp('save')}
         />
         <MenuRow
           icon="share-outline"
           title={t('backup.send')}
           subtitle={t('backup.sendSubtitle')}
-          disabled={isBusy || files.length === 0}
+          disabled={isBusy || counts === ''}
           onPress={() => void handleBackUp('send')}
         />
-        <MenuRow
-          icon="refresh-outline"
-          title={t('restore.title')}
-          subtitle={t('restore.subtitle')}
-          disabled={isBusy}
-          onPress={() => void handleRestore()}
-        />
+        <RestoreRow isBusy={isBusy} onBusyChange={setIsBusy} />
       </RowGroup>
       <AppText variant="caption">{t('backup.explanation')}</AppText>
-      {restoreProblem && (
-        <ConfirmationDialog
-          visible
-          title={t('restore.refused')}
-          message={t(`restore.problems.${restoreProblem}`)}
-          confirmLabel={t('restore.chooseAgain')}
-          cancelLabel={t('common:actions.close')}
-          onConfirm={() => void handleRestore()}
-          onDismiss={() => setRestoreProblem(null)}
-        />
-      )}
     </Section>
   );
 }

@@ -5,20 +5,21 @@ import { RowGroup } from '@/components/Card';
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
-import { useAnnotatedFiles } from '@/hooks/useAnnotatedFiles';
+import { useAnnotationRecords } from '@/hooks/useAnnotationRecords';
 import { formatAnnotationCounts } from '@/i18n/format/formatAnnotations';
-import { countAnnotations } from '@/stores/annotations/groupAnnotationsByFile';
-import { useOpenFileStore, useRecentsStore } from '@/stores/StoresContext';
+import { countFileAnnotations } from '@/stores/annotations/countAnnotations';
+import { useOpenFileStore, useRecentFiles } from '@/stores/StoresContext';
 
+import { FileDeletionDialog } from './FileDeletionDialog';
 import { useDeletionActions } from './useDeletionActions';
 
 export function DataSection(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { clearRecentFiles, deleteFileAnnotations, deleteAppData } = useDeletionActions();
-  const recentFileCount = useRecentsStore(({ records }) => records.size);
+  const recentFileCount = useRecentFiles().length;
   const openFile = useOpenFileStore((state) => state.openFile);
-  const annotatedFile = useAnnotatedFiles().find(({ fileHash }) => fileHash === openFile?.fileHash);
-  const counts = formatAnnotationCounts(countAnnotations(annotatedFile?.people ?? []));
+  const records = useAnnotationRecords();
+  const counts = formatAnnotationCounts(countFileAnnotations(records, openFile?.fileHash ?? ''));
   const fileValues = {
     annotations: counts || t('deleteAnnotations.none'),
     fileName: openFile?.fileName,
@@ -64,17 +65,22 @@ export function DataSection(): ReactNode {
           onPress={() => setDialog('deleteAll')}
         />
       </RowGroup>
-      {dialog && (
-        <ConfirmationDialog
-          visible
-          isDestructive
-          title={t(`${dialog}.confirmTitle`, fileValues)}
-          message={t(`${dialog}.confirmMessage`, fileValues)}
-          confirmLabel={t(`${dialog}.confirm`)}
+      {dialog === 'deleteAnnotations' && openFile && (
+        <FileDeletionDialog
+          file={openFile}
           onConfirm={confirmDeletion}
           onDismiss={() => setDialog(null)}
         />
       )}
+      <ConfirmationDialog
+        visible={dialog === 'deleteAll'}
+        isDestructive
+        title={t('deleteAll.confirmTitle')}
+        message={t('deleteAll.confirmMessage')}
+        confirmLabel={t('deleteAll.confirm')}
+        onConfirm={confirmDeletion}
+        onDismiss={() => setDialog(null)}
+      />
     </Section>
   );
 }

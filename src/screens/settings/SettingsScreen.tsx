@@ -13,6 +13,7 @@ import { useSettingsStore, useStores } from '@/stores/StoresContext';
 
 import { BackupSection } from './BackupSection';
 import { DataSection } from './DataSection';
+import { SpaceSection } from './SpaceSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation('settings');
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Section>
         <BackupSection />
+        <SpaceSection />
         <DataSection />
         <RowGroup>
           <MenuRow

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useSnackbar } from '@/hooks/useSnackbar';
-import { deleteBookmarksAndNotes } from '@/stores/annotations/annotationStores';
+import { removeNotesAndBookmarks } from '@/stores/annotations/removeLinks';
+import { selectRecentFiles } from '@/stores/createRecentsStore';
 import { deleteAllAppData } from '@/stores/deleteAllAppData';
 import { useServices, useStores } from '@/stores/StoresContext';
 
@@ -22,7 +23,7 @@ export function useDeletionActions(): DeletionActions {
 
   function clearRecentFiles(): void {
     const onDeleteFailure = (): void => showSnackbar({ message: t('clearRecents.failed') });
-    const undoActions = [...stores.recents.getState().records.values()].map((file) =>
+    const undoActions = selectRecentFiles(stores.recents.getState()).map((file) =>
       stores.openFile.getState().removeRecentFile(file, { onDeleteFailure }),
     );
     const undoRemovals = (): void => undoActions.forEach((undoRemoval) => undoRemoval());
@@ -33,7 +34,11 @@ export function useDeletionActions(): DeletionActions {
   }
 
   async function deleteFileAnnotations(fileHash: string): Promise<void> {
-    if (await deleteBookmarksAndNotes(stores, fileHash)) {
+    const { loadRecords, applyEdit } = stores.annotations.getState();
+    const isDeleted =
+      (await loadRecords()) &&
+      (await applyEdit((draft) => removeNotesAndBookmarks(draft, fileHash)));
+    if (isDeleted) {
       showSnackbar({ message: t('deleteAnnotations.done') });
     } else {
       reportFailure(() => void deleteFileAnnotations(fileHash));

@@ -109,10 +109,18 @@ describe('app storage', () => {
     expect(await files.hasFile('imports/a/tree.ged')).toBe(false);
   });
 
+  test('sums the sizes of the files under a directory', async () => {
+    await files.writeFile('imports/a/tree.ged', BYTES);
+    await files.writeFile('imports/a/images/1.jpg', BYTES);
+
+    expect(await files.getDirectoryByteCount('imports/a')).toBe(2 * BYTES.length);
+  });
+
   test('treats a missing directory as empty', async () => {
     await files.deleteDirectory('imports');
 
     expect(await files.listDirectory('imports')).toEqual([]);
+    expect(await files.getDirectoryByteCount('imports')).toBe(0);
   });
 });
 

@@ -42,6 +42,10 @@ export const deviceFileService: FileService = {
     const directory = new Directory(Paths.document, path);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
+  async getDirectoryByteCount(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
   deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
   deleteTemporaryFiles,
 };

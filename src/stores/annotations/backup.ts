@@ -4,41 +4,51 @@ import {
   InvalidBackupError,
   parseBackup,
   serializeBackup,
+  type Backup,
   type BackupProblem,
 } from '@/storage/backupFile';
-import type { Annotations } from '@/storage/schemas';
 
 import type { Stores } from '../createStores';
-import { addAnnotations, getAnnotations, loadAnnotations } from './annotationStores';
+import { listLinkedFileKeys } from './annotatedPerson';
+import { getAnnotationIndex } from './annotationIndex';
 
 const MAX_BACKUP_BYTE_COUNT = 100 * 1024 * 1024;
 
 export type RestoreProblem = BackupProblem | 'unreadable' | 'storageUnreadable';
 
-type RestoreResult =
+type BackupChoice =
   | { readonly status: 'cancelled' }
   | { readonly status: 'refused'; readonly problem: RestoreProblem }
-  | { readonly status: 'merged'; readonly annotations: Annotations; readonly isSaved: boolean };
+  | { readonly status: 'valid'; readonly backup: Backup };
 
 /** Rejects when the storage is unreadable, because the backup would be incomplete. */
 export async function createBackupFile(stores: Stores, fileName: string): Promise<OutputFile> {
-  if (!(await loadAnnotations(stores))) throw new Error('The stored annotations are unreadable');
-  const bytes = serializeBackup(getAnnotations(stores));
+  if (!(await stores.loadPersistedState()))
+    throw new Error('The stored annotations are unreadable');
+  const people = [...getAnnotationIndex(stores.annotations.getState().records).annotatedPeople];
+  const linkedFileKeys = new Set(people.flatMap(listLinkedFileKeys));
+  const knownFiles = [...stores.knownFiles.getState().records.values()];
+  const preferences = [...stores.filePreferences.getState().records.values()];
+  const bytes = serializeBackup({
+    people,
+    files: knownFiles.filter(({ id }) => linkedFileKeys.has(id)),
+    chosenEncodings: preferences.flatMap(({ id, chosenEncoding }) =>
+      chosenEncoding ? [{ fileHash: id, encoding: chosenEncoding }] : [],
+    ),
+  });
   return { fileName, mimeType: 'application/json', bytes };
 }
 
-/** Asks for a backup file, validates all of it, and merges it into the stores. Never rejects. */
-export async function restoreBackup(stores: Stores, { files }: Services): Promise<RestoreResult> {
+/** Asks for a backup file and validates all of it. It changes nothing, and never rejects. */
+export async function pickBackup(stores: Stores, { files }: Services): Promise<BackupChoice> {
   try {
     const file = await files.pickFile('anyType');
     if (!file) return { status: 'cancelled' };
     const { bytes } = await files.readExternalFile(file, MAX_BACKUP_BYTE_COUNT);
-    const annotations = parseBackup(bytes);
-    if (!(await loadAnnotations(stores)))
-      return { status: 'refused', problem: 'storageUnreadable' };
-    const isSaved = await addAnnotations(stores, annotations);
-    await reopenCarryOverOffer(stores);
-    return { status: 'merged', annotations, isSaved };
+    const backup = parseBackup(bytes);
+    return (await stores.loadPersistedState())
+      ? { status: 'valid', backup }
+      : { status: 'refused', problem: 'storageUnreadable' };
   } catch (error) {
     if (error instanceof InvalidBackupError) return { status: 'refused', problem: error.problem };
     return {
@@ -46,11 +56,4 @@ export async function restoreBackup(stores: Stores, { files }: Services): Promis
       problem: error instanceof FileTooLargeError ? 'notABackup' : 'unreadable',
     };
   }
-}
-
-/** On a new phone, the open file is often a newer export than the one that the notes belong to. */
-async function reopenCarryOverOffer({ openFile, filePreferences }: Stores): Promise<void> {
-  const fileHash = openFile.getState().openFile?.fileHash;
-  if (fileHash === undefined) return;
-  await filePreferences.getState().updatePreferences(fileHash, { isCarryOverOfferClosed: false });
 }

@@ -1,159 +1,237 @@
-import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { buildGedcomText } from '@tests/builders/buildGedcomText';
 import { getPerson } from '@tests/builders/buildTree';
-import { injectFailure, type TestServices } from '@tests/support/createTestServices';
-import { launchStores, loadStores, type LaunchedApp } from '@tests/support/launchStores';
+import {
+  ADA,
+  BEN,
+  readStoredAnnotations,
+  readStoredNotes,
+  THOMAS,
+} from '@tests/support/annotatedFile';
+import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 
-import { getAnnotations } from '../annotations/annotationStores';
-import { groupAnnotationsByFile } from '../annotations/groupAnnotationsByFile';
-import type { Stores } from '../createStores';
 import type { OpenFile } from '../OpenFile';
-import { applyCarryOver, assignItem } from './applyCarryOver';
-import { claimCarryOverOffer } from './claimCarryOverOffer';
-import { findCarryOverOffer } from './findCarryOverOffer';
-import { needsDecision, selectAutomaticPart } from './planCarryOver';
 
-const ADA = { name: 'Ada /Cole/', birthDate: '2 MAY 1880' };
-const BEN = { name: 'Ben /Cole/', birthDate: '9 JUL 1882' };
-const THOMAS = { name: 'Thomas /Howard/' };
-const OLD_EXPORT: TreeSpec = { people: { I1: ADA, I2: BEN, I3: THOMAS } };
-const NEW_EXPORT: TreeSpec = { people: { I1: THOMAS, I2: ADA, I3: BEN } };
+const EVE = { name: 'Eve /Cole/', birthDate: '1 JAN 1885' };
+const FIRST_EXPORT = { people: { I1: ADA, I2: BEN, I3: THOMAS } };
+const SECOND_EXPORT = {
+  people: { I1: { ...THOMAS, birthPlace: 'Ely' }, I2: ADA, I3: BEN, I4: EVE },
+};
+const THIRD_EXPORT = {
+  people: { I1: EVE, I2: BEN, I3: ADA, I4: { ...THOMAS, birthPlace: 'Hay' } },
+};
 
 let app: LaunchedApp;
-let services: TestServices;
-let stores: Stores;
-let oldFile: OpenFile;
-let newFile: OpenFile;
+let firstFile: OpenFile;
 
 beforeEach(async () => {
   app = await launchStores();
-  ({ services, stores } = app);
-  oldFile = await app.openContent(OLD_EXPORT);
-  const [ada, ben] = [getPerson(oldFile.tree, 'I1'), getPerson(oldFile.tree, 'I2')];
-  await app.saveNote(oldFile, 'I1', 'About Ada');
-  await app.toggleBookmark(oldFile, 'I1');
-  await stores.homePeople.getState().setHomePerson(oldFile, ben);
-  await stores.dismissedDuplicates.getState().dismissPair(oldFile, ada, ben);
-  newFile = await app.openContent(NEW_EXPORT);
+  firstFile = await app.openContent(FIRST_EXPORT, 'first.ged');
+  await app.saveNote(firstFile, 'I1', 'About Ada');
 });
 
-const getContext = () => ({ stores, clock: services.clock, openFile: newFile });
+const readAnnotations = (file: OpenFile) => readStoredAnnotations(app.services, file);
+const declineOffer = (file: OpenFile) => app.stores.carryOver.getState().closeOffer(file);
 
-async function acceptOffer() {
-  const offer = await findCarryOverOffer(stores, services, newFile);
-  if (offer) await applyCarryOver(getContext(), selectAutomaticPart(offer.plan));
-  return offer?.plan.items.filter(needsDecision) ?? [];
+async function openAndAccept(content: object) {
+  const file = await app.openContent(content);
+  await app.acceptMatches(file);
+  return file;
 }
 
-async function readStoredAnnotations({ fileHash }: OpenFile) {
-  const files = groupAnnotationsByFile(getAnnotations(await loadStores(services)));
-  return files.find((file) => file.fileHash === fileHash);
-}
+describe('accepting', () => {
+  test('links notes, bookmarks, dismissed pairs and the home person', async () => {
+    const [ada, ben] = firstFile.tree.people;
+    await app.toggleBookmark(firstFile, 'I1');
+    await app.stores.annotations.getState().setHomePerson(firstFile, ben);
+    await app.stores.annotations.getState().dismissPair(firstFile, ada, ben);
 
-const EXPECTED_COPIES = {
-  people: [
-    { xref: '@I2@', noteText: 'About Ada', isBookmarked: true },
-    { xref: '@I3@', isHomePerson: true },
-  ],
-  dismissedDuplicates: [{ xrefA: '@I2@', xrefB: '@I3@' }],
-};
-
-test('copies notes, bookmarks, dismissed duplicates and the home person', async () => {
-  await acceptOffer();
-
-  expect(await readStoredAnnotations(newFile)).toMatchObject(EXPECTED_COPIES);
-});
-
-test('copies from a file that is gone', async () => {
-  await stores.recents.getState().removeRecords([oldFile.fileHash]);
-
-  await acceptOffer();
-
-  expect(await readStoredAnnotations(newFile)).toMatchObject(EXPECTED_COPIES);
-});
-
-test('copies from a recent file whose copy is unreadable', async () => {
-  injectFailure(services.files, 'readFile');
-
-  await acceptOffer();
-
-  expect(await readStoredAnnotations(newFile)).toMatchObject(EXPECTED_COPIES);
-});
-
-test('leaves the originals untouched', async () => {
-  const originals = await readStoredAnnotations(oldFile);
-
-  await acceptOffer();
-
-  expect(await readStoredAnnotations(oldFile)).toEqual(originals);
-});
-
-test('never overwrites an existing note', async () => {
-  await app.saveNote(newFile, 'I2', 'Newer');
-
-  const undecidedItems = await acceptOffer();
-
-  expect((await readStoredAnnotations(newFile))?.people[0]?.noteText).toBe('Newer');
-  expect(undecidedItems.map((item) => item.source.noteText)).toEqual(['About Ada']);
-});
-
-test('offers nothing once everything is copied', async () => {
-  await acceptOffer();
-
-  expect(await findCarryOverOffer(stores, services, newFile)).toBeNull();
-});
-
-test('offers nothing for an unrelated file', async () => {
-  const unrelatedFile = await app.openContent({ people: { I1: {}, I2: {} } });
-
-  expect(await findCarryOverOffer(stores, services, unrelatedFile)).toBeNull();
-});
-
-test('completes a carry-over that a restart interrupted', async () => {
-  jest.spyOn(services.keyValueStorage, 'setItems').mockRejectedValueOnce(new Error('Interrupted'));
-  await acceptOffer();
-  expect(await readStoredAnnotations(newFile)).not.toMatchObject(EXPECTED_COPIES);
-  ({ stores } = await launchStores(services));
-
-  await acceptOffer();
-
-  expect(await readStoredAnnotations(newFile)).toMatchObject(EXPECTED_COPIES);
-});
-
-test('remembers a manual assignment after a restart', async () => {
-  await app.saveNote(oldFile, 'I3', 'About Thomas');
-  const [unmatchedItem] = await acceptOffer();
-
-  await assignItem(getContext(), unmatchedItem, getPerson(newFile.tree, 'I1'));
-
-  expect(await findCarryOverOffer(await loadStores(services), services, newFile)).toBeNull();
-});
-
-describe('the search for an offer', () => {
-  async function isOfferClosedInStorage() {
-    const { filePreferences } = await loadStores(services);
-    return filePreferences.getState().records.get(newFile.fileHash)?.isCarryOverOfferClosed;
-  }
-
-  test('is not repeated after a crash while it runs', async () => {
-    const readStart = Promise.withResolvers<void>();
-    jest.spyOn(services.files, 'readFile').mockImplementation(() => {
-      readStart.resolve();
-      return new Promise(() => {});
+    expect(await readAnnotations(await openAndAccept(SECOND_EXPORT))).toEqual({
+      notes: { 'Ada Cole': 'About Ada' },
+      bookmarks: ['Ada Cole'],
+      home: 'Ben Cole',
+      pairs: ['Ada Cole / Ben Cole'],
     });
-
-    void claimCarryOverOffer(stores, services, newFile);
-    await readStart.promise;
-
-    expect(await isOfferClosedInStorage()).toBe(true);
   });
 
-  test('is repeated when the file was closed while it ran', async () => {
-    jest.spyOn(services.files, 'readFile').mockImplementation(async (path) => {
-      stores.openFile.getState().closeFile();
-      return services.storedFiles.get(path);
-    });
+  test('keeps both texts where the person has a different note', async () => {
+    const secondFile = await app.openContent(SECOND_EXPORT);
+    app.services.setCurrentDate(new Date(2027, 0, 1));
+    await app.saveNote(secondFile, 'I2', 'Ada');
 
-    expect(await claimCarryOverOffer(stores, services, newFile)).toBeNull();
-    expect(await isOfferClosedInStorage()).toBe(false);
+    await app.acceptMatches(secondFile);
+
+    expect((await readAnnotations(secondFile)).notes).toEqual({ 'Ada Cole': 'About Ada\n\nAda' });
+  });
+
+  test('gives a third export the latest state of both earlier ones', async () => {
+    await app.toggleBookmark(firstFile, 'I1');
+    const secondFile = await openAndAccept(SECOND_EXPORT);
+    await app.saveNote(secondFile, 'I2', 'Corrected');
+    await app.toggleBookmark(secondFile, 'I2');
+    await app.toggleBookmark(firstFile, 'I2');
+
+    expect(await readAnnotations(await openAndAccept(THIRD_EXPORT))).toMatchObject({
+      notes: { 'Ada Cole': 'Corrected' },
+      bookmarks: ['Ben Cole'],
+    });
+  });
+});
+
+describe('the offer', () => {
+  test('adds no link by itself', async () => {
+    const secondFile = await app.openContent(SECOND_EXPORT);
+
+    expect((await readAnnotations(secondFile)).notes).toEqual({});
+  });
+
+  test('covers the notes of every related file', async () => {
+    const secondFile = await app.openContent(SECOND_EXPORT);
+    await declineOffer(secondFile);
+    await app.saveNote(secondFile, 'I4', 'About Eve');
+
+    await app.openContent(THIRD_EXPORT);
+
+    expect(app.getOffer()).toMatchObject({
+      counts: { noteCount: 2 },
+      sourceFileKeys: { length: 2 },
+    });
+  });
+
+  test('covers a note that a partial export in between lacked', async () => {
+    await app.saveNote(firstFile, 'I2', 'About Ben');
+    await openAndAccept({ people: { I1: ADA } });
+
+    await app.openContent(THIRD_EXPORT);
+
+    expect(app.getOffer()?.counts.noteCount).toBe(2);
+  });
+
+  test('covers an unmatched person of a related file', async () => {
+    await app.saveNote(firstFile, 'I3', 'About Thomas');
+
+    await app.openContent(SECOND_EXPORT);
+
+    expect(app.getOffer()?.items.map(({ status }) => status)).toEqual(['matched', 'unmatched']);
+  });
+
+  test('is not made for an unrelated file', async () => {
+    await app.openContent({ people: { I1: EVE } });
+
+    expect(app.getOffer()).toBeNull();
+  });
+
+  test('reads no other file', async () => {
+    const readFile = jest.spyOn(app.services.files, 'readFile');
+
+    await app.openContent(SECOND_EXPORT);
+
+    expect(readFile).not.toHaveBeenCalledWith(expect.stringContaining(firstFile.fileHash));
+  });
+
+  test('returns after a restart until it is answered', async () => {
+    await app.openContent(SECOND_EXPORT);
+    app = await launchStores(app.services);
+
+    await app.openContent(SECOND_EXPORT);
+
+    expect(app.getOffer()).not.toBeNull();
+  });
+
+  test('does not return once it is declined', async () => {
+    await declineOffer(await app.openContent(SECOND_EXPORT));
+
+    await app.openContent(SECOND_EXPORT);
+
+    expect(app.getOffer()).toBeNull();
+  });
+});
+
+describe('after an encoding correction', () => {
+  /** The name is "Иван Петров" in windows-1251, and the file declares windows-1252. */
+  function buildAnsiExport(id: string) {
+    const people = { [id]: { name: 'Èâàí /Ïåòðîâ/', birthDate: '1 JAN 1900' } };
+    const text = buildGedcomText({ people }).replace('UTF-8', 'ANSI');
+    return new Uint8Array(Buffer.from(text, 'latin1'));
+  }
+
+  async function chooseCyrillic() {
+    await app.getState().reopenWithEncoding('windows-1251');
+    await app.stores.carryOver.getState().checkOpenFile();
+  }
+
+  beforeEach(async () => {
+    await app.saveNote(await app.openContent(buildAnsiExport('I1'), 'ru.ged'), 'I1', 'About Ivan');
+    await chooseCyrillic();
+  });
+
+  test('the stored name is readable', async () => {
+    expect(await readStoredNotes(app.services)).toContainEqual([
+      'ru.ged',
+      'Иван Петров',
+      'About Ivan',
+    ]);
+  });
+
+  test('the offer is made again', async () => {
+    await declineOffer(await app.openContent(buildAnsiExport('I2')));
+
+    await chooseCyrillic();
+
+    expect(app.getOffer()?.counts.noteCount).toBe(1);
+  });
+});
+
+describe('a manual link', () => {
+  let secondFile: OpenFile;
+
+  async function linkThomas(targetId: string | null) {
+    const items = await app.planLinks(secondFile);
+    const item = items.find(({ fingerprint }) => fingerprint.fullName === 'Thomas Howard')!;
+    const target = targetId === null ? null : getPerson(secondFile.tree, targetId);
+    await app.stores.carryOver.getState().setLink(secondFile, item.person.id, target);
+  }
+
+  beforeEach(async () => {
+    app.services.setCurrentDate(new Date(2027, 0, 1));
+    await app.saveNote(firstFile, 'I3', 'About Thomas');
+    secondFile = await openAndAccept(SECOND_EXPORT);
+    await linkThomas('I2');
+  });
+
+  test('to a person with a note shows both texts', async () => {
+    expect((await readAnnotations(secondFile)).notes).toEqual({
+      'Ada Cole': 'About Ada\n\nAbout Thomas',
+    });
+  });
+
+  test('can be changed, which separates the two notes again', async () => {
+    await linkThomas('I1');
+
+    expect((await readAnnotations(secondFile)).notes).toEqual({
+      'Ada Cole': 'About Ada',
+      'Thomas Howard': 'About Thomas',
+    });
+  });
+
+  test('that is removed does not lead to the wrong person in the next export', async () => {
+    await linkThomas(null);
+
+    expect((await readAnnotations(await openAndAccept(THIRD_EXPORT))).notes).toEqual({
+      'Ada Cole': 'About Ada',
+    });
+  });
+
+  test('is followed into the next export', async () => {
+    await linkThomas('I4');
+
+    expect((await readAnnotations(await openAndAccept(THIRD_EXPORT))).notes).toMatchObject({
+      'Eve Cole': 'About Thomas',
+    });
+  });
+
+  test('has both texts replaced by an edit', async () => {
+    await app.saveNote(secondFile, 'I2', 'Edited');
+
+    expect((await readAnnotations(secondFile)).notes).toEqual({ 'Ada Cole': 'Edited' });
   });
 });

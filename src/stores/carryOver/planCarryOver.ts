@@ -1,103 +1,62 @@
+import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 import type { Person } from '@/domain/model/records';
-import { getPairRecordId, getPersonRecordId } from '@/storage/recordIds';
-import type { FilePreferences } from '@/storage/schemas';
+import { getFileKey } from '@/storage/recordIds';
+import type { AnnotatedPerson } from '@/storage/schemas';
 
-import type { AnnotatedFile, AnnotatedPerson } from '../annotations/groupAnnotationsByFile';
+import type { Matches } from './matchUnlinkedPeople';
+import { getLinkedXref, listLinkedFileKeys } from '../annotations/annotatedPerson';
+import { getAnnotationIndex, type PersonRecords } from '../annotations/annotationIndex';
 import type { OpenFile } from '../OpenFile';
 
+/**
+ * `matched` awaits the user's consent, and `unmatched` their choice. `unrelated` is a person none
+ * of whose files has a certain match or a link in the open file.
+ */
+export type LinkStatus = 'unmatched' | 'matched' | 'linked' | 'skipped' | 'unrelated';
+
 export interface CarryOverItem {
-  readonly source: AnnotatedPerson;
-  /** Null while the person is neither matched nor assigned. */
+  readonly person: AnnotatedPerson;
+  /** Who the person was before their link to the open file. */
+  readonly fingerprint: PersonFingerprint;
+  readonly status: LinkStatus;
+  /** The person of the open file; null unless `status` is `matched` or `linked`. */
   readonly target: Person | null;
-  /** The annotations of `source` that the open file lacks. */
-  readonly missing: AnnotatedPerson;
-  /** Whether `target` has a different note, to which only the user may add. */
-  readonly hasNoteConflict: boolean;
 }
 
-export interface CarryOverPlan {
-  readonly items: readonly CarryOverItem[];
-  /** The dismissed duplicates that the open file lacks and whose two people are matched. */
-  readonly missingPairs: readonly (readonly [Person, Person])[];
-}
-
-interface PlanInput extends Pick<FilePreferences, 'assignedXrefs'> {
-  readonly annotatedFiles: readonly AnnotatedFile[];
-  readonly source: AnnotatedFile;
-  readonly openFile: OpenFile;
-  readonly peopleBySourceXref: ReadonlyMap<string, Person>;
-}
-
-/** Lists what is still to be copied, so a repeated or resumed carry-over copies nothing twice. */
-export function planCarryOver({
-  annotatedFiles,
-  source,
-  openFile,
-  peopleBySourceXref,
-  assignedXrefs = {},
-}: PlanInput): CarryOverPlan {
-  const existing = annotatedFiles.find(({ fileHash }) => fileHash === openFile.fileHash);
-  const existingPeople = new Map(existing?.people.map((person) => [person.xref, person]));
-  const existingPairIds = new Set(existing?.dismissedDuplicates.map(({ id }) => id));
-  const hasHomePerson = existing?.people.some((person) => person.isHomePerson) ?? false;
-
-  function findTarget(sourceXref: string): Person | null {
-    const assignedXref = assignedXrefs[getPersonRecordId(source.fileHash, sourceXref)] ?? '';
-    return (
-      openFile.tree.peopleByXref.get(assignedXref) ?? peopleBySourceXref.get(sourceXref) ?? null
-    );
+/** Returns the status of every annotated person in the open file. */
+export function planCarryOver(
+  records: PersonRecords,
+  { fileHash, tree }: Pick<OpenFile, 'fileHash' | 'tree'>,
+  matches: Matches,
+): CarryOverItem[] {
+  const fileKey = getFileKey(fileHash);
+  const { people, annotatedPeople } = getAnnotationIndex(records);
+  const relatedFileKeys = new Set<string>();
+  for (const person of people) {
+    if (matches.has(person.id) || getLinkedXref(person, fileKey) !== null)
+      listLinkedFileKeys(person).forEach((key) => relatedFileKeys.add(key));
   }
 
-  const items = source.people.map((person): CarryOverItem => {
-    const target = findTarget(person.xref);
-    const { noteText = '', isBookmarked = false } =
-      (target && existingPeople.get(target.xref)) ?? {};
-    const missing = {
-      ...person,
-      noteText: noteText.includes(person.noteText) ? '' : person.noteText,
-      isBookmarked: person.isBookmarked && !isBookmarked,
-      isHomePerson: person.isHomePerson && !hasHomePerson,
-    };
-    return {
-      source: person,
-      target,
-      missing,
-      hasNoteConflict: missing.noteText !== '' && noteText !== '',
-    };
+  function findStatus(person: AnnotatedPerson): Pick<CarryOverItem, 'status' | 'target'> {
+    const xref = person.links[fileKey];
+    if (xref === null) return { status: 'skipped', target: null };
+    if (xref !== undefined)
+      return { status: 'linked', target: tree.peopleByXref.get(xref) ?? null };
+    const target = matches.get(person.id);
+    if (target) return { status: 'matched', target };
+    const isRelated = listLinkedFileKeys(person).some((key) => relatedFileKeys.has(key));
+    return { status: isRelated ? 'unmatched' : 'unrelated', target: null };
+  }
+
+  return annotatedPeople.map((person) => {
+    const { fingerprint } = person.beforeLink?.fileKey === fileKey ? person.beforeLink : person;
+    return { person, fingerprint, ...findStatus(person) };
   });
-
-  const missingPairs = source.dismissedDuplicates.flatMap(
-    ({ xrefA, xrefB }): [Person, Person][] => {
-      const personA = findTarget(xrefA);
-      const personB = findTarget(xrefB);
-      if (!personA || !personB || personA === personB) return [];
-      const id = getPairRecordId(openFile.fileHash, personA.xref, personB.xref);
-      return existingPairIds.has(id) ? [] : [[personA, personB]];
-    },
-  );
-  return { items, missingPairs };
 }
 
-export function hasMissingAnnotations({ missing }: CarryOverItem): boolean {
-  return missing.noteText !== '' || missing.isBookmarked || missing.isHomePerson;
-}
-
-/** Returns whether part of the item can be copied only after the user has chosen how. */
-export function needsDecision(item: CarryOverItem): boolean {
-  return item.target ? item.hasNoteConflict : hasMissingAnnotations(item);
-}
-
-/** Returns the part of `plan` that can be copied without a decision of the user. */
-export function selectAutomaticPart({ items, missingPairs }: CarryOverPlan): CarryOverPlan {
-  const automaticItems = items
-    .filter((item) => item.target !== null)
-    .map((item) =>
-      item.hasNoteConflict ? { ...item, missing: { ...item.missing, noteText: '' } } : item,
-    )
-    .filter(hasMissingAnnotations);
-  return { items: automaticItems, missingPairs };
-}
-
-export function isComplete({ items, missingPairs }: CarryOverPlan): boolean {
-  return missingPairs.length === 0 && !items.some(hasMissingAnnotations);
+export function selectItems(
+  items: readonly CarryOverItem[],
+  ...statuses: readonly LinkStatus[]
+): CarryOverItem[] {
+  return items.filter(({ status }) => statuses.includes(status));
 }

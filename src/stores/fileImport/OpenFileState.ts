@@ -6,6 +6,7 @@ import type { Services } from '@/services/Services';
 import type { RecentFile } from '@/storage/schemas';
 
 import type { FilePreferencesState } from '../createFilePreferencesStore';
+import type { KnownFilesState } from '../createKnownFilesStore';
 import type { RecentsState } from '../createRecentsStore';
 import type { SettingsState } from '../createSettingsStore';
 import type { OpenFile } from '../OpenFile';
@@ -38,8 +39,11 @@ export interface OpenFileState {
   readonly openFile: OpenFile | null;
   readonly activeImport: ActiveImport | null;
   readonly importFailure: ImportFailure | null;
-  /** Opens the file that launched the app, or else the last one. Later calls do nothing. */
-  handleLaunch(): Promise<void>;
+  /**
+   * Opens the file that launched the app, or else the last one. Later calls do nothing. A copy that
+   * has lost its row and its name is listed as `fallbackFileName`.
+   */
+  handleLaunch(fallbackFileName: string): Promise<void>;
   importFile(file: ExternalFile): Promise<void>;
   importSample(fileName: string): Promise<void>;
   reopenFile(file: RecentFile): Promise<void>;
@@ -57,6 +61,7 @@ export interface OpenFileState {
 export interface OpenFileDependencies {
   readonly services: Services;
   readonly recents: StoreApi<RecentsState>;
+  readonly knownFiles: StoreApi<KnownFilesState>;
   readonly settings: StoreApi<SettingsState>;
   readonly filePreferences: StoreApi<FilePreferencesState>;
 }

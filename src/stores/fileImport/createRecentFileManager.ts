@@ -1,6 +1,8 @@
+import { getFileKey } from '@/storage/recordIds';
 import type { RecentFile } from '@/storage/schemas';
 
-import { deleteCopies, getGedcomPath } from './importedCopies';
+import { createRecentFile } from './createRecentFile';
+import { deleteCopy, getGedcomPath, listCopyHashes } from './importedCopies';
 import type { LoadedFile } from './LoadContext';
 import type { OpenFileDependencies } from './OpenFileState';
 
@@ -15,55 +17,59 @@ export interface RecentFileManager {
   refreshAvailability(): Promise<void>;
   /** Returns a function that restores the row during the Undo period. */
   removeFile(file: RecentFile, onDeleteFailure: () => void): () => void;
-  /** Deletes the copies without a row: removed ones, and those of unfinished imports. */
-  deleteUnlistedCopies(): Promise<void>;
+  /** Deletes the copies that the user has removed, and what unfinished imports have left. */
+  deleteUnusedCopies(): Promise<void>;
 }
 
 export function createRecentFileManager(
-  { services, recents }: OpenFileDependencies,
+  { services, recents, knownFiles }: OpenFileDependencies,
   isWritingCopy: () => boolean,
 ): RecentFileManager {
+  const { files, clock } = services;
   /** Holds the files whose removal can still be undone. */
   const deletionTimersByHash = new Map<string, ReturnType<typeof setTimeout>>();
 
-  async function recordOpenedFile({ fileHash, fileName, tree }: LoadedFile): Promise<void> {
-    await recents.getState().saveRecentFile({
-      contentHash: fileHash,
-      fileName,
-      sourceUri: getGedcomPath(fileHash),
-      version: tree.version,
-      personCount: tree.people.length,
-      familyCount: tree.families.length,
-      openedAt: services.clock.getCurrentDate().toISOString(),
-      lastError: null,
-    });
+  async function recordOpenedFile(file: LoadedFile): Promise<void> {
+    const row = createRecentFile(file, clock.getCurrentDate().toISOString());
+    const { fileName, personCount, openedAt: addedAt } = row;
+    const id = getFileKey(file.fileHash);
+    await Promise.all([
+      recents.getState().saveRecentFile(row),
+      knownFiles.getState().saveKnownFile({ id, fileName, personCount, addedAt }),
+    ]);
+  }
+
+  /** Does nothing when the row is gone, as after "Delete all app data". */
+  async function updateRow(id: string, changes: Partial<RecentFile>): Promise<void> {
+    const { records, putRecords } = recents.getState();
+    const row = records.get(id);
+    if (row) await putRecords([{ ...row, ...changes }]);
   }
 
   async function setAvailability(fileHash: string, isAvailable: boolean): Promise<void> {
-    const { records, saveRecentFile } = recents.getState();
-    const file = records.get(fileHash);
     const lastError = isAvailable ? null : UNAVAILABLE_ERROR;
-    if (file && file.lastError !== lastError) await saveRecentFile({ ...file, lastError });
+    if (recents.getState().records.get(fileHash)?.lastError !== lastError)
+      await updateRow(fileHash, { lastError });
   }
 
   async function refreshAvailability(): Promise<void> {
-    for (const { contentHash, sourceUri } of recents.getState().records.values()) {
-      await setAvailability(contentHash, await services.files.hasFile(sourceUri));
+    for (const { id, contentHash } of recents.getState().records.values()) {
+      await setAvailability(id, await files.hasFile(getGedcomPath(contentHash)));
     }
   }
 
-  function removeFile(file: RecentFile, onDeleteFailure: () => void): () => void {
-    void recents.getState().removeRecords([file.id]);
-    clearDeletionTimer(file.contentHash);
+  function removeFile({ id }: RecentFile, onDeleteFailure: () => void): () => void {
+    void updateRow(id, { isRemoved: true });
+    clearDeletionTimer(id);
     const timer = setTimeout(() => {
-      clearDeletionTimer(file.contentHash);
-      deleteUnlistedCopies().catch(onDeleteFailure);
+      clearDeletionTimer(id);
+      deleteUnusedCopies().catch(onDeleteFailure);
     }, UNDO_PERIOD_MS);
-    deletionTimersByHash.set(file.contentHash, timer);
+    deletionTimersByHash.set(id, timer);
 
     return function restoreFile() {
-      clearDeletionTimer(file.contentHash);
-      void recents.getState().saveRecentFile(file);
+      clearDeletionTimer(id);
+      void updateRow(id, { isRemoved: false });
     };
   }
 
@@ -72,27 +78,30 @@ export function createRecentFileManager(
     deletionTimersByHash.delete(fileHash);
   }
 
-  function isCopyInUse(fileHash: string): boolean {
-    const { records, readProblem, saveFailureCount } = recents.getState();
-    // After a failed read or write, the stored list may have rows that `records` lacks.
-    const isListComplete = readProblem === null && saveFailureCount === 0;
-    return (
-      !isListComplete ||
-      isWritingCopy() ||
-      records.has(fileHash) ||
-      deletionTimersByHash.has(fileHash)
-    );
+  function isRemovalFinal(fileHash: string): boolean {
+    const { records, saveFailureCount } = recents.getState();
+    // After a failed write, the stored row may not be marked as removed.
+    const isRemovalSaved = records.get(fileHash)?.isRemoved === true && saveFailureCount === 0;
+    return isRemovalSaved && !deletionTimersByHash.has(fileHash) && !isWritingCopy();
   }
 
-  function deleteUnlistedCopies(): Promise<void> {
-    return deleteCopies(services.files, isCopyInUse);
+  /** An import writes the GEDCOM last. A listed file keeps its photos for "choose again". */
+  async function isUnfinishedImport(fileHash: string): Promise<boolean> {
+    if (await files.hasFile(getGedcomPath(fileHash))) return false;
+    const { records, readProblem } = recents.getState();
+    return readProblem === null && !records.has(fileHash) && !isWritingCopy();
   }
 
-  return {
-    recordOpenedFile,
-    setAvailability,
-    refreshAvailability,
-    removeFile,
-    deleteUnlistedCopies,
-  };
+  async function deleteUnusedCopies(): Promise<void> {
+    for (const fileHash of recents.getState().records.keys()) {
+      if (isRemovalFinal(fileHash)) await deleteCopy(files, fileHash);
+      // The row goes last: a copy without a row would be listed again.
+      if (isRemovalFinal(fileHash)) await recents.getState().removeRecords([fileHash]);
+    }
+    for (const fileHash of await listCopyHashes(files)) {
+      if (await isUnfinishedImport(fileHash)) await deleteCopy(files, fileHash);
+    }
+  }
+
+  return { recordOpenedFile, setAvailability, refreshAvailability, removeFile, deleteUnusedCopies };
 }

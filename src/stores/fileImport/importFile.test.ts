@@ -79,9 +79,9 @@ describe('an archive', () => {
     await app.importContent(buildPhotoArchive(ADA_TREE, ['../../outside.JPG', 'notes.txt']));
 
     expect([...app.services.storedFiles.keys()]).toEqual([
-      `imports/${ADA_HASH}/tree.ged`,
       `imports/${ADA_HASH}/images/${computeSha256('../../outside.JPG')}.jpg`,
       `imports/${ADA_HASH}/images/manifest.json`,
+      `imports/${ADA_HASH}/tree.ged`,
     ]);
   });
 

@@ -30,10 +30,11 @@ export async function importFile(
   const parsing = parseGedcom(gedcomBytes, { encoding: getChosenEncoding(fileHash) });
   const tree = await runChunkedTask(parsing, createStageOptions(start, end));
 
+  // The GEDCOM is written last, because its presence marks a copy as complete.
   async function storeCopy(): Promise<void> {
-    await storeGedcom(services, fileHash, gedcomBytes);
-    if (!isArchive(bytes)) return;
-    await storeArchiveImages(services, fileHash, bytes, createStageOptions(end, 1));
+    if (isArchive(bytes))
+      await storeArchiveImages(services, fileHash, bytes, createStageOptions(end, 1));
+    if (!signal.aborted) await storeGedcom(services, fileHash, gedcomBytes);
   }
 
   await storeCopy().catch(rethrowWithReason('copyNotSaved'));

@@ -38,14 +38,12 @@ async function assertCopyIntact(files: FileService, fileHash: string): Promise<v
     throw new Error(`The copy of ${fileHash} has the hash ${actualHash}`);
 }
 
-/** Deletes each copy for which `isInUse` returns false at the moment of its turn. */
-export async function deleteCopies(
-  files: FileService,
-  isInUse: (fileHash: string) => boolean,
-): Promise<void> {
-  for (const fileHash of await files.listDirectory(IMPORTS_DIRECTORY)) {
-    if (!isInUse(fileHash)) await files.deleteDirectory(getCopyDirectory(fileHash));
-  }
+export function listCopyHashes(files: FileService): Promise<readonly string[]> {
+  return files.listDirectory(IMPORTS_DIRECTORY);
+}
+
+export function deleteCopy(files: FileService, fileHash: string): Promise<void> {
+  return files.deleteDirectory(getCopyDirectory(fileHash));
 }
 
 export function deleteAllCopies(files: FileService): Promise<void> {

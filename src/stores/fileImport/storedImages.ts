@@ -64,8 +64,12 @@ export async function loadImageCatalog(
   }
 }
 
+export function getImageDirectory(fileHash: string): string {
+  return `${getCopyDirectory(fileHash)}/images`;
+}
+
 function getImagePath(fileHash: string, fileName: string): string {
-  return `${getCopyDirectory(fileHash)}/images/${fileName}`;
+  return `${getImageDirectory(fileHash)}/${fileName}`;
 }
 
 function skipCorruptEntry(error: unknown): null {

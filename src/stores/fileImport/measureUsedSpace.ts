@@ -1,0 +1,19 @@
+import type { FileService } from '@/services/FileService';
+
+import { getCopyDirectory, listCopyHashes } from './importedCopies';
+import { getImageDirectory } from './storedImages';
+
+export interface UsedSpace {
+  readonly treeByteCount: number;
+  readonly photoByteCount: number;
+}
+
+export async function measureUsedSpace(files: FileService): Promise<UsedSpace> {
+  let totalByteCount = 0;
+  let photoByteCount = 0;
+  for (const fileHash of await listCopyHashes(files)) {
+    totalByteCount += await files.getDirectoryByteCount(getCopyDirectory(fileHash));
+    photoByteCount += await files.getDirectoryByteCount(getImageDirectory(fileHash));
+  }
+  return { treeByteCount: totalByteCount - photoByteCount, photoByteCount };
+}
