@@ -1,4 +1,5 @@
 import {
+  ADOPTION_FILE,
   BLENDED_FAMILY_FILE,
   DAMAGED_FILE,
   DETAILED_FILE,
@@ -135,6 +136,12 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     'person-picker': [tapButton('Find me in this tree')],
     'home-person': [suspendSnackbarTimeouts, ...pickPerson('Karin Lind')],
     menu: [launchApp, selectTab('Tree'), keepMenuOpen('More options')],
+  },
+  'family-chart': {
+    'other-parents': [openFile(ADOPTION_FILE), tapButton(/^Other parents of/)],
+    adopted: [(page) => page.getByRole('radio').last().tap(), waitForText('Adopted')],
+    'full-detail': [tapButton('Zoom in')],
+    compact: [tapButton('Zoom out'), tapButton('Zoom out')],
   },
   people: {
     all: [openSampleTree, selectTab('People')],

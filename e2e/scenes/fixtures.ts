@@ -127,3 +127,25 @@ export const BLENDED_FAMILY_FILE = createTextFile(
     ],
   }),
 );
+
+/** Nell has a birth mother and adoptive parents. */
+export const ADOPTION_FILE = createTextFile(
+  'Adoption.ged',
+  buildGedcomText({
+    people: {
+      nell: {
+        name: 'Nell /Garth/',
+        sex: 'F',
+        birthDate: '1888',
+        lines: ['1 FAMC @F1@', '2 PEDI adopted'],
+      },
+      owen: { name: 'Owen /Garth/', sex: 'M', birthDate: '1851', deathDate: '1927' },
+      jane: { name: 'Jane /Pryor/', sex: 'F', birthDate: '1856', deathDate: '1934' },
+      rose: { name: 'Rose /Tandy/', sex: 'F', birthDate: '1867', deathDate: '1889' },
+    },
+    families: [
+      { husband: 'owen', wife: 'jane', children: ['nell'] },
+      { wife: 'rose', children: ['nell'] },
+    ],
+  }),
+);
