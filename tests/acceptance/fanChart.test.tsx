@@ -7,6 +7,7 @@ import {
   findNode,
   longPressNode,
   pressViewOptions,
+  selectMenuItem,
   selectTreeView,
   tapNode,
 } from '@tests/support/chartActions';
@@ -94,9 +95,15 @@ describe('when the sources cannot be read', () => {
 });
 
 test('lists where each line ends', async () => {
-  await pressButton('See the 27 still to find');
+  await pressButton('See the 3 people with a parent to find');
 
   expect(
     await screen.findByRole('button', { name: /Thomas Ashby 1875–1948 · father\s+Mother unknown/ }),
   ).toBeOnTheScreen();
+});
+
+test('the key explains the current colors', async () => {
+  await selectMenuItem('More options', 'How to read the tree');
+
+  expect(await screen.findByText(/^Each color is the line of one grandparent/)).toBeOnTheScreen();
 });

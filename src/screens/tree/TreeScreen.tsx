@@ -8,7 +8,6 @@ import { NoFileState } from '@/components/file/RequireFile';
 import { TabScreen } from '@/components/TabScreen';
 import { useFocusStore, useOpenFileStore } from '@/stores/StoresContext';
 
-import { FAMILY_VIEW } from './family/familyView';
 import { ViewSheet } from './sheet/ViewSheet';
 import { TreeActions } from './TreeActions';
 import type { TreeViewProps } from './TreeView';
@@ -39,8 +38,7 @@ function OpenTreeScreen({
   const options = useTreeOptions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const { formatSubtitle, Content, Options, overlays } =
-    TREE_VIEWS[options.treeView] ?? FAMILY_VIEW;
+  const { formatSubtitle, Content, Options, overlays } = TREE_VIEWS[options.treeView];
   const viewProps: TreeViewProps = { tree, focusPerson, options, actions };
   return (
     <TabScreen

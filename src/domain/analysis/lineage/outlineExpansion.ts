@@ -2,7 +2,7 @@ import type { DescendantOutline, OutlineRow } from './DescendantOutline';
 import type { Person } from '../../model/records';
 
 /** An outline of at most this many rows starts with all of them visible. */
-const MAX_EXPANDED_ROW_COUNT = 20;
+const MAX_EXPANDED_ROW_COUNT = 12;
 
 /** Which rows show their child rows. */
 export interface OutlineExpansion {

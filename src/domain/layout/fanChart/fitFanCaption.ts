@@ -8,12 +8,19 @@ const MIN_FONT_SIZE = 7.5;
 const MAX_FONT_SIZE = 13;
 const MAX_FONT_SIZE_PER_WIDTH = 1 / 3.4;
 
+const MIN_NAME_BOX_SIZE: Size = { width: 22, height: 9 };
 /** The smallest label box for one, two and three lines. */
 const MIN_BOX_SIZES: readonly Size[] = [
-  { width: 22, height: 9 },
+  MIN_NAME_BOX_SIZE,
   { width: 54, height: 28 },
   { width: 66, height: 42 },
 ];
+
+/** Returns the scale, rounded up to a hundredth, from which `labelBox` shows a name. */
+export function getMinCaptionScale({ width, height }: Size): number {
+  const scale = Math.max(MIN_NAME_BOX_SIZE.width / width, MIN_NAME_BOX_SIZE.height / height);
+  return Math.ceil(scale * 100) / 100;
+}
 
 /**
  * Returns the lines that fit `labelBox` at `scale`, with font sizes in chart units: no line, the

@@ -35,6 +35,16 @@ test('fits three generations into 370 by 600 points', () => {
   expect(height).toBeLessThanOrEqual(600);
 });
 
+test('keeps the first three generations in place in a deep chart', () => {
+  const [deepChart, shortChart] = [8, 3].map((count) =>
+    layOutFamilies(buildPedigreeFamilies(8), count),
+  );
+
+  expect(deepChart?.nodes.slice(0, 15).map(({ center }) => center)).toEqual(
+    shortChart?.nodes.map(({ center }) => center),
+  );
+});
+
 test('has an empty box for each unknown parent of a known person', () => {
   const { gaps } = layOutFamilies([{ wife: 'mother', children: ['p1'] }]);
 

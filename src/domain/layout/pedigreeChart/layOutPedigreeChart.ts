@@ -23,7 +23,9 @@ export function layOutPedigreeChart(
   parentSetIndexes?: ParentSetIndexes,
 ): PedigreeChart {
   const ancestors = collectAncestors(focusPerson, generationCount, parentSetIndexes);
-  const boxes = positionBoxes((id) => ancestors.has(id) && getGeneration(id) < generationCount);
+  const { boxes, detours } = positionBoxes(
+    (id) => ancestors.has(id) && getGeneration(id) < generationCount,
+  );
   const boxesById = new Map(boxes.map((box) => [box.id, box]));
 
   const nodes: PedigreeNode[] = [];
@@ -43,7 +45,7 @@ export function layOutPedigreeChart(
       const status = parentStatuses[role];
       if (status !== 'known') gaps.push({ ...parentBox, role, status });
       const pedigree = ancestors.get(parentBox.id)?.relation?.pedigree ?? 'birth';
-      const points = routeLink(box, parentBox);
+      const points = routeLink(box, detours.get(box.id) ?? [], parentBox);
       const kind = pedigree === 'birth' ? 'birth' : 'nonBirth';
       links.push({ kind, rowIndex: box.id, points, bounds: enclosePoints(points) });
     }
@@ -64,11 +66,15 @@ export function findPedigreeNode(chart: PedigreeChart, point: Point): PedigreeNo
 }
 
 /** A link leaves a large box through its top or bottom edge, and a small one through its right. */
-function routeLink(child: PedigreeBox, parent: PedigreeBox): Point[] {
+function routeLink(child: PedigreeBox, detour: readonly Point[], parent: PedigreeBox): Point[] {
   const stemX = parent.bounds.left - LINK_ARM_LENGTH;
   const edgeY = parent.center.y < child.center.y ? child.bounds.top : child.bounds.bottom;
   const startPoints = child.isLarge
     ? [{ x: stemX, y: edgeY }]
-    : [child.bounds.right, stemX].map((x) => ({ x, y: child.center.y }));
+    : [
+        { x: child.bounds.right, y: child.center.y },
+        ...detour,
+        { x: stemX, y: (detour.at(-1) ?? child.center).y },
+      ];
   return [...startPoints, ...[stemX, parent.bounds.left].map((x) => ({ x, y: parent.center.y }))];
 }

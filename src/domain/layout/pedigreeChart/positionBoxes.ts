@@ -1,42 +1,71 @@
+import { FIRST_SMALL_GENERATION, getBoxSize, getGenerationLeft, isLargeBox } from './boxMetrics';
+import { measureBranch, MIN_BOX_GAP, type Branch } from './measureBranch';
 import type { PedigreeBox } from './PedigreeChart';
-import { createBounds, type Size } from '../../model/geometry';
-import { getGeneration, getParentId, PARENT_ROLES } from '../ancestors/collectAncestors';
+import { createBounds, type Point } from '../../model/geometry';
+import { getGeneration } from '../ancestors/collectAncestors';
 
-// The first generations are large boxes, each indented and between the boxes of its parents. Each
-// further generation is a column of small boxes. Three generations then fit the width of a phone.
+/** Further from the focus person, their parents would be off a phone's screen. */
+const MAX_FOCUS_PARENT_OFFSET = 240;
+const LANE_SPACING = 10;
 
-const LARGE_GENERATION_COUNT = 3;
-const LARGE_BOX_SIZE: Size = { width: 174, height: 58 };
-const SMALL_BOX_SIZE: Size = { width: 128, height: 40 };
-const INDENT = 32;
-const FIRST_COLUMN_GAP = 2;
-const COLUMN_GAP = 32;
-const LARGE_BOX_GAP = 14;
-const MIN_BOX_GAP = 10;
-/** Leaves room for a link to rise from a large box and turn towards a small one. */
-const MIN_LINK_RISE = 20;
-
-/** The distances that boxes reach above and below the centre of one box. */
-interface Extent {
-  readonly above: number;
-  readonly below: number;
+interface BoxPositions {
+  /** In Ahnentafel order, with box 1 on the origin. */
+  readonly boxes: readonly PedigreeBox[];
+  /** By box id, the corners that the links pass on their way to a detached branch. */
+  readonly detours: ReadonlyMap<number, readonly Point[]>;
 }
 
-/** A box with all the boxes of its ancestors. */
-interface Branch {
-  readonly id: number;
-  /** Empty, or the branches of both parents. */
-  readonly parentBranches: readonly Branch[];
-  /** The vertical distance from the box to each of its parents. */
-  readonly parentOffset: number;
-  readonly extent: Extent;
-  /** Of the large boxes only; null for the branch of a small box. */
-  readonly largeExtent: Extent | null;
+export function positionBoxes(hasParentBoxes: (id: number) => boolean): BoxPositions {
+  const root = measureBranch(1, hasParentBoxes);
+  return root.parentOffset <= MAX_FOCUS_PARENT_OFFSET
+    ? { boxes: positionBranch(root, 0), detours: new Map() }
+    : positionDetachedBranches(hasParentBoxes);
 }
 
-/** Returns the boxes in Ahnentafel order, with box 1 on the origin. A short branch takes less room. */
-export function positionBoxes(hasParentBoxes: (id: number) => boolean): PedigreeBox[] {
-  const queue = [{ branch: measureBranch(1, hasParentBoxes), y: 0 }];
+/**
+ * Keeps the first three generations of a tall chart together. The branches beyond them are stacked
+ * to their right, and each is reached over a vertical lane of its own.
+ */
+function positionDetachedBranches(hasParentBoxes: (id: number) => boolean): BoxPositions {
+  const nearRoot = measureBranch(1, (id) => isLargeBox(id) && hasParentBoxes(id));
+  const nearBoxes = positionBranch(nearRoot, 0);
+
+  let stackHeight = -MIN_BOX_GAP;
+  const stack = nearBoxes
+    .filter(({ id }) => getGeneration(id) === FIRST_SMALL_GENERATION && hasParentBoxes(id))
+    .map((box) => {
+      const branch = measureBranch(box.id, hasParentBoxes);
+      const offset = stackHeight + MIN_BOX_GAP + branch.extent.above;
+      stackHeight = offset + branch.extent.below;
+      return { box, branch, offset };
+    });
+  const branches = stack.map((entry) => ({ ...entry, y: entry.offset - stackHeight / 2 }));
+
+  // The outermost link in each direction takes the first lane, so that no two cross.
+  const rising = branches.filter(({ box, y }) => y < box.center.y);
+  const falling = branches.filter(({ box, y }) => y >= box.center.y).reverse();
+  const detours = new Map<number, Point[]>();
+  for (const group of [rising, falling]) {
+    group.forEach(({ box, y }, laneIndex) => {
+      const x = box.bounds.right + (laneIndex + 2) * LANE_SPACING;
+      detours.set(box.id, [
+        { x, y: box.center.y },
+        { x, y },
+      ]);
+    });
+  }
+
+  const offsetX = (Math.max(rising.length, falling.length) + 1) * LANE_SPACING;
+  const farBoxes = branches.flatMap(({ branch, y }) => positionBranch(branch, y, offsetX).slice(1));
+  return {
+    boxes: [...nearBoxes, ...farBoxes].sort((first, second) => first.id - second.id),
+    detours,
+  };
+}
+
+/** Returns the boxes of `root` in Ahnentafel order, with the first one at `rootY`. */
+function positionBranch(root: Branch, rootY: number, offsetX = 0): PedigreeBox[] {
+  const queue = [{ branch: root, y: rootY }];
   for (const { branch, y } of queue) {
     const [father, mother] = branch.parentBranches;
     if (!father || !mother) continue;
@@ -44,54 +73,8 @@ export function positionBoxes(hasParentBoxes: (id: number) => boolean): Pedigree
     queue.push({ branch: mother, y: y + branch.parentOffset });
   }
   return queue.map(({ branch: { id }, y }) => {
-    const isLarge = isLargeBox(id);
-    const size = isLarge ? LARGE_BOX_SIZE : SMALL_BOX_SIZE;
-    const center = { x: getLeft(getGeneration(id)) + (size.width - LARGE_BOX_SIZE.width) / 2, y };
-    return { id, isLarge, center, size, bounds: createBounds(center, size) };
+    const size = getBoxSize(id);
+    const center = { x: offsetX + getGenerationLeft(getGeneration(id)) + size.width / 2, y };
+    return { id, isLarge: isLargeBox(id), center, size, bounds: createBounds(center, size) };
   });
-}
-
-function isLargeBox(id: number): boolean {
-  return getGeneration(id) < LARGE_GENERATION_COUNT;
-}
-
-/** Returns the distance from the left edge of box 1. */
-function getLeft(generation: number): number {
-  const columnIndex = generation - LARGE_GENERATION_COUNT;
-  if (columnIndex < 0) return generation * INDENT;
-  const largeRight = getLeft(LARGE_GENERATION_COUNT - 1) + LARGE_BOX_SIZE.width;
-  return largeRight + FIRST_COLUMN_GAP + columnIndex * (SMALL_BOX_SIZE.width + COLUMN_GAP);
-}
-
-function measureBranch(id: number, hasParentBoxes: (id: number) => boolean): Branch {
-  const isLarge = isLargeBox(id);
-  const halfHeight = (isLarge ? LARGE_BOX_SIZE : SMALL_BOX_SIZE).height / 2;
-  const boxExtent = { above: halfHeight, below: halfHeight };
-  const parentBranches = hasParentBoxes(id)
-    ? PARENT_ROLES.map((role) => measureBranch(getParentId(id, role), hasParentBoxes))
-    : [];
-  const [father, mother] = parentBranches;
-  const ownLargeExtent = isLarge ? boxExtent : null;
-  if (!father || !mother) {
-    return { id, parentBranches, parentOffset: 0, extent: boxExtent, largeExtent: ownLargeExtent };
-  }
-
-  const largeClearance =
-    father.largeExtent && mother.largeExtent
-      ? Math.max(father.largeExtent.below, mother.largeExtent.above) + LARGE_BOX_GAP
-      : MIN_LINK_RISE;
-  const parentOffset = Math.max(
-    (father.extent.below + mother.extent.above + MIN_BOX_GAP) / 2,
-    isLarge ? halfHeight + largeClearance : 0,
-  );
-  const joinExtents = (upper: Extent, lower: Extent): Extent => ({
-    above: parentOffset + upper.above,
-    below: parentOffset + lower.below,
-  });
-  const largeExtent =
-    father.largeExtent && mother.largeExtent
-      ? joinExtents(father.largeExtent, mother.largeExtent)
-      : ownLargeExtent;
-  const extent = joinExtents(father.extent, mother.extent);
-  return { id, parentBranches, parentOffset, extent, largeExtent };
 }

@@ -12,6 +12,7 @@ interface CaptionTextProps {
   readonly nameColor?: ColorRole;
   /** The colour of the surname and the life span. */
   readonly detailColor: ColorRole;
+  readonly align?: 'left' | 'center';
 }
 
 /** The system font scale applies to the camera's initial scale instead of to this text. */
@@ -20,6 +21,7 @@ export function CaptionText({
   resolution,
   nameColor = 'onSurface',
   detailColor,
+  align = 'center',
 }: CaptionTextProps): ReactNode {
   const palette = usePalette();
   return lines.map(({ part, text, fontSize }) => (
@@ -35,6 +37,7 @@ export function CaptionText({
         part === 'givenName' && styles.givenName,
         {
           color: palette[part === 'givenName' ? nameColor : detailColor],
+          textAlign: align,
           fontSize: fontSize * resolution,
           lineHeight: fontSize * LINE_HEIGHT_RATIO * resolution,
         },
@@ -46,6 +49,6 @@ export function CaptionText({
 }
 
 const styles = StyleSheet.create({
-  line: { alignSelf: 'stretch', flexShrink: 0, textAlign: 'center' },
+  line: { alignSelf: 'stretch', flexShrink: 0 },
   givenName: { fontFamily: SERIF_FONT_FAMILY },
 });

@@ -1,20 +1,16 @@
 import { Fragment, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { createLinkTiles } from '@/domain/layout/familyChart/createLinkTiles';
 import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { getNodeBounds } from '@/domain/layout/familyChart/nodeGeometry';
 import { intersectsBounds } from '@/domain/model/geometry';
 
 import { getDetailLevel } from './detailLevel';
 import { FamilyNodeView } from './FamilyNodeView';
-import { LinkTileView } from './LinkTileView';
 import { NodeTags } from './NodeTags';
 import type { ChartContentProps } from '../canvas/ChartCanvas';
 import { getResolution } from '../canvas/ChartItem';
-
-/** In points, at any resolution. */
-const LINK_CELL_SIZE = 240;
+import { LinkTiles } from '../canvas/LinkTiles';
 
 export function FamilyChartContent({
   chart,
@@ -25,13 +21,10 @@ export function FamilyChartContent({
 }: ChartContentProps<FamilyChart>): ReactNode {
   const detailLevel = getDetailLevel(scale, useWindowDimensions().fontScale);
   const resolution = getResolution(scale);
-  const tiles = createLinkTiles(chart.links, region, LINK_CELL_SIZE / resolution);
   const nodes = chart.nodes.filter((node) => intersectsBounds(getNodeBounds(node), region));
   return (
     <>
-      {tiles.map(({ key, bounds, paths }) => (
-        <LinkTileView key={key} {...bounds} {...paths} resolution={resolution} />
-      ))}
+      <LinkTiles links={chart.links} region={region} resolution={resolution} />
       {nodes.map((node) => (
         <Fragment key={node.id}>
           <FamilyNodeView

@@ -1,55 +1,71 @@
-import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/Banner';
+import type { FanChart } from '@/domain/layout/fanChart/FanChart';
+import { getMinCaptionScale } from '@/domain/layout/fanChart/fitFanCaption';
 import { findFanNode } from '@/domain/layout/fanChart/layOutFanChart';
+import type { Size } from '@/domain/model/geometry';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
-import { AncestorCountCard } from './AncestorCountCard';
+import { AncestorCountButton } from './AncestorCountButton';
 import { FanChartContent } from './FanChartContent';
 import { FanLegend } from './FanLegend';
 import { useFanChart } from './useFanChart';
-import { getFittingPose } from '../canvas/cameraPose';
+import { useFanLegend } from './useFanLegend';
+import { getFittingPose, type CameraPose } from '../canvas/cameraPose';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import type { TreeViewProps } from '../TreeView';
 
-/** The fan, above its legend and its count of known ancestors. */
+/** The rings up to this generation show names in the start pose. */
+const LAST_NAMED_GENERATION = 4;
+
+/** The fan, above a line for its legend and one for its count of known ancestors. */
 export function FanChartView(props: TreeViewProps): ReactNode {
-  const { tree, actions } = props;
+  const { t } = useTranslation(['fan', 'common']);
+  const isLandscape = useIsLandscape();
+  const { actions } = props;
   const colorMode = props.options.fanColorMode;
   const chart = useFanChart(props);
-  // The key of the fan and of its legend, which each read the sources again when they remount.
-  const [retryCount, setRetryCount] = useState(0);
+  const { legend, sourcedXrefs, hasFailed, retry } = useFanLegend(props, chart);
+  const footer = hasFailed ? (
+    <Banner
+      color="error"
+      message={t('sourcesFailed')}
+      action={{ label: t('common:actions.retry'), onPress: retry }}
+      style={styles.banner}
+    />
+  ) : (
+    <View style={isLandscape && styles.landscapeFooter}>
+      <FanLegend legend={legend} />
+      <AncestorCountButton chart={chart} actions={actions} />
+    </View>
+  );
   return (
     <ChartCanvas
       chart={chart}
       actions={actions}
       findNode={findFanNode}
-      getStartPose={getFittingPose}
+      getStartPose={(_, viewport) => getFanPose(chart, viewport)}
       renderContent={(contentProps) => (
-        <FanChartContent key={retryCount} tree={tree} colorMode={colorMode} {...contentProps} />
+        <FanChartContent colorMode={colorMode} sourcedXrefs={sourcedXrefs} {...contentProps} />
       )}
-      footer={
-        <ScrollView style={styles.panel}>
-          <FanLegend
-            key={retryCount}
-            tree={tree}
-            chart={chart}
-            colorMode={colorMode}
-            onRetry={() => setRetryCount(retryCount + 1)}
-          />
-          <AncestorCountCard chart={chart} actions={actions} />
-        </ScrollView>
-      }
+      footer={footer}
     />
   );
 }
 
+/** Shows the whole fan, unless its nearest generations would then be too small for names. */
+function getFanPose({ bounds, nodes }: FanChart, viewport: Size): CameraPose {
+  const pose = getFittingPose(bounds, viewport);
+  const minScales = nodes
+    .filter((node) => node.generation <= LAST_NAMED_GENERATION)
+    .map((node) => getMinCaptionScale(node.labelBox));
+  return { ...pose, scale: Math.max(pose.scale, ...minScales) };
+}
+
 const styles = StyleSheet.create({
-  panel: {
-    flexGrow: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 496,
-    maxHeight: '28%',
-    marginBottom: 8,
-  },
+  banner: { marginHorizontal: 12, marginBottom: 8 },
+  landscapeFooter: { flexDirection: 'row', alignItems: 'center' },
 });

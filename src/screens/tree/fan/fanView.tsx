@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
 import { i18n } from '@/i18n/i18n';
 import { FAN_COLOR_MODES } from '@/storage/treeOptions';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { FanChartView } from './FanChartView';
+import { FanKeyDialog } from './FanKeyDialog';
 import { useFanChart } from './useFanChart';
 import { ChartListModal } from '../ChartListModal';
 import { PrintChartDialog } from '../print/PrintChartDialog';
@@ -19,7 +23,7 @@ export const FAN_VIEW: TreeView = {
     i18n.t('fan:generationCount', { count: options.fanGenerationCount }),
   Content: FanChartView,
   Options: FanOptions,
-  overlays: { list: FanList, print: FanPrintDialog },
+  overlays: { list: FanList, print: FanPrintDialog, key: FanKeyDialog },
 };
 
 function FanOptions({ options }: TreeViewProps): ReactNode {
@@ -28,6 +32,9 @@ function FanOptions({ options }: TreeViewProps): ReactNode {
   return (
     <>
       <GenerationStepper title={t('tree:options.generations')} option="fanGenerationCount" />
+      <AppText variant="rowTitle" style={styles.colorTitle}>
+        {t('colorBy')}
+      </AppText>
       <ChipRow>
         {FAN_COLOR_MODES.map((mode) => (
           <FilterChip
@@ -51,3 +58,7 @@ function FanList(props: TreeOverlayProps): ReactNode {
 function FanPrintDialog(props: TreeOverlayProps): ReactNode {
   return <PrintChartDialog chart={useFanChart(props)} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  colorTitle: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+});

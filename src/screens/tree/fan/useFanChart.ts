@@ -4,11 +4,13 @@ import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
 
 import type { TreeViewProps } from '../TreeView';
+import { useParentSetIndexes } from '../useParentSetIndexes';
 
 export function useFanChart({ focusPerson, options }: TreeViewProps): FanChart {
   const { fanGenerationCount } = options;
+  const parentSetIndexes = useParentSetIndexes();
   return useMemo(
-    () => layOutFanChart(focusPerson, fanGenerationCount),
-    [focusPerson, fanGenerationCount],
+    () => layOutFanChart(focusPerson, fanGenerationCount, parentSetIndexes),
+    [focusPerson, fanGenerationCount, parentSetIndexes],
   );
 }

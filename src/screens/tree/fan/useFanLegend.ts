@@ -1,37 +1,30 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 
 import { findSourcedXrefs } from '@/domain/analysis/evidence/findSourcedXrefs';
 import type { Chart } from '@/domain/layout/Chart';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
-import type { FanColorMode } from '@/storage/treeOptions';
 
 import { createFanLegend, type LegendEntry } from './createFanLegend';
-
-interface FanLegendState {
-  readonly legend: readonly LegendEntry[];
-  /** Whether `legend` is empty because the sources could not be read. */
-  readonly hasFailed: boolean;
-}
+import type { TreeViewProps } from '../TreeView';
 
 interface SourcedXrefsState {
   /** Null until the records are read, and without a chart. */
   readonly sourcedXrefs: ReadonlySet<string> | null;
   readonly hasFailed: boolean;
+  readonly retry: () => void;
 }
 
-export function useFanLegend(
-  tree: FamilyTree,
-  chart: FanChart,
-  colorMode: FanColorMode,
-): FanLegendState {
-  const { sourcedXrefs, hasFailed } = useSourcedXrefs(tree, colorMode === 'sources' ? chart : null);
-  const legend = useMemo(
-    () => createFanLegend(chart.nodes, colorMode, sourcedXrefs),
-    [chart, colorMode, sourcedXrefs],
-  );
-  return { legend, hasFailed };
+interface FanLegendState extends SourcedXrefsState {
+  /** Empty while the sources that it needs are not read. */
+  readonly legend: readonly LegendEntry[];
+}
+
+export function useFanLegend({ tree, options }: TreeViewProps, chart: FanChart): FanLegendState {
+  const { fanColorMode } = options;
+  const state = useSourcedXrefs(tree, fanColorMode === 'sources' ? chart : null);
+  return { ...state, legend: createFanLegend(chart.nodes, fanColorMode, state.sourcedXrefs) };
 }
 
 /** Reads the records of the people in `chart`. */
@@ -45,5 +38,6 @@ export function useSourcedXrefs(tree: FamilyTree, chart: Chart | null): SourcedX
   return {
     sourcedXrefs: chart && task.status === 'done' ? task.result : null,
     hasFailed: task.status === 'failed',
+    retry: task.retry,
   };
 }

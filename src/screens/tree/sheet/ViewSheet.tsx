@@ -10,7 +10,6 @@ import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { ViewPictogram } from './ViewPictogram';
-import { TREE_VIEWS } from '../treeViews';
 import { useTreeOptions, useUpdateTreeOptions } from '../useTreeOptions';
 
 /** In a narrower window, measured in units of the font scale, the views form two columns. */
@@ -39,7 +38,7 @@ export function ViewSheet({ onDismiss, children }: ViewSheetProps): ReactNode {
   return (
     <Sheet title={t('views.sheetTitle')} onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={t('views.sheetTitle')} style={styles.views}>
-        {TREE_VIEW_KINDS.filter((kind) => kind in TREE_VIEWS).map((kind) => {
+        {TREE_VIEW_KINDS.map((kind) => {
           const isSelected = kind === treeView;
           return (
             <RadioCard

@@ -1,0 +1,54 @@
+import type { OutlineRow } from '@/domain/analysis/lineage/DescendantOutline';
+import type { Person } from '@/domain/model/records';
+import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/relatives';
+import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { formatShortName } from '@/i18n/format/formatRelationship';
+import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { i18n } from '@/i18n/i18n';
+
+const NAMED_GENERATIONS = ['children', 'grandchildren', 'greatGrandchildren'] as const;
+const GRANDCHILD_GENERATION = 2;
+
+/** Returns the label for `count` people of `generation`, such as "grandchildren" for 2. */
+export function formatGenerationName(generation: number, count: number): string {
+  const name = NAMED_GENERATIONS[generation - 1];
+  if (name) return i18n.t(`lineage:descendants.generations.${name}`, { count });
+  const greatCount = generation - GRANDCHILD_GENERATION;
+  const prefix = i18n.t('relationship:countedGreatPrefix', { count: greatCount, ordinal: true });
+  return i18n.t('lineage:descendants.generations.counted', { count, prefix });
+}
+
+/** Returns, for example, "born 1962 · adopted". */
+export function formatRowSubtitle({ person, pedigree }: OutlineRow): string {
+  const linkType = pedigree === 'birth' ? null : i18n.t(`lineage:descendants.links.${pedigree}`);
+  return joinDetails([formatLifeSpan(person), linkType]);
+}
+
+/** Returns the names of the spouses and partners, in the order of the marriages. */
+export function formatPartners(person: Person): string {
+  const partners = getFamiliesInMarriageOrder(person).flatMap(
+    (family) => getSpouseInFamily(person, family) ?? [],
+  );
+  return [...new Set(partners)].map(formatPersonName).join(', ');
+}
+
+/** Returns why the row is not counted; null for a row that is. */
+export function formatCountNote({ kind, countedUnder }: OutlineRow): string | null {
+  switch (kind) {
+    case 'descendant':
+      return null;
+    case 'nonDescendant':
+      return i18n.t('lineage:descendants.notCounted');
+    case 'repeat':
+      return countedUnder
+        ? i18n.t('lineage:descendants.countedUnder', { name: formatPersonName(countedUnder) })
+        : i18n.t('lineage:descendants.ownDescendant');
+  }
+}
+
+/** Returns "Generation 6, under Ruth", for a row that is too deep to be indented further. */
+export function formatRowPosition({ generation, parentRow }: OutlineRow): string | null {
+  if (!parentRow) return null;
+  const name = formatShortName(parentRow.person);
+  return i18n.t('lineage:descendants.position', { generation, name });
+}
