@@ -50,7 +50,9 @@ describe('Descendants', () => {
   beforeEach(() => selectTreeView('Descendants'));
 
   test('lists a child with their partner', async () => {
-    expect(await screen.findByRole('button', { name: /^Eleanor Ashby.*James Okafor/ })).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: /^Eleanor Ashby.*James Okafor/ }),
+    ).toBeVisible();
   });
 
   test('a collapsed row counts the descendants that it hides', async () => {
