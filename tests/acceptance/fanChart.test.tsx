@@ -95,7 +95,7 @@ describe('when the sources cannot be read', () => {
 });
 
 test('lists where each line ends', async () => {
-  await pressButton('See the 3 people with a parent to find');
+  await pressButton(/See the 3 people with a parent to find/);
 
   expect(
     await screen.findByRole('button', { name: /Thomas Ashby 1875–1948 · father\s+Mother unknown/ }),

@@ -37,6 +37,15 @@ export function enclosePoints(points: readonly Point[]): Bounds {
   return bounds;
 }
 
+export function encloseBounds(boundsList: readonly Bounds[]): Bounds {
+  return enclosePoints(
+    boundsList.flatMap(({ left, top, right, bottom }) => [
+      { x: left, y: top },
+      { x: right, y: bottom },
+    ]),
+  );
+}
+
 export function expandBounds(bounds: Bounds, marginX: number, marginY: number = marginX): Bounds {
   return {
     left: bounds.left - marginX,

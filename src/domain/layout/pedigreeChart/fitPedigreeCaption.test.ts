@@ -3,7 +3,9 @@ import type { Caption } from '../fitCaption';
 
 function fitTexts(changes: Partial<Caption>) {
   const caption = { givenName: 'Ann', surname: 'Pryce', isSurnameFirst: false, lifeSpan: '' };
-  return fitPedigreeCaption({ ...caption, ...changes }, '', 100, 13).map(({ text }) => text);
+  return fitPedigreeCaption({ ...caption, ...changes }, '', { width: 100, height: 54 }, 13).map(
+    ({ text }) => text,
+  );
 }
 
 test('drops middle names and keeps the surname', () => {
@@ -12,6 +14,10 @@ test('drops middle names and keeps the surname', () => {
 
 test('keeps a surname that is written first in front', () => {
   expect(fitTexts({ isSurnameFirst: true })).toEqual(['Pryce Ann']);
+});
+
+test('breaks a long name into two lines', () => {
+  expect(fitTexts({ surname: 'of Brandenburg' })).toEqual(['Ann of', 'Brandenburg']);
 });
 
 test('never cuts the years', () => {

@@ -1,7 +1,13 @@
 import type { PedigreeBox, PedigreeChart, PedigreeGap, PedigreeNode } from './PedigreeChart';
 import { positionBoxes } from './positionBoxes';
 import type { ParentSetIndexes } from '../../analysis/lineage/getFollowedParents';
-import { containsPoint, enclosePoints, expandBounds, type Point } from '../../model/geometry';
+import {
+  containsPoint,
+  encloseBounds,
+  enclosePoints,
+  expandBounds,
+  type Point,
+} from '../../model/geometry';
 import type { Person } from '../../model/records';
 import {
   collectAncestors,
@@ -51,11 +57,7 @@ export function layOutPedigreeChart(
     }
   }
 
-  const corners = boxes.flatMap(({ bounds: { left, top, right, bottom } }) => [
-    { x: left, y: top },
-    { x: right, y: bottom },
-  ]);
-  const bounds = enclosePoints(corners);
+  const bounds = encloseBounds(boxes.map((box) => box.bounds));
   return { kind: 'pedigree', focusPerson, generationCount, nodes, gaps, links, bounds };
 }
 

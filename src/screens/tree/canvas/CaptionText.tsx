@@ -24,9 +24,9 @@ export function CaptionText({
   align = 'center',
 }: CaptionTextProps): ReactNode {
   const palette = usePalette();
-  return lines.map(({ part, text, fontSize }) => (
+  return lines.map(({ part, text, fontSize }, index) => (
     <Text
-      key={part}
+      key={index}
       aria-hidden
       allowFontScaling={false}
       numberOfLines={1}

@@ -3,23 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import type { FanChart } from '@/domain/layout/fanChart/FanChart';
-import { getMinCaptionScale } from '@/domain/layout/fanChart/fitFanCaption';
 import { findFanNode } from '@/domain/layout/fanChart/layOutFanChart';
-import type { Size } from '@/domain/model/geometry';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import { AncestorCountButton } from './AncestorCountButton';
 import { FanChartContent } from './FanChartContent';
 import { FanLegend } from './FanLegend';
+import { getFanPose } from './getFanPose';
 import { useFanChart } from './useFanChart';
 import { useFanLegend } from './useFanLegend';
-import { getFittingPose, type CameraPose } from '../canvas/cameraPose';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import type { TreeViewProps } from '../TreeView';
-
-/** The rings up to this generation show names in the start pose. */
-const LAST_NAMED_GENERATION = 4;
 
 /** The fan, above a line for its legend and one for its count of known ancestors. */
 export function FanChartView(props: TreeViewProps): ReactNode {
@@ -54,15 +48,6 @@ export function FanChartView(props: TreeViewProps): ReactNode {
       footer={footer}
     />
   );
-}
-
-/** Shows the whole fan, unless its nearest generations would then be too small for names. */
-function getFanPose({ bounds, nodes }: FanChart, viewport: Size): CameraPose {
-  const pose = getFittingPose(bounds, viewport);
-  const minScales = nodes
-    .filter((node) => node.generation <= LAST_NAMED_GENERATION)
-    .map((node) => getMinCaptionScale(node.labelBox));
-  return { ...pose, scale: Math.max(pose.scale, ...minScales) };
 }
 
 const styles = StyleSheet.create({

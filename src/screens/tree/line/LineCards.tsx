@@ -13,6 +13,7 @@ import { usePalette } from '@/theme/themes';
 import { formatLifeEvents, formatLineEnd, formatStepRole } from './formatLine';
 import { NodeBox } from '../canvas/NodeBox';
 import { EmptyBox } from '../EmptyBox';
+import { OtherParentsButton } from '../OtherParentsButton';
 
 const ROW_PADDING = 12;
 /** The link runs down its middle, below the centre of a row's avatar. */
@@ -44,6 +45,7 @@ export function LineStepCard({ step }: { readonly step: LineStep }): ReactNode {
           onPress={() => openPerson(person)}
           style={styles.row}
         />
+        <OtherParentsButton person={person} />
       </View>
     </>
   );

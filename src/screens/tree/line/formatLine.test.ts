@@ -17,3 +17,14 @@ test('names the link at which a line loops back', () => {
 
   expect(formatLineEnd(line).message).toContain('gives Tom Test, who is already in this line');
 });
+
+test('mentions other parents where a line ends without following them', () => {
+  const families = [
+    { wife: 'birthMother', children: ['Tom'] },
+    { husband: 'adoptiveFather', children: ['Tom'], lines: ['2 _FREL Adopted'] },
+  ];
+
+  const line = runTaskToCompletion(traceLine(getPerson(buildTree({ families }), 'Tom'), 'father'));
+
+  expect(formatLineEnd(line).message).toContain('also gives Tom Test other parents');
+});

@@ -2,6 +2,7 @@ import type { AncestralLine, LineStep } from '@/domain/analysis/lineage/traceLin
 import { getLinealKinship } from '@/domain/analysis/relationship/kinship';
 import { getPreferredEvent } from '@/domain/model/events';
 import { getLifeEnd, getLifeStart } from '@/domain/model/lifeSpan';
+import { getParentSets } from '@/domain/model/parents';
 import type { Person } from '@/domain/model/records';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
 import { formatEventType } from '@/i18n/format/formatEvent';
@@ -37,10 +38,11 @@ export function formatLineEnd({ role, earliestPerson, cycleParent }: AncestralLi
   message: string;
 } {
   const name = formatPersonName(earliestPerson);
+  const endKind = getParentSets(earliestPerson).length > 1 ? 'endOfChosenParents' : 'end';
   return {
     title: i18n.t(`lineage:missingParent.${cycleParent ? 'cycle' : 'unknown'}.${role}`),
     message: cycleParent
       ? i18n.t(`lineage:line.cycle.${role}`, { name, parentName: formatPersonName(cycleParent) })
-      : i18n.t(`lineage:line.end.${role}`, { name }),
+      : i18n.t(`lineage:line.${endKind}.${role}`, { name }),
   };
 }

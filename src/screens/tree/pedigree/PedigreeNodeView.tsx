@@ -93,11 +93,12 @@ function fitLines(node: PedigreeNode, isCompact: boolean): CaptionLine[] {
   const { person, size, isLarge, hasHiddenParents } = node;
   const startWidth = isLarge ? PORTRAIT_SIZE + 2 * PADDING : PADDING;
   const maxWidth = size.width - startWidth - END_PADDING - (hasHiddenParents ? CHEVRON_SIZE : 0);
+  const captionSize = { width: maxWidth, height: size.height - END_PADDING };
   const caption = formatCaption(person);
   if (isCompact)
-    return fitPedigreeCaption({ ...caption, lifeSpan: '' }, '', maxWidth, FONT_SIZES.compact);
+    return fitPedigreeCaption({ ...caption, lifeSpan: '' }, '', captionSize, FONT_SIZES.compact);
   const place = (isLarge && formatShortPlace(getBirthPlace(person))) || '';
-  return fitPedigreeCaption(caption, place, maxWidth, FONT_SIZES[isLarge ? 'large' : 'small']);
+  return fitPedigreeCaption(caption, place, captionSize, FONT_SIZES[isLarge ? 'large' : 'small']);
 }
 
 const styles = StyleSheet.create({

@@ -13,6 +13,7 @@ import { PedigreeKeyDialog } from './PedigreeKeyDialog';
 import { usePedigreeChart } from './usePedigreeChart';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import { ChartListModal } from '../ChartListModal';
+import { OtherParentsButton } from '../OtherParentsButton';
 import { GenerationStepper } from '../sheet/GenerationStepper';
 import type { TreeOverlayProps, TreeView, TreeViewProps } from '../TreeView';
 import { useUpdateTreeOptions } from '../useTreeOptions';
@@ -32,6 +33,7 @@ function PedigreeChartView(props: TreeViewProps): ReactNode {
       actions={props.actions}
       findNode={findPedigreeNode}
       getStartPose={getPedigreePose}
+      footer={<OtherParentsButton person={props.focusPerson} />}
       renderContent={(contentProps) => (
         <PedigreeChartContent showsNumbers={props.options.showsAncestorNumbers} {...contentProps} />
       )}
