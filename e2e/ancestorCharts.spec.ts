@@ -3,7 +3,13 @@ import { expect, test } from '@playwright/test';
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
 import { buildPedigreeFamilies } from '@tests/builders/buildPedigreeFamilies';
 
-import { createTextFile, getButton, pickFile, selectTreeView, tapButton } from './support/appActions';
+import {
+  createTextFile,
+  getButton,
+  pickFile,
+  selectTreeView,
+  tapButton,
+} from './support/appActions';
 import { MAX_SVG_MEGABYTES, measurePeakSvgMegabytes } from './support/svgBitmaps';
 
 // The fan lowers the resolution of its shapes according to the density.
