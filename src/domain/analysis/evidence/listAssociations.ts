@@ -7,19 +7,17 @@ import { appendToGroup } from '../appendToGroup';
 
 /** Returns who had a role for `person`, for their families, or at the events of either. */
 export function listAssociates(index: AssociationIndex, person: Person): Association[] {
-  return listDetailRecords(person).flatMap(
-    (record) => index.associationsBySubject.get(record) ?? [],
-  );
+  return listDetailRecords(person).flatMap((record) => index.listBySubject(record));
 }
 
 export function listEventAssociates(index: AssociationIndex, event: GedEvent): Association[] {
-  const associations = index.associationsBySubject.get(event.owner) ?? [];
+  const associations = index.listBySubject(event.owner);
   return associations.filter((association) => association.event === event);
 }
 
 /** Returns the roles that `person` had for others outside any event. */
 export function listRolesForOthers(index: AssociationIndex, person: Person): Association[] {
-  const associations = index.associationsByAssociate.get(person) ?? [];
+  const associations = index.listByAssociate(person);
   return associations.filter(({ event }) => event === null);
 }
 
@@ -29,7 +27,7 @@ export function findSharedEvents(
   person: Person,
 ): ReadonlyMap<GedEvent, readonly Role[]> {
   const rolesByEvent = new Map<GedEvent, Role[]>();
-  for (const { event, role } of index.associationsByAssociate.get(person) ?? []) {
+  for (const { event, role } of index.listByAssociate(person)) {
     if (event && !getEventPeople(event).includes(person)) appendToGroup(rolesByEvent, event, role);
   }
   return rolesByEvent;

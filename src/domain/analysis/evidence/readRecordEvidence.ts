@@ -18,7 +18,7 @@ import { getImageExtension } from '../photos/imageCatalog';
 const NOTE_TAGS = ['NOTE', 'SNOTE'];
 const FAMILY_LINK_TAGS = ['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL'];
 
-export interface FileNote {
+interface FileNote {
   readonly text: string;
   readonly citationNodes: readonly GedNode[];
 }
