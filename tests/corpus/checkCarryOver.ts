@@ -99,6 +99,8 @@ function assertMostMatched({ people }: FamilyTree, matchCount: number) {
 }
 
 function assertNoChanges(tree: FamilyTree, renumberedTree: FamilyTree) {
+  // The order of the records decides which of three partners a family keeps.
+  if (tree.warningCounts.extraPartner > 0) return;
   const match = runTaskToCompletion(matchTrees(tree, renumberedTree));
   const { added, removed, changed } = runTaskToCompletion(listChanges(match));
   assert.deepEqual([added.length, removed.length, changed.length], [0, 0, 0]);

@@ -1,7 +1,7 @@
 import type { Finding } from '@/domain/analysis/peopleInCommon/Finding';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
-import { formatPersonName } from '@/i18n/format/formatText';
+import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 import { formatEventFacts, formatPersonSummary } from './formatFacts';
@@ -24,8 +24,9 @@ export function formatFindingValue(finding: Finding): string {
     case 'event':
       return formatEventFacts(finding.event);
     case 'date':
-    case 'exactDate':
       return formatDate(finding.event.date);
+    case 'exactDate':
+      return joinDetails([formatEventType(finding.event), formatDate(finding.event.date)]);
     case 'place':
       return finding.event.place ?? '';
   }

@@ -2,6 +2,7 @@ import type { Change } from './Change';
 import { compareEvents } from './compareEvents';
 import { compareParents, compareRelatives } from './compareRelatives';
 import { compareUnions } from './compareUnions';
+import { haveSameFamilies } from './haveSameFamilies';
 import type { Versions } from './Version';
 import type { Person } from '../../model/records';
 
@@ -30,8 +31,9 @@ export function comparePerson(before: Person, after: Person, versions: Versions)
     changes.push({ kind: 'address', before: addressBefore, after: addressAfter });
   }
 
+  changes.push(...compareEvents(before.events, after.events, versions));
+  if (haveSameFamilies(before, after, versions)) return changes;
   return changes.concat(
-    compareEvents(before.events, after.events, versions),
     compareParents(before, after, versions),
     compareRelatives('spouses', before, after, versions),
     compareUnions(before, after, versions),

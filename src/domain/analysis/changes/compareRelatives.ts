@@ -14,7 +14,6 @@ export function compareRelatives(
 ): Change[] {
   const getRelatives = RELATIVE_GETTERS[kind];
   const { removed, added } = findDifference(getRelatives(before), getRelatives(after), versions);
-  if (removed.length + added.length === 0) return [];
   return [
     ...removed.map((person) => ({ kind, before: summarizePerson(person), after: null })),
     ...added.map((person) => ({ kind, before: null, after: summarizePerson(person) })),
@@ -58,9 +57,7 @@ export function compareParents(before: Person, after: Person, versions: Versions
 /** A parent who is linked twice has the type of the closer link. */
 function getLinkTypes(person: Person): Map<Person, ParentLinkType> {
   const types = new Map<Person, ParentLinkType>();
-  if (person.disprovenFamilyAsChild.length > 0) {
-    for (const parent of getDisprovenParents(person)) types.set(parent, 'disproven');
-  }
+  for (const parent of getDisprovenParents(person)) types.set(parent, 'disproven');
   for (const { parent, pedigree } of getParentLinks(person)) {
     if (types.get(parent) !== 'birth') types.set(parent, pedigree);
   }
@@ -72,10 +69,6 @@ function findDifference(
   after: readonly Person[],
   { previous, current }: Versions,
 ): { removed: Person[]; added: Person[] } {
-  const isUnchanged =
-    before.length === after.length &&
-    before.every((relative, index) => previous.getCounterpart(relative) === after[index]);
-  if (isUnchanged) return { removed: [], added: [] };
   const peopleBefore = new Set<Person | undefined>(before);
   const peopleAfter = new Set<Person | undefined>(after);
   return {

@@ -3,14 +3,13 @@ import { compareEvents } from './compareEvents';
 import type { Versions } from './Version';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
-import { getCoupleStatus } from '../../model/unions';
+import { getCoupleStatus, type UnionStatus } from '../../model/unions';
 import { appendToGroup } from '../appendToGroup';
 
 const NO_FAMILIES: readonly Family[] = [];
 
 /** Compares the events and the status of each couple, which can have several families. */
 export function compareUnions(before: Person, after: Person, versions: Versions): Change[] {
-  if (before.familyAsSpouse.length + after.familyAsSpouse.length === 0) return [];
   const { previous, current } = versions;
   // Partners whom only one export has share the key undefined, so a marriage outlasts their removal.
   const familiesBefore = groupFamilies(before, previous.getCounterpart);
@@ -35,10 +34,7 @@ export function compareUnions(before: Person, after: Person, versions: Versions)
     if (!previousPartner || previousFamilies.length === 0 || families.length === 0) continue;
     const previousStatus = getCoupleStatus(before, previousPartner);
     const status = getCoupleStatus(after, partner);
-    if (
-      status.isMarriage !== previousStatus.isMarriage ||
-      status.hasEnded !== previousStatus.hasEnded
-    ) {
+    if (!isSameStatus(previousStatus, status)) {
       changes.push({
         kind: 'union',
         partnerName: partner.fullName,
@@ -48,6 +44,10 @@ export function compareUnions(before: Person, after: Person, versions: Versions)
     }
   }
   return changes;
+}
+
+export function isSameStatus(first: UnionStatus, second: UnionStatus): boolean {
+  return first.isMarriage === second.isMarriage && first.hasEnded === second.hasEnded;
 }
 
 function groupFamilies(

@@ -124,6 +124,17 @@ test('does not report unedited namesakes whom matching cannot tell apart', () =>
   ).toEqual(NO_CHANGES);
 });
 
+test('does not swap namesakes who differ only in a nickname', () => {
+  const [tom, thom] = ['Tom', 'Thom'].map((nickname) => ({
+    name: 'Thomas /Howard/',
+    lines: [`1 NICK ${nickname}`],
+  }));
+
+  expect(
+    compareSpecs({ people: { I1: tom, I2: thom } }, { people: { I1: thom, I2: tom } }),
+  ).toEqual(NO_CHANGES);
+});
+
 test('ignores the order of 5,000 children', () => {
   const children = Array.from({ length: 5000 }, (_, index) => `Ben${index}`);
 

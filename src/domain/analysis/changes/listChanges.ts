@@ -24,11 +24,11 @@ export interface TreeChanges {
 /** The source of `linkage` is the previous export. The probable pairs are added to `linkage`. */
 export function* listChanges(linkage: Linkage): ChunkedTask<TreeChanges> {
   const { source, target } = linkage;
-  yield* scaleProgress(pairRemainingPeople(linkage), 0, 0.2);
   const versions = {
-    previous: yield* scaleProgress(loadVersion(source), 0.2, 0.3),
-    current: yield* scaleProgress(loadVersion(target), 0.3, 0.4),
+    previous: yield* scaleProgress(loadVersion(source), 0, 0.1),
+    current: yield* scaleProgress(loadVersion(target), 0.1, 0.2),
   };
+  yield* scaleProgress(pairRemainingPeople(linkage, versions), 0.2, 0.4);
   const { people } = yield* scaleProgress(nameOrderIndex.load(target.tree), 0.4, 0.45);
 
   const added: Person[] = [];

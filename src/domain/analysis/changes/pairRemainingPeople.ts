@@ -1,3 +1,4 @@
+import type { Version, Versions } from './Version';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
@@ -25,9 +26,9 @@ const EDIT_RULE: LinkRule = {
  * Extends the certain matches with probable ones, so that an unedited or corrected person is not
  * reported as removed and added. These pairs only describe changes; no note follows them.
  */
-export function* pairRemainingPeople(linkage: Linkage): ChunkedTask<void> {
+export function* pairRemainingPeople(linkage: Linkage, versions: Versions): ChunkedTask<void> {
   yield* scaleProgress(linkPeople(linkage, EDIT_RULE), 0, 0.4);
-  yield* scaleProgress(pairIdenticalPeople(linkage), 0.4, 0.8);
+  yield* scaleProgress(pairIdenticalPeople(linkage, versions), 0.4, 0.8);
   yield* scaleProgress(linkPeople(linkage, EDIT_RULE), 0.8, 1);
 }
 
@@ -49,14 +50,17 @@ function isProbableEdit(evidence: Evidence): boolean {
 }
 
 /** Pairs records that nothing tells apart in file order, and then their relatives. */
-function* pairIdenticalPeople(linkage: Linkage): ChunkedTask<void> {
+function* pairIdenticalPeople(
+  linkage: Linkage,
+  { previous, current }: Versions,
+): ChunkedTask<void> {
   const { source, target } = linkage;
   const sources = yield* scaleProgress(listUnmatchedPeople(source), 0, 0.1);
   const targets = yield* scaleProgress(listUnmatchedPeople(target), 0.1, 0.2);
   const targetsByKey = new Map<string, Person[]>();
   const grouping = forEachInBatches(
     targets.reverse(),
-    (person) => appendToGroup(targetsByKey, createSignature(person), person),
+    (person) => appendToGroup(targetsByKey, createKey(person, current), person),
     SIGNATURE_BATCH_SIZE,
   );
   yield* scaleProgress(grouping, 0.2, 0.5);
@@ -65,12 +69,25 @@ function* pairIdenticalPeople(linkage: Linkage): ChunkedTask<void> {
     const progress = 0.5 + (0.5 * index) / sources.length;
     yield progress;
     if (source.getCounterpart(person)) continue;
-    const counterpart = takeCounterpart(linkage, person, targetsByKey.get(createSignature(person)));
+    const counterpart = takeCounterpart(
+      linkage,
+      person,
+      targetsByKey.get(createKey(person, previous)),
+    );
     if (!counterpart) continue;
     addLink(linkage, person, counterpart);
     const linking = linkPeople(linkage, EDIT_RULE, listCloseRelatives(person));
     yield* scaleProgress(linking, progress, progress);
   }
+}
+
+function createKey(person: Person, { details }: Version): string {
+  const otherFacts = [
+    details.otherNames.get(person),
+    details.addresses.get(person),
+    person.events.flatMap((event) => details.events.get(event) ?? []),
+  ];
+  return createSignature(person) + JSON.stringify(otherFacts);
 }
 
 /** `candidates` are in reverse file order. The result has the same matched relatives. */

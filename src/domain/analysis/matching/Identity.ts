@@ -18,9 +18,29 @@ export interface Identity {
   readonly counterpart: Identity | null;
 }
 
-export interface PersonIdentity extends Identity {
+/** Computes the facts on first use, since most people of two exports are linked without them. */
+export class PersonIdentity implements Identity {
   readonly person: Person;
-  counterpart: PersonIdentity | null;
+  readonly name: Name;
+  readonly sex: Sex;
+  counterpart: PersonIdentity | null = null;
+  private cachedBounds: LifeBounds | null;
+  private cachedIsPlaceholder: boolean | null = null;
+
+  constructor(person: Person, bounds: LifeBounds | null = null) {
+    this.person = person;
+    this.name = person;
+    this.sex = person.sex;
+    this.cachedBounds = bounds;
+  }
+
+  get bounds(): LifeBounds {
+    return (this.cachedBounds ??= getLifeBounds(this.person));
+  }
+
+  get isPlaceholder(): boolean {
+    return (this.cachedIsPlaceholder ??= isPlaceholderName(this.person));
+  }
 }
 
 /** An identity with its relatives. */
@@ -33,15 +53,8 @@ export interface Profile<Member extends Identity = Identity> {
   readonly indirectRelatives: readonly Identity[];
 }
 
-export function createIdentity(person: Person, bounds = getLifeBounds(person)): PersonIdentity {
-  return {
-    person,
-    name: person,
-    isPlaceholder: isPlaceholderName(person),
-    sex: person.sex,
-    bounds,
-    counterpart: null,
-  };
+export function createIdentity(person: Person): PersonIdentity {
+  return new PersonIdentity(person);
 }
 
 export function createProfile(

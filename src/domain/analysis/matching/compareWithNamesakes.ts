@@ -1,6 +1,7 @@
 import { createComparableProfile } from './createComparableProfile';
 import { hasRelatedName, selectNamesakes } from './findLeaders';
 import { createIdentity, listIndirectRelatives } from './Identity';
+import { getLifeBounds } from './LifeBounds';
 import { MAX_COMPARED_NAMESAKE_COUNT } from './matchByFacts';
 import { getNamesakes, type NamesakeIndex } from './namesakeIndex';
 import type { PersonFingerprint } from './PersonFingerprint';
@@ -41,7 +42,7 @@ function listRivals(index: NamesakeIndex, person: Person): Person[] {
     createIdentity(person),
     namesakes,
     MAX_COMPARED_NAMESAKE_COUNT,
-    createIdentity,
+    getLifeBounds,
   );
   const relatedRivals =
     rivals === namesakes

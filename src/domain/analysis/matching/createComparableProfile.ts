@@ -2,7 +2,7 @@ import {
   createIdentity,
   createProfile,
   listIndirectRelatives,
-  type PersonIdentity,
+  PersonIdentity,
   type Profile,
 } from './Identity';
 import { createBound, createLifeBounds } from './LifeBounds';
@@ -21,7 +21,7 @@ export function createComparableIdentity(person: Person, restored: Profile): Per
     findAlternative(person, 'BIRT', startDate) ?? getLifeStart(person),
     findAlternative(person, 'DEAT', endDate) ?? getLifeEnd(person),
   );
-  return createIdentity(person, bounds);
+  return new PersonIdentity(person, bounds);
 }
 
 /** Has indirect relatives only if `restored` has, since listing them is slow. */
@@ -35,7 +35,7 @@ export function createComparableProfile(
     ...createProfile(person, (member) =>
       member === person ? createComparableIdentity(person, restored) : createIdentity(member),
     ),
-    indirectRelatives: indirectRelatives.map((relative) => createIdentity(relative)),
+    indirectRelatives: indirectRelatives.map(createIdentity),
   };
 }
 

@@ -10,22 +10,20 @@ import { areUidsDisjoint, getUniqueUids } from './uidIndex';
 import { weighEvidence } from './weighEvidence';
 import type { Person } from '../../model/records';
 
-/** Returns the person of the target tree who is the best candidate for `profile`, and conversely. */
-export function findCounterpart(
-  linkage: Linkage,
-  profile: Profile<PersonIdentity>,
-  rule: LinkRule,
-): Person | null {
+/** Returns the person of the target tree who is the best candidate for `person`, and conversely. */
+export function findCounterpart(linkage: Linkage, person: Person, rule: LinkRule): Person | null {
   const { source, target } = linkage;
-  const { person } = profile.identity;
+  const nameKey = source.namesakes.nameKeys[person.index];
+  const targetNamesakeCount = getNamesakes(target.namesakes, nameKey).length;
+  if (targetNamesakeCount === 0 && !rule.includesOtherNames) return null;
+
+  const profile = source.getProfile(person);
   const targets = findLeadersIn(linkage, target, profile, rule);
   const best = selectBest(targets, person, rule);
   if (!best) return null;
 
-  const nameKey = source.namesakes.nameKeys[person.index];
   const namesakePairCount =
-    getNamesakes(source.namesakes, nameKey).length *
-    Math.max(1, getNamesakes(target.namesakes, nameKey).length);
+    getNamesakes(source.namesakes, nameKey).length * Math.max(1, targetNamesakeCount);
   const counterpart = best.profile.identity.person;
   if (rule.requiresCertainty && !isCertain(source, person, best, rule, namesakePairCount))
     return null;

@@ -1,5 +1,5 @@
 import type { Identity, PersonIdentity, Profile } from './Identity';
-import { countDateConflicts } from './LifeBounds';
+import { countDateConflicts, type LifeBounds } from './LifeBounds';
 import { weighDates } from './weighDates';
 import { weighEvidence, type Evidence } from './weighEvidence';
 import type { Person } from '../../model/records';
@@ -14,17 +14,23 @@ export interface Candidate {
   readonly evidence: Evidence;
 }
 
-/** Returns all `namesakes` if they are at most `maxCount`, else those who share a date. */
+/**
+ * Returns all `namesakes` if they are at most `maxCount`, else those who share a date. `getBounds`
+ * returns null for a person who is no candidate.
+ */
 export function selectNamesakes(
   { bounds }: Identity,
   namesakes: readonly Person[],
   maxCount: number,
-  getIdentity: (person: Person) => PersonIdentity,
+  getBounds: (person: Person) => LifeBounds | null,
 ): readonly Person[] {
   if (namesakes.length <= maxCount) return namesakes;
   const isDated = bounds.startDate !== null || bounds.endDate !== null;
   if (!isDated || namesakes.length > MAX_SEARCHED_NAMESAKE_COUNT) return [];
-  return namesakes.filter((person) => weighDates(bounds, getIdentity(person).bounds) > 0);
+  return namesakes.filter((person) => {
+    const otherBounds = getBounds(person);
+    return otherBounds !== null && weighDates(bounds, otherBounds) > 0;
+  });
 }
 
 /**

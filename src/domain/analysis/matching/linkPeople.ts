@@ -1,11 +1,14 @@
 import { findCounterpart } from './findCounterpart';
 import { addLink, type Linkage, type LinkRule } from './Linkage';
+import { linkUneditedRelatives, type RelativeQueues } from './linkUneditedRelatives';
 import type { Person } from '../../model/records';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
-/** The people to pass over and the people to compare in one step. */
-const SCAN_BATCH_SIZE = 500;
-const COMPARISON_BATCH_SIZE = 10;
+// The relative cost of handling one person in each way, and the total of one step.
+const SKIP_COST = 1;
+const SHORTCUT_COST = 20;
+const COMPARISON_COST = 200;
+const STEP_COST = 2000;
 
 /**
  * Links each of `people` to the person of the target tree for whom both are each other's best
@@ -17,27 +20,32 @@ export function* linkPeople(
   people: readonly Person[] = linkage.source.tree.people,
 ): ChunkedTask<void> {
   const { source } = linkage;
-  const pendingPeople: Person[] = [];
+  const queues: RelativeQueues = { linked: [], pending: [] };
   let startIndex = 0;
-  let comparisonCount = 0;
 
-  while (startIndex < people.length || pendingPeople.length > 0) {
-    const pendingPerson = pendingPeople.pop();
-    const person = pendingPerson ?? people[startIndex++];
-    if (!pendingPerson && startIndex % SCAN_BATCH_SIZE === 0) yield getProgress();
-    if (!person || source.getCounterpart(person)) continue;
-    if (++comparisonCount % COMPARISON_BATCH_SIZE === 0) yield getProgress();
-
-    const profile = source.getProfile(person);
-    const counterpart = findCounterpart(linkage, profile, rule);
-    if (!counterpart) continue;
-    addLink(linkage, person, counterpart);
-    for (const relative of profile.children.concat(profile.spouses, profile.parents)) {
-      if (!relative.counterpart) pendingPeople.push(relative.person);
+  /** Returns the cost, which is 0 when nobody is left. */
+  function handleNextPerson(): number {
+    const linkedPerson = queues.linked.pop();
+    if (linkedPerson) {
+      linkUneditedRelatives(linkage, linkedPerson, queues);
+      return SHORTCUT_COST;
     }
+    const person = queues.pending.pop() ?? people[startIndex++];
+    if (!person) return 0;
+    if (source.getCounterpart(person)) return SKIP_COST;
+    const counterpart = findCounterpart(linkage, person, rule);
+    if (counterpart) {
+      addLink(linkage, person, counterpart);
+      queues.linked.push(person);
+    }
+    return COMPARISON_COST;
   }
 
-  function getProgress(): number {
-    return Math.max(startIndex / people.length, linkage.matchCount / source.tree.people.length);
+  let stepCost = 0;
+  for (let cost = handleNextPerson(); cost > 0; cost = handleNextPerson()) {
+    stepCost += cost;
+    if (stepCost < STEP_COST) continue;
+    stepCost = 0;
+    yield Math.max(startIndex / people.length, linkage.matchCount / source.tree.people.length);
   }
 }

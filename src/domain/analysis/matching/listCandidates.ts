@@ -1,5 +1,6 @@
 import { selectNamesakes } from './findLeaders';
 import type { PersonIdentity, Profile } from './Identity';
+import type { LifeBounds } from './LifeBounds';
 import type { MatchSide } from './MatchSide';
 import { getNamesakes } from './namesakeIndex';
 import type { Person } from '../../model/records';
@@ -29,9 +30,11 @@ export function listCandidates(
     if (!identity.counterpart && !candidates.includes(identity)) candidates.push(identity);
   }
 
-  selectNamesakes(subject.identity, namesakes, maxNamesakeCount, side.getIdentity).forEach(
-    addCandidate,
-  );
+  const getBounds = (person: Person): LifeBounds | null => {
+    const identity = side.getIdentity(person);
+    return identity.counterpart ? null : identity.bounds;
+  };
+  selectNamesakes(subject.identity, namesakes, maxNamesakeCount, getBounds).forEach(addCandidate);
   if (includesOtherNames || namesakes.length > maxNamesakeCount) {
     for (const person of listPeopleInSamePosition(subject)) {
       if (includesOtherNames || side.namesakes.nameKeys[person.index] === nameKey) {

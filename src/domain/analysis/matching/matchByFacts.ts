@@ -24,7 +24,12 @@ export function matchByFacts(
     createComparableProfile(person, profile);
 
   function findCertainCandidate(maxCount: number): Candidate | null {
-    const candidates = selectNamesakes(profile.identity, namesakes, maxCount, getIdentity);
+    const candidates = selectNamesakes(
+      profile.identity,
+      namesakes,
+      maxCount,
+      (person) => getIdentity(person).bounds,
+    );
     const [best, rival] = findLeaders(profile, candidates.map(getIdentity), getProfile);
     if (!best || rival || !isCertainMatch(best.evidence, namesakes.length ** 2)) return null;
     return excludesFormerNamesakes(fingerprint, profile, best) ? best : null;

@@ -4,7 +4,7 @@ import type { GedDate } from '../../model/GedDate';
 // A point is about one bit: it halves the chance that two unrelated people agree so well.
 export const SAME_DAY_POINTS = 16;
 export const MISTYPED_DAY_POINTS = 8;
-const SAME_YEAR_POINTS = 6;
+export const SAME_YEAR_POINTS = 6;
 const NEARBY_YEAR_POINTS = 3;
 const MAX_NEARBY_YEAR_COUNT = 2;
 

@@ -6,17 +6,25 @@ import { splitFoldedWords } from '../../text/foldText';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
 import { summarizePerson } from '../comparison/describePerson';
 import { compareNames } from '../matching/compareNames';
+import { createIdentity, hasConflictingSex } from '../matching/Identity';
+import { countDateConflicts, MAX_CEREMONY_DELAY } from '../matching/LifeBounds';
 import type { Linkage } from '../matching/Linkage';
+import { SAME_YEAR_POINTS, weighDates } from '../matching/weighDates';
 
-/** Returns the named relatives of `theirs` whom `ours`, the same person in the target, lacks. */
+/**
+ * Returns the named relatives of `theirs` whom `ours`, the same person in the target, lacks.
+ * `listedChildren` receives the children, so that each is listed for one parent only.
+ */
 export function findNewRelatives(
   theirs: Person,
   ours: Person,
   linkage: Linkage,
+  listedChildren: Set<Person>,
 ): RelativeFinding[] {
   const findings: RelativeFinding[] = [];
   function addFindings(kind: RelativeFinding['kind'], relatives: Person[], known: Person[]): void {
-    for (const relative of selectNewRelatives(relatives, known, linkage)) {
+    for (const relative of selectNewRelatives(kind, relatives, known, linkage)) {
+      if (kind === 'child') listedChildren.add(relative);
       findings.push({ kind, person: ours, relative: summarizePerson(relative) });
     }
   }
@@ -32,12 +40,14 @@ export function findNewRelatives(
     }
   }
   addFindings('spouse', getSpouses(theirs), getSpouses(ours));
-  addFindings('child', getChildren(theirs), getChildren(ours));
+  const children = getChildren(theirs).filter((child) => !listedChildren.has(child));
+  addFindings('child', children, getChildren(ours));
   return findings;
 }
 
 /** A relative who may be one of `known`, though not certainly, is not new. */
 function selectNewRelatives(
+  kind: RelativeFinding['kind'],
   relatives: readonly Person[],
   known: readonly Person[],
   { source, target }: Linkage,
@@ -48,8 +58,18 @@ function selectNewRelatives(
     if (isPlaceholderName(relative)) return false;
     const counterpart = source.getCounterpart(relative);
     if (counterpart) return !knownPeople.has(counterpart);
-    return !unmatched.some((person) => hasSimilarName(person, relative));
+    return !unmatched.some((person) => mayBeSameRelative(kind, person, relative));
   });
+}
+
+/** Another name is common: a regnal or a religious one, or the same name in another language. */
+function mayBeSameRelative(kind: RelativeFinding['kind'], ours: Person, theirs: Person): boolean {
+  if (hasSimilarName(ours, theirs)) return true;
+  const [first, second] = [createIdentity(ours), createIdentity(theirs)];
+  if (first.isPlaceholder || hasConflictingSex(first, second)) return false;
+  return kind === 'spouse'
+    ? countDateConflicts(first.bounds, second.bounds, MAX_CEREMONY_DELAY) === 0
+    : weighDates(first.bounds, second.bounds) >= SAME_YEAR_POINTS;
 }
 
 /** One tree may list a woman under her married name. */

@@ -83,6 +83,7 @@ test.each<[string, PersonSpec]>([
   ['another birth year', { name: 'Hanna /Voss/', birthDate: '1846' }],
   ['another spelling', { name: 'Hannah /Voss/' }],
   ['her married name', { name: 'Hanna /Brandt/' }],
+  ['another name and the same year', { name: 'Josephine /Voss/', birthDate: '1844' }],
 ])('does not list a child whom the open tree may have with %s', (_description, child) => {
   const families = [{ wife: 'nora', children: ['child'] }];
   const theirs = buildWithNora({}, families, {
@@ -112,6 +113,28 @@ test.each<[string, PersonSpec, PersonSpec, string[][]]>([
   expect(listFindings(buildWithNora(ours), buildWithNora(theirs))).toEqual(expected);
 });
 
+test.each([
+  ['the same time', '1819', []],
+  ['another time', '1830', [['spouse', 'Piet Test']]],
+])(
+  'a spouse beside one of another name who was born at %s',
+  (_description, birthDate, expected) => {
+    const buildWithHusband = (husband: string, year: string) =>
+      buildWithNora(
+        {},
+        [
+          { husband, wife: 'nora' },
+          { husband: 'Father', children: ['nora'] },
+        ],
+        { [husband]: { birthDate: year } },
+      );
+
+    expect(
+      listFindings(buildWithHusband('Abel', birthDate), buildWithHusband('Piet', '1819')),
+    ).toEqual(expected);
+  },
+);
+
 test("lists a couple's marriage once", () => {
   const couple = { husband: 'Piet', wife: 'nora' };
 
@@ -121,6 +144,17 @@ test("lists a couple's marriage once", () => {
       buildWithNora({}, [{ ...couple, marriageDate: '1842' }]),
     ),
   ).toEqual([['event', 'MARR']]);
+});
+
+test("lists a couple's child once", () => {
+  const couple = { husband: 'Piet', wife: 'nora' };
+
+  expect(
+    listFindings(
+      buildWithNora({}, [couple]),
+      buildWithNora({}, [{ ...couple, children: ['Jan'] }]),
+    ),
+  ).toEqual([['child', 'Jan Test']]);
 });
 
 test('counts the shared surnames, whatever their case, and no placeholder', () => {

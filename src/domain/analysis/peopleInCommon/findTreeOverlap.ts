@@ -31,13 +31,14 @@ export function* findTreeOverlap(linkage: Linkage): ChunkedTask<TreeOverlap> {
   const nameOrder = yield* scaleProgress(nameOrderIndex.load(target.tree), 0, 0.1);
   const people: PersonInCommon[] = [];
   const findingsByKind = new Map<Finding['kind'], Finding[]>();
+  const listedChildren = new Set<Person>();
 
   function addIfCommon(person: Person): void {
     const theirs = target.getCounterpart(person);
     if (!theirs) return;
     people.push({ person, theirs: describePerson(theirs) });
     const findings = [
-      ...findNewRelatives(theirs, person, linkage),
+      ...findNewRelatives(theirs, person, linkage, listedChildren),
       ...findNewEvents(theirs, person, linkage),
     ];
     for (const finding of findings) appendToGroup(findingsByKind, finding.kind, finding);
