@@ -50,6 +50,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedListProp
   readonly renderItem: ListRenderItem<Item>;
   /** Shown above the first page. */
   readonly header?: ReactNode;
+  /** Shown below the last page. */
+  readonly footer?: ReactNode;
   readonly isStickyHeader?: (item: Item) => boolean;
   /** The list returns to its first row when this value changes. Defaults to `data`. */
   readonly resetKey?: unknown;
@@ -61,6 +63,7 @@ export function PagedList<Item>({
   data,
   renderItem,
   header,
+  footer,
   isStickyHeader,
   resetKey = data,
   ...listProps
@@ -132,7 +135,7 @@ export function PagedList<Item>({
       getItemType={isStickyHeader && ((row) => (isStickyHeader(row) ? 'header' : 'row'))}
       stickyHeaderIndices={stickyHeaderIndices}
       ListHeaderComponent={<>{previousButton || header}</>}
-      ListFooterComponent={<>{nextButton}</>}
+      ListFooterComponent={<>{nextButton || footer}</>}
       {...listProps}
     />
   );

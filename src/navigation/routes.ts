@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
+import type { PeopleSearch } from '@/hooks/usePeopleFilter';
 import type { ComparedFile } from '@/stores/comparison/compareWithFile';
 
 export type TabParamList = {
@@ -16,7 +18,7 @@ export type RootStackParamList = {
   TodayInHistory: undefined;
   Person: { xref: string };
   /** An empty `surname` selects the people without one. */
-  Surname: { surname: string };
+  Surname: { surname: string; scope?: PersonScope; search?: PeopleSearch };
   /** The evidence for one event (see `getEventId`), or for the person and their names. */
   Evidence: { xref: string; eventId?: string };
   RawRecord: { xref: string };
@@ -25,7 +27,7 @@ export type RootStackParamList = {
   Statistics: undefined;
   Places: undefined;
   /** `name` is a PLAC value, or the trailing part of one. */
-  Place: { name: string; initialView?: 'places' };
+  Place: { name: string; initialView?: 'places'; scope?: PersonScope };
   Sources: undefined;
   Source: { xref: string };
   Relationship: { firstXref?: string; secondXref?: string } | undefined;

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { typeQuery } from '@tests/support/peopleActions';
+import { getListedNames, typeQuery } from '@tests/support/peopleActions';
 import { pressButton, pressTab, renderApp, renderAppWithFile } from '@tests/support/renderApp';
 
 const people = {
@@ -15,15 +15,6 @@ async function openPeopleTab() {
   await renderAppWithFile({ people });
   await pressTab('People');
   await screen.findByText('Ada Ashby');
-}
-
-/** Each row has one star, whose label names its person. */
-function getListedNames() {
-  const starLabel = /^(?:Bookmark|Remove bookmark from) /;
-  return screen
-    .getAllByLabelText(starLabel)
-    .map((star) => star.props.accessibilityLabel.replace(starLabel, ''))
-    .sort();
 }
 
 test('acceptance check 4: only names containing "smi" remain, within 300 ms', async () => {

@@ -1,10 +1,12 @@
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
+import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { FigureGrid } from '@/components/FigureGrid';
 import { FullScreenModal } from '@/components/FullScreenModal';
+import { MenuChip } from '@/components/MenuChip';
 import { MenuRow } from '@/components/MenuRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
@@ -32,6 +34,20 @@ const HANDLERS = {
 /** Each is laid out in a scrolling screen. A new shared component adds its entry here. */
 const SAMPLES = {
   Banner: <Banner message={MESSAGE} action={ACTION} {...HANDLERS} />,
+  ChoiceSheet: (
+    <ChoiceSheet
+      title={TITLE}
+      choices={OPTIONS.map(({ value }) => ({
+        value,
+        icon: 'star',
+        title: TITLE,
+        subtitle: MESSAGE,
+      }))}
+      value="Dark"
+      onSelect={jest.fn()}
+      {...HANDLERS}
+    />
+  ),
   ConfirmationDialog: (
     <ConfirmationDialog
       visible
@@ -56,6 +72,15 @@ const SAMPLES = {
         <AppText>{LONG_TEXT}</AppText>
       </ScreenScrollView>
     </FullScreenModal>
+  ),
+  MenuChip: (
+    <MenuChip
+      label="My ancestors"
+      accessibilityLabel={TITLE}
+      icon="star"
+      isHighlighted
+      {...HANDLERS}
+    />
   ),
   MenuRow: (
     <RowGroup>

@@ -18,3 +18,11 @@ export async function openPersonDetails(fullName: string) {
   await pressText(fullName);
   await screen.findByText('Raw record');
 }
+
+/** Returns the names in list order. Each row has one star, whose label names its person. */
+export function getListedNames() {
+  const starLabel = /^(?:Bookmark|Remove bookmark from) /;
+  return screen
+    .getAllByLabelText(starLabel)
+    .map((star) => star.props.accessibilityLabel.replace(starLabel, ''));
+}

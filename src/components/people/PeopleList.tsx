@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Person } from '@/domain/model/records';
-import { formatPersonCaption } from '@/i18n/format/formatPersonCaption';
 import { formatPersonName } from '@/i18n/format/formatText';
-import { SCREEN_MARGIN } from '@/theme/metrics';
 
-import { AppText } from '../AppText';
-import { BookmarkButton } from './BookmarkButton';
-import { Divider } from '../Divider';
+import { BookmarkablePersonRow } from './BookmarkablePersonRow';
+import { CardSegment } from '../Card';
 import { HighlightedText } from '../HighlightedText';
 import { PagedList } from '../PagedList';
-import { PersonRow } from './PersonRow';
+import { Section } from '../Section';
 
 const NO_WORDS: readonly string[] = [];
 
@@ -23,63 +20,61 @@ interface PeopleListProps {
   readonly words?: readonly string[];
   /** Returns a further line with the reason why the person is listed. */
   readonly formatReason?: (person: Person) => string;
-  /** Shows the number of people above the first row. */
+  /** A section title above the first row. */
+  readonly title?: string;
+  /** Makes the number of people the default `title`. */
   readonly showsCount?: boolean;
+  /** Shown above `title`. */
+  readonly header?: ReactNode;
+  /** Shown below the last row. */
+  readonly footer?: ReactNode;
   /** See `PagedList`. */
   readonly resetKey?: unknown;
 }
 
-/** A full-width list of people, each with a bookmark star. */
+/** A card of people, each with a bookmark star. */
 export function PeopleList({
   people,
   onSelect,
   words = NO_WORDS,
   formatReason,
+  title,
   showsCount = false,
-  resetKey,
+  header,
+  ...listProps
 }: PeopleListProps): ReactNode {
   const { t } = useTranslation();
+  const personCount = people.length;
   const renderPerson = useCallback(
-    ({ item: person }: { item: Person }) => (
-      <View style={styles.line}>
-        <PersonRow
+    ({ item: person, index }: { item: Person; index: number }) => (
+      <CardSegment isFirst={index === 0} isLast={index === personCount - 1}>
+        <BookmarkablePersonRow
           person={person}
           title={<HighlightedText text={formatPersonName(person)} words={words} />}
-          subtitle={formatPersonCaption(person)}
           reason={formatReason?.(person)}
-          hasChevron={false}
           onPress={() => onSelect(person)}
-          style={styles.row}
         />
-        <BookmarkButton person={person} outlineColor="caption" />
-      </View>
+      </CardSegment>
     ),
-    [words, formatReason, onSelect],
+    [personCount, words, formatReason, onSelect],
   );
-  const header = showsCount && (
-    <AppText variant="sectionTitle" style={styles.count}>
-      {t('personCount', { count: people.length })}
-    </AppText>
-  );
+  const sectionTitle = title ?? (showsCount && t('personCount', { count: personCount }));
   return (
     <PagedList
       data={people}
-      header={header}
+      header={
+        <View style={[styles.header, Boolean(sectionTitle) && styles.titledHeader]}>
+          {header}
+          {sectionTitle ? <Section title={sectionTitle} /> : null}
+        </View>
+      }
       renderItem={renderPerson}
-      resetKey={resetKey}
-      ItemSeparatorComponent={Separator}
-      contentContainerStyle={styles.content}
+      {...listProps}
     />
   );
 }
 
-function Separator(): ReactNode {
-  return <Divider inset={SCREEN_MARGIN} />;
-}
-
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: 0 },
-  count: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
-  line: { flexDirection: 'row', alignItems: 'center', paddingRight: 8 },
-  row: { flex: 1, paddingLeft: SCREEN_MARGIN, paddingRight: 0 },
+  header: { gap: 20, paddingTop: 6 },
+  titledHeader: { paddingBottom: 8 },
 });

@@ -14,7 +14,9 @@ import { EmptyState } from '../EmptyState';
 import { FullScreenModal } from '../FullScreenModal';
 import { PeopleList } from './PeopleList';
 import { SearchField } from '../SearchField';
+import { SuggestedPeople } from './SuggestedPeople';
 import { TaskResult } from '../TaskResult';
+import { usePickerSuggestions } from './usePickerSuggestions';
 
 interface PersonSearchProps {
   readonly tree: FamilyTree;
@@ -30,7 +32,7 @@ interface PersonPickerModalProps extends PersonSearchProps {
   readonly onDismiss: () => void;
 }
 
-/** A full-screen name search. The caller hides it in `onSelect` and `onDismiss`. */
+/** A full-screen name search, which starts with suggestions. The caller hides it in `onSelect` and `onDismiss`. */
 export function PersonPickerModal({
   visible,
   title,
@@ -56,6 +58,13 @@ function PersonSearch({
   const isDebouncing = debouncedQuery !== query;
   const createTask = useCallback(() => findNameMatches(tree, query), [tree, query]);
   const searchTask = useSearchTask(createTask, isDebouncing);
+  const suggestions = usePickerSuggestions(tree);
+  const suggestionProps = suggestions.length > 0 && {
+    header: suggestions.map((suggestion) => (
+      <SuggestedPeople key={suggestion.kind} {...suggestion} onSelect={onSelect} />
+    )),
+    title: t('picker.everyone'),
+  };
 
   return (
     <View style={styles.content}>
@@ -73,6 +82,7 @@ function PersonSearch({
               words={words}
               formatReason={formatReason}
               onSelect={onSelect}
+              {...(words.length === 0 && suggestionProps)}
             />
           ) : (
             <EmptyState

@@ -1,13 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
 
+import { getBirthPlace } from '@/domain/model/events';
 import type { Person } from '@/domain/model/records';
 import { useRelationshipToHome } from '@/hooks/useRelationshipToHome';
 import {
   formatHomeRelationship,
   formatYourRelationship,
 } from '@/i18n/format/formatHomeRelationship';
-import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
-import { DETAIL_SEPARATOR, formatPersonName } from '@/i18n/format/formatText';
+import { formatLifeSpanOrKin } from '@/i18n/format/formatLifeSpanOrKin';
+import { DETAIL_SEPARATOR, formatPersonName, formatShortPlace } from '@/i18n/format/formatText';
 
 import { AppText } from '../AppText';
 import { ListRow, type ListRowProps } from '../ListRow';
@@ -17,6 +18,8 @@ interface PersonRowProps extends Partial<Omit<ListRowProps, 'leading'>> {
   readonly person: Person;
   /** Whether `subtitle` relates the person to somebody else, which needs "Your uncle" for "Uncle". */
   readonly hasRole?: boolean;
+  /** Adds the birthplace to `subtitle`. */
+  readonly hasBirthplace?: boolean;
   /** Further text below `subtitle`. */
   readonly detail?: ReactNode;
   /** A highlighted last line with the reason why the person is listed. */
@@ -25,12 +28,13 @@ interface PersonRowProps extends Partial<Omit<ListRowProps, 'leading'>> {
 
 /**
  * A row with the person's avatar, and in gold their relationship to the home person. `title` and
- * `subtitle` default to the name and life span.
+ * `subtitle` default to the name, and the life span or else a close relative.
  */
 export function PersonRow({
   person,
   title = formatPersonName(person),
-  subtitle = formatLifeSpan(person),
+  subtitle = formatLifeSpanOrKin(person),
+  hasBirthplace = false,
   hasRole = false,
   detail,
   reason,
@@ -39,7 +43,8 @@ export function PersonRow({
   const relationship = useRelationshipToHome(person);
   const formatRelationship = hasRole ? formatYourRelationship : formatHomeRelationship;
   const relationshipText = relationship && <GoldText text={formatRelationship(relationship)} />;
-  const firstLine = joinNodes([subtitle, relationshipText], DETAIL_SEPARATOR);
+  const birthplace = hasBirthplace && formatShortPlace(getBirthPlace(person));
+  const firstLine = joinNodes([subtitle, birthplace, relationshipText], DETAIL_SEPARATOR);
   return (
     <ListRow
       leading={<PersonAvatar person={person} />}

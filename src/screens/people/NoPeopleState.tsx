@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { EmptyScopeState } from '@/components/scope/EmptyScopeState';
+import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
 import type { PeopleFilter } from '@/domain/analysis/search/filterPeople';
 
 import type { SearchOptions } from './usePeopleSearch';
@@ -10,11 +12,15 @@ interface NoPeopleStateProps {
   /** The filter that nobody matched. */
   readonly filter: PeopleFilter;
   readonly onChange: (changes: Partial<SearchOptions>) => void;
+  readonly onScopeChange: (scope: PersonScope) => void;
 }
 
 /** Says why the list is empty and offers the next wider search. */
-export function NoPeopleState({ filter, onChange }: NoPeopleStateProps): ReactNode {
+export function NoPeopleState({ filter, onChange, onScopeChange }: NoPeopleStateProps): ReactNode {
   const { t } = useTranslation('people');
+  if (filter.members?.isEveryone === false && filter.xrefs?.length !== 0) {
+    return <EmptyScopeState onChange={onScopeChange} />;
+  }
   if (filter.xrefs) {
     const textKey = filter.xrefs.length === 0 ? 'noBookmarks' : 'noBookmarkMatches';
     return (

@@ -1,32 +1,34 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { NoFileState } from '@/components/file/RequireFile';
-import { EmptyScopeState } from '@/components/scope/EmptyScopeState';
+import { ProgressBar } from '@/components/ProgressBar';
 import { ScopeChip } from '@/components/scope/ScopeChip';
 import { TabScreen } from '@/components/TabScreen';
 import { TaskResult } from '@/components/TaskResult';
+import { findScopeRoot } from '@/domain/analysis/scope/PersonScope';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useDebouncedQuery } from '@/hooks/useDebouncedQuery';
+import { useHomePerson } from '@/hooks/useHomePerson';
+import { EMPTY_SEARCH } from '@/hooks/usePeopleFilter';
 import { usePersonScope } from '@/hooks/usePersonScope';
 import { i18n } from '@/i18n/i18n';
-import type { OpenFile } from '@/stores/OpenFile';
 import { useOpenFileStore } from '@/stores/StoresContext';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { NoPeopleState } from './NoPeopleState';
 import { PeopleResults } from './PeopleResults';
 import { BroaderSearchChip, SearchControls } from './SearchControls';
+import { SortButton } from './SortButton';
 import { usePeopleSearch, type SearchOptions, type SearchResult } from './usePeopleSearch';
 
-const INITIAL_FILTERS: Omit<SearchOptions, 'query'> = {
-  view: 'all',
-  isBroad: false,
-  isBookmarkedOnly: false,
-};
+const INITIAL_FILTERS: Omit<SearchOptions, 'query'> = { ...EMPTY_SEARCH, view: 'all' };
 
 export function PeopleScreen(): ReactNode {
   const { t } = useTranslation();
   const openFile = useOpenFileStore((state) => state.openFile);
-  if (openFile) return <PeopleBrowser key={openFile.openId} openFile={openFile} />;
+  if (openFile) return <PeopleBrowser key={openFile.openId} tree={openFile.tree} />;
   return (
     <TabScreen title={t('tabs.People')}>
       <NoFileState />
@@ -34,15 +36,16 @@ export function PeopleScreen(): ReactNode {
   );
 }
 
-function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode {
+function PeopleBrowser({ tree }: { readonly tree: FamilyTree }): ReactNode {
   const { t } = useTranslation(['people', 'common']);
   const { query, debouncedQuery, setQuery } = useDebouncedQuery();
   const [filters, setFilters] = useState(INITIAL_FILTERS);
-  const options = useMemo(() => ({ ...filters, query }), [filters, query]);
-  const isDebouncing = debouncedQuery !== query;
-  const { tree } = openFile;
   const { scope, setScope, membersIndex } = usePersonScope(tree);
-  const searchTask = usePeopleSearch(openFile, options, membersIndex, isDebouncing);
+  const hasRoot = findScopeRoot(tree, scope, useHomePerson()) !== null;
+  const order = filters.order === 'closeness' && !hasRoot ? 'name' : filters.order;
+  const options = useMemo(() => ({ ...filters, query, order }), [filters, query, order]);
+  const isDebouncing = debouncedQuery !== query;
+  const { task, remainingProgress } = usePeopleSearch(tree, options, membersIndex, isDebouncing);
   const scopeChip = useMemo(
     () => <ScopeChip tree={tree} scope={scope} onChange={setScope} />,
     [tree, scope, setScope],
@@ -56,25 +59,48 @@ function PeopleBrowser({ openFile }: { readonly openFile: OpenFile }): ReactNode
     [setQuery],
   );
 
+  const progressLabel = t(options.isBroad ? 'broader.progress' : 'preparing');
+  const result = task.status === 'done' ? task.result : null;
+  const actions = (
+    <>
+      <BroaderSearchChip isBroad={options.isBroad} onChange={changeOptions} />
+      <SortButton
+        tree={tree}
+        order={order}
+        hasRoot={hasRoot}
+        // The surname index is always alphabetical.
+        onChange={(newOrder) => changeOptions({ order: newOrder, view: 'all' })}
+      />
+    </>
+  );
   return (
     <TabScreen
       title={t('common:tabs.People')}
-      subtitle={formatResultCount(
-        searchTask.status === 'done' ? searchTask.result : null,
-        openFile.tree.people.length,
-      )}
-      actions={<BroaderSearchChip isBroad={options.isBroad} onChange={changeOptions} />}
+      subtitle={
+        remainingProgress === null
+          ? formatResultCount(result, tree.people.length)
+          : t('broader.searching')
+      }
+      actions={actions}
     >
       <SearchControls options={options} scopeChip={scopeChip} onChange={changeOptions} />
-      <TaskResult
-        state={searchTask}
-        progressLabel={t(options.isBroad ? 'broader.progress' : 'preparing')}
-      >
-        {(result) => {
-          if (result.people.length > 0) return <PeopleResults result={result} />;
-          if (scope.kind !== 'everyone') return <EmptyScopeState onChange={setScope} />;
-          return <NoPeopleState filter={result.filter} onChange={changeOptions} />;
-        }}
+      {remainingProgress !== null && (
+        <View style={styles.progress}>
+          <ProgressBar progress={remainingProgress} label={progressLabel} />
+        </View>
+      )}
+      <TaskResult state={task} progressLabel={progressLabel}>
+        {(found) =>
+          found.people.length > 0 || found.groups?.places.length ? (
+            <PeopleResults result={found} scope={scope} onChange={changeOptions} />
+          ) : (
+            <NoPeopleState
+              filter={found.filter}
+              onChange={changeOptions}
+              onScopeChange={setScope}
+            />
+          )
+        }
       </TaskResult>
     </TabScreen>
   );
@@ -89,3 +115,7 @@ function formatResultCount(result: SearchResult | null, totalCount: number): str
   }
   return i18n.t('personCount', { count: totalCount });
 }
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+});

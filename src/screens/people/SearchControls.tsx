@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
+import { BookmarkedChip } from '@/components/people/BookmarkedChip';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 
@@ -70,11 +71,9 @@ const SearchFilters = memo(function SearchFilters({
         style={styles.viewControl}
       />
       {scopeChip}
-      <FilterChip
-        label={t('bookmarked')}
-        icon={isBookmarkedOnly ? 'star' : 'star-outline'}
+      <BookmarkedChip
         isSelected={isBookmarkedOnly}
-        onPress={() => onChange({ isBookmarkedOnly: !isBookmarkedOnly })}
+        onChange={(isSelected) => onChange({ isBookmarkedOnly: isSelected })}
       />
     </ChipRow>
   );
@@ -89,7 +88,7 @@ export const BroaderSearchChip = memo(function BroaderSearchChip({
     <View style={styles.broaderChip}>
       <FilterChip
         label={t('broader.chip')}
-        icon={isBroad ? 'checkmark' : 'telescope-outline'}
+        icon={isBroad ? 'telescope' : 'telescope-outline'}
         isSelected={isBroad}
         onPress={() => onChange({ isBroad: !isBroad })}
       />
@@ -107,5 +106,5 @@ const styles = StyleSheet.create({
   },
   column: { flexBasis: MIN_COLUMN_WIDTH, flexGrow: 1, flexShrink: 1 },
   viewControl: { width: 140 },
-  broaderChip: { marginRight: 16, paddingVertical: 6 },
+  broaderChip: { paddingVertical: 6 },
 });

@@ -17,11 +17,13 @@ interface SurnameIndexListProps {
   readonly list: SurnameList;
   /** The folded words to highlight in each surname. */
   readonly words: readonly string[];
+  readonly onSelect: (surname: string) => void;
 }
 
 export function SurnameIndexList({
   list: { rows, headers },
   words,
+  onSelect,
 }: SurnameIndexListProps): ReactNode {
   const listRef = useRef<PagedListRef>(null);
   const [currentInitial, setCurrentInitial] = useState('');
@@ -37,11 +39,11 @@ export function SurnameIndexList({
           isLast={isLast}
           style={[styles.segment, isLast && styles.lastSegment]}
         >
-          <SurnameRow entry={row} words={words} />
+          <SurnameRow entry={row} words={words} onSelect={onSelect} />
         </CardSegment>
       );
     },
-    [rows, words],
+    [rows, words, onSelect],
   );
 
   const trackTopRow = useCallback(

@@ -6,7 +6,6 @@ import { AppText } from '@/components/AppText';
 import { HighlightedText } from '@/components/HighlightedText';
 import { ListRow } from '@/components/ListRow';
 import type { SurnameEntry } from '@/domain/analysis/surnames/buildSurnameList';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatNumber } from '@/i18n/format/formatText';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
@@ -28,11 +27,11 @@ export function InitialHeader({ initial }: { readonly initial: string }): ReactN
 interface SurnameRowProps {
   readonly entry: SurnameEntry;
   readonly words: readonly string[];
+  readonly onSelect: (surname: string) => void;
 }
 
-export function SurnameRow({ entry, words }: SurnameRowProps): ReactNode {
+export function SurnameRow({ entry, words, onSelect }: SurnameRowProps): ReactNode {
   const { t } = useTranslation(['people', 'common']);
-  const navigation = useAppNavigation();
   const { group, matchCount } = entry;
   const totalCount = group.people.length;
   const surname = group.name || t('common:noSurname');
@@ -45,7 +44,7 @@ export function SurnameRow({ entry, words }: SurnameRowProps): ReactNode {
       title={group.name ? <HighlightedText text={surname} words={words} /> : surname}
       trailing={<AppText variant="caption">{countText}</AppText>}
       aria-label={t('surnameRow', { surname, countText, count: totalCount })}
-      onPress={() => navigation.push('Surname', { surname: group.name })}
+      onPress={() => onSelect(group.name)}
     />
   );
 }

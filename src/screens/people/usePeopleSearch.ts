@@ -1,7 +1,6 @@
-import { useCallback } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useCallback, useState } from 'react';
 
-import { selectMembers, type ScopeMembers } from '@/domain/analysis/scope/ScopeMembers';
+import type { ScopeMembers } from '@/domain/analysis/scope/ScopeMembers';
 import {
   filterPeople,
   type FilteredPeople,
@@ -12,15 +11,11 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import type { TreeIndex } from '@/domain/task/TreeIndex';
 import type { TaskState } from '@/hooks/useAsyncTask';
+import { usePeopleFilter, type PeopleSearch } from '@/hooks/usePeopleFilter';
 import { useScopedTask } from '@/hooks/usePersonScope';
-import type { OpenFile } from '@/stores/OpenFile';
-import { useFileAnnotations } from '@/stores/StoresContext';
 
-export interface SearchOptions {
-  readonly query: string;
+export interface SearchOptions extends PeopleSearch {
   readonly view: 'all' | 'surnames';
-  readonly isBroad: boolean;
-  readonly isBookmarkedOnly: boolean;
 }
 
 export interface SearchResult extends FilteredPeople {
@@ -28,34 +23,60 @@ export interface SearchResult extends FilteredPeople {
   readonly surnameList: SurnameList | null;
 }
 
+interface PeopleSearchState {
+  readonly task: TaskState<SearchResult>;
+  /** While `task` holds only the first matches, the progress of the rest; otherwise null. */
+  readonly remainingProgress: number | null;
+}
+
+interface PartialResult {
+  readonly filter: PeopleFilter;
+  readonly membersIndex: TreeIndex<ScopeMembers>;
+  readonly result: SearchResult;
+}
+
 export function usePeopleSearch(
-  { tree }: OpenFile,
+  tree: FamilyTree,
   options: SearchOptions,
   membersIndex: TreeIndex<ScopeMembers>,
   isDebouncing: boolean,
-): TaskState<SearchResult> {
-  const { query, view, isBroad, isBookmarkedOnly } = options;
-  // Null while the filter is off, so that a bookmark change re-renders only its own star.
-  const xrefs = useFileAnnotations(
-    useShallow(({ bookmarkedXrefs }) => (isBookmarkedOnly ? [...bookmarkedXrefs] : null)),
-  );
+): PeopleSearchState {
+  const { view } = options;
+  const filter = usePeopleFilter(options);
+  const [partial, setPartial] = useState<PartialResult | null>(null);
   const createTask = useCallback(
-    (members: ScopeMembers) => buildSearchResult(tree, { query, isBroad, xrefs }, view, members),
-    [tree, query, isBroad, xrefs, view],
+    (members: ScopeMembers) => {
+      if (view === 'surnames') return findSurnames(tree, { ...filter, members, order: 'name' });
+      return findPeople(tree, { ...filter, members }, (result) => {
+        if (result.people.length > 0) setPartial({ filter, membersIndex, result });
+      });
+    },
+    [tree, filter, view, membersIndex],
   );
-  return useScopedTask(tree, membersIndex, createTask, isDebouncing);
+  const task = useScopedTask(tree, membersIndex, createTask, isDebouncing);
+
+  const isCurrent =
+    view === 'all' && partial?.filter === filter && partial.membersIndex === membersIndex;
+  if (task.status !== 'running' || !isCurrent) return { task, remainingProgress: null };
+  return {
+    task: { status: 'done', result: partial.result, retry: task.retry },
+    remainingProgress: task.progress,
+  };
 }
 
-function* buildSearchResult(
+function* findPeople(
   tree: FamilyTree,
   filter: PeopleFilter,
-  view: SearchOptions['view'],
-  members: ScopeMembers,
+  onPartialResult: (result: SearchResult) => void,
 ): ChunkedTask<SearchResult> {
-  const matches = yield* scaleProgress(filterPeople(tree, filter), 0, 0.8);
-  const people = yield* scaleProgress(selectMembers(matches.people, members), 0.8, 0.9);
-  const result = { ...matches, people };
-  if (view === 'all') return { ...result, surnameList: null };
+  const result = yield* filterPeople(tree, filter, (partialResult) =>
+    onPartialResult({ ...partialResult, surnameList: null }),
+  );
+  return { ...result, surnameList: null };
+}
+
+function* findSurnames(tree: FamilyTree, filter: PeopleFilter): ChunkedTask<SearchResult> {
+  const result = yield* scaleProgress(filterPeople(tree, filter), 0, 0.9);
   const surnameList = yield* scaleProgress(buildSurnameList(tree, result.people), 0.9, 1);
-  return { ...result, surnameList };
+  return { ...result, groups: null, surnameList };
 }

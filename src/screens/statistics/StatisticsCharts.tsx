@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import type { Place } from '@/domain/analysis/places/placeIndex';
+import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
 import type { CenturyBirths, RankedItem } from '@/domain/analysis/statistics/statisticsIndex';
 import type { NameGroup } from '@/domain/analysis/surnames/surnameIndex';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -57,25 +58,27 @@ export function CenturyChart({
 
 interface SurnameChartProps {
   readonly surnames: readonly RankedItem<NameGroup>[];
+  readonly scope: PersonScope;
 }
 
-export function SurnameChart({ surnames }: SurnameChartProps): ReactNode {
+export function SurnameChart({ surnames, scope }: SurnameChartProps): ReactNode {
   const { t } = useTranslation('statistics');
   const navigation = useAppNavigation();
   const bars = surnames.map(({ item: { name }, count }) => ({
     label: name,
     value: count,
     accessibilityLabel: t('surnames.bar', { label: name, count }),
-    onPress: () => navigation.push('Surname', { surname: name }),
+    onPress: () => navigation.push('Surname', { surname: name, scope }),
   }));
   return <BarChart bars={bars} color="gold" labelWidth="34%" />;
 }
 
 interface PlaceChartProps {
   readonly places: readonly RankedItem<Place>[];
+  readonly scope: PersonScope;
 }
 
-export function PlaceChart({ places }: PlaceChartProps): ReactNode {
+export function PlaceChart({ places, scope }: PlaceChartProps): ReactNode {
   const { t } = useTranslation('statistics');
   const navigation = useAppNavigation();
   const bars = places.map(({ item: { name, fullName }, count }) => ({
@@ -83,7 +86,7 @@ export function PlaceChart({ places }: PlaceChartProps): ReactNode {
     detail: fullName.slice(name.length),
     value: count,
     accessibilityLabel: t('places.bar', { label: fullName, count }),
-    onPress: () => navigation.push('Place', { name: fullName }),
+    onPress: () => navigation.push('Place', { name: fullName, scope }),
   }));
   return <BarChart bars={bars} color="category5" labelWidth="100%" />;
 }

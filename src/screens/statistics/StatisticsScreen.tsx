@@ -52,10 +52,10 @@ function Dashboard({ tree }: { readonly tree: FamilyTree }): ReactNode {
                 <CenturyChart key={centuries.length} centuries={centuries} />
               </ChartSection>
               <ChartSection name="surnames" isEmpty={topSurnames.length === 0}>
-                <SurnameChart surnames={topSurnames} />
+                <SurnameChart surnames={topSurnames} scope={scope} />
               </ChartSection>
               <ChartSection name="places" isEmpty={topPlaces.length === 0}>
-                <PlaceChart places={topPlaces} />
+                <PlaceChart places={topPlaces} scope={scope} />
               </ChartSection>
             </ScreenScrollView>
           )

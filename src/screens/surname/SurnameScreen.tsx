@@ -1,49 +1,98 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { RequireFile } from '@/components/file/RequireFile';
+import { FilterChip } from '@/components/FilterChip';
+import { BookmarkedChip } from '@/components/people/BookmarkedChip';
 import { PeopleList } from '@/components/people/PeopleList';
+import { EmptyScopeState } from '@/components/scope/EmptyScopeState';
+import { ScopeChip } from '@/components/scope/ScopeChip';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
-import { findSurnameGroup } from '@/domain/analysis/surnames/surnameIndex';
+import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
+import type { ScopeMembers } from '@/domain/analysis/scope/ScopeMembers';
+import { filterSurname, type SurnamePeople } from '@/domain/analysis/surnames/filterSurname';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
-import { useChunkedTask } from '@/hooks/useChunkedTask';
-import type { RootScreenProps } from '@/navigation/routes';
+import { EMPTY_SEARCH, usePeopleFilter } from '@/hooks/usePeopleFilter';
+import { usePersonScope, useScopedTask } from '@/hooks/usePersonScope';
+import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 
-export function SurnameScreen({ route }: RootScreenProps<'Surname'>): ReactNode {
+export function SurnameScreen({ route: { params } }: RootScreenProps<'Surname'>): ReactNode {
   const { t } = useTranslation();
-  const { surname } = route.params;
   return (
-    <Screen title={surname || t('noSurname')}>
-      <RequireFile>{({ tree }) => <SurnamePeople tree={tree} surname={surname} />}</RequireFile>
+    <Screen title={params.surname || t('noSurname')}>
+      <RequireFile>{({ tree }) => <FilteredSurname tree={tree} {...params} />}</RequireFile>
     </Screen>
   );
 }
 
-interface SurnamePeopleProps {
-  readonly tree: FamilyTree;
-  readonly surname: string;
-}
+type FilteredSurnameProps = RootStackParamList['Surname'] & { readonly tree: FamilyTree };
 
-function SurnamePeople({ tree, surname }: SurnamePeopleProps): ReactNode {
-  const { t } = useTranslation('people');
+function FilteredSurname({
+  tree,
+  surname,
+  scope: initialScope,
+  search: initialSearch = EMPTY_SEARCH,
+}: FilteredSurnameProps): ReactNode {
+  const { t } = useTranslation(['people', 'common']);
   const openPerson = useOpenPerson();
-  const state = useChunkedTask(useCallback(() => findSurnameGroup(tree, surname), [tree, surname]));
+  const { scope, setScope, membersIndex } = usePersonScope(tree, initialScope);
+  const [search, setSearch] = useState(initialSearch);
+  const filter = usePeopleFilter(search);
+  const createTask = useCallback(
+    (members: ScopeMembers) => filterSurname(tree, surname, { ...filter, members }),
+    [tree, surname, filter],
+  );
+  const task = useScopedTask(tree, membersIndex, createTask);
+
+  function clearFilters(newScope: PersonScope): void {
+    setScope(newScope);
+    setSearch(EMPTY_SEARCH);
+  }
+
+  function renderPeople({ people, totalCount }: SurnamePeople): ReactNode {
+    if (totalCount === 0) {
+      return (
+        <EmptyState
+          icon="people-outline"
+          title={t('surnameNotFound.title')}
+          message={t('surnameNotFound.message')}
+        />
+      );
+    }
+    if (people.length === 0) return <EmptyScopeState onChange={clearFilters} />;
+    const title =
+      people.length < totalCount
+        ? t('matchCount', { matchCount: people.length, totalCount })
+        : t('common:personCount', { count: totalCount });
+    return <PeopleList people={people} title={title} onSelect={openPerson} />;
+  }
+
   return (
-    <TaskResult state={state} progressLabel={t('preparing')}>
-      {(group) =>
-        group ? (
-          <PeopleList people={group.people} onSelect={openPerson} showsCount />
-        ) : (
-          <EmptyState
-            icon="people-outline"
-            title={t('surnameNotFound.title')}
-            message={t('surnameNotFound.message')}
+    <>
+      <ChipRow>
+        <ScopeChip tree={tree} scope={scope} onChange={setScope} />
+        {initialSearch.query.trim() !== '' && (
+          <FilterChip
+            label={t('queryChip', { query: initialSearch.query.trim() })}
+            icon="search-outline"
+            isSelected={search.query !== ''}
+            onPress={() => setSearch({ ...search, query: search.query ? '' : initialSearch.query })}
           />
-        )
-      }
-    </TaskResult>
+        )}
+        {initialSearch.isBookmarkedOnly && (
+          <BookmarkedChip
+            isSelected={search.isBookmarkedOnly}
+            onChange={(isBookmarkedOnly) => setSearch({ ...search, isBookmarkedOnly })}
+          />
+        )}
+      </ChipRow>
+      <TaskResult state={task} progressLabel={t('preparing')}>
+        {renderPeople}
+      </TaskResult>
+    </>
   );
 }

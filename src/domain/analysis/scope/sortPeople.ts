@@ -8,6 +8,18 @@ import { appendToGroup } from '../appendToGroup';
 
 const GROUP_BATCH_SIZE = 200;
 
+export type PeopleOrder = 'name' | 'birth' | 'closeness';
+
+/** `people` must be in the order that stands for `name`, which also breaks the ties of the others. */
+export function* sortPeople(
+  people: readonly Person[],
+  order: PeopleOrder,
+  members: ScopeMembers,
+): ChunkedTask<readonly Person[]> {
+  if (order === 'name') return people;
+  return yield* order === 'birth' ? sortByBirth(people) : sortByCloseness(people, members);
+}
+
 /** Returns `people` with the closest to the scope's root first. Ties keep their order. */
 export function* sortByCloseness(
   people: readonly Person[],

@@ -1,7 +1,6 @@
-import { scoreTerm } from './scoreTerm';
-import { forEachSearchTerm, type SearchTerm } from './searchTerms';
-import type { TermIndex } from './termIndex';
-import type { GedEvent, Person } from '../../model/records';
+import { createTermScorer } from './scoreTerm';
+import { forEachSearchTerm, type SearchTerm, type TermSources } from './searchTerms';
+import type { GedEvent } from '../../model/records';
 import { foldText } from '../../text/foldText';
 
 export interface MatchReason {
@@ -9,21 +8,21 @@ export interface MatchReason {
   /** The folded query word that `term` matches. */
   readonly word: string;
   readonly score: number;
-  readonly isSimilarSpelling: boolean;
 }
 
 /**
- * Returns the best matching term of `person` for each of the folded `words`. Among equal scores it
+ * Returns the best matching term of a person for each of the folded `words`. Among equal scores it
  * prefers the event that matches the most words: the death in 1887 at Ludlow to a birth at Ludlow.
  */
-export function findMatchReasons(
-  index: TermIndex,
-  person: Person,
-  words: readonly string[],
-): MatchReason[] {
+export function findMatchReasons(sources: TermSources, words: readonly string[]): MatchReason[] {
   const matches: MatchReason[] = [];
-  forEachSearchTerm(person, index.otherNamesByPerson.get(person) ?? [], (term) => {
-    matches.push(...matchTerm(term, words));
+  const scorers = words.map((word) => ({ word, scoreTerm: createTermScorer(word) }));
+  forEachSearchTerm(sources, (term) => {
+    const key = foldText(term.text);
+    for (const { word, scoreTerm } of scorers) {
+      const score = scoreTerm(term.kind, key);
+      if (score > 0) matches.push({ term, word, score });
+    }
   });
 
   const matchCountsByEvent = new Map<GedEvent, number>();
@@ -39,12 +38,4 @@ export function findMatchReasons(
       second.score - first.score || countEventMatches(second.term) - countEventMatches(first.term),
   );
   return words.flatMap((word) => matches.find((match) => match.word === word) ?? []);
-}
-
-function matchTerm(term: SearchTerm, words: readonly string[]): MatchReason[] {
-  const key = foldText(term.text);
-  return words.flatMap((word) => {
-    const score = scoreTerm(term.kind, key, word);
-    return score > 0 ? { term, word, score, isSimilarSpelling: !key.includes(word) } : [];
-  });
 }

@@ -1,4 +1,5 @@
 import type { SearchTermKind } from './searchTerms';
+import { parseRangeWord } from './yearRanges';
 import { computeJaroWinkler } from '../../text/jaroWinkler';
 
 const MIN_SIMILARITY = 0.88;
@@ -14,21 +15,48 @@ interface TermScores {
   readonly similar: number;
 }
 
+/** Every match in a name scores at least this, and every other match less. */
+export const MIN_NAME_SCORE = 13;
+
 /** A score of 0 is no match. */
 const SCORES: Readonly<Record<SearchTermKind, TermScores>> = {
-  name: { equal: 10, partial: 7, similar: 4 },
-  otherName: { equal: 9, partial: 6, similar: 3 },
-  spouseSurname: { equal: 8, partial: 5, similar: 3 },
+  name: { equal: 20, partial: 17, similar: 14 },
+  otherName: { equal: 19, partial: 16, similar: MIN_NAME_SCORE },
+  spouseSurname: { equal: 18, partial: 15, similar: MIN_NAME_SCORE },
   year: { equal: 8, partial: 0, similar: 0 },
+  fact: { equal: 7, partial: 6, similar: 0 },
+  userNote: { equal: 5, partial: 5, similar: 0 },
   possibleYear: { equal: 4, partial: 0, similar: 0 },
-  place: { equal: 2, partial: 2, similar: 0 },
+  place: { equal: 3, partial: 3, similar: 0 },
+  detail: { equal: 3, partial: 2, similar: 0 },
+  note: { equal: 1, partial: 1, similar: 0 },
 };
 
-/** Returns how well the query word `word` matches the term `key` of `kind`. Both are folded. */
-export function scoreTerm(kind: SearchTermKind, key: string, word: string): number {
+/** Returns how well a query word matches the folded term `key` of `kind`. */
+export type TermScorer = (kind: SearchTermKind, key: string) => number;
+
+/** `word` comes from `splitWordsAndRanges`. A range matches only the years of events. */
+export function createTermScorer(word: string): TermScorer {
+  const range = parseRangeWord(word);
+  if (range === null) return (kind, key) => scoreTerm(kind, key, word);
+  return (kind, key) => {
+    const year = isYearKind(kind) ? Number(key) : NaN;
+    return year >= range.startYear && year <= range.endYear ? SCORES[kind].equal : 0;
+  };
+}
+
+function isYearKind(kind: SearchTermKind): boolean {
+  return kind === 'year' || kind === 'possibleYear';
+}
+
+function scoreTerm(kind: SearchTermKind, key: string, word: string): number {
   const scores = SCORES[kind];
-  if (key.includes(word)) return key === word ? scores.equal : scores.partial;
-  return scores.similar > 0 && isSimilarSpelling(key, word) ? scores.similar : 0;
+  if (!key.includes(word)) {
+    return scores.similar > 0 && isSimilarSpelling(key, word) ? scores.similar : 0;
+  }
+  // A year before the common era is typed without its sign.
+  const isEqual = key === word || (isYearKind(kind) && key === `-${word}`);
+  return isEqual ? scores.equal : scores.partial;
 }
 
 /** The cheap conditions leave Jaro-Winkler to a small fraction of the names in a file. */
