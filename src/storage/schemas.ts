@@ -71,6 +71,8 @@ export const filePreferencesSchema = z.object({
   /** The file's content hash. */
   id: z.string(),
   lastFocusXref: z.string().optional(),
+  /** The people whose details were opened, the most recent first. */
+  recentlyViewedXrefs: z.array(z.string()).optional(),
   /** Null when the encoding is detected. */
   chosenEncoding: z.string().nullable().optional(),
   isEncodingNoticeDismissed: z.boolean().optional(),
