@@ -7,6 +7,8 @@ import { parseJson } from './parseJson';
 import { annotatedPersonSchema, knownFileSchema, STORAGE_FORMAT_VERSION } from './schemas';
 
 const BACKUP_FORMAT = 'goldbough-backup';
+const BACKUP_START = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
+const START_BYTE_COUNT = 100;
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
@@ -29,6 +31,11 @@ export class InvalidBackupError extends Error {
 export function serializeBackup(backup: Backup): Uint8Array {
   const json = { format: BACKUP_FORMAT, version: STORAGE_FORMAT_VERSION, ...backup };
   return new TextEncoder().encode(JSON.stringify(json));
+}
+
+/** Tests only the first bytes, so it is quick for any file and true for a damaged backup too. */
+export function isBackupFile(bytes: Uint8Array): boolean {
+  return BACKUP_START.test(new TextDecoder().decode(bytes.subarray(0, START_BYTE_COUNT)));
 }
 
 /** Reads a backup of either format. Throws `InvalidBackupError` unless the whole file is valid. */

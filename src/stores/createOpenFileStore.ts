@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_FILE_BYTES } from '@/domain/gedcom/limits';
 import type { TextEncoding } from '@/domain/model/TextEncoding';
 import type { ExternalFile, ExternalFileContent } from '@/services/FileService';
+import { isBackupFile } from '@/storage/backupFile';
 import type { RecentFile } from '@/storage/schemas';
 
 import { selectSettings } from './createSettingsStore';
@@ -45,6 +46,11 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
     ): Promise<void> {
       await runner.runImport({ mode: 'foreground', fileName, fileHash: null }, async (context) => {
         const content = await readContent().catch(rethrowWithReason('unreadable'));
+        if (isBackupFile(content.bytes) && !context.signal.aborted) {
+          runner.cancelImport();
+          set({ incomingBackup: content });
+          throw new Error('The import was cancelled because the file is a backup');
+        }
         const importing = importFile(content, context);
         fileWrites = Promise.allSettled([fileWrites, importing]).then(() => undefined);
         return importing;
@@ -114,6 +120,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       openFile: null,
       activeImport: null,
       importFailure: null,
+      incomingBackup: null,
       handleLaunch,
       importFile: importExternalFile,
       importSample: (fileName) =>
@@ -125,6 +132,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       reopenWithEncoding,
       cancelImport: runner.cancelImport,
       dismissImportFailure: () => set({ importFailure: null }),
+      dismissIncomingBackup: () => set({ incomingBackup: null }),
       closeFile,
       removeRecentFile(file, { onDeleteFailure }) {
         const wasOpen = (get().openFile ?? get().activeImport)?.fileHash === file.contentHash;

@@ -4,6 +4,7 @@ import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { ImportFailureDialog } from './ImportFailureDialog';
 import { ImportProgressModal } from './ImportProgressModal';
+import { IncomingBackupDialog } from './IncomingBackupDialog';
 import { useIncomingFiles } from './useIncomingFiles';
 import { useResetToTreeAfterImport } from './useResetToTreeAfterImport';
 
@@ -17,5 +18,5 @@ export function FileImportOverlay(): ReactNode {
   if (activeImport && activeImport.mode !== 'background') {
     return <ImportProgressModal activeImport={activeImport} />;
   }
-  return importFailure && <ImportFailureDialog failure={importFailure} />;
+  return importFailure ? <ImportFailureDialog failure={importFailure} /> : <IncomingBackupDialog />;
 }

@@ -1,18 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationDialog } from '@/components/ConfirmationDialog';
+import { useBackupRestore } from '@/components/file/useBackupRestore';
 import { MenuRow } from '@/components/MenuRow';
-import { useSnackbar } from '@/hooks/useSnackbar';
-import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
-import type { Backup } from '@/storage/backupFile';
-import { pickBackup, type RestoreProblem } from '@/stores/annotations/backup';
-import {
-  applyRestoredState,
-  restoreBackup,
-  type RestoreReport,
-} from '@/stores/annotations/restoreBackup';
-import { useServices, useStores } from '@/stores/StoresContext';
 
 interface RestoreRowProps {
   readonly isBusy: boolean;
@@ -20,44 +10,8 @@ interface RestoreRowProps {
 }
 
 export function RestoreRow({ isBusy, onBusyChange }: RestoreRowProps): ReactNode {
-  const { t } = useTranslation(['settings', 'common']);
-  const stores = useStores();
-  const services = useServices();
-  const showSnackbar = useSnackbar();
-  const [problem, setProblem] = useState<RestoreProblem | null>(null);
-  const [question, setQuestion] = useState<{ backup: Backup; leftOut: string } | null>(null);
-
-  async function handleRestore(): Promise<void> {
-    setProblem(null);
-    onBusyChange(true);
-    const choice = await pickBackup(stores, services);
-    if (choice.status === 'refused') setProblem(choice.problem);
-    if (choice.status === 'valid') await mergeBackup(choice.backup);
-    onBusyChange(false);
-  }
-
-  async function mergeBackup(backup: Backup): Promise<void> {
-    const report = await restoreBackup(stores, backup);
-    const leftOut = formatAnnotationSummary(report.leftOut);
-    reportResult(report, leftOut !== '');
-    // The carry-over offer waits for the answer, so that two dialogs never overlap.
-    if (leftOut) setQuestion({ backup, leftOut });
-    else void applyRestoredState(stores);
-  }
-
-  async function answerQuestion(backup: Backup | null): Promise<void> {
-    setQuestion(null);
-    if (backup) reportResult(await restoreBackup(stores, backup, 'restoreDeleted'), false);
-    await applyRestoredState(stores);
-  }
-
-  function reportResult({ added, isSaved }: RestoreReport, hasQuestion: boolean): void {
-    const annotations = formatAnnotationSummary(added);
-    if (!isSaved) return;
-    if (annotations) showSnackbar({ message: t('restore.done', { annotations }) });
-    else if (!hasQuestion) showSnackbar({ message: t('restore.nothingNew') });
-  }
-
+  const { t } = useTranslation('settings');
+  const { restorePickedFile, restoreDialogs } = useBackupRestore(onBusyChange);
   return (
     <>
       <MenuRow
@@ -65,30 +19,9 @@ export function RestoreRow({ isBusy, onBusyChange }: RestoreRowProps): ReactNode
         title={t('restore.title')}
         subtitle={t('restore.subtitle')}
         disabled={isBusy}
-        onPress={() => void handleRestore()}
+        onPress={() => void restorePickedFile()}
       />
-      {problem && (
-        <ConfirmationDialog
-          visible
-          title={t('restore.refused')}
-          message={t(`restore.problems.${problem}`)}
-          confirmLabel={t('restore.chooseAgain')}
-          cancelLabel={t('common:actions.close')}
-          onConfirm={() => void handleRestore()}
-          onDismiss={() => setProblem(null)}
-        />
-      )}
-      {question && (
-        <ConfirmationDialog
-          visible
-          title={t('restore.deleted.title', { annotations: question.leftOut })}
-          message={t('restore.deleted.message')}
-          confirmLabel={t('restore.deleted.confirm')}
-          cancelLabel={t('restore.deleted.decline')}
-          onConfirm={() => void answerQuestion(question.backup)}
-          onDismiss={() => void answerQuestion(null)}
-        />
-      )}
+      {restoreDialogs}
     </>
   );
 }

@@ -16,7 +16,7 @@ const MAX_BACKUP_BYTE_COUNT = 100 * 1024 * 1024;
 
 export type RestoreProblem = BackupProblem | 'unreadable' | 'storageUnreadable';
 
-type BackupChoice =
+export type BackupChoice =
   | { readonly status: 'cancelled' }
   | { readonly status: 'refused'; readonly problem: RestoreProblem }
   | { readonly status: 'valid'; readonly backup: Backup };
@@ -45,15 +45,24 @@ export async function pickBackup(stores: Stores, { files }: Services): Promise<B
     const file = await files.pickFile('anyType');
     if (!file) return { status: 'cancelled' };
     const { bytes } = await files.readExternalFile(file, MAX_BACKUP_BYTE_COUNT);
+    return await validateBackup(stores, bytes);
+  } catch (error) {
+    return {
+      status: 'refused',
+      problem: error instanceof FileTooLargeError ? 'notABackup' : 'unreadable',
+    };
+  }
+}
+
+/** Validates all of a backup file's `bytes`. It changes nothing, and never rejects. */
+export async function validateBackup(stores: Stores, bytes: Uint8Array): Promise<BackupChoice> {
+  try {
     const backup = parseBackup(bytes);
     return (await stores.loadPersistedState())
       ? { status: 'valid', backup }
       : { status: 'refused', problem: 'storageUnreadable' };
   } catch (error) {
-    if (error instanceof InvalidBackupError) return { status: 'refused', problem: error.problem };
-    return {
-      status: 'refused',
-      problem: error instanceof FileTooLargeError ? 'notABackup' : 'unreadable',
-    };
+    const problem = error instanceof InvalidBackupError ? error.problem : 'unreadable';
+    return { status: 'refused', problem };
   }
 }

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { TextEncoding } from '@/domain/model/TextEncoding';
-import type { ExternalFile } from '@/services/FileService';
+import type { ExternalFile, ExternalFileContent } from '@/services/FileService';
 import type { Services } from '@/services/Services';
 import type { RecentFile } from '@/storage/schemas';
 
@@ -39,6 +39,8 @@ export interface OpenFileState {
   readonly openFile: OpenFile | null;
   readonly activeImport: ActiveImport | null;
   readonly importFailure: ImportFailure | null;
+  /** A backup that arrived in place of a tree, until the user decides whether to restore it. */
+  readonly incomingBackup: ExternalFileContent | null;
   /**
    * Opens the file that launched the app, or else the last one. Later calls do nothing. A copy that
    * has lost its row and its name is listed as `fallbackFileName`.
@@ -51,6 +53,7 @@ export interface OpenFileState {
   reopenWithEncoding(encoding: TextEncoding | null): Promise<void>;
   cancelImport(): void;
   dismissImportFailure(): void;
+  dismissIncomingBackup(): void;
   closeFile(): void;
   /** Removes the row now and its copy after the Undo period. Returns the Undo action. */
   removeRecentFile(file: RecentFile, options: { onDeleteFailure: () => void }): () => void;
