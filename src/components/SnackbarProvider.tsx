@@ -19,27 +19,38 @@ const ACTION_DURATION_MS = 7000;
 export const SnackbarOffsetContext = createContext<(offset: number) => void>(() => undefined);
 
 interface SnackbarState {
-  readonly request: SnackbarRequest | null;
+  /** The visible request, then the earlier ones of its batch. */
+  readonly requests: readonly SnackbarRequest[];
   /** The snackbar's key, so that each request restarts the duration. */
   readonly requestCount: number;
 }
 
 export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
-  const [{ request, requestCount }, setState] = useState<SnackbarState>({
-    request: null,
+  const [{ requests, requestCount }, setState] = useState<SnackbarState>({
+    requests: [],
     requestCount: 0,
   });
+  const [request] = requests;
+  const message =
+    requests.length > 1 ? request?.batch?.formatMessage(requests.length) : request?.message;
 
   const [offset, setOffset] = useState(0);
 
   const showSnackbar = useCallback((nextRequest: SnackbarRequest) => {
-    setState((state) => ({ request: nextRequest, requestCount: state.requestCount + 1 }));
+    setState((state) => ({
+      requests: [nextRequest, ...state.requests.filter((other) => isSameBatch(other, nextRequest))],
+      requestCount: state.requestCount + 1,
+    }));
   }, []);
-  useVoiceOverAnnouncement(request?.message);
+  useVoiceOverAnnouncement(message);
+
+  function runActions(): void {
+    for (const { action } of requests) action?.onPress();
+  }
 
   function dismissSnackbar(): void {
     // The action's handler runs first and may have shown another snackbar.
-    setState((state) => (state.request === request ? { ...state, request: null } : state));
+    setState((state) => (state.requests === requests ? { ...state, requests: [] } : state));
   }
 
   return (
@@ -49,17 +60,21 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
         <Snackbar
           key={requestCount}
           visible
-          action={request.action}
+          action={request.action && { label: request.action.label, onPress: runActions }}
           duration={request.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
           onDismiss={dismissSnackbar}
           wrapperStyle={[styles.wrapper, { bottom: offset }]}
           style={styles.snackbar}
         >
-          {request.message}
+          {message}
         </Snackbar>
       )}
     </SnackbarContext>
   );
+}
+
+function isSameBatch(first: SnackbarRequest, second: SnackbarRequest): boolean {
+  return first.batch !== undefined && first.batch.key === second.batch?.key;
 }
 
 const styles = StyleSheet.create({

@@ -199,6 +199,19 @@ describe('removeRecentFile', () => {
     expect(app.services.storedFiles.size).toBe(1);
   });
 
+  test('restarts the Undo period of an earlier removal', async () => {
+    const app = await launchStores();
+    await app.importContent({ people: { ada: {} } });
+    await app.importContent({ people: { ben: {} } });
+    removeFile(app);
+    await jest.advanceTimersByTimeAsync(UNDO_PERIOD_MS - 2000);
+
+    removeFile(app);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(app.services.storedFiles.size).toBe(2);
+  });
+
   test('deletes the copy at the next launch when the app ends within the Undo period', async () => {
     const app = await launchWithFile();
     removeFile(app);

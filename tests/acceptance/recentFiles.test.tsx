@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { injectFailure } from '@tests/support/createTestServices';
@@ -29,6 +29,16 @@ test('a restart stays on Home and reopens the last file in the background', asyn
   expect(await screen.findByRole('button', { name: FILE_ROW, selected: true })).toBeVisible();
 });
 
+test('the last-opened time advances while Home stays open', async () => {
+  const services = await renderHomeWithFile();
+  expect(screen.getByText(/Just now/)).toBeVisible();
+
+  services.setCurrentDate(new Date(2026, 5, 15, 12, 7));
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  expect(screen.getByText(/7 min ago/)).toBeVisible();
+});
+
 test('tapping a row reopens its file', async () => {
   const services = await renderHomeWithFile();
   await openFile(services, { people: { ben: {} } }, 'other.ged');
@@ -56,8 +66,8 @@ test('a row whose copy is missing is unavailable until the file is chosen again'
 });
 
 describe('removal', () => {
-  async function removeRow() {
-    await fireEvent(screen.getByRole('button', { name: FILE_ROW }), 'accessibilityAction', {
+  async function removeRow(name = FILE_ROW) {
+    await fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
       nativeEvent: { actionName: 'remove' },
     });
   }
@@ -78,6 +88,20 @@ describe('removal', () => {
     await pressButton('Undo');
 
     expect(await screen.findByRole('button', { name: FILE_ROW, selected: true })).toBeVisible();
+  });
+
+  test('of two files in a row is undone together', async () => {
+    const services = await renderHomeWithFile();
+    await openFile(services, { people: { ben: {} } }, 'other.ged');
+    await pressTab('Home');
+    await removeRow();
+    await removeRow(/other\.ged/);
+    expect(screen.getByText('Removed 2 files. Your notes are kept.')).toBeOnTheScreen();
+
+    await pressButton('Undo');
+
+    expect(await screen.findByRole('button', { name: /other\.ged/, selected: true })).toBeVisible();
+    expect(screen.getByRole('button', { name: FILE_ROW })).toBeVisible();
   });
 
   test('keeps the bookmarks of the file', async () => {

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
+import { useClockValue } from '@/hooks/useClockValue';
 import { formatOpenedAt } from '@/i18n/format/formatOpenedAt';
 import { joinDetails } from '@/i18n/format/formatText';
 import type { RecentFile } from '@/storage/schemas';
-import { useOpenFileStore, useServices } from '@/stores/StoresContext';
+import { useOpenFileStore } from '@/stores/StoresContext';
 import { usePalette } from '@/theme/themes';
 
 import { SwipeToRemove } from './SwipeToRemove';
 import { useRecentFileActions } from './useRecentFileActions';
 
 const NO_BREAK_SPACE = '\u00a0';
+const REFRESH_INTERVAL_MS = 30_000;
 
 interface RecentFileRowProps {
   readonly file: RecentFile;
@@ -21,14 +23,17 @@ interface RecentFileRowProps {
 export function RecentFileRow({ file }: RecentFileRowProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const palette = usePalette();
-  const currentDate = useServices().clock.getCurrentDate();
+  const openedAtText = useClockValue(
+    (currentDate) => formatOpenedAt(new Date(file.openedAt), currentDate),
+    getRefreshDelayMs,
+  );
   const { openRecentFile, removeRecentFile } = useRecentFileActions(file);
   const isOpen = useOpenFileStore((state) => state.openFile?.fileHash === file.contentHash);
   const isUnavailable = file.lastError !== null;
   const details = joinDetails([
     t('common:personCount', { count: file.personCount }),
     t('recents.version', { version: file.version }),
-    formatOpenedAt(new Date(file.openedAt), currentDate).replaceAll(' ', NO_BREAK_SPACE),
+    openedAtText.replaceAll(' ', NO_BREAK_SPACE),
   ]);
   return (
     <SwipeToRemove onRemove={removeRecentFile}>
@@ -48,6 +53,10 @@ export function RecentFileRow({ file }: RecentFileRowProps): ReactNode {
       </RowGroup>
     </SwipeToRemove>
   );
+}
+
+function getRefreshDelayMs(): number {
+  return REFRESH_INTERVAL_MS;
 }
 
 function getFileIcon(isOpen: boolean): 'document-text' | 'document-text-outline' {

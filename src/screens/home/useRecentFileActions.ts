@@ -33,6 +33,10 @@ export function useRecentFileActions(file: RecentFile): RecentFileActions {
     showSnackbar({
       message: t('recents.removed', { fileName }),
       action: { label: t('common:actions.undo'), onPress: undoRemoval },
+      batch: {
+        key: 'fileRemoval',
+        formatMessage: (count) => t('recents.removedSeveral', { count }),
+      },
     });
   }
 

@@ -15,7 +15,10 @@ export interface RecentFileManager {
   recordOpenedFile(file: LoadedFile): Promise<void>;
   setAvailability(fileHash: string, isAvailable: boolean): Promise<void>;
   refreshAvailability(): Promise<void>;
-  /** Returns a function that restores the row during the Undo period. */
+  /**
+   * Returns a function that restores the row during the Undo period. Each removal restarts the
+   * period of the earlier ones, because one Undo restores them together.
+   */
   removeFile(file: RecentFile, onDeleteFailure: () => void): () => void;
   /** Deletes the copies that the user has removed, and what unfinished imports have left. */
   deleteUnusedCopies(): Promise<void>;
@@ -27,7 +30,8 @@ export function createRecentFileManager(
 ): RecentFileManager {
   const { files, clock } = services;
   /** Holds the files whose removal can still be undone. */
-  const deletionTimersByHash = new Map<string, ReturnType<typeof setTimeout>>();
+  const restorableHashes = new Set<string>();
+  let deletionTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function recordOpenedFile(file: LoadedFile): Promise<void> {
     const row = createRecentFile(file, clock.getCurrentDate().toISOString());
@@ -60,29 +64,24 @@ export function createRecentFileManager(
 
   function removeFile({ id }: RecentFile, onDeleteFailure: () => void): () => void {
     void updateRow(id, { isRemoved: true });
-    clearDeletionTimer(id);
-    const timer = setTimeout(() => {
-      clearDeletionTimer(id);
+    restorableHashes.add(id);
+    clearTimeout(deletionTimer);
+    deletionTimer = setTimeout(() => {
+      restorableHashes.clear();
       deleteUnusedCopies().catch(onDeleteFailure);
     }, UNDO_PERIOD_MS);
-    deletionTimersByHash.set(id, timer);
 
     return function restoreFile() {
-      clearDeletionTimer(id);
+      restorableHashes.delete(id);
       void updateRow(id, { isRemoved: false });
     };
-  }
-
-  function clearDeletionTimer(fileHash: string): void {
-    clearTimeout(deletionTimersByHash.get(fileHash));
-    deletionTimersByHash.delete(fileHash);
   }
 
   function isRemovalFinal(fileHash: string): boolean {
     const { records, saveFailureCount } = recents.getState();
     // After a failed write, the stored row may not be marked as removed.
     const isRemovalSaved = records.get(fileHash)?.isRemoved === true && saveFailureCount === 0;
-    return isRemovalSaved && !deletionTimersByHash.has(fileHash) && !isWritingCopy();
+    return isRemovalSaved && !restorableHashes.has(fileHash) && !isWritingCopy();
   }
 
   /** An import writes the GEDCOM last. A listed file keeps its photos for "choose again". */
