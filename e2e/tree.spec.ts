@@ -9,7 +9,6 @@ import {
   getButton,
   getHeading,
   openSampleTree,
-  selectTreeView,
   tapButton,
 } from './support/appActions';
 import { MAX_SVG_MEGABYTES, measurePeakSvgMegabytes } from './support/svgBitmaps';
@@ -17,7 +16,6 @@ import { getBox, moveFingers, pinchAround } from './support/touch';
 
 const NODE_WIDTH = 86;
 const SCREEN_CENTER = { x: 195, y: 422 };
-const SCREEN_HEIGHT = 844;
 const MOMENTUM_DURATION_MS = 900;
 
 function getFocusNode(page: Page) {
@@ -48,13 +46,6 @@ function buildDescendantFamilies(id: string, generationCount: number): FamilySpe
     { husband: id, wife: `${id}w`, children },
     ...children.flatMap((child) => buildDescendantFamilies(child, generationCount - 1)),
   ];
-}
-
-function getLongestSvgSide(page: Page) {
-  return page
-    .getByTestId('chart-viewport')
-    .locator('svg')
-    .evaluateAll((svgs) => Math.max(...svgs.flatMap((svg) => [svg.clientWidth, svg.clientHeight])));
 }
 
 /** Counts commits through the hook by which React reports to its developer tools. */
