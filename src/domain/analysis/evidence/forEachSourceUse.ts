@@ -11,18 +11,19 @@ export interface SourceUse {
 export interface LinkedCitations {
   /** The tags of those records, which are also the tags of the links. */
   readonly recordTags: Set<string>;
-  readonly sourceXrefsByXref: Map<string, string[]>;
+  readonly sourceXrefsByXref: Map<string, (string | null)[]>;
 }
 
 /**
- * Consumes `record` and visits each of its citations that points to a source, also through one of
- * `linkedCitations`. It builds no nodes, which would double the time of a pass over the whole file.
+ * Consumes `record` and visits each of its citations, also through one of `linkedCitations`. A citation
+ * that is only text has a null `sourceXref`. It builds no nodes, which would double the time of a
+ * pass over the whole file.
  */
 export function forEachSourceUse(
   reader: LineReader,
   record: Person | Family,
   linkedCitations: LinkedCitations,
-  visitUse: (sourceXref: string, use: SourceUse) => void,
+  visitUse: (sourceXref: string | null, use: SourceUse) => void,
 ): void {
   let eventIndex = 0;
 
@@ -39,8 +40,7 @@ export function forEachSourceUse(
     const subject = takeSubject(nodeIndex);
     do {
       if (reader.line.tag === 'SOUR') {
-        const sourceXref = reader.getPointer();
-        if (sourceXref !== null) visitUse(sourceXref, { record, subject });
+        visitUse(reader.getPointer(), { record, subject });
         reader.skipStructure();
       } else {
         if (linkedCitations.recordTags.has(reader.line.tag)) {

@@ -6,7 +6,7 @@ import type { LineReader } from '../../gedcom/lines/LineReader';
 import { readNode } from '../../gedcom/lines/readNode';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree, SupportingRecord } from '../../model/FamilyTree';
-import type { Family, Person } from '../../model/records';
+import type { Family, GedEvent, Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { defineTreeIndex } from '../../task/TreeIndex';
@@ -31,6 +31,8 @@ interface SourceIndex {
   readonly entries: readonly SourceEntry[];
   readonly keys: readonly string[];
   readonly entriesByXref: ReadonlyMap<string, SourceEntry>;
+  /** The events with a citation of any form. Null if no person or family has a citation. */
+  readonly citedEvents: ReadonlySet<GedEvent> | null;
 }
 
 export const sourceIndex = defineTreeIndex(buildSourceIndex);
@@ -47,6 +49,7 @@ export function* searchSources(
 function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
   const entriesByXref = new Map<string, SourceEntry>();
   const linkedCitations: LinkedCitations = { recordTags: new Set(), sourceXrefsByXref: new Map() };
+  let citedEvents: Set<GedEvent> | null = null;
 
   function addEntry(record: SupportingRecord): void {
     if (record.tag !== 'SOUR') return;
@@ -61,21 +64,22 @@ function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
 
   function addLinkedCitations(reader: LineReader, { tag, xref }: SupportingRecord): void {
     if (tag === 'SOUR') return;
-    const sourceXrefs = findCitationNodes(readNode(reader)).flatMap(({ pointer }) => pointer ?? []);
+    const sourceXrefs = findCitationNodes(readNode(reader)).map(({ pointer }) => pointer);
     if (sourceXrefs.length === 0) return;
     linkedCitations.recordTags.add(tag);
     linkedCitations.sourceXrefsByXref.set(xref, sourceXrefs);
   }
 
   function addUses(reader: LineReader, record: Person | Family): void {
-    forEachSourceUse(reader, record, linkedCitations, (sourceXref, use) =>
-      entriesByXref.get(sourceXref)?.uses.push(use),
-    );
+    forEachSourceUse(reader, record, linkedCitations, (sourceXref, use) => {
+      citedEvents ??= new Set();
+      if (typeof use.subject === 'object') citedEvents.add(use.subject);
+      if (sourceXref !== null) entriesByXref.get(sourceXref)?.uses.push(use);
+    });
   }
 
   const supportingRecords = [...tree.supportingRecordsByXref.values()];
   yield* scaleProgress(forEachInBatches(supportingRecords, addEntry, RECORD_BATCH_SIZE), 0, 0.1);
-  if (entriesByXref.size > 0) {
     const linkScan = forEachMatchingRecord(tree, supportingRecords, ['SOUR'], addLinkedCitations);
     yield* scaleProgress(linkScan, 0.1, 0.2);
     const tags = ['SOUR', ...linkedCitations.recordTags];
@@ -83,10 +87,9 @@ function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
     yield* scaleProgress(peopleScan, 0.2, 0.8);
     const familyScan = forEachMatchingRecord(tree, tree.families, tags, addUses);
     yield* scaleProgress(familyScan, 0.8, 0.95);
-  }
   const sorting = sortInChunks([...entriesByXref.values()], compareKeys);
   const entries = yield* scaleProgress(sorting, 0.95, 1);
-  return { entries, keys: entries.map(({ key }) => key), entriesByXref };
+  return { entries, keys: entries.map(({ key }) => key), entriesByXref, citedEvents };
 }
 
 function createKey({ title, author }: SourceLabel): string {

@@ -1,9 +1,10 @@
-import type { Place } from './placeIndex';
+import { listPlacesWithin, type Place } from './placeIndex';
 import { getEventDate, isGenericEventType } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
 import { getEventPeople } from '../../model/relatives';
+import type { YearRange } from '../../model/yearPeriods';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { sortInChunks } from '../../task/sortInChunks';
@@ -13,11 +14,13 @@ import { nameOrderIndex } from '../surnames/surnameIndex';
 /** One or more events that have the same type. */
 export type EventsOfType = [GedEvent, ...GedEvent[]];
 
-interface PlaceEvents {
+export interface PlaceEvents {
   /** In date order, with the undated events last. */
   readonly events: readonly GedEvent[];
   /** The same events by type. */
   readonly groups: readonly EventsOfType[];
+  /** The years of the first and the last dated event. */
+  readonly years: YearRange | null;
 }
 
 interface SortEntry {
@@ -39,12 +42,15 @@ export function* collectPlaceEvents(place: Place): ChunkedTask<PlaceEvents> {
 
   const events: GedEvent[] = [];
   const groupsByKey = new Map<string, EventsOfType>();
+  let years: PlaceEvents['years'] = null;
   const groupEvents = forEachInBatches(sortedEntries, ({ event }) => {
+    const date = getEventDate(event);
+    if (hasYear(date)) years = { startYear: years?.startYear ?? date.year, endYear: date.year };
     events.push(event);
     appendToGroup(groupsByKey, getTypeKey(event), event);
   });
   yield* scaleProgress(groupEvents, 0.9, 1);
-  return { events, groups: [...groupsByKey.values()].sort(compareGroups) };
+  return { events, groups: [...groupsByKey.values()].sort(compareGroups), years };
 }
 
 /** Returns the people of `events`, once each, by surname and given name. */
@@ -64,9 +70,7 @@ export function* collectEventPeople(
 
 function* collectSortEntries(place: Place): ChunkedTask<SortEntry[]> {
   const entries: SortEntry[] = [];
-  const placeQueue = [place];
-  for (const { events, children } of placeQueue) {
-    for (const child of children) placeQueue.push(child);
+  for (const { events } of yield* listPlacesWithin(place)) {
     for (const event of events) {
       const date = getEventDate(event);
       entries.push({ event, sortKey: hasYear(date) ? date.sortKey : UNDATED_SORT_KEY });

@@ -1,3 +1,4 @@
+import { isBurial, listCemeteryParts, readBurialLocations } from './cemeteries';
 import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedEvent } from '../../model/records';
@@ -20,6 +21,8 @@ export interface Place {
   readonly parent: Place | null;
   /** The number of places that contain this one. */
   readonly depth: number;
+  /** Whether a burial names it in its value, CEME or ADDR. It then lies within that burial's PLAC. */
+  readonly isCemetery: boolean;
   readonly children: readonly Place[];
   /** The events at exactly this place. */
   readonly events: readonly GedEvent[];
@@ -41,6 +44,7 @@ interface MutablePlace extends Place {
   readonly parent: MutablePlace | null;
   readonly children: Place[];
   readonly events: GedEvent[];
+  isCemetery: boolean;
   totalEventCount: number;
 }
 
@@ -49,6 +53,17 @@ export const placeIndex = defineTreeIndex(buildPlaceIndex);
 /** Returns the place of the PLAC value `text`, or of the trailing part of one. */
 export function findPlace(index: PlaceIndex, text: string): Place | null {
   return index.placesByKey.get(foldText(normalizePlaceName(text))) ?? null;
+}
+
+/** Returns `place` and every place within it, each before its children. */
+export function* listPlacesWithin(place: Place): ChunkedTask<Place[]> {
+  const places = [place];
+  // The loop also visits the places that it appends.
+  const traversal = forEachInBatches(places, ({ children }) => {
+    for (const child of children) places.push(child);
+  });
+  yield* scaleProgress(traversal, 0, 0);
+  return places;
 }
 
 function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
@@ -61,7 +76,7 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
     if (!place) {
       const fullName = parent ? name + PART_SEPARATOR + parent.fullName : name;
       const depth = parent ? parent.depth + 1 : 0;
-      place = { name, fullName, key, parent, depth, children: [], events: [], totalEventCount: 0 };
+      place = { name, fullName, key, parent, depth, isCemetery: false, children: [], events: [], totalEventCount: 0 };
       placesByKey.set(key, place);
       unsortedPlaces.push(place);
     }
@@ -71,10 +86,23 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
   const getPlace = memoize((text: string) =>
     splitPlaceParts(text).reduceRight<MutablePlace | null>(findOrAddPlace, null),
   );
-  const addEvents = forEachEvent(tree, (event) => {
-    if (event.place !== null) getPlace(event.place)?.events.push(event);
-  });
-  yield* scaleProgress(addEvents, 0, 0.75);
+  const burialLocations = yield* scaleProgress(readBurialLocations(tree), 0, 0.2);
+
+  function addEvent(event: GedEvent): void {
+    const place = event.place === null ? null : getPlace(event.place);
+    const cemetery = isBurial(event) ? findOrAddCemetery(place, event) : null;
+    (cemetery ?? place)?.events.push(event);
+  }
+
+  function findOrAddCemetery(place: MutablePlace | null, burial: GedEvent): MutablePlace | null {
+    const parts = listCemeteryParts(burial, burialLocations.get(burial) ?? null);
+    if (parts.length === 0) return null;
+    const cemetery = parts.reduceRight<MutablePlace | null>(findOrAddPlace, place);
+    if (cemetery) cemetery.isCemetery = true;
+    return cemetery;
+  }
+
+  yield* scaleProgress(forEachEvent(tree, addEvent), 0.2, 0.75);
   yield* scaleProgress(forEachInBatches(unsortedPlaces, addToTotalEventCounts), 0.75, 0.75);
   const places = yield* scaleProgress(sortInChunks(unsortedPlaces, comparePlaces), 0.75, 0.95);
 
@@ -94,7 +122,7 @@ function addToTotalEventCounts(place: MutablePlace): void {
   }
 }
 
-function comparePlaces(first: Place, second: Place): number {
+export function comparePlaces(first: Place, second: Place): number {
   return (
     second.totalEventCount - first.totalEventCount ||
     first.depth - second.depth ||
