@@ -80,13 +80,13 @@ function* buildSourceIndex(tree: FamilyTree): ChunkedTask<SourceIndex> {
 
   const supportingRecords = [...tree.supportingRecordsByXref.values()];
   yield* scaleProgress(forEachInBatches(supportingRecords, addEntry, RECORD_BATCH_SIZE), 0, 0.1);
-    const linkScan = forEachMatchingRecord(tree, supportingRecords, ['SOUR'], addLinkedCitations);
-    yield* scaleProgress(linkScan, 0.1, 0.2);
-    const tags = ['SOUR', ...linkedCitations.recordTags];
-    const peopleScan = forEachMatchingRecord(tree, tree.people, tags, addUses);
-    yield* scaleProgress(peopleScan, 0.2, 0.8);
-    const familyScan = forEachMatchingRecord(tree, tree.families, tags, addUses);
-    yield* scaleProgress(familyScan, 0.8, 0.95);
+  const linkScan = forEachMatchingRecord(tree, supportingRecords, ['SOUR'], addLinkedCitations);
+  yield* scaleProgress(linkScan, 0.1, 0.2);
+  const tags = ['SOUR', ...linkedCitations.recordTags];
+  const peopleScan = forEachMatchingRecord(tree, tree.people, tags, addUses);
+  yield* scaleProgress(peopleScan, 0.2, 0.8);
+  const familyScan = forEachMatchingRecord(tree, tree.families, tags, addUses);
+  yield* scaleProgress(familyScan, 0.8, 0.95);
   const sorting = sortInChunks([...entriesByXref.values()], compareKeys);
   const entries = yield* scaleProgress(sorting, 0.95, 1);
   return { entries, keys: entries.map(({ key }) => key), entriesByXref, citedEvents };

@@ -6,7 +6,9 @@ import { runTaskToCompletion } from '../../task/ChunkedTask';
 const IN_LUDLOW = '2 PLAC Ludlow, England';
 
 function listPlacesWithEvents(lines: string[]) {
-  const { places } = runTaskToCompletion(placeIndex.load(buildTree({ people: { ada: { lines } } })));
+  const { places } = runTaskToCompletion(
+    placeIndex.load(buildTree({ people: { ada: { lines } } })),
+  );
   return places.filter(({ events }) => events.length > 0).map(({ fullName }) => fullName);
 }
 
@@ -29,12 +31,15 @@ test('keeps the number in the name of a cemetery', () => {
   expect(listPlacesWithEvents(['1 BURI Cemetery No. 2'])).toEqual(['Cemetery No. 2']);
 });
 
-test.each(['Y', 'Unknown', 'Plot 12', 'Cremated', 'He lies next to his first wife under the old yew'])(
-  'does not take the value "%s" for a cemetery',
-  (value) => {
-    expect(listPlacesWithEvents([`1 BURI ${value}`, IN_LUDLOW])).toEqual(['Ludlow, England']);
-  },
-);
+test.each([
+  'Y',
+  'Unknown',
+  'Plot 12',
+  'Cremated',
+  'He lies next to his first wife under the old yew',
+])('does not take the value "%s" for a cemetery', (value) => {
+  expect(listPlacesWithEvents([`1 BURI ${value}`, IN_LUDLOW])).toEqual(['Ludlow, England']);
+});
 
 test('ignores the address of an event that is no burial', () => {
   const lines = ['1 RESI', '2 ADDR Oak Hill', IN_LUDLOW];

@@ -6,8 +6,8 @@ import type { GedEvent } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { foldText } from '../../text/foldText';
-import { splitPlaceParts } from '../../text/placeNames';
 import { isPlaceholderPlace } from '../../text/isPlaceholderPlace';
+import { splitPlaceParts } from '../../text/placeNames';
 import { getEventLocation } from '../evidence/addresses';
 
 /** A longer part is a remark, not a name. */

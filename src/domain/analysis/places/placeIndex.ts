@@ -76,7 +76,17 @@ function* buildPlaceIndex(tree: FamilyTree): ChunkedTask<PlaceIndex> {
     if (!place) {
       const fullName = parent ? name + PART_SEPARATOR + parent.fullName : name;
       const depth = parent ? parent.depth + 1 : 0;
-      place = { name, fullName, key, parent, depth, isCemetery: false, children: [], events: [], totalEventCount: 0 };
+      place = {
+        name,
+        fullName,
+        key,
+        parent,
+        depth,
+        isCemetery: false,
+        children: [],
+        events: [],
+        totalEventCount: 0,
+      };
       placesByKey.set(key, place);
       unsortedPlaces.push(place);
     }

@@ -122,7 +122,10 @@ describe('marriage', () => {
 
   test.each([
     ['unmarried partners', [{ ...couple, lines: ['1 _NMR'] }]],
-    ['a couple whom one of two records calls unmarried', [couple, { ...couple, lines: ['1 _NMR'] }]],
+    [
+      'a couple whom one of two records calls unmarried',
+      [couple, { ...couple, lines: ['1 _NMR'] }],
+    ],
     ['a single parent', [{ wife: 'ada', children: ['bea'] }]],
     [
       'a couple whose other record has it',

@@ -18,7 +18,9 @@ export function listFactGaps(
 ): FactGap[] {
   const versions = owners
     .flatMap(({ events }) => events)
-    .filter(({ type, qualifiers }) => type === EVENT_TYPES[fact] && qualifiers?.mark !== 'disproven')
+    .filter(
+      ({ type, qualifiers }) => type === EVENT_TYPES[fact] && qualifiers?.mark !== 'disproven',
+    )
     .sort((first, second) => rankEvent(first) - rankEvent(second));
   const [event = null] = versions;
   const owner = event?.owner ?? owners[0];
@@ -27,13 +29,17 @@ export function listFactGaps(
 
 function listGapKinds(versions: readonly GedEvent[], context: GapContext): FactGap['kind'][] {
   const dates = versions.map(getEventDate).filter(hasYear);
-  const places = versions.flatMap(({ place }) => (place && !isPlaceholderPlace(place) ? place : []));
+  const places = versions.flatMap(({ place }) =>
+    place && !isPlaceholderPlace(place) ? place : [],
+  );
   if (dates.length === 0 && places.length === 0) return ['dateAndPlace'];
 
   const kinds: FactGap['kind'][] = [];
   const hasExactDate = dates.some(({ qualifier, day }) => qualifier === 'exact' && day !== null);
   if (!hasExactDate) kinds.push(dates.length === 0 ? 'date' : 'exactDate');
-  const hasExactPlace = places.some((text) => !UNCERTAIN_PLACE.test(text) && !context.isRegion(text));
+  const hasExactPlace = places.some(
+    (text) => !UNCERTAIN_PLACE.test(text) && !context.isRegion(text),
+  );
   if (!hasExactPlace) kinds.push(places.length === 0 ? 'place' : 'exactPlace');
   const { citedEvents } = context;
   if (citedEvents && !versions.some((version) => citedEvents.has(version))) kinds.push('source');
