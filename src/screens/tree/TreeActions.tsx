@@ -7,7 +7,7 @@ import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import type { Person } from '@/domain/model/records';
 import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
 
-import { PopupMenu, type PopupMenuItem } from './PopupMenu';
+import { PopupMenu, type PopupMenuItem } from '@/components/PopupMenu';
 import { PreviousFocusButton } from './PreviousFocusButton';
 import {
   TREE_OVERLAY_KINDS,

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface UnderlineTabsProps<Value extends string> {
+  readonly options: readonly { readonly value: Value; readonly label: string }[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+}
+
+/** A full-width row of labels with a gold line under the selected one. It scrolls if it overflows. */
+export function UnderlineTabs<Value extends string>({
+  options,
+  value: selectedValue,
+  onChange,
+}: UnderlineTabsProps<Value>): ReactNode {
+  const palette = usePalette();
+  const colors = { backgroundColor: palette.background, borderColor: palette.outlineVariant };
+  return (
+    <View style={[styles.bar, colors]}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
+        {options.map(({ value, label }) => {
+          const isSelected = value === selectedValue;
+          return (
+            <Touchable
+              key={value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(value)}
+              style={styles.tab}
+            >
+              <AppText
+                variant="label"
+                color={isSelected ? 'primary' : 'caption'}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
+                {label}
+              </AppText>
+              {isSelected && (
+                <View style={[styles.indicator, { backgroundColor: palette.goldLine }]} />
+              )}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  row: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_TARGET_SIZE,
+    height: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: 10,
+  },
+  indicator: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
+});
