@@ -6,7 +6,7 @@ import {
   pickFile,
   scrollToHeading,
   selectTab,
-  suspendTasks,
+  suspendHashing,
   tapButton,
   waitForText,
   type PickedFile,
@@ -60,5 +60,5 @@ export const COMPARISON_SCENES: Record<string, Step[]> = {
   'shared-surnames': [scrollToEnd, waitForText('Shared surnames')],
   'nobody-in-common': [goBack, ...compareWith(ONE_PERSON_FILE, 'No people in common')],
   'refused-file': [goBack, ...compareWith(NON_GEDCOM_FILE, 'This is not a GEDCOM file')],
-  progress: [goBack, suspendTasks, ...compareWith(COUSIN_FILE, 'Comparing with')],
+  progress: [goBack, suspendHashing, ...compareWith(COUSIN_FILE, 'Comparing with')],
 };

@@ -1,14 +1,19 @@
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppButton } from '@/components/AppButton';
 import { RequireFile } from '@/components/file/RequireFile';
+import { ProgressState } from '@/components/ProgressState';
 import { Screen } from '@/components/Screen';
-import { TaskResult } from '@/components/TaskResult';
 import type { RunOptions } from '@/domain/task/runChunkedTask';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import type { RootScreenProps } from '@/navigation/routes';
-import { compareWithFile, type ComparedFile } from '@/stores/comparison/compareWithFile';
+import {
+  compareWithFile,
+  type ComparedFile,
+  type FileComparison,
+} from '@/stores/comparison/compareWithFile';
 import { getFailureReason } from '@/stores/fileImport/ImportError';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useOpenFileStore, useServices, useStores } from '@/stores/StoresContext';
@@ -35,7 +40,7 @@ interface ComparisonProps {
 }
 
 function Comparison({ openFile, file }: ComparisonProps): ReactNode {
-  const { t } = useTranslation('changes');
+  const { t } = useTranslation(['changes', 'common']);
   const navigation = useAppNavigation();
   const stores = useStores();
   const services = useServices();
@@ -45,32 +50,41 @@ function Comparison({ openFile, file }: ComparisonProps): ReactNode {
     [stores, services, file, tree],
   );
   const state = useAsyncTask(compareFiles);
-  const failureReason = state.status === 'failed' ? getFailureReason(state.error) : 'unexpected';
   const isChanges = state.status === 'done' && state.result.comparison.kind === 'changes';
+  const { fileName } = file;
 
+  // `TaskResult` shows nothing before the first progress, and a cloud file can take long to arrive.
   return (
     <Screen title={t(isChanges ? 'title' : 'chooser.title')}>
-      {failureReason === 'unexpected' ? (
-        <TaskResult
-          state={state}
-          progressLabel={
-            file.fileName ? t('comparing', { fileName: file.fileName }) : t('comparingUnnamedFile')
-          }
-          onCancel={() => navigation.goBack()}
+      {state.status === 'running' && (
+        <ProgressState
+          label={fileName ? t('comparing', { fileName }) : t('comparingUnnamedFile')}
+          progress={state.progress}
         >
-          {(result) => {
-            const { comparison, fileName } = result;
-            const summary = <ComparedFiles openFile={openFile} result={result} />;
-            return comparison.kind === 'changes' ? (
-              <ChangesView changes={comparison} summary={summary} fileName={fileName} />
-            ) : (
-              <OverlapView overlap={comparison} summary={summary} />
-            );
-          }}
-        </TaskResult>
-      ) : (
-        <UnusableFileState reason={failureReason} />
+          <AppButton
+            mode="outlined"
+            label={t('common:actions.cancel')}
+            onPress={() => navigation.goBack()}
+          />
+        </ProgressState>
       )}
+      {state.status === 'failed' && <UnusableFileState reason={getFailureReason(state.error)} />}
+      {state.status === 'done' && <ComparisonResult openFile={openFile} result={state.result} />}
     </Screen>
+  );
+}
+
+interface ComparisonResultProps {
+  readonly openFile: OpenFile;
+  readonly result: FileComparison;
+}
+
+function ComparisonResult({ openFile, result }: ComparisonResultProps): ReactNode {
+  const { comparison, fileName } = result;
+  const summary = <ComparedFiles openFile={openFile} result={result} />;
+  return comparison.kind === 'changes' ? (
+    <ChangesView changes={comparison} summary={summary} fileName={fileName} />
+  ) : (
+    <OverlapView overlap={comparison} summary={summary} />
   );
 }

@@ -12,7 +12,7 @@ const PREVIEW_ROW_COUNTS: Readonly<Record<OverlapSection, number>> = {
   places: 5,
 };
 
-export interface CardPosition {
+interface CardPosition {
   readonly isFirst: boolean;
   readonly isLast: boolean;
 }

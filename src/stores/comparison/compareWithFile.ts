@@ -14,7 +14,6 @@ import type { Stores } from '../createStores';
 import { readStoredGedcom } from '../fileImport/importedCopies';
 import { rethrowWithReason } from '../fileImport/ImportError';
 
-const READING_PROGRESS = 0.02;
 const PARSING_PROGRESS = 0.4;
 
 export type ComparedFile =
@@ -49,7 +48,6 @@ export async function compareWithFile(
   services: Services,
   { file, tree, ...runOptions }: ComparisonRequest,
 ): Promise<FileComparison> {
-  runOptions.onProgress?.(READING_PROGRESS);
   const content = await readGedcom(services, file, runOptions.signal);
   const encoding = selectChosenEncoding(stores.filePreferences.getState(), content.fileHash);
   return runChunkedTask(parseAndCompare(content, encoding, tree), runOptions);
@@ -78,7 +76,7 @@ function* parseAndCompare(
   tree: FamilyTree,
 ): ChunkedTask<FileComparison> {
   const parsing = parseGedcom(bytes, { encoding });
-  const otherTree = yield* scaleProgress(parsing, READING_PROGRESS, PARSING_PROGRESS);
+  const otherTree = yield* scaleProgress(parsing, 0, PARSING_PROGRESS);
   return {
     comparison: yield* scaleProgress(compareTrees(otherTree, tree), PARSING_PROGRESS, 1),
     fileName,

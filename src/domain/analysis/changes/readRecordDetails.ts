@@ -10,7 +10,7 @@ import { readNames } from '../evidence/readNames';
 
 const DETAIL_TAGS = [' ADDR', ' CAUS'];
 
-export interface EventDetails {
+interface EventDetails {
   readonly address: string | null;
   readonly cause: string | null;
 }

@@ -55,7 +55,7 @@ export function weighRelatives(
 }
 
 /** Returns whether nothing in the two people's own facts tells them apart. */
-export function canBeSamePerson(first: Identity, second: Identity): boolean {
+function canBeSamePerson(first: Identity, second: Identity): boolean {
   if (first.counterpart || second.counterpart) return first.counterpart === second;
   return (
     !first.isPlaceholder &&
