@@ -7,6 +7,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
 const LAYERS = [
   ['screens'],
   ['components', 'hooks'],
+  ['printing'],
   ['theme', 'i18n'],
   ['stores'],
   ['storage'],

@@ -1,3 +1,4 @@
+import { COMPARISON_SCENES } from './comparisonScenes';
 import {
   ADOPTION_FILE,
   BLENDED_FAMILY_FILE,
@@ -125,8 +126,9 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     'view-sheet': [openViewSheet],
     list: [closeSheet, openTreeMenu, selectMenuItem('Show as a list')],
     key: [goBack, openTreeMenu, selectMenuItem('How to read the tree')],
-    print: [closeDialog, openTreeMenu, selectMenuItem('Print or share')],
-    fan: [tapButton('Cancel'), selectTreeView('Fan')],
+    print: [closeDialog, openTreeMenu, selectMenuItem('Print or share'), waitForText('1 page')],
+    'print-poster': [tapButton('Poster'), waitForText(/ cm$/)],
+    fan: [goBack, selectTreeView('Fan')],
     'fan-birthplaces': [
       openViewSheet,
       tapButton('Birthplace'),
@@ -150,6 +152,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     'full-detail': [tapButton('Zoom in')],
     compact: [tapButton('Zoom out'), tapButton('Zoom out')],
   },
+  comparison: COMPARISON_SCENES,
   people: {
     all: [openSampleTree, selectTab('People')],
     'no-bookmarks': [tapButton(/^Bookmarked$/)],

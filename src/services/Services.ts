@@ -1,3 +1,6 @@
+import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { Size } from '@/domain/model/geometry';
+
 import type { FileService, IncomingFileService } from './FileService';
 
 /** The calls take batches, because iOS rewrites one file of all short values on every write. */
@@ -33,17 +36,22 @@ export interface SharingService {
   saveFile(file: OutputFile): Promise<string | null>;
 }
 
-export interface PrintPage {
+/** An HTML document whose pages all have one size, in whole points. */
+export interface PrintJob {
   readonly html: string;
-  readonly widthPoints: number;
-  readonly heightPoints: number;
+  readonly pageSize: Size;
 }
 
+/** The web view that renders a job cannot read the app's files, so its HTML holds fonts and images. */
 export interface PrintingService {
+  /** Returns the Base64 of a bundled font file. */
+  readFont(assetId: number): Promise<string>;
+  /** Returns the data URI of a square image that holds only what a portrait shows of `photo`. */
+  renderPortrait(photo: Pick<Photo, 'uri' | 'crop'>, sidePixels: number): Promise<string>;
   /** Opens the system print dialog. Resolves also when the user cancels. */
-  printPage(page: PrintPage): Promise<void>;
-  /** Renders `page` to a PDF named `fileName` and opens the share sheet. */
-  sharePdf(page: PrintPage, fileName: string): Promise<void>;
+  printPdf(job: PrintJob): Promise<void>;
+  /** Renders `job` to a PDF named `fileName` and opens the share sheet. */
+  sharePdf(job: PrintJob, fileName: string): Promise<void>;
 }
 
 export interface HapticsService {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { fingerprintSchema } from './fingerprintSchema';
+import { PAPERS } from './printPapers';
 import { treeOptionsSchema } from './treeOptions';
 
 /** An optional field or a new key needs no new version. See docs/storage.md. */
@@ -64,6 +65,7 @@ export const settingsSchema = z.object({
   id: z.string(),
   theme: z.enum(THEME_SETTINGS).optional(),
   lastFileId: z.string().nullable().optional(),
+  printPaper: z.enum(PAPERS).optional(),
   ...treeOptionsSchema.partial().shape,
 });
 

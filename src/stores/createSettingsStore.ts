@@ -13,7 +13,12 @@ export interface SettingsState extends RecordState<StoredSettings> {
 }
 
 const SETTINGS_ID = 'app';
-const DEFAULT_SETTINGS: Settings = { theme: 'system', lastFileId: null, ...DEFAULT_TREE_OPTIONS };
+const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  lastFileId: null,
+  printPaper: 'a4',
+  ...DEFAULT_TREE_OPTIONS,
+};
 
 export function createSettingsStore(
   repository: Repository<StoredSettings>,

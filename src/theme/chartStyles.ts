@@ -26,7 +26,7 @@ const MIN_FAN_OPACITY = 0.24;
 const DOTTED_STROKE = { strokeDasharray: '0.5 4', strokeLinecap: 'round' } as const;
 
 /** A type alias, unlike an interface, is assignable to a record of SVG attributes. */
-type ShapeStyle = {
+export type ShapeStyle = {
   readonly fill: string;
   readonly fillOpacity?: number;
   readonly stroke?: string;

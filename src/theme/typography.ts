@@ -1,11 +1,15 @@
+import { SourceSerif4_400Regular } from '@expo-google-fonts/source-serif-4/400Regular';
 import { SourceSerif4_400Regular_Italic } from '@expo-google-fonts/source-serif-4/400Regular_Italic';
 import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
 import type { TextStyle } from 'react-native';
 
-export const SERIF_FONT_FAMILY = 'SourceSerif4-SemiBold';
-const SERIF_ITALIC_FONT_FAMILY = 'SourceSerif4-Italic';
+import { SERIF_FONT_FAMILIES } from './fontFamilies';
+
+export const SERIF_FONT_FAMILY = SERIF_FONT_FAMILIES.semibold;
+const SERIF_ITALIC_FONT_FAMILY = SERIF_FONT_FAMILIES.italic;
 
 export const BUNDLED_FONTS = {
+  [SERIF_FONT_FAMILIES.regular]: SourceSerif4_400Regular,
   [SERIF_FONT_FAMILY]: SourceSerif4_600SemiBold,
   [SERIF_ITALIC_FONT_FAMILY]: SourceSerif4_400Regular_Italic,
 };

@@ -1,21 +1,15 @@
 import * as fc from 'fast-check';
 
-import { choosePageLayout } from '@/components/print/choosePageLayout';
-import { createPrintPage } from '@/components/print/createPrintPage';
-import type { PrintPrivacy } from '@/domain/analysis/privacy/createPrintPrivacy';
-import { findRelationships } from '@/domain/analysis/relationship/findRelationships';
-import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { createHtml } from '@/printing/output/createHtml';
 import { formatExportFileName } from '@/screens/export/formatExportFileName';
-import { createRelationshipDrawing } from '@/screens/relationship/createRelationshipDrawing';
-import { createFamilyDrawing } from '@/screens/tree/print/createFamilyDrawing';
-import { createFanDrawing } from '@/screens/tree/print/createFanDrawing';
 import { FAN_COLOR_MODES } from '@/storage/treeOptions';
 import { parseGedcomText } from '@tests/builders/buildTree';
 import { buildPrintPrivacy } from '@tests/support/buildPrintPrivacy';
 import { exportTree, planTreeExport } from '@tests/support/exportGedcom';
+import { createTreeDocument, layOutPages, listDocuments } from '@tests/support/layOutPages';
 
 import { MARKER, markedFileArbitrary } from './buildMarkedFile';
 
@@ -27,15 +21,17 @@ async function checkMarkedTrees(checkTree: (tree: FamilyTree) => void) {
   await fc.assert(property, { seed: 15, numRuns: 12, endOnFailure: true });
 }
 
-function renderPages(tree: FamilyTree, person: Person, privacy: PrintPrivacy) {
-  const { bloodRelationships } = runTaskToCompletion(findRelationships(tree.people[0]!, person));
-  const fan = layOutFanChart(person, 4);
-  const drawings = [
-    createFamilyDrawing(person, privacy),
-    ...FAN_COLOR_MODES.map((mode) => createFanDrawing(fan, mode, new Set(), privacy)),
-    ...bloodRelationships.map((relationship) => createRelationshipDrawing(relationship, privacy)),
-  ];
-  return drawings.map((drawing) => createPrintPage(drawing, choosePageLayout(drawing)!).html);
+/** The HTML holds the title, which is also the name of the PDF. */
+function renderPages(tree: FamilyTree, person: Person, options = { hidesLivingPeople: true }) {
+  const fans = FAN_COLOR_MODES.map((fanColorMode) =>
+    createTreeDocument(tree, person, { treeView: 'fan', fanColorMode }),
+  );
+  return [...listDocuments(tree, person), ...fans].map((document) => {
+    const { title, pageSet } = layOutPages(tree, document, options);
+    return runTaskToCompletion(
+      createHtml(title, pageSet!, { fonts: new Map(), images: new Map() }),
+    );
+  });
 }
 
 function omitOwner({ owner: _owner, ...fields }: GedEvent) {
@@ -61,9 +57,7 @@ test('a default export still holds the allowlisted facts', async () => {
 
 test('a default page never holds the marker', async () => {
   await checkMarkedTrees((tree) => {
-    const privacy = buildPrintPrivacy(tree);
-
-    const pages = tree.people.flatMap((person) => renderPages(tree, person, privacy));
+    const pages = tree.people.flatMap((person) => renderPages(tree, person));
 
     expect(pages.join('\n')).not.toMatch(MARKER_PATTERN);
   });
@@ -80,12 +74,12 @@ test('the events of a printable person or family never hold the marker', async (
   });
 });
 
-test('an export and a page hold the marker when nobody is hidden', async () => {
+test('an export and every page hold the marker when nobody is hidden', async () => {
   await checkMarkedTrees((tree) => {
     const options = { hidesLivingPeople: false };
 
-    const [page] = renderPages(tree, tree.people[3]!, buildPrintPrivacy(tree, options));
+    const outputs = [exportTree(tree, options), ...renderPages(tree, tree.people[3]!, options)];
 
-    expect([exportTree(tree, options), page]).toEqual(Array(2).fill(expect.stringMatching(MARKER)));
+    expect(outputs.filter((output) => !output.includes(MARKER))).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import type { KeyValueStorage, OutputFile, PrintPage, Services } from '@/services/Services';
+import type { KeyValueStorage, OutputFile, PrintJob, Services } from '@/services/Services';
 
 import { computeSha256, createTestFileServices } from './createTestFileServices';
 
@@ -11,8 +11,8 @@ export function createTestServices() {
   const copiedTexts: string[] = [];
   const sharedFiles: OutputFile[] = [];
   const savedFiles: OutputFile[] = [];
-  const printedPages: PrintPage[] = [];
-  const sharedPdfs: { page: PrintPage; fileName: string }[] = [];
+  const printedJobs: PrintJob[] = [];
+  const sharedPdfs: { job: PrintJob; fileName: string }[] = [];
   let currentDate = new Date(2026, 5, 15, 12);
 
   const services = {
@@ -29,8 +29,10 @@ export function createTestServices() {
       },
     },
     printing: {
-      printPage: async (page) => void printedPages.push(page),
-      sharePdf: async (page, fileName) => void sharedPdfs.push({ page, fileName }),
+      readFont: async () => 'FONT',
+      renderPortrait: async ({ uri }) => `data:image/jpeg,${uri}`,
+      printPdf: async (job) => void printedJobs.push(job),
+      sharePdf: async (job, fileName) => void sharedPdfs.push({ job, fileName }),
     },
     haptics: { playLightImpact: jest.fn() },
     appearance: { setColorScheme: jest.fn() },
@@ -44,7 +46,7 @@ export function createTestServices() {
     copiedTexts,
     sharedFiles,
     savedFiles,
-    printedPages,
+    printedJobs,
     sharedPdfs,
     setCurrentDate(date: Date) {
       currentDate = date;

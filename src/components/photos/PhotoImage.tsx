@@ -2,14 +2,13 @@ import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Image as NativeImage, StyleSheet, View } from 'react-native';
 
-import { computeCropLayout, type ImageFit } from '@/domain/analysis/photos/crop';
+import { computeCropLayout, COVER_TOP_RATIO, type ImageFit } from '@/domain/analysis/photos/crop';
 import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
 import type { Size } from '@/domain/model/geometry';
 
 import { limitDecodedSize } from './limitDecodedSize';
 
-/** A face is usually near the top of a portrait, so covering trims more from the bottom. */
-const COVER_POSITION = { top: '15%', left: '50%' };
+const COVER_POSITION = { top: `${COVER_TOP_RATIO * 100}%`, left: '50%' };
 
 interface PhotoImageProps {
   readonly photo: Photo;

@@ -47,7 +47,7 @@ function RelationshipCalculator({ tree, params }: RelationshipCalculatorProps): 
       title={t('title')}
       actions={
         searchTask.selectedRelationship && (
-          <PrintRelationshipButton tree={tree} relationship={searchTask.selectedRelationship} />
+          <PrintRelationshipButton relationship={searchTask.selectedRelationship} />
         )
       }
     >

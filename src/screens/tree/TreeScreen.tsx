@@ -8,6 +8,7 @@ import { NoFileState } from '@/components/file/RequireFile';
 import { TabScreen } from '@/components/TabScreen';
 import { useFocusStore, useOpenFileStore } from '@/stores/StoresContext';
 
+import { PrintTreeOverlay } from './print/PrintTreeOverlay';
 import { ViewSheet } from './sheet/ViewSheet';
 import { TreeActions } from './TreeActions';
 import type { TreeViewProps } from './TreeView';
@@ -45,7 +46,9 @@ function OpenTreeScreen({
       title={t(`views.${options.treeView}`)}
       subtitle={formatSubtitle(viewProps)}
       titleAction={{ label: t('views.change'), onPress: () => setIsSheetOpen(true) }}
-      actions={<TreeActions overlays={overlays} viewProps={viewProps} />}
+      actions={
+        <TreeActions overlays={{ ...overlays, print: PrintTreeOverlay }} viewProps={viewProps} />
+      }
       isFullWidth
     >
       <EncodingNotice style={styles.notice} />

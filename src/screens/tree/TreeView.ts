@@ -29,6 +29,6 @@ export interface TreeView {
   readonly Content: ComponentType<TreeViewProps>;
   /** The rows below the views in the sheet. */
   readonly Options?: ComponentType<TreeViewProps>;
-  /** The overflow menu has an item for each of these, which mounts it. */
+  /** The overflow menu has an item for each of these, which mounts it. Every view gets `print`. */
   readonly overlays: Partial<Record<TreeOverlayKind, ComponentType<TreeOverlayProps>>>;
 }

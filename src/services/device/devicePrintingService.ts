@@ -1,10 +1,12 @@
+import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { createSafeFileName } from '../fileNames';
-import type { PrintingService, PrintPage } from '../Services';
+import type { PrintingService, PrintJob } from '../Services';
 import { hasErrorCode } from './hasErrorCode';
+import { renderPortrait } from './renderPortrait';
 import { createTemporaryDirectory } from './temporaryFiles';
 
 /** iOS rejects with this code when the user closes the print dialog. */
@@ -12,13 +14,24 @@ const PRINT_CANCELLED_CODES = ['ERR_PRINT_INCOMPLETE'];
 /** Without it, Android's WebView applies the system font scale to the chart's labels. */
 const TEXT_ZOOM_PERCENT = 100;
 
-export const devicePrintingService: PrintingService = { printPage, sharePdf };
+export const devicePrintingService: PrintingService = {
+  readFont,
+  renderPortrait,
+  printPdf,
+  sharePdf,
+};
 
-async function printPage(page: PrintPage): Promise<void> {
+async function readFont(assetId: number): Promise<string> {
+  const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+  if (localUri === null) throw new Error(`The font with assetId ${assetId} has no localUri`);
+  return new File(localUri).base64();
+}
+
+async function printPdf(job: PrintJob): Promise<void> {
   // The print dialog scales a PDF to the chosen paper, whereas Android would paginate HTML anew.
-  const { uri } = await renderPdf(page);
-  const isLandscape = page.widthPoints > page.heightPoints;
-  const orientation = isLandscape ? Orientation.landscape : Orientation.portrait;
+  const { uri } = await renderPdf(job);
+  const { width, height } = job.pageSize;
+  const orientation = width > height ? Orientation.landscape : Orientation.portrait;
   try {
     await printAsync({ uri, orientation });
   } catch (error) {
@@ -26,20 +39,15 @@ async function printPage(page: PrintPage): Promise<void> {
   }
 }
 
-async function sharePdf(page: PrintPage, fileName: string): Promise<void> {
-  const renderedFile = await renderPdf(page);
+async function sharePdf(job: PrintJob, fileName: string): Promise<void> {
+  const renderedFile = await renderPdf(job);
   const namedFile = new File(createTemporaryDirectory(), createSafeFileName(fileName));
   await renderedFile.move(namedFile);
   await shareAsync(namedFile.uri, { mimeType: 'application/pdf' });
 }
 
-async function renderPdf({ html, widthPoints, heightPoints }: PrintPage): Promise<File> {
-  const { uri } = await printToFileAsync({
-    html,
-    // Android truncates both to integers, which would push the last line to a second page.
-    width: Math.ceil(widthPoints),
-    height: Math.ceil(heightPoints),
-    textZoom: TEXT_ZOOM_PERCENT,
-  });
+/** Both platforms take the page size from these options, and add no margin by default. */
+async function renderPdf({ html, pageSize }: PrintJob): Promise<File> {
+  const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: TEXT_ZOOM_PERCENT });
   return new File(uri);
 }

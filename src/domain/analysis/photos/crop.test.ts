@@ -1,4 +1,4 @@
-import { computeCropLayout } from './crop';
+import { computeCropLayout, computePortraitRegion } from './crop';
 
 const IMAGE_SIZE = { width: 400, height: 200 };
 const FRAME_SIZE = { width: 100, height: 100 };
@@ -37,4 +37,21 @@ test('shows the whole image for a region outside it', () => {
   );
 
   expect(imageRectangle).toMatchObject({ width: 100, height: 50 });
+});
+
+test('a portrait shows the middle square of a crop', () => {
+  expect(computePortraitRegion(CROP, IMAGE_SIZE)).toEqual({
+    left: 300 / 400,
+    top: 45 / 200,
+    width: 50 / 400,
+    height: 50 / 200,
+  });
+});
+
+test('a portrait shows the upper part of a tall image', () => {
+  expect(computePortraitRegion(null, { width: 100, height: 200 }).top).toBe(15 / 200);
+});
+
+test('reads the size of a native image, whose properties are inherited', () => {
+  expect(computePortraitRegion(null, Object.create(IMAGE_SIZE))).toMatchObject({ width: 0.5 });
 });

@@ -23,6 +23,11 @@ interface CropLayout {
   readonly imageRectangle: Rectangle;
 }
 
+/** A face is usually near the top of a portrait, so covering trims only this fraction from there. */
+export const COVER_TOP_RATIO = 0.15;
+
+const WHOLE_IMAGE: Crop = { left: 0, top: 0, width: null, height: null };
+
 export function readCrop(cropNode: GedNode): Crop {
   return {
     left: readPositiveInteger(cropNode, 'LEFT') ?? 0,
@@ -50,6 +55,18 @@ export function computeCropLayout(
       width: imageSize.width * scale,
       height: imageSize.height * scale,
     },
+  };
+}
+
+/** Returns the square that a portrait shows, as fractions of the image's width and height. */
+export function computePortraitRegion(crop: Crop | null, imageSize: Size): Rectangle {
+  const region = clipToImage(crop ?? WHOLE_IMAGE, imageSize);
+  const side = Math.min(region.width, region.height);
+  return {
+    left: (region.left + (region.width - side) / 2) / imageSize.width,
+    top: (region.top + (region.height - side) * (crop ? 0.5 : COVER_TOP_RATIO)) / imageSize.height,
+    width: side / imageSize.width,
+    height: side / imageSize.height,
   };
 }
 

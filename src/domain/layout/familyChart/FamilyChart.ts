@@ -35,8 +35,6 @@ export type NodeTag =
 export interface FamilyNode extends ChartNode {
   /** Whether the chart reached the person as a spouse or partner. */
   readonly isMarriedIn: boolean;
-  /** The number of nodes in the chart that show this person. */
-  readonly occurrenceCount: number;
   /** From top to bottom. */
   readonly tags: readonly NodeTag[];
   /** Present with the tag `otherParents`. */

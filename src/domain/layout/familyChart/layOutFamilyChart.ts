@@ -60,7 +60,6 @@ function createNode(node: ChartNode, tags: readonly NodeTag[]): FamilyNode {
   return {
     ...node,
     isMarriedIn: node.relation?.kind === 'spouse',
-    occurrenceCount: tags.find((tag) => tag.kind === 'occurrences')?.count ?? 1,
     tags,
     parentSwitch:
       switchIndex < 0

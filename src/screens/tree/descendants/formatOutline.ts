@@ -24,12 +24,16 @@ export function formatRowSubtitle({ person, pedigree }: OutlineRow): string {
   return joinDetails([formatLifeSpan(person), linkType]);
 }
 
-/** Returns the names of the spouses and partners, in the order of the marriages. */
-export function formatPartners(person: Person): string {
+/** Returns the spouses and partners, each once, in the order of the marriages. */
+export function listPartners(person: Person): Person[] {
   const partners = getFamiliesInMarriageOrder(person).flatMap(
     (family) => getSpouseInFamily(person, family) ?? [],
   );
-  return [...new Set(partners)].map(formatPersonName).join(', ');
+  return [...new Set(partners)];
+}
+
+export function formatPartners(person: Person): string {
+  return listPartners(person).map(formatPersonName).join(', ');
 }
 
 /** Returns why the row is not counted; null for a row that is. */

@@ -11,7 +11,6 @@ import { ChartKeyDialog } from './ChartKeyDialog';
 import { FamilyChartView } from './FamilyChartView';
 import { useFamilyChart } from './useFamilyChart';
 import { ChartListModal } from '../ChartListModal';
-import { PrintChartDialog } from '../print/PrintChartDialog';
 import { GenerationStepper } from '../sheet/GenerationStepper';
 import type { TreeOverlayProps, TreeView } from '../TreeView';
 
@@ -20,7 +19,10 @@ export const FAMILY_VIEW: TreeView = {
     i18n.t('tree:family.subtitle', { generationsUp, generationsDown }),
   Content: FamilyChartView,
   Options: FamilyOptions,
-  overlays: { list: FamilyList, print: FamilyPrintDialog, key: ChartKeyDialog },
+  overlays: {
+    list: FamilyList,
+    key: ChartKeyDialog,
+  },
 };
 
 function FamilyOptions(): ReactNode {
@@ -40,10 +42,6 @@ function FamilyList(props: TreeOverlayProps): ReactNode {
   const { t } = useTranslation('tree');
   const { nodes } = useFamilyChart(props);
   return <ChartListModal title={t('listTitle')} nodes={nodes} {...props} />;
-}
-
-function FamilyPrintDialog(props: TreeOverlayProps): ReactNode {
-  return <PrintChartDialog chart={useFamilyChart(props)} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -13,17 +13,16 @@ import { FanChartView } from './FanChartView';
 import { FanKeyDialog } from './FanKeyDialog';
 import { useFanChart } from './useFanChart';
 import { ChartListModal } from '../ChartListModal';
-import { PrintChartDialog } from '../print/PrintChartDialog';
 import { GenerationStepper } from '../sheet/GenerationStepper';
 import type { TreeOverlayProps, TreeView, TreeViewProps } from '../TreeView';
 import { useUpdateTreeOptions } from '../useTreeOptions';
 
 export const FAN_VIEW: TreeView = {
   formatSubtitle: ({ options }) =>
-    i18n.t('fan:generationCount', { count: options.fanGenerationCount }),
+    i18n.t('lineage:generationCount', { count: options.fanGenerationCount }),
   Content: FanChartView,
   Options: FanOptions,
-  overlays: { list: FanList, print: FanPrintDialog, key: FanKeyDialog },
+  overlays: { list: FanList, key: FanKeyDialog },
 };
 
 function FanOptions({ options }: TreeViewProps): ReactNode {
@@ -53,10 +52,6 @@ function FanList(props: TreeOverlayProps): ReactNode {
   const { t } = useTranslation('tree');
   const { nodes } = useFanChart(props);
   return <ChartListModal title={t('listTitle')} nodes={nodes} {...props} />;
-}
-
-function FanPrintDialog(props: TreeOverlayProps): ReactNode {
-  return <PrintChartDialog chart={useFanChart(props)} {...props} />;
 }
 
 const styles = StyleSheet.create({

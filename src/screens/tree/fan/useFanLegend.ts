@@ -28,7 +28,7 @@ export function useFanLegend({ tree, options }: TreeViewProps, chart: FanChart):
 }
 
 /** Reads the records of the people in `chart`. */
-export function useSourcedXrefs(tree: FamilyTree, chart: Chart | null): SourcedXrefsState {
+function useSourcedXrefs(tree: FamilyTree, chart: Chart | null): SourcedXrefsState {
   const task = useChunkedTask(
     useCallback(
       () => findSourcedXrefs(tree, chart?.nodes.map((node) => node.person) ?? []),

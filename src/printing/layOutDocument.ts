@@ -1,0 +1,56 @@
+import { createPrintPrivacy } from '@/domain/analysis/privacy/createPrintPrivacy';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
+import { i18n } from '@/i18n/i18n';
+import type { Paper } from '@/storage/printPapers';
+
+import type { PageSet } from './Page';
+import { paginateContent } from './pages/paginateContent';
+import type { PrintDocument } from './PrintDocument';
+
+export interface PrintOptions {
+  readonly paper: Paper;
+  readonly hidesLivingPeople: boolean;
+  readonly showsNamedPair: boolean;
+  readonly showsPortraits: boolean;
+}
+
+export interface DocumentLayout {
+  readonly title: string;
+  /** Null when the document is too large for the paper. */
+  readonly pageSet: PageSet | null;
+  /** The number of people on the pages whose details are hidden. */
+  readonly hiddenCount: number;
+  /** Whether the name of someone in the document's `namedPair` is hidden. */
+  readonly hasHiddenPair: boolean;
+}
+
+/** The pipeline from a document to its pages. `todayKey` is from `createLocalDateKey`. */
+export function* layOutDocument(
+  tree: FamilyTree,
+  document: PrintDocument,
+  { paper, hidesLivingPeople, showsNamedPair, showsPortraits }: PrintOptions,
+  todayKey: number,
+): ChunkedTask<DocumentLayout> {
+  const namedPair = document.namedPair ?? [];
+  const privacyTask = createPrintPrivacy(tree, document.people, {
+    hidesLivingPeople,
+    includesDetails: false,
+    todayKey,
+    placeholderNames: i18n.t('print:placeholderNames', { returnObjects: true }),
+    revealedPeople: showsNamedPair ? namedPair : [],
+  });
+  const privacy = yield* scaleProgress(privacyTask, 0, 0.5);
+  const content = yield* scaleProgress(
+    document.createContent({ privacy, showsPortraits }),
+    0.5,
+    0.8,
+  );
+  const pageSet = yield* scaleProgress(paginateContent(content, paper), 0.8, 1);
+  return {
+    title: content.heading.title,
+    pageSet,
+    hiddenCount: new Set(content.people.filter((person) => person.isHidden)).size,
+    hasHiddenPair: namedPair.some((person) => !privacy.getPerson(person).showsName),
+  };
+}

@@ -1,0 +1,51 @@
+import { mapInBatches } from '@/domain/task/mapInBatches';
+import { runChunkedTask } from '@/domain/task/runChunkedTask';
+import type { PrintingService, PrintJob } from '@/services/Services';
+import type { OpenFile } from '@/stores/OpenFile';
+import { SERIF_FONT_FAMILIES } from '@/theme/fontFamilies';
+import { BUNDLED_FONTS } from '@/theme/typography';
+
+import type { Layer, PageSet, PortraitShape } from '../Page';
+import { createHtml } from './createHtml';
+import type { PortraitImages } from './svgElements';
+import { listPortraitPhotos } from '../people/listPortraitPhotos';
+import { PRINT_FONTS } from '../text/Paragraph';
+
+/** 300 pixels per inch. */
+const PIXELS_PER_POINT = 300 / 72;
+
+/** Returns the HTML of `pageSet`, with its fonts and its photos inside. */
+export async function createPrintJob(
+  title: string,
+  pageSet: PageSet,
+  file: OpenFile,
+  printing: PrintingService,
+  signal: AbortSignal,
+): Promise<PrintJob> {
+  const fontEntries = PRINT_FONTS.map(async (font) => {
+    return [font, await printing.readFont(BUNDLED_FONTS[SERIF_FONT_FAMILIES[font]])] as const;
+  });
+  const fonts = new Map(await Promise.all(fontEntries));
+  const layers = pageSet.pages.flatMap((page) => page.layers);
+  const images = await renderPortraits(layers, file, printing, signal);
+  const html = await runChunkedTask(createHtml(title, pageSet, { fonts, images }), { signal });
+  return { html, pageSize: pageSet.size };
+}
+
+/** Decodes one photo at a time. One that cannot be decoded prints as a cameo, as in the preview. */
+async function renderPortraits(
+  layers: readonly Layer[],
+  file: OpenFile,
+  printing: PrintingService,
+  signal: AbortSignal,
+): Promise<PortraitImages> {
+  const listTask = mapInBatches(layers, (layer) => listPortraitPhotos(layer, file), 1);
+  const images = new Map<PortraitShape, string>();
+  for (const { shape, photo, diameter } of (await runChunkedTask(listTask, { signal })).flat()) {
+    if (signal.aborted) break;
+    const sidePixels = Math.ceil(diameter * PIXELS_PER_POINT);
+    const uri = await printing.renderPortrait(photo, sidePixels).catch(() => null);
+    if (uri !== null) images.set(shape, uri);
+  }
+  return images;
+}

@@ -1,0 +1,3 @@
+export const PAPERS = ['a4', 'letter', 'a3', 'poster'] as const;
+
+export type Paper = (typeof PAPERS)[number];

@@ -1,0 +1,72 @@
+import {
+  findRelationships,
+  listFoundRelationships,
+} from '@/domain/analysis/relationship/findRelationships';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { createDateKey } from '@/domain/model/GedDate';
+import type { Person } from '@/domain/model/records';
+import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
+import type { Page } from '@/printing/Page';
+import type { PrintDocument } from '@/printing/PrintDocument';
+import { createRelationshipDocument } from '@/screens/relationship/createRelationshipDocument';
+import { TREE_DOCUMENTS } from '@/screens/tree/print/treeDocuments';
+import { DEFAULT_TREE_OPTIONS, TREE_VIEW_KINDS, type TreeOptions } from '@/storage/treeOptions';
+
+export function createTreeDocument(
+  tree: FamilyTree,
+  focusPerson: Person,
+  changes: Partial<TreeOptions>,
+  parentSetIndexes = new Map<Person, number>(),
+) {
+  const options = { ...DEFAULT_TREE_OPTIONS, ...changes };
+  return TREE_DOCUMENTS[options.treeView]({ tree, focusPerson, options, parentSetIndexes });
+}
+
+export function listRelationshipDocuments(first: Person, second: Person) {
+  const result = runTaskToCompletion(findRelationships(first, second));
+  return first === second ? [] : listFoundRelationships(result).map(createRelationshipDocument);
+}
+
+/** Returns every kind of document about `person`. A new kind joins the property tests here. */
+export function listDocuments(
+  tree: FamilyTree,
+  person: Person,
+  changes: Partial<TreeOptions> = {},
+) {
+  return [
+    ...TREE_VIEW_KINDS.map((treeView) =>
+      createTreeDocument(tree, person, { ...changes, treeView }),
+    ),
+    ...tree.people.slice(0, 1).flatMap((first) => listRelationshipDocuments(first, person)),
+  ];
+}
+
+/** Applies the screen's defaults on 15 June 2026. */
+export function layOutPages(
+  tree: FamilyTree,
+  document: PrintDocument,
+  changes: Partial<PrintOptions> = {},
+) {
+  const options: PrintOptions = {
+    paper: 'a4',
+    hidesLivingPeople: true,
+    showsNamedPair: false,
+    showsPortraits: true,
+    ...changes,
+  };
+  return runTaskToCompletion(layOutDocument(tree, document, options, createDateKey(2026, 6, 15)));
+}
+
+export function listTexts({ layers }: Page) {
+  return layers.flatMap(({ shapes }) =>
+    shapes.flatMap((shape) => (shape.kind === 'text' ? shape.text : [])),
+  );
+}
+
+/** Returns the lines of all pages, joined by spaces. */
+export function getPrintedText(...layoutArguments: Parameters<typeof layOutPages>) {
+  return layOutPages(...layoutArguments)
+    .pageSet?.pages.flatMap(listTexts)
+    .join(' ');
+}
