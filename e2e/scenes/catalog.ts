@@ -247,6 +247,16 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     'removed-person': [(page) => page.getByRole('radio').last().tap(), tapButton(/^Arthur Ashby/)],
     'carry-over': [closeDialog, goBack, goBack, tapButton('Bring over notes')],
     assignment: [tapButton('Choose a person'), ...pickPerson('Walter Ashby')],
+    linked: [tapButton('Yes, same person'), tapButton(/^Bring over$/), waitForText('Nothing left')],
+    'link-removal': [tapButton('Remove link of Arthur')],
+    exports: [
+      tapButton('Cancel'),
+      goBack,
+      goBack,
+      tapButton(/^My notes/),
+      tapButton('more export'),
+    ],
+    'delete-shared': [goBack, tapButton(/^Settings/), tapButton('Delete all bookmarks')],
   },
   'long-names': {
     ...createFileScenes(LONG_NAME_FILE),
