@@ -1,7 +1,7 @@
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useHomePerson } from '@/hooks/useHomePerson';
-import { useRecentPeople } from '@/hooks/useRecentPeople';
+import { useRecentlyViewedPeople } from '@/hooks/useRecentlyViewedPeople';
 import { useFileAnnotations } from '@/stores/StoresContext';
 
 export interface Suggestion {
@@ -12,7 +12,7 @@ export interface Suggestion {
 /** Returns the groups that a picker starts with. None is empty, and nobody is in two. */
 export function usePickerSuggestions(tree: FamilyTree): Suggestion[] {
   const homePerson = useHomePerson();
-  const recentPeople = useRecentPeople();
+  const recentPeople = useRecentlyViewedPeople();
   const bookmarkedXrefs = useFileAnnotations((annotations) => annotations.bookmarkedXrefs);
   const bookmarkedPeople = [...bookmarkedXrefs].flatMap(
     (xref) => tree.peopleByXref.get(xref) ?? [],
