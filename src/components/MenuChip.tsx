@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
@@ -37,7 +37,7 @@ export function MenuChip({
       }
     : { borderColor: palette.outlineVariant };
   return (
-    <Touchable
+<View style={styles.frame}><Touchable
       aria-label={accessibilityLabel}
       hitSlop={HIT_SLOP}
       onPress={onPress}
@@ -54,15 +54,17 @@ export function MenuChip({
         {label}
       </AppText>
       <Icon name="chevron-down" size={15} color={color} />
-    </Touchable>
+    </Touchable></View>
   );
 }
 
 const styles = StyleSheet.create({
+  // In a column, the chip keeps the width of its label.
+  frame: { flexDirection: 'row' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
+    flexShrink: 1,
     gap: 6,
     minHeight: 36,
     maxWidth: 280,

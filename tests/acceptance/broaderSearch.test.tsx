@@ -47,7 +47,7 @@ test('a broader search without matches shows the empty state', async () => {
 test('the plain search ends with a row that leads to the matches in facts', async () => {
   await typeQuery('john');
 
-  await pressText('Search everything for “john”');
+  await pressText('Broader search for “john”');
 
   expect(await screen.findByText(/Note: “Baptized at St John”/)).toBeOnTheScreen();
 });
