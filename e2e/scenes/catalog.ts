@@ -45,8 +45,23 @@ const openViewSheet = tapButton('Change view');
 const closeSheet: Step = (page) => getButton(page, /^Close$/).tap({ position: { x: 8, y: 8 } });
 const openTreeMenu = tapButton('More options');
 
+function selectChoice(name: string): Step {
+  return (page) => page.getByRole('radio', { name }).tap();
+}
+
+function fillBroaderSearch(query: string): Step {
+  return fillField('Names, places, years, notes', query);
+}
+
 function pickPerson(name: string) {
-  return [fillField('Search people', name), tapButton(new RegExp(`^${name} `))];
+  // The screen behind the picker can list the same person.
+  const tapRow: Step = (page) =>
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: new RegExp(`^${name} `) })
+      .first()
+      .tap();
+  return [fillField('Search people', name), tapRow];
 }
 
 /** The main screens, by steps that work for any file. */
@@ -161,6 +176,26 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     search: [goBack, tapButton(/^All$/), fillField('Search people', 'ash')],
     'no-results': [fillField('Search people', 'mary smyth ludlow')],
     'broader-search': [tapButton('Try a broader search')],
+    'match-groups': [fillBroaderSearch('mar')],
+    'year-range': [fillBroaderSearch('ashby 1850-1900')],
+    notes: [fillBroaderSearch('letter')],
+    'last-row': [tapButton(/^Broader search$/), fillField('Search people', 'thomas')],
+  },
+  scope: {
+    sheet: [openSampleTree, selectTab('People'), tapButton(/^Showing/)],
+    ancestors: [selectChoice('My ancestors'), ...pickPerson('Eleanor Ashby')],
+    sort: [tapButton('Sort people')],
+    closeness: [selectChoice('Closeness'), tapButton(/^Bookmark /)],
+    surname: [tapButton('Surnames'), tapButton(/^Ashby/)],
+    picker: [tapButton(/^Showing/), selectChoice('Descendants of')],
+    empty: pickPerson('Karin Lind'),
+    timeline: [
+      goBack,
+      selectTab('More'),
+      tapButton('Timeline'),
+      tapButton(/^Showing/),
+      selectChoice('Blood relatives'),
+    ],
   },
   person: {
     header: [openSampleTree, openFocusPerson],

@@ -37,24 +37,26 @@ export function MenuChip({
       }
     : { borderColor: palette.outlineVariant };
   return (
-<View style={styles.frame}><Touchable
-      aria-label={accessibilityLabel}
-      hitSlop={HIT_SLOP}
-      onPress={onPress}
-      style={[styles.chip, colors]}
-    >
-      <Icon name={icon} size={15} color={color} />
-      <AppText
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        style={styles.label}
+    <View style={styles.frame}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        hitSlop={HIT_SLOP}
+        onPress={onPress}
+        style={[styles.chip, colors]}
       >
-        {label}
-      </AppText>
-      <Icon name="chevron-down" size={15} color={color} />
-    </Touchable></View>
+        <Icon name={icon} size={15} color={color} />
+        <AppText
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        <Icon name="chevron-down" size={15} color={color} />
+      </Touchable>
+    </View>
   );
 }
 

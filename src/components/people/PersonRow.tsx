@@ -18,7 +18,7 @@ interface PersonRowProps extends Partial<Omit<ListRowProps, 'leading'>> {
   readonly person: Person;
   /** Whether `subtitle` relates the person to somebody else, which needs "Your uncle" for "Uncle". */
   readonly hasRole?: boolean;
-  /** Adds the birthplace to `subtitle`. */
+  /** Adds the birthplace to `subtitle`, unless a relationship takes that room. */
   readonly hasBirthplace?: boolean;
   /** Further text below `subtitle`. */
   readonly detail?: ReactNode;
@@ -43,7 +43,7 @@ export function PersonRow({
   const relationship = useRelationshipToHome(person);
   const formatRelationship = hasRole ? formatYourRelationship : formatHomeRelationship;
   const relationshipText = relationship && <GoldText text={formatRelationship(relationship)} />;
-  const birthplace = hasBirthplace && formatShortPlace(getBirthPlace(person));
+  const birthplace = hasBirthplace && !relationship && formatShortPlace(getBirthPlace(person));
   const firstLine = joinNodes([subtitle, birthplace, relationshipText], DETAIL_SEPARATOR);
   return (
     <ListRow

@@ -1,12 +1,14 @@
 import { parseRangeWord } from './yearRanges';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import { filterInBatches } from '../../task/filterInBatches';
 import { filterByWords } from '../../text/filterByWords';
 import { foldText } from '../../text/foldText';
+import { narrowPlace } from '../places/narrowPlace';
 import { placeIndex, type Place } from '../places/placeIndex';
 import type { ScopeMembers } from '../scope/ScopeMembers';
 
-const PLACE_BATCH_SIZE = 50;
+const PLACE_BATCH_SIZE = 500;
 
 export interface PlaceMatch {
   readonly kind: 'place';
@@ -29,19 +31,14 @@ export function* findPlaceMatches(
   const { places, keys } = yield* scaleProgress(placeIndex.load(tree), 0, 0.8);
   const candidates = yield* scaleProgress(filterByWords(places, keys, placeWords), 0.8, 0.9);
   const matches: PlaceMatch[] = [];
-
-  function addMatch(place: Place): void {
-    const name = foldText(place.name);
-    if (!placeWords.some((word) => name.includes(word))) return;
-    const eventCount = members.isEveryone ? place.totalEventCount : countEvents(place, members);
-    if (eventCount > 0) matches.push({ kind: 'place', place, eventCount });
+  const selectNamed = filterInBatches(candidates, ({ name }) =>
+    placeWords.some((word) => foldText(name).includes(word)),
+  );
+  const namedPlaces = yield* scaleProgress(selectNamed, 0.9, 0.95);
+  for (const [index, place] of namedPlaces.entries()) {
+    const { totalEventCount } = yield* scaleProgress(narrowPlace(place, members), 0.95, 0.95);
+    if (totalEventCount > 0) matches.push({ kind: 'place', place, eventCount: totalEventCount });
+    if (index % PLACE_BATCH_SIZE === 0) yield 0.95;
   }
-
-  yield* scaleProgress(forEachInBatches(candidates, addMatch, PLACE_BATCH_SIZE), 0.9, 1);
   return matches;
-}
-
-function countEvents({ events, children }: Place, members: ScopeMembers): number {
-  const ownCount = events.filter(members.hasEvent).length;
-  return children.reduce((count, child) => count + countEvents(child, members), ownCount);
 }
