@@ -1,11 +1,5 @@
-import { findRelationships } from '@/domain/analysis/relationship/findRelationships';
-import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
-import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
-import { createRelationshipDrawing } from '@/screens/relationship/createRelationshipDrawing';
-import { createFamilyDrawing } from '@/screens/tree/print/createFamilyDrawing';
-import { createFanDrawing } from '@/screens/tree/print/createFanDrawing';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
-import { buildPrintPrivacy } from '@tests/support/buildPrintPrivacy';
+import { listDocuments, renderHtml } from '@tests/support/layOutPages';
 
 /** Returns all that the pages show of a dead father and his living child, who has `childLines`. */
 function drawPages(childLines: string[]) {
@@ -17,18 +11,9 @@ function drawPages(childLines: string[]) {
     },
     families: [{ husband: 'father', children: ['child', 'sibling'] }],
   });
-  const [father, child] = [getPerson(tree, 'father'), getPerson(tree, 'child')];
-  const privacy = buildPrintPrivacy(tree);
-  const result = runTaskToCompletion(findRelationships(father, child));
-  const drawings = [
-    createFamilyDrawing(father, privacy),
-    createFanDrawing(layOutFanChart(child, 3), 'sex', null, privacy),
-    createRelationshipDrawing(
-      result.bloodRelationships[0] ?? result.nonBloodRelationship!,
-      privacy,
-    ),
-  ];
-  return drawings.map(({ title, subtitle, drawContent }) => [title, subtitle, drawContent()]);
+  return ['father', 'child']
+    .flatMap((id) => listDocuments(tree, getPerson(tree, id), { fanColorMode: 'sex' }))
+    .map((document) => renderHtml(tree, document));
 }
 
 test.each([

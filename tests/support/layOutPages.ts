@@ -7,6 +7,7 @@ import { createDateKey } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
+import { createHtml } from '@/printing/output/createHtml';
 import type { Page } from '@/printing/Page';
 import type { PrintDocument } from '@/printing/PrintDocument';
 import { createRelationshipDocument } from '@/screens/relationship/createRelationshipDocument';
@@ -56,6 +57,12 @@ export function layOutPages(
     ...changes,
   };
   return runTaskToCompletion(layOutDocument(tree, document, options, createDateKey(2026, 6, 15)));
+}
+
+/** The HTML holds the title, which is also the name of the PDF. */
+export function renderHtml(...layoutArguments: Parameters<typeof layOutPages>) {
+  const { title, pageSet } = layOutPages(...layoutArguments);
+  return runTaskToCompletion(createHtml(title, pageSet!, { fonts: new Map(), images: new Map() }));
 }
 
 export function listTexts({ layers }: Page) {

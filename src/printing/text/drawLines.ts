@@ -4,8 +4,8 @@ import type { TextShape } from '../Page';
 import type { Paragraph } from './Paragraph';
 
 /** Both are multiples of the font size. */
-export const LINE_HEIGHT_RATIO = 1.18;
-export const BASELINE_RATIO = 0.9;
+const LINE_HEIGHT_RATIO = 1.18;
+const BASELINE_RATIO = 0.9;
 
 export function measureHeight(lines: readonly Paragraph[]): number {
   return LINE_HEIGHT_RATIO * lines.reduce((sum, line) => sum + line.fontSize, 0);

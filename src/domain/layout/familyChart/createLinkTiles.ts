@@ -17,7 +17,7 @@ export interface LinkTile {
 }
 
 /** Returns the SVG path data of all `links` of each kind. */
-export function createLinkPaths(links: readonly FamilyLink[]): LinkPaths {
+function createLinkPaths(links: readonly FamilyLink[]): LinkPaths {
   const paths = { spouse: '', birth: '', nonBirth: '', homePath: '' };
   for (const link of links) paths[link.kind] += createRoundedPath(link.points);
   return paths;

@@ -1,8 +1,10 @@
 import { buildDescendantOutline } from '@/domain/analysis/lineage/buildDescendantOutline';
 import type { DescendantOutline, OutlineRow } from '@/domain/analysis/lineage/DescendantOutline';
+import type { PrintPrivacy } from '@/domain/analysis/privacy/createPrintPrivacy';
 import type { PrintablePerson } from '@/domain/analysis/privacy/printableRecords';
 import { getLinealKinship, getSpouseKinship } from '@/domain/analysis/relationship/kinship';
-import { scaleProgress } from '@/domain/task/ChunkedTask';
+import type { Person } from '@/domain/model/records';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import { mapInBatches } from '@/domain/task/mapInBatches';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonCaption } from '@/i18n/format/formatPersonCaption';
@@ -23,9 +25,10 @@ export function createDescendantsDocument({ focusPerson }: TreeSelection): Print
   return {
     people: [],
     *createContent({ privacy, showsPortraits }) {
+      yield* scaleProgress(readDescendants(focusPerson, privacy), 0, 0.5);
       const rootPerson = privacy.getPerson(focusPerson);
       // The order and the link types of the screen's outline would disclose births and adoptions.
-      const outline = yield* scaleProgress(buildDescendantOutline(rootPerson), 0, 0.5);
+      const outline = yield* scaleProgress(buildDescendantOutline(rootPerson), 0.5, 0.5);
       const people: PrintablePerson[] = [];
 
       function createRow(row: OutlineRow | null): ListRow {
@@ -55,6 +58,16 @@ export function createDescendantsDocument({ focusPerson }: TreeSelection): Print
       };
     },
   };
+}
+
+/** Reads their records in smaller steps than the outline's search would. */
+function* readDescendants(rootPerson: Person, privacy: PrintPrivacy): ChunkedTask<void> {
+  const { rows } = yield* scaleProgress(buildDescendantOutline(rootPerson), 0, 0);
+  function readRecords({ person }: OutlineRow): void {
+    privacy.getPerson(person);
+    person.familyAsSpouse.forEach(privacy.getFamily);
+  }
+  yield* forEachInBatches(rows, readRecords, PERSON_BATCH_SIZE);
 }
 
 function formatPartner(person: PrintablePerson, partner: PrintablePerson): string {
