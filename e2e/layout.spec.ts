@@ -35,11 +35,22 @@ test('the navigation rail selects a tab in landscape', async ({ page }) => {
   await expect(getHeading(page, 'More')).toBeVisible();
 });
 
-test('the note button scrolls to the note', async ({ page }) => {
+test('the note button puts the cursor in the visible note', async ({ page }) => {
   await openSampleTree(page);
   await tapButton(page, /^Open details of/);
 
   await tapButton(page, 'Add a note');
 
   await expect(page.getByRole('textbox', { name: 'Your note' })).toBeInViewport();
+  await expect(page.getByRole('textbox', { name: 'Your note' })).toBeFocused();
+});
+
+test('a section link scrolls to its section and stays on the screen', async ({ page }) => {
+  await openSampleTree(page);
+  await tapButton(page, /^Open details of/);
+
+  await page.getByRole('tab', { name: 'Sources' }).tap();
+
+  await expect(getHeading(page, 'Sources')).toBeInViewport();
+  await expect(page.getByRole('tab', { name: 'Sources', selected: true })).toBeInViewport();
 });

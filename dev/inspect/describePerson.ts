@@ -1,20 +1,25 @@
 import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { findSharedEvents } from '@/domain/analysis/evidence/listAssociations';
 import { readPersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
+import { buildLifeTimeline } from '@/domain/analysis/person/buildLifeTimeline';
+import { listRelativeEvents } from '@/domain/analysis/person/listRelativeEvents';
 import { listRelativeGroups } from '@/domain/analysis/person/listRelativeGroups';
 import { readEventSummaries } from '@/domain/analysis/person/readEventSummaries';
 import { buildImageCatalog, getFileName } from '@/domain/analysis/photos/imageCatalog';
 import { readPersonPhotos } from '@/domain/analysis/photos/readPersonPhotos';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { createLocalDateKey } from '@/domain/model/GedDate';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
 import type { Person } from '@/domain/model/records';
 import { getUnionEvents } from '@/domain/model/unions';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { formatDateYear } from '@/i18n/format/formatDate';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 import { buildPersonRows } from '@/screens/evidence/buildEvidenceRows';
 import { formatLifeEventRow, formatSharedEventRow } from '@/screens/person/formatLifeEventRow';
+import { formatParentageText } from '@/screens/person/formatParentage';
 import {
   formatAssociationSections,
   formatDetailGroups,
@@ -25,6 +30,7 @@ import { formatPersonHeaderCaption } from '@/screens/person/formatPersonHeaderCa
 import {
   formatGroupDetail,
   formatGroupTitle,
+  formatRelativeEvent,
   formatRelativeRole,
   formatUnionEvent,
 } from '@/screens/person/formatRelatives';
@@ -42,7 +48,11 @@ import {
 export function describePerson(tree: FamilyTree, person: Person): string {
   const associations = runTaskToCompletion(associationIndex.load(tree));
   const sections = [
-    [formatPersonName(person), formatPersonHeaderCaption(person)],
+    [
+      formatPersonName(person),
+      formatPersonHeaderCaption(person),
+      formatParentageText(person),
+    ].filter(Boolean),
     describeLifeEvents(tree, person),
     describePhotos(tree, person),
     ...describeRelatives(person),
@@ -62,7 +72,14 @@ function describeLifeEvents(tree: FamilyTree, person: Person): string[] {
   const rolesByEvent = findSharedEvents(associations, person);
   const lifeEvents = getLifeEvents(person, [...rolesByEvent.keys()]);
   const summaries = runTaskToCompletion(readEventSummaries(tree, getLifeEvents(person)));
-  const lines = lifeEvents.flatMap((lifeEvent) => {
+  const relativeEvents = listRelativeEvents(person, createLocalDateKey(new Date()));
+  const lines = buildLifeTimeline(person, lifeEvents, relativeEvents).flatMap((item) => {
+    if (item.kind === 'relativeEvents') {
+      return item.relativeEvents.map((event) =>
+        joinDetails([formatRelativeEvent(person, event), formatDateYear(event.date)]),
+      );
+    }
+    const { lifeEvent } = item;
     const { event } = lifeEvent;
     const roles = rolesByEvent.get(event);
     const row = roles
@@ -118,6 +135,6 @@ function describePersonEvidence(tree: FamilyTree, person: Person): string[][] {
     describeSection(i18n.t('person:sections.fileNotes'), noteLines),
     describeSection(i18n.t('sources:person.names'), nameLines),
     describeSection(i18n.t('sources:moreDetails'), detailLines),
-    describeSection(i18n.t('sources:person.citations'), citationLines),
+    describeSection(i18n.t('sources:person.sources'), citationLines),
   ];
 }

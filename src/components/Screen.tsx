@@ -8,14 +8,16 @@ import { ScreenFrame } from './ScreenFrame';
 interface ScreenProps {
   readonly title?: string;
   readonly actions?: ReactNode;
+  /** See `ScreenFrame`. */
+  readonly backdrop?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** A stack screen: an app bar with a back button above `children`. */
-export function Screen({ title, actions, children }: ScreenProps): ReactNode {
+export function Screen({ title, actions, backdrop, children }: ScreenProps): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <ScreenFrame>
+    <ScreenFrame backdrop={backdrop}>
       <AppBar title={title} actions={actions} onBack={() => navigation.goBack()} />
       {children}
     </ScreenFrame>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useHasTabRail } from '@/hooks/useHasTabRail';
 import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -11,6 +11,8 @@ interface ScreenFrameProps {
   /** The tab bar covers the inset on its own side. */
   readonly hasTabBar?: boolean;
   readonly isFullWidth?: boolean;
+  /** Drawn behind `children` and outside the safe area. It positions itself absolutely. */
+  readonly backdrop?: ReactNode;
 }
 
 /** Keeps `children` inside the safe area, above the keyboard and at a readable width. */
@@ -18,20 +20,22 @@ export function ScreenFrame({
   children,
   hasTabBar = false,
   isFullWidth = false,
+  backdrop,
 }: ScreenFrameProps): ReactNode {
   const backgroundColor = usePalette().background;
   const insets = useSafeAreaInsets();
-  const isLandscape = useIsLandscape();
-  const paddingLeft = hasTabBar && isLandscape ? 0 : insets.left;
+  const hasTabRail = useHasTabRail();
+  const paddingLeft = hasTabBar && hasTabRail ? 0 : insets.left;
   const contentStyle = {
     maxWidth: isFullWidth ? undefined : MAX_CONTENT_WIDTH + paddingLeft + insets.right,
     paddingTop: insets.top,
     paddingLeft,
     paddingRight: insets.right,
-    paddingBottom: hasTabBar && !isLandscape ? 0 : insets.bottom,
+    paddingBottom: hasTabBar && !hasTabRail ? 0 : insets.bottom,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { backgroundColor }]}>
+      {backdrop}
       <View style={[styles.content, contentStyle]}>{children}</View>
     </KeyboardAvoidingView>
   );

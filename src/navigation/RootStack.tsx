@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -29,19 +28,17 @@ import { SurnameScreen } from '@/screens/surname/SurnameScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { TodayInHistoryScreen } from '@/screens/todayInHistory/TodayInHistoryScreen';
 
-import { ignoreDuplicatePush } from './ignoreDuplicatePush';
+import { createSplitStackNavigator } from './createSplitStackNavigator';
+import { refinePush } from './refinePush';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const Stack = createSplitStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, animation }}
-      UNSTABLE_router={ignoreDuplicatePush}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }} UNSTABLE_router={refinePush}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="GedcomHelp" component={GedcomHelpScreen} />
       <Stack.Screen name="TodayInHistory" component={TodayInHistoryScreen} />

@@ -6,7 +6,7 @@ import { BottomNavigation, Drawer } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createPaperIcon } from '@/components/Icon';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useHasTabRail } from '@/hooks/useHasTabRail';
 import { usePalette } from '@/theme/themes';
 
 const TABS = [
@@ -20,12 +20,12 @@ interface TabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
   readonly selectedIndex: number;
 }
 
-/** A bar at the bottom, or a rail on the left in landscape, where the height is scarce. */
+/** A bar at the bottom, or a rail on the left in landscape and in a wide window. */
 export const TabBar = memo(function TabBar({ selectedIndex, navigation }: TabBarProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const isLandscape = useIsLandscape();
+  const hasTabRail = useHasTabRail();
   const routes = TABS.map(({ name, icon }) => ({
     key: name,
     title: t(`tabs.${name}`),
@@ -35,7 +35,7 @@ export const TabBar = memo(function TabBar({ selectedIndex, navigation }: TabBar
   }));
   const colors = { backgroundColor: palette.navigationBar, borderColor: palette.outlineVariant };
 
-  if (isLandscape) {
+  if (hasTabRail) {
     const theme = { colors: { onSurface: palette.primary, onSurfaceVariant: palette.caption } };
     return (
       <View style={[styles.rail, colors, { paddingLeft: insets.left }]}>

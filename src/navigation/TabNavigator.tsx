@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, type ReactNode } from 'react';
 
 import { SnackbarOffsetContext } from '@/components/SnackbarProvider';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useHasTabRail } from '@/hooks/useHasTabRail';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
@@ -19,15 +19,15 @@ const FOOTER_HEIGHT = 76;
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
-  const isLandscape = useIsLandscape();
-  const tabBarPosition = isLandscape ? 'left' : 'bottom';
+  const hasTabRail = useHasTabRail();
+  const tabBarPosition = hasTabRail ? 'left' : 'bottom';
   const setSnackbarOffset = use(SnackbarOffsetContext);
 
   useFocusEffect(
     useCallback(() => {
-      setSnackbarOffset(FOOTER_HEIGHT + (isLandscape ? 0 : TAB_BAR_HEIGHT));
+      setSnackbarOffset(FOOTER_HEIGHT + (hasTabRail ? 0 : TAB_BAR_HEIGHT));
       return () => setSnackbarOffset(0);
-    }, [isLandscape, setSnackbarOffset]),
+    }, [hasTabRail, setSnackbarOffset]),
   );
 
   return (

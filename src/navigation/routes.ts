@@ -19,8 +19,8 @@ export type RootStackParamList = {
   Person: { xref: string };
   /** An empty `surname` selects the people without one. */
   Surname: { surname: string; scope?: PersonScope; search?: PeopleSearch };
-  /** The evidence for one event (see `getEventId`), or for the person and their names. */
-  Evidence: { xref: string; eventId?: string };
+  /** The evidence for one event (see `getEventId`), or a person's citations (see `getSourceKey`). */
+  Evidence: { xref: string; eventId?: string; sourceKey?: string };
   RawRecord: { xref: string };
   Gallery: { xref: string };
   Timeline: undefined;

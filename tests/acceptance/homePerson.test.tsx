@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { selectMenuItem } from '@tests/support/chartActions';
 import { pickPerson } from '@tests/support/pickPerson';
 import {
   openFile,
@@ -38,10 +39,6 @@ async function renderAppWithHomePerson(name = 'Karin Lind') {
 async function openDetailsOfEleanor() {
   await pressTab('Tree');
   await pressButton('Open details of Eleanor Ashby');
-}
-
-async function setHomePersonSwitch(isOn: boolean) {
-  await fireEvent(await screen.findByLabelText('This is me'), 'valueChange', isOn);
 }
 
 test('Person details shows the relationship to the user and opens the path', async () => {
@@ -87,7 +84,7 @@ test('the calculator starts with the home person', async () => {
 test('"This is me" replaces the home person, with Undo', async () => {
   await renderAppWithHomePerson();
   await openDetailsOfEleanor();
-  await setHomePersonSwitch(true);
+  await selectMenuItem('More options', 'This is me');
   await screen.findByText('This is you');
 
   await pressButton('Undo');
@@ -95,12 +92,12 @@ test('"This is me" replaces the home person, with Undo', async () => {
   expect(await screen.findByText('Your grandmother')).toBeVisible();
 });
 
-test('switching "This is me" off clears the home person', async () => {
+test('"This is not me" clears the home person', async () => {
   await renderAppWithHomePerson('Eleanor Ashby');
   await openDetailsOfEleanor();
   await screen.findByText('This is you');
 
-  await setHomePersonSwitch(false);
+  await selectMenuItem('More options', 'This is not me');
 
   expect(screen.queryByText('This is you')).toBeNull();
 });
@@ -133,7 +130,7 @@ test('a declined suggestion does not return after a restart', async () => {
   expect(screen.queryByText(SUGGESTION_ACTION)).toBeNull();
 });
 
-test.each(['Eleanor Ashby 1904–? · Grandmother', 'Karin Lind You', 'Nora Cole'])(
+test.each(['Eleanor Ashby 1904–? · Grandmother', /^Karin Lind Daughter of .* · You$/, 'Nora Cole'])(
   'People has the row "%s"',
   async (name) => {
     await renderAppWithHomePerson();

@@ -36,7 +36,7 @@ describe('Person details', () => {
       ['0 @N1@ NOTE Wove linen', '1 SOUR @S1@', '2 PAGE Back cover', '0 @S1@ SOUR', '1 TITL Diary'],
     );
 
-    await pressButton(/Diary/);
+    await pressButton(/Diary Source of this note/);
 
     expect(await screen.findByText('Back cover')).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('Evidence', () => {
   test('lists an unknown value of a citation under "More details"', async () => {
     await openNora(['1 BIRT', '2 DATE 1850', '2 SOUR Register', '3 _SHELF Top left']);
 
-    await pressButton(/Birth/);
+    await pressButton(/^1850.*Birth/);
 
     expect((await screen.findByText('More details')).parent).toHaveTextContent(/Top left/);
   });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { selectMenuItem } from '@tests/support/chartActions';
 import { openPersonDetails } from '@tests/support/peopleActions';
 import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
 
@@ -10,7 +11,7 @@ beforeEach(() =>
   }),
 );
 
-test.each([/Hugh Cole/, /Raw record/])('a double tap on %s pushes one screen', async (name) => {
+test.each([/Hugh Cole/, /Relate to/])('a double tap on %s pushes one screen', async (name) => {
   await openPersonDetails('Ada Cole');
   const button = screen.getByRole('button', { name });
 
@@ -29,4 +30,13 @@ test('a person who is lower in the stack is pushed again', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Hugh Cole' })).toBeVisible();
+});
+
+test('the menu of Person details returns straight to the tab', async () => {
+  await openPersonDetails('Ada Cole');
+  await pressButton(/Hugh Cole/);
+
+  await selectMenuItem('More options', 'Back to People');
+
+  expect(screen.getByRole('heading', { name: 'People' })).toBeVisible();
 });

@@ -21,6 +21,10 @@ function getEnclosingScrollView({ parent }) {
   return parent.type === 'RCTScrollView' ? parent : getEnclosingScrollView(parent);
 }
 
+function getEnclosingBlock({ parent }) {
+  return parent.props.onLayout ? parent : getEnclosingBlock(parent);
+}
+
 async function typeNoteOnAda() {
   const services = await renderAppWithFile({ people: { I1: ADA } });
   await openPersonDetails('Ada Cole');
@@ -55,16 +59,18 @@ test.each([
 });
 
 test.each([
-  ['the keyboard shrinks the screen', 'layout'],
-  ['it grows by a line', 'contentSizeChange'],
-])('a focused note is scrolled into view when %s', async (_description, eventName) => {
+  ['the keyboard shrinks the screen', getEnclosingScrollView],
+  ['it grows by a line', getEnclosingBlock],
+])('a focused note is scrolled into view when %s', async (_description, getResizedView) => {
   await typeNoteOnAda();
   await fireEvent(await findNoteInput(), 'focus');
-  const scrollToEnd = jest.spyOn(ScrollView.prototype, 'scrollToEnd').mockClear();
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
 
-  await fireEvent(getEnclosingScrollView(await findNoteInput()), eventName);
+  await fireEvent(getResizedView(await findNoteInput()), 'layout', {
+    nativeEvent: { layout: { height: 300 } },
+  });
 
-  expect(scrollToEnd).toHaveBeenCalledTimes(1);
+  expect(scrollTo).toHaveBeenCalledTimes(1);
 });
 
 test('a blank note stays in the field and is not stored', async () => {

@@ -47,6 +47,23 @@ test('the header shows the sex, the life span and the age at death', async () =>
   expect(screen.getByText('Female · 1880–1950 · aged 70')).toBeOnTheScreen();
 });
 
+test('a parent in the header opens their details', async () => {
+  await openAda();
+
+  await fireEvent.press(screen.getByRole('link', { name: 'Hugh Cole' }));
+
+  expect(await screen.findByRole('heading', { name: 'Hugh Cole' })).toBeOnTheScreen();
+});
+
+test('the death of a relative in the life opens that relative', async () => {
+  const father = { name: 'Hugh /Cole/', sex: 'M', deathDate: '1911' } as const;
+  await openAda({ ...TREE, people: { ...TREE.people, father } });
+
+  await pressButton(/1911.*Father Hugh died/);
+
+  expect(await screen.findByRole('heading', { name: 'Hugh Cole' })).toBeOnTheScreen();
+});
+
 test('a life event shows the age at that event', async () => {
   await openAda();
 

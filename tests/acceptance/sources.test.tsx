@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { selectMenuItem } from '@tests/support/chartActions';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 
 const CITED_FAMILY: TreeSpec = {
@@ -72,6 +73,24 @@ test('conflicting births are listed on one screen', async () => {
   expect(screen.getAllByText('9 January 1852')).not.toHaveLength(0);
 });
 
+test('a source on Person details opens only its own citations', async () => {
+  await openClara();
+
+  await pressButton(/Parish register/);
+
+  expect(await screen.findByText('Folio 31')).toBeOnTheScreen();
+  expect(screen.queryByText('1911 census')).toBeNull();
+});
+
+test('"Show all citations" lists the citations of every event', async () => {
+  await openClara();
+
+  await pressButton(/Show all citations/);
+
+  expect(await screen.findByRole('heading', { name: 'Birth · 1852' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Birth (alternative) · c. 1854' })).toBeOnTheScreen();
+});
+
 test('Person details lists other names', async () => {
   await openClara();
 
@@ -87,7 +106,7 @@ test('Person details lists associated people with their role', async () => {
 test('the raw record follows a pointer to another record', async () => {
   await openClara();
 
-  await pressButton(/Raw record/);
+  await selectMenuItem('More options', 'Raw record');
   await pressButton(/2 SOUR @S1@/);
 
   expect(await screen.findByText('1 AUTH The vicar')).toBeOnTheScreen();

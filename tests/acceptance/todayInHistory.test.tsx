@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
+import { selectMenuItem } from '@tests/support/chartActions';
 import { createTestServices } from '@tests/support/createTestServices';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 import { changeAppState } from '@tests/support/systemEvents';
@@ -90,7 +91,7 @@ test('the relationship to the home person opens its path', async () => {
   const tam = { name: 'Tam /Venn/', birthDate: '15 JUN 1930' };
   await openHome({ ...FAMILY, people: { ...FAMILY.people, tam } });
   await pressButton(/Tam Venn was born/);
-  await fireEvent(await screen.findByLabelText('This is me'), 'valueChange', true);
+  await selectMenuItem('More options', 'This is me');
   await pressButton('Back');
 
   await pressButton('Your mother');

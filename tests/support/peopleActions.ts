@@ -16,7 +16,7 @@ export async function pressText(text: string) {
 export async function openPersonDetails(fullName: string) {
   await pressTab('People');
   await pressText(fullName);
-  await screen.findByText('Raw record');
+  await screen.findByRole('heading', { name: 'Sources' });
 }
 
 /** Returns the names in list order. Each row has one star, whose label names its person. */

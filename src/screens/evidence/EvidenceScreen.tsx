@@ -30,7 +30,7 @@ const HEADER_ICON_SIZE = 56;
 
 export function EvidenceScreen({ route }: RootScreenProps<'Evidence'>): ReactNode {
   const { t } = useTranslation('sources');
-  const { xref, eventId } = route.params;
+  const { xref, eventId, sourceKey } = route.params;
   return (
     <Screen title={t('evidence.title')}>
       <RequireFile>
@@ -40,7 +40,7 @@ export function EvidenceScreen({ route }: RootScreenProps<'Evidence'>): ReactNod
           if (event) return <EventEvidenceList tree={tree} event={event} />;
           return (
             <RequirePerson xref={xref}>
-              {(person) => <PersonEvidenceList tree={tree} person={person} />}
+              {(person) => <PersonEvidenceList tree={tree} person={person} sourceKey={sourceKey} />}
             </RequirePerson>
           );
         }}
@@ -75,16 +75,17 @@ function EventEvidenceList({ tree, event }: EventEvidenceListProps): ReactNode {
 interface PersonEvidenceListProps {
   readonly tree: FamilyTree;
   readonly person: Person;
+  readonly sourceKey: string | undefined;
 }
 
-function PersonEvidenceList({ tree, person }: PersonEvidenceListProps): ReactNode {
+function PersonEvidenceList({ tree, person, sourceKey }: PersonEvidenceListProps): ReactNode {
   const { t } = useTranslation('sources');
   const navigation = useAppNavigation();
   const state = useChunkedTask(useCallback(() => readPersonEvidence(tree, person), [tree, person]));
   const evidence = state.status === 'done' ? state.result : null;
   const rows = useMemo(
-    () => (evidence ? buildPersonRows(person, evidence) : []),
-    [person, evidence],
+    () => (evidence ? buildPersonRows(person, evidence, sourceKey) : []),
+    [person, evidence, sourceKey],
   );
   const name = formatPersonName(person);
   return (

@@ -11,7 +11,7 @@ import {
   formatPrincipal,
   type AssociationTexts,
 } from '@/i18n/format/formatAssociation';
-import { formatFamilyHeading } from '@/i18n/format/formatEvidence';
+import { formatCitedFacts, getSourceKey } from '@/i18n/format/formatCitedFacts';
 import { i18n } from '@/i18n/i18n';
 
 export type EvidenceRow =
@@ -49,21 +49,18 @@ export function buildEventRows(
   });
 }
 
-export function buildPersonRows(person: Person, { names, records }: PersonEvidence): EvidenceRow[] {
-  const recordGroups = records.map(({ record, citationNodes }) => ({
-    title:
-      record.kind === 'person'
-        ? i18n.t('sources:evidence.personHeading')
-        : formatFamilyHeading(person, record),
-    citationNodes,
-  }));
-  const nameGroups = names.map(({ text, citationNodes }) => ({
-    title: i18n.t('sources:evidence.nameHeading', { name: text }),
-    citationNodes,
-  }));
-  return [...recordGroups, ...nameGroups]
-    .filter(({ citationNodes }) => citationNodes.length > 0)
-    .flatMap(({ title, citationNodes }) => buildCitationRows(title, citationNodes));
+/** Lists all citations of `person`, or only those with `sourceKey` (see `getSourceKey`). */
+export function buildPersonRows(
+  person: Person,
+  evidence: PersonEvidence,
+  sourceKey?: string,
+): EvidenceRow[] {
+  return formatCitedFacts(person, evidence).flatMap(({ heading, citationNodes }) => {
+    const nodes = citationNodes.filter(
+      (node) => sourceKey === undefined || getSourceKey(node) === sourceKey,
+    );
+    return nodes.length > 0 ? buildCitationRows(heading, nodes) : [];
+  });
 }
 
 /** An event with associates lists its own people too, since an associate can open it. */

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_TARGET_SIZE,
+    marginBottom: -12,
   },
   button: {
     justifyContent: 'center',

@@ -1,27 +1,27 @@
 import { memo, useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { EventRow } from '@/components/events/EventRow';
-import { CitationCount } from '@/components/evidence/CitationCount';
-import { Section } from '@/components/Section';
 import { useExpandableList } from '@/components/useExpandableList';
 import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { findSharedEvents } from '@/domain/analysis/evidence/listAssociations';
+import { buildLifeTimeline } from '@/domain/analysis/person/buildLifeTimeline';
+import { listRelativeEvents } from '@/domain/analysis/person/listRelativeEvents';
 import { readEventSummaries } from '@/domain/analysis/person/readEventSummaries';
 import { getEventId } from '@/domain/model/events';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
 import type { Person } from '@/domain/model/records';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
+import { useTodayKey } from '@/hooks/useTodayKey';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
 
-import { formatLifeEventRow, formatSharedEventRow, type LifeEventRow } from './formatLifeEventRow';
+import { LifeEventRow } from './LifeEventRow';
 import { PlaceChips } from './PlaceChips';
+import { RelativeEventRows } from './RelativeEventRows';
 
 const INITIAL_EVENT_COUNT = 30;
 
@@ -35,57 +35,50 @@ export const LifeEventsSection = memo(function LifeEventsSection({
   person,
 }: LifeEventsSectionProps): ReactNode {
   const { t } = useTranslation(['person', 'common']);
-  const navigation = useAppNavigation();
+  const todayKey = useTodayKey();
+  const relativeEvents = useMemo(() => listRelativeEvents(person, todayKey), [person, todayKey]);
   const indexState = useTreeIndex(associationIndex, tree);
   const associations = indexState.status === 'done' ? indexState.result : null;
-  const { lifeEvents, rolesByEvent } = useMemo(() => {
+  const { items, rolesByEvent } = useMemo(() => {
     const sharedEvents = associations && findSharedEvents(associations, person);
+    const lifeEvents = getLifeEvents(person, [...(sharedEvents?.keys() ?? [])]);
     return {
-      lifeEvents: getLifeEvents(person, [...(sharedEvents?.keys() ?? [])]),
+      items: buildLifeTimeline(person, lifeEvents, relativeEvents),
       rolesByEvent: sharedEvents,
     };
-  }, [associations, person]);
-  const { visibleItems, showMoreButton } = useExpandableList(lifeEvents, INITIAL_EVENT_COUNT);
+  }, [associations, person, relativeEvents]);
+  const { visibleItems, showMoreButton } = useExpandableList(items, INITIAL_EVENT_COUNT);
   const state = useChunkedTask(
     useCallback(() => readEventSummaries(tree, getLifeEvents(person)), [tree, person]),
   );
   const summaries = state.status === 'done' ? state.result : null;
 
-  if (lifeEvents.length === 0) {
+  if (items.length === 0) {
     return (
-      <Section title={t('sections.lifeEvents')}>
-        <Card>
-          <AppText>{t('noEvents')}</AppText>
-        </Card>
-      </Section>
+      <Card>
+        <AppText>{t('noEvents')}</AppText>
+      </Card>
     );
   }
   return (
-    <Section title={t('sections.lifeEvents')}>
+    <View style={styles.section}>
       <Card style={styles.card}>
-        {visibleItems.map((lifeEvent, index) => {
-          const { event } = lifeEvent;
-          const summary = summaries?.get(event);
-          const roles = rolesByEvent?.get(event);
-          const row = roles
-            ? formatSharedEventRow(lifeEvent, roles)
-            : formatLifeEventRow(person, lifeEvent, summary);
+        {visibleItems.map((item, index) => {
+          const position = { isFirst: index === 0, isLast: index === items.length - 1 };
+          if (item.kind === 'relativeEvents') {
+            const events = item.relativeEvents;
+            return <RelativeEventRows key={index} subject={person} events={events} {...position} />;
+          }
+          const { event } = item.lifeEvent;
           return (
-            <EventRow
+            <LifeEventRow
               key={getEventId(event)}
-              event={event}
-              title={row.title}
-              subtitle={row.subtitle}
-              dateCaption={row.ageCaption}
-              trailing={<CitationCount count={summary?.citationCount ?? 0} />}
-              isFirst={index === 0}
-              isLast={index === lifeEvents.length - 1}
-              onPress={() =>
-                navigation.push('Evidence', { xref: event.owner.xref, eventId: getEventId(event) })
-              }
-            >
-              <RowFooter remarks={row.remarks} excerpt={row.excerpt} />
-            </EventRow>
+              person={person}
+              lifeEvent={item.lifeEvent}
+              summary={summaries?.get(event)}
+              roles={rolesByEvent?.get(event)}
+              {...position}
+            />
           );
         })}
         {showMoreButton}
@@ -97,35 +90,16 @@ export const LifeEventsSection = memo(function LifeEventsSection({
           action={{ label: t('common:actions.retry'), onPress: state.retry }}
         />
       )}
-      <PlaceChips events={visibleItems.map(({ event }) => event)} />
-    </Section>
+      <PlaceChips
+        events={visibleItems.flatMap((item) =>
+          item.kind === 'lifeEvent' ? item.lifeEvent.event : [],
+        )}
+      />
+    </View>
   );
 });
 
-function RowFooter({ remarks, excerpt }: Pick<LifeEventRow, 'remarks' | 'excerpt'>): ReactNode {
-  return (
-    <>
-      {remarks.map((remark) => (
-        <AppText
-          key={remark}
-          variant="caption"
-          color="primary"
-          numberOfLines={4}
-          style={styles.footerLine}
-        >
-          {remark}
-        </AppText>
-      ))}
-      {excerpt !== null && (
-        <AppText variant="quote" color="onSurfaceVariant" style={styles.footerLine}>
-          {excerpt}
-        </AppText>
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
+  section: { gap: 8 },
   card: { padding: 0, paddingVertical: 4 },
-  footerLine: { marginTop: 2 },
 });

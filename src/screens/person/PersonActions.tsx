@@ -8,6 +8,8 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation, useOpenTab } from '@/hooks/useAppNavigation';
+import { useIsInSidePane } from '@/hooks/useIsInSidePane';
+import { useSelectedTab } from '@/hooks/useSelectedTab';
 import { useFocusStore } from '@/stores/StoresContext';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 
@@ -19,11 +21,14 @@ export const PersonActions = memo(function PersonActions({
   const { t } = useTranslation('person');
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
+  const selectedTab = useSelectedTab();
+  const isInSidePane = useIsInSidePane();
   const setFocusPerson = useFocusStore((state) => state.setFocusPerson);
 
   function centerTree(): void {
     setFocusPerson(person);
-    openTab('Tree');
+    const isTreeVisible = isInSidePane && selectedTab === 'Tree';
+    if (!isTreeVisible) openTab('Tree');
   }
 
   return (
@@ -65,5 +70,5 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: 8 },
   card: { flex: 1, padding: 0 },
-  tile: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 4, paddingVertical: 10 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 4, paddingVertical: 8 },
 });

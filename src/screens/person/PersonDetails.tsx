@@ -1,30 +1,36 @@
-import { memo, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 
-import { RowGroup } from '@/components/Card';
 import { Deferred } from '@/components/Deferred';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
+import { TaskResult } from '@/components/TaskResult';
+import { readPersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useChunkedTask } from '@/hooks/useChunkedTask';
+import { usePersonPhotos } from '@/hooks/usePersonPhotos';
+import { useRecordPersonView } from '@/hooks/useRecentlyViewedPeople';
 
-import { HomePersonRow } from './HomePersonRow';
+import { AssociationSections } from './AssociationSections';
+import { FileNotesSection } from './FileNotesSection';
+import { formatDetailGroups, formatNames, formatNotes } from './formatPersonEvidence';
 import { LifeEventsSection } from './LifeEventsSection';
+import { MoreDetailsSection } from './MoreDetailsSection';
+import { NamesSection } from './NamesSection';
 import { PersonActions } from './PersonActions';
-import { PersonEvidenceSections } from './PersonEvidenceSections';
 import { NAME_END_OFFSET, PersonHeader } from './PersonHeader';
 import { PersonPhotosSection } from './PersonPhotosSection';
 import { RelativesSections } from './RelativesSections';
+import { SectionScrollView } from './SectionScrollView';
+import { SourcesSection } from './SourcesSection';
 import { UserNoteEditor } from './UserNoteEditor';
-
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface PersonDetailsProps {
   readonly tree: FamilyTree;
   readonly person: Person;
-  readonly scrollViewRef: Ref<ComponentRef<typeof ScrollView>>;
-  readonly onScrollToUserNote: () => void;
+  /** Each increment puts the cursor in the user's note and scrolls to it. */
+  readonly noteRequestCount: number;
   /** Called while scrolling, so that the app bar can show the name in place of the header. */
   readonly onNameVisibilityChange: (isNameVisible: boolean) => void;
 }
@@ -32,47 +38,87 @@ interface PersonDetailsProps {
 export const PersonDetails = memo(function PersonDetails({
   tree,
   person,
-  scrollViewRef,
-  onScrollToUserNote,
+  noteRequestCount,
   onNameVisibilityChange,
 }: PersonDetailsProps): ReactNode {
-  const { t } = useTranslation('person');
+  const { t } = useTranslation(['person', 'sources']);
+  const navigation = useAppNavigation();
+  useRecordPersonView(person);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const { photos, unavailablePhotos } = usePersonPhotos(person);
+  const state = useChunkedTask(useCallback(() => readPersonEvidence(tree, person), [tree, person]));
+  const evidence = state.status === 'done' ? state.result : null;
+  const { notes, names, groups } = useMemo(
+    () => ({
+      notes: evidence ? formatNotes(person, evidence) : [],
+      names: evidence ? formatNames(evidence) : [],
+      groups: evidence ? formatDetailGroups(person, evidence) : [],
+    }),
+    [person, evidence],
+  );
 
-  /** The keyboard shrinks the scroll view, and each new line of the note extends its content. */
-  function keepFocusedNoteVisible(): void {
-    if (isNoteFocused) onScrollToUserNote();
+  function openCitations(sourceKey?: string): void {
+    navigation.push('Evidence', { xref: person.xref, sourceKey });
   }
 
-  return (
-    <ScreenScrollView
-      ref={scrollViewRef}
-      onLayout={keepFocusedNoteVisible}
-      onContentSizeChange={keepFocusedNoteVisible}
-      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={({ nativeEvent }) =>
-        onNameVisibilityChange(nativeEvent.contentOffset.y < NAME_END_OFFSET)
-      }
-    >
-      <PersonHeader person={person} />
-      <PersonActions person={person} />
-      <LifeEventsSection tree={tree} person={person} />
+  const blocks = {
+    header: (
+      <>
+        <PersonHeader person={person} />
+        <PersonActions person={person} />
+      </>
+    ),
+    life: <LifeEventsSection tree={tree} person={person} />,
+    family: (
       <Deferred>
-        <PersonPhotosSection person={person} />
         <RelativesSections person={person} />
-        <PersonEvidenceSections tree={tree} person={person} />
-        <RowGroup>
-          <HomePersonRow person={person} />
-        </RowGroup>
-        {/* The note is last, so that scrolling to the end puts it right above the keyboard. */}
-        <Section title={t('sections.userNote')}>
-          <UserNoteEditor
-            person={person}
-            isFocused={isNoteFocused}
-            onFocusChange={setIsNoteFocused}
-          />
-        </Section>
+        <AssociationSections tree={tree} person={person} />
       </Deferred>
-    </ScreenScrollView>
+    ),
+    photos:
+      photos.length + unavailablePhotos.length > 0 ? (
+        <Deferred>
+          <PersonPhotosSection person={person} />
+        </Deferred>
+      ) : undefined,
+    notes: notes.length > 0 && (
+      <FileNotesSection tree={tree} notes={notes} onOpenCitations={() => openCitations()} />
+    ),
+    userNote: (
+      <Section title={t('sections.userNote')}>
+        <UserNoteEditor
+          person={person}
+          focusRequestCount={noteRequestCount}
+          isFocused={isNoteFocused}
+          onFocusChange={setIsNoteFocused}
+        />
+      </Section>
+    ),
+    details: names.length + groups.length > 0 && (
+      <>
+        <NamesSection names={names} onOpenCitations={() => openCitations()} />
+        <MoreDetailsSection groups={groups} />
+      </>
+    ),
+    sources: (
+      <TaskResult state={state} progressLabel={t('sources:reading')}>
+        {(result) => (
+          <SourcesSection
+            tree={tree}
+            person={person}
+            evidence={result}
+            onOpenCitations={openCitations}
+          />
+        )}
+      </TaskResult>
+    ),
+  };
+  return (
+    <SectionScrollView
+      blocks={blocks}
+      isNoteFocused={isNoteFocused}
+      noteRequestCount={noteRequestCount}
+      onScroll={(offset) => onNameVisibilityChange(offset < NAME_END_OFFSET)}
+    />
   );
 });

@@ -8,6 +8,7 @@ import { formatPersonName } from '@/i18n/format/formatText';
 
 import { formatPersonHeaderCaption } from './formatPersonHeaderCaption';
 import { HomeRelationshipBadge } from './HomeRelationshipBadge';
+import { ParentageLine } from './ParentageLine';
 
 const AVATAR_SIZE = 84;
 
@@ -26,12 +27,13 @@ export const PersonHeader = memo(function PersonHeader({
         {formatPersonName(person)}
       </AppText>
       <AppText align="center">{formatPersonHeaderCaption(person)}</AppText>
+      <ParentageLine person={person} />
       <HomeRelationshipBadge person={person} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', marginBottom: -8 },
+  header: { alignItems: 'center' },
   name: { alignSelf: 'stretch', marginTop: 8 },
 });

@@ -1,17 +1,18 @@
-import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { RequirePerson } from '@/components/file/RequirePerson';
 import { IconButton } from '@/components/IconButton';
 import { BookmarkButton } from '@/components/people/BookmarkButton';
 import { Screen } from '@/components/Screen';
+import { getCardName } from '@/domain/model/names';
 import { formatPersonName } from '@/i18n/format/formatText';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
+import { HeaderBackdrop } from './HeaderBackdrop';
 import { PersonDetails } from './PersonDetails';
+import { PersonMenu } from './PersonMenu';
 import { ShareSummaryDialog } from './ShareSummaryDialog';
 import { UserNoteButton } from './UserNoteButton';
 
@@ -21,24 +22,26 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const appBarPerson = useOpenFileStore((state) => state.openFile?.tree.peopleByXref.get(xref));
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [isSharing, setIsSharing] = useState(false);
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const isMotionReduced = useReducedMotion();
-  const scrollToUserNote = useCallback(
-    () => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced }),
-    [isMotionReduced],
-  );
+  const [noteRequestCount, setNoteRequestCount] = useState(0);
 
+  // Four buttons leave no room for a full name.
+  const shortName = appBarPerson && (getCardName(appBarPerson) || formatPersonName(appBarPerson));
   const actions = appBarPerson && (
     <>
-      <UserNoteButton person={appBarPerson} onPress={scrollToUserNote} />
+      <UserNoteButton
+        person={appBarPerson}
+        onPress={() => setNoteRequestCount(noteRequestCount + 1)}
+      />
       <BookmarkButton person={appBarPerson} outlineColor="primary" />
       <IconButton icon="share-outline" label={t('share.open')} onPress={() => setIsSharing(true)} />
+      <PersonMenu person={appBarPerson} />
     </>
   );
   return (
     <Screen
-      title={appBarPerson && !isNameVisible ? formatPersonName(appBarPerson) : undefined}
+      title={isNameVisible ? undefined : shortName}
       actions={actions}
+      backdrop={appBarPerson && <HeaderBackdrop sex={appBarPerson.sex} isVisible={isNameVisible} />}
     >
       <RequirePerson xref={xref}>
         {(person, { tree }) => (
@@ -47,8 +50,7 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
               key={person.xref}
               tree={tree}
               person={person}
-              scrollViewRef={scrollViewRef}
-              onScrollToUserNote={scrollToUserNote}
+              noteRequestCount={noteRequestCount}
               onNameVisibilityChange={setIsNameVisible}
             />
             {isSharing && (

@@ -11,7 +11,7 @@ interface UserNoteButtonProps {
   readonly onPress: () => void;
 }
 
-/** Shows in the app bar whether `person` has a note, which is at the far end of the screen. */
+/** Shows in the app bar whether `person` has a note, which is far down the screen. */
 export function UserNoteButton({ person, onPress }: UserNoteButtonProps): ReactNode {
   const { t } = useTranslation('person');
   const hasNote = useUserNoteText(person).trim() !== '';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
@@ -18,12 +18,15 @@ const FOCUSED_HEIGHT_FRACTION = 0.25;
 
 interface UserNoteEditorProps {
   readonly person: Person;
+  /** Each increment puts the cursor in the note. */
+  readonly focusRequestCount: number;
   readonly isFocused: boolean;
   readonly onFocusChange: (isFocused: boolean) => void;
 }
 
 export function UserNoteEditor({
   person,
+  focusRequestCount,
   isFocused,
   onFocusChange,
 }: UserNoteEditorProps): ReactNode {
@@ -32,6 +35,11 @@ export function UserNoteEditor({
   const windowHeight = useWindowDimensions().height;
   const { text, hasSaveFailed, editText, saveText } = useUserNoteEditing(person);
   const statusColor = hasSaveFailed ? 'error' : 'caption';
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+
+  useEffect(() => {
+    if (focusRequestCount > 0) inputRef.current?.focus();
+  }, [focusRequestCount]);
 
   function handleBlur(): void {
     onFocusChange(false);
@@ -41,6 +49,7 @@ export function UserNoteEditor({
   return (
     <Card style={[styles.card, isFocused && { borderColor: palette.primary }]}>
       <TextInput
+        ref={inputRef}
         multiline
         aria-label={t('editor.label')}
         placeholder={t('editor.placeholder')}

@@ -11,7 +11,7 @@ import {
 } from '@/domain/model/recordedAge';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getEventPeople } from '@/domain/model/relatives';
-import { normalizePlaceName } from '@/domain/text/placeNames';
+import { shortenPlaceName } from '@/domain/text/shortenPlaceName';
 import { formatAge } from '@/i18n/format/formatAge';
 import { formatDate, formatYear } from '@/i18n/format/formatDate';
 import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
@@ -33,9 +33,9 @@ const MAX_LISTED_VERSION_COUNT = 3;
 /** Facts copied from FamilySearch have it in place of a missing date or place. */
 const UNKNOWN_PLACEHOLDER = '<unknown>';
 
-export interface LifeEventRow {
+export interface LifeEventTexts {
   readonly title: string;
-  /** The value if the title lacks it, the date, the cemetery or address, and the place. */
+  /** The value if the title lacks it, the date, the cemetery or address, and the short place. */
   readonly subtitle: string;
   readonly ageCaption: string | null;
   /** Lines about a recorded age and the other versions of the fact. */
@@ -48,7 +48,7 @@ export function formatLifeEventRow(
   person: Person,
   lifeEvent: LifeEvent,
   summary: EventSummary | undefined,
-): LifeEventRow {
+): LifeEventTexts {
   const { event } = lifeEvent;
   const type = formatEventTypeWithRank(event);
   const value = formatEventValue(event);
@@ -71,7 +71,7 @@ export function formatLifeEventRow(
 export function formatSharedEventRow(
   { event, age }: LifeEvent,
   roles: readonly Role[],
-): LifeEventRow {
+): LifeEventTexts {
   const type = formatEventType(event);
   const name = getEventPeople(event).length > 0 ? formatEventPeople(event) : null;
   return {
@@ -89,7 +89,7 @@ export function formatSharedEventRow(
 function formatDateAndLocation(event: GedEvent, location: string | null | undefined): string {
   const date = getEventDate(event);
   const dateText = formatDate(date);
-  const place = normalizePlaceName(event.place);
+  const place = shortenPlaceName(event.place);
   const details = [
     hasYear(date) && dateText === formatYear(date.year) ? null : dateText,
     location && !place.includes(location) ? location : null,

@@ -1,3 +1,4 @@
+import type { RelativeEvent } from '@/domain/analysis/person/listRelativeEvents';
 import type {
   FamilyGroup,
   Relative,
@@ -8,10 +9,13 @@ import {
   getSiblingKinship,
   getSpouseKinship,
 } from '@/domain/analysis/relationship/kinship';
+import { getEventDate } from '@/domain/model/events';
+import { getCardName } from '@/domain/model/names';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
 import { getCoupleStatus } from '@/domain/model/unions';
-import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+import { shortenPlaceName } from '@/domain/text/shortenPlaceName';
+import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { formatKinshipLabel } from '@/i18n/format/formatRelationship';
 import { joinDetails } from '@/i18n/format/formatText';
@@ -52,7 +56,16 @@ export function formatRelativeRole(subject: Person, relative: Relative): string 
 
 /** Returns, for example, "Marriage · 1880 · Leeds". */
 export function formatUnionEvent(event: GedEvent): string {
-  return joinDetails([formatEventType(event), formatDateAndPlace(event)]);
+  const date = formatDate(getEventDate(event));
+  return joinDetails([formatEventType(event), date, shortenPlaceName(event.place)]);
+}
+
+/** Returns "Son Arthur was born". A partner keeps the full name, as given names can repeat. */
+export function formatRelativeEvent(subject: Person, { relative, type }: RelativeEvent): string {
+  const { person, role } = relative;
+  const name = (role !== 'spouse' && getCardName(person)) || person.fullName;
+  const values = { relation: formatRelativeRole(subject, relative), name };
+  return i18n.t(`person:${name ? 'relativeEvents' : 'unnamedRelativeEvents'}.${type}`, values);
 }
 
 function formatFamilyTitle(subject: Person, { family }: FamilyGroup): string {

@@ -1,4 +1,5 @@
 import { listDetailRecords } from './listDetailRecords';
+import { readCitedEvents, type CitedEvent } from './readCitedEvents';
 import { readNameEvidence, type NameEvidence } from './readNameEvidence';
 import { readNames } from './readNames';
 import {
@@ -8,16 +9,17 @@ import {
 } from './readRecordEvidence';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
-import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 
 /** One record can be megabytes long. */
 const RECORD_BATCH_SIZE = 1;
 
-/** Everything in the records of a person and their families besides events and relatives. */
+/** Everything in the records of a person and their families besides relatives and event details. */
 export interface PersonEvidence {
   readonly names: readonly NameEvidence[];
   /** One for each of `listDetailRecords`. */
   readonly records: readonly RecordEvidence[];
+  readonly citedEvents: readonly CitedEvent[];
 }
 
 export function* readPersonEvidence(tree: FamilyTree, person: Person): ChunkedTask<PersonEvidence> {
@@ -31,6 +33,8 @@ export function* readPersonEvidence(tree: FamilyTree, person: Person): ChunkedTa
     records.push(readRecordEvidence(tree, record, node, nameNodes));
   }
 
-  yield* forEachInBatches(listDetailRecords(person), visitRecord, RECORD_BATCH_SIZE);
-  return { names, records };
+  const recordTask = forEachInBatches(listDetailRecords(person), visitRecord, RECORD_BATCH_SIZE);
+  yield* scaleProgress(recordTask, 0, 0.5);
+  const citedEvents = yield* scaleProgress(readCitedEvents(tree, person), 0.5, 1);
+  return { names, records, citedEvents };
 }
