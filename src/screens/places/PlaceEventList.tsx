@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { EventListRow } from '@/components/events/EventListRow';
 import { useEventPersonChooser } from '@/components/events/useEventPersonChooser';
+import { ListHeading } from '@/components/ListHeading';
 import { PagedList } from '@/components/PagedList';
 import type { Place } from '@/domain/analysis/places/placeIndex';
 import type { GedEvent } from '@/domain/model/records';
@@ -17,12 +18,13 @@ interface PlaceEventListProps {
 }
 
 export function PlaceEventList({ place, events }: PlaceEventListProps): ReactNode {
+  const { t } = useTranslation(['places', 'common']);
   const { openEventPerson, chooserDialog } = useEventPersonChooser();
   return (
     <>
       <PagedList
         data={events}
-        contentContainerStyle={styles.content}
+        header={<ListHeading title={t('inDateOrder')} detail={t('common:eventCount', { count: events.length })} />}
         renderItem={({ item: event, index }) => (
           <EventListRow
             event={event}
@@ -44,7 +46,3 @@ function formatSubtitle(event: GedEvent, place: Place): string {
   const lifeSpan = event.owner.kind === 'person' ? formatLifeSpan(event.owner) : null;
   return joinDetails([lifeSpan, event.value, innerParts.join(PART_SEPARATOR)]);
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: 6 },
-});

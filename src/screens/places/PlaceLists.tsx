@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { CardSegment, RowGroup } from '@/components/Card';
 import { HighlightedText } from '@/components/HighlightedText';
 import { IconTile } from '@/components/IconTile';
+import { ListHeading } from '@/components/ListHeading';
 import { PagedList } from '@/components/PagedList';
-import { Section } from '@/components/Section';
 import type { Place, PlaceIndex } from '@/domain/analysis/places/placeIndex';
+import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { PlaceRow } from './PlaceRow';
@@ -32,9 +33,11 @@ interface PlaceListProps {
   readonly places: readonly Place[];
   /** The folded words of a search. Its results show their parent places instead of their child places. */
   readonly words?: readonly string[];
+  /** See `PlaceRow`. */
+  readonly scope?: PersonScope;
 }
 
-export function PlaceList({ places, words }: PlaceListProps): ReactNode {
+export function PlaceList({ places, words, scope }: PlaceListProps): ReactNode {
   return (
     <PagedList
       data={places}
@@ -51,7 +54,7 @@ export function PlaceList({ places, words }: PlaceListProps): ReactNode {
               }
             />
           ) : (
-            <PlaceRow place={place} />
+            <PlaceRow place={place} scope={scope} />
           )}
         </CardSegment>
       )}
@@ -61,11 +64,7 @@ export function PlaceList({ places, words }: PlaceListProps): ReactNode {
 
 function PlaceListHeader({ placeCount }: { readonly placeCount: number }): ReactNode {
   const { t } = useTranslation('places');
-  return (
-    <View style={styles.header}>
-      <Section title={t('placeCount', { count: placeCount })} detail={t('views.events')} />
-    </View>
-  );
+  return <ListHeading title={t('placeCount', { count: placeCount })} detail={t('views.events')} />;
 }
 
 function PlaceCard({ place }: { readonly place: Place }): ReactNode {
@@ -96,7 +95,6 @@ function PlaceCard({ place }: { readonly place: Place }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: 12, paddingBottom: 8 },
   card: { marginBottom: 12 },
   childRow: { paddingLeft: 28 },
 });

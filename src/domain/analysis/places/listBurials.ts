@@ -8,33 +8,41 @@ import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../../text/compareKeys';
 import { nameOrderIndex } from '../surnames/surnameIndex';
 
-export interface Burial {
+export interface Burial<Site = Place> {
   readonly person: Person;
   readonly event: GedEvent;
   /** The cemetery, or the most specific place that the file gives. */
-  readonly site: Place;
+  readonly site: Site;
 }
 
 /** Returns the burials at and within `place`, by the name of their site and then by surname. */
 export function* listBurials(tree: FamilyTree, place: Place): ChunkedTask<Burial[]> {
-  const { sortedIndices } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.2);
   const sites = yield* listPlacesWithin(place);
   const burials: Burial[] = [];
   for (const [index, site] of sites.entries()) {
-    const progress = 0.2 + (0.4 * index) / sites.length;
+    const progress = (0.4 * index) / sites.length;
     const collection = forEachInBatches(site.events, (event) => {
       const person = event.owner;
       if (person.kind === 'person' && isListedBurial(event)) burials.push({ person, event, site });
     });
     yield* scaleProgress(collection, progress, progress);
   }
-  const getNameRank = ({ person }: Burial): number => sortedIndices[person.index] ?? 0;
+  return yield* scaleProgress(sortBurials(tree, burials), 0.4, 1);
+}
+
+/** Returns `burials` by the key of their site, then by surname and given name. */
+export function* sortBurials<Site extends Pick<Place, 'key'>>(
+  tree: FamilyTree,
+  burials: readonly Burial<Site>[],
+): ChunkedTask<Burial<Site>[]> {
+  const { sortedIndices } = yield* scaleProgress(nameOrderIndex.load(tree), 0, 0.3);
+  const getNameRank = ({ person }: Burial<Site>): number => sortedIndices[person.index] ?? 0;
   const sorting = sortInChunks(
     burials,
     (first, second) =>
       compareKeys(first.site, second.site) || getNameRank(first) - getNameRank(second),
   );
-  return yield* scaleProgress(sorting, 0.6, 1);
+  return yield* scaleProgress(sorting, 0.3, 1);
 }
 
 /** Of the versions of one burial, only the best that says where it took place is listed. */
