@@ -16,8 +16,9 @@ const MAX_PREVIEW_LENGTH = 4000;
 
 interface ShareTextDialogProps {
   /** Selects the dialog's wording. */
-  readonly subject: 'personSummary' | 'qualityReport' | 'toDoList';
-  readonly text: string;
+  readonly subject: 'personSummary' | 'qualityReport' | 'toDoList' | 'list';
+  /** Null while it is prepared. */
+  readonly text: string | null;
   /** Options that change `text`. */
   readonly children?: ReactNode;
   readonly onDismiss: () => void;
@@ -37,6 +38,7 @@ export function ShareTextDialog({
   const copyText = useCopyText();
 
   function handleShare(): void {
+    if (text === null) return;
     onDismiss();
     shareLongText(sharing, text, t(`${subject}.fileName`)).catch(() =>
       showSnackbar({ message: t(`${subject}.shareFailed`) }),
@@ -44,6 +46,7 @@ export function ShareTextDialog({
   }
 
   function handleCopy(): void {
+    if (text === null) return;
     onDismiss();
     copyText(text, {
       successMessage: t(`${subject}.copied`),
@@ -53,12 +56,12 @@ export function ShareTextDialog({
 
   const actions = (
     <>
-      <AppButton icon="share-outline" label={t('send')} onPress={handleShare} />
+      <AppButton icon="share-outline" label={t('send')} disabled={text === null} onPress={handleShare} />
       <AppButton
         mode="outlined"
         icon="copy-outline"
         label={t(`${subject}.copy`)}
-        onPress={handleCopy}
+        disabled={text === null} onPress={handleCopy}
       />
 
       <AppButton mode="text" label={t('common:actions.cancel')} onPress={onDismiss} />
@@ -73,10 +76,10 @@ export function ShareTextDialog({
       onDismiss={onDismiss}
     >
       {children}
-      <Card style={{ backgroundColor: palette.background }}>
+      {text !== null && (<Card style={{ backgroundColor: palette.background }}>
         <AppText selectable>{text.slice(0, MAX_PREVIEW_LENGTH)}</AppText>
-      </Card>
-      {text.length > MAX_PREVIEW_LENGTH && (
+      </Card>)}
+      {text !== null && text.length > MAX_PREVIEW_LENGTH && (
         <AppText variant="caption">{t('previewTruncated')}</AppText>
       )}
     </AppDialog>

@@ -1,9 +1,8 @@
-import { createPrintPrivacy } from '@/domain/analysis/privacy/createPrintPrivacy';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
-import { i18n } from '@/i18n/i18n';
 import type { Paper } from '@/storage/printPapers';
 
+import { createDocumentPrivacy } from './createDocumentPrivacy';
 import type { PageSet } from './Page';
 import { paginateContent } from './pages/paginateContent';
 import type { PrintDocument } from './PrintDocument';
@@ -33,11 +32,9 @@ export function* layOutDocument(
   todayKey: number,
 ): ChunkedTask<DocumentLayout> {
   const namedPair = document.namedPair ?? [];
-  const privacyTask = createPrintPrivacy(tree, document.people, {
+  const privacyTask = createDocumentPrivacy(tree, document, {
     hidesLivingPeople,
-    includesDetails: false,
     todayKey,
-    placeholderNames: i18n.t('print:placeholderNames', { returnObjects: true }),
     revealedPeople: showsNamedPair ? namedPair : [],
   });
   const privacy = yield* scaleProgress(privacyTask, 0, 0.5);

@@ -6,6 +6,7 @@ import { ConfirmationDialog } from '@/components/ConfirmationDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { FigureGrid } from '@/components/FigureGrid';
 import { FullScreenModal } from '@/components/FullScreenModal';
+import { ListHeading } from '@/components/ListHeading';
 import { MenuChip } from '@/components/MenuChip';
 import { MenuRow } from '@/components/MenuRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -73,6 +74,7 @@ const SAMPLES = {
       </ScreenScrollView>
     </FullScreenModal>
   ),
+  ListHeading: <ListHeading title={TITLE} detail="14 things to find" />,
   MenuChip: (
     <MenuChip
       label="My ancestors"

@@ -6,10 +6,13 @@ import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { createHtml } from '@/printing/output/createHtml';
 import { formatExportFileName } from '@/screens/export/formatExportFileName';
 import { FAN_COLOR_MODES } from '@/storage/treeOptions';
+import { placeIndex } from '@/domain/analysis/places/placeIndex';
+import { createListText } from '@/printing/createListText';
 import { parseGedcomText } from '@tests/builders/buildTree';
 import { buildPrintPrivacy } from '@tests/support/buildPrintPrivacy';
 import { exportTree, planTreeExport } from '@tests/support/exportGedcom';
 import { createTreeDocument, layOutPages, listDocuments } from '@tests/support/layOutPages';
+import { buildBurialDocument, buildToFindDocument, TODAY_KEY } from '@tests/support/listDocuments';
 
 import { MARKER, markedFileArbitrary } from './buildMarkedFile';
 
@@ -32,6 +35,18 @@ function renderPages(tree: FamilyTree, person: Person, options = { hidesLivingPe
       createHtml(title, pageSet!, { fonts: new Map(), images: new Map() }),
     );
   });
+}
+
+/** The text of a list has every paragraph of its pages. */
+function renderLists(tree: FamilyTree, hidesLivingPeople: boolean) {
+  const scope = { kind: 'ancestors', xref: `@${MARKER}@` } as const;
+  const documents = runTaskToCompletion(placeIndex.load(tree)).places.flatMap(({ fullName }) => [
+    buildBurialDocument(tree, fullName, scope),
+    buildToFindDocument(tree, { note: MARKER, scope, placeName: fullName }),
+  ]);
+  return documents.map((document) =>
+    runTaskToCompletion(createListText(tree, document, hidesLivingPeople, TODAY_KEY)),
+  );
 }
 
 function omitOwner({ owner: _owner, ...fields }: GedEvent) {
@@ -60,6 +75,18 @@ test('a default page never holds the marker', async () => {
     const pages = tree.people.flatMap((person) => renderPages(tree, person));
 
     expect(pages.join('\n')).not.toMatch(MARKER_PATTERN);
+  });
+});
+
+test('a default list never holds the marker, whatever place or scope it is about', async () => {
+  await checkMarkedTrees((tree) => {
+    expect(renderLists(tree, true).join('\n')).not.toMatch(MARKER_PATTERN);
+  });
+});
+
+test('a list holds the marker when nobody is hidden', async () => {
+  await checkMarkedTrees((tree) => {
+    expect(renderLists(tree, false).join('\n')).toMatch(MARKER_PATTERN);
   });
 });
 

@@ -46,6 +46,8 @@ function joinLines(...parts: Lines[]) {
 }
 
 function createEvent(tag: string, year: number, place: string) {
+  // A page may show the cemetery. That of a close relative, whose place is marked, is scrubbed.
+  const allowedTags = tag === 'BURI' && !place.includes(MARKER) ? ['PLAC', 'ADDR'] : ['PLAC'];
   const dates = [`${year} (${MARKER})`, `INT ${year} (${MARKER})`, `${MARKER} ${year}`, `${year}`];
   return joinLines(
     `1 ${tag} ${MARKER}`,
@@ -53,7 +55,7 @@ function createEvent(tag: string, year: number, place: string) {
     createMarkedLines(3),
     `2 PLAC ${place}`,
     createMarkedLines(3),
-    createMarkedLines(2, ['PLAC']),
+    createMarkedLines(2, allowedTags),
   );
 }
 

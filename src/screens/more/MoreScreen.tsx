@@ -27,6 +27,7 @@ const MENU_SECTIONS = [
     name: 'tools',
     items: [
       { route: 'Relationship', icon: 'git-compare-outline' },
+      { route: 'ToFind', icon: 'search-outline' },
       { route: 'Quality', icon: 'shield-checkmark-outline' },
       { route: 'Duplicates', icon: 'copy-outline' },
       { route: 'Compare', icon: 'swap-horizontal-outline' },

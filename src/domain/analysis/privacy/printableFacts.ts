@@ -3,7 +3,9 @@ import { isRestricted } from './restrictions';
 import { getPreferredEvent } from '../../model/events';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';
+import { PART_SEPARATOR } from '../../text/placeNames';
 import { getEventLocation } from '../evidence/addresses';
+import { hasCemeteryWord, listCemeteryParts } from '../places/cemeteries';
 
 /** Returns the events of `record` as an export would hold them, or whole without `redactor`. */
 export function listPrintableEvents(
@@ -34,15 +36,17 @@ export function listPrintableEvents(
   });
 }
 
-/** The cemetery is scrubbed like a place. */
+/** The cemetery is scrubbed like a place. A burial's value counts only if it calls itself one. */
 export function readCemetery(
   person: Person,
   recordNode: GedNode,
   redactor: Redactor | null,
 ): string | null {
-  const burialNode = recordNode.children[getPreferredEvent(person, 'BURI')?.nodeIndex ?? -1];
+  const burial = getPreferredEvent(person, 'BURI');
+  const burialNode = burial && recordNode.children[burial.nodeIndex];
   if (!burialNode) return null;
-  const cemetery = getEventLocation(burialNode);
+  const namedParts = listCemeteryParts(burial, null).filter(hasCemeteryWord);
+  const cemetery = getEventLocation(burialNode) ?? (namedParts.join(PART_SEPARATOR) || null);
   if (cemetery === null || redactor === null) return cemetery;
   if ([burialNode, ...burialNode.children].some(isRestricted)) return null;
   return redactor.scrubPlace(cemetery) || null;

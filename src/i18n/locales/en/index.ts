@@ -28,6 +28,7 @@ import statistics from './statistics.json';
 import storage from './storage.json';
 import timeline from './timeline.json';
 import today from './today.json';
+import toFind from './toFind.json';
 import tree from './tree.json';
 
 export const en = {
@@ -61,5 +62,6 @@ export const en = {
   storage,
   timeline,
   today,
+  toFind,
   tree,
 };
