@@ -69,7 +69,8 @@ describe('birth', () => {
     [{ birthPlace: undefined }, ['place']],
     [{ birthPlace: 'Unknown' }, ['place']],
     [{ birthPlace: 'near Ludlow, England' }, ['exactPlace']],
-    [{ birthPlace: 'England', deathPlace: 'Ludlow, England' }, ['exactPlace']],
+    [{ birthPlace: 'England', deathPlace: 'Ludlow, Shropshire, England' }, ['exactPlace']],
+    [{ birthPlace: 'Munich', deathPlace: 'Nymphenburg, Munich' }, []],
     [{ birthPlace: undefined, lines: ['1 BIRT', '2 PLAC Ludlow'] }, []],
   ])('an exact birth changed by %p lacks %p', (changes, expectedKinds) => {
     const people = { ada: { ...EXACT_BIRTH, ...changes } };
