@@ -56,12 +56,18 @@ export function ShareTextDialog({
 
   const actions = (
     <>
-      <AppButton icon="share-outline" label={t('send')} disabled={text === null} onPress={handleShare} />
+      <AppButton
+        icon="share-outline"
+        label={t('send')}
+        disabled={text === null}
+        onPress={handleShare}
+      />
       <AppButton
         mode="outlined"
         icon="copy-outline"
         label={t(`${subject}.copy`)}
-        disabled={text === null} onPress={handleCopy}
+        disabled={text === null}
+        onPress={handleCopy}
       />
 
       <AppButton mode="text" label={t('common:actions.cancel')} onPress={onDismiss} />
@@ -76,9 +82,11 @@ export function ShareTextDialog({
       onDismiss={onDismiss}
     >
       {children}
-      {text !== null && (<Card style={{ backgroundColor: palette.background }}>
-        <AppText selectable>{text.slice(0, MAX_PREVIEW_LENGTH)}</AppText>
-      </Card>)}
+      {text !== null && (
+        <Card style={{ backgroundColor: palette.background }}>
+          <AppText selectable>{text.slice(0, MAX_PREVIEW_LENGTH)}</AppText>
+        </Card>
+      )}
       {text !== null && text.length > MAX_PREVIEW_LENGTH && (
         <AppText variant="caption">{t('previewTruncated')}</AppText>
       )}

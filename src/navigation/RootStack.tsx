@@ -27,6 +27,7 @@ import { StatisticsScreen } from '@/screens/statistics/StatisticsScreen';
 import { SurnameScreen } from '@/screens/surname/SurnameScreen';
 import { TimelineScreen } from '@/screens/timeline/TimelineScreen';
 import { TodayInHistoryScreen } from '@/screens/todayInHistory/TodayInHistoryScreen';
+import { ToFindScreen } from '@/screens/toFind/ToFindScreen';
 
 import { createSplitStackNavigator } from './createSplitStackNavigator';
 import { refinePush } from './refinePush';
@@ -59,6 +60,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Source" component={SourceScreen} />
       <Stack.Screen name="Relationship" component={RelationshipScreen} />
+      <Stack.Screen name="ToFind" component={ToFindScreen} />
       <Stack.Screen name="Quality" component={QualityScreen} />
       <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
       <Stack.Screen name="DismissedDuplicates" component={DismissedDuplicatesScreen} />

@@ -27,10 +27,11 @@ export type RootStackParamList = {
   Statistics: undefined;
   Places: undefined;
   /** `name` is a PLAC value, or the trailing part of one. */
-  Place: { name: string; initialView?: 'places'; scope?: PersonScope };
+  Place: { name: string; initialView?: 'events' | 'places'; scope?: PersonScope };
   Sources: undefined;
   Source: { xref: string };
   Relationship: { firstXref?: string; secondXref?: string } | undefined;
+  ToFind: undefined;
   Quality: undefined;
   Duplicates: undefined;
   DismissedDuplicates: undefined;

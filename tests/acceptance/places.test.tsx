@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { openPersonDetails, pressText, typeQuery } from '@tests/support/peopleActions';
-import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
+import { pickPerson } from '@tests/support/pickPerson';
+import {
+  pressButton,
+  pressTab,
+  renderApp,
+  renderAppWithFile,
+  waitForTreeTab,
+} from '@tests/support/renderApp';
 
 const BURIAL_LINES = ['1 BURI', '2 PLAC Old Cemetery, Ludlow, England'];
 
@@ -75,6 +82,23 @@ test('a place with events of one type has no filter', async () => {
 
   await screen.findByText('In date order');
   expect(screen.queryByText('All · 1')).not.toBeOnTheScreen();
+});
+
+test('six taps from More list what is missing for my ancestors in a county of the sample', async () => {
+  await renderApp();
+  await pressButton('Explore a sample tree');
+  await waitForTreeTab();
+  await pressTab('More');
+
+  await pressText('Places');
+  await pressButton(/^Shropshire/);
+  await pressButton(/^Showing/);
+  await pressText('My ancestors');
+  await pickPerson('Which person are you?', 'Eleanor Ashby');
+  await selectView('To find');
+
+  expect(await screen.findByText(/11 of your ancestors/)).toBeOnTheScreen();
+  expect(await screen.findByText('A source for his death, 1948')).toBeOnTheScreen();
 });
 
 test('a place on Person details opens that place', async () => {

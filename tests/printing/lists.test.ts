@@ -89,7 +89,9 @@ describe('a list of things to find', () => {
   });
 
   test('names a place that a listed person’s facts name', () => {
-    expect(shareToFind({ people: { ada: ADA } }, { placeName: 'Clun' })).toMatch(/^To find in Clun/);
+    expect(shareToFind({ people: { ada: ADA } }, { placeName: 'Clun' })).toMatch(
+      /^To find in Clun/,
+    );
   });
 
   test('omits the user’s notes by default', () => {

@@ -1,17 +1,16 @@
 import * as fc from 'fast-check';
 
+import { placeIndex } from '@/domain/analysis/places/placeIndex';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
-import { createHtml } from '@/printing/output/createHtml';
+import { createListText } from '@/printing/createListText';
 import { formatExportFileName } from '@/screens/export/formatExportFileName';
 import { FAN_COLOR_MODES } from '@/storage/treeOptions';
-import { placeIndex } from '@/domain/analysis/places/placeIndex';
-import { createListText } from '@/printing/createListText';
 import { parseGedcomText } from '@tests/builders/buildTree';
 import { buildPrintPrivacy } from '@tests/support/buildPrintPrivacy';
 import { exportTree, planTreeExport } from '@tests/support/exportGedcom';
-import { createTreeDocument, layOutPages, listDocuments } from '@tests/support/layOutPages';
+import { createTreeDocument, listDocuments, renderHtml } from '@tests/support/layOutPages';
 import { buildBurialDocument, buildToFindDocument, TODAY_KEY } from '@tests/support/listDocuments';
 
 import { MARKER, markedFileArbitrary } from './buildMarkedFile';
@@ -29,12 +28,9 @@ function renderPages(tree: FamilyTree, person: Person, options = { hidesLivingPe
   const fans = FAN_COLOR_MODES.map((fanColorMode) =>
     createTreeDocument(tree, person, { treeView: 'fan', fanColorMode }),
   );
-  return [...listDocuments(tree, person), ...fans].map((document) => {
-    const { title, pageSet } = layOutPages(tree, document, options);
-    return runTaskToCompletion(
-      createHtml(title, pageSet!, { fonts: new Map(), images: new Map() }),
-    );
-  });
+  return [...listDocuments(tree, person), ...fans].map((document) =>
+    renderHtml(tree, document, options),
+  );
 }
 
 /** The text of a list has every paragraph of its pages. */

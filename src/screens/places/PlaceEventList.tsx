@@ -24,7 +24,12 @@ export function PlaceEventList({ place, events }: PlaceEventListProps): ReactNod
     <>
       <PagedList
         data={events}
-        header={<ListHeading title={t('inDateOrder')} detail={t('common:eventCount', { count: events.length })} />}
+        header={
+          <ListHeading
+            title={t('inDateOrder')}
+            detail={t('common:eventCount', { count: events.length })}
+          />
+        }
         renderItem={({ item: event, index }) => (
           <EventListRow
             event={event}

@@ -70,7 +70,7 @@ export function PlaceHeader({ place, scope, overview, hasTitle }: PlaceHeaderPro
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: SCREEN_MARGIN },
+  title: { paddingHorizontal: SCREEN_MARGIN, fontSize: 30, lineHeight: 38 },
   // The touch target reaches into the blank space above and below the line.
   subtitle: {
     justifyContent: 'center',

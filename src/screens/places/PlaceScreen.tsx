@@ -32,7 +32,9 @@ function PlaceLookup({ tree, name, initialView, scope }: PlaceLookupProps): Reac
   const state = useTreeIndex(placeIndex, tree);
   const place = state.status === 'done' ? findPlace(state.result, name) : null;
   if (place) {
-    return <PlaceDetails tree={tree} place={place} initialView={initialView} initialScope={scope} />;
+    return (
+      <PlaceDetails tree={tree} place={place} initialView={initialView} initialScope={scope} />
+    );
   }
   return (
     <Screen>

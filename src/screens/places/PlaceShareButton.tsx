@@ -15,7 +15,10 @@ export function PlaceShareButton({ tree, overview, scope, view }: PlaceViewProps
   }
   if (view === 'burials' && groups.some(([event]) => isBurial(event))) {
     return (
-      <ShareListButton tree={tree} createDocument={() => createBurialDocument(tree, place, scope)} />
+      <ShareListButton
+        tree={tree}
+        createDocument={() => createBurialDocument(tree, place, scope)}
+      />
     );
   }
   return null;

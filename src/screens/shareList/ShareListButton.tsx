@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { MenuRow } from '@/components/MenuRow';
 import { Sheet } from '@/components/Sheet';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { PrintDocument } from '@/printing/PrintDocument';
+import { CARD_PADDING, SCREEN_MARGIN } from '@/theme/metrics';
 
 import { ListTextDialog } from './ListTextDialog';
 import { PrintScreen } from '../print/PrintScreen';
@@ -44,16 +46,18 @@ export function ShareListButton({
       <IconButton icon="share-outline" label={t('list.open')} onPress={openSheet} />
       {overlay?.kind === 'sheet' && (
         <Sheet title={t('list.open')} onDismiss={closeOverlay}>
-          {children}
-          {(['text', 'print'] as const).map((kind) => (
-            <MenuRow
-              key={kind}
-              icon={kind === 'text' ? 'chatbox-outline' : 'print-outline'}
-              title={t(`list.${kind}.title`)}
-              subtitle={t(`list.${kind}.subtitle`)}
-              onPress={() => setOverlay({ kind, document: createDocument() })}
-            />
-          ))}
+          <View style={styles.rows}>
+            {children}
+            {(['text', 'print'] as const).map((kind) => (
+              <MenuRow
+                key={kind}
+                icon={kind === 'text' ? 'chatbox-outline' : 'print-outline'}
+                title={t(`list.${kind}.title`)}
+                subtitle={t(`list.${kind}.subtitle`)}
+                onPress={() => setOverlay({ kind, document: createDocument() })}
+              />
+            ))}
+          </View>
         </Sheet>
       )}
       {overlay?.kind === 'text' && (
@@ -65,3 +69,7 @@ export function ShareListButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  rows: { paddingHorizontal: SCREEN_MARGIN - CARD_PADDING },
+});

@@ -17,7 +17,12 @@ interface ShareToFindButtonProps {
   readonly place?: Place;
 }
 
-export function ShareToFindButton({ tree, group, scope, place }: ShareToFindButtonProps): ReactNode {
+export function ShareToFindButton({
+  tree,
+  group,
+  scope,
+  place,
+}: ShareToFindButtonProps): ReactNode {
   const { t } = useTranslation('toFind');
   const request = useToFindRequest(tree, group);
   const [includesNotes, setIncludesNotes] = useState(false);

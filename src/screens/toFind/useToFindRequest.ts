@@ -10,7 +10,10 @@ import { useOpenFileStore } from '@/stores/StoresContext';
 export type ToFindGroup = Pick<ToFindRequest, 'people' | 'members'>;
 
 /** Adds the user's notes and today's date to a group of people. */
-export function useToFindRequest(tree: FamilyTree, { people, members }: ToFindGroup): ToFindRequest {
+export function useToFindRequest(
+  tree: FamilyTree,
+  { people, members }: ToFindGroup,
+): ToFindRequest {
   const todayKey = useTodayKey();
   const fileHash = useOpenFileStore((state) => state.openFile?.fileHash ?? '');
   const records = useAnnotationRecords();
