@@ -1,3 +1,4 @@
+import { MEDIA_LINK_TAGS } from './findMediaLinks';
 import { LineReader } from '../../gedcom/lines/LineReader';
 import { readNode } from '../../gedcom/lines/readNode';
 import { getChunkText } from '../../gedcom/readRecord';
@@ -6,7 +7,6 @@ import type { GedNode } from '../../model/GedNode';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
 
-const MEDIA_TAGS = ['OBJE', '_PHOTO'];
 /** A prefilter: it also matches other text. */
 const FILE_TAG = /\sFILE\s/i;
 
@@ -18,7 +18,7 @@ function* listMediaReferences(tree: FamilyTree): ChunkedTask<readonly string[]> 
 
   function collectReferences({ tag, children }: GedNode): void {
     for (const child of children) {
-      const isReference = child.tag === 'FILE' && MEDIA_TAGS.includes(tag);
+      const isReference = child.tag === 'FILE' && MEDIA_LINK_TAGS.includes(tag);
       if (isReference && child.value.trim() !== '') references.add(child.value.trim());
       collectReferences(child);
     }
