@@ -6,6 +6,7 @@ import {
   findRelationships,
   listFoundRelationships,
 } from '@/domain/analysis/relationship/findRelationships';
+import { filterPeople } from '@/domain/analysis/search/filterPeople';
 import { DEFAULT_EXPORT_OPTIONS, planExport, type ExportOptions } from '@/domain/export/planExport';
 import { writeExport } from '@/domain/export/writeExport';
 import { getBirthDate, getDeathDate } from '@/domain/model/events';
@@ -69,6 +70,13 @@ export function summarizeRelationship(personA: Person, personB: Person): Relatio
     distanceB: closest?.second.line.length ?? null,
     labels: listFoundRelationships(result).map(formatRelationshipLabel),
   };
+}
+
+export function searchNames(tree: FamilyTree, query: string): string[] {
+  const { people } = runTaskToCompletion(
+    filterPeople(tree, { query, isBroad: false, xrefs: null }),
+  );
+  return people.map(({ xref }) => xref);
 }
 
 export function listQualityIssues(tree: FamilyTree): object[] {

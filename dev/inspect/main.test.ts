@@ -47,6 +47,10 @@ test('relationships prints the distances and the labels of a pair', () => {
   ]);
 });
 
+test('search prints the xrefs of the name matches', () => {
+  expect(JSON.parse(runInspect('search', GEDCOM_TEXT, ['venn, t.']).stdout)).toEqual(['@tam@']);
+});
+
 test('match prints the certain matches', () => {
   const samplePath = path.join(__dirname, '../../assets/sample/ashby-family.ged');
   const sampleText = readFileSync(samplePath, 'utf8').replaceAll('@I', '@P');

@@ -15,6 +15,7 @@ import {
   listDuplicates,
   listMatches,
   listQualityIssues,
+  searchNames,
   summarizePerson,
   summarizeTree,
 } from './commands';
@@ -27,6 +28,7 @@ const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
   people FILE [XREF...]
   person FILE XREF
   relationships FILE XREF_A:XREF_B...
+  search FILE QUERY
   quality FILE
   duplicates FILE
   match FILE OTHER_FILE
@@ -60,6 +62,7 @@ const COMMANDS: Record<string, Command> = {
       const [xrefA, xrefB] = pair.split(/:(?=@)/);
       return summarizeRelationship(getPersonByXref(tree, xrefA), getPersonByXref(tree, xrefB));
     }),
+  search: (tree, words) => searchNames(tree, words.join(' ')),
   quality: listQualityIssues,
   duplicates: listDuplicates,
   match(tree, [otherFilePath], { encoding }) {
