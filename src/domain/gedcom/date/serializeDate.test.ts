@@ -10,6 +10,7 @@ test.each([
   ['after Easter 1702', 'AFT 1702'],
   ['03/04/1902', '1902'],
   ['Bef 8 Jan 1512-1513', 'BEF 8 JAN 1513'],
+  ['ABT 1103/1105', 'ABT 1103'],
   ['WFT Est. 1702-1750', 'BET 1702 AND 1750'],
 ])('rewrites "%s" as "%s"', (raw, expectedValue) => {
   expect(serializeDate(raw)).toBe(expectedValue);

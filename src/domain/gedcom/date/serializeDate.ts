@@ -2,7 +2,7 @@ import { MONTH_CODES } from './monthNames';
 import { parseDate } from './parseDate';
 import { getLastWrittenDate, readDateExpression, type DateExpression } from './readDateExpression';
 import type { WrittenDate } from './WrittenDate';
-import { hasYear, type GedDate } from '../../model/GedDate';
+import { APPROXIMATION_MARGIN_YEARS, hasYear, type GedDate } from '../../model/GedDate';
 
 const CALENDAR_ESCAPES = {
   gregorian: '',
@@ -59,15 +59,22 @@ function serializeWrittenDate(written: WrittenDate): string {
   return parts.filter(Boolean).join(' ');
 }
 
-/** Drops a day and a month that are invalid or ambiguous, and the qualifier of "ABT 1702-1710". */
+/**
+ * Drops a day and a month that are invalid or ambiguous. 5.5.1 has no approximate range, so
+ * "ABT 1702/1704" becomes "ABT 1702", whose margin covers it, and "ABT 1702-1710" a plain range.
+ */
 function serializeBounds({ qualifier }: GedDate, expression: DateExpression): string {
-  const [first, last] = [expression.start, getLastWrittenDate(expression)].map((written) =>
+  const { start } = expression;
+  const end = getLastWrittenDate(expression);
+  const [first, last] = [start, end].map((written) =>
     serializeWrittenDate(
       isSerializable(written) ? written : { ...written, month: null, day: null },
     ),
   );
   if (qualifier === 'bef') return `BEF ${last}`;
   if (qualifier === 'aft') return `AFT ${first}`;
-  if (qualifier === 'bet' || first !== last) return `BET ${first} AND ${last}`;
+  const isWithinMargin =
+    Math.abs((end.year ?? 0) - (start.year ?? 0)) <= APPROXIMATION_MARGIN_YEARS;
+  if (qualifier === 'bet' || !isWithinMargin) return `BET ${first} AND ${last}`;
   return qualifier === 'exact' ? `${first}` : `${qualifier.toUpperCase()} ${first}`;
 }
