@@ -57,9 +57,12 @@ test.each([
   expect(groupDates(buildPersonEvents(...events))).toHaveLength(2);
 });
 
-test('groups two dates of one wedding', () => {
-  expect(groupDates(buildFamilyEvents('MARR|25 MAY 1880', 'MARR|1879'))).toHaveLength(1);
-});
+test.each(['1879', '25 MAY 1881', 'ABT 27 MAY 1880', '25 May 1880'])(
+  'takes %s for a version of a wedding on 25 MAY 1880',
+  (date) => {
+    expect(groupDates(buildFamilyEvents('MARR|25 MAY 1880', `MARR|${date}`))).toHaveLength(1);
+  },
+);
 
 test.each([
   ['a remarriage', ['MARR|1880', 'DIV|1885', 'MARR|1890']],
@@ -67,6 +70,7 @@ test.each([
   ['a remarriage after an undated divorce', ['MARR|1880', 'DIV', 'MARR|1890']],
   ['a second divorce', ['DIV|1885', 'MARR|1890', 'DIV|1895']],
   ['a civil and a religious ceremony', ['MARR|3 MAY 1880||CIVIL', 'MARR|5 MAY 1880||RELI']],
+  ['untyped ceremonies days apart', ['MARR|30 DEC 1880|Clun', 'MARR|2 JAN 1881|Clun']],
   ['ceremonies in two towns', ['MARR|3 MAY 1880|Clun', 'MARR|5 JUN 1880|Bath']],
 ])('keeps the events of %s apart', (_name, events) => {
   expect(groupDates(buildFamilyEvents(...events))).toHaveLength(events.length);

@@ -4,6 +4,7 @@ import { countYearsBetweenKeys, hasYear, type DateWithYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
 import { isDissolution } from './isDissolution';
 import type { GedEvent } from './records';
+import { MONTHS_PER_YEAR } from './yearPeriods';
 
 /** The versions of one occurrence of an event, with the preferred one first. */
 export type EventVersions = [GedEvent, ...GedEvent[]];
@@ -86,6 +87,7 @@ function isRepeat(first: GedEvent, second: GedEvent): boolean {
       ? firstDate.raw !== secondDate.raw
       : haveDisjointDates(first, second);
   }
+  if (first.type === 'MARR') return areDaysApart(firstDate, secondDate);
   return first.owner.kind === 'person' && areFarApart(firstDate, secondDate);
 }
 
@@ -106,6 +108,16 @@ function isEarlier(first: GedEvent, second: GedEvent): boolean {
 
 function isMarkedAsVersion({ qualifiers }: GedEvent): boolean {
   return qualifiers?.mark === 'alternative' || qualifiers?.mark === 'disproven';
+}
+
+/** A civil and a religious ceremony mostly have exact days in one month or in adjacent months. */
+function areDaysApart(first: DateWithYear, second: DateWithYear): boolean {
+  const haveExactDays = [first, second].every(
+    ({ qualifier, day }) => qualifier === 'exact' && day !== null,
+  );
+  const monthCount =
+    (first.year - second.year) * MONTHS_PER_YEAR + (first.month ?? 0) - (second.month ?? 0);
+  return haveExactDays && first.sortKey !== second.sortKey && Math.abs(monthCount) <= 1;
 }
 
 function areFarApart(first: DateWithYear, second: DateWithYear): boolean {

@@ -1,6 +1,7 @@
 import type { Age } from './age';
 import { APPROXIMATION_MARGIN_YEARS } from './GedDate';
 import type { GedEvent, Person } from './records';
+import { MONTHS_PER_YEAR } from './yearPeriods';
 
 export const AGE_UNITS = { y: 'years', m: 'months', w: 'weeks', d: 'days' } as const;
 
@@ -24,7 +25,6 @@ const DURATION =
 
 /** GEDCOM defines CHILD as under 8. */
 const MAX_CHILD_AGE_YEARS = 7;
-const MONTHS_PER_YEAR = 12;
 const DAYS_PER_WEEK = 7;
 const DAYS_PER_YEAR = 365.25;
 

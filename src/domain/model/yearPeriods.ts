@@ -1,3 +1,4 @@
+export const MONTHS_PER_YEAR = 12;
 export const DECADE_YEARS = 10;
 export const CENTURY_YEARS = 100;
 
