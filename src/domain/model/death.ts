@@ -1,10 +1,24 @@
 import { getEventDate } from './events';
-import { hasYear } from './GedDate';
+import { getKeyYear, hasYear, removeApproximationMargin, type GedDate } from './GedDate';
 import type { GedEvent, Person } from './records';
+
+export const MAX_LIVING_AGE_YEARS = 110;
 
 /** What people write in place of the date of a death that has happened. */
 const DECEASED_TEXT =
   /^[(<]?(unknown|deceased|dead|stillborn|(died )?(in infancy|infant|young|in childhood))[)>]?$/i;
+
+/** What programs and people write in a field that has no value, such as ", , ," for a place. */
+const BLANK_TEXT = /^(?:[\s,.?_-]*|n\/?a|none)$/i;
+
+export function isBlankText(text: string | null): boolean {
+  return text === null || BLANK_TEXT.test(text);
+}
+
+/** Family Tree Maker writes the cause as the value. */
+export function hasDeathDetails({ isAsserted, place, value }: GedEvent): boolean {
+  return isAsserted || !isBlankText(place) || !isBlankText(value);
+}
 
 export function isLifeEnd({ type }: GedEvent): boolean {
   return type === 'DEAT' || type === 'BURI' || type === 'CREM';
@@ -21,9 +35,18 @@ export function hasEvidenceOfDeath(person: Person, todayKey: number): boolean {
 function isEvidenceOfDeath(event: GedEvent, todayKey: number): boolean {
   if (!isLifeEnd(event) || event.qualifiers?.mark === 'disproven') return false;
   const date = getEventDate(event);
-  if (hasYear(date)) return date.sortKey <= todayKey;
+  if (hasYear(date)) {
+    return date.sortKey <= todayKey && (event.isAsserted || !mayBeFuture(date, todayKey));
+  }
   if (event.type !== 'DEAT') return false;
   if (event.dateText !== null) return DECEASED_TEXT.test(event.dateText);
-  // Family Tree Maker writes the cause as the value.
-  return event.isAsserted || event.place !== null || event.value !== null;
+  return hasDeathDetails(event);
+}
+
+/** "AFT 2015" and "BET 2015 AND 2090" often only say when a person was last known to be alive. */
+function mayBeFuture(date: GedDate, todayKey: number): boolean {
+  const { earliestKey, latestKey } = removeApproximationMargin(date);
+  const currentYear = getKeyYear(todayKey);
+  const isRecent = getKeyYear(earliestKey) >= currentYear - MAX_LIVING_AGE_YEARS;
+  return isRecent && getKeyYear(latestKey) > currentYear;
 }

@@ -7,7 +7,7 @@ import {
   computeAgeAtDate,
   getLifeEnd,
   getLifeStart,
-  MAX_LIVING_AGE_YEARS,
+  MAX_PLAUSIBLE_AGE_YEARS,
   type LifeSpanBound,
 } from './lifeSpan';
 import type { GedEvent, Person } from './records';
@@ -56,6 +56,6 @@ function computeAgeAtEvent(
   const age = computeAgeAtDate(start, date);
   if (stage === STAGES.death || age === null) return age;
   const isPosthumous =
-    isCertainlyBefore(end?.date ?? null, date) || age.years > MAX_LIVING_AGE_YEARS;
+    isCertainlyBefore(end?.date ?? null, date) || age.years > MAX_PLAUSIBLE_AGE_YEARS;
   return isPosthumous ? null : age;
 }

@@ -9,7 +9,7 @@ const START_TYPES = ['BIRT', 'CHR', 'BAPM'] as const;
 const END_TYPES = ['DEAT', 'BURI', 'CREM'] as const;
 
 /** Only a dated death gives a higher age. Any other event at such an age is posthumous. */
-export const MAX_LIVING_AGE_YEARS = 120;
+export const MAX_PLAUSIBLE_AGE_YEARS = 120;
 
 export interface LifeSpanBound {
   /** Any type other than BIRT and DEAT is a fallback, which the UI labels. */
@@ -42,7 +42,7 @@ export function computeAgeAtDeath(person: Person): RecordedAge | null {
   const age = end && computeAgeAtDate(getLifeStart(person), end.date);
   const recordedAge = findRecordedAge(person, 'DEAT');
   if (end?.type === 'DEAT') return recordedAge ?? age ?? findRecordedAge(person, 'BURI');
-  const ageAtBurial = age && age.years <= MAX_LIVING_AGE_YEARS ? markApproximate(age) : null;
+  const ageAtBurial = age && age.years <= MAX_PLAUSIBLE_AGE_YEARS ? markApproximate(age) : null;
   return recordedAge ?? findRecordedAge(person, 'BURI') ?? ageAtBurial;
 }
 

@@ -27,6 +27,7 @@ describe('getUnionStatus', () => {
     '1 _NMR N',
     '1 _CURRENT Y',
     '1 DIV N',
+    '1 DIV No',
     '1 DIVF|2 DATE 1900',
     '1 NO DIV',
     '1 MARR|2 DATE 1193|1 EVEN|2 TYPE Dissolved|2 DATE 1195|1 MARR|2 DATE 1200',
@@ -61,6 +62,8 @@ describe('getUnionStatus', () => {
     '1 MARR|2 TYPE not married',
     '1 MARR|2 _STAT Unmarried',
     '1 MARR illegitim',
+    '1 MARR|2 DATE (Not married)',
+    '1 MARR|2 PLAC Unmarried',
     '1 EVEN|2 TYPE unmarried',
     '1 EVEN|2 TYPE MYHERITAGE:REL_PARTNERS',
     '1 EVEN|2 TYPE MYHERITAGE:REL_OTHER',
@@ -80,6 +83,7 @@ describe('getUnionStatus', () => {
     '1 _STAT NOTMARR',
     '1 MARR|2 DATE 1880|2 _STAT Annulled',
     '1 _MEND Divorce',
+    '1 _SREL Ex-Spouse',
     '1 _CURRENT N',
     '1 EVEN|2 TYPE Marriage declared null and void|2 DATE 1540',
   ])('gives an ended marriage for "%s"', (text) => {
@@ -98,6 +102,7 @@ describe('getUnionStatus', () => {
 describe('the events of an unmarried couple', () => {
   test.each([
     '1 MARR|2 TYPE not married',
+    '1 MARR|2 DATE Not married',
     '1 MARR Y|1 _STAT Never Married',
     '1 EVEN|2 TYPE MYHERITAGE:REL_PARTNERS',
   ])('hold nothing for the bare status "%s"', (text) => {

@@ -1,3 +1,4 @@
+import { MAX_LIVING_AGE_YEARS } from '../../model/death';
 import { getBirthDate, getDeathDate, getEventDate } from '../../model/events';
 import { getKeyYear, type GedDate } from '../../model/GedDate';
 import { getLifeEnd } from '../../model/lifeSpan';
@@ -5,7 +6,6 @@ import type { Person } from '../../model/records';
 import { getBirthChildren, getBirthParents } from '../../model/relatives';
 import { CENTURY_YEARS } from '../../model/yearPeriods';
 
-export const MAX_LIVING_AGE_YEARS = 110;
 const MIN_MARRIAGE_AGE_YEARS = 12;
 const MAX_POSTHUMOUS_BIRTH_YEARS = 1;
 

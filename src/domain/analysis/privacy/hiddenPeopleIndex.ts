@@ -1,8 +1,8 @@
-import { getBirthYearBounds, MAX_LIVING_AGE_YEARS } from './birthYearBounds';
+import { getBirthYearBounds } from './birthYearBounds';
 import { estimateLatestBirthYears } from './estimateLatestBirthYears';
 import { isRestricted } from './restrictions';
 import { forEachRecord } from '../../gedcom/readRecord';
-import { hasEvidenceOfDeath } from '../../model/death';
+import { hasEvidenceOfDeath, MAX_LIVING_AGE_YEARS } from '../../model/death';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getKeyYear } from '../../model/GedDate';
 import type { Person } from '../../model/records';

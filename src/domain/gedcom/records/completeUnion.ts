@@ -5,6 +5,9 @@ import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { GedEvent } from '../../model/records';
 import { PARTNERSHIP_EVENT_TYPE } from '../../model/relatives';
 
+/** Users of a program without a status field type this as the date or place of the marriage. */
+const UNMARRIED_TEXT = /^\(?(?:not |never |un)married\)?$/i;
+
 /**
  * Sets `family.statedUnion` from `statuses`, the statements of its status tags, and from its
  * events. Afterwards no event is a bare status, and an unmarried couple has no MARR event.
@@ -38,13 +41,15 @@ export function completeUnion(
     if (!isPartnership && statement !== 'noChange') return true;
     if (statement) event.typeDescription = null;
     if (isPartnership) event.type = PARTNERSHIP_EVENT_TYPE;
-    return event.dateText !== null || event.place !== null;
+    return [event.dateText, event.place].some((text) => text && !UNMARRIED_TEXT.test(text));
   });
   draft.eventCount -= events.length - family.events.length;
 }
 
-function getEventStatement({ type, typeDescription, value }: GedEvent): UnionStatement | null {
+function getEventStatement(event: GedEvent): UnionStatement | null {
+  const { type, typeDescription, value, dateText, place } = event;
   if (type !== 'MARR' && type !== 'EVEN') return null;
+  if (UNMARRIED_TEXT.test(dateText ?? place ?? '')) return 'unmarried';
   return parseEventStatement(typeDescription) ?? parseEventStatement(value);
 }
 

@@ -7,6 +7,7 @@ import { appendItem } from './recordLists';
 import type { FamilyDraft, Mutable, PersonDraft, TreeDraft } from './TreeDraft';
 import { parseEventStatement } from './unionStatements';
 import type { GedEvent } from '../../model/records';
+import { isNegativeWord } from '../flagValues';
 import type { LineReader } from '../lines/LineReader';
 
 /** Consumes a substructure of a record, and adds it to `owner.events` if it is an event. */
@@ -53,7 +54,7 @@ export function parseEvent(
   }
   const hasDateOrPlace = event.dateText !== null || event.place !== null;
   // PAF writes "DIV N" for a divorce that did not happen.
-  if (!hasDateOrPlace && (event.value === 'N' || !isEventTag(eventTag))) return;
+  if (!hasDateOrPlace && (!isEventTag(eventTag) || isNegativeWord(event.value ?? ''))) return;
   if (vendorKind?.typeDescription) event.typeDescription ??= vendorKind.typeDescription;
   if (event.typeDescription !== null) applyTypeDescription(event, event.typeDescription, eventTag);
   if (event.value !== null && type === 'DEAT') applyAgeValue(event, event.value);

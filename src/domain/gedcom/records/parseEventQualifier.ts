@@ -1,7 +1,9 @@
 import type { Mutable } from './TreeDraft';
+import { isBlankText } from '../../model/death';
 import type { EventQualifiers } from '../../model/EventQualifiers';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { GedEvent } from '../../model/records';
+import { isUnsetFlag } from '../flagValues';
 import type { LineReader } from '../lines/LineReader';
 import { readNode } from '../lines/readNode';
 
@@ -49,7 +51,7 @@ function createPartnerAgeParser(field: 'husbandAgeText' | 'wifeAgeText'): Qualif
 }
 
 function parseCause(event: Mutable<GedEvent>, value: string): void {
-  if (value !== '') event.isAsserted = true;
+  if (!isBlankText(value)) event.isAsserted = true;
 }
 
 /** RootsMagic repeats the date of every event as its sort date. */
@@ -58,8 +60,8 @@ function parseSortDate(event: Mutable<GedEvent>, value: string): void {
 }
 
 function parsePrimaryFlag(event: Mutable<GedEvent>, value: string): void {
-  const isSet = !['n', 'no', '0', 'false'].includes(value.toLowerCase());
-  if (isSet && event.qualifiers?.mark !== 'disproven') addQualifiers(event, { mark: 'primary' });
+  if (isUnsetFlag(value) || event.qualifiers?.mark === 'disproven') return;
+  addQualifiers(event, { mark: 'primary' });
 }
 
 function parseProof(event: Mutable<GedEvent>, value: string): void {

@@ -1,3 +1,5 @@
+import { isUnsetFlag } from '../flagValues';
+
 const UNION_STATEMENTS = ['unmarried', 'ended', 'separated', 'noChange'] as const;
 
 /** What a status tag or an event's type says about a couple. `noChange` states nothing. */
@@ -37,7 +39,7 @@ const DISSOLUTION_PATTERN = /^marriage (annulled|dissolved|(declared|pronounced)
 /** Values that are too vague for an event's type. GEDKeeper's NOTMARR is its code for divorced. */
 const STATEMENTS_BY_STATUS_VALUE = createTable({
   unmarried: ['other', 'engaged', 'marrnotreg'],
-  ended: ['notmarr'],
+  ended: ['notmarr', 'ex spouse', 'former spouse'],
 });
 
 type StatusReader = (text: string) => UnionStatement | undefined;
@@ -52,10 +54,6 @@ function readEndingText(text: string): UnionStatement | undefined {
   return statement === 'unmarried' ? undefined : statement;
 }
 
-function isNegative(text: string): boolean {
-  return text === 'n' || text === 'no' || text === 'false';
-}
-
 const STATUS_READERS_BY_TAG = new Map<string, StatusReader>([
   // Family Historian, Legacy, GEDKeeper, Ahnenblatt
   ['_STAT', readStatusText],
@@ -65,13 +63,13 @@ const STATUS_READERS_BY_TAG = new Map<string, StatusReader>([
   // Ancestry
   ['_SREL', readStatusText],
   // Brother's Keeper, webtrees
-  ['_NMR', (text) => (isNegative(text) ? undefined : 'unmarried')],
-  ['_MARRIED', (text) => (isNegative(text) ? 'unmarried' : undefined)],
-  ['_SEPR', (text) => (isNegative(text) ? undefined : 'separated')],
+  ['_NMR', (text) => (isUnsetFlag(text) ? undefined : 'unmarried')],
+  ['_MARRIED', (text) => (isUnsetFlag(text) ? 'unmarried' : undefined)],
+  ['_SEPR', (text) => (isUnsetFlag(text) ? undefined : 'separated')],
   // Aldfaer
   ['_ALDFAER_NOREL', () => 'unmarried'],
   // Family Echo
-  ['_CURRENT', (text) => (isNegative(text) ? 'ended' : undefined)],
+  ['_CURRENT', (text) => (isUnsetFlag(text) ? 'ended' : undefined)],
 ]);
 
 export function isUnionStatusTag(tag: string): boolean {
