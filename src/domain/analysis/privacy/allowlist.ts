@@ -1,3 +1,4 @@
+import { removeContactDetails } from './contactDetails';
 import { serializeDate } from '../../gedcom/date/serializeDate';
 import { NAME_PIECES_BY_TAG } from '../../gedcom/nameTags';
 import { findEventSubtype } from '../../gedcom/records/eventDescriptions';
@@ -26,7 +27,7 @@ const NAME_TYPE_RULE = allowValues(
 );
 
 const NAME_RULE: AllowRule = {
-  getValue: ({ value, pointer }) => (pointer === null ? value : null),
+  getValue: ({ value, pointer }) => (pointer === null ? removeContactDetails(value).trim() : null),
   getChildRule(tag) {
     if (tag === 'TYPE') return NAME_TYPE_RULE;
     return NAME_PIECES_BY_TAG.has(tag) || NAME_KINDS_BY_TAG.has(tag) ? NAME_RULE : undefined;

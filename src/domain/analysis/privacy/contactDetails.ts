@@ -2,7 +2,7 @@ import { getChildValue, type GedNode } from '../../model/GedNode';
 
 /** Standard tags, and the extensions of programs that predate them. */
 const CONTACT_TAG =
-  /^_?(?:SSN|IDNO|MILTID|PRMN|ADDR|PHONE?|TEL|MOBILE|CELL|FAX|E_?MAIL?|WWW|WEB|SKYPE(?:ID)?|JABBERID|WT_USER)$/;
+  /^_?(?:SSN|IDNO|MILTID|PRMN|ADDR|PHONE?|TEL|MOBILE|CELL|FAX|E_?MAIL?|WWW|WEB|SKYPE(?:ID)?|JABBERID|WT_USER|PGVU)$/;
 /** The TYPE with which programs write such data as a generic fact. */
 const CONTACT_TYPE =
   /^(?:ssn\b.*|soc(?:ial|\.)? ?sec.*|national id.*|passport (?:number|no\.?)|(?:tele)?phone.*|mobile.*|fax|e-?mail.*|address|web ?(?:site|address))$/i;
@@ -11,11 +11,11 @@ const PUBLIC_ADDRESS_PATH =
   /^(?:(?:BAPM|CHRA?|CONF|MARR|BURI|CREM|CENS)\.ADDR|(?:SOUR|DATA|REPO)\._?(?:WWW|WEB))$/;
 
 /** A quick test that most values fail. */
-const MAY_HOLD_CONTACT = /@|\d[\d ()./-]{5}/;
+const MAY_HOLD_CONTACT = /@|\d[\d \u00a0()./\u2010-\u2015-]{5}/;
 const EMAIL_ADDRESS = /<?[^\s<>(),;:@]{1,64}@[^\s<>(),;:@]{1,255}\.[a-z]{2,}>?/gi;
 /** Captures a label or the preceding character, and digits that are no part of a word or a URL. */
 const NUMBER =
-  /(\b(?:tel|telephone|telefon|phone|ph|mobile|cell|fax|ssn)\b\W{0,3}?|^|[^\w/=#.-])(\+?\(?\d[\d ()./-]{4,24}\d)(?!\w)/gi;
+  /(\b(?:tel|telephone|telefon|phone|ph|mobile|cell|fax|ssn)(?:\W{0,2}(?:nr|no|number))?\b\W{0,3}?|^|[^\w/=#.-])(\+?\(?\d[\d \u00a0()./\u2010-\u2015-]{4,24}\d)(?:x\d+)?(?!\w)/gi;
 const DATE_OR_YEAR =
   /(?:^|[ (/-])(?:(?:\d\d?[./-]\d\d?[./-])?(?:1\d|20)\d\d(?:-\d\d-\d\d)?)(?=$|[ )./-])/g;
 /** "555-0101", "12 34 56 78", "+44 1902 1987" and "(212) 555-1987", even if they seem to hold a year. */
@@ -36,7 +36,9 @@ export function isContactStructure(node: GedNode, parentTag: string): boolean {
 export function removeContactDetails(text: string): string {
   if (!MAY_HOLD_CONTACT.test(text)) return text;
   const textWithoutEmail = text.includes('@') ? text.replace(EMAIL_ADDRESS, '') : text;
-  return textWithoutEmail.replace(NUMBER, (match, prefix: string, number: string) => {
+  return textWithoutEmail.replace(NUMBER, (match, prefix: string, writtenNumber: string) => {
+    // Word processors and web pages substitute no-break spaces and dashes.
+    const number = writtenNumber.replace(/\u00a0/g, ' ').replace(/[\u2010-\u2015]/g, '-');
     const isLabelled = prefix.length > 1;
     if (isLabelled) return countDigits(number) >= MIN_LABELLED_DIGIT_COUNT ? '' : match;
     const digitCount = countDigits(

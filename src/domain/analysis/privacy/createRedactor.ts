@@ -48,13 +48,13 @@ export function createRedactor(
   function isPublicPlacePart(part: string): boolean {
     if (hasSensitiveText({ tag: 'PLAC', value: part }, redaction)) return false;
     if (!isClose) return true;
-    const isGivenName = (word: string): boolean => nameGroups.some((names) => names.has(word));
-    return !DIGIT.test(part) && !splitWords(part).some(isGivenName);
+    // A possessive may lack its apostrophe: "Emmas Haus".
+    const words = splitWords(part).flatMap((word) => [word, word.replace(/s$/, '')]);
+    return !DIGIT.test(part) && !words.some((word) => nameGroups.some((names) => names.has(word)));
   }
 
   function scrubPlace(place: string): string {
-    if (!isClose && !hasSensitiveText({ tag: 'PLAC', value: place }, redaction))
-      return place.trim();
+    if (isPublicPlacePart(place)) return place.trim();
     const parts = splitPlaceParts(place);
     const publicParts = parts.filter(isPublicPlacePart);
     return publicParts.length === parts.length ? place.trim() : publicParts.join(PART_SEPARATOR);

@@ -56,10 +56,10 @@ export function* collectHiddenNames(
   function addFullNames(person: Person): void {
     if (!hiddenPeople.has(person)) return;
     const names = getNames(person).concat(person.sex === 'M' ? [] : getSpouses(person));
-    const lastWords = names.flatMap(({ surname }) => splitNamePart(surname).slice(-1));
+    const surnameWords = names.flatMap(({ surname }) => splitNamePart(surname));
     for (const givenName of getGivenNames(person)) {
       const surnames = surnamesByGivenName.get(givenName) ?? new Set();
-      for (const word of lastWords) surnames.add(word);
+      for (const word of surnameWords) surnames.add(word);
       surnamesByGivenName.set(givenName, surnames);
     }
   }

@@ -90,6 +90,7 @@ test.each([
 
 test.each([
   ['Tess Marlin', '1 NAME Tess /Marlin/'],
+  ['Inés García', '1 NAME Inés /García López/'],
   ['Zozo Quill', '1 _AKA Zozo'],
   ['Zoë Marlin', '1 _MARNM Marlin'],
   ['王秀英', '1 NAME /王/秀英'],
@@ -143,6 +144,7 @@ describe('personal data', () => {
       ['0 @S1@ SOUR', '1 AUTH SECRET@@example.org'],
     ],
     ['the user name of an editor', ['1 CHAN', '2 _WT_USER SECRET'], []],
+    ['the user name of a PhpGedView editor', ['1 CHAN', '2 _PGVU SECRET'], []],
     ['a personal web address', ['1 RESI', '2 WWW SECRET'], []],
   ];
 
