@@ -90,6 +90,10 @@ describe('a visible person', () => {
     expect(exportLines('uncle', lines)).toEqual(lines);
   });
 
+  test('loses an e-mail address in a name', () => {
+    expect(exportLines('uncle', ['1 _AKA Ned ned@@example.org'])).toEqual(['1 _AKA Ned']);
+  });
+
   test('loses the notes, citations and other facts', () => {
     const lines = ['1 OCCU Miner', '1 NOTE Kept bees', '1 SOUR Letter', '1 _UID 12'];
 
@@ -151,6 +155,10 @@ describe('a place', () => {
     expect(exportFamily({ father, living: ['1 _AKA Zozo'] })).not.toContain('Zozo');
   });
 
+  test('of a parent loses a part with the given name as a bare possessive', () => {
+    expect(exportLines('father', ['1 BURI', '2 PLAC Zoes Garten, Kiel'])).toContain('2 PLAC Kiel');
+  });
+
   test('of the parents’ marriage is scrubbed too', () => {
     const text = exportFamily({ parentFamily: ['1 MARR', '2 PLAC 12 Elm Street, Leeds'] });
 
@@ -204,6 +212,15 @@ describe('a reopened export', () => {
     const spec = buildLivingFamily({ distantFamily: ['1 CHIL @I2@', '2 _FREL Step'] });
 
     expect(getParentLinks(reopenExport(spec).people[1]!)).toMatchObject([{ pedigree: 'step' }]);
+  });
+
+  test('keeps one parent of a couple as disproven', () => {
+    const distantFamily = ['1 WIFE @W1@', '1 CHIL @I2@', '2 _MREL Disproved'];
+    const records = ['0 @W1@ INDI', '1 DEAT Y'];
+
+    const tree = reopenExport(buildLivingFamily({ distantFamily, records }));
+
+    expect(getDisprovenParents(tree.people[1]!)).toHaveLength(1);
   });
 
   test('keeps a disproven link as disproven', () => {

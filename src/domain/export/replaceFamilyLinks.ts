@@ -1,10 +1,10 @@
 import type { Branch } from './selectBranch';
+import { PEDIGREE_TAGS } from '../gedcom/records/parsePedigree';
 import { createNode, createPointerNode } from '../model/editNodes';
 import { findChild, type GedNode } from '../model/GedNode';
 import type { ChildLink, Family, Person } from '../model/records';
 
 export const LINK_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL']);
-const PEDIGREE_TAGS: ReadonlySet<string> = new Set(['PEDI', '_PEDI', '_FREL', '_MREL']);
 
 /**
  * Replaces the family links of `node` with those of the model that stay inside `branch`, so that
@@ -59,8 +59,13 @@ export function replaceFamilyLinks(
 }
 
 /** The structure that stated the pedigree type may be gone, and the link would read as by birth. */
-function addPedigree(linkNode: GedNode, { husbandPedigree, wifePedigree }: ChildLink): GedNode {
+function addPedigree(linkNode: GedNode, link: ChildLink): GedNode {
   if (linkNode.children.some((child) => PEDIGREE_TAGS.has(child.tag))) return linkNode;
+  const { family, disprovenParent } = link;
+  const husbandPedigree =
+    disprovenParent && disprovenParent === family.husband ? 'disproven' : link.husbandPedigree;
+  const wifePedigree =
+    disprovenParent && disprovenParent === family.wife ? 'disproven' : link.wifePedigree;
   const isStandardType = husbandPedigree === 'adopted' || husbandPedigree === 'foster';
   const pedigreeNodes =
     isStandardType && husbandPedigree === wifePedigree

@@ -113,3 +113,23 @@ describe('a disproven link', () => {
     expect(getDisprovenParents(child).map(getChildren)).toEqual([[], []]);
   });
 });
+
+describe('a link that is disproven for the father only', () => {
+  const child = buildChild([COUPLE], ['1 FAMC @F1@', '2 _FREL Disproved']);
+
+  test('leaves the mother as the only parent', () => {
+    expect(getParents(child)).toMatchObject([{ givenName: 'mum' }]);
+  });
+
+  test('lists the father as disproven', () => {
+    expect(getDisprovenParents(child)).toMatchObject([{ givenName: 'dad' }]);
+  });
+
+  test('gives the father no child', () => {
+    expect(getDisprovenParents(child).map(getChildren)).toEqual([[]]);
+  });
+
+  test('offers no other parents to a chart', () => {
+    expect(getParentSets(child).map(describeSet)).toEqual([['mum birth']]);
+  });
+});

@@ -1,5 +1,5 @@
 import type { ChildLink, Pedigree, Person } from './records';
-import { getParents, getPartners, type ParentLink } from './relatives';
+import { getParents, getPartners, holdsForParent, type ParentLink } from './relatives';
 
 /** Two parents that a chart draws together. They can come from different families. */
 export interface ParentSet {
@@ -36,7 +36,7 @@ export function getMainParents(person: Person): ParentSet {
 /** Returns the main parents, then the parents of each family that adds somebody. None is empty. */
 export function getParentSets(person: Person): ParentSet[] {
   const listedParents = new Set<Person>();
-  return [getMainParents(person), ...person.familyAsChild.map(getFamilyParents)].filter((set) => {
+  return [getMainParents(person), ...person.familyAsChild.map(getValidParents)].filter((set) => {
     const previousCount = listedParents.size;
     for (const { parent } of getSetLinks(set)) listedParents.add(parent);
     return listedParents.size > previousCount;
@@ -55,7 +55,10 @@ export function getSetPedigree(set: ParentSet): Pedigree {
 /** Returns the people whose every link as a parent of `person` is marked as disproven. */
 export function getDisprovenParents(person: Person): Person[] {
   const parents = getParents(person);
-  const partners = person.disprovenFamilyAsChild.flatMap(({ family }) => getPartners(family));
+  const partners = [
+    ...person.disprovenFamilyAsChild.flatMap(({ family }) => getPartners(family)),
+    ...person.familyAsChild.flatMap(({ disprovenParent }) => disprovenParent ?? []),
+  ];
   return [...new Set(partners)].filter((partner) => !parents.includes(partner));
 }
 
@@ -68,6 +71,14 @@ export function getFamilyParents({ family, husbandPedigree, wifePedigree }: Chil
   return areRolesSwapped
     ? { father: wifeLink, mother: husbandLink }
     : { father: husbandLink, mother: wifeLink };
+}
+
+function getValidParents(link: ChildLink): ParentSet {
+  const { father, mother } = getFamilyParents(link);
+  return {
+    father: father && holdsForParent(link, father.parent) ? father : null,
+    mother: mother && holdsForParent(link, mother.parent) ? mother : null,
+  };
 }
 
 /** One parent of a type outranks two of the next type. Ancestor views never follow rank 0. */

@@ -71,6 +71,8 @@ export interface ChildLink {
   readonly family: Family;
   readonly husbandPedigree: Pedigree;
   readonly wifePedigree: Pedigree;
+  /** The partner who is disproven while the link holds for the other. Their type is `other`. */
+  readonly disprovenParent?: Person | null;
 }
 
 export interface GedEvent {

@@ -47,12 +47,20 @@ export function getSpouses(person: Person): Person[] {
   return removeDuplicates(spouses);
 }
 
+/** Returns whether `partner`, who is the family's husband or wife, exists and is not disproven. */
+export function holdsForParent(link: ChildLink, partner: Person | null): partner is Person {
+  return partner !== null && partner !== link.disprovenParent;
+}
+
 /** Returns one link for each recorded parent in each family of which `person` is a child. */
 export function getParentLinks(person: Person): ParentLink[] {
   const links: ParentLink[] = [];
-  for (const { family, husbandPedigree, wifePedigree } of person.familyAsChild) {
-    if (family.husband) links.push({ parent: family.husband, family, pedigree: husbandPedigree });
-    if (family.wife) links.push({ parent: family.wife, family, pedigree: wifePedigree });
+  for (const link of person.familyAsChild) {
+    const { family, husbandPedigree, wifePedigree } = link;
+    const { husband, wife } = family;
+    if (holdsForParent(link, husband))
+      links.push({ parent: husband, family, pedigree: husbandPedigree });
+    if (holdsForParent(link, wife)) links.push({ parent: wife, family, pedigree: wifePedigree });
   }
   return links;
 }
@@ -60,9 +68,10 @@ export function getParentLinks(person: Person): ParentLink[] {
 /** Returns the parents of every pedigree type. */
 export function getParents(person: Person): Person[] {
   const parents: Person[] = [];
-  for (const { family } of person.familyAsChild) {
-    if (family.husband) parents.push(family.husband);
-    if (family.wife) parents.push(family.wife);
+  for (const link of person.familyAsChild) {
+    const { husband, wife } = link.family;
+    if (holdsForParent(link, husband)) parents.push(husband);
+    if (holdsForParent(link, wife)) parents.push(wife);
   }
   return removeDuplicates(parents);
 }
@@ -81,7 +90,9 @@ export function getBirthParents(person: Person): Person[] {
 export function getChildren(person: Person): Person[] {
   const children: Person[] = [];
   for (const family of person.familyAsSpouse) {
-    for (const link of family.childLinks) children.push(link.child);
+    for (const link of family.childLinks) {
+      if (holdsForParent(link, person)) children.push(link.child);
+    }
   }
   return removeDuplicates(children);
 }
@@ -111,6 +122,11 @@ export function getFamiliesInMarriageOrder(person: Person): Family[] {
 
 export function getChildLinksInBirthOrder(family: Family): ChildLink[] {
   return sortByDate(family.childLinks, (link) => getBirthDate(link.child));
+}
+
+/** Leaves out a child of whom only the other partner is a parent. */
+export function getOwnChildLinks(family: Family, parent: Person): ChildLink[] {
+  return getChildLinksInBirthOrder(family).filter((link) => holdsForParent(link, parent));
 }
 
 /** Most lists have at most two people, and need no set. */

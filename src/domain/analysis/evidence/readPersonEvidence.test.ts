@@ -77,3 +77,14 @@ test('separates the citations of whole records from those of names and events', 
   const nodes = records.flatMap(({ citationNodes }) => citationNodes);
   expect(nodes.map(({ value }) => value)).toEqual(['person', 'family']);
 });
+
+test.each([
+  ['Adopted', 0],
+  ['Guardian', 1],
+])('gives the link type %s %d details beside the row of the child', (type, detailCount) => {
+  const familyLines = ['1 CHIL @kid@', `2 _MREL ${type}`];
+
+  const { records } = readEvidence([], familyLines, ['0 @kid@ INDI']);
+
+  expect(records.flatMap(({ details }) => details)).toHaveLength(detailCount);
+});

@@ -5,7 +5,7 @@ import { readEvidence, type Evidence } from './readEvidence';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
 import { readRecord } from '../../gedcom/readRecord';
-import { parsePedigree } from '../../gedcom/records/parsePedigree';
+import { parsePedigree, PEDIGREE_TAGS } from '../../gedcom/records/parsePedigree';
 import { parseSex } from '../../gedcom/records/parsePerson';
 import { parseEventStatement } from '../../gedcom/records/unionStatements';
 import { createNode } from '../../model/editNodes';
@@ -85,10 +85,17 @@ function isShownSex({ tag, value }: GedNode, record: Person | Family): boolean {
   return record.sex === 'U' ? isUnknown : parseSex(value.trim()) === record.sex;
 }
 
-/** The relatives' rows show a link, and "Father" or "Son" says that it is one by birth. */
+/** The relatives' rows show a link, and "Father" or "Adoptive father" says its type. */
 function findShownLinkNodes(node: GedNode): GedNode[] {
   if (node.pointer === null || !FAMILY_LINK_TAGS.includes(node.tag)) return [];
-  return [node, ...node.children.filter(({ value }) => parsePedigree(value.trim()) === 'birth')];
+  return [node, ...node.children.filter(isShownPedigree)];
+}
+
+/** A longer value, such as "Adopted in 1902", says more than the row does. */
+function isShownPedigree({ tag, value }: GedNode): boolean {
+  const type = value.trim().toLowerCase();
+  const pedigree = parsePedigree(type);
+  return pedigree === 'birth' || (PEDIGREE_TAGS.has(tag) && pedigree === type && type !== 'other');
 }
 
 /** Whether `detail` is an image with at most a title, which the gallery already lists. */

@@ -3,8 +3,8 @@ import { isDescentPedigree } from './descent';
 import { comparePedigrees } from '../../model/pedigrees';
 import type { Pedigree, Person } from '../../model/records';
 import {
-  getChildLinksInBirthOrder,
   getFamiliesInMarriageOrder,
+  getOwnChildLinks,
   getPedigreeToParent,
 } from '../../model/relatives';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -73,7 +73,7 @@ export function* buildDescendantOutline(rootPerson: Person): ChunkedTask<Descend
 function getChildPedigrees(parent: Person): Map<Person, Pedigree> {
   const pedigrees = new Map<Person, Pedigree>();
   for (const family of getFamiliesInMarriageOrder(parent)) {
-    for (const link of getChildLinksInBirthOrder(family)) {
+    for (const link of getOwnChildLinks(family, parent)) {
       const pedigree = getPedigreeToParent(link, parent);
       const knownPedigree = pedigrees.get(link.child);
       const isStrongest = !knownPedigree || comparePedigrees(pedigree, knownPedigree) < 0;

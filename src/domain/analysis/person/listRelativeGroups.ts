@@ -3,8 +3,8 @@ import { listParents } from './listParents';
 import { getDisprovenParents } from '../../model/parents';
 import type { Family, Pedigree, Person } from '../../model/records';
 import {
-  getChildLinksInBirthOrder,
   getFamiliesInMarriageOrder,
+  getOwnChildLinks,
   getPedigreeToParent,
   getSpouseInFamily,
 } from '../../model/relatives';
@@ -80,7 +80,7 @@ function listFamilyGroups(subject: Person): FamilyGroup[] {
 
 function listFamilyMembers(subject: Person, family: Family): Relative[] {
   const spouse = getSpouseInFamily(subject, family);
-  const children = getChildLinksInBirthOrder(family).map((link): Relative => ({
+  const children = getOwnChildLinks(family, subject).map((link): Relative => ({
     role: 'child',
     person: link.child,
     pedigree: getPedigreeToParent(link, subject),
@@ -90,7 +90,10 @@ function listFamilyMembers(subject: Person, family: Family): Relative[] {
 
 /** Omits a child whose link to `subject` holds through another family. */
 function findDisprovenChildren(subject: Person): Person[] {
-  const links = subject.familyAsSpouse.flatMap((family) => family.disprovenChildLinks);
+  const links = subject.familyAsSpouse.flatMap((family) => [
+    ...family.disprovenChildLinks,
+    ...family.childLinks.filter((link) => link.disprovenParent),
+  ]);
   const children = new Set(links.map(({ child }) => child));
   return [...children].filter((child) => getDisprovenParents(child).includes(subject));
 }

@@ -154,3 +154,11 @@ describe('a visible person', () => {
     });
   });
 });
+
+test('removes an e-mail address from a name', () => {
+  const tree = buildTree({
+    people: { ned: { name: 'Ned /Cole/ ned@@example.org', deathDate: '1999' } },
+  });
+
+  expect(buildPrintPrivacy(tree).getPerson(tree.people[0]!).fullName).not.toContain('example');
+});

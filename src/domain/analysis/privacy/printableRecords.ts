@@ -1,3 +1,4 @@
+import { removeContactDetails } from './contactDetails';
 import { createRedactor, type Redaction } from './createRedactor';
 import type { HiddenReason } from './hiddenPeopleIndex';
 import { listPrintableEvents, readCemetery } from './printableFacts';
@@ -60,6 +61,7 @@ export function createPrintablePerson(person: Person, context: PrintContext): Pr
     context.revealedPeople.includes(person) || !(isHidden || (redactor && hasRestrictedName(node)));
   const showsLinkTypes = !(isHidden || (redactor && hasRestrictedParentage(node)));
   const placeholder = context.placeholderNames[redaction?.hiddenPeople.get(person) ?? 'private'];
+  const scrubName = redaction ? removeContactDetails : (name: string): string => name;
   const childLinks = showsLinkTypes ? person.familyAsChild : sortMainLinksFirst(person);
   const printablePerson = {
     [PRINTABLE]: true as const,
@@ -72,9 +74,9 @@ export function createPrintablePerson(person: Person, context: PrintContext): Pr
     showsName,
     showsPortrait: !(isHidden || (redactor && hasRestrictedMedia(tree, node))),
     showsLinkTypes,
-    givenName: showsName ? person.givenName : placeholder,
-    surname: showsName ? person.surname : '',
-    fullName: showsName ? person.fullName : placeholder,
+    givenName: showsName ? scrubName(person.givenName) : placeholder,
+    surname: showsName ? scrubName(person.surname) : '',
+    fullName: showsName ? scrubName(person.fullName) : placeholder,
     nameDetails: showsName ? person.nameDetails : null,
     sex: isHidden ? 'U' : person.sex,
     cemetery: isHidden ? null : readCemetery(person, node, redactor),
@@ -132,6 +134,8 @@ export function createPrintableLink(link: ChildLink, context: PrintContext): Chi
     family: context.getFamily(link.family),
     husbandPedigree: child.showsLinkTypes ? link.husbandPedigree : 'birth',
     wifePedigree: child.showsLinkTypes ? link.wifePedigree : 'birth',
+    disprovenParent:
+      child.showsLinkTypes && link.disprovenParent ? context.getPerson(link.disprovenParent) : null,
   };
 }
 

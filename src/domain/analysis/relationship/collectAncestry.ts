@@ -1,4 +1,5 @@
 import type { Family, Pedigree, Person } from '../../model/records';
+import { holdsForParent } from '../../model/relatives';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
 /** Bounds the number of path combinations in trees with much pedigree collapse. */
@@ -75,9 +76,10 @@ export function* collectAncestry(
 
   let visitedCount = 0;
   for (const path of queue) {
-    for (const { family, husbandPedigree, wifePedigree } of path.ancestor.familyAsChild) {
-      if (family.husband) visitParent(family.husband, husbandPedigree, path);
-      if (family.wife) visitParent(family.wife, wifePedigree, path);
+    for (const link of path.ancestor.familyAsChild) {
+      const { family, husbandPedigree, wifePedigree } = link;
+      if (holdsForParent(link, family.husband)) visitParent(family.husband, husbandPedigree, path);
+      if (holdsForParent(link, family.wife)) visitParent(family.wife, wifePedigree, path);
       if (!family.husband && !family.wife) {
         visitParent(family, wifePedigree === 'birth' ? wifePedigree : husbandPedigree, path);
       }

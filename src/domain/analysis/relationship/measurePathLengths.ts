@@ -41,6 +41,7 @@ export function* measurePathLengths(
     const families = ancestor.kind === 'person' ? ancestor.familyAsSpouse : [ancestor];
     for (const family of families) {
       for (const link of family.childLinks) {
+        if (link.disprovenParent === ancestor) continue;
         if (!isBloodOnly || isBloodLink(link, ancestor)) visitAncestor(link.child, length + 1);
       }
     }

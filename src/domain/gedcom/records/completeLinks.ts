@@ -36,11 +36,12 @@ function resetOtherPartner({ link, husbandPedigree }: PedigreeOverride): void {
   }
 }
 
-/** A link that still holds for one partner stays, with the type `other` for the disproven one. */
+/** A link that still holds for one partner stays, and names the disproven one. */
 function moveDisprovenLink({ link, isHusbandDisproven, isWifeDisproven }: DisprovenLink): void {
   const { child, family } = link;
   const hasValidParent =
     (family.husband && !isHusbandDisproven) || (family.wife && !isWifeDisproven);
+  if (hasValidParent) link.disprovenParent = isHusbandDisproven ? family.husband : family.wife;
   if (hasValidParent || !child.familyAsChild.includes(link)) return;
   child.familyAsChild = child.familyAsChild.filter((other) => other !== link);
   family.childLinks = family.childLinks.filter((other) => other !== link);

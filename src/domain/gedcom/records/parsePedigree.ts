@@ -9,6 +9,8 @@ export interface LinkStatements {
   isWifeDisproven: boolean;
 }
 
+export const PEDIGREE_TAGS: ReadonlySet<string> = new Set(['PEDI', '_PEDI', '_FREL', '_MREL']);
+
 /** Family Historian names the parent to whom a type applies: "Adopted (father)". */
 const PARENT_SUFFIX_PATTERN = /([^,;/()]+)\((father|mother)\)/gi;
 const DISPROVEN_PATTERN = /^disprove[nd]$/i;

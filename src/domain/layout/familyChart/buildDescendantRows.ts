@@ -7,6 +7,7 @@ import type { Row, RowFamily, RowNode } from './Row';
 import type { ChildLink, Family, Person } from '../../model/records';
 import {
   getChildLinksInBirthOrder,
+  getOwnChildLinks,
   getFamiliesInMarriageOrder,
   getPedigreeToParent,
 } from '../../model/relatives';
@@ -57,7 +58,7 @@ export function buildDescendantRow(families: readonly RowFamily[], gap: number):
     if (!partnerNode || !family?.childLinks.length || expandedFamilies.has(family)) continue;
     expandedFamilies.add(family);
 
-    for (const link of getChildLinksInBirthOrder(family)) {
+    for (const link of getOwnChildLinks(family, partnerNode.person)) {
       const relation = getChildRelation(partnerNode, link);
       children.push(createRowChild({ person: link.child, relation, x: 0 }, link));
     }
