@@ -8,6 +8,7 @@ import { ScopeChip } from '@/components/scope/ScopeChip';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { hasCemeteryWord } from '@/domain/analysis/places/cemeteries';
 import { loadPlaceOverview } from '@/domain/analysis/places/loadPlaceOverview';
 import type { Place } from '@/domain/analysis/places/placeIndex';
 import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
@@ -32,7 +33,7 @@ interface PlaceDetailsProps {
 export function PlaceDetails({
   tree,
   place,
-  initialView = place.isCemetery ? 'burials' : 'people',
+  initialView = place.isCemetery || hasCemeteryWord(place.name) ? 'burials' : 'people',
   initialScope,
 }: PlaceDetailsProps): ReactNode {
   const { t } = useTranslation('places');
