@@ -5,7 +5,7 @@ import { buildLifeTimeline } from '@/domain/analysis/person/buildLifeTimeline';
 import { listRelativeEvents } from '@/domain/analysis/person/listRelativeEvents';
 import { listRelativeGroups } from '@/domain/analysis/person/listRelativeGroups';
 import { readEventSummaries } from '@/domain/analysis/person/readEventSummaries';
-import { buildImageCatalog, getFileName } from '@/domain/analysis/photos/imageCatalog';
+import { getFileName } from '@/domain/analysis/photos/mediaCatalog';
 import { readPersonPhotos } from '@/domain/analysis/photos/readPersonPhotos';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { createLocalDateKey } from '@/domain/model/GedDate';
@@ -96,8 +96,7 @@ function describeLifeEvents(tree: FamilyTree, person: Person): string[] {
 
 /** The command extracts no images, so the gallery lists each as unavailable. */
 function describePhotos(tree: FamilyTree, person: Person): string[] {
-  const emptyCatalog = runTaskToCompletion(buildImageCatalog([]));
-  const lines = readPersonPhotos(tree, person, emptyCatalog).unavailablePhotos.map(
+  const lines = readPersonPhotos(tree, person, new Map()).unavailablePhotos.map(
     ({ caption, filePath }) => joinDetails([caption, getFileName(filePath)]),
   );
   return describeSection(i18n.t('photos:title'), lines);

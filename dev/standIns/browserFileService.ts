@@ -1,39 +1,38 @@
 import { Asset } from 'expo-asset';
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
-import {
-  assertByteCountWithinLimit,
-  type ExternalFile,
-  type FileService,
-  type PickerFilter,
-} from '@/services/FileService';
+import type { FileService } from '@/services/FileService';
 
+import { browserExternalFiles, getExternalFile } from './browserExternalFiles';
 import { computeSha256 } from './computeSha256';
 import sampleAssetId from '../../assets/sample/ashby-family.ged';
 
-const ACCEPTED_EXTENSIONS: Record<PickerFilter, string> = {
-  gedcomTypes: '.ged,.gedcom,.gdz,.zip',
-  anyType: '',
-};
-
 const fileStore = createStore('goldbough-files', 'files');
+/** A file keeps its URI while the page lives, as it does on a device. */
+const objectUrlsByPath = new Map<string, string>();
 
 export const browserFileService: FileService = {
-  pickFile,
-  async readExternalFile({ uri, fileName }, maxByteCount) {
-    const blob = await (await fetch(uri)).blob();
-    assertByteCountWithinLimit(blob.size, maxByteCount);
-    return { fileName: fileName ?? uri, bytes: new Uint8Array(await blob.arrayBuffer()) };
-  },
+  ...browserExternalFiles,
+  copyExternalFile: async (uri, path) =>
+    writeBlob(path, new Blob([await getExternalFile(uri).arrayBuffer()])),
   async readSampleFile() {
     const response = await fetch(Asset.fromModule(sampleAssetId).uri);
     return new Uint8Array(await response.arrayBuffer());
   },
   readFile,
-  writeFile: (path, bytes) => set(path, bytes.slice(), fileStore),
-  hasFile: async (path) => (await keys(fileStore)).includes(path),
+  writeFile: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
+  async writeFileInParts(path, writeParts) {
+    const parts: Blob[] = [];
+    await writeParts(async (bytes) => void parts.push(new Blob([bytes.slice()])));
+    await writeBlob(path, new Blob(parts));
+  },
+  hasFile: async (path) => (await get(path, fileStore)) !== undefined,
   computeFileSha256: async (path) => computeSha256(await readFile(path)),
-  getFileUri: async (path) => URL.createObjectURL(new Blob([await readFile(path)])),
+  async getFileUri(path) {
+    const url = objectUrlsByPath.get(path) ?? URL.createObjectURL(await readBlob(path));
+    objectUrlsByPath.set(path, url);
+    return url;
+  },
   async listDirectory(path) {
     const entryNames = (await listPathsUnder(path)).map((filePath) =>
       filePath.slice(path.length + 1).replace(/\/.*/, ''),
@@ -41,40 +40,32 @@ export const browserFileService: FileService = {
     return [...new Set(entryNames)];
   },
   async getDirectoryByteCount(path) {
-    const contents = await Promise.all((await listPathsUnder(path)).map(readFile));
-    return contents.reduce((total, bytes) => total + bytes.length, 0);
+    const blobs = await Promise.all((await listPathsUnder(path)).map(readBlob));
+    return blobs.reduce((total, { size }) => total + size, 0);
   },
+  async getFreeByteCount() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+  deleteFile: (path) => del(path, fileStore),
   deleteDirectory: async (path) => delMany(await listPathsUnder(path), fileStore),
   // The stand-ins write no temporary files.
   deleteTemporaryFiles: () => Promise.resolve(),
 };
 
-export function createExternalFile(file: File): ExternalFile {
-  return { uri: URL.createObjectURL(file), fileName: file.name };
+function writeBlob(path: string, blob: Blob): Promise<void> {
+  objectUrlsByPath.delete(path);
+  return set(path, blob, fileStore);
 }
 
-function pickFile(filter: PickerFilter): Promise<ExternalFile | null> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = ACCEPTED_EXTENSIONS[filter];
-  input.hidden = true;
-  document.body.append(input);
-  return new Promise((resolve) => {
-    function resolveWithSelection(): void {
-      const file = input.files?.[0];
-      input.remove();
-      resolve(file ? createExternalFile(file) : null);
-    }
-    input.addEventListener('change', resolveWithSelection);
-    input.addEventListener('cancel', resolveWithSelection);
-    input.click();
-  });
+async function readBlob(path: string): Promise<Blob> {
+  const content = await get<BlobPart>(path, fileStore);
+  if (!content) throw new Error(`No file exists at path ${path}`);
+  return new Blob([content]);
 }
 
 async function readFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
-  const bytes = await get<Uint8Array<ArrayBuffer>>(path, fileStore);
-  if (!bytes) throw new Error(`No file exists at path ${path}`);
-  return bytes;
+  return new Uint8Array(await (await readBlob(path)).arrayBuffer());
 }
 
 async function listPathsUnder(directoryPath: string): Promise<string[]> {

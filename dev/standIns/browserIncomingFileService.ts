@@ -1,6 +1,6 @@
 import type { IncomingFileService } from '@/services/FileService';
 
-import { createExternalFile } from './browserFileService';
+import { createExternalFile } from './browserExternalFiles';
 
 /** A file dropped on the page stands in for a file sent by another app. */
 export const browserIncomingFileService: IncomingFileService = {

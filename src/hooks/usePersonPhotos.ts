@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { MediaCatalog } from '@/domain/analysis/photos/mediaCatalog';
 import {
   readPersonPhotos,
   type PersonPhotos,
@@ -7,25 +8,32 @@ import {
 } from '@/domain/analysis/photos/readPersonPhotos';
 import type { Person } from '@/domain/model/records';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useOpenFileStore } from '@/stores/StoresContext';
+import { useMediaStore, useOpenFileStore } from '@/stores/StoresContext';
 
 const NO_PHOTOS: PersonPhotos = { avatar: null, photos: [], unavailablePhotos: [] };
 
 export function usePersonPhotos(person: Person): PersonPhotos {
   const openFile = useOpenFileStore((state) => state.openFile);
-  return useMemo(() => readPhotos(openFile, person), [openFile, person]);
+  const catalog = useMediaStore((state) => state.catalog);
+  return useMemo(() => readPhotos(openFile, person, catalog), [openFile, person, catalog]);
 }
 
-/** Reads no record when the file has no images, because every list row calls it. */
+/** Reads no record when the file has no media, because every list row calls it. */
 export function useAvatarPhoto(person: Person): Photo | null {
-  const fileWithImages = useOpenFileStore(({ openFile }) =>
-    openFile?.images.size ? openFile : null,
+  const catalog = useMediaStore((state) => state.catalog);
+  const fileWithMedia = useOpenFileStore(({ openFile }) => (catalog.size > 0 ? openFile : null));
+  return useMemo(
+    () => readPhotos(fileWithMedia, person, catalog).avatar,
+    [fileWithMedia, person, catalog],
   );
-  return useMemo(() => readPhotos(fileWithImages, person).avatar, [fileWithImages, person]);
 }
 
-function readPhotos(openFile: OpenFile | null, person: Person): PersonPhotos {
+function readPhotos(
+  openFile: OpenFile | null,
+  person: Person,
+  catalog: MediaCatalog,
+): PersonPhotos {
   // During a file switch, `person` can still belong to the previous tree.
   if (openFile?.tree.people[person.index] !== person) return NO_PHOTOS;
-  return readPersonPhotos(openFile.tree, person, openFile.images);
+  return readPersonPhotos(openFile.tree, person, catalog);
 }

@@ -25,7 +25,16 @@ export interface OutputFile {
   readonly bytes: Uint8Array;
 }
 
+export interface StoredDocument {
+  /** From the media catalog. */
+  readonly uri: string;
+  /** The name that the viewer shows. It may hold any text. */
+  readonly fileName: string;
+}
+
 export interface SharingService {
+  /** Opens the system viewer, or the share sheet when the device has no viewer for the type. */
+  openDocument(document: StoredDocument): Promise<void>;
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;
   shareFile(file: OutputFile): Promise<void>;

@@ -1,4 +1,3 @@
-import type { ImageCatalog } from '@/domain/analysis/photos/imageCatalog';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 
 export interface OpenFile {
@@ -8,5 +7,4 @@ export interface OpenFile {
   readonly fileHash: string;
   readonly fileName: string;
   readonly tree: FamilyTree;
-  readonly images: ImageCatalog;
 }

@@ -13,6 +13,7 @@ import type { OpenFileState } from './createOpenFileStore';
 import { selectRecentFiles, type RecentsState } from './createRecentsStore';
 import { selectSettings, type Settings } from './createSettingsStore';
 import type { Stores } from './createStores';
+import type { MediaState } from './media/MediaState';
 
 const StoresContext = createContext<Stores | null>(null);
 const ServicesContext = createContext<Services | null>(null);
@@ -44,6 +45,10 @@ export function useStores(): Stores {
 
 export function useOpenFileStore<Value>(selectValue: (state: OpenFileState) => Value): Value {
   return useStore(useStores().openFile, selectValue);
+}
+
+export function useMediaStore<Value>(selectValue: (state: MediaState) => Value): Value {
+  return useStore(useStores().media, selectValue);
 }
 
 export function useFocusStore<Value>(selectValue: (state: FocusState) => Value): Value {

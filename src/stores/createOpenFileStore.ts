@@ -1,9 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MAX_FILE_BYTES } from '@/domain/gedcom/limits';
 import type { TextEncoding } from '@/domain/model/TextEncoding';
-import type { ExternalFile, ExternalFileContent } from '@/services/FileService';
-import { isBackupFile } from '@/storage/backupFile';
+import { openBytes, type ExternalFile, type OpenedFile } from '@/services/FileService';
 import type { RecentFile } from '@/storage/schemas';
 
 import { selectSettings } from './createSettingsStore';
@@ -18,12 +16,13 @@ import type {
   OpenFileDependencies,
   OpenFileState,
 } from './fileImport/OpenFileState';
+import { openTreeFile } from './fileImport/readTreeFile';
 import { relistCopies } from './fileImport/relistCopies';
 
 export type { OpenFileState };
 
 export function createOpenFileStore(dependencies: OpenFileDependencies): StoreApi<OpenFileState> {
-  const { services, recents, settings, filePreferences } = dependencies;
+  const { services, media, recents, settings, filePreferences } = dependencies;
   const { files, incomingFiles } = services;
 
   return createStore<OpenFileState>()((set, get, store) => {
@@ -42,24 +41,23 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
 
     async function importContent(
       fileName: string | null,
-      readContent: () => Promise<ExternalFileContent>,
+      openSource: () => Promise<OpenedFile>,
     ): Promise<void> {
       await runner.runImport({ mode: 'foreground', fileName, fileHash: null }, async (context) => {
-        const content = await readContent().catch(rethrowWithReason('unreadable'));
-        if (isBackupFile(content.bytes) && !context.signal.aborted) {
+        const source = await openSource().catch(rethrowWithReason('unreadable'));
+        const importing = importFile(source, context, (incomingBackup) => {
           runner.cancelImport();
-          set({ incomingBackup: content });
-          throw new Error('The import was cancelled because the file is a backup');
-        }
-        const importing = importFile(content, context);
+          set({ incomingBackup });
+        });
         fileWrites = Promise.allSettled([fileWrites, importing]).then(() => undefined);
         return importing;
       });
+      await media.waitUntilIdle();
       await Promise.allSettled([recentFiles.deleteUnusedCopies(), reopenLastRunFile()]);
     }
 
     function importExternalFile(file: ExternalFile): Promise<void> {
-      return importContent(file.fileName, () => files.readExternalFile(file, MAX_FILE_BYTES));
+      return importContent(file.fileName, () => openTreeFile(files, file));
     }
 
     async function reopenInMode(file: RecentFile, mode: ImportRequest['mode']): Promise<void> {
@@ -100,7 +98,9 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       if (launchFile) await importExternalFile(launchFile);
       // A failed clean-up needs no message, because the next launch repeats it.
       await Promise.allSettled([
-        !isImportingNewFile() && files.deleteTemporaryFiles(),
+        !isImportingNewFile() &&
+          !media.store.getState().activeImport &&
+          files.deleteTemporaryFiles(),
         recentFiles.deleteUnusedCopies(),
         recentFiles.refreshAvailability(),
         reopenLastRunFile(),
@@ -124,7 +124,9 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       handleLaunch,
       importFile: importExternalFile,
       importSample: (fileName) =>
-        importContent(fileName, async () => ({ fileName, bytes: await files.readSampleFile() })),
+        importContent(fileName, async () =>
+          openBytes({ fileName, bytes: await files.readSampleFile() }),
+        ),
       async reopenFile(file) {
         await reopenInMode(file, 'foreground');
         if (file.id !== lastRunFileId) await reopenLastRunFile();
@@ -146,7 +148,7 @@ export function createOpenFileStore(dependencies: OpenFileDependencies): StoreAp
       async deleteAllFiles() {
         closeFile();
         relistController.abort();
-        await fileWrites;
+        await Promise.all([fileWrites, media.waitUntilIdle()]);
         await Promise.all([deleteAllCopies(files), files.deleteTemporaryFiles()]);
       },
     };

@@ -19,9 +19,12 @@ import { createOpenFileStore, type OpenFileState } from './createOpenFileStore';
 import { createRecentsStore, type RecentsState } from './createRecentsStore';
 import type { RecordStore } from './createRecordStore';
 import { createSettingsStore, type SettingsState } from './createSettingsStore';
+import { createMediaStore } from './media/createMediaStore';
+import type { MediaState } from './media/MediaState';
 
 export interface Stores {
   readonly openFile: StoreApi<OpenFileState>;
+  readonly media: StoreApi<MediaState>;
   readonly focus: StoreApi<FocusState>;
   readonly carryOver: StoreApi<CarryOverState>;
   readonly recents: StoreApi<RecentsState>;
@@ -29,7 +32,7 @@ export interface Stores {
   readonly filePreferences: StoreApi<FilePreferencesState>;
   readonly knownFiles: StoreApi<KnownFilesState>;
   readonly annotations: StoreApi<AnnotationsState>;
-  /** All of the above except `openFile`, `focus` and `carryOver`. */
+  /** All of the above except `openFile`, `media`, `focus` and `carryOver`. */
   readonly persistedStores: readonly RecordStore<StoredRecord>[];
   /**
    * Resolves to whether every store is loaded. Never rejects: a store whose read fails starts empty
@@ -49,12 +52,14 @@ export function createStores(services: Services): Stores {
     knownFiles: createKnownFilesStore(repositories.knownFiles),
     annotations: createAnnotationsStore(repositories.annotatedPeople, services.clock),
   };
-  const openFile = createOpenFileStore({ ...stores, services });
+  const media = createMediaStore(services.files, stores.recents);
+  const openFile = createOpenFileStore({ ...stores, services, media });
   const persistedStores = Object.values(stores);
 
   return {
     ...stores,
     openFile,
+    media: media.store,
     focus: createFocusStore({ ...stores, openFile }),
     carryOver: createCarryOverStore({ ...stores, openFile }),
     persistedStores,

@@ -49,7 +49,7 @@ test('the launch file is not imported again after a render error', async () => {
   // The OS returns the same launch URL for the lifetime of the process.
   const launchFile = services.createExternalFile(ADA_TREE);
   jest.spyOn(services.incomingFiles, 'getLaunchFile').mockResolvedValue(launchFile);
-  const readExternalFile = jest.spyOn(services.files, 'readExternalFile');
+  const openExternalFile = jest.spyOn(services.files, 'openExternalFile');
   await renderApp(services);
   await waitForTreeTab();
   await triggerRenderError();
@@ -57,5 +57,5 @@ test('the launch file is not imported again after a render error', async () => {
   await pressButton('Go to Home');
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
-  expect(readExternalFile).toHaveBeenCalledTimes(1);
+  expect(openExternalFile).toHaveBeenCalledTimes(1);
 });

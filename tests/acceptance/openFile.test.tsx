@@ -87,7 +87,7 @@ test('the help shows the export steps of the chosen program', async () => {
 
 test('the progress screen can be cancelled', async () => {
   const services = await renderApp();
-  jest.spyOn(services.files, 'readExternalFile').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(services.files, 'openExternalFile').mockReturnValue(new Promise(() => {}));
   await pickFile(services, ADA_TREE, 'slow.ged');
   expect(await screen.findByText('Opening slow.ged…')).toBeVisible();
 

@@ -1,4 +1,10 @@
-import type { KeyValueStorage, OutputFile, PrintJob, Services } from '@/services/Services';
+import type {
+  KeyValueStorage,
+  OutputFile,
+  PrintJob,
+  Services,
+  StoredDocument,
+} from '@/services/Services';
 
 import { computeSha256, createTestFileServices } from './createTestFileServices';
 
@@ -10,6 +16,7 @@ export function createTestServices() {
   const sharedTexts: string[] = [];
   const copiedTexts: string[] = [];
   const sharedFiles: OutputFile[] = [];
+  const openedDocuments: StoredDocument[] = [];
   const savedFiles: OutputFile[] = [];
   const printedJobs: PrintJob[] = [];
   const sharedPdfs: { job: PrintJob; fileName: string }[] = [];
@@ -20,6 +27,7 @@ export function createTestServices() {
     keyValueStorage: createInMemoryStorage(storedValues),
     hashing: { computeSha256: async (bytes) => computeSha256(bytes) },
     sharing: {
+      openDocument: async (document) => void openedDocuments.push(document),
       shareText: async (text) => void sharedTexts.push(text),
       copyText: async (text) => void copiedTexts.push(text),
       shareFile: async (file) => void sharedFiles.push(file),
@@ -45,6 +53,7 @@ export function createTestServices() {
     sharedTexts,
     copiedTexts,
     sharedFiles,
+    openedDocuments,
     savedFiles,
     printedJobs,
     sharedPdfs,

@@ -1,6 +1,6 @@
 import type { ChunkedTask } from './ChunkedTask';
 
-const TIME_SLICE_MS = 8;
+export const TIME_SLICE_MS = 8;
 /** Leaves two time slices, for two concurrent tasks, before a timer is 50 ms late. */
 const MAX_TIME_WITHOUT_TIMERS_MS = 32;
 
@@ -31,10 +31,15 @@ export async function runChunkedTask<Result>(
     const step = runTimeSlice(task);
     if (step.done) return step.value;
     onProgress?.(step.value);
-    await waitForOverdueTimers();
-    await waitForIdleCallback();
+    await yieldToEventLoop();
   }
   throw new TaskAbortedError();
+}
+
+/** Lets input, renders and timers run between two time slices. */
+export async function yieldToEventLoop(): Promise<void> {
+  await waitForOverdueTimers();
+  await waitForIdleCallback();
 }
 
 /**

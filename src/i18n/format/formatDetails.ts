@@ -1,6 +1,6 @@
 import { parseQuality } from '@/domain/analysis/evidence/readCitation';
 import type { Detail, DetailLine } from '@/domain/analysis/evidence/readDetails';
-import { getFileName } from '@/domain/analysis/photos/imageCatalog';
+import { getFileName } from '@/domain/analysis/photos/mediaCatalog';
 import { parseDate } from '@/domain/gedcom/date/parseDate';
 import type { DetailLabel } from '@/domain/gedcom/details/detailLabels';
 import { getTagKind, isEventTag } from '@/domain/gedcom/records/eventTags';

@@ -1,14 +1,13 @@
 import { mapInBatches } from '@/domain/task/mapInBatches';
 import { runChunkedTask } from '@/domain/task/runChunkedTask';
 import type { PrintingService, PrintJob } from '@/services/Services';
-import type { OpenFile } from '@/stores/OpenFile';
 import { SERIF_FONT_FAMILIES } from '@/theme/fontFamilies';
 import { BUNDLED_FONTS } from '@/theme/typography';
 
 import type { Layer, PageSet, PortraitShape } from '../Page';
 import { createHtml } from './createHtml';
 import type { PortraitImages } from './svgElements';
-import { listPortraitPhotos } from '../people/listPortraitPhotos';
+import { listPortraitPhotos, type PhotoSource } from '../people/listPortraitPhotos';
 import { PRINT_FONTS } from '../text/Paragraph';
 
 /** 300 pixels per inch. */
@@ -18,7 +17,7 @@ const PIXELS_PER_POINT = 300 / 72;
 export async function createPrintJob(
   title: string,
   pageSet: PageSet,
-  file: OpenFile,
+  photoSource: PhotoSource,
   printing: PrintingService,
   signal: AbortSignal,
 ): Promise<PrintJob> {
@@ -27,7 +26,7 @@ export async function createPrintJob(
   });
   const fonts = new Map(await Promise.all(fontEntries));
   const layers = pageSet.pages.flatMap((page) => page.layers);
-  const images = await renderPortraits(layers, file, printing, signal);
+  const images = await renderPortraits(layers, photoSource, printing, signal);
   const html = await runChunkedTask(createHtml(title, pageSet, { fonts, images }), { signal });
   return { html, pageSize: pageSet.size };
 }
@@ -35,11 +34,11 @@ export async function createPrintJob(
 /** Decodes one photo at a time. One that cannot be decoded prints as a cameo, as in the preview. */
 async function renderPortraits(
   layers: readonly Layer[],
-  file: OpenFile,
+  photoSource: PhotoSource,
   printing: PrintingService,
   signal: AbortSignal,
 ): Promise<PortraitImages> {
-  const listTask = mapInBatches(layers, (layer) => listPortraitPhotos(layer, file), 1);
+  const listTask = mapInBatches(layers, (layer) => listPortraitPhotos(layer, photoSource), 1);
   const images = new Map<PortraitShape, string>();
   for (const { shape, photo, diameter } of (await runChunkedTask(listTask, { signal })).flat()) {
     if (signal.aborted) break;

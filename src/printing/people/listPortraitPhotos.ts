@@ -1,8 +1,14 @@
+import type { MediaCatalog } from '@/domain/analysis/photos/mediaCatalog';
 import { readPersonPhotos, type Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Point } from '@/domain/model/geometry';
-import type { OpenFile } from '@/stores/OpenFile';
 
 import type { Layer, PortraitShape } from '../Page';
+
+export interface PhotoSource {
+  readonly tree: FamilyTree;
+  readonly catalog: MediaCatalog;
+}
 
 interface PortraitPhoto {
   readonly shape: PortraitShape;
@@ -15,12 +21,12 @@ interface PortraitPhoto {
 /** Returns the portraits of `layer` that have a photo which a page may show. */
 export function listPortraitPhotos(
   { shapes, scale, offset }: Layer,
-  { tree, images }: Pick<OpenFile, 'tree' | 'images'>,
+  { tree, catalog }: PhotoSource,
 ): PortraitPhoto[] {
-  if (images.size === 0) return [];
+  if (catalog.size === 0) return [];
   return shapes.flatMap((shape) => {
     if (shape.kind !== 'portrait' || !shape.person.showsPortrait) return [];
-    const photo = readPersonPhotos(tree, shape.person, images).avatar;
+    const photo = readPersonPhotos(tree, shape.person, catalog).avatar;
     const center = { x: shape.center.x * scale + offset.x, y: shape.center.y * scale + offset.y };
     return photo ? { shape, photo, center, diameter: shape.diameter * scale } : [];
   });

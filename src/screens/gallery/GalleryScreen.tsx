@@ -13,6 +13,7 @@ import type { Person } from '@/domain/model/records';
 import { usePersonPhotos } from '@/hooks/usePersonPhotos';
 import { formatPersonName } from '@/i18n/format/formatText';
 import type { RootScreenProps } from '@/navigation/routes';
+import { useMediaStore } from '@/stores/StoresContext';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 
 import { UnavailablePhotos } from './UnavailablePhotos';
@@ -23,10 +24,11 @@ const LIST_PADDING = SCREEN_MARGIN - CELL_PADDING;
 
 export function GalleryScreen({ route }: RootScreenProps<'Gallery'>): ReactNode {
   const { t } = useTranslation('photos');
+  const hasFileImages = useMediaStore(({ catalog }) => catalog.size > 0);
   return (
     <Screen title={t('title')}>
       <RequirePerson xref={route.params.xref}>
-        {(person, { images }) => <Gallery person={person} hasFileImages={images.size > 0} />}
+        {(person) => <Gallery person={person} hasFileImages={hasFileImages} />}
       </RequirePerson>
     </Screen>
   );

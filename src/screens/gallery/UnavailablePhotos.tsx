@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
-import { getFileName, isRemotePath } from '@/domain/analysis/photos/imageCatalog';
+import { getFileName, isRemotePath } from '@/domain/analysis/photos/mediaCatalog';
 import type { PhotoReference } from '@/domain/analysis/photos/readPersonPhotos';
 
 const MAX_ROW_COUNT = 50;

@@ -14,6 +14,7 @@ import {
 import type { Page } from '@/printing/Page';
 import { listPortraitPhotos } from '@/printing/people/listPortraitPhotos';
 import type { OpenFile } from '@/stores/OpenFile';
+import { useMediaStore } from '@/stores/StoresContext';
 import { FLOATING_SHADOW } from '@/theme/metrics';
 import { LIGHT_PALETTE } from '@/theme/palettes';
 
@@ -49,7 +50,10 @@ export const PagePreview = memo(function PagePreview({
   const pageId = useId().replace(/\W/g, '');
   const layers = page.layers.map((layer) => simplifyLayer(layer, scale));
   const elements = layers.map((layer) => createLayerElement(layer, pageId));
-  const portraits = layers.flatMap((layer) => listPortraitPhotos(layer, file));
+  const catalog = useMediaStore((state) => state.catalog);
+  const portraits = layers.flatMap((layer) =>
+    listPortraitPhotos(layer, { tree: file.tree, catalog }),
+  );
   const size = { width: width * scale, height: height * scale };
   return (
     <View accessible role="img" aria-label={label} style={[styles.paper, size]}>

@@ -7,7 +7,7 @@ import { Banner } from '@/components/Banner';
 import type { DocumentLayout } from '@/printing/layOutDocument';
 import { createPrintJob } from '@/printing/output/createPrintJob';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useServices } from '@/stores/StoresContext';
+import { useMediaStore, useServices } from '@/stores/StoresContext';
 
 const BUTTON_MODES = { share: 'contained', print: 'outlined' } as const;
 const DESTINATIONS = ['share', 'print'] as const;
@@ -23,6 +23,7 @@ interface PrintActionsProps {
 export function PrintActions({ layout, file }: PrintActionsProps): ReactNode {
   const { t } = useTranslation('print');
   const { printing } = useServices();
+  const catalog = useMediaStore((state) => state.catalog);
   const [activeDestination, setActiveDestination] = useState<Destination | null>(null);
   const [failedDestination, setFailedDestination] = useState<Destination | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
@@ -36,7 +37,8 @@ export function PrintActions({ layout, file }: PrintActionsProps): ReactNode {
     setActiveDestination(destination);
     setFailedDestination(null);
     try {
-      const job = await createPrintJob(layout.title, layout.pageSet, file, printing, signal);
+      const photoSource = { tree: file.tree, catalog };
+      const job = await createPrintJob(layout.title, layout.pageSet, photoSource, printing, signal);
       if (destination === 'print') await printing.printPdf(job);
       else await printing.sharePdf(job, `${layout.title}.pdf`);
     } catch {

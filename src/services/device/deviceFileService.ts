@@ -1,16 +1,17 @@
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
 
 import sampleAssetId from '../../../assets/sample/ashby-family.ged';
-import {
-  assertByteCountWithinLimit,
-  type ExternalFile,
-  type ExternalFileContent,
-  type FileService,
-  type PickerFilter,
+import type {
+  AppendBytes,
+  ExternalEntry,
+  ExternalFile,
+  FileService,
+  PickerFilter,
 } from '../FileService';
+import { getUriName, listExternalDirectory, pickDirectory } from './externalDirectories';
+import { deleteSystemCopy, openExternalFile } from './openExternalFile';
 import { deleteIfExists, deleteTemporaryFiles, runInTemporaryDirectory } from './temporaryFiles';
 
 const PICKER_MIME_TYPES: Record<PickerFilter, string[]> = {
@@ -26,26 +27,40 @@ const PICKER_MIME_TYPES: Record<PickerFilter, string[]> = {
   anyType: ['*/*'],
 };
 
-/** iOS hands over a copy: in Documents/Inbox from other apps, in tmp/<id>-Inbox from the picker. */
-const IOS_INBOX_COPY_URI = /\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/;
-
 export const deviceFileService: FileService = {
   pickFile,
-  readExternalFile,
+  pickFiles,
+  async pickDirectory() {
+    const directory = await pickDirectory();
+    return directory && { uri: directory.uri, name: getUriName(directory), isDirectory: true };
+  },
+  openExternalFile,
+  listExternalDirectory,
+  async getExternalFileInfo(uri) {
+    const { size, lastModified } = new File(uri);
+    // A provider reports an unknown time as 0.
+    return { byteCount: size, modifiedAtMs: lastModified || null };
+  },
+  copyExternalFile: (uri, path) => writeAtomically(path, (file) => new File(uri).copy(file)),
+  releaseExternalFile: async (uri) => deleteSystemCopy(uri),
   readSampleFile,
   readFile: async (path) => new File(Paths.document, path).bytes(),
-  writeFile,
+  writeFile: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
+  writeFileInParts,
   hasFile: async (path) => new File(Paths.document, path).exists,
   computeFileSha256: async (path) => new File(Paths.document, path).digest('SHA-256'),
   getFileUri: async (path) => new File(Paths.document, path).uri,
   async listDirectory(path) {
     const directory = new Directory(Paths.document, path);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    // `list` would create a native object for each of thousands of photos.
+    return directory.exists ? (directory.info().files ?? []) : [];
   },
   async getDirectoryByteCount(path) {
     const directory = new Directory(Paths.document, path);
     return directory.exists ? (directory.size ?? 0) : 0;
   },
+  getFreeByteCount: async () => Paths.availableDiskSpace,
+  deleteFile: async (path) => deleteIfExists(new File(Paths.document, path)),
   deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
   deleteTemporaryFiles,
 };
@@ -60,24 +75,9 @@ async function pickFile(filter: PickerFilter): Promise<ExternalFile | null> {
   return asset ? { uri: asset.uri, fileName: asset.name } : null;
 }
 
-async function readExternalFile(
-  { uri, fileName }: ExternalFile,
-  maxByteCount: number,
-): Promise<ExternalFileContent> {
-  const source = new File(uri);
-  try {
-    assertByteCountWithinLimit(source.size, maxByteCount);
-    return await runInTemporaryDirectory(async (directory) => {
-      // The copy has the display name and the real size; a content URI may report neither.
-      await source.copy(directory);
-      const [copy] = directory.list();
-      if (!(copy instanceof File)) throw new Error(`Copying uri ${uri} produced no file`);
-      assertByteCountWithinLimit(copy.size, maxByteCount);
-      return { fileName: fileName ?? copy.name, bytes: await copy.bytes() };
-    });
-  } finally {
-    if (Platform.OS === 'ios' && IOS_INBOX_COPY_URI.test(uri)) deleteIfExists(source);
-  }
+async function pickFiles(): Promise<ExternalEntry[]> {
+  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+  return (assets ?? []).map(({ uri, name }) => ({ uri, name, isDirectory: false }));
 }
 
 async function readSampleFile(): Promise<Uint8Array> {
@@ -86,12 +86,23 @@ async function readSampleFile(): Promise<Uint8Array> {
   return new File(localUri).bytes();
 }
 
-function writeFile(path: string, bytes: Uint8Array): Promise<void> {
+/** Moves the file that `writeContent` creates to `path`, so that `path` is never partly written. */
+function writeAtomically(path: string, writeContent: (file: File) => Promise<void>): Promise<void> {
   return runInTemporaryDirectory(async (directory) => {
     const target = new File(Paths.document, path);
     const temporaryFile = new File(directory, target.name);
-    await temporaryFile.write(bytes);
+    await writeContent(temporaryFile);
     target.parentDirectory.create({ intermediates: true, idempotent: true });
     await temporaryFile.move(target, { overwrite: true });
+  });
+}
+
+function writeFileInParts(
+  path: string,
+  writeParts: (append: AppendBytes) => Promise<void>,
+): Promise<void> {
+  return writeAtomically(path, async (file) => {
+    file.create();
+    await writeParts((bytes) => file.write(bytes, { append: true }));
   });
 }

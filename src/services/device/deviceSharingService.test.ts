@@ -29,6 +29,27 @@ test('shareText opens the share sheet with the text', async () => {
   expect(share).toHaveBeenCalledWith({ message: 'Ada Cole' });
 });
 
+describe('openDocument', () => {
+  const document = { uri: 'file:///storage/1.pdf', fileName: 'Will.pdf' };
+
+  test('opens the system viewer', async () => {
+    jest.spyOn(File.prototype, 'canPreview').mockResolvedValue(true);
+    const preview = jest.spyOn(File.prototype, 'preview').mockResolvedValue();
+
+    await sharing.openDocument(document);
+
+    expect(preview).toHaveBeenCalledWith({ title: 'Will.pdf' });
+  });
+
+  test('opens the share sheet when the device has no viewer', async () => {
+    jest.spyOn(File.prototype, 'canPreview').mockResolvedValue(false);
+
+    await sharing.openDocument(document);
+
+    expect(shareAsync).toHaveBeenLastCalledWith(document.uri, { dialogTitle: 'Will.pdf' });
+  });
+});
+
 test('copyText sets the clipboard', async () => {
   await sharing.copyText('Ada Cole');
 

@@ -1,15 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Directory, File } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
 import { createSafeFileName, createUnusedFileName } from '../fileNames';
-import type { OutputFile, SharingService } from '../Services';
-import { hasErrorCode } from './hasErrorCode';
+import type { OutputFile, SharingService, StoredDocument } from '../Services';
+import { pickDirectory } from './externalDirectories';
 import { createTemporaryDirectory, deleteIfExists } from './temporaryFiles';
-
-/** Android's code, then that of iOS. */
-const PICKER_CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 export const deviceSharingService: SharingService = {
   async shareText(text) {
@@ -18,9 +15,16 @@ export const deviceSharingService: SharingService = {
   async copyText(text) {
     await setStringAsync(text);
   },
+  openDocument,
   shareFile,
   saveFile,
 };
+
+async function openDocument({ uri, fileName }: StoredDocument): Promise<void> {
+  const file = new File(uri);
+  if (await file.canPreview()) await file.preview({ title: fileName });
+  else await shareAsync(uri, { dialogTitle: fileName });
+}
 
 async function shareFile({ fileName, mimeType, bytes }: OutputFile): Promise<void> {
   // The file must outlast this call: on Android, the receiving app may read it later.
@@ -50,13 +54,4 @@ async function saveFile({ fileName, mimeType, bytes }: OutputFile): Promise<stri
 function listDisplayNames(directory: Directory): readonly string[] {
   if (Platform.OS === 'android') return directory.info().files ?? [];
   return directory.list().map((entry) => entry.name);
-}
-
-async function pickDirectory(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (hasErrorCode(error, PICKER_CANCELLED_CODES)) return null;
-    throw error;
-  }
 }

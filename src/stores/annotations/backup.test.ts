@@ -185,7 +185,7 @@ describe('pickBackup', () => {
   });
 
   test('reports a file that cannot be read', async () => {
-    injectFailure(app.services.files, 'readExternalFile');
+    injectFailure(app.services.files, 'openExternalFile');
 
     expect(await pickText(buildBackupText({}))).toMatchObject({ problem: 'unreadable' });
   });

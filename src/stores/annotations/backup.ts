@@ -44,7 +44,10 @@ export async function pickBackup(stores: Stores, { files }: Services): Promise<B
   try {
     const file = await files.pickFile('anyType');
     if (!file) return { status: 'cancelled' };
-    const { bytes } = await files.readExternalFile(file, MAX_BACKUP_BYTE_COUNT);
+    const source = await files.openExternalFile(file, MAX_BACKUP_BYTE_COUNT);
+    const bytes = await source
+      .readRange({ offset: 0, length: source.byteCount })
+      .finally(source.close);
     return await validateBackup(stores, bytes);
   } catch (error) {
     return {

@@ -1,6 +1,4 @@
 import { compareTrees, type TreeComparison } from '@/domain/analysis/comparison/compareTrees';
-import { extractGedcom } from '@/domain/gedcom/archive/extractGedcom';
-import { MAX_FILE_BYTES } from '@/domain/gedcom/limits';
 import { parseGedcom } from '@/domain/gedcom/parseGedcom';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { TextEncoding } from '@/domain/model/TextEncoding';
@@ -13,6 +11,7 @@ import { selectChosenEncoding } from '../createFilePreferencesStore';
 import type { Stores } from '../createStores';
 import { readStoredGedcom } from '../fileImport/importedCopies';
 import { rethrowWithReason } from '../fileImport/ImportError';
+import { openTreeFile, readTreeFile } from '../fileImport/readTreeFile';
 
 const PARSING_PROGRESS = 0.4;
 
@@ -62,12 +61,9 @@ async function readGedcom(
     const reading = readStoredGedcom(services, file.fileHash);
     return { ...file, bytes: await reading.catch(rethrowWithReason('copyUnavailable')) };
   }
-  const content = await services.files
-    .readExternalFile(file, MAX_FILE_BYTES)
-    .catch(rethrowWithReason('unreadable'));
-  const bytes = await runChunkedTask(extractGedcom(content.bytes), { signal });
-  const fileHash = await services.hashing.computeSha256(bytes);
-  return { fileHash, fileName: content.fileName, bytes };
+  const source = await openTreeFile(services.files, file).catch(rethrowWithReason('unreadable'));
+  const { fileName, bytes } = await readTreeFile(source, { signal }).finally(source.close);
+  return { fileHash: await services.hashing.computeSha256(bytes), fileName, bytes };
 }
 
 function* parseAndCompare(

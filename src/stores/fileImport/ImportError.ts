@@ -1,5 +1,5 @@
 import { GedcomError } from '@/domain/gedcom/GedcomError';
-import { FileTooLargeError } from '@/services/FileService';
+import { FileTooLargeError, NotEnoughSpaceError } from '@/services/FileService';
 
 export type ImportFailureReason =
   GedcomError['code'] | 'unreadable' | 'copyUnavailable' | 'copyNotSaved' | 'unexpected';
@@ -24,5 +24,6 @@ export function rethrowWithReason(reason: ImportFailureReason): (error: unknown)
 export function getFailureReason(error: unknown): ImportFailureReason {
   if (error instanceof ImportError) return error.reason;
   if (error instanceof GedcomError) return error.code;
+  if (error instanceof NotEnoughSpaceError) return 'copyNotSaved';
   return error instanceof FileTooLargeError ? 'tooLarge' : 'unexpected';
 }

@@ -2,6 +2,7 @@ import type { TextEncoding } from '@/domain/model/TextEncoding';
 import type { RunOptions } from '@/domain/task/runChunkedTask';
 import type { Services } from '@/services/Services';
 
+import type { MediaSource } from '../media/MediaSource';
 import type { OpenFile } from '../OpenFile';
 
 export interface LoadContext extends Required<RunOptions> {
@@ -10,4 +11,7 @@ export interface LoadContext extends Required<RunOptions> {
   readonly getChosenEncoding: (fileHash: string) => TextEncoding | null;
 }
 
-export type LoadedFile = Omit<OpenFile, 'openId'>;
+export interface LoadedFile extends Omit<OpenFile, 'openId'> {
+  /** The rest of the archive, still open. Whoever receives it must close it. */
+  readonly mediaSource?: MediaSource;
+}

@@ -9,6 +9,7 @@ import type { FilePreferencesState } from '../createFilePreferencesStore';
 import type { KnownFilesState } from '../createKnownFilesStore';
 import type { RecentsState } from '../createRecentsStore';
 import type { SettingsState } from '../createSettingsStore';
+import type { MediaController } from '../media/createMediaStore';
 import type { OpenFile } from '../OpenFile';
 import type { ImportFailureReason } from './ImportError';
 
@@ -46,6 +47,7 @@ export interface OpenFileState {
    * has lost its row and its name is listed as `fallbackFileName`.
    */
   handleLaunch(fallbackFileName: string): Promise<void>;
+  /** Resolves when the media of an archive, which follow the tree, are imported too. */
   importFile(file: ExternalFile): Promise<void>;
   importSample(fileName: string): Promise<void>;
   reopenFile(file: RecentFile): Promise<void>;
@@ -63,6 +65,7 @@ export interface OpenFileState {
 
 export interface OpenFileDependencies {
   readonly services: Services;
+  readonly media: MediaController;
   readonly recents: StoreApi<RecentsState>;
   readonly knownFiles: StoreApi<KnownFilesState>;
   readonly settings: StoreApi<SettingsState>;

@@ -22,7 +22,7 @@ interface ImportRunner {
 }
 
 export function createImportRunner(
-  { services, settings, filePreferences }: OpenFileDependencies,
+  { services, media, settings, filePreferences }: OpenFileDependencies,
   recentFiles: RecentFileManager,
   { getState, setState }: StoreApi<OpenFileState>,
 ): ImportRunner {
@@ -48,7 +48,10 @@ export function createImportRunner(
 
     try {
       const file = await loadFile({ services, signal, onProgress, getChosenEncoding });
-      if (signal.aborted) return false;
+      if (signal.aborted) {
+        await file.mediaSource?.close();
+        return false;
+      }
       await handleSuccess(file);
       return true;
     } catch (error) {
@@ -61,9 +64,10 @@ export function createImportRunner(
     return selectChosenEncoding(filePreferences.getState(), fileHash);
   }
 
-  async function handleSuccess(file: LoadedFile): Promise<void> {
+  async function handleSuccess({ mediaSource, ...file }: LoadedFile): Promise<void> {
     openCount += 1;
     const recording = recentFiles.recordOpenedFile(file);
+    media.openTree(file, mediaSource);
     setState({ openFile: { ...file, openId: openCount }, activeImport: null });
     startSearchIndex(file);
     await Promise.all([recording, saveLastFileId()]);
@@ -106,6 +110,7 @@ export function createImportRunner(
 
   function closeFile(): void {
     indexController.abort();
+    media.closeTree();
     setState({ openFile: null });
     cancelImport();
   }

@@ -4,7 +4,7 @@ import { getGedcomPath } from './importedCopies';
 import type { LoadedFile } from './LoadContext';
 
 export function createRecentFile(
-  { fileHash, fileName, tree }: Omit<LoadedFile, 'images'>,
+  { fileHash, fileName, tree }: LoadedFile,
   openedAt: string,
 ): Omit<RecentFile, 'id'> {
   return {

@@ -2,9 +2,10 @@ import { getFileKey } from '@/storage/recordIds';
 import type { RecentFile } from '@/storage/schemas';
 
 import { createRecentFile } from './createRecentFile';
-import { deleteCopy, getGedcomPath, listCopyHashes } from './importedCopies';
+import { getGedcomPath, listCopyHashes } from './importedCopies';
 import type { LoadedFile } from './LoadContext';
 import type { OpenFileDependencies } from './OpenFileState';
+import { deleteCopy } from '../media/deleteUnusedMedia';
 
 /** Longer than a snackbar shows its action. */
 export const UNDO_PERIOD_MS = 10_000;
@@ -20,7 +21,7 @@ export interface RecentFileManager {
    * period of the earlier ones, because one Undo restores them together.
    */
   removeFile(file: RecentFile, onDeleteFailure: () => void): () => void;
-  /** Deletes the copies that the user has removed, and what unfinished imports have left. */
+  /** Deletes the copies that the user has removed, and the media that no tree uses any more. */
   deleteUnusedCopies(): Promise<void>;
 }
 
@@ -84,8 +85,11 @@ export function createRecentFileManager(
     return isRemovalSaved && !restorableHashes.has(fileHash) && !isWritingCopy();
   }
 
-  /** An import writes the GEDCOM last. A listed file keeps its photos for "choose again". */
-  async function isUnfinishedImport(fileHash: string): Promise<boolean> {
+  /**
+   * Such a directory is left by a failed import, or by a removed tree whose media another one used.
+   * A listed file keeps its media for "choose again".
+   */
+  async function isWithoutTree(fileHash: string): Promise<boolean> {
     if (await files.hasFile(getGedcomPath(fileHash))) return false;
     const { records, readProblem } = recents.getState();
     return readProblem === null && !records.has(fileHash) && !isWritingCopy();
@@ -98,7 +102,7 @@ export function createRecentFileManager(
       if (isRemovalFinal(fileHash)) await recents.getState().removeRecords([fileHash]);
     }
     for (const fileHash of await listCopyHashes(files)) {
-      if (await isUnfinishedImport(fileHash)) await deleteCopy(files, fileHash);
+      if (await isWithoutTree(fileHash)) await deleteCopy(files, fileHash);
     }
   }
 

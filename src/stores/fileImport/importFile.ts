@@ -1,42 +1,53 @@
-import { extractGedcom } from '@/domain/gedcom/archive/extractGedcom';
-import { isArchive } from '@/domain/gedcom/archive/listArchiveEntries';
 import { parseGedcom } from '@/domain/gedcom/parseGedcom';
-import { runChunkedTask, type RunOptions } from '@/domain/task/runChunkedTask';
-import type { ExternalFileContent } from '@/services/FileService';
+import { runChunkedTask, TaskAbortedError, type RunOptions } from '@/domain/task/runChunkedTask';
+import type { ExternalFileContent, OpenedFile } from '@/services/FileService';
+import { isBackupFile } from '@/storage/backupFile';
 
 import { storeGedcom } from './importedCopies';
 import { rethrowWithReason } from './ImportError';
 import type { LoadContext, LoadedFile } from './LoadContext';
-import { loadImageCatalog, storeArchiveImages } from './storedImages';
+import { readTreeFile } from './readTreeFile';
+import { createArchiveSource } from '../media/createArchiveSource';
 
-/** The part of the progress that parsing takes. Unpacking precedes it, and the images follow. */
-const ARCHIVE_PARSE_RANGE = { start: 0.25, end: 0.75 };
-const PLAIN_PARSE_RANGE = { start: 0, end: 1 };
+const PROGRESS_AFTER_UNPACKING = 0.3;
 
-/** Parses a GEDCOM file or an archive, and only then copies it to the app's storage. */
+/**
+ * Parses a GEDCOM file or the one inside an archive, and only then copies it to the app's storage.
+ * Closes `source`, unless the result's `mediaSource` reads from it. A backup goes to `onBackup`,
+ * which must abort the import.
+ */
 export async function importFile(
-  { fileName, bytes }: ExternalFileContent,
-  { services, signal, onProgress, getChosenEncoding }: LoadContext,
+  source: OpenedFile,
+  context: LoadContext,
+  onBackup: (backup: ExternalFileContent) => void,
 ): Promise<LoadedFile> {
+  const { services, signal, onProgress, getChosenEncoding } = context;
+  let mediaSource: LoadedFile['mediaSource'];
+
   function createStageOptions(start: number, end: number): RunOptions {
     return { signal, onProgress: (progress) => onProgress(start + progress * (end - start)) };
   }
 
-  const { start, end } = isArchive(bytes) ? ARCHIVE_PARSE_RANGE : PLAIN_PARSE_RANGE;
-  const gedcomBytes = await runChunkedTask(extractGedcom(bytes), createStageOptions(0, start));
-  const fileHash = await services.hashing
-    .computeSha256(gedcomBytes)
-    .catch(rethrowWithReason('copyNotSaved'));
-  const parsing = parseGedcom(gedcomBytes, { encoding: getChosenEncoding(fileHash) });
-  const tree = await runChunkedTask(parsing, createStageOptions(start, end));
+  try {
+    const unpackOptions = createStageOptions(0, PROGRESS_AFTER_UNPACKING);
+    const { fileName, bytes, archive } = await readTreeFile(source, unpackOptions);
+    if (!signal.aborted && isBackupFile(bytes)) onBackup({ fileName, bytes });
+    if (signal.aborted) throw new TaskAbortedError();
 
-  // The GEDCOM is written last, because its presence marks a copy as complete.
-  async function storeCopy(): Promise<void> {
-    if (isArchive(bytes))
-      await storeArchiveImages(services, fileHash, bytes, createStageOptions(end, 1));
-    if (!signal.aborted) await storeGedcom(services, fileHash, gedcomBytes);
+    const fileHash = await services.hashing
+      .computeSha256(bytes)
+      .catch(rethrowWithReason('copyNotSaved'));
+    const tree = await runChunkedTask(
+      parseGedcom(bytes, { encoding: getChosenEncoding(fileHash) }),
+      createStageOptions(archive ? PROGRESS_AFTER_UNPACKING : 0, 1),
+    );
+    if (signal.aborted) throw new TaskAbortedError();
+    await storeGedcom(services, fileHash, bytes).catch(rethrowWithReason('copyNotSaved'));
+
+    if (archive?.otherEntries.length)
+      mediaSource = createArchiveSource(services.files, source, async () => archive);
+    return { fileHash, fileName, tree, mediaSource };
+  } finally {
+    if (!mediaSource) await source.close();
   }
-
-  await storeCopy().catch(rethrowWithReason('copyNotSaved'));
-  return { fileHash, fileName, tree, images: await loadImageCatalog(services.files, fileHash) };
 }

@@ -1,7 +1,7 @@
 import type { FileService } from '@/services/FileService';
 import type { Services } from '@/services/Services';
 
-/** Holds one directory per content hash, with the GEDCOM and the photos of that file. */
+/** Holds one directory per content hash, with the GEDCOM and the media that were imported for it. */
 const IMPORTS_DIRECTORY = 'imports';
 
 export function getCopyDirectory(fileHash: string): string {
@@ -38,12 +38,12 @@ async function assertCopyIntact(files: FileService, fileHash: string): Promise<v
     throw new Error(`The copy of ${fileHash} has the hash ${actualHash}`);
 }
 
-export function listCopyHashes(files: FileService): Promise<readonly string[]> {
-  return files.listDirectory(IMPORTS_DIRECTORY);
+export function getMediaDirectory(fileHash: string): string {
+  return `${getCopyDirectory(fileHash)}/images`;
 }
 
-export function deleteCopy(files: FileService, fileHash: string): Promise<void> {
-  return files.deleteDirectory(getCopyDirectory(fileHash));
+export function listCopyHashes(files: FileService): Promise<readonly string[]> {
+  return files.listDirectory(IMPORTS_DIRECTORY);
 }
 
 export function deleteAllCopies(files: FileService): Promise<void> {

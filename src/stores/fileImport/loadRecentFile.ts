@@ -4,7 +4,6 @@ import { runChunkedTask } from '@/domain/task/runChunkedTask';
 import { readStoredGedcom } from './importedCopies';
 import { rethrowWithReason } from './ImportError';
 import type { LoadContext, LoadedFile } from './LoadContext';
-import { loadImageCatalog } from './storedImages';
 
 /** Parses the copy that an earlier `importFile` stored. */
 export async function loadRecentFile(
@@ -16,5 +15,5 @@ export async function loadRecentFile(
   );
   const parsing = parseGedcom(bytes, { encoding: getChosenEncoding(fileHash) });
   const tree = await runChunkedTask(parsing, runOptions);
-  return { fileHash, fileName, tree, images: await loadImageCatalog(services.files, fileHash) };
+  return { fileHash, fileName, tree };
 }

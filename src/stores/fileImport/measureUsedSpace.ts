@@ -1,7 +1,6 @@
 import type { FileService } from '@/services/FileService';
 
-import { getCopyDirectory, listCopyHashes } from './importedCopies';
-import { getImageDirectory } from './storedImages';
+import { getCopyDirectory, getMediaDirectory, listCopyHashes } from './importedCopies';
 
 export interface UsedSpace {
   readonly treeByteCount: number;
@@ -13,7 +12,7 @@ export async function measureUsedSpace(files: FileService): Promise<UsedSpace> {
   let photoByteCount = 0;
   for (const fileHash of await listCopyHashes(files)) {
     totalByteCount += await files.getDirectoryByteCount(getCopyDirectory(fileHash));
-    photoByteCount += await files.getDirectoryByteCount(getImageDirectory(fileHash));
+    photoByteCount += await files.getDirectoryByteCount(getMediaDirectory(fileHash));
   }
   return { treeByteCount: totalByteCount - photoByteCount, photoByteCount };
 }

@@ -1,15 +1,11 @@
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { buildImageCatalog } from './imageCatalog';
 import { readPersonPhotos } from './readPersonPhotos';
-import { runTaskToCompletion } from '../../task/ChunkedTask';
 
-const CATALOG = runTaskToCompletion(
-  buildImageCatalog([
-    { entryPath: 'first.jpg', uri: 'first' },
-    { entryPath: 'second.jpg', uri: 'second' },
-  ]),
-);
+const CATALOG = new Map([
+  ['first.jpg', 'first'],
+  ['second.jpg', 'second'],
+]);
 const MEDIA_RECORD_LINES = ['0 @M1@ OBJE', '1 FILE first.jpg', '0 @M2@ OBJE', '1 FILE second.jpg'];
 
 function readPhotos(lines: string[], recordLines = MEDIA_RECORD_LINES) {

@@ -1,5 +1,5 @@
 import { readCrop, type Crop } from './crop';
-import { findImageUri, getImageExtension, type ImageCatalog } from './imageCatalog';
+import { findMediaUri, getImageExtension, type MediaCatalog } from './mediaCatalog';
 import { readRecord, resolveNode } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { findChild, findChildren, getChildValue, type GedNode } from '../../model/GedNode';
@@ -8,7 +8,7 @@ import type { Person } from '../../model/records';
 /** GEDCOM has no tag for the primary photo; these are the extensions that programs write. */
 const PRIMARY_FLAG_TAGS = ['_PRIM', '_PRIMARY', '_PREF'];
 const PRIMARY_LINK_TAG = '_PHOTO';
-const IMAGE_FORMAT = /^(image\/|(jpe?g|png|gif|bmp|tiff?|webp)$)/i;
+const IMAGE_FORMAT = /^(image\/(?!svg)|(jpe?g|png|gif|bmp|tiff?|webp)$)/i;
 
 /** An image that the GEDCOM file refers to. */
 export interface PhotoReference {
@@ -34,7 +34,7 @@ export interface PersonPhotos {
 export function readPersonPhotos(
   tree: FamilyTree,
   person: Person,
-  catalog: ImageCatalog,
+  catalog: MediaCatalog,
 ): PersonPhotos {
   const record = readRecord(tree, person);
   const eventLinks = person.events.flatMap(({ nodeIndex }) => {
@@ -64,7 +64,7 @@ function hasPrimaryFlag(node: GedNode): boolean {
 function resolveLinks(
   tree: FamilyTree,
   links: readonly GedNode[],
-  catalog: ImageCatalog,
+  catalog: MediaCatalog,
 ): Omit<PersonPhotos, 'avatar'> {
   const photos: Photo[] = [];
   const unavailablePhotos: PhotoReference[] = [];
@@ -73,7 +73,7 @@ function resolveLinks(
     const key = JSON.stringify(reference);
     if (visitedKeys.has(key)) continue;
     visitedKeys.add(key);
-    const uri = findImageUri(catalog, reference.filePath);
+    const uri = findMediaUri(catalog, reference.filePath);
     if (uri === null) unavailablePhotos.push(reference);
     else photos.push({ ...reference, uri });
   }

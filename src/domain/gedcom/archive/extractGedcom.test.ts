@@ -1,17 +1,22 @@
 import { Zip, ZipDeflate, zipSync } from 'fflate';
 
-import { extractGedcom } from './extractGedcom';
+import { extractGedcom, readArchiveListing } from './extractGedcom';
+import { bindSource, sliceRange, type ByteRange } from './ReadingTask';
 import { DIRECTORY_HEADER, END_RECORD, EXTRA_BLOCK_HEADER, type ZipField } from './zipFormat';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import type { GedcomErrorCode } from '../GedcomError';
-import { MAX_ARCHIVE_ENTRY_COUNT, MAX_ARCHIVE_UNPACKED_BYTES, MAX_FILE_BYTES } from '../limits';
+import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_ENTRY_COUNT, MAX_FILE_BYTES } from '../limits';
 
 const GEDCOM_TEXT = Array.from({ length: 5000 }, (_, index) => `0 @I${index}@ INDI\n`).join('');
 const GEDCOM_BYTES = Buffer.from(GEDCOM_TEXT);
 const OTHER_BYTES = Buffer.from('other');
 
+function createTask(bytes: Uint8Array) {
+  return bindSource(extractGedcom(bytes.length), (range) => sliceRange(bytes, range));
+}
+
 function extractText(archive: Uint8Array) {
-  return Buffer.from(runTaskToCompletion(extractGedcom(archive))).toString();
+  return Buffer.from(runTaskToCompletion(createTask(archive)).bytes).toString();
 }
 
 function expectRefusal(archive: Uint8Array, code: GedcomErrorCode) {
@@ -39,6 +44,7 @@ function buildZip64Archive() {
   const zip64EndRecord = Buffer.alloc(56);
   zip64EndRecord.write('PK\x06\x06');
   zip64EndRecord.writeUInt32LE(1, 32);
+  zip64EndRecord.writeUInt32LE(endOffset - archive.lastIndexOf('PK\x01\x02'), 40);
   zip64EndRecord.writeUInt32LE(archive.lastIndexOf('PK\x01\x02'), 48);
   const locator = Buffer.alloc(20);
   locator.write('PK\x06\x07');
@@ -48,7 +54,31 @@ function buildZip64Archive() {
 }
 
 test('passes a plain file through', () => {
-  expect(runTaskToCompletion(extractGedcom(GEDCOM_BYTES))).toBe(GEDCOM_BYTES);
+  expect(extractText(GEDCOM_BYTES)).toBe(GEDCOM_TEXT);
+});
+
+test('reads no data of the other entries', () => {
+  const archive = zipSync({ 'a.jpg': new Uint8Array(2e6), 'tree.ged': GEDCOM_BYTES }, { level: 0 });
+  let readByteCount = 0;
+  function readRange(range: ByteRange) {
+    readByteCount += range.length;
+    return sliceRange(archive, range);
+  }
+
+  runTaskToCompletion(bindSource(extractGedcom(archive.length), readRange));
+
+  expect(readByteCount).toBeLessThan(200_000);
+});
+
+test('gives a name without the UTF-8 flag its CP437 reading too', () => {
+  const archive = Buffer.from(zipSync({ 'tree.ged': GEDCOM_BYTES, 'M_ller.jpg': OTHER_BYTES }));
+  archive[archive.lastIndexOf('_ller')] = 0x81;
+
+  const { otherEntries } = runTaskToCompletion(
+    bindSource(readArchiveListing(archive.length), (range) => sliceRange(archive, range)),
+  );
+
+  expect(otherEntries[0]?.paths).toContain('Müller.jpg');
 });
 
 describe('extracts', () => {
@@ -78,6 +108,31 @@ describe('extracts', () => {
     expect(extractText(Buffer.concat(parts))).toBe(GEDCOM_TEXT);
   });
 
+  test('an entry whose offset exceeds 31 bits', () => {
+    const gapLength = 3e9;
+    const tail = setHeaderField(
+      zipSync({ 'tree.ged': GEDCOM_BYTES }),
+      DIRECTORY_HEADER.localHeaderOffset,
+      gapLength,
+    );
+    const fieldOffset = tail.length - END_RECORD.size + END_RECORD.directoryOffset.offset;
+    tail.writeUInt32LE(gapLength + tail.readUInt32LE(fieldOffset), fieldOffset);
+    // The gap has a local header's signature, then zeros.
+    function readRange({ offset, length }: ByteRange) {
+      const zeros = Buffer.alloc(offset === 0 ? 0 : Math.max(0, gapLength - offset));
+      return Buffer.concat([zeros, tail.subarray(Math.max(0, offset - gapLength))]).subarray(
+        0,
+        length,
+      );
+    }
+
+    const { bytes } = runTaskToCompletion(
+      bindSource(extractGedcom(gapLength + tail.length), readRange),
+    );
+
+    expect(Buffer.from(bytes).toString()).toBe(GEDCOM_TEXT);
+  });
+
   test('an entry of a ZIP64 archive', () => {
     expect(extractText(buildZip64Archive())).toBe(GEDCOM_TEXT);
   });
@@ -102,12 +157,20 @@ describe('refuses an archive', () => {
   });
 
   test('with too many entries', () => {
-    const entries = Array.from({ length: MAX_ARCHIVE_ENTRY_COUNT + 1 }, (_, index) => [
-      `${index}.jpg`,
-      OTHER_BYTES,
-    ]);
+    const copy = Buffer.from(archive);
+    const fieldOffset = copy.length - END_RECORD.size + END_RECORD.entryCount.offset;
+    copy.writeUInt16LE(MAX_ARCHIVE_ENTRY_COUNT + 1, fieldOffset);
 
-    expectRefusal(zipSync(Object.fromEntries(entries), { level: 0 }), 'archiveTooLarge');
+    expectRefusal(copy, 'archiveTooLarge');
+  });
+
+  test('whose entries together state more than the limit', () => {
+    const twoEntries = zipSync({ 'tree.ged': GEDCOM_BYTES, 'tam.jpg': OTHER_BYTES });
+
+    expectRefusal(
+      setHeaderField(twoEntries, DIRECTORY_HEADER.unpackedSize, MAX_ARCHIVE_BYTES - 2),
+      'archiveTooLarge',
+    );
   });
 
   test.each([
@@ -116,19 +179,14 @@ describe('refuses an archive', () => {
     ['has a wrong checksum', 'crc32', 1, 'archiveCorrupt'],
     ['overstates its size', 'unpackedSize', GEDCOM_BYTES.length + 1, 'archiveCorrupt'],
     ['exceeds the file limit', 'unpackedSize', MAX_FILE_BYTES + 1, 'tooLarge'],
-    [
-      'exceeds the archive limit',
-      'unpackedSize',
-      MAX_ARCHIVE_UNPACKED_BYTES + 1,
-      'archiveTooLarge',
-    ],
+    ['starts beyond the end', 'localHeaderOffset', 1e9, 'archiveCorrupt'],
   ] as const)('whose entry %s', (_description, fieldName, value, code) => {
     expectRefusal(setHeaderField(archive, DIRECTORY_HEADER[fieldName], value), code);
   });
 
   test('whose entry understates its size, before inflating the rest of it', () => {
     const largeArchive = zipSync({ 'tree.ged': new Uint8Array(8_000_000) }, { level: 1 });
-    const task = extractGedcom(setHeaderField(largeArchive, DIRECTORY_HEADER.unpackedSize, 1000));
+    const task = createTask(setHeaderField(largeArchive, DIRECTORY_HEADER.unpackedSize, 1000));
     task.next();
 
     expect(() => task.next()).toThrow(expect.objectContaining({ code: 'archiveCorrupt' }));

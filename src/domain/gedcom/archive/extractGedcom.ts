@@ -1,22 +1,47 @@
 import { isArchive, listArchiveEntries } from './listArchiveEntries';
-import { readArchiveEntry } from './readArchiveEntry';
 import type { ArchiveEntry } from './readDirectoryHeader';
-import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
+import type { ReadingTask } from './ReadingTask';
+import { unpackEntry } from './unpackEntry';
+import { SIGNATURE_FIELD } from './zipFormat';
 import { assertFileSize, GedcomError } from '../GedcomError';
 
 const GEDZIP_ENTRY_PATH = 'gedcom.ged';
-const PROGRESS_AFTER_LISTING = 0.02;
 
-/** Returns the GEDCOM inside a ZIP or GEDZIP archive, and `bytes` itself for any other file. */
-export function* extractGedcom(bytes: Uint8Array): ChunkedTask<Uint8Array> {
-  assertFileSize(bytes.length);
-  if (!isArchive(bytes)) return bytes;
-  const entries = yield* scaleProgress(listArchiveEntries(bytes), 0, PROGRESS_AFTER_LISTING);
-  return yield* scaleProgress(
-    readArchiveEntry(selectGedcomEntry(entries)),
-    PROGRESS_AFTER_LISTING,
-    1,
-  );
+export interface ArchiveListing {
+  readonly gedcomEntry: ArchiveEntry;
+  readonly otherEntries: readonly ArchiveEntry[];
+}
+
+export interface ExtractedGedcom {
+  readonly bytes: Uint8Array;
+  /** Null for a plain file. */
+  readonly archive: ArchiveListing | null;
+}
+
+/** Reads the GEDCOM inside a ZIP or GEDZIP archive, or all of any other file of `byteCount` bytes. */
+export function* extractGedcom(byteCount: number): ReadingTask<ExtractedGedcom> {
+  if (!isArchive(yield { offset: 0, length: SIGNATURE_FIELD.size })) {
+    assertFileSize(byteCount);
+    return { bytes: yield { offset: 0, length: byteCount }, archive: null };
+  }
+  const archive = yield* readArchiveListing(byteCount);
+  const { gedcomEntry } = archive;
+  assertFileSize(gedcomEntry.byteCount);
+
+  const bytes = new Uint8Array(gedcomEntry.byteCount);
+  yield* unpackEntry(gedcomEntry, (part, offset) => bytes.set(part, offset));
+  return { bytes, archive };
+}
+
+export function* readArchiveListing(byteCount: number): ReadingTask<ArchiveListing> {
+  const entries = yield* listArchiveEntries(byteCount);
+  const gedcomEntry = selectGedcomEntry(entries);
+  return { gedcomEntry, otherEntries: entries.filter((entry) => entry !== gedcomEntry) };
+}
+
+/** Returns the directory from which the GEDCOM's relative paths start. */
+export function getBaseDirectory({ gedcomEntry: { path } }: ArchiveListing): string {
+  return path.slice(0, path.lastIndexOf('/') + 1);
 }
 
 function selectGedcomEntry(entries: readonly ArchiveEntry[]): ArchiveEntry {

@@ -4,38 +4,41 @@ import {
   DIRECTORY_HEADER,
   EXTRA_BLOCK_HEADER,
   hasSignature,
-  LOCAL_HEADER,
   readField,
   type ZipField,
 } from './zipFormat';
 
 const ENCRYPTED_FLAG = 1;
+const UTF8_NAME_FLAG = 1 << 11;
+const MAX_ASCII_CODE = 0x7f;
 const ZIP64_BLOCK_ID = 1;
 const ZIP64_VALUE = { offset: 0, size: 8 };
 /** Stands in a 32-bit field whose value is the next one in the ZIP64 block. */
 const ZIP64_MARKER = 0xffffffff;
 
 export interface ArchiveEntry {
-  /** With `/` separators. */
+  /** The UTF-8 reading of the name, with `/` separators. */
   readonly path: string;
-  /** The unpacked size that the archive states. `readArchiveEntry` never exceeds it. */
+  /** `path`, then the CP437 reading if the name has no UTF-8 flag, which Windows and macOS omit. */
+  readonly paths: readonly string[];
+  /** The unpacked size that the archive states. `unpackEntry` never exceeds it. */
   readonly byteCount: number;
   readonly crc32: number;
   readonly compressionMethod: number;
   readonly isEncrypted: boolean;
-  /** A view of the archive's bytes. */
-  readonly compressedBytes: Uint8Array;
+  readonly compressedByteCount: number;
+  readonly localHeaderOffset: number;
 }
 
 /** Reads the header at `offset` of the central directory. */
 export function readDirectoryHeader(
-  archive: Uint8Array,
+  directory: Uint8Array,
   offset: number,
 ): { entry: ArchiveEntry; nextOffset: number } {
-  if (!hasSignature(archive, offset, DIRECTORY_HEADER)) {
+  if (!hasSignature(directory, offset, DIRECTORY_HEADER)) {
     throw new GedcomError('archiveCorrupt', `No central directory header at offset ${offset}`);
   }
-  const readHeaderField = (field: ZipField): number => readField(archive, offset, field);
+  const readHeaderField = (field: ZipField): number => readField(directory, offset, field);
   const nameOffset = offset + DIRECTORY_HEADER.size;
   const extraOffset = nameOffset + readHeaderField(DIRECTORY_HEADER.nameLength);
   const commentOffset = extraOffset + readHeaderField(DIRECTORY_HEADER.extraLength);
@@ -44,28 +47,37 @@ export function readDirectoryHeader(
   function readExtensibleField(field: ZipField): number {
     const value = readHeaderField(field);
     if (value !== ZIP64_MARKER) return value;
-    const zip64Block = findZip64Block(archive.subarray(extraOffset, commentOffset));
+    const zip64Block = findZip64Block(directory.subarray(extraOffset, commentOffset));
     return readField(zip64Block, ZIP64_VALUE.size * zip64ValueCount++, ZIP64_VALUE);
   }
   // The ZIP64 block has its values in this order.
   const byteCount = readExtensibleField(DIRECTORY_HEADER.unpackedSize);
-  const compressedSize = readExtensibleField(DIRECTORY_HEADER.compressedSize);
-  const dataOffset = getDataOffset(
-    archive,
-    readExtensibleField(DIRECTORY_HEADER.localHeaderOffset),
-  );
+  const compressedByteCount = readExtensibleField(DIRECTORY_HEADER.compressedSize);
+  const localHeaderOffset = readExtensibleField(DIRECTORY_HEADER.localHeaderOffset);
+
+  const flags = readHeaderField(DIRECTORY_HEADER.flags);
+  const nameBytes = directory.subarray(nameOffset, extraOffset);
+  const path = decodePath(nameBytes, 'utf-8');
+  const isNameAmbiguous =
+    (flags & UTF8_NAME_FLAG) === 0 && nameBytes.some((byte) => byte > MAX_ASCII_CODE);
 
   return {
     entry: {
-      path: decodeBytes(archive.subarray(nameOffset, extraOffset), 'utf-8').replaceAll('\\', '/'),
+      path,
+      paths: isNameAmbiguous ? [path, decodePath(nameBytes, 'ibm437')] : [path],
       byteCount,
       crc32: readHeaderField(DIRECTORY_HEADER.crc32),
       compressionMethod: readHeaderField(DIRECTORY_HEADER.compressionMethod),
-      isEncrypted: (readHeaderField(DIRECTORY_HEADER.flags) & ENCRYPTED_FLAG) !== 0,
-      compressedBytes: archive.subarray(dataOffset, dataOffset + compressedSize),
+      isEncrypted: (flags & ENCRYPTED_FLAG) !== 0,
+      compressedByteCount,
+      localHeaderOffset,
     },
     nextOffset: commentOffset + readHeaderField(DIRECTORY_HEADER.commentLength),
   };
+}
+
+function decodePath(nameBytes: Uint8Array, encoding: 'utf-8' | 'ibm437'): string {
+  return decodeBytes(nameBytes, encoding).replaceAll('\\', '/');
 }
 
 function findZip64Block(extraBytes: Uint8Array): Uint8Array {
@@ -75,10 +87,4 @@ function findZip64Block(extraBytes: Uint8Array): Uint8Array {
       EXTRA_BLOCK_HEADER.size + readField(extraBytes, offset, EXTRA_BLOCK_HEADER.dataLength);
   }
   return extraBytes.subarray(offset + EXTRA_BLOCK_HEADER.size);
-}
-
-function getDataOffset(archive: Uint8Array, localHeaderOffset: number): number {
-  const nameLength = readField(archive, localHeaderOffset, LOCAL_HEADER.nameLength);
-  const extraLength = readField(archive, localHeaderOffset, LOCAL_HEADER.extraLength);
-  return localHeaderOffset + LOCAL_HEADER.size + nameLength + extraLength;
 }

@@ -8,12 +8,13 @@ export interface ZipField {
   readonly size: number;
 }
 
-const SIGNATURE_FIELD = { offset: 0, size: 4 };
+export const SIGNATURE_FIELD = { offset: 0, size: 4 };
 
 export const END_RECORD = {
   signature: 0x06054b50,
   size: 22,
   entryCount: { offset: 10, size: 2 },
+  directoryLength: { offset: 12, size: 4 },
   directoryOffset: { offset: 16, size: 4 },
 };
 
@@ -24,7 +25,9 @@ export const ZIP64_END_LOCATOR = {
 };
 
 export const ZIP64_END_RECORD = {
+  size: 56,
   entryCount: { offset: 32, size: 8 },
+  directoryLength: { offset: 40, size: 8 },
   directoryOffset: { offset: 48, size: 8 },
 };
 
@@ -63,9 +66,10 @@ export function readField(bytes: Uint8Array, recordOffset: number, field: ZipFie
       `A field at offset ${offset} is outside the ${bytes.length} bytes of data`,
     );
   }
-  return bytes
-    .subarray(offset, offset + field.size)
-    .reduceRight((value, byte) => value * 256 + byte, 0);
+  let value = 0;
+  for (let index = offset + field.size - 1; index >= offset; index--)
+    value = value * 256 + (bytes[index] ?? 0);
+  return value;
 }
 
 export function hasSignature(

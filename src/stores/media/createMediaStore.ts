@@ -1,0 +1,169 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { NotEnoughSpaceError, type FileService } from '@/services/FileService';
+
+import { createImportListener } from './createImportListener';
+import { findEarlierMedia } from './findEarlierMedia';
+import { importMedia } from './importMedia';
+import { loadCatalog, summarizeMedia } from './loadMedia';
+import type { MediaContext } from './MediaContext';
+import {
+  readManifest,
+  readUnfinishedImport,
+  writeManifest,
+  type ManifestItem,
+} from './mediaManifest';
+import type { MediaSource, MediaSourceKind } from './MediaSource';
+import type { MediaData, MediaFailure, MediaState } from './MediaState';
+import { pickMediaSource } from './pickMediaSource';
+import { selectRecentFiles, type RecentsState } from '../createRecentsStore';
+import { getFailureReason } from '../fileImport/ImportError';
+import type { OpenFile } from '../OpenFile';
+
+const NO_MEDIA: MediaData = {
+  catalog: new Map(),
+  summary: null,
+  activeImport: null,
+  failure: null,
+  earlierExport: null,
+};
+
+/** The side of the media store that the import flow drives. */
+export interface MediaController {
+  readonly store: StoreApi<MediaState>;
+  /** Loads the tree's media, then imports and closes `source`. Cancels another tree's import. */
+  openTree(file: Pick<OpenFile, 'fileHash' | 'tree'>, source?: MediaSource): void;
+  closeTree(): void;
+  /** Resolves when the work queued so far, also cancelled work, has stopped writing files. */
+  waitUntilIdle(): Promise<void>;
+}
+
+export function createMediaStore(
+  files: FileService,
+  recents: StoreApi<RecentsState>,
+): MediaController {
+  let openContext: MediaContext | null = null;
+  let treeController = new AbortController();
+  let importController = new AbortController();
+  let earlierItems: readonly ManifestItem[] = [];
+  /** One job runs at a time, since each rewrites the manifest. */
+  let queue = Promise.resolve();
+
+  const store = createStore<MediaState>()((set) => ({
+    ...NO_MEDIA,
+    addDirectory: () => pickAndImport(async () => 'directory'),
+    addFiles: () => pickAndImport(async () => 'files'),
+    finishImport: () =>
+      pickAndImport(async (hash) => (await readUnfinishedImport(files, hash)) ?? 'archive'),
+    keepEarlierMedia,
+    cancelImport: () => importController.abort(),
+    dismissFailure: () => set({ failure: null }),
+  }));
+
+  /** `job` must not reject. */
+  function enqueue(job: () => Promise<void>): Promise<void> {
+    queue = queue.then(job);
+    return queue;
+  }
+
+  function publish({ signal }: MediaContext, changes: Partial<MediaData>): void {
+    if (!signal.aborted) store.setState(changes);
+  }
+
+  async function reloadMedia(context: MediaContext): Promise<void> {
+    try {
+      const manifest = await readManifest(files, context.fileHash);
+      const catalog = await loadCatalog(context, manifest);
+      if (catalog.size + store.getState().catalog.size > 0) publish(context, { catalog });
+      const summary = await summarizeMedia(context, manifest, catalog);
+      const recentFiles = selectRecentFiles(recents.getState());
+      const earlierMedia = await findEarlierMedia(context, summary.missingPaths, recentFiles).catch(
+        () => null,
+      );
+      earlierItems = earlierMedia?.items ?? [];
+      publish(context, { summary, earlierExport: earlierMedia?.earlierExport ?? null });
+    } catch {
+      // After a read error the state stays as it is, so that nothing is reported as missing.
+    }
+  }
+
+  function runImport(context: MediaContext, source: MediaSource): Promise<void> {
+    importController.abort();
+    const controller = new AbortController();
+    const { signal } = controller;
+    importController = controller;
+    publish(context, { activeImport: { storedCount: 0, totalCount: 0 }, failure: null });
+
+    return enqueue(async () => {
+      const listener = createImportListener(store, signal);
+      const failure = await importMedia({ ...context, signal }, source, listener).then(
+        (skippedCount): MediaFailure | null =>
+          skippedCount > 0 ? { reason: 'filesSkipped', skippedCount } : null,
+        (error: unknown) => (signal.aborted ? null : describeFailure(error)),
+      );
+      await source.close();
+      await reloadMedia(context);
+      if (importController === controller) publish(context, { activeImport: null, failure });
+    });
+  }
+
+  async function pickAndImport(
+    getKind: (fileHash: string) => Promise<MediaSourceKind>,
+  ): Promise<boolean> {
+    const context = openContext;
+    if (!context) return false;
+    try {
+      const source = await pickMediaSource(files, await getKind(context.fileHash));
+      if (!source) return false;
+      // Another tree can open while the picker is shown.
+      await (context.signal.aborted ? source.close() : runImport(context, source));
+    } catch (error) {
+      publish(context, { failure: describeFailure(error, 'unreadable') });
+    }
+    return true;
+  }
+
+  async function keepEarlierMedia(): Promise<void> {
+    const context = openContext;
+    if (!context) return;
+    await enqueue(async () => {
+      if (context.signal.aborted) return;
+      const { fileHash } = context;
+      const failure = await readManifest(files, fileHash)
+        .then((manifest) => writeManifest(files, fileHash, [...manifest, ...earlierItems]))
+        .then(() => null, describeFailure);
+      await reloadMedia(context);
+      publish(context, { failure });
+    });
+  }
+
+  function closeTree(): void {
+    treeController.abort();
+    importController.abort();
+    treeController = new AbortController();
+    openContext = null;
+    store.setState(NO_MEDIA);
+  }
+
+  return {
+    store,
+    openTree({ fileHash, tree }, source) {
+      if (fileHash !== openContext?.fileHash) closeTree();
+      const context = { files, fileHash, tree, signal: treeController.signal };
+      openContext = context;
+      void enqueue(() => reloadMedia(context));
+      if (source) void runImport(context, source);
+    },
+    closeTree,
+    waitUntilIdle: () => queue,
+  };
+}
+
+function describeFailure(
+  error: unknown,
+  defaultReason: 'unreadable' | 'notSaved' = 'notSaved',
+): MediaFailure {
+  if (error instanceof NotEnoughSpaceError)
+    return { reason: 'notEnoughSpace', requiredByteCount: error.requiredByteCount };
+  return { reason: getFailureReason(error) === 'unexpected' ? defaultReason : 'unreadable' };
+}

@@ -1,0 +1,96 @@
+import { TaskAbortedError } from '@/domain/task/runChunkedTask';
+import { assertSpaceAvailable, type FileService } from '@/services/FileService';
+
+import { deleteUnusedMedia } from './deleteUnusedMedia';
+import { forEachAsync } from './forEachAsync';
+import type { MediaContext } from './MediaContext';
+import {
+  filterStoredItems,
+  getItemPath,
+  readManifest,
+  writeManifest,
+  writeUnfinishedImport,
+  type ManifestItem,
+} from './mediaManifest';
+import type { MediaSource } from './MediaSource';
+import type { MediaProgress } from './MediaState';
+import { planImport, type PlannedFile } from './planImport';
+import { rethrowWithReason } from '../fileImport/ImportError';
+
+export interface ImportListener {
+  onProgress(progress: MediaProgress): void;
+  onFileStored(references: readonly string[], uri: string): void;
+}
+
+/**
+ * Stores the files of `source` that the tree refers to, and returns how many it had to skip.
+ * It can end at any point: the manifest is written before the files, and each file is atomic.
+ */
+export async function importMedia(
+  context: MediaContext,
+  source: MediaSource,
+  listener: ImportListener,
+): Promise<number> {
+  const { files, fileHash, signal } = context;
+  await writeUnfinishedImport(files, fileHash, source.kind);
+  const plan = await source
+    .listFiles(signal)
+    .then((listing) => planImport(context, listing))
+    .catch(rethrowWithReason('unreadable'));
+
+  const storedItems = await filterStoredItems(files, await readManifest(files, fileHash));
+  const items = [...storedItems, ...plan.map(({ item }) => item)];
+  await writeManifest(files, fileHash, items);
+  const skippedCount = await copyFiles(context, plan, listener);
+
+  await writeManifest(files, fileHash, removeReplacedItems(await filterStoredItems(files, items)));
+  await writeUnfinishedImport(files, fileHash, null);
+  await deleteUnusedMedia(files, fileHash);
+  return skippedCount;
+}
+
+async function copyFiles(
+  { files, signal }: MediaContext,
+  plan: readonly PlannedFile[],
+  listener: ImportListener,
+): Promise<number> {
+  const newFiles = plan.filter(({ isStored }) => !isStored);
+  let remainingByteCount = newFiles.reduce((total, { byteCount }) => total + byteCount, 0);
+  let storedCount = plan.length - newFiles.length;
+  if (newFiles.length > 0) await assertSpaceFor(files, remainingByteCount);
+  listener.onProgress({ storedCount, totalCount: plan.length });
+
+  await forEachAsync(newFiles, signal, async ({ source, item, byteCount }) => {
+    try {
+      await source.copyTo(getItemPath(item), signal);
+      storedCount += 1;
+    } catch {
+      if (signal.aborted) throw new TaskAbortedError();
+      // The file system reports a full disk like any other error, which affects only this file.
+      await assertSpaceFor(files, remainingByteCount);
+      return;
+    } finally {
+      remainingByteCount -= byteCount;
+    }
+    listener.onFileStored(item.references ?? [], await files.getFileUri(getItemPath(item)));
+    listener.onProgress({ storedCount, totalCount: plan.length });
+  });
+  return plan.length - storedCount;
+}
+
+async function assertSpaceFor(files: FileService, byteCount: number): Promise<void> {
+  assertSpaceAvailable(byteCount, await files.getFreeByteCount());
+}
+
+/** Leaves each reference with the last item that has it. */
+function removeReplacedItems(items: readonly ManifestItem[]): ManifestItem[] {
+  const itemsByReference = new Map(
+    items.flatMap((item) => (item.references ?? []).map((reference) => [reference, item] as const)),
+  );
+  return items
+    .map((item) => ({
+      ...item,
+      references: item.references?.filter((reference) => itemsByReference.get(reference) === item),
+    }))
+    .filter(({ references }) => references?.length !== 0);
+}

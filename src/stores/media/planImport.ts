@@ -1,0 +1,55 @@
+import { str as computeCrc32 } from 'crc-32';
+
+import { getFileName } from '@/domain/analysis/photos/mediaCatalog';
+import type { FileService } from '@/services/FileService';
+
+import { forEachAsync } from './forEachAsync';
+import { matchReferences, type MediaContext } from './MediaContext';
+import { listMediaFileNames, type ManifestItem } from './mediaManifest';
+import type { SourceFile, SourceFileIdentity, SourceListing } from './MediaSource';
+import { listCopyHashes } from '../fileImport/importedCopies';
+
+const SAFE_EXTENSION = /\.[a-z0-9]{1,8}$/;
+
+export interface PlannedFile {
+  readonly source: SourceFile;
+  readonly item: ManifestItem;
+  readonly byteCount: number;
+  /** Whether this or another tree already has the file. */
+  readonly isStored: boolean;
+}
+
+/** Lists the files that the tree refers to, with where each is or will be stored. */
+export async function planImport(
+  context: MediaContext,
+  listing: SourceListing,
+): Promise<PlannedFile[]> {
+  const matches = await matchReferences(context, listing.files, listing.baseDirectory);
+  const ownersByFileName = await listStoredFiles(context.files);
+  const plan: PlannedFile[] = [];
+  await forEachAsync(matches, context.signal, async ([source, references]) => {
+    const identity = await source.getIdentity();
+    const fileName = createFileName(source.path, identity);
+    const ownerHash = ownersByFileName.get(fileName) ?? context.fileHash;
+    const item = { entryPath: source.path, fileName, ownerHash, references };
+    const { byteCount } = identity;
+    plan.push({ source, item, byteCount, isStored: ownersByFileName.has(fileName) });
+  });
+  return plan;
+}
+
+/** Needs no read of the content, so a repeated import finds what is stored at once. */
+function createFileName(path: string, { byteCount, version }: SourceFileIdentity): string {
+  const sourceName = getFileName(path).toLowerCase();
+  const nameChecksum = (computeCrc32(sourceName) >>> 0).toString(16);
+  return `${nameChecksum}-${byteCount}-${version}${SAFE_EXTENSION.exec(sourceName)?.[0] ?? ''}`;
+}
+
+async function listStoredFiles(files: FileService): Promise<Map<string, string>> {
+  const ownersByFileName = new Map<string, string>();
+  for (const ownerHash of await listCopyHashes(files)) {
+    for (const fileName of await listMediaFileNames(files, ownerHash))
+      ownersByFileName.set(fileName, ownerHash);
+  }
+  return ownersByFileName;
+}

@@ -1,0 +1,40 @@
+import { strFromU8, strToU8, zipSync } from 'fflate';
+
+import { buildGedcomText, type TreeSpec } from '@tests/builders/buildGedcomText';
+
+import type { LaunchedApp } from './launchStores';
+
+/** Builds a tree whose only person has a FILE line for each of `references`. */
+export function buildMediaTree(references: string[], name = 'Ada /Cole/'): TreeSpec {
+  const lines = references.flatMap((reference) => ['1 OBJE', `2 FILE ${reference}`]);
+  return { people: { ada: { name, lines } } };
+}
+
+export function buildMediaArchive(spec: TreeSpec, textsByPath: Record<string, string>) {
+  const entries = Object.entries({ 'gedcom.ged': buildGedcomText(spec), ...textsByPath });
+  return zipSync(Object.fromEntries(entries.map(([path, text]) => [path, strToU8(text)])));
+}
+
+/** Resolves when the open tree's media are loaded and no import runs. */
+export async function waitForMedia({ stores: { media } }: LaunchedApp) {
+  while (media.getState().summary === null || media.getState().activeImport)
+    await new Promise((resolve) => setTimeout(resolve));
+  return media.getState();
+}
+
+/** Returns the text of the stored file for each FILE value in the open tree's catalog. */
+export async function readCatalogTexts(app: LaunchedApp) {
+  const entries = [...(await waitForMedia(app)).catalog].map(([reference, uri]) => {
+    const bytes = app.services.storedFiles.get(uri.replace('file:///storage/', ''));
+    return [reference, bytes && strFromU8(bytes)];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Returns the sorted texts of the media files of all trees. */
+export function listStoredMediaTexts({ services }: LaunchedApp) {
+  return [...services.storedFiles]
+    .filter(([path]) => !/\.(ged|json)$/.test(path))
+    .map(([, bytes]) => strFromU8(bytes))
+    .sort();
+}
