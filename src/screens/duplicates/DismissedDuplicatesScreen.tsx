@@ -33,6 +33,7 @@ function DismissedPairList({ openFile }: DismissedPairListProps): ReactNode {
   const { t } = useTranslation('duplicates');
   const navigation = useAppNavigation();
   const pairs = useDismissedPairs(openFile);
+  const { restorePair } = usePairActions(openFile);
   if (pairs.length === 0) {
     return (
       <EmptyState
@@ -47,7 +48,7 @@ function DismissedPairList({ openFile }: DismissedPairListProps): ReactNode {
     <VirtualList
       data={pairs}
       keyExtractor={({ first, second }) => first.xref + second.xref}
-      renderItem={({ item }) => <DismissedPairCard openFile={openFile} pair={item} />}
+      renderItem={({ item }) => <DismissedPairCard pair={item} onRestore={restorePair} />}
       ListHeaderComponent={
         <AppText style={styles.summary}>{t('dismissed.summary', { count: pairs.length })}</AppText>
       }
@@ -55,13 +56,13 @@ function DismissedPairList({ openFile }: DismissedPairListProps): ReactNode {
   );
 }
 
-interface DismissedPairCardProps extends DismissedPairListProps {
+interface DismissedPairCardProps {
   readonly pair: PersonPair;
+  readonly onRestore: (pair: PersonPair) => void;
 }
 
-function DismissedPairCard({ openFile, pair }: DismissedPairCardProps): ReactNode {
+function DismissedPairCard({ pair, onRestore }: DismissedPairCardProps): ReactNode {
   const { t } = useTranslation('duplicates');
-  const { restorePair } = usePairActions(openFile, pair);
   return (
     <PairCard
       pair={pair}
@@ -71,7 +72,7 @@ function DismissedPairCard({ openFile, pair }: DismissedPairCardProps): ReactNod
           icon="arrow-undo-outline"
           label={t('dismissed.restore')}
           accessibilityLabel={t('dismissed.restoreLabel', { names: formatPairNames(pair) })}
-          onPress={restorePair}
+          onPress={() => onRestore(pair)}
         />
       }
     />

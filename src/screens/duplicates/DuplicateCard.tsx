@@ -6,23 +6,20 @@ import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import type { DuplicatePair } from '@/domain/analysis/duplicates/DuplicatePair';
-import type { OpenFile } from '@/stores/OpenFile';
 
 import { formatPairNames, formatRankReason } from './formatPair';
 import { PairCard } from './PairCard';
-import { usePairActions } from './usePairActions';
 
 interface DuplicateCardProps {
-  readonly openFile: OpenFile;
   readonly pair: DuplicatePair;
+  readonly onDismiss: (pair: DuplicatePair) => void;
 }
 
 export const DuplicateCard = memo(function DuplicateCard({
-  openFile,
   pair,
+  onDismiss,
 }: DuplicateCardProps): ReactNode {
   const { t } = useTranslation('duplicates');
-  const { dismissPair } = usePairActions(openFile, pair);
   return (
     <PairCard
       pair={pair}
@@ -40,7 +37,7 @@ export const DuplicateCard = memo(function DuplicateCard({
           icon="close"
           label={t('dismiss')}
           accessibilityLabel={t('dismissLabel', { names: formatPairNames(pair) })}
-          onPress={dismissPair}
+          onPress={() => onDismiss(pair)}
         />
       }
     />

@@ -12,6 +12,7 @@ import { formatNumber } from '@/i18n/format/formatText';
 import type { OpenFile } from '@/stores/OpenFile';
 
 import { DuplicateCard } from './DuplicateCard';
+import { usePairActions } from './usePairActions';
 
 const UNLIKELY_HEADER = 'unlikelyHeader';
 
@@ -28,6 +29,7 @@ export const DuplicateList = memo(function DuplicateList({
   result,
 }: DuplicateListProps): ReactNode {
   const { t } = useTranslation('duplicates');
+  const { dismissPair } = usePairActions(openFile);
   const [isUnlikelyExpanded, setIsUnlikelyExpanded] = useState(false);
   const rows = useMemo(
     () => buildRows(result.pairs, isUnlikelyExpanded),
@@ -55,7 +57,7 @@ export const DuplicateList = memo(function DuplicateList({
         item === UNLIKELY_HEADER ? (
           unlikelyHeader
         ) : (
-          <DuplicateCard openFile={openFile} pair={item} />
+          <DuplicateCard pair={item} onDismiss={dismissPair} />
         )
       }
       ListFooterComponent={

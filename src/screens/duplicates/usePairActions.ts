@@ -1,44 +1,48 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useAnnotationsStore } from '@/stores/StoresContext';
+import { useStores } from '@/stores/StoresContext';
 
-import type { PersonPair } from './formatPair';
-
-/** Resolves to whether the change was saved. The store reports a failure to the user. */
-type Change = () => Promise<boolean>;
+import { formatPairNames, type PersonPair } from './formatPair';
 
 interface PairActions {
-  readonly dismissPair: () => void;
-  readonly restorePair: () => void;
+  readonly dismissPair: (pair: PersonPair) => void;
+  readonly restorePair: (pair: PersonPair) => void;
 }
 
-/** Returns "Not a duplicate" and its reverse for `pair`. Each offers the other as its Undo. */
-export function usePairActions(openFile: OpenFile, { first, second }: PersonPair): PairActions {
+/** Returns "Not a duplicate" and its reverse, for a whole list. Each offers the other as its Undo. */
+export function usePairActions(openFile: OpenFile): PairActions {
   const { t } = useTranslation(['duplicates', 'common']);
   const showSnackbar = useSnackbar();
-  const dismissPair = useAnnotationsStore((state) => state.dismissPair);
-  const undismissPair = useAnnotationsStore((state) => state.undismissPair);
+  const acceptTap = useDoubleTapGuard();
+  const { annotations } = useStores();
 
-  const addDismissal: Change = () => dismissPair(openFile, first, second);
-  const removeDismissal: Change = () => undismissPair(openFile, first, second);
+  return useMemo(() => {
+    /** Resolves to whether the change was saved. The store reports a failure to the user. */
+    function saveDismissal({ first, second }: PersonPair, isDismissed: boolean): Promise<boolean> {
+      const { dismissPair, undismissPair } = annotations.getState();
+      return (isDismissed ? dismissPair : undismissPair)(openFile, first, second);
+    }
 
-  async function applyWithUndo(
-    applyChange: Change,
-    undoChange: Change,
-    message: string,
-  ): Promise<void> {
-    if (!(await applyChange())) return;
-    showSnackbar({
-      message,
-      action: { label: t('common:actions.undo'), onPress: () => void undoChange() },
-    });
-  }
+    async function saveWithUndo(pair: PersonPair, isDismissed: boolean): Promise<void> {
+      if (!acceptTap() || !(await saveDismissal(pair, isDismissed))) return;
+      showSnackbar({
+        message: t(isDismissed ? 'dismissedMessage' : 'dismissed.restoredMessage', {
+          names: formatPairNames(pair),
+        }),
+        action: {
+          label: t('common:actions.undo'),
+          onPress: () => void saveDismissal(pair, !isDismissed),
+        },
+      });
+    }
 
-  return {
-    dismissPair: () => void applyWithUndo(addDismissal, removeDismissal, t('dismissedMessage')),
-    restorePair: () =>
-      void applyWithUndo(removeDismissal, addDismissal, t('dismissed.restoredMessage')),
-  };
+    return {
+      dismissPair: (pair) => void saveWithUndo(pair, true),
+      restorePair: (pair) => void saveWithUndo(pair, false),
+    };
+  }, [acceptTap, annotations, openFile, showSnackbar, t]);
 }
