@@ -89,11 +89,18 @@ function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
 function ProblemPersonRow({ problem }: { readonly problem: FileProblem }): ReactNode {
   const { t } = useTranslation('fileDetails');
   const openPerson = useOpenPerson();
-  const { person, event } = problem;
+  const { person, event, count } = problem;
   const subtitle = event?.dateText
     ? t('problems.eventDate', { event: formatEventType(event), date: event.dateText })
     : undefined;
-  return <PersonRow person={person} subtitle={subtitle} onPress={() => openPerson(person)} />;
+  return (
+    <PersonRow
+      person={person}
+      subtitle={subtitle}
+      detail={count > 1 && t('problems.occurrences', { count })}
+      onPress={() => openPerson(person)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -20,8 +20,9 @@ export function buildProblemRows(
     if (!expandedKinds.includes(group.kind)) continue;
     const { problems, totalCount } = group;
     for (const problem of problems) rows.push({ type: 'problem', problem });
-    if (problems.length > 0 && problems.length < totalCount) {
-      rows.push({ type: 'unlisted', count: totalCount - problems.length });
+    const listedCount = problems.reduce((total, { count }) => total + count, 0);
+    if (listedCount > 0 && listedCount < totalCount) {
+      rows.push({ type: 'unlisted', count: totalCount - listedCount });
     }
   }
   return rows;

@@ -58,8 +58,21 @@ test('counts a problem that concerns no person', () => {
   ).toEqual([{ kind: 'danglingPointer', totalCount: 1, xrefs: [] }]);
 });
 
+test('lists the broken links of one person once, with their number', () => {
+  const tree = buildTree({ families: [{ husband: 'tam', lines: ['1 CHIL @I8@', '1 CHIL @I9@'] }] });
+
+  const [group] = runTaskToCompletion(fileProblemIndex.load(tree));
+
+  expect(group.problems.map(({ person, count }) => [person.xref, count])).toEqual([['@tam@', 2]]);
+});
+
 test('stores a bounded number of problems and counts them all', () => {
-  const [group] = findProblems({ people: { tam: { lines: Array(2000).fill('1 SOUR @S9@') } } });
+  const entries = Array.from({ length: 2000 }, (_, index) => [
+    `I${index}`,
+    { lines: ['1 SOUR @S9@'] },
+  ]);
+
+  const [group] = findProblems({ people: Object.fromEntries(entries) });
 
   expect(group.xrefs).toHaveLength(MAX_WARNINGS_PER_KIND);
   expect(group.totalCount).toBe(2000);

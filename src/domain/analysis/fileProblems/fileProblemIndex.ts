@@ -30,12 +30,14 @@ export interface FileProblem {
   readonly person: Person;
   /** Set for a problem with a date. */
   readonly event: GedEvent | null;
+  /** The number of problems that have this person, and this type of event and date text. */
+  count: number;
 }
 
 export interface FileProblemGroup {
   readonly kind: FileProblemKind;
   readonly totalCount: number;
-  /** The first `MAX_WARNINGS_PER_KIND` problems that concern a person. */
+  /** The first `MAX_WARNINGS_PER_KIND` distinct problems that concern a person. */
   readonly problems: readonly FileProblem[];
 }
 
@@ -51,6 +53,7 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     unreadableDate: 0,
   };
   const problemsByKind = new Map<FileProblemKind, FileProblem[]>();
+  const problemsByKey = new Map<string, FileProblem>();
   const getDateProblem = memoize(findDateProblem);
 
   function storeProblem(
@@ -59,8 +62,14 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     event: GedEvent | null = null,
   ): void {
     const person = record && getRecordSubjects(record)[0];
-    const isFull = problemsByKind.get(kind)?.length === MAX_WARNINGS_PER_KIND;
-    if (person && !isFull) appendToGroup(problemsByKind, kind, { person, event });
+    if (!person) return;
+    const key = [kind, person.index, event?.type, event?.dateText].join(':');
+    const equalProblem = problemsByKey.get(key);
+    if (equalProblem) equalProblem.count += 1;
+    if (equalProblem || problemsByKind.get(kind)?.length === MAX_WARNINGS_PER_KIND) return;
+    const problem = { person, event, count: 1 };
+    problemsByKey.set(key, problem);
+    appendToGroup(problemsByKind, kind, problem);
   }
 
   function addProblem(
