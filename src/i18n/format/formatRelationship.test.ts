@@ -9,6 +9,7 @@ import {
   formatCompactRelationshipLabel,
   formatRelationshipLabel,
   formatRelationshipSentence,
+  formatShortFormLabel,
 } from './formatRelationship';
 
 const PEOPLE: TreeSpec['people'] = {
@@ -197,6 +198,23 @@ describe('sentence', () => {
     );
   });
 
+  test('adds life spans when the full names are equal', () => {
+    const first = { name: 'Paul /Same/', birthDate: '1800', deathDate: '1870' };
+    const second = { name: 'Paul /Same/', birthDate: '1830', deathDate: '1901' };
+
+    expect(formatSentence(buildFamiliesAtDistances(0, 1), { first, second })).toBe(
+      'Paul Same (1830–1901) is Paul Same (1800–1870)’s child.',
+    );
+  });
+
+  test('names the positions of namesakes without dates', () => {
+    const paul = { name: 'Paul /Same/' };
+
+    expect(formatSentence(buildFamiliesAtDistances(0, 1), { first: paul, second: paul })).toBe(
+      'The second Paul Same is the first Paul Same’s child.',
+    );
+  });
+
   test('omits a particle at the end of a given name', () => {
     expect(
       formatSentence(buildFamiliesAtDistances(1, 0), { second: { name: 'Orla Mae von /Cole/' } }),
@@ -208,6 +226,15 @@ describe('sentence', () => {
 
     expect(formatSentence(families)).toBe('Orla is Tam’s grandson’s wife.');
   });
+});
+
+test.each([
+  [5, null],
+  [6, '4th great-grandparent'],
+])('the short form for an ancestor at distance %d is %j', (distance, expectedLabel) => {
+  const [relationship] = listRelationships({ families: buildFamiliesAtDistances(distance, 0) });
+
+  expect(formatShortFormLabel(relationship)).toBe(expectedLabel);
 });
 
 test.each([

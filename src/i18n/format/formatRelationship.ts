@@ -5,10 +5,13 @@ import { getCardName } from '@/domain/model/names';
 import type { Person } from '@/domain/model/records';
 
 import { i18n } from '../i18n';
+import { formatLifeSpan } from './formatLifeSpan';
 import { capitalizeText, formatPersonName } from './formatText';
 
 /** Above this count, a compact label reads "3rd great-grandfather". */
 const MAX_COMPACT_GREAT_COUNT = 2;
+/** Above this count, the repeated prefixes are hard to count. */
+const MAX_READABLE_GREAT_COUNT = 3;
 
 /** Returns the lower-case name, such as "first cousin" or "wife of first cousin". */
 export function formatRelationshipName(relationship: Relationship): string {
@@ -27,6 +30,13 @@ export function formatCompactRelationshipLabel(relationship: Relationship): stri
   );
 }
 
+/** Returns the compact label where the full one is hard to read, and null otherwise. */
+export function formatShortFormLabel(relationship: Relationship): string | null {
+  const chain = getKinshipChain(relationship);
+  const isLong = chain.some(({ greatCount }) => greatCount > MAX_READABLE_GREAT_COUNT);
+  return isLong ? formatCompactRelationshipLabel(relationship) : null;
+}
+
 /** Returns the compact form that follows a possessive such as "your": "first cousin’s wife". */
 export function formatPossessedRelationship(relationship: Relationship): string {
   return formatPossessedChain(getKinshipChain(relationship));
@@ -40,19 +50,20 @@ export function formatPossessedChain(chain: readonly Kinship[]): string {
 export function formatRelationshipSentence(relationship: Relationship): string {
   const { first, second } = relationship;
   const values = {
-    first: formatDistinctName(first.person, second.person),
-    second: formatDistinctName(second.person, first.person),
+    ...formatDistinctNames(first.person, second.person, formatShortName),
     relationship: formatChain(getKinshipChain(relationship), 'chainPossessive', Infinity),
   };
   const parent = first.line[1]?.person;
   if (!parent || parent.sex === 'U' || first.spouse || second.spouse) {
-    return i18n.t('relationship:sentence', values);
+    return capitalizeText(i18n.t('relationship:sentence', values));
   }
-  return i18n.t('relationship:sentenceWithSide', {
-    ...values,
-    pronoun: i18n.t(`relationship:pronouns.${first.person.sex}`),
-    parent: i18n.t(`relationship:terms.parent.${parent.sex}`),
-  });
+  return capitalizeText(
+    i18n.t('relationship:sentenceWithSide', {
+      ...values,
+      pronoun: i18n.t(`relationship:pronouns.${first.person.sex}`),
+      parent: i18n.t(`relationship:terms.parent.${parent.sex}`),
+    }),
+  );
 }
 
 /** Returns the card name up to a particle such as "von", or else the full name. */
@@ -60,9 +71,27 @@ export function formatShortName(person: Person): string {
   return getCardName(person).split(/ \p{Ll}/u, 1)[0] || formatPersonName(person);
 }
 
-function formatDistinctName(person: Person, other: Person): string {
-  const shortName = formatShortName(person);
-  return shortName === formatShortName(other) ? formatPersonName(person) : shortName;
+/** Tells two people apart by `formatName`, else by full name, life span or position. */
+export function formatDistinctNames(
+  first: Person,
+  second: Person,
+  formatName: (person: Person) => string = formatPersonName,
+): { first: string; second: string } {
+  const formatDistinct = [formatName, formatPersonName, formatNameWithLifeSpan].find(
+    (format) => format(first) !== format(second),
+  );
+  if (formatDistinct) return { first: formatDistinct(first), second: formatDistinct(second) };
+  const name = formatPersonName(first);
+  return {
+    first: i18n.t('relationship:namesakes.first', { name }),
+    second: i18n.t('relationship:namesakes.second', { name }),
+  };
+}
+
+function formatNameWithLifeSpan(person: Person): string {
+  const name = formatPersonName(person);
+  const lifeSpan = formatLifeSpan(person);
+  return lifeSpan ? i18n.t('relationship:namesakes.withLifeSpan', { name, lifeSpan }) : name;
 }
 
 function formatChain(

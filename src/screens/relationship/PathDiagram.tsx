@@ -10,10 +10,7 @@ import {
   type Relationship,
 } from '@/domain/analysis/relationship/Relationship';
 import { createRoundedPath } from '@/domain/layout/createRoundedPath';
-import {
-  layOutRelationshipPath,
-  PATH_NODE_HEIGHT,
-} from '@/domain/layout/relationshipPath/layOutRelationshipPath';
+import { layOutRelationshipPath } from '@/domain/layout/relationshipPath/layOutRelationshipPath';
 import type { PathLink } from '@/domain/layout/relationshipPath/RelationshipPath';
 import { enclosePoints, expandBounds, getSize } from '@/domain/model/geometry';
 import { getLinkStyle } from '@/theme/chartStyles';
@@ -23,6 +20,8 @@ import { usePalette } from '@/theme/themes';
 import { PathNodeView } from './PathNodeView';
 
 const MAX_DIAGRAM_WIDTH = 480;
+/** Fits a portrait, the years, and two lines each of name and relationship. */
+const NODE_HEIGHT = 128;
 const STROKE_MARGIN = 2;
 
 interface PathDiagramProps {
@@ -35,7 +34,7 @@ export function PathDiagram({ relationship }: PathDiagramProps): ReactNode {
   const { width, height, nodes, links } = layOutRelationshipPath(
     relationship,
     Math.min(windowWidth - 2 * SCREEN_MARGIN, MAX_DIAGRAM_WIDTH),
-    PATH_NODE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE),
+    NODE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE),
   );
 
   function formatTitle(): string {

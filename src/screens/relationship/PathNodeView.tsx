@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Touchable } from '@/components/Touchable';
 import type { PathNode } from '@/domain/layout/relationshipPath/RelationshipPath';
 import { getSize } from '@/domain/model/geometry';
@@ -16,6 +17,7 @@ import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 const RING_OFFSET = 3;
+const PORTRAIT_SIZE = 38;
 
 interface PathNodeViewProps {
   readonly node: PathNode;
@@ -42,17 +44,22 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
 
   const colors = getNodeColors(person.sex, palette);
   const name = formatPersonName(person);
-  const caption = relationship
-    ? formatCompactRelationshipLabel(relationship)
-    : formatLifeSpan(person);
+  const lifeSpan = formatLifeSpan(person);
+  const label = relationship && formatCompactRelationshipLabel(relationship);
+  const captionProps = {
+    align: 'center',
+    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+    style: styles.caption,
+  } as const;
   return (
     <Touchable
-      aria-label={joinDetails([name, caption])}
+      aria-label={joinDetails([name, lifeSpan, label])}
       onPress={() => openPerson(person)}
       style={[styles.node, frame]}
     >
       {isEndpoint && <View style={[styles.ring, { borderColor: palette.primary }]} />}
       <LinearGradient colors={colors.fill} style={[styles.content, { borderColor: colors.border }]}>
+        <PersonAvatar person={person} size={PORTRAIT_SIZE} />
         <AppText
           variant="label"
           align="center"
@@ -62,14 +69,14 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
         >
           {name}
         </AppText>
-        {caption !== '' && (
-          <AppText
-            align="center"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={styles.caption}
-          >
-            {caption}
+        {lifeSpan !== '' && (
+          <AppText numberOfLines={1} {...captionProps}>
+            {lifeSpan}
+          </AppText>
+        )}
+        {label !== null && (
+          <AppText color="primary" numberOfLines={2} {...captionProps}>
+            {label}
           </AppText>
         )}
       </LinearGradient>
@@ -81,6 +88,7 @@ const styles = StyleSheet.create({
   node: { position: 'absolute', borderRadius: CARD_RADIUS },
   content: {
     flex: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 6,
     borderWidth: 1,
@@ -93,6 +101,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: CARD_RADIUS + RING_OFFSET,
   },
-  name: { lineHeight: 17 },
-  caption: { marginTop: 2, fontSize: 12, lineHeight: 14 },
+  name: { marginTop: 3, lineHeight: 17 },
+  caption: { marginTop: 1, fontSize: 12, lineHeight: 14 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { TaskResult } from '@/components/TaskResult';
+import { formatDistinctNames } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 import { formatNoBloodRelationship } from './formatNoBloodRelationship';
@@ -66,10 +67,7 @@ export function RelationshipResultView({
           <EmptyState
             icon="unlink-outline"
             title={formatNoBloodRelationship(result)}
-            message={t('unrelated.message', {
-              first: formatPersonName(first),
-              second: formatPersonName(second),
-            })}
+            message={t('unrelated.message', formatDistinctNames(first, second))}
             action={chooseAction}
           />
         )

@@ -11,6 +11,7 @@ import {
   formatRelationshipLabel,
   formatRelationshipName,
   formatRelationshipSentence,
+  formatShortFormLabel,
 } from '@/i18n/format/formatRelationship';
 
 import { formatNoBloodRelationship } from './formatNoBloodRelationship';
@@ -34,6 +35,7 @@ export function RelationshipSummary({
   const { bloodRelationships, nonBloodRelationship } = result;
   const isBloodRelative = bloodRelationships.length > 0;
   const label = formatRelationshipLabel(mainRelationship);
+  const shortForm = formatShortFormLabel(mainRelationship);
   return (
     <View aria-live="polite" style={styles.summary}>
       {!isBloodRelative && (
@@ -50,6 +52,7 @@ export function RelationshipSummary({
       >
         {label}
       </AppText>
+      {shortForm !== null && <Badge label={shortForm} />}
       {isBloodRelative && nonBloodRelationship && (
         <AppText variant="rowTitle" align="center">
           {t('also', { relationship: formatRelationshipName(nonBloodRelationship) })}
