@@ -47,10 +47,19 @@ describe('a file that spans 30 centuries from BCE', () => {
   });
 
   test('shows every one on request', async () => {
-    await pressButton('Show 22 earlier centuries');
+    await pressButton('Show 22 more centuries');
 
     expect(screen.getAllByLabelText(/: 1 birth$/)).toHaveLength(30);
   });
+});
+
+test('the longest life opens its person', async () => {
+  await openStatistics(FAMILY);
+  await screen.findByLabelText('Longest life: About 82 years');
+
+  await pressButton(/Ada Cole/);
+
+  expect(await screen.findByRole('heading', { name: 'Ada Cole' })).toBeVisible();
 });
 
 test('a surname opens its people', async () => {
@@ -67,6 +76,14 @@ test('a place opens its events', async () => {
   await pressButton('Clun, England: 2 events');
 
   expect(await screen.findByText('Orla Venn')).toBeVisible();
+});
+
+test('the figure of a place agrees with the screen that it opens', async () => {
+  await openStatistics({ people: { ada: { birthPlace: 'London', deathPlace: 'Soho, London' } } });
+
+  await pressButton('London: 2 events');
+
+  expect(await screen.findByText(/2 events/)).toBeVisible();
 });
 
 test('a chart without data names the missing data', async () => {

@@ -33,7 +33,7 @@ export function BarChart({ bars, color, labelWidth }: BarChartProps): ReactNode 
   const valueWidth = formatNumber(maxValue).length * DIGIT_WIDTH * fontScale;
 
   function renderRow({ label, detail, value, accessibilityLabel, onPress }: ChartBar): ReactNode {
-    const percent = Math.max(MIN_BAR_PERCENT, (value / maxValue) * 100);
+    const percent = value === 0 ? 0 : Math.max(MIN_BAR_PERCENT, (value / maxValue) * 100);
     const content = (
       <>
         <View style={{ width: isLabelAboveBar ? '100%' : labelWidth }}>

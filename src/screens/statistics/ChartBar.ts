@@ -8,6 +8,7 @@ export interface ChartBar {
   readonly onPress?: () => void;
 }
 
+/** At least 1, so that it can be a divisor. */
 export function getMaxValue(bars: readonly ChartBar[]): number {
-  return Math.max(...bars.map((bar) => bar.value));
+  return Math.max(1, ...bars.map((bar) => bar.value));
 }

@@ -47,7 +47,7 @@ export function ColumnChart({ bars, color }: ColumnChartProps): ReactNode {
                   width="100%"
                   height={height + CORNER_RADIUS}
                   rx={CORNER_RADIUS}
-                  fill={palette[color]}
+                  fill={palette[value === 0 ? 'outlineVariant' : color]}
                 />
               </Svg>
             </View>

@@ -11,7 +11,7 @@ const MAX_AGE_AT_DEATH_YEARS = 120;
 const MIN_PARENT_AGE_YEARS = 12;
 const MAX_MOTHER_AGE_YEARS = 60;
 const FATHER_DEATH_ALLOWANCE_YEARS = 1;
-const MIN_MARRIAGE_AGE_YEARS = 12;
+export const MIN_MARRIAGE_AGE_YEARS = 12;
 
 interface QualityRule {
   readonly id: number;

@@ -30,23 +30,36 @@ test('has no year range without a dated event', () => {
   expect(computeStatistics([{ birthDate: '3 MAR' }]).yearRange).toBeNull();
 });
 
-test('counts births by century in ascending order', () => {
-  const birthDates = ['1900', '1899', 'ABT 1800', '44', '44 BC', 'UNKNOWN'];
+function countBirths(specs: PersonSpec[]) {
+  return computeStatistics(specs).centuries.map(({ startYear, birthCount }) => [
+    startYear,
+    birthCount,
+  ]);
+}
 
-  expect(computeStatistics(birthDates.map((birthDate) => ({ birthDate }))).centuries).toEqual([
-    { startYear: -99, endYear: -1, birthCount: 1 },
-    { startYear: 1, endYear: 99, birthCount: 1 },
-    { startYear: 1800, endYear: 1899, birthCount: 2 },
-    { startYear: 1900, endYear: 1999, birthCount: 1 },
+test('counts births by century in ascending order', () => {
+  const birthDates = ['200', '199', 'ABT 100', '44', '44 BC', 'UNKNOWN'];
+
+  expect(countBirths(birthDates.map((birthDate) => ({ birthDate })))).toEqual([
+    [-99, 1],
+    [1, 1],
+    [100, 2],
+    [200, 1],
+  ]);
+});
+
+test('keeps a century without births', () => {
+  expect(countBirths([{ birthDate: '1750' }, { birthDate: '1950' }])).toEqual([
+    [1700, 1],
+    [1800, 0],
+    [1900, 1],
   ]);
 });
 
 test('counts only the preferred birth of a person', () => {
-  const { centuries } = computeStatistics([
-    { birthDate: '1900', lines: ['1 BIRT', '2 DATE 1899'] },
+  expect(countBirths([{ birthDate: '1900', lines: ['1 BIRT', '2 DATE 1899'] }])).toEqual([
+    [1900, 1],
   ]);
-
-  expect(centuries).toEqual([{ startYear: 1900, endYear: 1999, birthCount: 1 }]);
 });
 
 test('ranks surnames by count, then alphabetically', () => {
@@ -95,4 +108,31 @@ test('counts only the members of a scope', () => {
     topSurnames: [{ count: 1 }],
     topPlaces: [{ count: 1 }],
   });
+});
+
+test('includes the places within a top place in its count', () => {
+  const { topPlaces } = computeStatistics([{ birthPlace: 'London', deathPlace: 'Soho, London' }]);
+
+  expect(topPlaces.map(({ item, count }) => [item.name, count])).toEqual([
+    ['London', 2],
+    ['Soho', 1],
+  ]);
+});
+
+test('ranks the first given name, without titles, initials and placeholders', () => {
+  const names = ['JOSÉ /A/', 'Jose Luis /B/', 'Sir Tam /C/', 'J. /D/', 'Unknown /E/', '/F/'];
+
+  expect(computeStatistics(names.map((name) => ({ name }))).topGivenNames).toEqual([
+    { item: 'Jose', count: 2 },
+    { item: 'Tam', count: 1 },
+  ]);
+});
+
+test('counts an occupation once for each person', () => {
+  const { topOccupations } = computeStatistics([
+    { lines: ['1 OCCU Smith', '1 OCCU smith'] },
+    { lines: ['1 OCCU Smith'] },
+  ]);
+
+  expect(topOccupations).toEqual([{ item: 'Smith', count: 2 }]);
 });

@@ -1,0 +1,16 @@
+import { measureLives } from '@/domain/analysis/statistics/measureLives';
+import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { buildTree } from '@tests/builders/buildTree';
+
+import { selectBusiestCenturies } from './selectBusiestCenturies';
+
+test('a mistyped year does not displace the centuries that have most births', () => {
+  const people = {
+    ada: { birthDate: '1850' },
+    ben: { birthDate: '1950' },
+    tam: { birthDate: '2977' },
+  };
+  const { centuries } = runTaskToCompletion(measureLives(buildTree({ people }).people));
+
+  expect(selectBusiestCenturies(centuries).map(({ startYear }) => startYear)).toEqual([1800, 1900]);
+});
