@@ -12,6 +12,7 @@ interface AppButtonProps {
   readonly onPress: () => void;
   readonly mode?: 'contained' | 'outlined' | 'text';
   readonly icon?: IconName;
+  readonly isIconTrailing?: boolean;
   readonly isDestructive?: boolean;
   readonly isLoading?: boolean;
   readonly disabled?: boolean;
@@ -24,6 +25,7 @@ export function AppButton({
   onPress,
   mode = 'contained',
   icon,
+  isIconTrailing = false,
   isDestructive = false,
   isLoading = false,
   disabled = false,
@@ -47,7 +49,7 @@ export function AppButton({
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       theme={mode === 'text' ? undefined : LARGE_LABEL_THEME}
       style={[styles.button, !isDisabled && { borderColor: accentColor }, style]}
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isIconTrailing && styles.reversed]}
       {...(mode === 'contained' ? containedColors : { textColor: accentColor })}
     >
       {label}
@@ -59,5 +61,6 @@ const LARGE_LABEL_THEME = { fonts: { labelLarge: { fontSize: 16, fontWeight: '60
 
 const styles = StyleSheet.create({
   button: { borderRadius: CARD_RADIUS },
+  reversed: { flexDirection: 'row-reverse' },
   content: { minHeight: MIN_TOUCH_TARGET_SIZE },
 });

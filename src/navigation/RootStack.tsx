@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '@/screens/about/AboutScreen';
 import { LicensesScreen } from '@/screens/about/LicensesScreen';
 import { CarryOverScreen } from '@/screens/carryOver/CarryOverScreen';
+import { ComingUpScreen } from '@/screens/comingUp/ComingUpScreen';
 import { CompareScreen } from '@/screens/compare/CompareScreen';
 import { ComparisonScreen } from '@/screens/compare/ComparisonScreen';
 import { DismissedDuplicatesScreen } from '@/screens/duplicates/DismissedDuplicatesScreen';
@@ -43,6 +44,7 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="GedcomHelp" component={GedcomHelpScreen} />
       <Stack.Screen name="TodayInHistory" component={TodayInHistoryScreen} />
+      <Stack.Screen name="ComingUp" component={ComingUpScreen} />
       <Stack.Screen name="Person" component={PersonScreen} />
       <Stack.Screen name="Surname" component={SurnameScreen} />
       <Stack.Screen name="Evidence" component={EvidenceScreen} />

@@ -16,6 +16,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   GedcomHelp: undefined;
   TodayInHistory: undefined;
+  ComingUp: undefined;
   Person: { xref: string };
   /** An empty `surname` selects the people without one. */
   Surname: { surname: string; scope?: PersonScope; search?: PeopleSearch };

@@ -76,6 +76,9 @@ export const DARK_PALETTE: Palette = {
   category5: '#B79CF2',
 };
 
+/** Home's family card, which uses `DARK_PALETTE` in both themes. */
+export const FAMILY_CARD_GRADIENT = ['#1F3B63', '#0F2038'] as const;
+
 export const LIGHT_PALETTE: Palette = {
   background: '#F8F5EE',
   navigationBar: '#F1ECE0',

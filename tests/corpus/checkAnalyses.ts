@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 
-import { findNextAnniversaries } from '@/domain/analysis/anniversaries/findNextAnniversaries';
+import { findUpcomingAnniversaries } from '@/domain/analysis/anniversaries/findAnniversaries';
 import { findDuplicates } from '@/domain/analysis/duplicates/findDuplicates';
 import { sourceIndex } from '@/domain/analysis/evidence/sourceIndex';
 import { fileProblemIndex } from '@/domain/analysis/fileProblems/fileProblemIndex';
 import { placeIndex } from '@/domain/analysis/places/placeIndex';
 import { checkQuality } from '@/domain/analysis/quality/checkQuality';
+import { createEveryoneMembers } from '@/domain/analysis/scope/ScopeMembers';
 import { filterPeople } from '@/domain/analysis/search/filterPeople';
 import { statisticsIndex } from '@/domain/analysis/statistics/statisticsIndex';
 import { buildSurnameList } from '@/domain/analysis/surnames/buildSurnameList';
@@ -30,7 +31,7 @@ export function runTreeAnalyses(tree: FamilyTree) {
     sourceIndex.load(tree),
     statisticsIndex.load(tree),
     buildTimeline(tree, EVENT_CATEGORIES),
-    findNextAnniversaries(tree, todayKey),
+    findUpcomingAnniversaries(tree, createEveryoneMembers(tree), todayKey),
     checkQuality(tree, todayKey),
     findDuplicates(tree),
   ];

@@ -1,72 +1,74 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import type { Anniversaries } from '@/domain/analysis/anniversaries/findNextAnniversaries';
+import type { Anniversary } from '@/domain/analysis/anniversaries/Anniversary';
 import type { GedEvent, Person } from '@/domain/model/records';
-import { getEventPeople } from '@/domain/model/relatives';
-import { useHomeRelationship } from '@/hooks/useHomeRelationship';
-import { formatAnniversaryDetails, formatEventHeadline } from '@/i18n/format/formatAnniversary';
+import { useRelationshipToHome } from '@/hooks/useRelationshipToHome';
+import type { AnniversaryText } from '@/i18n/format/formatAnniversary';
+import { formatHomeRelationship } from '@/i18n/format/formatHomeRelationship';
 import { formatShortName } from '@/i18n/format/formatRelationship';
-import { joinDetails } from '@/i18n/format/formatText';
-import { CARD_PADDING, CARD_RADIUS, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
+import { DETAIL_SEPARATOR } from '@/i18n/format/formatText';
 
-import { Badge } from '../Badge';
+import { AppText } from '../AppText';
 import { EventIcon } from './EventIcon';
+import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
-import { Touchable } from '../Touchable';
-
-/** The offset of a `ListRow` title: the padding, the icon and the gap. */
-const TITLE_OFFSET = CARD_PADDING + 40 + 12;
 
 interface AnniversaryRowProps {
-  readonly event: GedEvent;
-  readonly anniversaries: Anniversaries;
+  readonly anniversary: Anniversary;
+  readonly text: AnniversaryText;
   readonly onPress: (event: GedEvent) => void;
 }
 
-export function AnniversaryRow({ event, anniversaries, onPress }: AnniversaryRowProps): ReactNode {
-  const [person, partner] = getEventPeople(event);
+export function AnniversaryRow({ anniversary, text, onPress }: AnniversaryRowProps): ReactNode {
+  const { event, isCelebrated, closestPerson } = anniversary;
+  const isBirthday = isCelebrated && event.type === 'BIRT';
+  const subtitle = (
+    <>
+      {text.details}
+      {closestPerson && (
+        <RelationshipText
+          person={closestPerson}
+          hasName={event.owner.kind === 'family'}
+          hasSeparator={text.details !== ''}
+        />
+      )}
+    </>
+  );
   return (
-    <View>
-      <ListRow
-        leading={<EventIcon event={event} />}
-        title={formatEventHeadline(event)}
-        subtitle={formatAnniversaryDetails(event, anniversaries)}
-        onPress={() => onPress(event)}
-      />
-      {person && <RelationshipLink person={person} hasName={partner !== undefined} />}
-      {partner && <RelationshipLink person={partner} hasName />}
-    </View>
+    <ListRow
+      leading={
+        isBirthday ? (
+          <IconTile icon="gift-outline" color="birth" isRound />
+        ) : (
+          <EventIcon event={event} isRound />
+        )
+      }
+      title={text.title}
+      subtitle={subtitle}
+      onPress={() => onPress(event)}
+    />
   );
 }
 
-interface RelationshipLinkProps {
+interface RelationshipTextProps {
   readonly person: Person;
-  /** The label names the person, to tell two partners apart. */
+  /** The text names the person, to tell two partners apart. */
   readonly hasName: boolean;
+  readonly hasSeparator: boolean;
 }
 
-function RelationshipLink({ person, hasName }: RelationshipLinkProps): ReactNode {
-  const relationship = useHomeRelationship(person);
+function RelationshipText({ person, hasName, hasSeparator }: RelationshipTextProps): ReactNode {
+  const { t } = useTranslation();
+  const relationship = useRelationshipToHome(person);
   if (!relationship) return null;
-  const name = hasName ? formatShortName(person) : null;
-  const label = joinDetails([name, relationship.label]);
+  const value = formatHomeRelationship(relationship);
   return (
-    <Touchable aria-label={label} onPress={relationship.openPath} style={styles.link}>
-      <Badge icon="git-branch-outline" label={label} />
-    </Touchable>
+    <>
+      {hasSeparator && DETAIL_SEPARATOR}
+      <AppText variant="caption" color="primary">
+        {hasName ? t('labeledValue', { label: formatShortName(person), value }) : value}
+      </AppText>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  link: {
-    alignSelf: 'flex-start',
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_TARGET_SIZE,
-    marginTop: -14,
-    marginLeft: TITLE_OFFSET,
-    marginRight: CARD_PADDING,
-    paddingVertical: 10,
-    borderRadius: CARD_RADIUS,
-  },
-});

@@ -5,8 +5,10 @@ import { usePickFile } from '@/hooks/usePickFile';
 
 import { AppButton } from '../AppButton';
 
-export function OpenFileButton(): ReactNode {
+export function OpenFileButton({ mode }: { readonly mode?: 'contained' | 'outlined' }): ReactNode {
   const { t } = useTranslation('home');
   const pickFile = usePickFile();
-  return <AppButton icon="folder-open-outline" label={t('openFile')} onPress={pickFile} />;
+  return (
+    <AppButton mode={mode} icon="folder-open-outline" label={t('openFile')} onPress={pickFile} />
+  );
 }

@@ -6,8 +6,6 @@ import type { GedEvent } from '../model/records';
 import type { ChunkedTask } from '../task/ChunkedTask';
 import { defineTreeIndex } from '../task/TreeIndex';
 
-const LAST_ANNIVERSARY_KEY = createDateKey(0, 12, 31);
-
 /** Parallel arrays, so that a scan or a sort by date reads no event or date object. */
 export interface EventDateIndex {
   /** The events that have a DATE value, in the order of `forEachEvent`. */
@@ -16,8 +14,6 @@ export interface EventDateIndex {
   readonly sortKeys: Int32Array;
   /** The key of the month and day in year 0 for an exact date with a day, otherwise 0. */
   readonly anniversaryKeys: Int32Array;
-  /** 1 at each key above 0 that `anniversaryKeys` holds. */
-  readonly hasAnniversary: Uint8Array;
 }
 
 /** Building it parses every date of the tree. */
@@ -27,7 +23,6 @@ function* buildEventDateIndex(tree: FamilyTree): ChunkedTask<EventDateIndex> {
   const events = new Array<GedEvent>(tree.eventCount);
   const sortKeys = new Int32Array(tree.eventCount);
   const anniversaryKeys = new Int32Array(tree.eventCount);
-  const hasAnniversary = new Uint8Array(LAST_ANNIVERSARY_KEY + 1);
   let rowCount = 0;
 
   yield* forEachEvent(tree, (event) => {
@@ -36,9 +31,7 @@ function* buildEventDateIndex(tree: FamilyTree): ChunkedTask<EventDateIndex> {
     events[rowCount] = event;
     sortKeys[rowCount] = date.sortKey;
     if (date.qualifier === 'exact' && date.month !== null && date.day !== null) {
-      const anniversaryKey = createDateKey(0, date.month, date.day);
-      anniversaryKeys[rowCount] = anniversaryKey;
-      hasAnniversary[anniversaryKey] = 1;
+      anniversaryKeys[rowCount] = createDateKey(0, date.month, date.day);
     }
     rowCount += 1;
   });
@@ -48,6 +41,5 @@ function* buildEventDateIndex(tree: FamilyTree): ChunkedTask<EventDateIndex> {
     events,
     sortKeys: sortKeys.subarray(0, rowCount),
     anniversaryKeys: anniversaryKeys.subarray(0, rowCount),
-    hasAnniversary,
   };
 }

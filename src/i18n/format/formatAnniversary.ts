@@ -1,12 +1,6 @@
-import type { Anniversaries } from '@/domain/analysis/anniversaries/findNextAnniversaries';
+import type { Anniversary } from '@/domain/analysis/anniversaries/Anniversary';
 import { getEventCategory, getEventDate } from '@/domain/model/events';
-import {
-  countYearsBetweenKeys,
-  createDateKey,
-  hasYear,
-  splitDateKey,
-  type GedDate,
-} from '@/domain/model/GedDate';
+import { splitDateKey } from '@/domain/model/GedDate';
 import type { GedEvent } from '@/domain/model/records';
 import { getEventPeople } from '@/domain/model/relatives';
 
@@ -15,10 +9,50 @@ import { formatDateYear, formatDayAndMonth } from './formatDate';
 import { formatEventPeople, formatEventType } from './formatEvent';
 import { formatPersonName, formatShortPlace, joinDetails } from './formatText';
 
-type AnniversaryDay = Pick<Anniversaries, 'dateKey' | 'daysAhead'>;
+const MS_PER_DAY = 86_400_000;
+const DAYS_PER_WEEK = 7;
 
-/** Returns "Clara Whitlock was born" or "Henri Marchand married Odile Roux". */
-export function formatEventHeadline(event: GedEvent): string {
+export interface AnniversaryText {
+  readonly title: string;
+  readonly details: string;
+}
+
+/** Returns "Clara Whitlock was born" above "1852 · Ludlow · 175 years ago". */
+export function formatTodayAnniversary(anniversary: Anniversary): AnniversaryText {
+  const { event, yearCount, isCelebrated } = anniversary;
+  return {
+    title: isCelebrated ? formatCountedHeadline(anniversary) : formatEventHeadline(event),
+    details: joinDetails([
+      formatDateYear(getEventDate(event)),
+      formatShortPlace(event.place),
+      yearCount && !isCelebrated ? i18n.t('today:yearsAgo', { count: yearCount }) : null,
+    ]),
+  };
+}
+
+/** Returns "Claire Ashby turns 66" or "Ann Pryce, born 210 years ago", above "Tuesday". */
+export function formatUpcomingAnniversary(
+  anniversary: Anniversary,
+  todayKey: number,
+): AnniversaryText {
+  return {
+    title: formatCountedHeadline(anniversary),
+    details: formatUpcomingDay(anniversary.dateKey, todayKey),
+  };
+}
+
+function formatCountedHeadline({ event, yearCount, isCelebrated }: Anniversary): string {
+  const category = getEventCategory(event);
+  if (!yearCount || category === 'other') return formatEventHeadline(event);
+  const [first, second] = getEventPeople(event).map(formatPersonName);
+  const values = { first, second, count: yearCount, context: second ? 'couple' : undefined };
+  if (!isCelebrated) return i18n.t(`today:past.${category}`, values);
+  return category === 'birth'
+    ? i18n.t('today:birthday', { name: first, count: yearCount })
+    : i18n.t('today:weddingAnniversary', { first, second, count: yearCount, ordinal: true });
+}
+
+function formatEventHeadline(event: GedEvent): string {
   const category = getEventCategory(event);
   const [first, second] = getEventPeople(event).map(formatPersonName);
   if (category === 'marriage' && first && second) {
@@ -28,25 +62,19 @@ export function formatEventHeadline(event: GedEvent): string {
   return i18n.t(`today:headlines.${category}`, values);
 }
 
-/** Returns "1852 · Ludlow · 175 years ago". */
-export function formatAnniversaryDetails(event: GedEvent, day: AnniversaryDay): string {
-  const date = getEventDate(event);
-  return joinDetails([
-    formatDateYear(date),
-    formatShortPlace(event.place),
-    formatYearCount(date, day),
-  ]);
+/** Returns "Today", "Tomorrow", a weekday within a week, or else "21 January". */
+function formatUpcomingDay(dateKey: number, todayKey: number): string {
+  const date = createUtcDate(dateKey);
+  const dayCount = (date.getTime() - createUtcDate(todayKey).getTime()) / MS_PER_DAY;
+  const parts = splitDateKey(dateKey);
+  // 29 February of a common year has no weekday.
+  const isRealDay = date.getUTCDate() === parts.day;
+  if (dayCount >= DAYS_PER_WEEK || !isRealDay) return formatDayAndMonth(parts);
+  if (dayCount <= 1) return i18n.t(dayCount === 0 ? 'today:days.today' : 'today:days.tomorrow');
+  return i18n.t(`today:days.weekdays.${date.getUTCDay()}`, { defaultValue: '' });
 }
 
-export function formatNextAnniversaryNotice({ dateKey, daysAhead }: AnniversaryDay): string {
-  return i18n.t('today:next', { count: daysAhead, date: formatDayAndMonth(splitDateKey(dateKey)) });
-}
-
-function formatYearCount(date: GedDate | null, day: AnniversaryDay): string | null {
-  if (!hasYear(date)) return null;
-  const count = countYearsBetweenKeys(createDateKey(date.year, 0, 0), day.dateKey);
-  if (count <= 0) return null;
-  return day.daysAhead === 0
-    ? i18n.t('today:yearsAgo', { count })
-    : i18n.t('today:anniversary', { count, ordinal: true });
+function createUtcDate(dateKey: number): Date {
+  const { year, month, day } = splitDateKey(dateKey);
+  return new Date(Date.UTC(year, month - 1, day));
 }

@@ -5,8 +5,11 @@ import { EncodingNotice } from '@/components/file/EncodingNotice';
 import { ProgressCard } from '@/components/ProgressCard';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
+import { ComingUpSection } from './ComingUpSection';
+import { FamilyCard } from './FamilyCard';
 import { HomePersonSuggestion } from './HomePersonSuggestion';
-import { TodayInHistoryCard } from './TodayInHistoryCard';
+import { RecentlyViewedSection } from './RecentlyViewedSection';
+import { TodayInHistorySection } from './TodayInHistorySection';
 
 /** The part of Home that needs the open file, or the progress of its background reopen. */
 export function OpenFileSections(): ReactNode {
@@ -14,8 +17,11 @@ export function OpenFileSections(): ReactNode {
   if (!openFile) return <BackgroundProgressCard />;
   return (
     <Fragment key={openFile.openId}>
+      <FamilyCard openFile={openFile} />
       <EncodingNotice />
-      <TodayInHistoryCard tree={openFile.tree} />
+      <TodayInHistorySection tree={openFile.tree} />
+      <ComingUpSection tree={openFile.tree} />
+      <RecentlyViewedSection />
       <HomePersonSuggestion tree={openFile.tree} />
     </Fragment>
   );

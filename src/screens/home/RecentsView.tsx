@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { OpenFileButton } from '@/components/file/OpenFileButton';
@@ -10,8 +9,9 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { TabScreen } from '@/components/TabScreen';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePickFile } from '@/hooks/usePickFile';
 import type { RecentFile } from '@/storage/schemas';
-import { SCREEN_MARGIN } from '@/theme/metrics';
+import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { OpenFileSections } from './OpenFileSections';
 import { RecentFileRow } from './RecentFileRow';
@@ -26,33 +26,32 @@ export function RecentsView({ recentFiles }: RecentsViewProps): ReactNode {
   const navigation = useAppNavigation();
   const openSample = useOpenSample();
   const isSampleListed = recentFiles.some((file) => file.fileName === t('sampleFileName'));
-  const helpButton = (
-    <IconButton
-      icon="help-circle-outline"
-      label={t('help.title')}
-      onPress={() => navigation.navigate('GedcomHelp')}
-    />
+  const pickFile = usePickFile();
+  const hasTree = useOpenFileStore((state) => (state.openFile ?? state.activeImport) !== null);
+  const actions = (
+    <>
+      <IconButton icon="folder-outline" label={t('openAnotherFile')} onPress={pickFile} />
+      <IconButton
+        icon="help-circle-outline"
+        label={t('help.title')}
+        onPress={() => navigation.navigate('GedcomHelp')}
+      />
+    </>
   );
   return (
-    <TabScreen title={t('common:appName')} leading={<Logo size={32} />} actions={helpButton}>
+    <TabScreen title={t('common:appName')} leading={<Logo size={32} />} actions={actions}>
       <ScreenScrollView>
         <OpenFileSections />
         <Section title={t('recents.title')}>
           {recentFiles.map((file) => (
             <RecentFileRow key={file.id} file={file} />
           ))}
+          <OpenFileButton mode={hasTree ? 'outlined' : 'contained'} />
           {!isSampleListed && (
             <AppButton mode="text" label={t('openSample')} onPress={openSample} />
           )}
         </Section>
       </ScreenScrollView>
-      <View style={styles.footer}>
-        <OpenFileButton />
-      </View>
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 16 },
-});

@@ -24,7 +24,7 @@ export interface ScopeMembers {
   readonly loadDistances: () => ChunkedTask<GetDistance>;
 }
 
-type GetDistance = (person: Person) => number;
+export type GetDistance = (person: Person) => number;
 
 /** `root` is the result of `findScopeRoot`. Without one, every scope holds everyone. */
 export function* loadScopeMembers(
