@@ -10,10 +10,10 @@ import {
   type YearRange,
 } from '../../model/yearPeriods';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
-import { MAX_LIVING_AGE_YEARS } from '../privacy/birthYearBounds';
 import { hasConflictingDates } from '../quality/hasConflictingDates';
 
 const PERSON_BATCH_SIZE = 200;
+const MAX_AGE_YEARS = 110;
 
 /** A record singles out the extreme, where mistyped years and merged namesakes outnumber true ages. */
 const MAX_RECORD_AGE_YEARS = 105;
@@ -95,7 +95,7 @@ export function getPlausibleYears(age: RecordedAge | null): number | null {
   switch (age?.kind) {
     case 'exact':
     case 'approximate':
-      return age.years <= MAX_LIVING_AGE_YEARS ? age.years : null;
+      return age.years <= MAX_AGE_YEARS ? age.years : null;
     case 'stillborn':
     case 'infant':
     case 'months':
