@@ -37,4 +37,5 @@ export const fingerprintSchema: z.ZodType<PersonFingerprint> = z.object({
   namesakePoints: z.number().optional(),
   relativeUid: z.string().optional(),
   unchangedRecord: unchangedRecordSchema.optional(),
+  source: z.string().optional(),
 });

@@ -35,11 +35,14 @@ export type RecordStore<Item> = Pick<StoreApi<RecordState<Item>>, 'getState' | '
 interface RecordStoreOptions<Item extends StoredRecord, Actions> {
   readonly repository: Repository<Item>;
   readonly createActions: (getState: () => RecordState<Item>) => Actions;
+  /** Called after the records are read. It may stage changes, which the next write saves. */
+  readonly onLoad?: (state: RecordState<Item>) => void;
 }
 
 export function createRecordStore<Item extends StoredRecord, Actions extends object>({
   repository,
   createActions,
+  onLoad,
 }: RecordStoreOptions<Item, Actions>): StoreApi<RecordState<Item> & Actions> {
   return createStore<RecordState<Item> & Actions>()((set, get) => {
     const unsavedIds = new Set<string>();
@@ -70,6 +73,7 @@ export function createRecordStore<Item extends StoredRecord, Actions extends obj
         records.set(id, { ...records.get(id), ...unsaved });
       isLoaded = true;
       updateState({ records, readProblem: result.problem });
+      onLoad?.(get());
       return true;
     }
 

@@ -12,6 +12,12 @@ export function convertRecordId(recordId: string): string {
   return recordId.replace(/^[^:]*/, getFileKey);
 }
 
+/** The id of a person who was annotated in format 2 has a suffix after the xref. */
+export function isConvertedPerson({ id, links }: AnnotatedPerson): boolean {
+  const fileKey = getFileKey(id);
+  return id === `${fileKey}:${links[fileKey] ?? ''}`;
+}
+
 /**
  * Returns one person for each annotated xref of each file. The ids depend only on the input, so a
  * repeated migration and a backup of the same data give the same people.

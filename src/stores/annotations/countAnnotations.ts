@@ -55,7 +55,7 @@ export function countUnsharedAnnotations(
 
 /**
  * Counts what `after` has and `before` lacks. That includes a note that has gained text, and the
- * annotations of a person whose removed link has returned.
+ * annotations of a person who has gained a link.
  */
 export function countAddedAnnotations(
   before: PersonRecords,
@@ -66,8 +66,8 @@ export function countAddedAnnotations(
   const counts = { noteCount: 0, bookmarkCount: 0, homeCount: 0 };
   for (const person of annotatedPeople) {
     const stored = previous.peopleById.get(person.id);
-    const isRelinked = listLinkedFileKeys(person).some((key) => stored?.links[key] === null);
-    const baseline = isRelinked ? undefined : stored;
+    const hasNewLink = listLinkedFileKeys(person).some((key) => !stored?.links[key]);
+    const baseline = hasNewLink ? undefined : stored;
     if (getNoteText(person) !== (baseline ? getNoteText(baseline) : '')) counts.noteCount += 1;
     if (isFlagSet(person.bookmark) && !isFlagSet(baseline?.bookmark)) counts.bookmarkCount += 1;
     if (isFlagSet(person.home) && !isFlagSet(baseline?.home)) counts.homeCount += 1;

@@ -7,6 +7,7 @@ import type { AnnotatedPerson } from '@/storage/schemas';
 
 import { createRecordStore, type RecordState } from '../createRecordStore';
 import type { OpenFile } from '../OpenFile';
+import { collapseCopies } from './collapseCopies';
 import { createDraft, type Draft } from './createDraft';
 import {
   dismissPair,
@@ -35,23 +36,23 @@ export function createAnnotationsStore(
   repository: Repository<AnnotatedPerson>,
   clock: Clock,
 ): StoreApi<AnnotationsState> {
-  function createActions(getState: () => RecordState<AnnotatedPerson>): AnnotationActions {
-    function stageEdit(edit: (draft: Draft) => void): void {
-      const draft = createDraft(getState().records, clock.getCurrentDate());
-      edit(draft);
-      const people = draft.listChangedPeople();
-      const mergedIds = people.flatMap((person) => person.mergedIds ?? []);
-      if (people.length > 0) getState().stageChanges(people, mergedIds);
-    }
+  function stageEdit(state: RecordState<AnnotatedPerson>, edit: (draft: Draft) => void): void {
+    const draft = createDraft(state.records, clock.getCurrentDate());
+    edit(draft);
+    const people = draft.listChangedPeople();
+    const mergedIds = people.flatMap((person) => person.mergedIds ?? []);
+    if (people.length > 0) state.stageChanges(people, mergedIds);
+  }
 
+  function createActions(getState: () => RecordState<AnnotatedPerson>): AnnotationActions {
     function applyEdit(edit: (draft: Draft) => void): Promise<boolean> {
-      stageEdit(edit);
+      stageEdit(getState(), edit);
       return getState().saveChanges();
     }
 
     return {
       applyEdit,
-      editNote: (...parameters) => stageEdit((draft) => editNote(draft, ...parameters)),
+      editNote: (...parameters) => stageEdit(getState(), (draft) => editNote(draft, ...parameters)),
       toggleBookmark: (...parameters) => applyEdit((draft) => toggleBookmark(draft, ...parameters)),
       setHomePerson: (...parameters) => applyEdit((draft) => setHomePerson(draft, ...parameters)),
       dismissPair: (...parameters) => applyEdit((draft) => dismissPair(draft, ...parameters)),
@@ -59,5 +60,9 @@ export function createAnnotationsStore(
     };
   }
 
-  return createRecordStore({ repository, createActions });
+  return createRecordStore({
+    repository,
+    createActions,
+    onLoad: (state) => stageEdit(state, collapseCopies),
+  });
 }

@@ -3,6 +3,7 @@ import type { Backup } from '@/storage/backupFile';
 import { selectChosenEncoding } from '../createFilePreferencesStore';
 import type { Stores } from '../createStores';
 import type { PersonRecords } from './annotationIndex';
+import { collapseCopies } from './collapseCopies';
 import { countAddedAnnotations, type AnnotationCounts } from './countAnnotations';
 import { previewEdit, type Draft } from './createDraft';
 import { restorePeople, type DeletedAnnotationPolicy } from './restorePeople';
@@ -24,21 +25,21 @@ export async function restoreBackup(
   const areFilesSaved = await restoreFiles(stores, backup);
   const getRecords = (): PersonRecords => stores.annotations.getState().records;
   const recordsBefore = getRecords();
-  const saving = stores.annotations
-    .getState()
-    .applyEdit((draft) => restorePeople(draft, backup.people, policy));
+  const { applyEdit } = stores.annotations.getState();
+  const writes = [
+    applyEdit((draft) => restorePeople(draft, backup.people, policy)),
+    applyEdit(collapseCopies),
+  ];
   const restoreAll = (draft: Draft): void => restorePeople(draft, backup.people, 'restoreDeleted');
   const added = countAddedAnnotations(recordsBefore, getRecords());
   const leftOut = countAddedAnnotations(getRecords(), previewEdit(getRecords(), restoreAll));
-  const isSaved = (await saving) && areFilesSaved;
+  const isSaved = (await Promise.all(writes)).every(Boolean) && areFilesSaved;
   return { added, leftOut, isSaved };
 }
 
 /** Applies a restored encoding to the open file, and repeats the carry-over offer of every file. */
 export async function applyRestoredState(stores: Stores): Promise<void> {
-  const { records, putRecords } = stores.filePreferences.getState();
-  const closedOffers = [...records.values()].filter((file) => file.isCarryOverOfferClosed);
-  await putRecords(closedOffers.map((file) => ({ ...file, isCarryOverOfferClosed: false })));
+  await stores.carryOver.getState().reopenOffers();
 
   const { openFile, reopenWithEncoding } = stores.openFile.getState();
   if (!openFile) return;

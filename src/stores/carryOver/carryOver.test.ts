@@ -1,3 +1,5 @@
+import * as fingerprintModule from '@/domain/analysis/matching/createFingerprint';
+import { parseBackup } from '@/storage/backupFile';
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
 import { getPerson } from '@tests/builders/buildTree';
 import {
@@ -9,6 +11,8 @@ import {
 } from '@tests/support/annotatedFile';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 
+import { createBackupFile } from '../annotations/backup';
+import { restoreBackup } from '../annotations/restoreBackup';
 import type { OpenFile } from '../OpenFile';
 
 const EVE = { name: 'Eve /Cole/', birthDate: '1 JAN 1885' };
@@ -178,6 +182,49 @@ describe('after an encoding correction', () => {
     await chooseCyrillic();
 
     expect(app.getOffer()?.counts.noteCount).toBe(1);
+  });
+
+  test('the answered offer of another file is made again', async () => {
+    await declineOffer(await app.openContent(SECOND_EXPORT));
+    await app.openContent(buildAnsiExport('I2'));
+    await chooseCyrillic();
+
+    await app.openContent(SECOND_EXPORT);
+
+    expect(app.getOffer()).not.toBeNull();
+  });
+});
+
+test('a restore reports a note that only gains a link', async () => {
+  const { stores } = await launchStores();
+  const readBackup = async () => parseBackup((await createBackupFile(app.stores, 'b.json')).bytes);
+  await restoreBackup(stores, await readBackup());
+  await openAndAccept(SECOND_EXPORT);
+
+  const { added } = await restoreBackup(stores, await readBackup());
+
+  expect(added.noteCount).toBe(1);
+});
+
+describe('a fingerprint', () => {
+  const RENAMED_EXPORT = { people: { I2: { ...ADA, name: 'Ada May /Cole/' } } };
+  const getRecords = () => app.stores.annotations.getState().records;
+
+  test('is refreshed when another linked file opens', async () => {
+    await openAndAccept(RENAMED_EXPORT);
+
+    await app.openContent(FIRST_EXPORT);
+
+    expect([...getRecords().values()]).toMatchObject([{ fingerprint: { fullName: 'Ada Cole' } }]);
+  });
+
+  test('is not computed again when its own file opens', async () => {
+    await openAndAccept(RENAMED_EXPORT);
+    const createFingerprint = jest.spyOn(fingerprintModule, 'createFingerprint');
+
+    await app.openContent(RENAMED_EXPORT);
+
+    expect(createFingerprint).not.toHaveBeenCalled();
   });
 });
 

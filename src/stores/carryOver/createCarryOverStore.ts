@@ -23,6 +23,8 @@ export interface CarryOverState {
   /** Refreshes the open file's fingerprints and searches for its offer. Every open calls it. */
   checkOpenFile(): Promise<void>;
   closeOffer(file: OpenFile): Promise<boolean>;
+  /** Repeats the offer of every file, since restored or corrected fingerprints may match there. */
+  reopenOffers(): Promise<boolean>;
   matchPeople(file: OpenFile, options: RunOptions): Promise<Matches>;
   /** Links the `matched` people of `items`, and then closes the offer. */
   acceptMatches(file: OpenFile, items: readonly CarryOverItem[]): Promise<boolean>;
@@ -47,14 +49,19 @@ export function createCarryOverStore({
     openFile.subscribe(({ openFile: file }, { openFile: previousFile }) => {
       if (file === previousFile) return;
       const isSameFile = file && file.fileHash === previousFile?.fileHash;
-      if (isSameFile && file.tree.encoding !== previousFile.tree.encoding)
-        void setOfferClosed(file, false);
+      if (isSameFile && file.tree.encoding !== previousFile.tree.encoding) void reopenOffers();
       void checkOpenFile();
     });
 
-    function setOfferClosed(file: OpenFile, isCarryOverOfferClosed: boolean): Promise<boolean> {
+    function saveOfferAsClosed({ fileHash }: OpenFile): Promise<boolean> {
       const { updatePreferences } = filePreferences.getState();
-      return updatePreferences(file.fileHash, { isCarryOverOfferClosed });
+      return updatePreferences(fileHash, { isCarryOverOfferClosed: true });
+    }
+
+    function reopenOffers(): Promise<boolean> {
+      const { records, putRecords } = filePreferences.getState();
+      const closedOffers = [...records.values()].filter((file) => file.isCarryOverOfferClosed);
+      return putRecords(closedOffers.map((file) => ({ ...file, isCarryOverOfferClosed: false })));
     }
 
     function matchPeople(file: OpenFile, options: RunOptions): Promise<Matches> {
@@ -72,7 +79,9 @@ export function createCarryOverStore({
 
       if (filePreferences.getState().records.get(file.fileHash)?.isCarryOverOfferClosed) return;
       const matches = await matchPeople(file, { signal });
-      if (!signal.aborted) set({ offer: findOffer(annotations.getState().records, file, matches) });
+      const search = findOffer(annotations.getState().records, file, matches);
+      const offer = await runChunkedTask(search, { signal });
+      if (!signal.aborted) set({ offer });
     }
 
     async function checkOpenFile(): Promise<void> {
@@ -87,21 +96,22 @@ export function createCarryOverStore({
     return {
       offer: null,
       checkOpenFile,
+      reopenOffers,
       matchPeople,
       closeOffer(file) {
         set({ offer: null });
-        return setOfferClosed(file, true);
+        return saveOfferAsClosed(file);
       },
       async acceptMatches(file, items) {
         set({ offer: null });
         const targets = selectItems(items, 'matched').flatMap(({ person, target }) =>
           target ? [[person.id, target] as const] : [],
         );
-        const links = await runChunkedTask(createLinks(file.tree, new Map(targets)));
+        const links = await runChunkedTask(createLinks(file, new Map(targets)));
         const { applyEdit } = annotations.getState();
         const isSaved = await applyEdit((draft) => addMatchedLinks(draft, file.fileHash, links));
         // "Delete all app data" closes the file, and its preferences must not outlast that.
-        if (isSaved && openFile.getState().openFile) await setOfferClosed(file, true);
+        if (isSaved && openFile.getState().openFile) await saveOfferAsClosed(file);
         return isSaved;
       },
       setLink: ({ fileHash, tree }, personId, target) =>

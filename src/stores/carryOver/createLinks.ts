@@ -1,45 +1,43 @@
 import { createFingerprints } from '@/domain/analysis/matching/createFingerprints';
-import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { FINGERPRINT_VERSION } from '@/domain/analysis/matching/PersonFingerprint';
 import type { Person } from '@/domain/model/records';
-import { forEachInBatches, type ChunkedTask } from '@/domain/task/ChunkedTask';
+import type { ChunkedTask } from '@/domain/task/ChunkedTask';
+import { getFileKey } from '@/storage/recordIds';
 
 import type { PersonRecords } from '../annotations/annotationIndex';
 import type { Link } from '../annotations/editLinks';
 import { getFileAnnotations } from '../annotations/fileAnnotations';
 import type { OpenFile } from '../OpenFile';
 
-const COMPARISON_BATCH_SIZE = 100;
+type ParsedFile = Pick<OpenFile, 'fileHash' | 'tree'>;
 
 /** Returns a link, with a new fingerprint, for each entry of `targetsByPersonId`. */
 export function* createLinks(
-  tree: FamilyTree,
+  file: ParsedFile,
   targetsByPersonId: ReadonlyMap<string, Person>,
 ): ChunkedTask<Link[]> {
-  const fingerprints = yield* createFingerprints(tree, [...new Set(targetsByPersonId.values())]);
+  const source = getFingerprintSource(file);
+  const targets = [...new Set(targetsByPersonId.values())];
+  const fingerprints = yield* createFingerprints(file.tree, targets);
   return [...targetsByPersonId].flatMap(([personId, target]) => {
-    const fingerprint = fingerprints.get(target);
-    return fingerprint ? [{ personId, xref: target.xref, fingerprint }] : [];
+    const facts = fingerprints.get(target);
+    return facts ? [{ personId, xref: target.xref, fingerprint: { ...facts, source } }] : [];
   });
 }
 
-/** Returns the file's links whose stored fingerprints differ from those that it gives now. */
-export function* findOutdatedLinks(
-  records: PersonRecords,
-  { fileHash, tree }: Pick<OpenFile, 'fileHash' | 'tree'>,
-): ChunkedTask<Link[]> {
+/** Returns the file's links whose stored fingerprints have another source, each with a new one. */
+export function findOutdatedLinks(records: PersonRecords, file: ParsedFile): ChunkedTask<Link[]> {
+  const source = getFingerprintSource(file);
   const targetsByPersonId = new Map<string, Person>();
-  for (const [xref, people] of getFileAnnotations(records, fileHash).peopleByXref) {
-    const target = tree.peopleByXref.get(xref);
-    if (target) people.forEach(({ id }) => targetsByPersonId.set(id, target));
+  for (const [xref, people] of getFileAnnotations(records, file.fileHash).peopleByXref) {
+    const target = file.tree.peopleByXref.get(xref);
+    for (const { id, fingerprint } of people) {
+      if (target && fingerprint.source !== source) targetsByPersonId.set(id, target);
+    }
   }
+  return createLinks(file, targetsByPersonId);
+}
 
-  const outdatedLinks: Link[] = [];
-  function addIfOutdated(link: Link): void {
-    const person = records.get(link.personId);
-    if (person && JSON.stringify(person.fingerprint) !== JSON.stringify(link.fingerprint))
-      outdatedLinks.push(link);
-  }
-  const links = yield* createLinks(tree, targetsByPersonId);
-  yield* forEachInBatches(links, addIfOutdated, COMPARISON_BATCH_SIZE);
-  return outdatedLinks;
+function getFingerprintSource({ fileHash, tree }: ParsedFile): string {
+  return `${getFileKey(fileHash)}:${tree.encoding}:${FINGERPRINT_VERSION}`;
 }

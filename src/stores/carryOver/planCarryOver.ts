@@ -1,5 +1,11 @@
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 import type { Person } from '@/domain/model/records';
+import {
+  forEachInBatches,
+  runTaskToCompletion,
+  scaleProgress,
+  type ChunkedTask,
+} from '@/domain/task/ChunkedTask';
 import { getFileKey } from '@/storage/recordIds';
 import type { AnnotatedPerson } from '@/storage/schemas';
 
@@ -7,6 +13,8 @@ import type { Matches } from './matchUnlinkedPeople';
 import { getLinkedXref, listLinkedFileKeys } from '../annotations/annotatedPerson';
 import { getAnnotationIndex, type PersonRecords } from '../annotations/annotationIndex';
 import type { OpenFile } from '../OpenFile';
+
+const BATCH_SIZE = 100;
 
 /**
  * `matched` awaits the user's consent, and `unmatched` their choice. `unrelated` is a person none
@@ -23,19 +31,27 @@ export interface CarryOverItem {
   readonly target: Person | null;
 }
 
-/** Returns the status of every annotated person in the open file. */
+/** Runs `listCarryOverItems` without yielding, for a screen that shows each edit at once. */
 export function planCarryOver(
+  ...parameters: Parameters<typeof listCarryOverItems>
+): CarryOverItem[] {
+  return runTaskToCompletion(listCarryOverItems(...parameters));
+}
+
+/** Returns the status of every annotated person in the open file. */
+export function* listCarryOverItems(
   records: PersonRecords,
   { fileHash, tree }: Pick<OpenFile, 'fileHash' | 'tree'>,
   matches: Matches,
-): CarryOverItem[] {
+): ChunkedTask<CarryOverItem[]> {
   const fileKey = getFileKey(fileHash);
   const { people, annotatedPeople } = getAnnotationIndex(records);
   const relatedFileKeys = new Set<string>();
-  for (const person of people) {
+  function addRelatedFiles(person: AnnotatedPerson): void {
     if (matches.has(person.id) || getLinkedXref(person, fileKey) !== null)
       listLinkedFileKeys(person).forEach((key) => relatedFileKeys.add(key));
   }
+  yield* scaleProgress(forEachInBatches(people, addRelatedFiles, BATCH_SIZE), 0, 0.5);
 
   function findStatus(person: AnnotatedPerson): Pick<CarryOverItem, 'status' | 'target'> {
     const xref = person.links[fileKey];
@@ -48,10 +64,13 @@ export function planCarryOver(
     return { status: isRelated ? 'unmatched' : 'unrelated', target: null };
   }
 
-  return annotatedPeople.map((person) => {
+  const items: CarryOverItem[] = [];
+  function addItem(person: AnnotatedPerson): void {
     const { fingerprint } = person.beforeLink?.fileKey === fileKey ? person.beforeLink : person;
-    return { person, fingerprint, ...findStatus(person) };
-  });
+    items.push({ person, fingerprint, ...findStatus(person) });
+  }
+  yield* scaleProgress(forEachInBatches(annotatedPeople, addItem, BATCH_SIZE), 0.5, 1);
+  return items;
 }
 
 export function selectItems(

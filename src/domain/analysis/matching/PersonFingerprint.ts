@@ -1,5 +1,8 @@
 import type { Sex } from '../../model/records';
 
+/** Increase it when one file gives other fingerprints than before, so that they are refreshed. */
+export const FINGERPRINT_VERSION = 1;
+
 /** An `indirect` relative is a parent, spouse or child of a close relative. */
 export const RELATIVE_ROLES = ['parent', 'spouse', 'child', 'indirect'] as const;
 
@@ -59,4 +62,6 @@ export interface PersonFingerprint {
   readonly relativeUid?: string;
   /** Set only where the other fields are not enough. */
   readonly unchangedRecord?: UnchangedRecord;
+  /** Names what the fingerprint was computed from, so that it is not computed from that again. */
+  readonly source?: string;
 }
