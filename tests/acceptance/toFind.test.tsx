@@ -42,3 +42,28 @@ test('the shared text has living people only after the switch is turned off', as
 
   expect(await screen.findByText(/^To find.*Tom Cole/s)).toBeOnTheScreen();
 });
+
+async function writeNoteOnSam() {
+  await openToFind();
+  await pressText('Sam Cole');
+  const input = await screen.findByLabelText('Your note');
+  await fireEvent.changeText(input, 'Ask for the tithe map');
+  await fireEvent(input, 'blur');
+  await pressButton('Back');
+}
+
+test('a note that was just written is listed', async () => {
+  await writeNoteOnSam();
+
+  expect(await screen.findByText('Ask for the tithe map')).toBeOnTheScreen();
+});
+
+test('the shared text has a note after its switch is turned on', async () => {
+  await writeNoteOnSam();
+  await pressButton('Share this list');
+
+  await fireEvent(await screen.findByLabelText('Include my notes'), 'valueChange', true);
+  await pressText('Share as text');
+
+  expect(await screen.findByText(/My note: Ask for the tithe map/)).toBeOnTheScreen();
+});
