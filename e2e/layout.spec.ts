@@ -54,3 +54,13 @@ test('a section link scrolls to its section and stays on the screen', async ({ p
   await expect(getHeading(page, 'Sources')).toBeInViewport();
   await expect(page.getByRole('tab', { name: 'Sources', selected: true })).toBeInViewport();
 });
+
+test('on a tablet the person stays open through a rotation', async ({ page }) => {
+  await openSampleTree(page);
+  await tapButton(page, /^Open details of/);
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await expect(getHeading(page, 'Eleanor Ashby')).toBeInViewport();
+  await expect(getHeading(page, 'Family')).toBeInViewport();
+});

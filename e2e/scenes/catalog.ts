@@ -86,6 +86,10 @@ export function createFileScenes(file: PickedFile): SceneGroup {
   };
 }
 
+function selectSection(name: string): Step {
+  return (page) => page.getByRole('tab', { name }).tap();
+}
+
 export const SCENE_GROUPS: Record<string, SceneGroup> = {
   'no-file': {
     welcome: [launchApp, waitForText('What is a .ged file?')],
@@ -199,11 +203,20 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
   },
   person: {
     header: [openSampleTree, openFocusPerson],
-    relatives: [scrollToHeading('Parents')],
+    menu: [keepMenuOpen('More options')],
+    'life-sheet': [
+      openSampleTree,
+      openFocusPerson,
+      tapButton('More options'),
+      selectMenuItem('Print life sheet'),
+      waitForText('Include notes, sources and other facts'),
+    ],
+    relatives: [goBack, selectSection('Family')],
+    sources: [selectSection('Sources')],
     note: [tapButton('Add a note'), writeNote],
     share: [tapButton(/^Share$/)],
-    citations: [tapButton('Cancel'), tapButton('Sources for this person')],
-    'raw-record': [goBack, tapButton('Raw record')],
+    citations: [tapButton('Cancel'), tapButton('Show all citations')],
+    'raw-record': [goBack, tapButton('More options'), selectMenuItem('Raw record')],
     evidence: [goBack, tapButton(/^1904 Birth/)],
     'relationship-empty': [goBack, tapButton('Relate to')],
     relationship: [tapButton('Choose the second person'), ...pickPerson('George Barlow')],
@@ -216,7 +229,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
       openFocusPerson,
       waitForText('Also recorded as'),
     ],
-    'conflicting-facts': [tapButton(/ Birth/)],
+    'conflicting-facts': [tapButton(/^\d+ Birth/)],
     'disproven-parents': [
       openFile(BLENDED_FAMILY_FILE),
       openFocusPerson,

@@ -13,6 +13,10 @@ export interface PrintDocument {
   readonly people: readonly Person[];
   /** Offers "Show these two names" while one of them is hidden. */
   readonly namedPair?: readonly [Person, Person];
+  /** Offers "Include notes, sources and other facts" while living people are hidden. */
+  readonly offersDetails?: boolean;
+  /** Offers "Include my note". */
+  readonly offersUserNote?: boolean;
   /** Everything that it says of a person or a family must come from `options.privacy`. */
   readonly createContent: (options: ContentOptions) => ChunkedTask<PrintContent>;
 }
@@ -20,6 +24,9 @@ export interface PrintDocument {
 export interface ContentOptions {
   readonly privacy: PrintPrivacy;
   readonly showsPortraits: boolean;
+  readonly includesUserNote: boolean;
+  /** From `createLocalDateKey`. */
+  readonly todayKey: number;
 }
 
 export interface PrintContent {

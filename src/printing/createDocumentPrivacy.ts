@@ -13,10 +13,9 @@ import type { PrintDocument } from './PrintDocument';
 export function createDocumentPrivacy(
   tree: FamilyTree,
   document: PrintDocument,
-  options: Omit<PrintPrivacyOptions, 'placeholderNames' | 'includesDetails'>,
+  options: Omit<PrintPrivacyOptions, 'placeholderNames'>,
 ): ChunkedTask<PrintPrivacy> {
   return createPrintPrivacy(tree, document.people, {
-    includesDetails: false,
     placeholderNames: i18n.t('print:placeholderNames', { returnObjects: true }),
     ...options,
   });

@@ -1,3 +1,4 @@
+import { DEFAULT_PRIVACY_OPTIONS, type PrivacyOptions } from '@/domain/analysis/privacy/createRedactor';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import type { Paper } from '@/storage/printPapers';
@@ -7,12 +8,19 @@ import type { PageSet } from './Page';
 import { paginateContent } from './pages/paginateContent';
 import type { PrintDocument } from './PrintDocument';
 
-export interface PrintOptions {
+export interface PrintOptions extends PrivacyOptions {
   readonly paper: Paper;
-  readonly hidesLivingPeople: boolean;
   readonly showsNamedPair: boolean;
   readonly showsPortraits: boolean;
+  readonly includesUserNote: boolean;
 }
+
+export const DEFAULT_PRINT_OPTIONS: Omit<PrintOptions, 'paper'> = {
+  ...DEFAULT_PRIVACY_OPTIONS,
+  showsNamedPair: false,
+  showsPortraits: true,
+  includesUserNote: false,
+};
 
 export interface DocumentLayout {
   readonly title: string;
@@ -28,18 +36,18 @@ export interface DocumentLayout {
 export function* layOutDocument(
   tree: FamilyTree,
   document: PrintDocument,
-  { paper, hidesLivingPeople, showsNamedPair, showsPortraits }: PrintOptions,
+  { paper, showsNamedPair, showsPortraits, includesUserNote, ...privacyOptions }: PrintOptions,
   todayKey: number,
 ): ChunkedTask<DocumentLayout> {
   const namedPair = document.namedPair ?? [];
   const privacyTask = createDocumentPrivacy(tree, document, {
-    hidesLivingPeople,
+    ...privacyOptions,
     todayKey,
     revealedPeople: showsNamedPair ? namedPair : [],
   });
   const privacy = yield* scaleProgress(privacyTask, 0, 0.5);
   const content = yield* scaleProgress(
-    document.createContent({ privacy, showsPortraits }),
+    document.createContent({ privacy, showsPortraits, includesUserNote, todayKey }),
     0.5,
     0.8,
   );

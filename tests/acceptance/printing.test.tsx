@@ -196,3 +196,32 @@ test('a tree that exceeds the largest poster cannot be shared as one', async () 
   expect(await screen.findByText(/does not fit one poster/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Share PDF')).toBeDisabled();
 });
+
+describe('a life sheet', () => {
+  async function openLifeSheet() {
+    const ada = { name: 'Ada /Cole/', deathDate: '1950', lines: ['1 OCCU Weaver'] };
+    const services = await renderAppWithFile({ people: { ada } });
+    await pressButton('Open details of Ada Cole');
+    await fireEvent.changeText(await screen.findByLabelText('Your note'), 'Locket');
+    await selectMenuItem('More options', 'Print life sheet');
+    return services;
+  }
+
+  test("starts without other facts and the user's note", async () => {
+    const { html } = await sharePdf(await openLifeSheet());
+
+    expect(html).toContain('Life of Ada Cole');
+    expect(html).not.toMatch(/Weaver|Locket/);
+  });
+
+  test.each([
+    ['Include notes, sources and other facts', 'Weaver'],
+    ['Include my note', 'Locket'],
+  ])('"%s" adds %s', async (label, expectedText) => {
+    const services = await openLifeSheet();
+
+    await setSwitch(label, true);
+
+    expect((await sharePdf(services)).html).toContain(expectedText);
+  });
+});

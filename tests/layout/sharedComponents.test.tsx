@@ -16,6 +16,7 @@ import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { Sheet } from '@/components/Sheet';
 import { StepperRow } from '@/components/StepperRow';
 import { SwitchRow } from '@/components/SwitchRow';
+import { UnderlineTabs } from '@/components/UnderlineTabs';
 
 import { DISPLAYS, renderLayout } from './renderLayout';
 
@@ -107,6 +108,7 @@ const SAMPLES = {
       <SwitchRow title={TITLE} subtitle="Your notes are kept" value {...HANDLERS} />
     </RowGroup>
   ),
+  UnderlineTabs: <UnderlineTabs options={OPTIONS} value="Dark" {...HANDLERS} />,
 };
 
 describe.each(Object.entries(SAMPLES))('%s', (_name, sample) => {

@@ -6,13 +6,15 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { createDateKey } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
-import { layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
+import { DEFAULT_PRINT_OPTIONS, layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
 import { createHtml } from '@/printing/output/createHtml';
 import type { Page } from '@/printing/Page';
 import type { PrintDocument } from '@/printing/PrintDocument';
+import { createLifeSheetDocument } from '@/screens/person/print/createLifeSheetDocument';
 import { createRelationshipDocument } from '@/screens/relationship/createRelationshipDocument';
 import { TREE_DOCUMENTS } from '@/screens/tree/print/treeDocuments';
 import { DEFAULT_TREE_OPTIONS, TREE_VIEW_KINDS, type TreeOptions } from '@/storage/treeOptions';
+import { MARKER } from '@tests/privacy/buildMarkedFile';
 
 export function createTreeDocument(
   tree: FamilyTree,
@@ -40,6 +42,8 @@ export function listDocuments(
       createTreeDocument(tree, person, { ...changes, treeView }),
     ),
     ...tree.people.slice(0, 1).flatMap((first) => listRelationshipDocuments(first, person)),
+    // A default page must not hold the user's note either.
+    createLifeSheetDocument(person, MARKER),
   ];
 }
 
@@ -50,10 +54,8 @@ export function layOutPages(
   changes: Partial<PrintOptions> = {},
 ) {
   const options: PrintOptions = {
+    ...DEFAULT_PRINT_OPTIONS,
     paper: 'a4',
-    hidesLivingPeople: true,
-    showsNamedPair: false,
-    showsPortraits: true,
     ...changes,
   };
   return runTaskToCompletion(layOutDocument(tree, document, options, createDateKey(2026, 6, 15)));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
@@ -7,6 +7,11 @@ import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
 import { useSelectedTab } from '@/hooks/useSelectedTab';
+import type { PrintDocument } from '@/printing/PrintDocument';
+
+import { createLifeSheetDocument } from './print/createLifeSheetDocument';
+import { useUserNoteText } from './useUserNoteText';
+import { PrintScreen } from '../print/PrintScreen';
 
 export function PersonMenu({ person }: { readonly person: Person }): ReactNode {
   const { t } = useTranslation(['person', 'sources']);
@@ -14,12 +19,19 @@ export function PersonMenu({ person }: { readonly person: Person }): ReactNode {
   const selectedTab = useSelectedTab();
   const isHomePerson = useHomePerson() === person;
   const setHomePerson = useSetHomePerson();
+  const userNote = useUserNoteText(person);
+  const [lifeSheet, setLifeSheet] = useState<PrintDocument | null>(null);
 
   const items: PopupMenuItem[] = [
     {
       label: t(isHomePerson ? 'menu.isNotMe' : 'menu.isMe'),
       icon: isHomePerson ? 'person-remove-outline' : 'person-circle-outline',
       onPress: () => setHomePerson(isHomePerson ? null : person),
+    },
+    {
+      label: t('menu.print'),
+      icon: 'print-outline',
+      onPress: () => setLifeSheet(createLifeSheetDocument(person, userNote)),
     },
     {
       label: t('sources:rawRecord.title'),
@@ -33,11 +45,14 @@ export function PersonMenu({ person }: { readonly person: Person }): ReactNode {
     },
   ];
   return (
-    <PopupMenu
+    <>
+<PopupMenu
       items={items}
       renderButton={(openMenu) => (
         <IconButton icon="ellipsis-vertical" label={t('menu.open')} onPress={openMenu} />
       )}
     />
+{lifeSheet && <PrintScreen document={lifeSheet} onDismiss={() => setLifeSheet(null)} />}
+</>
   );
 }

@@ -45,7 +45,7 @@ export function RelativeEventRows({
               color="caption"
               align="right"
               maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-              style={styles.text}
+              style={styles.year}
             >
               {formatDateYear(event.date)}
             </AppText>
@@ -68,5 +68,7 @@ export function RelativeEventRows({
 
 const styles = StyleSheet.create({
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 2 },
-  text: { fontSize: 13, lineHeight: 20 },
+  // "1510/1511" fits the date column at this size.
+  year: { fontSize: 12, lineHeight: 20 },
+  text: { lineHeight: 20 },
 });

@@ -1,9 +1,10 @@
+import { listRelativeEvents } from '@/domain/analysis/person/listRelativeEvents';
 import { listRelativeGroups } from '@/domain/analysis/person/listRelativeGroups';
 import { getUnionEvents } from '@/domain/model/unions';
 import type { FamilySpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { formatGroupTitle, formatRelativeRole, formatUnionEvent } from './formatRelatives';
+import { formatGroupTitle, formatRelativeEvent, formatRelativeRole, formatUnionEvent } from './formatRelatives';
 
 const PEOPLE = { ada: { sex: 'F' }, tom: { sex: 'M' }, ben: { sex: 'M' }, mae: { sex: 'F' } };
 
@@ -87,4 +88,19 @@ test('names the dated start of an unmarried couple a partnership', () => {
   expect(getUnionEvents(family).map(formatUnionEvent)).toEqual([
     expect.stringMatching(/^Partnership.*1970$/),
   ]);
+});
+
+test.each([
+  ['Arthur /Cole/', 'Son Arthur was born'],
+  ['... /Cole/', 'Son was born'],
+])('the birth of a son named %j reads %j', (name, expectedText) => {
+  const tree = buildTree({
+    people: { son: { name, sex: 'M', birthDate: '1901' } },
+    families: [{ wife: 'ada', children: ['son'] }],
+  });
+  const ada = getPerson(tree, 'ada');
+
+  const texts = listRelativeEvents(ada, 2026_06_15).map((event) => formatRelativeEvent(ada, event));
+
+  expect(texts).toEqual([expectedText]);
 });

@@ -14,6 +14,7 @@ import { getCardName } from '@/domain/model/names';
 import type { GedEvent, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
 import { getCoupleStatus } from '@/domain/model/unions';
+import { isPlaceholderName } from '@/domain/text/isPlaceholderName';
 import { shortenPlaceName } from '@/domain/text/shortenPlaceName';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
@@ -64,8 +65,8 @@ export function formatUnionEvent(event: GedEvent): string {
 export function formatRelativeEvent(subject: Person, { relative, type }: RelativeEvent): string {
   const { person, role } = relative;
   const name = (role !== 'spouse' && getCardName(person)) || person.fullName;
-  const values = { relation: formatRelativeRole(subject, relative), name };
-  return i18n.t(`person:${name ? 'relativeEvents' : 'unnamedRelativeEvents'}.${type}`, values);
+  const group = isPlaceholderName(person) ? 'unnamedRelativeEvents' : 'relativeEvents';
+  return i18n.t(`person:${group}.${type}`, { relation: formatRelativeRole(subject, relative), name });
 }
 
 function formatFamilyTitle(subject: Person, { family }: FamilyGroup): string {

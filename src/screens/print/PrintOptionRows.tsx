@@ -8,9 +8,11 @@ import { FilterChip } from '@/components/FilterChip';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { DocumentLayout, PrintOptions } from '@/printing/layOutDocument';
+import type { PrintDocument } from '@/printing/PrintDocument';
 import { PAPERS } from '@/storage/printPapers';
 
 interface PrintOptionRowsProps {
+  readonly document: PrintDocument;
   readonly options: PrintOptions;
   /** Null while the pages are prepared. */
   readonly layout: DocumentLayout | null;
@@ -19,6 +21,7 @@ interface PrintOptionRowsProps {
 }
 
 export function PrintOptionRows({
+  document,
   options,
   layout,
   offersNamedPair,
@@ -60,6 +63,22 @@ export function PrintOptionRows({
             subtitle={t('showPair.subtitle')}
             value={options.showsNamedPair}
             onChange={(showsNamedPair) => onChange({ showsNamedPair })}
+          />
+        )}
+        {document.offersDetails && options.hidesLivingPeople && (
+          <SwitchRow
+            title={t('details.title')}
+            subtitle={t('details.subtitle')}
+            value={options.includesDetails}
+            onChange={(includesDetails) => onChange({ includesDetails })}
+          />
+        )}
+        {document.offersUserNote && (
+          <SwitchRow
+            title={t('userNote.title')}
+            subtitle={t('userNote.subtitle')}
+            value={options.includesUserNote}
+            onChange={(includesUserNote) => onChange({ includesUserNote })}
           />
         )}
         <SwitchRow

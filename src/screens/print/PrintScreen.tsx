@@ -6,7 +6,7 @@ import { FullScreenModal } from '@/components/FullScreenModal';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
+import { DEFAULT_PRINT_OPTIONS, layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
 import type { PrintDocument } from '@/printing/PrintDocument';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useOpenFileStore, useSettingsStore, useStores } from '@/stores/StoresContext';
@@ -41,10 +41,8 @@ function PrintForm({ document, file }: PrintFormProps): ReactNode {
   const { settings } = useStores();
   const storedPaper = useSettingsStore(({ printPaper }) => printPaper);
   const [options, setOptions] = useState<PrintOptions>({
+    ...DEFAULT_PRINT_OPTIONS,
     paper: storedPaper,
-    hidesLivingPeople: true,
-    showsNamedPair: false,
-    showsPortraits: true,
   });
   const layoutTask = useChunkedTask(
     useCallback(
@@ -66,6 +64,7 @@ function PrintForm({ document, file }: PrintFormProps): ReactNode {
     <ScreenScrollView contentContainerStyle={styles.content}>
       <PreviewPanel layoutTask={layoutTask} isPoster={options.paper === 'poster'} file={file} />
       <PrintOptionRows
+        document={document}
         options={options}
         layout={layout}
         offersNamedPair={offersNamedPair}

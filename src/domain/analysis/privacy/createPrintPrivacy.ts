@@ -5,7 +5,8 @@ import {
   createPrintablePerson,
   type PrintContext,
 } from './printableRecords';
-import { getRedactionIndex } from './redactionIndex';
+import { readPrintableTexts, type PrintableTexts } from './printableTexts';
+import { getCloseXrefIndex, getRedactionIndex } from './redactionIndex';
 import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { ChildLink, Family, Person } from '../../model/records';
@@ -15,7 +16,9 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 const BATCH_SIZE = 8;
 
 /** Each function returns one object for a record, given that record or a printable copy of it. */
-export type PrintPrivacy = Pick<PrintContext, 'getPerson' | 'getFamily'>;
+export interface PrintPrivacy extends Pick<PrintContext, 'getPerson' | 'getFamily'> {
+  readonly getTexts: (record: Person | Family) => PrintableTexts;
+}
 
 export interface PrintPrivacyOptions
   extends PrivacyOptions, Pick<PrintContext, 'placeholderNames'> {
@@ -33,8 +36,12 @@ export function* createPrintPrivacy(
 ): ChunkedTask<PrintPrivacy> {
   const { hidesLivingPeople, includesDetails, placeholderNames, revealedPeople = [] } = options;
   const index = hidesLivingPeople
-    ? yield* scaleProgress(getRedactionIndex(options.todayKey).load(tree), 0, 0.9)
+    ? yield* scaleProgress(getRedactionIndex(options.todayKey).load(tree), 0, 0.8)
     : null;
+  const closeXrefs =
+    index && includesDetails
+      ? yield* scaleProgress(getCloseXrefIndex(options.todayKey).load(tree), 0.8, 0.9)
+      : new Set<string>();
 
   const copyPerson = memoize((person: Person) => createPrintablePerson(person, context));
   const copyFamily = memoize((family: Family) => createPrintableFamily(family, context));
@@ -49,10 +56,15 @@ export function* createPrintPrivacy(
     getLinks: memoize((links: readonly ChildLink[]) => links.map(copyLink)),
   };
 
+  const getTexts = memoize((record: Person | Family) => {
+    const records = record.kind === 'person' ? tree.people : tree.families;
+    return readPrintableTexts(records[record.index] ?? record, { ...context, closeXrefs });
+  });
+
   function readAhead(person: Person): void {
     context.getPerson(person);
     person.familyAsSpouse.forEach(context.getFamily);
   }
   yield* scaleProgress(forEachInBatches(people, readAhead, BATCH_SIZE), 0.9, 1);
-  return { getPerson: context.getPerson, getFamily: context.getFamily };
+  return { getPerson: context.getPerson, getFamily: context.getFamily, getTexts };
 }
