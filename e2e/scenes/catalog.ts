@@ -205,7 +205,8 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     header: [openSampleTree, openFocusPerson],
     menu: [keepMenuOpen('More options')],
     'life-sheet': [
-      openSampleTree,
+      launchApp,
+      selectTab('Tree'),
       openFocusPerson,
       tapButton('More options'),
       selectMenuItem('Print life sheet'),

@@ -14,9 +14,18 @@ export function* createListText(
   hidesLivingPeople: boolean,
   todayKey: number,
 ): ChunkedTask<string> {
-  const privacyTask = createDocumentPrivacy(tree, document, { hidesLivingPeople, includesDetails: false, todayKey });
+  const privacyTask = createDocumentPrivacy(tree, document, {
+    hidesLivingPeople,
+    includesDetails: false,
+    todayKey,
+  });
   const privacy = yield* scaleProgress(privacyTask, 0, 0.3);
-  const contentTask = document.createContent({ privacy, showsPortraits: false, includesUserNote: false, todayKey });
+  const contentTask = document.createContent({
+    privacy,
+    showsPortraits: false,
+    includesUserNote: false,
+    todayKey,
+  });
   const { heading, body, footnote } = yield* scaleProgress(contentTask, 0.3, 0.9);
   if (body.kind !== 'list') throw new TypeError(`body.kind must be "list", got "${body.kind}"`);
   const rows = yield* scaleProgress(mapInBatches(body.rows, formatRow, ROW_BATCH_SIZE), 0.9, 1);

@@ -1,4 +1,7 @@
-import { DEFAULT_PRIVACY_OPTIONS, type PrivacyOptions } from '@/domain/analysis/privacy/createRedactor';
+import {
+  DEFAULT_PRIVACY_OPTIONS,
+  type PrivacyOptions,
+} from '@/domain/analysis/privacy/createRedactor';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import type { Paper } from '@/storage/printPapers';

@@ -6,7 +6,11 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { createDateKey } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
-import { DEFAULT_PRINT_OPTIONS, layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
+import {
+  DEFAULT_PRINT_OPTIONS,
+  layOutDocument,
+  type PrintOptions,
+} from '@/printing/layOutDocument';
 import { createHtml } from '@/printing/output/createHtml';
 import type { Page } from '@/printing/Page';
 import type { PrintDocument } from '@/printing/PrintDocument';

@@ -46,13 +46,13 @@ export function PersonMenu({ person }: { readonly person: Person }): ReactNode {
   ];
   return (
     <>
-<PopupMenu
-      items={items}
-      renderButton={(openMenu) => (
-        <IconButton icon="ellipsis-vertical" label={t('menu.open')} onPress={openMenu} />
-      )}
-    />
-{lifeSheet && <PrintScreen document={lifeSheet} onDismiss={() => setLifeSheet(null)} />}
-</>
+      <PopupMenu
+        items={items}
+        renderButton={(openMenu) => (
+          <IconButton icon="ellipsis-vertical" label={t('menu.open')} onPress={openMenu} />
+        )}
+      />
+      {lifeSheet && <PrintScreen document={lifeSheet} onDismiss={() => setLifeSheet(null)} />}
+    </>
   );
 }

@@ -43,6 +43,7 @@ export function SectionScrollView({
   function handleLayout(name: keyof ScrollLayout, event: LayoutChangeEvent): void {
     scroll.recordLayout(name, event);
     if (isNoteFocused) scroll.scrollToUserNote();
+    else scroll.repeatRequest();
   }
 
   return (
@@ -52,7 +53,7 @@ export function SectionScrollView({
       stickyHeaderIndices={STICKY_INDICES}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onLayout={(event) => handleLayout('viewport', event)}
-      onScrollBeginDrag={scroll.clearRequestedSection}
+      onScrollBeginDrag={scroll.cancelRequest}
       onScroll={({ nativeEvent: { contentOffset } }) => {
         scroll.recordOffset(contentOffset.y);
         onScroll(contentOffset.y);

@@ -4,7 +4,12 @@ import { getUnionEvents } from '@/domain/model/unions';
 import type { FamilySpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
-import { formatGroupTitle, formatRelativeEvent, formatRelativeRole, formatUnionEvent } from './formatRelatives';
+import {
+  formatGroupTitle,
+  formatRelativeEvent,
+  formatRelativeRole,
+  formatUnionEvent,
+} from './formatRelatives';
 
 const PEOPLE = { ada: { sex: 'F' }, tom: { sex: 'M' }, ben: { sex: 'M' }, mae: { sex: 'F' } };
 

@@ -66,7 +66,10 @@ export function formatRelativeEvent(subject: Person, { relative, type }: Relativ
   const { person, role } = relative;
   const name = (role !== 'spouse' && getCardName(person)) || person.fullName;
   const group = isPlaceholderName(person) ? 'unnamedRelativeEvents' : 'relativeEvents';
-  return i18n.t(`person:${group}.${type}`, { relation: formatRelativeRole(subject, relative), name });
+  return i18n.t(`person:${group}.${type}`, {
+    relation: formatRelativeRole(subject, relative),
+    name,
+  });
 }
 
 function formatFamilyTitle(subject: Person, { family }: FamilyGroup): string {

@@ -10,11 +10,19 @@ import {
   type SectionName,
 } from './ScrollLayout';
 
+/** It is repeated after each layout, because sections above the target can still be loading. */
+interface ScrollRequest {
+  readonly section: SectionName;
+  readonly getOffset: (layout: ScrollLayout) => number;
+  readonly hasArrived: boolean;
+}
+
 interface SectionScroll {
   readonly currentSection: SectionName;
   readonly recordLayout: (name: keyof ScrollLayout, event: LayoutChangeEvent) => void;
   readonly recordOffset: (offset: number) => void;
-  readonly clearRequestedSection: () => void;
+  readonly repeatRequest: () => void;
+  readonly cancelRequest: () => void;
   readonly scrollToSection: (section: SectionName) => void;
   readonly scrollToUserNote: () => void;
 }
@@ -25,14 +33,17 @@ export function useSectionScroll(
   sections: readonly SectionName[],
 ): SectionScroll {
   const layoutRef = useRef<ScrollLayout>({});
-  const requestedSectionRef = useRef<SectionName | null>(null);
+  const requestRef = useRef<ScrollRequest | null>(null);
   const [currentSection, setCurrentSection] = useState<SectionName>('life');
   const isMotionReduced = useReducedMotion();
 
-  function scrollTo(section: SectionName, y: number): void {
-    requestedSectionRef.current = section;
+  function scrollTo(section: SectionName, getOffset: ScrollRequest['getOffset']): void {
+    requestRef.current = { section, getOffset, hasArrived: false };
     setCurrentSection(section);
-    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    scrollViewRef.current?.scrollTo({
+      y: getOffset(layoutRef.current),
+      animated: !isMotionReduced,
+    });
   }
 
   return {
@@ -40,14 +51,22 @@ export function useSectionScroll(
     recordLayout(name, { nativeEvent }) {
       layoutRef.current[name] = nativeEvent.layout.height;
     },
+    repeatRequest() {
+      const request = requestRef.current;
+      if (request) scrollTo(request.section, request.getOffset);
+    },
     recordOffset(offset) {
-      const requestedSection = requestedSectionRef.current;
-      setCurrentSection(findSectionAt(layoutRef.current, sections, offset, requestedSection));
+      const request = requestRef.current;
+      const section = findSectionAt(layoutRef.current, sections, offset, request?.section ?? null);
+      setCurrentSection(section);
+      // A screen reader scrolls without a drag, so leaving the section also ends the request.
+      if (request?.section === section) requestRef.current = { ...request, hasArrived: true };
+      else if (request?.hasArrived) requestRef.current = null;
     },
-    clearRequestedSection() {
-      requestedSectionRef.current = null;
+    cancelRequest() {
+      requestRef.current = null;
     },
-    scrollToSection: (section) => scrollTo(section, getBlockOffset(layoutRef.current, section)),
-    scrollToUserNote: () => scrollTo('notes', getUserNoteOffset(layoutRef.current)),
+    scrollToSection: (section) => scrollTo(section, (layout) => getBlockOffset(layout, section)),
+    scrollToUserNote: () => scrollTo('notes', getUserNoteOffset),
   };
 }

@@ -6,7 +6,11 @@ import { FullScreenModal } from '@/components/FullScreenModal';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
 import { useTodayKey } from '@/hooks/useTodayKey';
-import { DEFAULT_PRINT_OPTIONS, layOutDocument, type PrintOptions } from '@/printing/layOutDocument';
+import {
+  DEFAULT_PRINT_OPTIONS,
+  layOutDocument,
+  type PrintOptions,
+} from '@/printing/layOutDocument';
 import type { PrintDocument } from '@/printing/PrintDocument';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useOpenFileStore, useSettingsStore, useStores } from '@/stores/StoresContext';

@@ -66,10 +66,15 @@ function readNoteTexts(nodes: readonly GedNode[], context: TextContext): string[
 }
 
 /** Returns the redacted record that `node` points to, or `node` itself if it has no pointer. */
-function resolvePointer(node: GedNode, { tree, redaction, closeXrefs }: TextContext): GedNode | null {
+function resolvePointer(
+  node: GedNode,
+  { tree, redaction, closeXrefs }: TextContext,
+): GedNode | null {
   if (node.pointer === null) return node;
   const location = tree.supportingRecordsByXref.get(node.pointer);
   if (!location) return null;
   const target = readRecord(tree, location);
-  return redaction ? redactSupportingRecord(target, closeXrefs.has(node.pointer), redaction) : target;
+  return redaction
+    ? redactSupportingRecord(target, closeXrefs.has(node.pointer), redaction)
+    : target;
 }
