@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 
-export const DOUBLE_TAP_INTERVAL_MS = 500;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Returns a stable callback that accepts a tap unless it closely follows an accepted one. It serves

@@ -48,6 +48,7 @@ export function groupEventVersions(events: readonly GedEvent[]): EventVersions[]
 export function listEventVersions(event: GedEvent): EventVersions {
   if (!canHaveVersions(event)) return [event];
   const events = event.owner.events.filter(({ type }) => type === event.type);
+  if (events.length === 1) return [event];
   return groupEventVersions(events).find((versions) => versions.includes(event)) ?? [event];
 }
 

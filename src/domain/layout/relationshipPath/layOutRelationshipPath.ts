@@ -8,7 +8,7 @@ import { truncateRelationship } from '../../analysis/relationship/truncateRelati
 import { getCenter, getSize, translateBounds, type Bounds, type Point } from '../../model/geometry';
 import type { Person } from '../../model/records';
 
-export const PATH_NODE_HEIGHT = 76;
+const PATH_NODE_HEIGHT = 76;
 const COLUMN_GAP = 28;
 const ROW_GAP = 28;
 /** Leaves room for the link that forks below the common ancestors. */
