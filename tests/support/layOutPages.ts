@@ -20,6 +20,8 @@ import { TREE_DOCUMENTS } from '@/screens/tree/print/treeDocuments';
 import { DEFAULT_TREE_OPTIONS, TREE_VIEW_KINDS, type TreeOptions } from '@/storage/treeOptions';
 import { MARKER } from '@tests/privacy/buildMarkedFile';
 
+import { buildToFindDocument } from './listDocuments';
+
 export function createTreeDocument(
   tree: FamilyTree,
   focusPerson: Person,
@@ -46,6 +48,7 @@ export function listDocuments(
       createTreeDocument(tree, person, { ...changes, treeView }),
     ),
     ...tree.people.slice(0, 1).flatMap((first) => listRelationshipDocuments(first, person)),
+    buildToFindDocument(tree, { note: '' }),
     // A default page must not hold the user's note either.
     createLifeSheetDocument(person, MARKER),
   ];
