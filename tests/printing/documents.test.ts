@@ -59,6 +59,23 @@ test('the family page has the chosen parents of a hidden person', () => {
   expect(text?.match(/adopter|father/g)).toEqual(['adopter']);
 });
 
+test('the family page has the birth father of a hidden person who also has a stepfather', () => {
+  const spec = {
+    people: {
+      child: { birthDate: '2000' },
+      birthFather: DECEASED,
+      stepfather: DECEASED,
+      mother: DECEASED,
+    },
+    families: [
+      { husband: 'birthFather', children: ['child'] },
+      { husband: 'stepfather', wife: 'mother', children: ['child'], lines: ['2 _FREL Step'] },
+    ],
+  };
+
+  expect(printView(spec, 'child', { treeView: 'family' })).toContain('birthFather');
+});
+
 describe.each([
   ['family', 'child', /Adopted/],
   ['pedigree', 'child', /other than by birth/],

@@ -1,3 +1,4 @@
+import { createParentSelector } from '@/domain/layout/familyChart/createParentSelector';
 import {
   DEFAULT_DEPTH,
   type FamilyChart,
@@ -22,7 +23,7 @@ export function layOutSpec(spec: TreeSpec, options: SpecOptions = {}) {
     ...DEFAULT_DEPTH,
     ...depth,
     homePerson: homeId ? getPerson(tree, homeId) : null,
-    parentSetIndexes: new Map([[focusPerson, parentSetIndex]]),
+    selectParents: createParentSelector(new Map([[focusPerson, parentSetIndex]])),
   });
 }
 

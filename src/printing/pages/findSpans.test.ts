@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 
-import { findSpans } from './findSpans';
+import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+
+import { findSpans, type Interval } from './findSpans';
 
 const RANGE = { start: 0, end: 1000 };
 const MAX_LENGTH = 100;
@@ -12,10 +14,14 @@ const itemsArbitrary = fc.array(
   { maxLength: 200, size: 'max' },
 );
 
+function listSpans(items: Interval[], range: Interval) {
+  return runTaskToCompletion(findSpans(items, range, MAX_LENGTH));
+}
+
 test('no span is longer than maxLength', async () => {
   await fc.assert(
     fc.property(itemsArbitrary, (items) =>
-      findSpans(items, RANGE, MAX_LENGTH)!.every(({ start, end }) => end - start <= MAX_LENGTH),
+      listSpans(items, RANGE)!.every(({ start, end }) => end - start <= MAX_LENGTH),
     ),
   );
 });
@@ -23,7 +29,7 @@ test('no span is longer than maxLength', async () => {
 test('a span holds the whole of each item that reaches its cell', async () => {
   await fc.assert(
     fc.property(itemsArbitrary, (items) =>
-      findSpans(items, RANGE, MAX_LENGTH)!.every(({ start, end, cell }) =>
+      listSpans(items, RANGE)!.every(({ start, end, cell }) =>
         items
           .filter((item) => item.start < cell.end && item.end > cell.start)
           .every((item) => item.start >= start && item.end <= end),
@@ -38,9 +44,9 @@ test('a seam moves back into a gap between items', () => {
     { start: 95, end: 120 },
   ];
 
-  expect(findSpans(items, { start: 0, end: 150 }, MAX_LENGTH)?.[0]?.end).toBe(85);
+  expect(listSpans(items, { start: 0, end: 150 })?.[0]?.end).toBe(85);
 });
 
 test('returns null when an item is too long to overlap', () => {
-  expect(findSpans([{ start: 0, end: 60 }], RANGE, MAX_LENGTH)).toBeNull();
+  expect(listSpans([{ start: 0, end: 60 }], RANGE)).toBeNull();
 });

@@ -1,3 +1,5 @@
+import type { ChunkedTask } from '@/domain/task/ChunkedTask';
+
 export interface Interval {
   readonly start: number;
   readonly end: number;
@@ -18,11 +20,11 @@ const MAX_ITEM_LENGTH_RATIO = 0.4;
  * Divides `range` into spans of at most `maxLength`. An item that crosses a seam is whole in the
  * spans on both sides. Returns null when an item is too long for that.
  */
-export function findSpans(
+export function* findSpans(
   items: readonly Interval[],
   range: Interval,
   maxLength: number,
-): Span[] | null {
+): ChunkedTask<Span[] | null> {
   if (range.end - range.start <= maxLength) return [{ ...range, cell: range }];
   if (items.some(({ start, end }) => end - start > maxLength * MAX_ITEM_LENGTH_RATIO)) return null;
 
@@ -36,6 +38,7 @@ export function findSpans(
     spans.push({ start, end, cell: { start: cellStart, end: seam } });
     start = Math.min(seam, ...crossingItems.map((item) => item.start));
     cellStart = seam;
+    yield (seam - range.start) / (range.end - range.start);
   }
   return [...spans, { start, end: range.end, cell: { start: cellStart, end: range.end } }];
 }

@@ -16,7 +16,9 @@ export function* paginateContent(content: PrintContent, paper: Paper): ChunkedTa
       return yield* paginateList(content, body, paper);
     case 'drawing': {
       const drawing = measureDrawing(body);
+      yield 0;
       const pageSet = fitDrawing(content, drawing, paper);
+      yield 0;
       return pageSet || paper === 'poster' ? pageSet : yield* tileDrawing(content, drawing, paper);
     }
   }

@@ -6,6 +6,7 @@ import {
   type Size,
 } from '@/domain/model/geometry';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
+import { mapInBatches } from '@/domain/task/mapInBatches';
 import { i18n } from '@/i18n/i18n';
 import type { Paper } from '@/storage/printPapers';
 
@@ -13,7 +14,7 @@ import type { Page, PageSet } from '../Page';
 import type { Figure, PrintContent } from '../PrintDocument';
 import { drawFrame, type Frame } from './drawFrame';
 import { drawSeams, drawSheetMap, SEAM_OVERHANG, type Sheet } from './drawSheetGuides';
-import { findSpans, type Interval } from './findSpans';
+import { findSpans, type Interval, type Span } from './findSpans';
 import { centerFigures, type MeasuredDrawing } from './measureDrawing';
 import { listOrientations, MAX_PAGE_COUNT } from './paper';
 
@@ -24,6 +25,7 @@ const ITEM_MARGIN = 2;
 /** A sheet that only carries lines counts as this many sheets. */
 const LINE_SHEET_COST = 3;
 const LAYOUT_PROGRESS = 0.5;
+const CELL_BATCH_SIZE = 4;
 
 interface Tiling {
   readonly size: Size;
@@ -45,12 +47,11 @@ export function* tileDrawing(
   let tiling: Tiling | null = null;
   for (const [index, { size, scale }] of candidates.entries()) {
     const { area } = drawSheetFrame(content, size, 1, 2);
-    const sheets = listSheets(drawing, expandBounds(area, -SEAM_OVERHANG), scale);
-    if (sheets && sheets.length <= MAX_PAGE_COUNT) {
-      const cost = computeCost(sheets, drawing);
-      if (cost < (tiling?.cost ?? Infinity)) tiling = { size, scale, sheets, cost };
-    }
-    yield (LAYOUT_PROGRESS * index) / candidates.length;
+    const progress = (LAYOUT_PROGRESS * index) / candidates.length;
+    const sheetsTask = selectSheets(drawing, expandBounds(area, -SEAM_OVERHANG), scale);
+    const selection = yield* scaleProgress(sheetsTask, progress, progress);
+    if (selection && selection.cost < (tiling?.cost ?? Infinity))
+      tiling = { size, scale, ...selection };
   }
   if (!tiling) return null;
 
@@ -78,38 +79,46 @@ function drawSheetFrame(content: PrintContent, size: Size, number: number, count
   return drawFrame(content, { size, headingKind: 'running', pageLabel });
 }
 
-function listSheets(drawing: MeasuredDrawing, area: Bounds, scale: number): Sheet[] | null {
+/** Returns null if an item is too large for `area`, or if there would be too many sheets. */
+function* selectSheets(
+  drawing: MeasuredDrawing,
+  area: Bounds,
+  scale: number,
+): ChunkedTask<Pick<Tiling, 'sheets' | 'cost'> | null> {
   const { width, height } = getSize(area);
   const itemBounds = drawing.items.map(({ bounds }) => expandBounds(bounds, ITEM_MARGIN));
-  const columns = findSpans(
-    itemBounds.map(getXInterval),
-    getXInterval(drawing.bounds),
-    width / scale,
-  );
-  const rows = findSpans(
-    itemBounds.map(getYInterval),
-    getYInterval(drawing.bounds),
-    height / scale,
-  );
+  const findAxisSpans = (
+    getInterval: typeof getXInterval,
+    length: number,
+  ): ChunkedTask<Span[] | null> =>
+    findSpans(itemBounds.map(getInterval), getInterval(drawing.bounds), length / scale);
+  const columns = yield* scaleProgress(findAxisSpans(getXInterval, width), 0, 0);
+  const rows = yield* scaleProgress(findAxisSpans(getYInterval, height), 0, 0);
   if (!columns || !rows) return null;
 
-  const figures = [...drawing.items, ...drawing.background];
-  return rows
-    .flatMap((row, rowIndex) =>
-      columns.map((column, columnIndex) => ({
-        rowIndex,
-        columnIndex,
-        bounds: joinIntervals(column, row),
-        cell: joinIntervals(column.cell, row.cell),
-      })),
-    )
-    .filter(({ cell }) => figures.some(({ bounds }) => intersectsBounds(bounds, cell)));
+  const grid = rows.flatMap((row, rowIndex) =>
+    columns.map((column, columnIndex) => ({
+      rowIndex,
+      columnIndex,
+      bounds: joinIntervals(column, row),
+      cell: joinIntervals(column.cell, row.cell),
+    })),
+  );
+  const costs = yield* mapInBatches(
+    grid,
+    ({ cell }) => getCellCost(cell, drawing),
+    CELL_BATCH_SIZE,
+  );
+  const sheets = grid.filter((_, index) => costs[index] !== 0);
+  const cost = costs.reduce((sum, cellCost) => sum + cellCost, 0);
+  return sheets.length <= MAX_PAGE_COUNT ? { sheets, cost } : null;
 }
 
-function computeCost(sheets: readonly Sheet[], { items }: MeasuredDrawing): number {
-  const hasItems = ({ cell }: Sheet): boolean =>
-    items.some(({ bounds }) => intersectsBounds(bounds, cell));
-  return sheets.reduce((cost, sheet) => cost + (hasItems(sheet) ? 1 : LINE_SHEET_COST), 0);
+/** Returns 0 for a blank cell, which needs no sheet. */
+function getCellCost(cell: Bounds, { items, background }: MeasuredDrawing): number {
+  const isInCell = ({ bounds }: Figure): boolean => intersectsBounds(bounds, cell);
+  if (items.some(isInCell)) return 1;
+  return background.some(isInCell) ? LINE_SHEET_COST : 0;
 }
 
 function selectFigures(figures: readonly Figure[], region: Bounds): Figure[] {

@@ -1,3 +1,4 @@
+import type { ParentSelector } from './createParentSelector';
 import type { Bounds, Point, Size } from '../../model/geometry';
 import type { Pedigree, Person } from '../../model/records';
 import type { Chart, ChartNode } from '../Chart';
@@ -17,8 +18,8 @@ export const DEFAULT_DEPTH: FamilyChartDepth = { generationsUp: 3, generationsDo
 
 export interface FamilyChartOptions extends FamilyChartDepth {
   readonly homePerson?: Person | null;
-  /** The index into `getParentSets(person)` of the parents to draw. The default is 0. */
-  readonly parentSetIndexes?: ReadonlyMap<Person, number>;
+  /** The default selects each person's first set of parents. */
+  readonly selectParents?: ParentSelector;
 }
 
 /** A word or two on the bottom edge of a node. */

@@ -4,12 +4,13 @@ import {
   countSpouses,
   type Side,
 } from './arrangeSpouses';
+import type { ParentSelector } from './createParentSelector';
 import { createRowChild } from './createRowChild';
 import { NODE_SIZE } from './FamilyChart';
 import { createSortedRow, moveRow, separateGroups } from './positionRows';
 import type { Row, RowFamily, RowNode } from './Row';
 import { getSetLinks, getSetPedigree, type ParentSet } from '../../model/parents';
-import type { Family, Person } from '../../model/records';
+import type { Family } from '../../model/records';
 import { getFamiliesInMarriageOrder } from '../../model/relatives';
 import { getCoupleFamilies } from '../../model/unions';
 import { extendRelation } from '../Chart';
@@ -17,7 +18,7 @@ import { extendRelation } from '../Chart';
 /** Returns the parents of `childNodes`, each couple as nearly above its child as it can be. */
 export function buildAncestorRow(
   childNodes: readonly RowNode[],
-  selectParents: (person: Person) => ParentSet | undefined,
+  selectParents: ParentSelector,
   gap: number,
 ): Row {
   const groups = childNodes.flatMap((childNode) => {

@@ -1,10 +1,9 @@
 import { buildAncestorRow } from './buildAncestorRow';
 import { buildDescendantRow, buildFocusRow } from './buildDescendantRows';
+import { createParentSelector } from './createParentSelector';
 import { createRowChild } from './createRowChild';
 import { MAX_NODE_COUNT, type FamilyChartOptions } from './FamilyChart';
 import type { Row, RowFamily, RowNode } from './Row';
-import { getParentSets, type ParentSet } from '../../model/parents';
-import type { Person } from '../../model/records';
 
 const FOCUS_ROW_GAP = 22;
 const DEFAULT_GAP = 14;
@@ -22,9 +21,7 @@ interface ChartRows {
  * near relatives stay near and distant rows spread outward. The depth bounds any cycle.
  */
 export function buildRows(focusNode: RowNode, options: FamilyChartOptions): ChartRows {
-  const selectParents = (person: Person): ParentSet | undefined =>
-    getParentSets(person)[options.parentSetIndexes?.get(person) ?? 0];
-
+  const { selectParents = createParentSelector() } = options;
   const knownParents = buildAncestorRow([focusNode], selectParents, DEFAULT_GAP);
   const parentRow = knownParents.nodes.length > 0 ? knownParents : buildParentlessRow(focusNode);
   const focusRow = buildFocusRow(focusNode, parentRow, FOCUS_ROW_GAP);

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { buildTree } from '@tests/builders/buildTree';
 
+import { createParentSelector } from './createParentSelector';
 import { NODE_SIZE, type FamilyChart, type FamilyLink } from './FamilyChart';
 import { layOutFamilyChart } from './layOutFamilyChart';
 import { getNodeBounds, getPortraitBounds } from './nodeGeometry';
@@ -38,7 +39,11 @@ async function assertForEveryChart(checkChart: (chart: FamilyChart) => void) {
       const parentSetIndexes = new Map(
         people.map((person) => [person, second % Math.max(getParentSets(person).length, 1)]),
       );
-      const options = { ...depth, homePerson: people[second % people.length], parentSetIndexes };
+      const options = {
+        ...depth,
+        homePerson: people[second % people.length],
+        selectParents: createParentSelector(parentSetIndexes),
+      };
       checkChart(layOutFamilyChart(people[first % people.length]!, options));
     });
     await fc.assert(property, { seed, numRuns: 15 });

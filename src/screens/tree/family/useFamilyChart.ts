@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { createParentSelector } from '@/domain/layout/familyChart/createParentSelector';
 import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
 import { useHomePerson } from '@/hooks/useHomePerson';
@@ -19,7 +20,7 @@ export function useFamilyChart({
         generationsUp,
         generationsDown,
         homePerson,
-        parentSetIndexes,
+        selectParents: createParentSelector(parentSetIndexes),
       }),
     [focusPerson, generationsUp, generationsDown, homePerson, parentSetIndexes],
   );

@@ -1,5 +1,8 @@
-import type { ParentSetIndexes } from '@/domain/analysis/lineage/getFollowedParents';
 import type { PrintPrivacy } from '@/domain/analysis/privacy/createPrintPrivacy';
+import {
+  createParentSelector,
+  type ParentSelector,
+} from '@/domain/layout/familyChart/createParentSelector';
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
 import {
@@ -8,8 +11,11 @@ import {
   getTagCenter,
   TAG_HEIGHT,
 } from '@/domain/layout/familyChart/nodeGeometry';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { createBounds } from '@/domain/model/geometry';
-import { getParentSets, getSetLinks, type ParentSet } from '@/domain/model/parents';
+import type { Person } from '@/domain/model/records';
+import { getChildren, getParents, type ParentLink } from '@/domain/model/relatives';
+import { forEachInBatches, scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import { mapInBatches } from '@/domain/task/mapInBatches';
 import { drawLinks } from '@/printing/drawLinks';
 import { createPersonHeading, formatLifeLine } from '@/printing/people/createPersonHeading';
@@ -29,21 +35,25 @@ const TAG_FRAME_SIZE = { width: NODE_SIZE.width + 6, height: TAG_HEIGHT - 2 };
 const FONT_SIZES = { name: 12, detail: 11 };
 
 export function createFamilyDocument({
+  tree,
   focusPerson,
   options: { generationsUp, generationsDown },
   parentSetIndexes,
 }: TreeSelection): PrintDocument {
   const depth = { generationsUp, generationsDown };
-  const screenChart = layOutFamilyChart(focusPerson, { ...depth, parentSetIndexes });
+  const selectParents = createParentSelector(parentSetIndexes);
+  const screenChart = layOutFamilyChart(focusPerson, { ...depth, selectParents });
+  const people = screenChart.nodes.map((node) => node.person);
   return {
-    people: screenChart.nodes.map((node) => node.person),
+    people,
     *createContent(contentOptions) {
       const { privacy } = contentOptions;
       const person = privacy.getPerson(focusPerson);
+      yield* scaleProgress(readRelatives(people, privacy), 0, 0);
       // The order and the lines of the screen's chart would disclose births and adoptions.
       const { nodes, links } = layOutFamilyChart(person, {
         ...depth,
-        parentSetIndexes: mapParentSetIndexes(parentSetIndexes, privacy),
+        selectParents: createPrintableSelector(tree, selectParents, privacy),
       });
       yield 0;
       const drawItem = (node: FamilyNode): Figure => drawNode(node, contentOptions);
@@ -58,20 +68,35 @@ export function createFamilyDocument({
   };
 }
 
-/** Returns the same choices for the printable people, whose sets can be in another order. */
-function mapParentSetIndexes(indexes: ParentSetIndexes, privacy: PrintPrivacy): ParentSetIndexes {
-  const entries = [...indexes].map(([person, index]) => {
-    const chosenKey = getSetKey(getParentSets(person)[index]);
-    const printablePerson = privacy.getPerson(person);
-    const printableIndex = getParentSets(printablePerson).map(getSetKey).indexOf(chosenKey);
-    return [printablePerson, Math.max(printableIndex, 0)] as const;
-  });
-  return new Map(entries);
+/** The layout is one step, and it would read the record of every relative whom a tag counts. */
+function readRelatives(people: readonly Person[], privacy: PrintPrivacy): ChunkedTask<void> {
+  function readRecords(person: Person): void {
+    getChildren(privacy.getPerson(person));
+    getParents(privacy.getPerson(person));
+  }
+  return forEachInBatches(people, readRecords, PERSON_BATCH_SIZE);
 }
 
-function getSetKey(set: ParentSet | undefined): string {
-  const links = set ? getSetLinks(set) : [];
-  return String(links.map(({ parent }) => parent.index).sort());
+/**
+ * Returns a selector for printable people that follows `selectParents`. Their own sets can differ:
+ * without link types, a stepfather ranks like a birth father.
+ */
+function createPrintableSelector(
+  tree: FamilyTree,
+  selectParents: ParentSelector,
+  privacy: PrintPrivacy,
+): ParentSelector {
+  return (person) => {
+    const parents = selectParents(tree.people[person.index] ?? person);
+    const { showsLinkTypes } = privacy.getPerson(person);
+    const copyLink = (link: ParentLink | null): ParentLink | null =>
+      link && {
+        parent: privacy.getPerson(link.parent),
+        family: privacy.getFamily(link.family),
+        pedigree: showsLinkTypes ? link.pedigree : 'birth',
+      };
+    return parents && { father: copyLink(parents.father), mother: copyLink(parents.mother) };
+  };
 }
 
 function drawNode(node: FamilyNode, { privacy, showsPortraits }: ContentOptions): Figure {

@@ -1,15 +1,18 @@
 import { findSourcedXrefs } from '@/domain/analysis/evidence/findSourcedXrefs';
+import type { FanSegment } from '@/domain/layout/fanChart/FanChart';
 import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
 import { scaleProgress } from '@/domain/task/ChunkedTask';
 import { mapInBatches } from '@/domain/task/mapInBatches';
 import { i18n } from '@/i18n/i18n';
 import { createPersonHeading, formatLifeLine } from '@/printing/people/createPersonHeading';
-import { PERSON_BATCH_SIZE, type PrintDocument } from '@/printing/PrintDocument';
+import { PERSON_BATCH_SIZE, type Figure, type PrintDocument } from '@/printing/PrintDocument';
 
 import { drawFanCenter, drawSegment, drawSegmentLabel, getSegmentColor } from './drawFan';
 import { listNonBirthParentIds } from './listNonBirthParentIds';
 import type { TreeSelection } from './TreeSelection';
 import { createFanLegend, findLegendEntry } from '../fan/createFanLegend';
+
+const SEGMENT_BATCH_SIZE = 20;
 
 export function createFanDocument({
   tree,
@@ -35,15 +38,25 @@ export function createFanDocument({
       const legend = createFanLegend(coloredNodes, fanColorMode, sourcedXrefs);
       const dottedIds = listNonBirthParentIds(chart, privacy);
 
-      const segments = ancestors.map((node) => {
+      function drawAncestor(node: (typeof ancestors)[number]): Figure {
         // A colour that the legend explains is the same in every ring.
         const fill = getSegmentColor(
           findLegendEntry(legend, node)?.color,
           isByLine ? node.generation : 1,
         );
         return drawSegment(node, fill, dottedIds.includes(node.id));
-      });
-      const gaps = chart.gaps.map((gap) => drawSegment(gap, 'none'));
+      }
+      const drawGap = (gap: FanSegment): Figure => drawSegment(gap, 'none');
+      const segments = yield* scaleProgress(
+        mapInBatches(ancestors, drawAncestor, SEGMENT_BATCH_SIZE),
+        0,
+        0,
+      );
+      const gaps = yield* scaleProgress(
+        mapInBatches(chart.gaps, drawGap, SEGMENT_BATCH_SIZE),
+        0,
+        0,
+      );
       const labels = yield* mapInBatches(
         ancestors,
         (node) => drawSegmentLabel(node, node.person),
