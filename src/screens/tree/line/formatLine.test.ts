@@ -10,6 +10,12 @@ test('gives a baptism in place of an unknown birth', () => {
   expect(formatLifeEvents(person)).toEqual(['Baptism: 1702 · Clun']);
 });
 
+test('shortens a place to its town and country', () => {
+  const person = buildPerson({ birthDate: '1875', birthPlace: 'Ludlow, Shropshire, England' });
+
+  expect(formatLifeEvents(person)).toEqual(['Birth: 1875 · Ludlow, England']);
+});
+
 test('names the link at which a line loops back', () => {
   const tree = buildTree({ families: [{ husband: 'Tom', children: ['Tom'] }] });
 

@@ -1,13 +1,14 @@
 import type { AncestralLine, LineStep } from '@/domain/analysis/lineage/traceLine';
 import { getLinealKinship } from '@/domain/analysis/relationship/kinship';
-import { getPreferredEvent } from '@/domain/model/events';
+import { getEventDate, getPreferredEvent } from '@/domain/model/events';
 import { getLifeEnd, getLifeStart } from '@/domain/model/lifeSpan';
 import { getParentSets } from '@/domain/model/parents';
 import type { Person } from '@/domain/model/records';
-import { formatDateAndPlace } from '@/i18n/format/formatDateAndPlace';
+import { shortenPlaceName } from '@/domain/text/shortenPlaceName';
+import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { formatKinshipLabel } from '@/i18n/format/formatRelationship';
-import { formatPersonName } from '@/i18n/format/formatText';
+import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 /** Returns, for example, "From father to father: 5 generations, back to John Ashby." */
@@ -26,7 +27,8 @@ export function formatLifeEvents(person: Person): string[] {
   return [getLifeStart(person)?.type ?? 'BIRT', getLifeEnd(person)?.type ?? 'DEAT'].flatMap(
     (type) => {
       const event = getPreferredEvent(person, type);
-      const value = event && formatDateAndPlace(event);
+      const value =
+        event && joinDetails([formatDate(getEventDate(event)), shortenPlaceName(event.place)]);
       return value ? i18n.t('labeledValue', { label: formatEventType(event), value }) : [];
     },
   );
