@@ -65,3 +65,14 @@ describe('a life span that is too wide at the smallest font size', () => {
     expect(lines.at(-1)?.text).toBe(caption.lifeSpan);
   });
 });
+
+test.each([
+  ['(No name)', '(No name)'],
+  ['Ann (Li Bet)', 'Ann'],
+])('does not end the name %s inside brackets', (givenName, expectedText) => {
+  const caption = { givenName, surname: '', isSurnameFirst: false, lifeSpan: '' };
+
+  const [line] = fitCaption(caption, 1, { maxWidth: 50, maxFontSize: 14, minFontSize: 8 });
+
+  expect(line?.text).toBe(expectedText);
+});

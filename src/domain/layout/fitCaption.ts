@@ -1,4 +1,10 @@
-import { fitText, fitWords, type FittedText, type TextConstraints } from './fitText';
+import {
+  fitText,
+  fitWords,
+  splitNameTokens,
+  type FittedText,
+  type TextConstraints,
+} from './fitText';
 
 /** The text of a person in a chart. Any part may be empty. */
 export interface Caption {
@@ -64,5 +70,5 @@ export function fitCaption(
 }
 
 function getDroppedWords(text: string, fittedText: string): string {
-  return text.split(' ').slice(fittedText.split(' ').length).join(' ');
+  return splitNameTokens(text).slice(splitNameTokens(fittedText).length).join(' ');
 }

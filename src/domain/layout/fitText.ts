@@ -1,4 +1,5 @@
 const ELLIPSIS = '…';
+const NAME_TOKEN = /(?:\([^()]*\)|\[[^[\]]*\]|[^ ])+/g;
 
 /** Estimates of glyph widths in the semibold serif and in the system font, in em. */
 const NARROW_WIDTH = 0.32;
@@ -37,13 +38,18 @@ export function fitText(text: string, constraints: TextConstraints): FittedText 
 export function fitWords(text: string, constraints: TextConstraints): FittedText {
   const { maxWidth, maxFontSize, minFontSize } = constraints;
   const maxWidthEm = maxWidth / ((maxFontSize + minFontSize) / 2);
-  const [firstWord = '', ...laterWords] = text.split(' ');
+  const [firstWord = '', ...laterWords] = splitNameTokens(text);
   let keptText = firstWord;
   for (const word of laterWords) {
     if (estimateTextWidth(`${keptText} ${word}`) > maxWidthEm) break;
     keptText += ` ${word}`;
   }
   return fitText(keptText, constraints);
+}
+
+/** Splits `name` at the spaces where it can be shortened, which excludes those inside brackets. */
+export function splitNameTokens(name: string): string[] {
+  return name.match(NAME_TOKEN) ?? [];
 }
 
 /** Returns the width in em. Layout code has no access to font metrics. */

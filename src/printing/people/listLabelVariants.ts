@@ -1,4 +1,5 @@
 import type { PrintablePerson } from '@/domain/analysis/privacy/printableRecords';
+import { splitNameTokens } from '@/domain/layout/fitText';
 import { getBirthPlace } from '@/domain/model/events';
 import { getGenerationNumeral } from '@/domain/model/names';
 import { formatCaption } from '@/i18n/format/formatCaption';
@@ -29,7 +30,7 @@ export function listLabelVariants(
   const { givenName, surname, isSurnameFirst, lifeSpan } = formatCaption(person);
   const joinName = (given: string): string =>
     (isSurnameFirst ? [surname, given] : [given, surname]).join(' ');
-  const [firstWord = '', ...laterWords] = givenName.split(' ');
+  const [firstWord = '', ...laterWords] = splitNameTokens(givenName);
   const numeral = getGenerationNumeral(person);
   const firstName = [firstWord, ...laterWords.filter((word) => word === numeral)].join(' ');
 
