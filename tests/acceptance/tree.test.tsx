@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/App';
+import { MIN_SCALE } from '@/screens/tree/canvas/cameraPose';
+import { getResolution } from '@/screens/tree/canvas/ChartItem';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
   findFocusNode,
@@ -200,6 +202,37 @@ test('"Other parents" switches to the adoptive parents', async () => {
   await fireEvent.press(await screen.findByRole('radio', { name: /Adoptive father/ }));
 
   expect(await findNode('Adam Test')).toHaveAccessibleName('Adam Test, adoptive father');
+});
+
+test('the first chart is opaque in the commit that mounts its viewport', async () => {
+  const opacities: unknown[] = [];
+  const onRender = jest.fn();
+  const services = createTestServices();
+  await render(
+    <Profiler id="app" onRender={onRender}>
+      <App services={services} />
+    </Profiler>,
+  );
+  onRender.mockImplementation(() => {
+    if (!screen.queryByTestId('chart-viewport', { includeHiddenElements: true })) return;
+    const scene = screen.queryByTestId('chart-scene', { includeHiddenElements: true });
+    opacities.push(StyleSheet.flatten(scene?.props.style)?.opacity);
+  });
+
+  await openFile(services, ELEANOR_FAMILY);
+  await findFocusNode();
+
+  expect(opacities[0]).toBe(1);
+});
+
+test('a name is at least 7 points high at the smallest zoom', async () => {
+  await renderAppWithFile(ELEANOR_FAMILY);
+
+  for (let pressCount = 0; pressCount < 3; pressCount++) await pressButton('Zoom out');
+
+  const name = screen.getByText('Eleanor', { includeHiddenElements: true });
+  const { fontSize } = StyleSheet.flatten(name.props.style);
+  expect((fontSize / getResolution(MIN_SCALE)) * MIN_SCALE).toBeCloseTo(7);
 });
 
 test('a short pan causes no render', async () => {

@@ -12,6 +12,7 @@ interface CaptionTextProps {
   readonly nameColor?: ColorRole;
   /** The colour of the surname and the life span. */
   readonly detailColor: ColorRole;
+  readonly hasSerifName?: boolean;
   readonly align?: 'left' | 'center';
 }
 
@@ -21,6 +22,7 @@ export function CaptionText({
   resolution,
   nameColor = 'onSurface',
   detailColor,
+  hasSerifName = true,
   align = 'center',
 }: CaptionTextProps): ReactNode {
   const palette = usePalette();
@@ -34,7 +36,7 @@ export function CaptionText({
       adjustsFontSizeToFit={part === 'lifeSpan'}
       style={[
         styles.line,
-        part === 'givenName' && styles.givenName,
+        part === 'givenName' && hasSerifName && styles.givenName,
         {
           color: palette[part === 'givenName' ? nameColor : detailColor],
           textAlign: align,

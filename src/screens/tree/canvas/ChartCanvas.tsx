@@ -3,7 +3,6 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { Deferred } from '@/components/Deferred';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Point, type Size } from '@/domain/model/geometry';
 import { applyOpacity } from '@/theme/colors';
@@ -51,7 +50,8 @@ export function ChartCanvas<CanvasChart extends Chart>({
   renderContent,
   footer,
 }: ChartCanvasProps<CanvasChart>): ReactNode {
-  // A new chart renders in time slices, while the previous one stays on the screen.
+  // A new chart renders in time slices, while the previous one stays on the screen. The first one
+  // is not deferred: every urgent update restarts a deferred render, and several follow an open.
   const chart = useDeferredValue(requestedChart);
   const { background } = usePalette();
   const { width, height } = useWindowDimensions();
@@ -92,6 +92,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
         origin={origin}
         bounds={sceneChart.bounds}
         pose={camera.animatedPose}
+        fadesIn={id > 0}
         isExiting={renderedScene === exitingScene}
       >
         {renderContent({ chart: sceneChart, region, scale, pressedNode, actions: nodeActions })}
@@ -111,7 +112,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
             if (layout.width > 0) setMeasuredSize({ width: layout.width, height: layout.height });
           }}
         >
-          <Deferred>{(exitingScene ? [exitingScene, scene] : [scene]).map(renderScene)}</Deferred>
+          {(exitingScene ? [exitingScene, scene] : [scene]).map(renderScene)}
           <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
         </View>
       </GestureDetector>

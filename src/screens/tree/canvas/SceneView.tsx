@@ -18,6 +18,8 @@ interface SceneViewProps {
   readonly origin: Point;
   readonly bounds: Bounds;
   readonly pose: AnimatedPose;
+  /** False for the first scene, which appears together with its screen. */
+  readonly fadesIn: boolean;
   readonly isExiting: boolean;
   readonly children: ReactNode;
 }
@@ -27,11 +29,12 @@ export function SceneView({
   origin,
   bounds,
   pose,
+  fadesIn,
   isExiting,
   children,
 }: SceneViewProps): ReactNode {
   const { x, y, scale } = pose;
-  const opacity = useSharedValue(0);
+  const opacity = useSharedValue(fadesIn ? 0 : 1);
 
   useEffect(() => {
     opacity.set(isExiting ? withTiming(0, TRANSITION) : withTiming(1, FADE_IN));

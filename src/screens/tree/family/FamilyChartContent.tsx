@@ -5,7 +5,7 @@ import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { getNodeBounds } from '@/domain/layout/familyChart/nodeGeometry';
 import { intersectsBounds } from '@/domain/model/geometry';
 
-import { getDetailLevel } from './detailLevel';
+import { getDetailLevel, showsOnlyGivenName } from './detailLevel';
 import { FamilyNodeView } from './FamilyNodeView';
 import { NodeTags } from './NodeTags';
 import type { ChartContentProps } from '../canvas/ChartCanvas';
@@ -39,7 +39,7 @@ export function FamilyChartContent({
             <NodeTags
               node={node}
               resolution={resolution}
-              isCompact={detailLevel === 'compact'}
+              isCompact={showsOnlyGivenName(detailLevel)}
               isSwitchPressed={pressedNode !== null && node.parentSwitch === pressedNode}
               actions={actions}
             />

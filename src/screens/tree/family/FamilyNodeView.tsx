@@ -7,7 +7,7 @@ import { getPortraitBounds, PORTRAIT_INSET } from '@/domain/layout/familyChart/n
 import { getSize } from '@/domain/model/geometry';
 import type { Person } from '@/domain/model/records';
 
-import type { DetailLevel } from './detailLevel';
+import { showsOnlyGivenName, type DetailLevel } from './detailLevel';
 import { formatNodeTag } from './formatNodeTag';
 import { NodeCaption } from './NodeCaption';
 import { ChartItem } from '../canvas/ChartItem';
@@ -16,7 +16,7 @@ import { NodeBox } from '../canvas/NodeBox';
 import { NodeButton } from '../canvas/NodeButton';
 import { formatNodeLabel } from '../formatNodeLabel';
 
-/** At the compact level a portrait grows downward by this much, into the room of the surname. */
+/** Above only a given name, a portrait grows downward by this much, into the room of the surname. */
 const COMPACT_PORTRAIT_GROWTH = 18;
 const BOTTOM_PADDING = 4;
 
@@ -38,7 +38,7 @@ export const FamilyNodeView = memo(function FamilyNodeView({
   actions,
 }: FamilyNodeViewProps): ReactNode {
   const { person, isMarriedIn } = node;
-  const growth = detailLevel === 'compact' ? COMPACT_PORTRAIT_GROWTH : 0;
+  const growth = showsOnlyGivenName(detailLevel) ? COMPACT_PORTRAIT_GROWTH : 0;
   const portraitSize = getSize(getPortraitBounds(node)).width;
   const portraitStyle = { marginTop: (PORTRAIT_INSET - portraitSize) * resolution };
   const tagTexts = node.tags.filter((tag) => tag.kind !== 'otherParents').map(formatNodeTag);

@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { fitCaption, LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
-import { fitText } from '@/domain/layout/fitText';
+import { fitText, splitNameTokens } from '@/domain/layout/fitText';
 import { getBirthPlace } from '@/domain/model/events';
 import type { Person } from '@/domain/model/records';
 import { formatCaption } from '@/i18n/format/formatCaption';
@@ -12,11 +12,19 @@ import { formatPersonName, formatShortPlace } from '@/i18n/format/formatText';
 import { usePalette } from '@/theme/themes';
 import { SERIF_FONT_FAMILY } from '@/theme/typography';
 
-import type { DetailLevel } from './detailLevel';
+import { MIN_COMPACT_SCALE, type DetailLevel } from './detailLevel';
+import { MIN_SCALE } from '../canvas/cameraPose';
 import { CaptionText } from '../canvas/CaptionText';
 
 const MAX_WIDTH = NODE_SIZE.width - 8;
-const COMPACT_TEXT = { maxWidth: MAX_WIDTH, maxFontSize: 22, minFontSize: 12 };
+/** The smallest size on the screen, in points, of a name that is a node's only text. */
+const MIN_SCREEN_FONT_SIZE = 7;
+const OVERVIEW_FONT_SIZE = MIN_SCREEN_FONT_SIZE / MIN_SCALE;
+const COMPACT_TEXT = {
+  maxWidth: MAX_WIDTH,
+  maxFontSize: 22,
+  minFontSize: MIN_SCREEN_FONT_SIZE / MIN_COMPACT_SCALE,
+};
 const STANDARD_TEXT = {
   maxWidth: MAX_WIDTH,
   maxFontSize: 13.5,
@@ -47,6 +55,8 @@ export function NodeCaption({ node, detailLevel, resolution }: NodeCaptionProps)
         resolution={resolution}
         nameColor={nameColor}
         detailColor="onSurfaceVariant"
+        // The system font is narrower, so fewer names are truncated.
+        hasSerifName={detailLevel !== 'overview'}
       />
     </>
   );
@@ -54,6 +64,10 @@ export function NodeCaption({ node, detailLevel, resolution }: NodeCaptionProps)
 
 function fitLines(person: Person, detailLevel: DetailLevel): CaptionLine[] {
   switch (detailLevel) {
+    case 'overview': {
+      const [text = ''] = splitNameTokens(formatCaption(person).givenName);
+      return [{ part: 'givenName', text, fontSize: OVERVIEW_FONT_SIZE }];
+    }
     case 'compact':
       return fitCaption(formatCaption(person), 1, COMPACT_TEXT);
     case 'standard':

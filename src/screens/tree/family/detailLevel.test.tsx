@@ -1,6 +1,7 @@
 import { getDetailLevel } from './detailLevel';
 
 test.each([
+  [0.49, 1, 'overview'],
   [0.59, 1, 'compact'],
   [0.6, 1, 'standard'],
   [1.6, 1, 'full'],
