@@ -9,6 +9,7 @@ import {
   NON_GEDCOM_FILE,
   ONE_PERSON_FILE,
 } from './fixtures';
+import { HOME_SCENES } from './homeScenes';
 import { PLACE_SCENES } from './placeScenes';
 import {
   deleteStoredFiles,
@@ -173,6 +174,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     compact: [tapButton('Zoom out'), tapButton('Zoom out')],
   },
   comparison: COMPARISON_SCENES,
+  home: HOME_SCENES,
   places: PLACE_SCENES,
   people: {
     all: [openSampleTree, selectTab('People')],
