@@ -3,6 +3,7 @@ import { buildGedcomText } from '@tests/builders/buildGedcomText';
 import { NON_GEDCOM_FILE, ONE_PERSON_FILE } from './fixtures';
 import {
   goBack,
+  openFile,
   pickFile,
   scrollToHeading,
   selectTab,
@@ -43,6 +44,14 @@ const COUSIN_FILE = createTextFile(
   }),
 );
 
+function createColeExport(exportDate: string, birthPlace: string, children: string[]): PickedFile {
+  const text = buildGedcomText({
+    people: { ada: { name: 'Ada /Cole/', birthDate: '2 MAY 1880', birthPlace } },
+    families: [{ husband: 'Hugh', wife: 'Ivy', children }],
+  });
+  return createTextFile('Cole.ged', text.replace('0 HEAD', `0 HEAD\n1 DATE ${exportDate}`));
+}
+
 /** The list is virtualized, so a heading far below is not mounted yet. */
 const scrollToEnd: Step = async (page) => {
   await page.mouse.move(200, 300);
@@ -61,4 +70,10 @@ export const COMPARISON_SCENES: Record<string, Step[]> = {
   'nobody-in-common': [goBack, ...compareWith(ONE_PERSON_FILE, 'No people in common')],
   'refused-file': [goBack, ...compareWith(NON_GEDCOM_FILE, 'This is not a GEDCOM file')],
   progress: [goBack, suspendHashing, ...compareWith(COUSIN_FILE, 'Comparing with')],
+  'newer-export': [
+    openFile(createColeExport('3 MAR 2024', 'Clun', ['ada'])),
+    selectTab('More'),
+    tapButton('Compare with another file'),
+    ...compareWith(createColeExport('28 SEP 2026', 'Ludlow', ['ada', 'Zoe']), 'Current file'),
+  ],
 };

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as comparisonModule from '@/domain/analysis/comparison/compareTrees';
+import { buildGedcomText, type TreeSpec } from '@tests/builders/buildGedcomText';
 import type { FileContent } from '@tests/support/createTestFileServices';
 import { injectFailure } from '@tests/support/createTestServices';
 import { openFile, pressButton, pressTab, renderApp } from '@tests/support/renderApp';
@@ -16,6 +17,10 @@ const COUSIN_TREE = {
   people: { ada: ADA, hugh: { name: 'Hugh /Cole/', sex: 'M' }, a: {}, b: {} },
   families: [{ husband: 'hugh', children: ['ada'] }],
 };
+
+function buildDatedText(spec: TreeSpec, exportDate: string) {
+  return buildGedcomText(spec).replace('0 HEAD', `0 HEAD\n1 DATE ${exportDate}`);
+}
 
 async function openChooser() {
   await pressTab('More');
@@ -50,6 +55,18 @@ test('a recent export shows a changed place with before and after', async () => 
   expect((await screen.findByText('Birth place')).parent).toHaveTextContent(
     /BeforeClunAfterLudlow/,
   );
+});
+
+test('an open file that is the older export is shown as before', async () => {
+  const services = await renderApp();
+  await openFile(services, buildDatedText(OLD_EXPORT, '3 MAR 2024'), 'Cole.ged');
+  await openChooser();
+  services.setPickedFile(buildDatedText(NEW_EXPORT, '9 JAN 2026'), 'Cole 2.ged');
+
+  await pressButton('Choose a file');
+
+  expect((await screen.findByText('Current file')).parent).toHaveTextContent(/^Before.*2024/);
+  expect(screen.getByText('Birth place').parent).toHaveTextContent(/BeforeClunAfterLudlow/);
 });
 
 test('an added person opens', async () => {

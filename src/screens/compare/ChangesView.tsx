@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Avatar } from '@/components/people/Avatar';
 import { PersonRow } from '@/components/people/PersonRow';
-import type { TreeChanges } from '@/domain/analysis/changes/listChanges';
+import type { TreeChanges, UnpairedPerson } from '@/domain/analysis/changes/listChanges';
 import type { PersonDescription } from '@/domain/analysis/comparison/describePerson';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpanFromDates } from '@/i18n/format/formatLifeSpan';
@@ -18,13 +18,13 @@ import { formatPersonName } from '@/i18n/format/formatText';
 
 import { CategoryTiles, CHANGE_CATEGORIES } from './CategoryTiles';
 import { ChangedPersonCard } from './ChangedPersonCard';
-import { RemovedPersonDialog } from './RemovedPersonDialog';
+import { OtherFilePersonDialog } from './OtherFilePersonDialog';
 
 interface ChangesViewProps {
   readonly changes: TreeChanges;
   /** Shown above the result. */
   readonly summary: ReactNode;
-  /** The name of the previous file. */
+  /** The name of the file that is not open. */
   readonly fileName: string;
 }
 
@@ -34,8 +34,7 @@ export function ChangesView({ changes, summary, fileName }: ChangesViewProps): R
   const [category, setCategory] = useState(
     CHANGE_CATEGORIES.find((name) => changes[name].length > 0),
   );
-  const [removedPerson, setRemovedPerson] = useState<PersonDescription | null>(null);
-  const { changed, added, removed } = changes;
+  const [otherFilePerson, setOtherFilePerson] = useState<PersonDescription | null>(null);
 
   if (!category) {
     return (
@@ -59,61 +58,56 @@ export function ChangesView({ changes, summary, fileName }: ChangesViewProps): R
     </View>
   );
 
-  switch (category) {
-    case 'changed':
-      return (
-        <PagedList
-          key={category}
-          data={changed}
-          header={header}
-          renderItem={({ item }) => <ChangedPersonCard {...item} />}
-        />
-      );
-    case 'added':
-      return (
-        <PagedList
-          key={category}
-          data={added}
-          header={header}
-          renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === added.length - 1}>
-              <PersonRow
-                person={item}
-                subtitle={formatPersonCaption(item)}
-                onPress={() => openPerson(item)}
-              />
-            </CardSegment>
-          )}
-        />
-      );
-    case 'removed':
-      return (
-        <>
-          <PagedList
-            key={category}
-            data={removed}
-            header={header}
-            renderItem={({ item, index }) => (
-              <CardSegment isFirst={index === 0} isLast={index === removed.length - 1}>
-                <ListRow
-                  leading={<Avatar person={item} />}
-                  title={formatPersonName(item)}
-                  subtitle={formatLifeSpanFromDates(item.birthDate, item.deathDate)}
-                  onPress={() => setRemovedPerson(item)}
-                />
-              </CardSegment>
-            )}
-          />
-          {removedPerson && (
-            <RemovedPersonDialog
-              person={removedPerson}
-              fileName={fileName}
-              onDismiss={() => setRemovedPerson(null)}
-            />
-          )}
-        </>
-      );
+  if (category === 'changed') {
+    return (
+      <PagedList
+        key={category}
+        data={changes.changed}
+        header={header}
+        renderItem={({ item }) => <ChangedPersonCard {...item} />}
+      />
+    );
   }
+
+  function renderPerson(person: UnpairedPerson): ReactNode {
+    return 'xref' in person ? (
+      <PersonRow
+        person={person}
+        subtitle={formatPersonCaption(person)}
+        onPress={() => openPerson(person)}
+      />
+    ) : (
+      <ListRow
+        leading={<Avatar person={person} />}
+        title={formatPersonName(person)}
+        subtitle={formatLifeSpanFromDates(person.birthDate, person.deathDate)}
+        onPress={() => setOtherFilePerson(person)}
+      />
+    );
+  }
+
+  const people = changes[category];
+  return (
+    <>
+      <PagedList
+        key={category}
+        data={people}
+        header={header}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === people.length - 1}>
+            {renderPerson(item)}
+          </CardSegment>
+        )}
+      />
+      {otherFilePerson && (
+        <OtherFilePersonDialog
+          person={otherFilePerson}
+          fileName={fileName}
+          onDismiss={() => setOtherFilePerson(null)}
+        />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,9 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { formatDate } from '@/i18n/format/formatDate';
 import type { FileComparison } from '@/stores/comparison/compareWithFile';
+import type { ExportDate } from '@/stores/comparison/orderExports';
 import type { OpenFile } from '@/stores/OpenFile';
 
 interface ComparedFilesProps {
@@ -17,25 +19,26 @@ interface ComparedFilesProps {
 /** Names the two files with the words that the result uses for them. */
 export function ComparedFiles({ openFile, result }: ComparedFilesProps): ReactNode {
   const { t } = useTranslation('changes');
+  const { fileName, personCount, order } = result;
   const ownFile = { fileName: openFile.fileName, personCount: openFile.tree.people.length };
-  const { fileName, personCount } = result;
   const otherFile = { fileName, personCount };
-  if (result.comparison.kind === 'changes') {
-    return (
-      <Card style={styles.card}>
-        <FileColumn label={t('before')} {...otherFile} />
-        <IconTile icon="arrow-forward" size={32} isRound />
-        <FileColumn label={t('after')} {...ownFile} />
-      </Card>
-    );
-  }
+  const ownExport = { ...ownFile, date: order.openFileDate, isOpen: true };
+  const otherExport = { ...otherFile, date: order.otherFileDate };
   return (
     <>
-      <Card style={styles.card}>
-        <FileColumn label={t('overlap.yours')} {...ownFile} />
-        <IconTile icon="swap-horizontal" size={32} isRound />
-        <FileColumn label={t('overlap.theirs')} {...otherFile} />
-      </Card>
+      {result.comparison.kind === 'changes' ? (
+        <Card style={styles.card}>
+          <FileColumn label={t('before')} {...(order.isOpenFileOlder ? ownExport : otherExport)} />
+          <IconTile icon="arrow-forward" size={32} isRound />
+          <FileColumn label={t('after')} {...(order.isOpenFileOlder ? otherExport : ownExport)} />
+        </Card>
+      ) : (
+        <Card style={styles.card}>
+          <FileColumn label={t('overlap.yours')} {...ownFile} />
+          <IconTile icon="swap-horizontal" size={32} isRound />
+          <FileColumn label={t('overlap.theirs')} {...otherFile} />
+        </Card>
+      )}
       {result.hasUncertainEncoding && <Banner message={t('uncertainEncoding', { fileName })} />}
     </>
   );
@@ -45,10 +48,12 @@ interface FileColumnProps {
   readonly label: string;
   readonly fileName: string;
   readonly personCount: number;
+  readonly date?: ExportDate | null;
+  readonly isOpen?: boolean;
 }
 
-function FileColumn({ label, fileName, personCount }: FileColumnProps): ReactNode {
-  const { t } = useTranslation();
+function FileColumn({ label, fileName, personCount, date, isOpen }: FileColumnProps): ReactNode {
+  const { t } = useTranslation(['changes', 'common']);
   return (
     <View accessible style={styles.column}>
       <AppText variant="sectionTitle" align="center">
@@ -58,8 +63,20 @@ function FileColumn({ label, fileName, personCount }: FileColumnProps): ReactNod
         {fileName}
       </AppText>
       <AppText variant="caption" align="center">
-        {t('personCount', { count: personCount })}
+        {t('common:personCount', { count: personCount })}
       </AppText>
+      {date && (
+        <AppText variant="caption" align="center">
+          {date.kind === 'exported'
+            ? t('exportDates.exported', { date: formatDate(date.date) })
+            : t('exportDates.added', { date: new Date(date.timestamp) })}
+        </AppText>
+      )}
+      {isOpen && (
+        <AppText variant="caption" color="primary" align="center">
+          {t('currentFile')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -44,10 +44,10 @@ function Comparison({ openFile, file }: ComparisonProps): ReactNode {
   const navigation = useAppNavigation();
   const stores = useStores();
   const services = useServices();
-  const { tree } = openFile;
   const compareFiles = useCallback(
-    (runOptions: RunOptions) => compareWithFile(stores, services, { ...runOptions, file, tree }),
-    [stores, services, file, tree],
+    (runOptions: RunOptions) =>
+      compareWithFile(stores, services, { ...runOptions, file, openFile }),
+    [stores, services, file, openFile],
   );
   const state = useAsyncTask(compareFiles);
   const isChanges = state.status === 'done' && state.result.comparison.kind === 'changes';

@@ -1,17 +1,18 @@
 import { compareTrees, type TreeComparison } from '@/domain/analysis/comparison/compareTrees';
 import { parseGedcom } from '@/domain/gedcom/parseGedcom';
-import type { FamilyTree } from '@/domain/model/FamilyTree';
-import type { TextEncoding } from '@/domain/model/TextEncoding';
 import { scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import { runChunkedTask, type RunOptions } from '@/domain/task/runChunkedTask';
 import type { ExternalFile } from '@/services/FileService';
 import type { Services } from '@/services/Services';
+import { getFileKey } from '@/storage/recordIds';
 
+import { orderExports, type ExportOrder } from './orderExports';
 import { selectChosenEncoding } from '../createFilePreferencesStore';
 import type { Stores } from '../createStores';
 import { readStoredGedcom } from '../fileImport/importedCopies';
 import { rethrowWithReason } from '../fileImport/ImportError';
 import { openTreeFile, readTreeFile } from '../fileImport/readTreeFile';
+import type { OpenFile } from '../OpenFile';
 
 const PARSING_PROGRESS = 0.4;
 
@@ -23,13 +24,14 @@ export interface FileComparison {
   readonly comparison: TreeComparison;
   readonly fileName: string;
   readonly personCount: number;
+  readonly order: ExportOrder;
   /** Whether the file's names may be decoded wrongly, which hides matches. */
   readonly hasUncertainEncoding: boolean;
 }
 
 interface ComparisonRequest extends RunOptions {
   readonly file: ComparedFile;
-  readonly tree: FamilyTree;
+  readonly openFile: OpenFile;
 }
 
 interface GedcomContent {
@@ -39,17 +41,35 @@ interface GedcomContent {
 }
 
 /**
- * Compares `tree` with a file, which is neither opened nor stored. `getFailureReason` names the
+ * Compares `openFile` with a file, which is neither opened nor stored. `getFailureReason` names the
  * cause of a rejection.
  */
 export async function compareWithFile(
   stores: Stores,
   services: Services,
-  { file, tree, ...runOptions }: ComparisonRequest,
+  { file, openFile, ...runOptions }: ComparisonRequest,
 ): Promise<FileComparison> {
-  const content = await readGedcom(services, file, runOptions.signal);
-  const encoding = selectChosenEncoding(stores.filePreferences.getState(), content.fileHash);
-  return runChunkedTask(parseAndCompare(content, encoding, tree), runOptions);
+  const { fileHash, fileName, bytes } = await readGedcom(services, file, runOptions.signal);
+  const encoding = selectChosenEncoding(stores.filePreferences.getState(), fileHash);
+  const getAddedAt = (hash: string): string | undefined =>
+    stores.knownFiles.getState().records.get(getFileKey(hash))?.addedAt;
+
+  function* parseAndCompare(): ChunkedTask<FileComparison> {
+    const otherTree = yield* scaleProgress(parseGedcom(bytes, { encoding }), 0, PARSING_PROGRESS);
+    const order = orderExports(
+      { tree: openFile.tree, addedAt: getAddedAt(openFile.fileHash) },
+      { tree: otherTree, addedAt: getAddedAt(fileHash) },
+    );
+    const comparing = compareTrees(otherTree, openFile.tree, order.isOpenFileOlder);
+    return {
+      comparison: yield* scaleProgress(comparing, PARSING_PROGRESS, 1),
+      fileName,
+      personCount: otherTree.people.length,
+      order,
+      hasUncertainEncoding: encoding === null && otherTree.encodingNoticeCause !== null,
+    };
+  }
+  return runChunkedTask(parseAndCompare(), runOptions);
 }
 
 async function readGedcom(
@@ -64,19 +84,4 @@ async function readGedcom(
   const source = await openTreeFile(services.files, file).catch(rethrowWithReason('unreadable'));
   const { fileName, bytes } = await readTreeFile(source, { signal }).finally(source.close);
   return { fileHash: await services.hashing.computeSha256(bytes), fileName, bytes };
-}
-
-function* parseAndCompare(
-  { fileName, bytes }: GedcomContent,
-  encoding: TextEncoding | null,
-  tree: FamilyTree,
-): ChunkedTask<FileComparison> {
-  const parsing = parseGedcom(bytes, { encoding });
-  const otherTree = yield* scaleProgress(parsing, 0, PARSING_PROGRESS);
-  return {
-    comparison: yield* scaleProgress(compareTrees(otherTree, tree), PARSING_PROGRESS, 1),
-    fileName,
-    personCount: otherTree.people.length,
-    hasUncertainEncoding: encoding === null && otherTree.encodingNoticeCause !== null,
-  };
 }

@@ -26,11 +26,12 @@ function describeValue(value: Change['before']) {
   return parts.filter(Boolean).join(' ');
 }
 
-function compareSpecs(previous: TreeSpec, current: TreeSpec) {
-  const match = runTaskToCompletion(matchTrees(buildTree(previous), buildTree(current)));
-  const { added, removed, changed } = runTaskToCompletion(listChanges(match));
+function compareSpecs(previous: TreeSpec, current: TreeSpec, isOpenTreeOlder = false) {
+  const [otherSpec, openSpec] = isOpenTreeOlder ? [current, previous] : [previous, current];
+  const match = runTaskToCompletion(matchTrees(buildTree(otherSpec), buildTree(openSpec)));
+  const { added, removed, changed } = runTaskToCompletion(listChanges(match, isOpenTreeOlder));
   return {
-    added: added.map(({ givenName }) => givenName),
+    added: added.map(({ fullName }) => fullName.split(' ')[0]),
     removed: removed.map(({ fullName }) => fullName.split(' ')[0]),
     changed: changed.flatMap(({ person, changes }) =>
       changes.map(({ kind, before, after }) => [
@@ -290,4 +291,11 @@ test('reports a name given to an unknown wife as a change', () => {
     ...NO_CHANGES,
     changed: [['Ivy', 'name', 'Unknown', 'Ivy Lowe']],
   });
+});
+
+test('the changes are the same when the open tree is the older export', () => {
+  const previous = buildVersion({}, { children: ['ada', 'Ben'] });
+  const current = buildVersion({ birthPlace: 'Ludlow' }, { children: ['ada', 'Zoe'] });
+
+  expect(compareSpecs(previous, current, true)).toEqual(compareSpecs(previous, current));
 });

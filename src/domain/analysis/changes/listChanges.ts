@@ -12,43 +12,51 @@ import { nameOrderIndex } from '../surnames/surnameIndex';
 
 const BATCH_SIZE = 40;
 
+/** Someone whom only one export has: a person of the open tree, or a copy from the other. */
+export type UnpairedPerson = Person | PersonDescription;
+
+/** The people of the open tree are in name order, and the copies in file order. */
 export interface TreeChanges {
-  /** In name order. */
-  readonly added: readonly Person[];
-  /** In name order. */
+  readonly added: readonly UnpairedPerson[];
   readonly changed: readonly ChangedPerson[];
-  /** In the order of the previous file. */
-  readonly removed: readonly PersonDescription[];
+  readonly removed: readonly UnpairedPerson[];
 }
 
-/** The source of `linkage` is the previous export. The probable pairs are added to `linkage`. */
-export function* listChanges(linkage: Linkage): ChunkedTask<TreeChanges> {
+/**
+ * Lists the changes from the older export to the newer one. The target of `linkage` is the open
+ * tree. The probable pairs are added to `linkage`.
+ */
+export function* listChanges(linkage: Linkage, isTargetOlder = false): ChunkedTask<TreeChanges> {
   const { source, target } = linkage;
-  const versions = {
-    previous: yield* scaleProgress(loadVersion(source), 0, 0.1),
-    current: yield* scaleProgress(loadVersion(target), 0.1, 0.2),
-  };
-  yield* scaleProgress(pairRemainingPeople(linkage, versions), 0.2, 0.4);
+  const sourceVersion = yield* scaleProgress(loadVersion(source), 0, 0.1);
+  const targetVersion = yield* scaleProgress(loadVersion(target), 0.1, 0.2);
+  const sourceToTarget = { previous: sourceVersion, current: targetVersion };
+  const targetToSource = { previous: targetVersion, current: sourceVersion };
+  yield* scaleProgress(pairRemainingPeople(linkage, sourceToTarget), 0.2, 0.4);
   const { people } = yield* scaleProgress(nameOrderIndex.load(target.tree), 0.4, 0.45);
 
-  const added: Person[] = [];
+  const onlyInTarget: Person[] = [];
+  const onlyInSource: PersonDescription[] = [];
   const changed: ChangedPerson[] = [];
-  const removed: PersonDescription[] = [];
-  function addIfNewOrChanged(person: Person): void {
-    const previousPerson = target.getCounterpart(person);
-    if (!previousPerson) {
-      added.push(person);
+  function addTargetPerson(person: Person): void {
+    const counterpart = target.getCounterpart(person);
+    if (!counterpart) {
+      onlyInTarget.push(person);
       return;
     }
-    const changes = comparePerson(previousPerson, person, versions);
+    const changes = isTargetOlder
+      ? comparePerson(person, counterpart, targetToSource)
+      : comparePerson(counterpart, person, sourceToTarget);
     if (changes.length > 0) changed.push({ person, changes });
   }
-  function addIfRemoved(person: Person): void {
-    if (!source.getCounterpart(person)) removed.push(describePerson(person));
+  function addSourcePerson(person: Person): void {
+    if (!source.getCounterpart(person)) onlyInSource.push(describePerson(person));
   }
-  yield* scaleProgress(forEachInBatches(people, addIfNewOrChanged, BATCH_SIZE), 0.45, 0.95);
-  yield* scaleProgress(forEachInBatches(source.tree.people, addIfRemoved, BATCH_SIZE), 0.95, 1);
-  return { added, changed, removed };
+  yield* scaleProgress(forEachInBatches(people, addTargetPerson, BATCH_SIZE), 0.45, 0.95);
+  yield* scaleProgress(forEachInBatches(source.tree.people, addSourcePerson, BATCH_SIZE), 0.95, 1);
+  return isTargetOlder
+    ? { added: onlyInSource, changed, removed: onlyInTarget }
+    : { added: onlyInTarget, changed, removed: onlyInSource };
 }
 
 function* loadVersion({ tree, getCounterpart }: MatchSide): ChunkedTask<Version> {

@@ -12,9 +12,10 @@ export type TreeComparison =
 export function* compareTrees(
   otherTree: FamilyTree,
   tree: FamilyTree,
+  isTreeOlder = false,
 ): ChunkedTask<TreeComparison> {
   const match = yield* scaleProgress(matchTrees(otherTree, tree), 0, 0.7);
   return match.isSameTree
-    ? { kind: 'changes', ...(yield* scaleProgress(listChanges(match), 0.7, 1)) }
+    ? { kind: 'changes', ...(yield* scaleProgress(listChanges(match, isTreeOlder), 0.7, 1)) }
     : { kind: 'overlap', ...(yield* scaleProgress(findTreeOverlap(match), 0.7, 1)) };
 }

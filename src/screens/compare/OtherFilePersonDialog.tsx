@@ -13,25 +13,25 @@ import { formatPersonName } from '@/i18n/format/formatText';
 
 import { formatEventFacts } from './formatFacts';
 
-interface RemovedPersonDialogProps {
+interface OtherFilePersonDialogProps {
   readonly person: PersonDescription;
-  /** The name of the previous file. */
+  /** The name of the file that is not open. */
   readonly fileName: string;
   readonly onDismiss: () => void;
 }
 
 /** The details of a person whom the open file lacks, and who therefore has no Person details. */
-export function RemovedPersonDialog({
+export function OtherFilePersonDialog({
   person,
   fileName,
   onDismiss,
-}: RemovedPersonDialogProps): ReactNode {
+}: OtherFilePersonDialogProps): ReactNode {
   const { t } = useTranslation(['changes', 'common']);
   const facts = [
-    { label: t('removedPerson.born'), value: person.birth && formatEventFacts(person.birth) },
-    { label: t('removedPerson.died'), value: person.death && formatEventFacts(person.death) },
+    { label: t('otherFilePerson.born'), value: person.birth && formatEventFacts(person.birth) },
+    { label: t('otherFilePerson.died'), value: person.death && formatEventFacts(person.death) },
     ...RELATIVE_KINDS.map((kind) => ({
-      label: t(`removedPerson.${kind}`),
+      label: t(`otherFilePerson.${kind}`),
       value: person[kind].map(formatPersonName).join(', '),
     })),
   ].filter(({ value }) => value);
@@ -39,7 +39,7 @@ export function RemovedPersonDialog({
     <AppDialog
       visible
       title={formatPersonName(person)}
-      message={t('removedPerson.message', { fileName })}
+      message={t('otherFilePerson.message', { fileName })}
       actions={<AppButton mode="text" label={t('common:actions.close')} onPress={onDismiss} />}
       onDismiss={onDismiss}
     >
