@@ -17,7 +17,7 @@ const MARKER = 'Qzmarker';
 const MAX_REPORTED_COUNT = 20;
 
 /**
- * - `written`: the screens' text holds the value, or the date that it stands for.
+ * - `written`: the screens' text holds the value, or the date or coordinate that it stands for.
  * - `reworded`: the screens' text changes when the value is replaced or removed, as for "M" and "Male".
  * - `implied`: the screens say the same without the value, as for a "Natural" child, and they show
  *   an unknown value in its position.
@@ -48,12 +48,14 @@ export function checkNothingHidden(tree: FamilyTree) {
     const screenText = values.length > 0 ? normalizeText(describeRecord(tree, record)) : '';
     const isUnattached = screenText.trim() === '' && findRecordViewers(record).length === 0;
 
+    const findEditOutcome = createEditProbe(tree, record, recordNode);
+
     function findOutcome({ node, path, isExempt }: TextValue): Outcome {
       if (isExempt) return 'exempt';
       if (isUnattached) return 'unattached';
       if (isWritten(node, screenText)) return 'written';
       const key = `${record.kind} ${path} ${node.value}`;
-      const outcome = editOutcomes.get(key) ?? findEditOutcome(tree, record, recordNode, node);
+      const outcome = editOutcomes.get(key) ?? findEditOutcome(node);
       editOutcomes.set(key, outcome);
       return outcome;
     }
@@ -95,24 +97,24 @@ function listTextValues(
 function isWritten({ tag, value }: GedNode, screenText: string) {
   const texts = [convertToPlainText(value)];
   if (tag === 'DATE') texts.push(formatDate(parseDate(value.trim())));
+  if (tag === 'LATI' || tag === 'LONG') texts.push(value.replace(/^([NSEW])(.+)/, '$2 $1'));
   return texts
     .map(normalizeText)
     .some((text) => text.trim().length >= MIN_SEARCHED_LENGTH && screenText.includes(text));
 }
 
-function findEditOutcome(
-  tree: FamilyTree,
-  record: Person | Family,
-  recordNode: GedNode,
-  node: GedNode,
-): Outcome {
-  const describeWithValue = (value: string) =>
-    describeEditedRecord(tree, record, replaceValue(recordNode, node, value));
-  const originalText = describeWithValue(node.value);
-  const markedText = describeWithValue(MARKER);
-  if (markedText === originalText) return 'hidden';
-  if (describeWithValue('') !== originalText) return 'reworded';
-  return markedText.includes(MARKER) ? 'implied' : 'hidden';
+/** Returns a function that finds the outcome of a node of `recordNode` by editing its value. */
+function createEditProbe(tree: FamilyTree, record: Person | Family, recordNode: GedNode) {
+  let originalText: string | undefined;
+  return (node: GedNode): Outcome => {
+    const describeWithValue = (value: string) =>
+      describeEditedRecord(tree, record, replaceValue(recordNode, node, value));
+    originalText ??= describeEditedRecord(tree, record, recordNode);
+    const markedText = describeWithValue(MARKER);
+    if (markedText === originalText) return 'hidden';
+    if (describeWithValue('') !== originalText) return 'reworded';
+    return markedText.includes(MARKER) ? 'implied' : 'hidden';
+  };
 }
 
 function replaceValue(root: GedNode, target: GedNode, value: string): GedNode {
