@@ -3,7 +3,7 @@ import { getBirthDate, getDeathDate, getEventDate } from '../../model/events';
 import { getKeyYear, type GedDate } from '../../model/GedDate';
 import { getLifeEnd } from '../../model/lifeSpan';
 import type { Person } from '../../model/records';
-import { getBirthChildren, getBirthParents } from '../../model/relatives';
+import { getBirthChildren, getBirthParents, getSpouses } from '../../model/relatives';
 import { CENTURY_YEARS } from '../../model/yearPeriods';
 
 const MIN_MARRIAGE_AGE_YEARS = 12;
@@ -49,8 +49,8 @@ export function getBirthYearBounds(person: Person): BirthYearBounds {
     addUpperBound(getDeathDate(parent), MAX_POSTHUMOUS_BIRTH_YEARS);
     addLowerBound(getBirthDate(parent), 0);
   }
-  for (const child of getBirthChildren(person)) {
-    addLowerBound(getBirthDate(child), -MAX_LIVING_AGE_YEARS);
+  for (const relative of getBirthChildren(person).concat(getSpouses(person))) {
+    addLowerBound(getBirthDate(relative), -MAX_LIVING_AGE_YEARS);
   }
 
   const latestYear = upperBounds.reduce(

@@ -112,6 +112,15 @@ describe.each<[string, number, (date: string) => TreeSpec]>([
   });
 });
 
+test('ignores a birth over 110 years before that of a spouse', () => {
+  const reason = getHiddenReason({
+    people: { subject: { birthDate: '12 MAR 198' }, spouse: { birthDate: '1980' } },
+    families: [{ husband: 'spouse', wife: 'subject' }],
+  });
+
+  expect(reason).toBe('living');
+});
+
 test('takes no bound from a stepchild', () => {
   const reason = getHiddenReason({
     people: { stepchild: { birthDate: '1920' } },
