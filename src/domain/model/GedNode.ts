@@ -1,9 +1,6 @@
 /** The null pointer of GEDCOM 7.0, which names no record. */
 export const VOID_POINTER = '@VOID@';
 
-/** The tags that can mark their parent structure as not to be shared. */
-export const RESTRICTION_TAGS: readonly string[] = ['RESN', '_PRIV', '_PRIVATE', '_HID', '_FLGS'];
-
 /** One GEDCOM line with its substructures. CONC and CONT are joined and `@@` is unescaped. */
 export interface GedNode {
   /** Upper case. */

@@ -1,9 +1,10 @@
+import { isContactStructure } from '../../gedcom/contactTags';
 import { readRecord } from '../../gedcom/readRecord';
+import { isRestricted } from '../../gedcom/restrictionTags';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getLifeEvents } from '../../model/lifeEvents';
 import type { Family, GedEvent, Person } from '../../model/records';
-import { isContactStructure, removeContactDetails } from '../privacy/contactDetails';
-import { isRestricted } from '../privacy/restrictions';
+import { removeContactDetails } from '../privacy/contactDetails';
 
 /** Returns the life events without identity numbers, contact details and restricted facts. */
 export function listShareableEvents(tree: FamilyTree, person: Person): GedEvent[] {

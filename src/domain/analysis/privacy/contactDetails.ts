@@ -1,15 +1,3 @@
-import { getChildValue, type GedNode } from '../../model/GedNode';
-
-/** Standard tags, and the extensions of programs that predate them. */
-const CONTACT_TAG =
-  /^_?(?:SSN|IDNO|MILTID|PRMN|ADDR|PHONE?|TEL|MOBILE|CELL|FAX|E_?MAIL?|WWW|WEB|SKYPE(?:ID)?|JABBERID|WT_USER|PGVU)$/;
-/** The TYPE with which programs write such data as a generic fact. */
-const CONTACT_TYPE =
-  /^(?:ssn\b.*|soc(?:ial|\.)? ?sec.*|national id.*|passport (?:number|no\.?)|(?:tele)?phone.*|mobile.*|fax|e-?mail.*|address|web ?(?:site|address))$/i;
-/** The address of a church, a cemetery or a public census, and the web address of a source. */
-const PUBLIC_ADDRESS_PATH =
-  /^(?:(?:BAPM|CHRA?|CONF|MARR|BURI|CREM|CENS)\.ADDR|(?:SOUR|DATA|REPO)\._?(?:WWW|WEB))$/;
-
 /** A quick test that most values fail. */
 const MAY_HOLD_CONTACT = /@|\d[\d \u00a0()./\u2010-\u2015-]{5}/;
 const EMAIL_ADDRESS = /<?[^\s<>(),;:@]{1,64}@[^\s<>(),;:@]{1,255}\.[a-z]{2,}>?/gi;
@@ -25,12 +13,6 @@ const PHONE_NUMBER_FORM =
 const TRUNK_PREFIX = /^\(?0\d\d/;
 const MIN_LABELLED_DIGIT_COUNT = 6;
 const MIN_UNLABELLED_DIGIT_COUNT = 9;
-
-/** Returns whether `node`, a child of `parentTag`, is an identity number or a contact detail. */
-export function isContactStructure(node: GedNode, parentTag: string): boolean {
-  if (CONTACT_TAG.test(node.tag)) return !PUBLIC_ADDRESS_PATH.test(`${parentTag}.${node.tag}`);
-  return CONTACT_TYPE.test(getChildValue(node, 'TYPE') ?? '');
-}
 
 /** Removes each e-mail address, phone number and social security number from `text`. */
 export function removeContactDetails(text: string): string {

@@ -2,7 +2,7 @@ import { addSubtype, getEventRule, getPersonRule, type AllowRule } from './allow
 import { splitWords } from './hiddenNames';
 import { hasSensitiveText, redactDetail } from './redactDetail';
 import type { RedactionIndex } from './redactionIndex';
-import { isRestricted } from './restrictions';
+import { isRestricted } from '../../gedcom/restrictionTags';
 import { mapChildren } from '../../model/editNodes';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';

@@ -1,7 +1,7 @@
 import { getBirthYearBounds } from './birthYearBounds';
 import { estimateLatestBirthYears } from './estimateLatestBirthYears';
-import { isRestricted } from './restrictions';
 import { forEachRecord } from '../../gedcom/readRecord';
+import { isRestricted } from '../../gedcom/restrictionTags';
 import { hasEvidenceOfDeath, MAX_LIVING_AGE_YEARS } from '../../model/death';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getKeyYear } from '../../model/GedDate';

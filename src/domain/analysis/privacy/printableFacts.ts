@@ -1,5 +1,5 @@
 import type { Redactor } from './createRedactor';
-import { isRestricted } from './restrictions';
+import { isRestricted } from '../../gedcom/restrictionTags';
 import { getPreferredEvent } from '../../model/events';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, GedEvent, Person } from '../../model/records';

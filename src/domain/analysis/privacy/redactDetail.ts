@@ -1,7 +1,8 @@
-import { isContactStructure, removeContactDetails } from './contactDetails';
+import { removeContactDetails } from './contactDetails';
 import type { RedactionIndex } from './redactionIndex';
-import { isRestricted } from './restrictions';
+import { isContactStructure } from '../../gedcom/contactTags';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
+import { isRestricted } from '../../gedcom/restrictionTags';
 import { mapChildren } from '../../model/editNodes';
 import type { GedNode } from '../../model/GedNode';
 

@@ -1,20 +1,9 @@
-import { isUnsetFlag } from '../../gedcom/flagValues';
 import { resolveNode } from '../../gedcom/readRecord';
+import { isRestricted } from '../../gedcom/restrictionTags';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { findChild, findChildren, RESTRICTION_TAGS, type GedNode } from '../../model/GedNode';
+import { findChild, findChildren, type GedNode } from '../../model/GedNode';
 import type { Family } from '../../model/records';
 import { getUnionStatus, type UnionStatus } from '../../model/unions';
-
-const RESTRICTING_NOTICE = /confidential|privacy/i;
-
-/** Returns whether RESN, or a program's flag such as `_PRIV`, marks `node` as not to be shared. */
-export function isRestricted(node: GedNode): boolean {
-  return node.children.some((child) => {
-    if (child.tag === 'RESN') return RESTRICTING_NOTICE.test(child.value);
-    if (child.tag === '_FLGS') return findChild(child, '__PRIVATE') !== null;
-    return RESTRICTION_TAGS.includes(child.tag) && !isUnsetFlag(child.value);
-  });
-}
 
 /** Examines the primary name, from which `Person.fullName` comes. */
 export function hasRestrictedName(recordNode: GedNode): boolean {

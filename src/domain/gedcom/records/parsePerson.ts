@@ -3,10 +3,10 @@ import { parseEvent, parseOtherStructure } from './parseEvent';
 import { parseFamilyAsChild, parseFamilyAsSpouse } from './parseLinks';
 import { addOtherNameOwner, parseName } from './parseName';
 import type { PersonDraft, TreeDraft } from './TreeDraft';
-import { RESTRICTION_TAGS } from '../../model/GedNode';
 import { NAME_KINDS_BY_TAG } from '../../model/NameKind';
 import type { Sex } from '../../model/records';
 import type { LineReader } from '../lines/LineReader';
+import { RESTRICTION_TAGS } from '../restrictionTags';
 
 /** Consumes an INDI record. */
 export function parsePerson(reader: LineReader, draft: TreeDraft, person: PersonDraft): void {
