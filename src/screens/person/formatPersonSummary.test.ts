@@ -67,3 +67,12 @@ test('marks an unmarried partner', () => {
 
   expect(summary).toMatch(/^ada Test\n\nSpouses and partners\n• tom Test.*Partner$/);
 });
+
+test('omits an e-mail address in the name of a relative', () => {
+  const summary = formatSummaryOfAda({
+    people: { child: { name: 'Bea /Smith/ bea@@example.org' } },
+    families: [{ wife: 'ada', children: ['child'] }],
+  });
+
+  expect(summary).not.toContain('example');
+});

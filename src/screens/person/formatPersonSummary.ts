@@ -1,5 +1,6 @@
 import { listRelativeGroups, type Relative } from '@/domain/analysis/person/listRelativeGroups';
 import { listShareableEvents } from '@/domain/analysis/person/listShareableEvents';
+import { removeContactDetails } from '@/domain/analysis/privacy/contactDetails';
 import { getSpouseKinship } from '@/domain/analysis/relationship/kinship';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
@@ -46,7 +47,8 @@ export function formatPersonSummary(tree: FamilyTree, person: Person): string {
     ),
     formatList(i18n.t('person:sections.children'), formatRelatives('child')),
   ];
-  return paragraphs.filter(Boolean).join('\n\n');
+  // The events are scrubbed already, but a name can hold contact details too.
+  return removeContactDetails(paragraphs.filter(Boolean).join('\n\n'));
 }
 
 export function appendUserNote(summary: string, userNote: string): string {

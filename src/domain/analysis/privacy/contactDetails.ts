@@ -6,9 +6,12 @@ const NUMBER =
   /(\b(?:tel|telephone|telefon|phone|ph|mobile|cell|fax|ssn)(?:\W{0,2}(?:nr|no|number))?\b\W{0,3}?|^|[^\w/=#.-])(\+?\(?\d[\d \u00a0()./\u2010-\u2015-]{4,24}\d)(?:x\d+)?(?!\w)/gi;
 const DATE_OR_YEAR =
   /(?:^|[ (/-])(?:(?:\d\d?[./-]\d\d?[./-])?(?:1\d|20)\d\d(?:-\d\d-\d\d)?)(?=$|[ )./-])/g;
-/** "555-0101", "12 34 56 78", "+44 1902 1987" and "(212) 555-1987", even if they seem to hold a year. */
+/**
+ * "555-0101", "12 34 56 78", "+44 1902 1987" and "(212) 555-1987", even if they seem to hold a
+ * year. "987-1031" is a range of years.
+ */
 const PHONE_NUMBER_FORM =
-  /^(?:\d{3}-\d{4}|\d\d(?: \d\d){3}|(?:\+|\(?\d{3}\)?[ .-]\d{3}[ .-]\d{4}).*)$/;
+  /^(?:(?!9\d\d-10)\d{3}-\d{4}|\d\d(?: \d\d){3}|(?:\+|\(?\d{3}\)?[ .-]\d{3}[ .-]\d{4}).*)$/;
 /** No date starts like "0113 555 1987". */
 const TRUNK_PREFIX = /^\(?0\d\d/;
 const MIN_LABELLED_DIGIT_COUNT = 6;
