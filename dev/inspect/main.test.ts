@@ -4,16 +4,17 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
+import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 
 const GEDCOM_TEXT = buildGedcomText({
   people: { tam: { name: 'Tam /Venn/', sex: 'M', birthDate: '3 MAR 1702' } },
   families: [{ husband: 'tam', children: ['ivo'] }],
 });
 
-function runInspect(command: string, fileText: string, operands: string[] = []) {
+function runInspect(command: string, content: string | Uint8Array, operands: string[] = []) {
   const directory = mkdtempSync(path.join(tmpdir(), 'goldbough-inspect-'));
   const filePath = path.join(directory, 'tree.ged');
-  writeFileSync(filePath, fileText);
+  writeFileSync(filePath, content);
   const result = spawnSync(
     process.execPath,
     ['--import', 'tsx', path.join(__dirname, 'main.ts'), command, filePath, ...operands],
@@ -59,6 +60,16 @@ test('match prints the certain matches', () => {
     xrefA: '@P1@',
     xrefB: '@I1@',
   });
+});
+
+test('media prints the entry of each FILE value', () => {
+  const lines = ['1 OBJE', '2 FILE tam.jpg', '1 OBJE', '2 FILE lost.jpg'];
+  const archive = buildPhotoArchive({ people: { tam: { lines } } }, ['media/tam.jpg']);
+
+  expect(JSON.parse(runInspect('media', archive).stdout)).toEqual([
+    { reference: 'tam.jpg', entryName: 'media/tam.jpg' },
+    { reference: 'lost.jpg', entryName: null },
+  ]);
 });
 
 test('a refused file exits with status 1 and its error code', () => {

@@ -20,7 +20,8 @@ import {
   summarizeTree,
 } from './commands';
 import { describePerson } from './describePerson';
-import { loadTree } from './loadTree';
+import { listMediaMatches } from './listMediaMatches';
+import { loadTree, readGedcomFile } from './loadTree';
 
 const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
 
@@ -32,6 +33,7 @@ const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
   quality FILE
   duplicates FILE
   match FILE OTHER_FILE
+  media ARCHIVE
   export FILE --root XREF [--scope ${BRANCH_SCOPES.join('|')}] [--depth COUNT] [--include-details]`;
 
 const optionsSchema = z.object({
@@ -47,6 +49,7 @@ type Command = (
   tree: FamilyTree,
   operands: string[],
   options: z.infer<typeof optionsSchema>,
+  filePath: string,
 ) => object;
 
 const COMMANDS: Record<string, Command> = {
@@ -69,6 +72,7 @@ const COMMANDS: Record<string, Command> = {
     if (!otherFilePath) throw new Error(USAGE);
     return listMatches(tree, loadTree(otherFilePath, encoding));
   },
+  media: (tree, _operands, _options, filePath) => listMediaMatches(tree, readGedcomFile(filePath).archive),
   export: (tree, _operands, { root, scope, depth, 'include-details': includesDetails }) =>
     exportBranch(tree, getPersonByXref(tree, root), { scope, depth, includesDetails }),
 };
@@ -89,7 +93,7 @@ function runCommand(): object {
   if (!command || !filePath) throw new Error(USAGE);
   const options = optionsSchema.safeParse(values);
   if (!options.success) throw new Error(z.prettifyError(options.error));
-  return command(loadTree(filePath, options.data.encoding), operands, options.data);
+  return command(loadTree(filePath, options.data.encoding), operands, options.data, filePath);
 }
 
 try {

@@ -6,7 +6,7 @@ import type { MediaSource } from '../media/MediaSource';
 import type { OpenFile } from '../OpenFile';
 
 export interface LoadContext extends Required<RunOptions> {
-  readonly services: Services;
+  readonly services: Pick<Services, 'files' | 'hashing'>;
   /** Returns the encoding that overrides the one that the file declares. */
   readonly getChosenEncoding: (fileHash: string) => TextEncoding | null;
 }

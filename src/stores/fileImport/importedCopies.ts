@@ -13,7 +13,7 @@ export function getGedcomPath(fileHash: string): string {
 }
 
 /** Rejects when the copy is missing, unreadable or no longer has the hash `fileHash`. */
-export async function readStoredGedcom({ files }: Services, fileHash: string): Promise<Uint8Array> {
+export async function readStoredGedcom({ files }: Pick<Services, 'files'>, fileHash: string): Promise<Uint8Array> {
   const [bytes] = await Promise.all([
     files.readFile(getGedcomPath(fileHash)),
     assertCopyIntact(files, fileHash),
@@ -23,7 +23,7 @@ export async function readStoredGedcom({ files }: Services, fileHash: string): P
 
 /** Leaves an intact copy as it is, because a failed overwrite would lose it. */
 export async function storeGedcom(
-  { files }: Services,
+  { files }: Pick<Services, 'files'>,
   fileHash: string,
   bytes: Uint8Array,
 ): Promise<void> {

@@ -13,7 +13,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { getRecordPeople } from '../../model/relatives';
-import { getImageExtension } from '../photos/imageCatalog';
+import { getImageExtension } from '../photos/mediaCatalog';
 
 const NOTE_TAGS = ['NOTE', 'SNOTE'];
 const FAMILY_LINK_TAGS = ['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL'];

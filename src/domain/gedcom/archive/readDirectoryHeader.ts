@@ -1,4 +1,5 @@
-import { decodeBytes } from '../encoding/decodeChunk';
+import type { TextEncoding } from '../../model/TextEncoding';
+import { decodeBytes, hasUndecodableBytes } from '../encoding/decodeChunk';
 import { GedcomError } from '../GedcomError';
 import {
   DIRECTORY_HEADER,
@@ -17,9 +18,9 @@ const ZIP64_VALUE = { offset: 0, size: 8 };
 const ZIP64_MARKER = 0xffffffff;
 
 export interface ArchiveEntry {
-  /** The UTF-8 reading of the name, with `/` separators. */
+  /** The first of `paths`, with `/` separators. */
   readonly path: string;
-  /** `path`, then the CP437 reading if the name has no UTF-8 flag, which Windows and macOS omit. */
+  /** A name without the UTF-8 flag, which Windows and macOS omit, is read as UTF-8 and as CP437. */
   readonly paths: readonly string[];
   /** The unpacked size that the archive states. `unpackEntry` never exceeds it. */
   readonly byteCount: number;
@@ -56,15 +57,12 @@ export function readDirectoryHeader(
   const localHeaderOffset = readExtensibleField(DIRECTORY_HEADER.localHeaderOffset);
 
   const flags = readHeaderField(DIRECTORY_HEADER.flags);
-  const nameBytes = directory.subarray(nameOffset, extraOffset);
-  const path = decodePath(nameBytes, 'utf-8');
-  const isNameAmbiguous =
-    (flags & UTF8_NAME_FLAG) === 0 && nameBytes.some((byte) => byte > MAX_ASCII_CODE);
+  const paths = decodePaths(directory.subarray(nameOffset, extraOffset), flags);
 
   return {
     entry: {
-      path,
-      paths: isNameAmbiguous ? [path, decodePath(nameBytes, 'ibm437')] : [path],
+      path: paths[0],
+      paths,
       byteCount,
       crc32: readHeaderField(DIRECTORY_HEADER.crc32),
       compressionMethod: readHeaderField(DIRECTORY_HEADER.compressionMethod),
@@ -76,8 +74,15 @@ export function readDirectoryHeader(
   };
 }
 
-function decodePath(nameBytes: Uint8Array, encoding: 'utf-8' | 'ibm437'): string {
-  return decodeBytes(nameBytes, encoding).replaceAll('\\', '/');
+/** Returns the more likely reading first. */
+function decodePaths(nameBytes: Uint8Array, flags: number): [string, ...string[]] {
+  const decodePath = (encoding: TextEncoding): string =>
+    decodeBytes(nameBytes, encoding).replaceAll('\\', '/');
+  const utf8Path = decodePath('utf-8');
+  if ((flags & UTF8_NAME_FLAG) !== 0 || nameBytes.every((byte) => byte <= MAX_ASCII_CODE))
+    return [utf8Path];
+  const cp437Path = decodePath('ibm437');
+  return hasUndecodableBytes(utf8Path) ? [cp437Path, utf8Path] : [utf8Path, cp437Path];
 }
 
 function findZip64Block(extraBytes: Uint8Array): Uint8Array {
