@@ -13,7 +13,9 @@ export function listMediaMatches(tree: FamilyTree, archive: ArchiveListing | nul
   const references = runTaskToCompletion(mediaReferenceIndex.load(tree));
   const matches =
     archive &&
-    runTaskToCompletion(matchMediaPaths(references, archive.otherEntries, getBaseDirectory(archive)));
+    runTaskToCompletion(
+      matchMediaPaths(references, archive.otherEntries, getBaseDirectory(archive)),
+    );
   return references.map((reference) => ({
     reference,
     entryName: matches?.get(reference)?.path ?? null,

@@ -72,7 +72,8 @@ const COMMANDS: Record<string, Command> = {
     if (!otherFilePath) throw new Error(USAGE);
     return listMatches(tree, loadTree(otherFilePath, encoding));
   },
-  media: (tree, _operands, _options, filePath) => listMediaMatches(tree, readGedcomFile(filePath).archive),
+  media: (tree, _operands, _options, filePath) =>
+    listMediaMatches(tree, readGedcomFile(filePath).archive),
   export: (tree, _operands, { root, scope, depth, 'include-details': includesDetails }) =>
     exportBranch(tree, getPersonByXref(tree, root), { scope, depth, includesDetails }),
 };

@@ -52,7 +52,9 @@ export function createStores(services: Services): Stores {
     knownFiles: createKnownFilesStore(repositories.knownFiles),
     annotations: createAnnotationsStore(repositories.annotatedPeople, services.clock),
   };
-  const media = createMediaStore(services.files, stores.recents);
+  const media = createMediaStore(services.files, stores.recents, (file): Promise<void> =>
+    openFile.getState().importFile(file),
+  );
   const openFile = createOpenFileStore({ ...stores, services, media });
   const persistedStores = Object.values(stores);
 

@@ -8,12 +8,13 @@ import { Section } from '@/components/Section';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { formatByteCount } from '@/i18n/format/formatByteCount';
 import { measureUsedSpace, type UsedSpace } from '@/stores/fileImport/measureUsedSpace';
-import { useRecentsStore, useServices } from '@/stores/StoresContext';
+import { useMediaStore, useRecentsStore, useServices } from '@/stores/StoresContext';
 
 export function SpaceSection(): ReactNode {
-  // A row is dropped when its copy is deleted, so a new count starts a new measurement.
+  // A new key starts a new measurement: after a copy is deleted with its row, and after an import.
   const copyCount = useRecentsStore(({ records }) => records.size);
-  return <MeasuredSpace key={copyCount} />;
+  const isImporting = useMediaStore(({ activeImport }) => activeImport !== null);
+  return <MeasuredSpace key={`${copyCount} ${isImporting}`} />;
 }
 
 function MeasuredSpace(): ReactNode {

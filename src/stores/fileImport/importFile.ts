@@ -45,7 +45,7 @@ export async function importFile(
     await storeGedcom(services, fileHash, bytes).catch(rethrowWithReason('copyNotSaved'));
 
     if (archive?.otherEntries.length)
-      mediaSource = createArchiveSource(services.files, source, async () => archive);
+      mediaSource = createArchiveSource(services.files, source, archive);
     return { fileHash, fileName, tree, mediaSource };
   } finally {
     if (!mediaSource) await source.close();

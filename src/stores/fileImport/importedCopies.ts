@@ -13,7 +13,10 @@ export function getGedcomPath(fileHash: string): string {
 }
 
 /** Rejects when the copy is missing, unreadable or no longer has the hash `fileHash`. */
-export async function readStoredGedcom({ files }: Pick<Services, 'files'>, fileHash: string): Promise<Uint8Array> {
+export async function readStoredGedcom(
+  { files }: Pick<Services, 'files'>,
+  fileHash: string,
+): Promise<Uint8Array> {
   const [bytes] = await Promise.all([
     files.readFile(getGedcomPath(fileHash)),
     assertCopyIntact(files, fileHash),

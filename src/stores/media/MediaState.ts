@@ -50,7 +50,10 @@ export interface MediaData {
 export interface MediaState extends MediaData {
   addDirectory(): Promise<boolean>;
   addFiles(): Promise<boolean>;
-  /** Asks for the source of the interrupted import again, and skips the files that are stored. */
+  /**
+   * Asks for the source of the interrupted import again, and skips the files that are stored.
+   * An archive opens like any picked file.
+   */
   finishImport(): Promise<boolean>;
   /** Shares the files of `earlierExport` without copying them. */
   keepEarlierMedia(): Promise<void>;

@@ -9,7 +9,7 @@ import type { MediaSource, SourceFile } from './MediaSource';
 export function createArchiveSource(
   files: FileService,
   archive: OpenedFile,
-  loadListing: (signal: AbortSignal) => Promise<ArchiveListing>,
+  listing: ArchiveListing,
 ): MediaSource {
   function createSourceFile(entry: ArchiveEntry): SourceFile {
     return {
@@ -23,11 +23,10 @@ export function createArchiveSource(
 
   return {
     kind: 'archive',
-    async listFiles(signal) {
-      const listing = await loadListing(signal);
-      const sourceFiles = listing.otherEntries.map(createSourceFile);
-      return { files: sourceFiles, baseDirectory: getBaseDirectory(listing) };
-    },
+    listFiles: async () => ({
+      files: listing.otherEntries.map(createSourceFile),
+      baseDirectory: getBaseDirectory(listing),
+    }),
     close: archive.close,
   };
 }

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { NotEnoughSpaceError, type FileService } from '@/services/FileService';
+import type { ExternalFile, FileService } from '@/services/FileService';
 
 import { createImportListener } from './createImportListener';
+import { describeFailure } from './describeFailure';
 import { findEarlierMedia } from './findEarlierMedia';
 import { importMedia } from './importMedia';
 import { loadCatalog, summarizeMedia } from './loadMedia';
@@ -13,11 +14,10 @@ import {
   writeManifest,
   type ManifestItem,
 } from './mediaManifest';
-import type { MediaSource, MediaSourceKind } from './MediaSource';
+import type { MediaSource } from './MediaSource';
 import type { MediaData, MediaFailure, MediaState } from './MediaState';
-import { pickMediaSource } from './pickMediaSource';
+import { pickDirectory, pickFiles } from './pickMediaSource';
 import { selectRecentFiles, type RecentsState } from '../createRecentsStore';
-import { getFailureReason } from '../fileImport/ImportError';
 import type { OpenFile } from '../OpenFile';
 
 const NO_MEDIA: MediaData = {
@@ -38,9 +38,11 @@ export interface MediaController {
   waitUntilIdle(): Promise<void>;
 }
 
+/** `importArchive` opens the tree of an archive, which then hands its media to `openTree`. */
 export function createMediaStore(
   files: FileService,
   recents: StoreApi<RecentsState>,
+  importArchive: (file: ExternalFile) => Promise<void>,
 ): MediaController {
   let openContext: MediaContext | null = null;
   let treeController = new AbortController();
@@ -51,10 +53,9 @@ export function createMediaStore(
 
   const store = createStore<MediaState>()((set) => ({
     ...NO_MEDIA,
-    addDirectory: () => pickAndImport(async () => 'directory'),
-    addFiles: () => pickAndImport(async () => 'files'),
-    finishImport: () =>
-      pickAndImport(async (hash) => (await readUnfinishedImport(files, hash)) ?? 'archive'),
+    addDirectory: () => pickAndImport(pickDirectory),
+    addFiles: () => pickAndImport(pickFiles),
+    finishImport,
     keepEarlierMedia,
     cancelImport: () => importController.abort(),
     dismissFailure: () => set({ failure: null }),
@@ -107,16 +108,31 @@ export function createMediaStore(
     });
   }
 
-  async function pickAndImport(
-    getKind: (fileHash: string) => Promise<MediaSourceKind>,
-  ): Promise<boolean> {
+  async function pickAndImport(pickSource: typeof pickFiles): Promise<boolean> {
     const context = openContext;
     if (!context) return false;
     try {
-      const source = await pickMediaSource(files, await getKind(context.fileHash));
+      const source = await pickSource(files);
       if (!source) return false;
       // Another tree can open while the picker is shown.
       await (context.signal.aborted ? source.close() : runImport(context, source));
+    } catch (error) {
+      publish(context, { failure: describeFailure(error, 'unreadable') });
+    }
+    return true;
+  }
+
+  async function finishImport(): Promise<boolean> {
+    const context = openContext;
+    if (!context) return false;
+    try {
+      const sourceKind = await readUnfinishedImport(files, context.fileHash);
+      if (sourceKind === 'directory') return await pickAndImport(pickDirectory);
+      if (sourceKind === 'files') return await pickAndImport(pickFiles);
+      const archive = await files.pickFile('gedcomTypes');
+      if (!archive) return false;
+      // The user may pick the archive of another tree, whose photos must not go to this one.
+      await importArchive(archive);
     } catch (error) {
       publish(context, { failure: describeFailure(error, 'unreadable') });
     }
@@ -157,13 +173,4 @@ export function createMediaStore(
     closeTree,
     waitUntilIdle: () => queue,
   };
-}
-
-function describeFailure(
-  error: unknown,
-  defaultReason: 'unreadable' | 'notSaved' = 'notSaved',
-): MediaFailure {
-  if (error instanceof NotEnoughSpaceError)
-    return { reason: 'notEnoughSpace', requiredByteCount: error.requiredByteCount };
-  return { reason: getFailureReason(error) === 'unexpected' ? defaultReason : 'unreadable' };
 }

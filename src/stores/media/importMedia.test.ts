@@ -143,6 +143,17 @@ describe('an interrupted import', () => {
     expect(writeFileInParts).toHaveBeenCalledTimes(1);
   });
 
+  test("takes no photo from another tree's archive that is picked to finish it", async () => {
+    const app = await interruptImport(cancelImport);
+    const otherTree = buildMediaTree(['media/will.pdf'], 'Ben /Roux/');
+    app.services.setPickedFile(buildMediaArchive(otherTree, { 'media/will.pdf': 'Other' }));
+
+    await app.stores.media.getState().finishImport();
+    await app.openContent(TREE);
+
+    expect(await readCatalogTexts(app)).toEqual({ 'media/ada.jpg': 'Ada' });
+  });
+
   test('reports a disk that fills up', async () => {
     const app = await interruptImport(({ services }) => services.setFreeByteCount(0));
 

@@ -1,43 +1,15 @@
 import { str as computeCrc32 } from 'crc-32';
 
-import { readArchiveListing } from '@/domain/gedcom/archive/extractGedcom';
-import { runReadingTask } from '@/domain/gedcom/archive/ReadingTask';
 import type { ExternalEntry, FileService } from '@/services/FileService';
 
-import { createArchiveSource } from './createArchiveSource';
 import { forEachAsync } from './forEachAsync';
-import type { MediaSource, MediaSourceKind, SourceFile } from './MediaSource';
-import { openTreeFile } from '../fileImport/readTreeFile';
+import type { MediaSource, SourceFile } from './MediaSource';
 
 /** Also ends a cycle of symbolic links. */
 const MAX_DIRECTORY_DEPTH = 16;
 
-type SourcePicker = (files: FileService) => Promise<MediaSource | null>;
-
-const SOURCE_PICKERS: Record<MediaSourceKind, SourcePicker> = {
-  archive: pickArchive,
-  directory: pickDirectory,
-  files: pickFiles,
-};
-
-/** Opens the system picker for `kind`. Returns null when the user cancels. */
-export function pickMediaSource(
-  files: FileService,
-  kind: MediaSourceKind,
-): Promise<MediaSource | null> {
-  return SOURCE_PICKERS[kind](files);
-}
-
-async function pickArchive(files: FileService): Promise<MediaSource | null> {
-  const file = await files.pickFile('gedcomTypes');
-  if (!file) return null;
-  const archive = await openTreeFile(files, file);
-  return createArchiveSource(files, archive, (signal) =>
-    runReadingTask(readArchiveListing(archive.byteCount), archive.readRange, { signal }),
-  );
-}
-
-async function pickFiles(files: FileService): Promise<MediaSource | null> {
+/** Returns null when the user cancels. */
+export async function pickFiles(files: FileService): Promise<MediaSource | null> {
   const entries = await files.pickFiles();
   if (entries.length === 0) return null;
   const sourceFiles = entries.map(({ uri, name }) => createSourceFile(files, uri, name));
@@ -50,7 +22,8 @@ async function pickFiles(files: FileService): Promise<MediaSource | null> {
   };
 }
 
-async function pickDirectory(files: FileService): Promise<MediaSource | null> {
+/** Returns null when the user cancels. */
+export async function pickDirectory(files: FileService): Promise<MediaSource | null> {
   const directory = await files.pickDirectory();
   if (!directory) return null;
   return {

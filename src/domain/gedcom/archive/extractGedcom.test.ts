@@ -1,6 +1,6 @@
 import { Zip, ZipDeflate, zipSync } from 'fflate';
 
-import { extractGedcom, readArchiveListing } from './extractGedcom';
+import { extractGedcom } from './extractGedcom';
 import { bindSource, sliceRange, type ByteRange } from './ReadingTask';
 import { DIRECTORY_HEADER, END_RECORD, EXTRA_BLOCK_HEADER, type ZipField } from './zipFormat';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
@@ -74,11 +74,9 @@ test('gives a name without the UTF-8 flag its CP437 reading too', () => {
   const archive = Buffer.from(zipSync({ 'tree.ged': GEDCOM_BYTES, 'M_ller.jpg': OTHER_BYTES }));
   archive[archive.lastIndexOf('_ller')] = 0x81;
 
-  const { otherEntries } = runTaskToCompletion(
-    bindSource(readArchiveListing(archive.length), (range) => sliceRange(archive, range)),
-  );
+  const listing = runTaskToCompletion(createTask(archive)).archive;
 
-  expect(otherEntries[0]?.paths).toContain('Müller.jpg');
+  expect(listing?.otherEntries[0]?.paths).toContain('Müller.jpg');
 });
 
 describe('extracts', () => {

@@ -24,19 +24,14 @@ export function* extractGedcom(byteCount: number): ReadingTask<ExtractedGedcom> 
     assertFileSize(byteCount);
     return { bytes: yield { offset: 0, length: byteCount }, archive: null };
   }
-  const archive = yield* readArchiveListing(byteCount);
-  const { gedcomEntry } = archive;
+  const entries = yield* listArchiveEntries(byteCount);
+  const gedcomEntry = selectGedcomEntry(entries);
   assertFileSize(gedcomEntry.byteCount);
 
   const bytes = new Uint8Array(gedcomEntry.byteCount);
   yield* unpackEntry(gedcomEntry, (part, offset) => bytes.set(part, offset));
-  return { bytes, archive };
-}
-
-export function* readArchiveListing(byteCount: number): ReadingTask<ArchiveListing> {
-  const entries = yield* listArchiveEntries(byteCount);
-  const gedcomEntry = selectGedcomEntry(entries);
-  return { gedcomEntry, otherEntries: entries.filter((entry) => entry !== gedcomEntry) };
+  const otherEntries = entries.filter((entry) => entry !== gedcomEntry);
+  return { bytes, archive: { gedcomEntry, otherEntries } };
 }
 
 /** Returns the directory from which the GEDCOM's relative paths start. */

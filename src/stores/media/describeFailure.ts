@@ -1,0 +1,13 @@
+import { NotEnoughSpaceError } from '@/services/FileService';
+
+import type { MediaFailure } from './MediaState';
+import { getFailureReason } from '../fileImport/ImportError';
+
+export function describeFailure(
+  error: unknown,
+  defaultReason: 'unreadable' | 'notSaved' = 'notSaved',
+): MediaFailure {
+  if (error instanceof NotEnoughSpaceError)
+    return { reason: 'notEnoughSpace', requiredByteCount: error.requiredByteCount };
+  return { reason: getFailureReason(error) === 'unexpected' ? defaultReason : 'unreadable' };
+}
