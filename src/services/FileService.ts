@@ -30,7 +30,7 @@ export interface ExternalEntry {
   readonly isDirectory: boolean;
 }
 
-export interface ExternalFileInfo {
+interface ExternalFileInfo {
   /** 0 when the provider does not state it. */
   readonly byteCount: number;
   readonly modifiedAtMs: number | null;
