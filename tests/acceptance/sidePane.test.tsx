@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
+import { findFocusNode, tapNode } from '@tests/support/chartActions';
 import { pressText } from '@tests/support/peopleActions';
 import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
+import { pressAndroidBackButton } from '@tests/support/systemEvents';
 
 const INITIAL_WINDOW = Dimensions.get('window');
 const TABLET_LANDSCAPE = { width: 1180, height: 820 };
@@ -63,6 +65,17 @@ test('Back in the pane returns to the previous relative', async () => {
   await pressButton('Back');
 
   expect(queryHeading('Ada Cole')).toBeVisible();
+});
+
+test('going back closes the pane before it changes the focus of the tree', async () => {
+  await tapNode('Hugh Cole');
+  await pressButton('Open details of Hugh Cole');
+
+  if (Platform.OS === 'android') await pressAndroidBackButton();
+  else await pressButton('Back');
+
+  expect(queryHeading('Hugh Cole')).toBeNull();
+  expect(await findFocusNode()).toHaveAccessibleName(/^Hugh Cole/);
 });
 
 test('"Center tree here" keeps the pane open beside the tree', async () => {
