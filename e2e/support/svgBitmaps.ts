@@ -9,7 +9,7 @@ const BYTES_PER_PIXEL = 4;
 const ZOOM_TRANSITION_MS = 400;
 
 /** Returns the size of the bitmaps that Android would allocate for every mounted `Svg`. */
-async function measureSvgMegabytes(page: Page) {
+export async function measureSvgMegabytes(page: Page) {
   const area = await page
     .locator('svg')
     .evaluateAll((svgs) => svgs.reduce((sum, svg) => sum + svg.clientWidth * svg.clientHeight, 0));

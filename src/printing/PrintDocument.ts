@@ -17,7 +17,7 @@ export interface PrintDocument {
   readonly offersDetails?: boolean;
   /** Offers "Include my note". */
   readonly offersUserNote?: boolean;
-  /** Everything that it says of a person or a family must come from `options.privacy`. */
+  /** All content about a person or a family must come from `options.privacy`. */
   readonly createContent: (options: ContentOptions) => ChunkedTask<PrintContent>;
 }
 

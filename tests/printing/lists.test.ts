@@ -46,7 +46,7 @@ describe('a burial list', () => {
     expect(shareBurials({ people: { ada: { ...ADA, lines } } })).not.toMatch(/Ada|Ludlow/);
   });
 
-  test('omits the reserved grave of a living person, and says so', () => {
+  test('omits the reserved grave of a living person, and adds a note', () => {
     const text = shareBurials({ people: { zoe: { ...ZOE, lines: ['1 BURI', IN_LUDLOW] } } });
 
     expect(text).toBe('Burials\n0 burials\n\n1 living or private person is left out.');
