@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { getButton, getHeading, openSampleTree, selectTab, tapButton } from './support/appActions';
 import { getBox, moveFingers } from './support/touch';
 
-const SAMPLE_ROW = /Ashby family\.ged/;
+const SAMPLE_ROW = /Ashby family\.gdz/;
 
 test.describe('a recent file', () => {
   test.beforeEach(async ({ page }) => {

@@ -5,7 +5,7 @@ import type { FileService } from '@/services/FileService';
 
 import { browserExternalFiles, getExternalFile } from './browserExternalFiles';
 import { computeSha256 } from './computeSha256';
-import sampleAssetId from '../../assets/sample/ashby-family.ged';
+import sampleAssetId from '../../assets/sample/ashby-family.gdz';
 
 const fileStore = createStore('goldbough-files', 'files');
 /** A file keeps its URI while the page lives, as it does on a device. */

@@ -1,4 +1,4 @@
-import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { Photo } from '@/domain/analysis/photos/readPortraits';
 import type { Size } from '@/domain/model/geometry';
 
 import type { FileService, IncomingFileService } from './FileService';

@@ -1,4 +1,4 @@
-declare module '*.ged' {
+declare module '*.gdz' {
   /** The id under which Metro registers the bundled asset. */
   const assetId: number;
   export default assetId;

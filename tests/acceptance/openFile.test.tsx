@@ -73,7 +73,7 @@ test('the sample tree is imported like any other file', async () => {
 
   await waitForTreeTab();
   await pressTab('Home');
-  expect(screen.getByText('Ashby family.ged')).toBeVisible();
+  expect(screen.getByText('Ashby family.gdz')).toBeVisible();
 });
 
 test('the help shows the export steps of the chosen program', async () => {

@@ -14,7 +14,7 @@ import {
 
 import { buildGedcomText, type TreeSpec } from '../builders/buildGedcomText';
 
-const SAMPLE_FILE_PATH = path.join(__dirname, '../../assets/sample/ashby-family.ged');
+const SAMPLE_FILE_PATH = path.join(__dirname, '../../assets/sample/ashby-family.gdz');
 const DEFAULT_FILE_NAME = 'family.ged';
 
 export type FileContent = string | Uint8Array | TreeSpec;

@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import sampleAssetId from '../../../assets/sample/ashby-family.ged';
+import sampleAssetId from '../../../assets/sample/ashby-family.gdz';
 import type {
   AppendBytes,
   ExternalEntry,

@@ -3,7 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Image } from 'react-native';
 
 import { computePortraitRegion } from '@/domain/analysis/photos/crop';
-import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { Photo } from '@/domain/analysis/photos/readPortraits';
 
 /** Limits the bitmap of a large scan to 16 MB. */
 const DECODE_LIMITS = { maxWidth: 2048, maxHeight: 2048 };
