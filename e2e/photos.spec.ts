@@ -65,7 +65,7 @@ test('a swipe shows the next photo', async ({ page }) => {
 test('a CROP of a quarter of the width is shown at four times the size', async ({ page }) => {
   const { width } = await getViewerImageBox(page);
 
-  await tapButton(page, 'Next photo');
+  await tapButton(page, /^Next$/);
 
   await expect.poll(async () => (await getViewerImageBox(page)).width).toBeCloseTo(4 * width);
 });

@@ -27,6 +27,7 @@ describe('a person', () => {
     [['1 NO NATU'], 'Did not take place: Naturalization'],
     [['1 _NONE'], 'No children: Yes'],
     [['1 SEX X'], 'Sex: X'],
+    [['1 OBJE', '2 FILE nora.jpg'], 'Photo or document\nFile: nora.jpg'],
     [['1 OBJE', '2 FILE C:\\Scans\\will.pdf'], 'Photo or document\nFile: will.pdf'],
   ])('has %j under More details', (lines, expectedText) => {
     expect(describeNora(lines)).toContain(`More details\n${expectedText}`);
@@ -37,7 +38,6 @@ describe('a person', () => {
     [['1 CHAN', '2 DATE 1 JAN 2020']],
     [['1 _LIST3 Y']],
     [['1 SEX U']],
-    [['1 OBJE', '2 FILE nora.jpg', '2 TITL Portrait']],
   ])('has no More details for %j', (lines) => {
     expect(describeNora(lines)).not.toContain('More details');
   });

@@ -5,8 +5,6 @@ import { buildLifeTimeline } from '@/domain/analysis/person/buildLifeTimeline';
 import { listRelativeEvents } from '@/domain/analysis/person/listRelativeEvents';
 import { listRelativeGroups } from '@/domain/analysis/person/listRelativeGroups';
 import { readEventSummaries } from '@/domain/analysis/person/readEventSummaries';
-import { getFileName } from '@/domain/analysis/photos/mediaCatalog';
-import { readPersonPhotos } from '@/domain/analysis/photos/readPersonPhotos';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { createLocalDateKey } from '@/domain/model/GedDate';
 import { getLifeEvents } from '@/domain/model/lifeEvents';
@@ -54,7 +52,6 @@ export function describePerson(tree: FamilyTree, person: Person): string {
       formatParentageText(person),
     ].filter(Boolean),
     describeLifeEvents(tree, person),
-    describePhotos(tree, person),
     ...describeRelatives(person),
     ...formatAssociationSections(person, associations).map(({ title, people }) =>
       describeSection(title, people.map(describeAssociation)),
@@ -92,14 +89,6 @@ function describeLifeEvents(tree: FamilyTree, person: Person): string[] {
     ];
   });
   return describeSection(i18n.t('person:sections.lifeEvents'), lines);
-}
-
-/** The command extracts no images, so the gallery lists each as unavailable. */
-function describePhotos(tree: FamilyTree, person: Person): string[] {
-  const lines = readPersonPhotos(tree, person, new Map()).unavailablePhotos.map(
-    ({ caption, filePath }) => joinDetails([caption, getFileName(filePath)]),
-  );
-  return describeSection(i18n.t('photos:title'), lines);
 }
 
 function describeRelatives(person: Person): string[][] {

@@ -10,6 +10,7 @@ import {
   ONE_PERSON_FILE,
 } from './fixtures';
 import { HOME_SCENES } from './homeScenes';
+import { MEDIA_SCENES } from './mediaScenes';
 import { PLACE_SCENES } from './placeScenes';
 import {
   deleteStoredFiles,
@@ -311,11 +312,11 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     ],
     'delete-shared': [goBack, tapButton(/^Settings/), tapButton('Delete all bookmarks')],
   },
+  media: MEDIA_SCENES,
   'long-names': {
     ...createFileScenes(LONG_NAME_FILE),
     'today-in-history': [tapButton('See all')],
-    gallery: [goBack, selectTab('Tree'), openFocusPerson, tapButton('Open gallery')],
-    photo: [tapButton('The family emblem')],
+    photo: [goBack, selectTab('Tree'), openFocusPerson, tapButton('The family emblem')],
   },
   'one-person': createFileScenes(ONE_PERSON_FILE),
 };

@@ -5,15 +5,21 @@ import { FullScreenOverlay } from './FullScreenOverlay';
 
 interface FullScreenModalProps {
   readonly title: string;
+  readonly actions?: ReactNode;
   readonly onDismiss: () => void;
   readonly children: ReactNode;
 }
 
 /** A `FullScreenOverlay` with an app bar above `children`. */
-export function FullScreenModal({ title, onDismiss, children }: FullScreenModalProps): ReactNode {
+export function FullScreenModal({
+  title,
+  actions,
+  onDismiss,
+  children,
+}: FullScreenModalProps): ReactNode {
   return (
     <FullScreenOverlay label={title} onDismiss={onDismiss}>
-      <AppBar title={title} onBack={onDismiss} />
+      <AppBar title={title} actions={actions} onBack={onDismiss} />
       {children}
     </FullScreenOverlay>
   );

@@ -13,6 +13,8 @@ import { EvidenceScreen } from '@/screens/evidence/EvidenceScreen';
 import { ExportScreen } from '@/screens/export/ExportScreen';
 import { FileDetailsScreen } from '@/screens/fileDetails/FileDetailsScreen';
 import { GalleryScreen } from '@/screens/gallery/GalleryScreen';
+import { MediaScreen } from '@/screens/gallery/MediaScreen';
+import { MissingMediaScreen } from '@/screens/gallery/MissingMediaScreen';
 import { GedcomHelpScreen } from '@/screens/gedcomHelp/GedcomHelpScreen';
 import { MyNotesScreen } from '@/screens/myNotes/MyNotesScreen';
 import { PersonScreen } from '@/screens/person/PersonScreen';
@@ -50,6 +52,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Evidence" component={EvidenceScreen} />
       <Stack.Screen name="RawRecord" component={RawRecordScreen} />
       <Stack.Screen name="Gallery" component={GalleryScreen} />
+      <Stack.Screen name="Media" component={MediaScreen} />
+      <Stack.Screen name="MissingMedia" component={MissingMediaScreen} />
       <Stack.Screen
         name="Timeline"
         component={TimelineScreen}

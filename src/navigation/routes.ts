@@ -24,6 +24,8 @@ export type RootStackParamList = {
   Evidence: { xref: string; eventId?: string; sourceKey?: string };
   RawRecord: { xref: string };
   Gallery: { xref: string };
+  Media: undefined;
+  MissingMedia: undefined;
   Timeline: undefined;
   Statistics: undefined;
   Places: undefined;

@@ -78,6 +78,7 @@ export const filePreferencesSchema = z.object({
   /** Null when the encoding is detected. */
   chosenEncoding: z.string().nullable().optional(),
   isEncodingNoticeDismissed: z.boolean().optional(),
+  isMediaNoticeDismissed: z.boolean().optional(),
   isHomePersonSuggestionDismissed: z.boolean().optional(),
   /** Set once the user has answered the file's carry-over offer. */
   isCarryOverOfferClosed: z.boolean().optional(),

@@ -9,9 +9,9 @@ import {
   selectTreeView,
   tapNode,
 } from '@tests/support/chartActions';
-import { computeSha256 } from '@tests/support/createTestFileServices';
 import { injectFailure, type TestServices } from '@tests/support/createTestServices';
 import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
+import { readStoredText } from '@tests/support/storedMedia';
 
 const PHOTO_ARCHIVE = buildPhotoArchive(
   {
@@ -109,13 +109,32 @@ test('a relationship page can show the two names', async () => {
   expect((await sharePdf(services)).html).toContain('Ruth Okafor is Thomas Ashby’s grandchild.');
 });
 
+/** Each image of `buildPhotoArchive` holds its own path. */
+function listEmbeddedImagePaths(services: TestServices, html: string) {
+  const uris = [...html.matchAll(/<image href="data:[^,]*,([^"]+)/g)].map(([, uri]) => uri!);
+  return uris.map((uri) => readStoredText(services, uri));
+}
+
 test('embeds the photos of visible people only', async () => {
   const services = await renderAppWithFile(PHOTO_ARCHIVE);
   await openPrintScreen();
 
   const { html } = await sharePdf(services);
 
-  expect(html.match(/<image [^>]+/g)).toEqual([expect.stringContaining(computeSha256('ada.jpg'))]);
+  expect(listEmbeddedImagePaths(services, html)).toEqual(['ada.jpg']);
+});
+
+test('embeds the next portrait when the first cannot be decoded', async () => {
+  const lines = ['1 DEAT Y', '1 OBJE', '2 FILE broken.jpg', '1 OBJE', '2 FILE ada.jpg'];
+  const services = await renderAppWithFile(
+    buildPhotoArchive({ people: { ada: { lines } } }, ['broken.jpg', 'ada.jpg']),
+  );
+  jest.spyOn(services.printing, 'renderPortrait').mockRejectedValueOnce(new Error('Cannot decode'));
+  await openPrintScreen();
+
+  const { html } = await sharePdf(services);
+
+  expect(listEmbeddedImagePaths(services, html)).toEqual(['ada.jpg']);
 });
 
 test('embeds no photo once Portraits is off', async () => {

@@ -9,6 +9,7 @@ import { FullScreenModal } from '@/components/FullScreenModal';
 import { ListHeading } from '@/components/ListHeading';
 import { MenuChip } from '@/components/MenuChip';
 import { MenuRow } from '@/components/MenuRow';
+import { MediaProgressCard } from '@/components/photos/MediaProgressCard';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -76,6 +77,7 @@ const SAMPLES = {
     </FullScreenModal>
   ),
   ListHeading: <ListHeading title={TITLE} detail="14 things to find" />,
+  MediaProgressCard: <MediaProgressCard title={TITLE} progress={0.5} action={ACTION} />,
   MenuChip: (
     <MenuChip
       label="My ancestors"

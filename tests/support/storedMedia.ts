@@ -22,12 +22,17 @@ export async function waitForMedia({ stores: { media } }: LaunchedApp) {
   return media.getState();
 }
 
+export function readStoredText({ storedFiles }: LaunchedApp['services'], uri: string) {
+  const bytes = storedFiles.get(uri.replace('file:///storage/', ''));
+  return bytes && strFromU8(bytes);
+}
+
 /** Returns the text of the stored file for each FILE value in the open tree's catalog. */
 export async function readCatalogTexts(app: LaunchedApp) {
-  const entries = [...(await waitForMedia(app)).catalog].map(([reference, uri]) => {
-    const bytes = app.services.storedFiles.get(uri.replace('file:///storage/', ''));
-    return [reference, bytes && strFromU8(bytes)];
-  });
+  const entries = [...(await waitForMedia(app)).catalog].map(([reference, uri]) => [
+    reference,
+    readStoredText(app.services, uri),
+  ]);
   return Object.fromEntries(entries);
 }
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { Photo } from '@/domain/analysis/photos/readPortraits';
 import type { Person } from '@/domain/model/records';
 import { CAMEO_PATHS, CAMEO_SIZE, getCameoColors } from '@/theme/cameos';
 import { mixColors, SEX_COLOR_ROLES } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
-import { PhotoImage } from '../photos/PhotoImage';
+import { FirstDecodablePhoto } from '../photos/FirstDecodablePhoto';
 
 const MIN_SIZE_FOR_STRONG_RING = 64;
 
@@ -20,18 +20,18 @@ const RINGS = {
 
 export interface AvatarProps {
   readonly person: Pick<Person, 'sex'>;
-  readonly photo?: Photo | null;
+  readonly photos?: readonly Photo[];
   readonly size?: number;
   /** By default, it is strong around a photo and around a large cameo. */
   readonly ring?: keyof typeof RINGS;
 }
 
-/** A ring around `photo` or a cameo. A person of the open file gets `PersonAvatar`. */
+/** A ring around one of `photos` or a cameo. A person of the open file gets `PersonAvatar`. */
 export function Avatar({
   person: { sex },
-  photo,
+  photos = [],
   size = 40,
-  ring = photo || size >= MIN_SIZE_FOR_STRONG_RING ? 'strong' : 'soft',
+  ring = photos.length > 0 || size >= MIN_SIZE_FOR_STRONG_RING ? 'strong' : 'soft',
 }: AvatarProps): ReactNode {
   const palette = usePalette();
   const colors = getCameoColors(sex, palette);
@@ -57,11 +57,7 @@ export function Avatar({
   );
   return (
     <View style={[styles.circle, circleStyle]} aria-hidden>
-      {photo ? (
-        <PhotoImage photo={photo} size={{ width: size, height: size }} fallback={cameo} />
-      ) : (
-        cameo
-      )}
+      <FirstDecodablePhoto photos={photos} size={{ width: size, height: size }} fallback={cameo} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Person } from '@/domain/model/records';
-import { useAvatarPhoto } from '@/hooks/usePersonPhotos';
+import { usePortraits } from '@/hooks/useMedia';
 
 import { Avatar, type AvatarProps } from './Avatar';
 
@@ -10,6 +10,6 @@ interface PersonAvatarProps extends Pick<AvatarProps, 'size' | 'ring'> {
 }
 
 export function PersonAvatar(props: PersonAvatarProps): ReactNode {
-  const photo = useAvatarPhoto(props.person);
-  return <Avatar photo={photo} {...props} />;
+  const photos = usePortraits(props.person);
+  return <Avatar photos={photos} {...props} />;
 }

@@ -2,7 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 
 import type { Crop } from '@/domain/analysis/photos/crop';
-import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { Photo } from '@/domain/analysis/photos/readPortraits';
 
 import { PhotoImage } from './PhotoImage';
 

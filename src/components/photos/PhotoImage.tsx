@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Image as NativeImage, StyleSheet, View } from 'react-native';
 
 import { computeCropLayout, COVER_TOP_RATIO, type ImageFit } from '@/domain/analysis/photos/crop';
-import type { Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import type { Photo } from '@/domain/analysis/photos/readPortraits';
 import type { Size } from '@/domain/model/geometry';
 
 import { limitDecodedSize } from './limitDecodedSize';

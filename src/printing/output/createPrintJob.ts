@@ -31,7 +31,7 @@ export async function createPrintJob(
   return { html, pageSize: pageSet.size };
 }
 
-/** Decodes one photo at a time. One that cannot be decoded prints as a cameo, as in the preview. */
+/** Decodes one photo at a time. A person without one that can be decoded prints as a cameo. */
 async function renderPortraits(
   layers: readonly Layer[],
   photoSource: PhotoSource,
@@ -40,11 +40,15 @@ async function renderPortraits(
 ): Promise<PortraitImages> {
   const listTask = mapInBatches(layers, (layer) => listPortraitPhotos(layer, photoSource), 1);
   const images = new Map<PortraitShape, string>();
-  for (const { shape, photo, diameter } of (await runChunkedTask(listTask, { signal })).flat()) {
+  for (const { shape, photos, diameter } of (await runChunkedTask(listTask, { signal })).flat()) {
     if (signal.aborted) break;
     const sidePixels = Math.ceil(diameter * PIXELS_PER_POINT);
-    const uri = await printing.renderPortrait(photo, sidePixels).catch(() => null);
-    if (uri !== null) images.set(shape, uri);
+    for (const photo of photos) {
+      const uri = await printing.renderPortrait(photo, sidePixels).catch(() => null);
+      if (uri === null) continue;
+      images.set(shape, uri);
+      break;
+    }
   }
   return images;
 }

@@ -1,5 +1,9 @@
 import type { MediaCatalog } from '@/domain/analysis/photos/mediaCatalog';
-import { readPersonPhotos, type Photo } from '@/domain/analysis/photos/readPersonPhotos';
+import {
+  findStoredPhotos,
+  readPortraits,
+  type Photo,
+} from '@/domain/analysis/photos/readPortraits';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Point } from '@/domain/model/geometry';
 
@@ -12,7 +16,8 @@ export interface PhotoSource {
 
 interface PortraitPhoto {
   readonly shape: PortraitShape;
-  readonly photo: Photo;
+  /** The first that can be decoded is shown. */
+  readonly photos: readonly Photo[];
   /** Both are in points of the page. */
   readonly center: Point;
   readonly diameter: number;
@@ -26,8 +31,8 @@ export function listPortraitPhotos(
   if (catalog.size === 0) return [];
   return shapes.flatMap((shape) => {
     if (shape.kind !== 'portrait' || !shape.person.showsPortrait) return [];
-    const photo = readPersonPhotos(tree, shape.person, catalog).avatar;
+    const photos = findStoredPhotos(catalog, readPortraits(tree, shape.person));
     const center = { x: shape.center.x * scale + offset.x, y: shape.center.y * scale + offset.y };
-    return photo ? { shape, photo, center, diameter: shape.diameter * scale } : [];
+    return photos.length > 0 ? { shape, photos, center, diameter: shape.diameter * scale } : [];
   });
 }

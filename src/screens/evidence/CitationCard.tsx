@@ -7,10 +7,13 @@ import { RowGroup } from '@/components/Card';
 import { FieldList } from '@/components/evidence/FieldList';
 import type { IconName } from '@/components/Icon';
 import { MenuRow } from '@/components/MenuRow';
+import { MediaStrip } from '@/components/photos/MediaStrip';
 import { readCitation, type CitationQuality } from '@/domain/analysis/evidence/readCitation';
+import { readStructureMedia } from '@/domain/analysis/photos/readLinkedMedia';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { GedNode } from '@/domain/model/GedNode';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useDetailsBesideMedia, useStoredMedia } from '@/hooks/useMedia';
 
 import { formatCitationCard } from './formatEvidenceCards';
 
@@ -30,8 +33,13 @@ export function CitationCard({ tree, node }: CitationCardProps): ReactNode {
   const { t } = useTranslation('sources');
   const navigation = useAppNavigation();
   const citation = useMemo(() => readCitation(tree, node), [tree, node]);
+  const media = useStoredMedia(useMemo(() => readStructureMedia(tree, node), [tree, node]));
+  const details = useDetailsBesideMedia(citation.details);
   const { source } = citation;
-  const { title, author, quality, mainFields, moreFields } = formatCitationCard(citation);
+  const { title, author, quality, mainFields, moreFields } = formatCitationCard({
+    ...citation,
+    details,
+  });
 
   return (
     <RowGroup>
@@ -50,6 +58,7 @@ export function CitationCard({ tree, node }: CitationCardProps): ReactNode {
           )}
         </FieldList>
       )}
+      {media.length > 0 && <MediaStrip tree={tree} items={media} />}
       {moreFields.length > 0 && <FieldList title={t('moreDetails')} fields={moreFields} />}
     </RowGroup>
   );

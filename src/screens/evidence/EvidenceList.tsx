@@ -39,7 +39,7 @@ export function EvidenceList({
       case 'heading':
         return <Section title={row.title} detail={row.detail} />;
       case 'fact':
-        return <FactCard version={row.version} />;
+        return <FactCard tree={tree} version={row.version} />;
       case 'people':
         return <AssociationList people={row.people} />;
       case 'citation':

@@ -2,6 +2,8 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EncodingNotice } from '@/components/file/EncodingNotice';
+import { MediaImportStatus } from '@/components/photos/MediaImportStatus';
+import { MissingMediaNotice } from '@/components/photos/MissingMediaNotice';
 import { ProgressCard } from '@/components/ProgressCard';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
@@ -19,6 +21,8 @@ export function OpenFileSections(): ReactNode {
     <Fragment key={openFile.openId}>
       <FamilyCard openFile={openFile} />
       <EncodingNotice />
+      <MediaImportStatus />
+      <MissingMediaNotice fileHash={openFile.fileHash} />
       <TodayInHistorySection tree={openFile.tree} />
       <ComingUpSection tree={openFile.tree} />
       <RecentlyViewedSection />

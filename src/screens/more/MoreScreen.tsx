@@ -20,6 +20,7 @@ const MENU_SECTIONS = [
       { route: 'Timeline', icon: 'time-outline' },
       { route: 'Statistics', icon: 'bar-chart-outline' },
       { route: 'Places', icon: 'location-outline' },
+      { route: 'Media', icon: 'images-outline' },
       { route: 'Sources', icon: 'book-outline' },
     ],
   },

@@ -9,8 +9,9 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
-import { usePersonPhotos } from '@/hooks/usePersonPhotos';
+import { usePersonMedia } from '@/hooks/useMedia';
 import { useRecordPersonView } from '@/hooks/useRecentlyViewedPeople';
+import { useMediaStore } from '@/stores/StoresContext';
 
 import { AssociationSections } from './AssociationSections';
 import { FileNotesSection } from './FileNotesSection';
@@ -45,16 +46,17 @@ export const PersonDetails = memo(function PersonDetails({
   const navigation = useAppNavigation();
   useRecordPersonView(person);
   const [isNoteFocused, setIsNoteFocused] = useState(false);
-  const { photos, unavailablePhotos } = usePersonPhotos(person);
+  const media = usePersonMedia(person);
+  const catalog = useMediaStore((state) => state.catalog);
   const state = useChunkedTask(useCallback(() => readPersonEvidence(tree, person), [tree, person]));
   const evidence = state.status === 'done' ? state.result : null;
   const { notes, names, groups } = useMemo(
     () => ({
       notes: evidence ? formatNotes(person, evidence) : [],
       names: evidence ? formatNames(evidence) : [],
-      groups: evidence ? formatDetailGroups(person, evidence) : [],
+      groups: evidence ? formatDetailGroups(person, evidence, catalog) : [],
     }),
-    [person, evidence],
+    [person, evidence, catalog],
   );
 
   function openCitations(sourceKey?: string): void {
@@ -76,9 +78,9 @@ export const PersonDetails = memo(function PersonDetails({
       </Deferred>
     ),
     photos:
-      photos.length + unavailablePhotos.length > 0 ? (
+      media.length > 0 ? (
         <Deferred>
-          <PersonPhotosSection person={person} />
+          <PersonPhotosSection tree={tree} person={person} items={media} />
         </Deferred>
       ) : undefined,
     notes: notes.length > 0 && (

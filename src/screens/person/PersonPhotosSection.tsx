@@ -1,64 +1,39 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { MenuRow } from '@/components/MenuRow';
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import { MediaStrip } from '@/components/photos/MediaStrip';
 import { Section } from '@/components/Section';
+import type { MediaReference } from '@/domain/analysis/photos/readMediaLink';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { usePersonPhotos } from '@/hooks/usePersonPhotos';
-
-import { PhotoStrip } from './PhotoStrip';
+import { formatNumber } from '@/i18n/format/formatText';
 
 interface PersonPhotosSectionProps {
+  readonly tree: FamilyTree;
   readonly person: Person;
+  /** The result of `usePersonMedia`. */
+  readonly items: readonly MediaReference[];
 }
 
-/** Renders nothing for a person without a photo reference. */
-export function PersonPhotosSection({ person }: PersonPhotosSectionProps): ReactNode {
+export function PersonPhotosSection({ tree, person, items }: PersonPhotosSectionProps): ReactNode {
   const { t } = useTranslation('photos');
   const navigation = useAppNavigation();
-  const { photos, unavailablePhotos } = usePersonPhotos(person);
-  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
-
-  function openGallery(): void {
-    navigation.push('Gallery', { xref: person.xref });
-  }
-
-  if (photos.length === 0 && unavailablePhotos.length === 0) return null;
   return (
     <Section title={t('title')}>
-      {photos.length === 0 ? (
-        <RowGroup>
-          <MenuRow
-            icon="images-outline"
-            title={t('notIncluded', { count: unavailablePhotos.length })}
-            subtitle={t('notIncludedHint')}
-            onPress={openGallery}
-          />
-        </RowGroup>
-      ) : (
-        <RowGroup>
-          <PhotoStrip photos={photos} onSelect={setViewedIndex} />
+      <RowGroup>
+        <MediaStrip tree={tree} items={items} />
+        {items.length > 1 && (
           <ListRow
             title={t('openGallery')}
-            trailing={
-              <AppText variant="caption">{t('photoCount', { count: photos.length })}</AppText>
-            }
-            onPress={openGallery}
+            trailing={<AppText variant="caption">{formatNumber(items.length)}</AppText>}
+            onPress={() => navigation.push('Gallery', { xref: person.xref })}
           />
-        </RowGroup>
-      )}
-      {viewedIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={viewedIndex}
-          onDismiss={() => setViewedIndex(null)}
-        />
-      )}
+        )}
+      </RowGroup>
     </Section>
   );
 }

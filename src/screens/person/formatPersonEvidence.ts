@@ -1,6 +1,8 @@
 import type { AssociationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { listAssociates, listRolesForOthers } from '@/domain/analysis/evidence/listAssociations';
 import type { PersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
+import type { MediaCatalog } from '@/domain/analysis/photos/mediaCatalog';
+import { omitShownMedia } from '@/domain/analysis/photos/omitShownMedia';
 import type { GedNode } from '@/domain/model/GedNode';
 import type { Family, Person } from '@/domain/model/records';
 import {
@@ -58,8 +60,14 @@ export function formatNotes(person: Person, { records }: PersonEvidence): NoteTe
   );
 }
 
-export function formatDetailGroups(person: Person, { records }: PersonEvidence): DetailGroup[] {
+/** Leaves out the media links that the thumbnails of `catalog` show in full. */
+export function formatDetailGroups(
+  person: Person,
+  { records }: PersonEvidence,
+  catalog: MediaCatalog = new Map(),
+): DetailGroup[] {
   return records
+    .map(({ record, details }) => ({ record, details: omitShownMedia(details, catalog) }))
     .filter(({ details }) => details.length > 0)
     .map(({ record, details }) => ({
       title: formatCaption(person, record),

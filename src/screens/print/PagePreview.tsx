@@ -2,7 +2,7 @@ import { createElement, memo, useId, type ElementType, type ReactNode } from 're
 import { StyleSheet, View } from 'react-native';
 import { Circle, ClipPath, Defs, G, Image, Path, Rect, Svg, Text, Use } from 'react-native-svg';
 
-import { PhotoImage } from '@/components/photos/PhotoImage';
+import { FirstDecodablePhoto } from '@/components/photos/FirstDecodablePhoto';
 import type { Size } from '@/domain/model/geometry';
 import { simplifyLayer } from '@/printing/output/simplifyLayer';
 import {
@@ -60,12 +60,16 @@ export const PagePreview = memo(function PagePreview({
       <Svg {...size} viewBox={`0 0 ${width} ${height}`} pointerEvents="none">
         {[createDefinitions(pageId), ...elements].map(renderElement)}
       </Svg>
-      {portraits.map(({ photo, center, diameter }, index) => {
+      {portraits.map(({ photos, center, diameter }, index) => {
         const side = diameter * scale;
         const position = { left: center.x * scale - side / 2, top: center.y * scale - side / 2 };
         return (
           <View key={index} style={[styles.photo, position, { borderRadius: side / 2 }]}>
-            <PhotoImage photo={photo} size={{ width: side, height: side }} fallback={null} />
+            <FirstDecodablePhoto
+              photos={photos}
+              size={{ width: side, height: side }}
+              fallback={null}
+            />
           </View>
         );
       })}

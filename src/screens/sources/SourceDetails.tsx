@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,18 +7,31 @@ import { RowGroup } from '@/components/Card';
 import { FieldList } from '@/components/evidence/FieldList';
 import { IconTile } from '@/components/IconTile';
 import { MenuRow } from '@/components/MenuRow';
+import { MediaStrip } from '@/components/photos/MediaStrip';
 import { Section } from '@/components/Section';
-import type { Repository, Source } from '@/domain/analysis/evidence/readSource';
+import { readSource, type Repository } from '@/domain/analysis/evidence/readSource';
+import { readStructureMedia } from '@/domain/analysis/photos/readLinkedMedia';
+import type { FamilyTree } from '@/domain/model/FamilyTree';
+import type { GedNode } from '@/domain/model/GedNode';
+import { useDetailsBesideMedia, useStoredMedia } from '@/hooks/useMedia';
 import { formatCardFields, formatDetail } from '@/i18n/format/formatDetails';
 import { formatSourceTitle } from '@/i18n/format/formatEvidence';
 
 /** Some programs put a whole bibliography entry in the title. */
 const MAX_LARGE_TITLE_LENGTH = 60;
 
-export function SourceDetails({ source }: { readonly source: Source }): ReactNode {
+interface SourceDetailsProps {
+  readonly tree: FamilyTree;
+  readonly record: GedNode;
+}
+
+export function SourceDetails({ tree, record }: SourceDetailsProps): ReactNode {
   const { t } = useTranslation('sources');
+  const source = useMemo(() => readSource(tree, record), [tree, record]);
+  const media = useStoredMedia(useMemo(() => readStructureMedia(tree, record), [tree, record]));
+  const details = useDetailsBesideMedia(source.details);
   const title = formatSourceTitle(source);
-  const { mainFields, moreFields } = formatCardFields(source.details);
+  const { mainFields, moreFields } = formatCardFields(details);
   return (
     <>
       <View style={styles.titles}>
@@ -38,9 +51,10 @@ export function SourceDetails({ source }: { readonly source: Source }): ReactNod
           </AppText>
         )}
       </View>
-      {source.details.length > 0 && (
+      {details.length + media.length > 0 && (
         <RowGroup>
           {mainFields.length > 0 && <FieldList fields={mainFields} />}
+          {media.length > 0 && <MediaStrip tree={tree} items={media} />}
           {moreFields.length > 0 && <FieldList title={t('moreDetails')} fields={moreFields} />}
         </RowGroup>
       )}

@@ -13,7 +13,6 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TaskResult } from '@/components/TaskResult';
 import { findCitingPeople, type CitingPerson } from '@/domain/analysis/evidence/findCitingPeople';
-import { readSource } from '@/domain/analysis/evidence/readSource';
 import { readRecord } from '@/domain/gedcom/readRecord';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { RecordLocation } from '@/domain/model/RecordLocation';
@@ -57,14 +56,14 @@ interface SourceContentProps {
 function SourceContent({ tree, xref, location }: SourceContentProps): ReactNode {
   const { t } = useTranslation(['sources', 'common']);
   const openPerson = useOpenPerson();
-  const source = useMemo(() => readSource(tree, readRecord(tree, location)), [tree, location]);
+  const record = useMemo(() => readRecord(tree, location), [tree, location]);
   const searchTask = useChunkedTask(useCallback(() => findCitingPeople(tree, xref), [tree, xref]));
   const citingPeople = searchTask.status === 'done' ? searchTask.result : NO_PEOPLE;
   const count = citingPeople.length;
 
   const header = (
     <View style={styles.header}>
-      <SourceDetails source={source} />
+      <SourceDetails tree={tree} record={record} />
       <Section
         title={t('source.citedBy')}
         detail={count > 0 ? t('common:personCount', { count }) : undefined}

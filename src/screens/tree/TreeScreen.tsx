@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Divider } from '@/components/Divider';
 import { EncodingNotice } from '@/components/file/EncodingNotice';
 import { NoFileState } from '@/components/file/RequireFile';
+import { MediaImportStatus } from '@/components/photos/MediaImportStatus';
 import { TabScreen } from '@/components/TabScreen';
 import { useFocusStore, useOpenFileStore } from '@/stores/StoresContext';
 
@@ -15,6 +16,8 @@ import type { TreeViewProps } from './TreeView';
 import { TREE_VIEWS } from './treeViews';
 import { useFocusActions } from './useFocusActions';
 import { useTreeOptions } from './useTreeOptions';
+
+const MIN_FILE_COUNT_FOR_PROGRESS = 50;
 
 export function TreeScreen(): ReactNode {
   const { t } = useTranslation('tree');
@@ -52,6 +55,7 @@ function OpenTreeScreen({
       isFullWidth
     >
       <EncodingNotice style={styles.notice} />
+      <MediaImportStatus minFileCount={MIN_FILE_COUNT_FOR_PROGRESS} style={styles.notice} />
       <Divider />
       <Content {...viewProps} />
       {isSheetOpen && (

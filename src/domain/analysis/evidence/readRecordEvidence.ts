@@ -1,6 +1,5 @@
 import { findCitationNodes } from './findCitationNodes';
 import { readAssociations } from './readAssociations';
-import type { Detail } from './readDetails';
 import { readEvidence, type Evidence } from './readEvidence';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
@@ -13,7 +12,6 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { getRecordPeople } from '../../model/relatives';
-import { getImageExtension } from '../photos/mediaCatalog';
 
 const NOTE_TAGS = ['NOTE', 'SNOTE'];
 const FAMILY_LINK_TAGS = ['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL'];
@@ -60,9 +58,7 @@ export function readRecordEvidence(
     ...readAssociations(tree, node, record, null).flatMap(({ valueNodes }) => valueNodes),
   ];
   const { citationNodes, details } = readEvidence(tree, node, { values, structures: nameNodes });
-  const hasGallery = record.kind === 'person';
-  const otherDetails = hasGallery ? details.filter((detail) => !isPlainPhoto(detail)) : details;
-  return { record, notes, citationNodes, details: otherDetails };
+  return { record, notes, citationNodes, details };
 }
 
 /** Turns a MARR or EVEN that only states a couple's status into a status line. */
@@ -96,14 +92,4 @@ function isShownPedigree({ tag, value }: GedNode): boolean {
   const type = value.trim().toLowerCase();
   const pedigree = parsePedigree(type);
   return pedigree === 'birth' || (PEDIGREE_TAGS.has(tag) && pedigree === type && type !== 'other');
-}
-
-/** Whether `detail` is an image with at most a title, which the gallery already lists. */
-function isPlainPhoto({ label, text, qualifiers }: Detail): boolean {
-  const titleCount = qualifiers.filter(({ tag }) => tag === 'TITL').length + (text ? 1 : 0);
-  const otherLines = qualifiers.filter(({ tag }) => tag !== 'TITL');
-  const hasOnlyImages =
-    otherLines.length > 0 &&
-    otherLines.every((line) => line.label === 'file' && getImageExtension(line.text) !== null);
-  return label === 'media' && titleCount <= 1 && hasOnlyImages;
 }

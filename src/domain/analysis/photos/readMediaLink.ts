@@ -11,7 +11,6 @@ const PHOTO_TYPE = /^(photo|portrait|tombstone|headstone|painting)/i;
 const DOCUMENT_TYPE =
   /^(book|card|census|certificate|document|fiche|film|magazine|manuscript|map|newspaper)/i;
 const DATE_TAGS = ['DATE', '_DATE'];
-/** A date with a time of day is when the file was saved, not when the picture was taken. */
 const TIME_OF_DAY = /\d:\d\d/;
 
 export type MediaKind = 'photo' | 'document';
@@ -40,7 +39,7 @@ export function readMediaLink(tree: FamilyTree, link: GedNode): MediaReference[]
     return {
       filePath: file.value.trim(),
       caption: title && convertToPlainText(title),
-      dateText: dateText !== null && TIME_OF_DAY.test(dateText) ? null : dateText,
+      dateText: dateText !== null && isShownMediaDate(dateText) ? dateText : null,
       // GEDCOM 7 applies CROP to the first image of a record with several files.
       crop: cropNode && file === firstImage ? readCrop(cropNode) : null,
       isImage,
@@ -52,6 +51,11 @@ export function readMediaLink(tree: FamilyTree, link: GedNode): MediaReference[]
 /** A link either points to a multimedia record or holds its substructures itself. */
 export function resolveMediaLink(tree: FamilyTree, link: GedNode): GedNode {
   return resolveNode(tree, link) ?? link;
+}
+
+/** A date with a time of day is when the file was saved, not when the picture was taken. */
+export function isShownMediaDate(dateText: string): boolean {
+  return !TIME_OF_DAY.test(dateText);
 }
 
 function isImageFile(file: GedNode, media: GedNode): boolean {

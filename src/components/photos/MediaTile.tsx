@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { MediaReference } from '@/domain/analysis/photos/readMediaLink';
+import { useMediaUri } from '@/hooks/useMedia';
+import { formatFileType, formatMediaTitle } from '@/i18n/format/formatMedia';
+import { CARD_RADIUS } from '@/theme/metrics';
+import { usePalette } from '@/theme/themes';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { DocumentThumbnail } from './DocumentThumbnail';
+import { PhotoImage } from './PhotoImage';
+
+interface MediaTileProps {
+  readonly media: MediaReference;
+  readonly size: number;
+  readonly captionLineCount: number;
+  readonly onPress: () => void;
+}
+
+/** A square thumbnail above its title. */
+export function MediaTile({ media, size, captionLineCount, onPress }: MediaTileProps): ReactNode {
+  const { t } = useTranslation('photos');
+  const backgroundColor = usePalette().surfaceVariant;
+  const uri = useMediaUri(media);
+  const title = formatMediaTitle(media);
+  return (
+    <Pressable
+      role="button"
+      aria-label={media.isImage ? title : t('documentLabel', { title })}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, { width: size }, pressed && styles.pressed]}
+    >
+      {media.isImage && uri !== null ? (
+        <View style={[styles.image, { backgroundColor }]}>
+          <PhotoImage
+            photo={{ uri, crop: media.crop }}
+            size={{ width: size, height: size }}
+            fallback={<Icon name="image-outline" size={32} color="caption" />}
+          />
+        </View>
+      ) : (
+        <DocumentThumbnail title={title} fileType={formatFileType(media)} size={size} />
+      )}
+      <AppText variant="caption" numberOfLines={captionLineCount}>
+        {title}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: 4 },
+  pressed: { opacity: 0.7 },
+  image: { borderRadius: CARD_RADIUS, overflow: 'hidden' },
+});
