@@ -2,6 +2,7 @@ import { createChunkedFile } from './createChunkedFile';
 import { decodeChunk, hasUndecodableBytes } from './encoding/decodeChunk';
 import { GedcomError } from './GedcomError';
 import { LineReader } from './lines/LineReader';
+import { applyMarriageNotes } from './records/applyMarriageNotes';
 import { assignGeneratedXrefs } from './records/assignGeneratedXrefs';
 import { completeLinks } from './records/completeLinks';
 import { parseRecord } from './records/parseRecord';
@@ -42,7 +43,7 @@ export function* parseGedcom(
   yield* scaleProgress(removeMissingRecords(draft), PROGRESS_AFTER_RECORDS, 0.97);
   yield* scaleProgress(completeLinks(draft), 0.97, 0.99);
   yield* scaleProgress(assignGeneratedXrefs(draft), 0.99, 1);
-  return {
+  const tree: FamilyTree = {
     ...file,
     encodingNoticeCause,
     people: draft.people,
@@ -58,4 +59,6 @@ export function* parseGedcom(
     warnings: draft.warnings,
     warningCounts: draft.warningCounts,
   };
+  yield* scaleProgress(applyMarriageNotes(tree, draft), 1, 1);
+  return { ...tree, eventCount: draft.eventCount };
 }

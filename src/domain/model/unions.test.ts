@@ -14,6 +14,8 @@ describe('getUnionStatus', () => {
   test.each([
     '',
     '1 MARR Y',
+    '1 MARR|2 NOTE Not married in church',
+    '1 MARR|2 DATE 1900|2 NOTE Not married',
     '1 MARR|2 TYPE Common law',
     '1 MARR|2 TYPE Other',
     '1 _STAT',
@@ -146,4 +148,16 @@ test('getUnionEvents omits an alternative date of the marriage', () => {
   );
 
   expect(getUnionEvents(family)).toMatchObject([{ dateText: '1880' }]);
+});
+
+test.each([
+  ['an inline', '2 NOTE Never married.'],
+  ['a linked', '2 NOTE @N1@'],
+])('%s note under an empty MARR can state that the couple did not marry', (_kind, noteLine) => {
+  const tree = buildTree({
+    families: [{ husband: 'tom', wife: 'ann', lines: ['1 MARR', noteLine] }],
+    recordLines: ['0 @N1@ NOTE Not married', '1 CONT They met in 1520.'],
+  });
+
+  expect(getUnionStatus(tree.families[0]!).isMarriage).toBe(false);
 });

@@ -71,6 +71,8 @@ export interface TreeDraft {
   /** The links whose ADOP event names one partner only. */
   readonly soleAdoptions: PedigreeOverride[];
   readonly disprovenLinks: DisprovenLink[];
+  /** The families with a MARR that has no date or place, but may have a note. */
+  readonly familiesWithMarriageNote: Set<FamilyDraft>;
   // These functions are memoized, so equal values share one result.
   readonly cleanPlace: (text: string) => string | null;
   readonly parseDate: GedEvent['parseDate'];
@@ -96,6 +98,7 @@ export function createTreeDraft(): TreeDraft {
     pedigreeOverrides: [],
     soleAdoptions: [],
     disprovenLinks: [],
+    familiesWithMarriageNote: new Set(),
     cleanPlace: memoize((text) => text.trim() || null),
     parseDate: memoize(parseDate),
     warnings: [],

@@ -5,8 +5,8 @@ import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { GedEvent } from '../../model/records';
 import { PARTNERSHIP_EVENT_TYPE } from '../../model/relatives';
 
-/** Users of a program without a status field type this as the date or place of the marriage. */
-const UNMARRIED_TEXT = /^\(?(?:not |never |un)married\)?$/i;
+/** Users of a program without a status field type this as the marriage's date, place or note. */
+export const UNMARRIED_TEXT = /^\(?(?:not |never |un)married\.?\)?$/i;
 
 /**
  * Sets `family.statedUnion` from `statuses`, the statements of its status tags, and from its

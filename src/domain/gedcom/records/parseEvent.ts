@@ -59,6 +59,9 @@ export function parseEvent(
   if (event.typeDescription !== null) applyTypeDescription(event, event.typeDescription, eventTag);
   if (event.value !== null && type === 'DEAT') applyAgeValue(event, event.value);
   if (isDeathPlaceholder(event, isDocumented)) return;
+  if (isDocumented && !hasDateOrPlace && type === 'MARR' && owner.kind === 'family') {
+    draft.familiesWithMarriageNote.add(owner);
+  }
   owner.events = appendItem(owner.events, event);
   draft.eventCount += 1;
 }
