@@ -4,8 +4,8 @@ import { Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/App';
-import { MIN_SCALE } from '@/screens/tree/canvas/cameraPose';
-import { getResolution } from '@/screens/tree/canvas/ChartItem';
+import { MIN_SCALE } from '@/components/canvas/cameraPose';
+import { getResolution } from '@/components/canvas/ChartItem';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
   findFocusNode,

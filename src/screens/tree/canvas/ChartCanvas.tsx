@@ -3,21 +3,21 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { convertFromViewport } from '@/components/canvas/cameraPose';
+import { getMountedRegion } from '@/components/canvas/mountedRegion';
+import { SceneView } from '@/components/canvas/SceneView';
+import { ZoomControl } from '@/components/canvas/ZoomControl';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Point, type Size } from '@/domain/model/geometry';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
-import { convertFromViewport } from './cameraPose';
 import { FocusCard } from './FocusCard';
 import { GestureHint } from './GestureHint';
-import { getMountedRegion } from './mountedRegion';
 import type { NodeActions } from './nodeAccessibility';
-import { SceneView } from './SceneView';
 import { useChartCamera, type GetStartPose } from './useChartCamera';
 import { useNodeGestures } from './useNodeGestures';
 import { useScenes, type Scene } from './useScenes';
-import { ZoomControl } from './ZoomControl';
 
 export interface ChartContentProps<ContentChart extends Chart> {
   readonly chart: ContentChart;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { CONTROL_RADIUS, ControlSurface } from '@/components/canvas/ControlSurface';
 import { Icon } from '@/components/Icon';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Touchable } from '@/components/Touchable';
@@ -11,8 +12,6 @@ import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useHomeRelationship } from '@/hooks/useHomeRelationship';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName } from '@/i18n/format/formatText';
-
-import { CONTROL_RADIUS, ControlSurface } from './ControlSurface';
 
 /** In a narrower window, measured in units of the font scale, the name takes the avatar's room. */
 const MIN_WIDTH_FOR_AVATAR = 360;

@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
+import { ChartShape } from '@/components/canvas/ChartItem';
 import { createLinkTiles, type LinkPaths } from '@/domain/layout/familyChart/createLinkTiles';
 import { LINK_KINDS, type FamilyLink } from '@/domain/layout/familyChart/FamilyChart';
 import type { Bounds } from '@/domain/model/geometry';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { usePalette } from '@/theme/themes';
-
-import { ChartShape } from './ChartItem';
 
 /** In points, at any resolution. */
 const LINK_CELL_SIZE = 240;

@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { getRestingPose, zoomPoseAtFocus, type CameraPose } from '@/components/canvas/cameraPose';
+import { useCamera, type Camera } from '@/components/canvas/useCamera';
 import type { Chart } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Size } from '@/domain/model/geometry';
 import { useFocusStore } from '@/stores/StoresContext';
 
-import { getRestingPose, zoomPoseAtFocus, type CameraPose } from './cameraPose';
-import { useCamera, type Camera } from './useCamera';
 import type { Scene } from './useScenes';
 import { useStartPose } from './useStartPose';
 

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 
+import { TRANSITION } from '@/components/canvas/useCamera';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { ORIGIN, type Point } from '@/domain/model/geometry';
-
-import { TRANSITION } from './useCamera';
 
 /** The previous scene outlasts its fade-out by this long, which covers a slow double tap. */
 const EXIT_DELAY_MS = 100;

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { CameraPose } from '@/components/canvas/cameraPose';
+import type { Camera } from '@/components/canvas/useCamera';
 import type { Size } from '@/domain/model/geometry';
-
-import type { CameraPose } from './cameraPose';
-import type { Camera } from './useCamera';
 
 interface StartPoseOptions {
   readonly getStartPose: (scale: number) => CameraPose;

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { getResolution } from '@/components/canvas/ChartItem';
 import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { getNodeBounds } from '@/domain/layout/familyChart/nodeGeometry';
 import { intersectsBounds } from '@/domain/model/geometry';
@@ -9,7 +10,6 @@ import { getDetailLevel, showsOnlyGivenName } from './detailLevel';
 import { FamilyNodeView } from './FamilyNodeView';
 import { NodeTags } from './NodeTags';
 import type { ChartContentProps } from '../canvas/ChartCanvas';
-import { getResolution } from '../canvas/ChartItem';
 import { LinkTiles } from '../canvas/LinkTiles';
 
 export function FamilyChartContent({

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { getFocusPose } from '@/components/canvas/cameraPose';
 import type { ChartNode } from '@/domain/layout/Chart';
 import { MAX_NODE_COUNT, type FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { findFamilyNode, findParentSwitch } from '@/domain/layout/familyChart/findFamilyNode';
@@ -15,7 +16,6 @@ import { MIN_STANDARD_SCALE } from './detailLevel';
 import { FamilyChartContent } from './FamilyChartContent';
 import { ParentSetSheet } from './ParentSetSheet';
 import { useFamilyChart } from './useFamilyChart';
-import { getFocusPose } from '../canvas/cameraPose';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import type { TreeViewProps } from '../TreeView';

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChartItem } from '@/components/canvas/ChartItem';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { getPortraitBounds, PORTRAIT_INSET } from '@/domain/layout/familyChart/nodeGeometry';
@@ -10,7 +11,6 @@ import type { Person } from '@/domain/model/records';
 import { showsOnlyGivenName, type DetailLevel } from './detailLevel';
 import { formatNodeTag } from './formatNodeTag';
 import { NodeCaption } from './NodeCaption';
-import { ChartItem } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { NodeBox } from '../canvas/NodeBox';
 import { NodeButton } from '../canvas/NodeButton';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { MIN_SCALE } from '@/components/canvas/cameraPose';
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { fitCaption, LINE_HEIGHT_RATIO, type CaptionLine } from '@/domain/layout/fitCaption';
 import { fitText, splitNameTokens } from '@/domain/layout/fitText';
@@ -13,7 +14,6 @@ import { usePalette } from '@/theme/themes';
 import { SERIF_FONT_FAMILY } from '@/theme/typography';
 
 import { MIN_COMPACT_SCALE, type DetailLevel } from './detailLevel';
-import { MIN_SCALE } from '../canvas/cameraPose';
 import { CaptionText } from '../canvas/CaptionText';
 
 const MAX_WIDTH = NODE_SIZE.width - 8;

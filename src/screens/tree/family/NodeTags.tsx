@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ChartItem } from '@/components/canvas/ChartItem';
 import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyChart';
 import { getTagCenter, TAG_HEIGHT } from '@/domain/layout/familyChart/nodeGeometry';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 import { TagPill } from './TagPill';
-import { ChartItem } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 
 /** A tag may be wider than its node by the smallest gap between two nodes. */

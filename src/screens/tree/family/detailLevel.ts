@@ -1,4 +1,4 @@
-import { MAX_SCALE } from '../canvas/cameraPose';
+import { MAX_SCALE } from '@/components/canvas/cameraPose';
 
 /**
  * How much a node shows: the first word of its given name, its given name, its name and years, or

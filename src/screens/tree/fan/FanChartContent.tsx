@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 
+import { ChartItem, getResolution } from '@/components/canvas/ChartItem';
 import type { FanChart, FanNode, FanSegment } from '@/domain/layout/fanChart/FanChart';
 import { fitFanCaption } from '@/domain/layout/fanChart/fitFanCaption';
 import { getShapeResolution } from '@/domain/layout/fanChart/getShapeResolution';
@@ -15,7 +16,6 @@ import { createFanLegend, findLegendEntry } from './createFanLegend';
 import { SegmentShape } from './SegmentShape';
 import { CaptionText } from '../canvas/CaptionText';
 import type { ChartContentProps } from '../canvas/ChartCanvas';
-import { ChartItem, getResolution } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { NodeButton } from '../canvas/NodeButton';
 import { formatNodeLabel } from '../formatNodeLabel';

@@ -1,11 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { Path, type PathProps } from 'react-native-svg';
 
+import { ChartItem, ChartShape } from '@/components/canvas/ChartItem';
 import type { FanSegment } from '@/domain/layout/fanChart/FanChart';
 import { getShapeBounds } from '@/domain/layout/fanChart/getShapeResolution';
 import { ORIGIN } from '@/domain/model/geometry';
-
-import { ChartItem, ChartShape } from '../canvas/ChartItem';
 
 const PIVOT_SIZE = { width: 0, height: 0 };
 

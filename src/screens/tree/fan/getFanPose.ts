@@ -1,8 +1,7 @@
+import { getFittingPose, type CameraPose } from '@/components/canvas/cameraPose';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import { getMinCaptionScale } from '@/domain/layout/fanChart/fitFanCaption';
 import { encloseBounds, type Size } from '@/domain/model/geometry';
-
-import { getFittingPose, type CameraPose } from '../canvas/cameraPose';
 
 /** Below this scale, larger names are worth more than the unknown part of the fan. */
 const COMFORTABLE_SCALE = 0.7;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { getResolution } from '@/components/canvas/ChartItem';
 import type { PedigreeBox, PedigreeChart } from '@/domain/layout/pedigreeChart/PedigreeChart';
 import { intersectsBounds } from '@/domain/model/geometry';
 
 import { PedigreeGapView } from './PedigreeGapView';
 import { PedigreeNodeView } from './PedigreeNodeView';
 import type { ChartContentProps } from '../canvas/ChartCanvas';
-import { getResolution } from '../canvas/ChartItem';
 import { LinkTiles } from '../canvas/LinkTiles';
 import { getDetailLevel } from '../family/detailLevel';
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ChartItem } from '@/components/canvas/ChartItem';
 import type { PedigreeGap } from '@/domain/layout/pedigreeChart/PedigreeChart';
 
 import { BoxTags } from './BoxTags';
-import { ChartItem } from '../canvas/ChartItem';
 import { EmptyBox } from '../EmptyBox';
 
 const FONT_SIZE = 11.5;

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ChartItem } from '@/components/canvas/ChartItem';
 import { Icon } from '@/components/Icon';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import type { CaptionLine } from '@/domain/layout/fitCaption';
@@ -14,7 +15,6 @@ import { formatShortPlace } from '@/i18n/format/formatText';
 
 import { BoxTags } from './BoxTags';
 import { CaptionText } from '../canvas/CaptionText';
-import { ChartItem } from '../canvas/ChartItem';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { NodeBox } from '../canvas/NodeBox';
 import { NodeButton } from '../canvas/NodeButton';

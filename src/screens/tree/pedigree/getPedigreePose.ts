@@ -1,6 +1,5 @@
+import { getFocusPose, type CameraPose } from '@/components/canvas/cameraPose';
 import { getCenter, type Bounds, type Size } from '@/domain/model/geometry';
-
-import { getFocusPose, type CameraPose } from '../canvas/cameraPose';
 
 /** Three generations with their margins. */
 const OVERVIEW_SIZE: Size = { width: 388, height: 616 };

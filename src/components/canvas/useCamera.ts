@@ -19,8 +19,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Bounds, Point, Size } from '@/domain/model/geometry';
 
-import { convertFromViewport, getRestingPose, zoomPose, type CameraPose } from './cameraPose';
-import { isNearRegionEdge } from './mountedRegion';
+import {
+  convertFromViewport,
+  getRestingPose,
+  MIN_SCALE,
+  zoomPose,
+  type CameraPose,
+} from './cameraPose';
+import { CHART_REGION_FACTORS, isNearRegionEdge, type RegionFactors } from './mountedRegion';
 
 /** Reanimated skips timing animations when the system asks for reduced motion. */
 export const TRANSITION = { duration: 300 };
@@ -45,14 +51,16 @@ export interface Camera {
 export interface CameraContent {
   /** The middle of the viewport can be dragged anywhere within them. */
   readonly bounds: Bounds;
-  /** The camera comes to rest only where one of them is visible. Memoise the array. */
+  /** The camera comes to rest only where one of them is visible, if any. Memoise the array. */
   readonly anchors: readonly Point[];
+  readonly minScale?: number;
+  readonly regionFactors?: RegionFactors;
 }
 
 export function useCamera(
   initialPose: CameraPose,
   viewport: Size,
-  { bounds, anchors }: CameraContent,
+  { bounds, anchors, minScale = MIN_SCALE, regionFactors = CHART_REGION_FACTORS }: CameraContent,
 ): Camera {
   const x = useSharedValue(initialPose.x);
   const y = useSharedValue(initialPose.y);
@@ -98,7 +106,10 @@ export function useCamera(
   useAnimatedReaction(
     () => ({ x: x.get(), y: y.get(), scale: scale.get() }),
     (pose) => {
-      if (isGestureDriven.get() && isNearRegionEdge(pose, requestedPose.get(), viewport)) {
+      if (
+        isGestureDriven.get() &&
+        isNearRegionEdge(pose, requestedPose.get(), viewport, regionFactors)
+      ) {
         requestRender(pose);
       }
     },
@@ -128,7 +139,7 @@ export function useCamera(
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       const focalPoint = convertFromViewport({ x: focalX, y: focalY }, getPose(), viewport);
-      const pose = zoomPose(getPose(), scale.get() * scaleChange, focalPoint);
+      const pose = zoomPose(getPose(), scale.get() * scaleChange, focalPoint, minScale);
       scale.set(pose.scale);
       setPosition(pose.x, pose.y);
     },

@@ -25,9 +25,9 @@ export interface CameraPose extends Point {
   readonly scale: number;
 }
 
-function clampScale(scale: number): number {
+function clampScale(scale: number, minScale: number): number {
   'worklet';
-  return clamp(scale, MIN_SCALE, MAX_SCALE);
+  return clamp(scale, minScale, MAX_SCALE);
 }
 
 /** Returns the point that appears at `viewportPoint`. */
@@ -40,9 +40,14 @@ export function convertFromViewport(viewportPoint: Point, pose: CameraPose, view
 }
 
 /** Changes the scale to `targetScale`, within its limits, so that `focalPoint` stays in place. */
-export function zoomPose(pose: CameraPose, targetScale: number, focalPoint: Point): CameraPose {
+export function zoomPose(
+  pose: CameraPose,
+  targetScale: number,
+  focalPoint: Point,
+  minScale: number,
+): CameraPose {
   'worklet';
-  const scale = clampScale(targetScale);
+  const scale = clampScale(targetScale, minScale);
   return {
     x: focalPoint.x + ((pose.x - focalPoint.x) * pose.scale) / scale,
     y: focalPoint.y + ((pose.y - focalPoint.y) * pose.scale) / scale,
@@ -59,7 +64,7 @@ export function zoomPoseAtFocus(
 ): CameraPose {
   const visibleSize = { width: viewport.width / pose.scale, height: viewport.height / pose.scale };
   const isFocusVisible = containsPoint(createBounds(pose, visibleSize), focusPoint);
-  return zoomPose(pose, targetScale, isFocusVisible ? focusPoint : pose);
+  return zoomPose(pose, targetScale, isFocusVisible ? focusPoint : pose, MIN_SCALE);
 }
 
 /** Returns `pose` if it shows one of `anchors`, and otherwise the nearest pose that does. */
@@ -91,7 +96,7 @@ export function getFittingPose(bounds: Bounds, viewport: Size): CameraPose {
   const center = getCenter(bounds);
   const widthScale = (viewport.width - 2 * FIT_MARGIN) / size.width;
   const heightScale = (viewport.height - 2 * FIT_MARGIN) / size.height;
-  const scale = clampScale(Math.min(widthScale, heightScale, MAX_FIT_SCALE));
+  const scale = clampScale(Math.min(widthScale, heightScale, MAX_FIT_SCALE), MIN_SCALE);
   const hiddenWidth = Math.max(size.width * (1 - widthScale / scale), 0);
   return {
     x: clamp(0, center.x - hiddenWidth / 2, center.x + hiddenWidth / 2),

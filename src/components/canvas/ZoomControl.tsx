@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
+import type { IconName } from '@/components/Icon';
 
+import { IconButton } from '../IconButton';
 import { MAX_SCALE, MIN_SCALE } from './cameraPose';
 import { ControlSurface } from './ControlSurface';
 
@@ -11,11 +12,21 @@ const ZOOM_FACTOR = 1.75;
 
 interface ZoomControlProps {
   readonly scale: number;
+  readonly minScale?: number;
+  readonly centerIcon?: IconName;
+  readonly centerLabel?: string;
   readonly onZoom: (targetScale: number) => void;
   readonly onCenter: () => void;
 }
 
-export function ZoomControl({ scale, onZoom, onCenter }: ZoomControlProps): ReactNode {
+export function ZoomControl({
+  scale,
+  minScale = MIN_SCALE,
+  centerIcon = 'locate-outline',
+  centerLabel,
+  onZoom,
+  onCenter,
+}: ZoomControlProps): ReactNode {
   const { t } = useTranslation('tree');
   return (
     <ControlSurface>
@@ -23,7 +34,7 @@ export function ZoomControl({ scale, onZoom, onCenter }: ZoomControlProps): Reac
         icon="remove"
         color="onSurface"
         label={t('zoom.out')}
-        disabled={scale <= MIN_SCALE}
+        disabled={scale <= minScale}
         onPress={() => onZoom(scale / ZOOM_FACTOR)}
         style={styles.button}
       />
@@ -36,8 +47,8 @@ export function ZoomControl({ scale, onZoom, onCenter }: ZoomControlProps): Reac
         style={styles.button}
       />
       <IconButton
-        icon="locate-outline"
-        label={t('zoom.center')}
+        icon={centerIcon}
+        label={centerLabel ?? t('zoom.center')}
         onPress={onCenter}
         style={styles.button}
       />

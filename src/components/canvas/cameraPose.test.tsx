@@ -3,6 +3,7 @@ import {
   getFittingPose,
   getFocusPose,
   getRestingPose,
+  MIN_SCALE,
   zoomPose,
 } from './cameraPose';
 
@@ -13,14 +14,14 @@ test.each([
   [100, 3],
   [0.01, 0.3],
 ])('a zoom to %f stops at scale %f', (targetScale, expectedScale) => {
-  expect(zoomPose(POSE, targetScale, POSE).scale).toBe(expectedScale);
+  expect(zoomPose(POSE, targetScale, POSE, MIN_SCALE).scale).toBe(expectedScale);
 });
 
 test('a zoom keeps the point under the fingers in place', () => {
   const fingerPoint = { x: 80, y: 500 };
   const focalPoint = convertFromViewport(fingerPoint, POSE, VIEWPORT);
 
-  const pose = zoomPose(POSE, 2, focalPoint);
+  const pose = zoomPose(POSE, 2, focalPoint, MIN_SCALE);
 
   expect(convertFromViewport(fingerPoint, pose, VIEWPORT)).toEqual(focalPoint);
 });
