@@ -13,8 +13,10 @@ export async function tapButton(page: Page, name: string | RegExp) {
   await getButton(page, name).tap();
 }
 
+/** The items of the rail, which replaces the tab bar in a wide window, are buttons. */
 export async function selectTab(page: Page, name: 'Home' | 'Tree' | 'People' | 'More') {
-  await page.getByRole('tab', { name }).tap();
+  const railItem = page.getByRole('button', { name, exact: true });
+  await page.getByRole('tab', { name }).or(railItem).tap();
 }
 
 export async function selectTreeView(page: Page, name: string) {
