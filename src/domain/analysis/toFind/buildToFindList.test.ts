@@ -78,6 +78,15 @@ describe('birth', () => {
     expect(listKinds('birth', { people })).toEqual(expectedKinds);
   });
 
+  test('is exact in a city that the file also names within a region', () => {
+    const people = {
+      ada: { ...EXACT_BIRTH, birthPlace: 'Caen' },
+      tom: { birthPlace: 'Holy Trinity, Abbey, Caen', deathPlace: 'Caen, Normandy' },
+    };
+
+    expect(listKinds('birth', { people })).toEqual([]);
+  });
+
   test('lacks a source if the file cites any', () => {
     const people = { ada: EXACT_BIRTH, tom: { lines: ['1 SOUR A letter'] } };
 

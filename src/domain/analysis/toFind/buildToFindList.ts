@@ -1,4 +1,5 @@
 import type { Gap, GapContext } from './Gap';
+import { isRegion } from './isRegion';
 import { listGaps, listParentGaps } from './listGaps';
 import { memoize } from '../../memoize';
 import { hasEvidenceOfDeath } from '../../model/death';
@@ -6,7 +7,7 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sourceIndex } from '../evidence/sourceIndex';
-import { findPlace, placeIndex, type Place } from '../places/placeIndex';
+import { placeIndex } from '../places/placeIndex';
 import { getHiddenPeopleIndex } from '../privacy/hiddenPeopleIndex';
 import type { ScopeMembers } from '../scope/ScopeMembers';
 import { sortByCloseness } from '../scope/sortPeople';
@@ -74,14 +75,7 @@ function* loadGapContext(tree: FamilyTree, todayKey: number): ChunkedTask<GapCon
   return {
     // A restricted person is hidden whether or not they have died.
     mayBeLiving: (person) => hiddenPeople.has(person) && !hasEvidenceOfDeath(person, todayKey),
-    isRegion: memoize((text: string) => isRegion(findPlace(places, text))),
+    isRegion: memoize((text: string) => isRegion(places, text)),
     citedEvents,
   };
-}
-
-/** A city can be an outermost place too, but only a region has two levels of places within it. */
-function isRegion(place: Place | null): boolean {
-  const hasInnerPlace = ({ children }: Place): boolean =>
-    children.some(({ isCemetery }) => !isCemetery);
-  return place?.depth === 0 && place.children.some(hasInnerPlace);
 }
