@@ -24,6 +24,8 @@ test.each([
 test.each([
   ['12 Mill Lane, Clun, Shropshire, England', '12 Mill Lane, Clun, England'],
   ['Oak Hill Cemetery, Salem, Massachusetts', 'Oak Hill Cemetery, Salem, Massachusetts'],
+  ['Kirche St. Lambert, Lüttich, Belgien', 'Kirche St. Lambert, Lüttich, Belgien'],
+  ['Église Notre-Dame, Caen, Calvados, France', 'Église Notre-Dame, Caen, France'],
   ['Estressin, Vienne, 38544, Isère, Rhône-Alpes, France', 'Estressin, Vienne, France'],
 ])('keeps the town after the site in %j', (place, expectedText) => {
   expect(shortenPlaceName(place)).toBe(expectedText);

@@ -10,7 +10,7 @@ const FEDERAL_COUNTRY =
   /^(?:U\.?S\.?A?\.?|United States(?: of America)?|Canada|Australia|U\.?K\.?|United Kingdom|Great Britain)$/i;
 /** An address or a building, which needs the name of its town. */
 const SITE =
-  /\d|^St\.? |\b(?:abbey|castle|cathedral|cemetery|chapel|church|churchyard|college|hall|hospital|house|lane|palace|park|road|school|street|university|château|cimetière|rue|friedhof|kloster|schloss)\b/i;
+  /\d|^St\.? |\b(?:abbey|castle|cathedral|cemetery|chapel|church|churchyard|college|hall|hospital|house|lane|palace|park|road|school|street|university|abbaye|cathédrale|chapelle|château|cimetière|rue|burg|dom|friedhof|kirche|kloster|schloss)\b|église/i;
 /** With this many parts, the first one is smaller than a town. */
 const MIN_PART_COUNT_WITH_SITE = 5;
 
