@@ -46,6 +46,7 @@ describe('broader search', () => {
     ['the first year of a range', { birthDate: '1850' }, '1850-1900'],
     ['the last year of a range', { deathDate: 'DEC 1900' }, '1850 – 1900'],
     ['a range with an abbreviated end', { birthDate: '1855' }, '(1850-60)'],
+    ['an abbreviated end in the next century', { birthDate: '1905' }, '1890-10'],
     ['a reversed range', { birthDate: '1855' }, '1900 to 1850'],
     ['a range that an approximate date reaches', { birthDate: 'ABT 1849' }, 'mary 1850-1900'],
   ])('matches %s', (_description, mary, query) => {

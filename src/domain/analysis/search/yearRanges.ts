@@ -1,4 +1,4 @@
-import type { YearRange } from '../../model/yearPeriods';
+import { CENTURY_YEARS, type YearRange } from '../../model/yearPeriods';
 import { splitFoldedWords } from '../../text/foldText';
 
 /** The end can omit the century, as in "1850-60". */
@@ -10,9 +10,7 @@ const ABBREVIATED_YEAR_LENGTH = 2;
 export function splitWordsAndRanges(query: string): string[] {
   const rangeWords: string[] = [];
   const rest = query.replace(RANGE_IN_QUERY, (_range, start: string, end: string) => {
-    const isAbbreviated = end.length === ABBREVIATED_YEAR_LENGTH;
-    const century = isAbbreviated ? start.slice(0, -ABBREVIATED_YEAR_LENGTH) : '';
-    const years = [Number(start), Number(century + end)];
+    const years = [Number(start), parseEndYear(start, end)];
     rangeWords.push(`${Math.min(...years)}-${Math.max(...years)}`);
     return ' ';
   });
@@ -20,6 +18,13 @@ export function splitWordsAndRanges(query: string): string[] {
   // Punctuation alone counts as a word, but not the brackets around a range.
   const isPunctuation = rangeWords.length > 0 && !/[\p{L}\d]/u.test(rest);
   return isPunctuation ? rangeWords : [...words, ...rangeWords];
+}
+
+/** An abbreviated `end` is the next year that has its digits: "1890-10" ends in 1910. */
+function parseEndYear(start: string, end: string): number {
+  if (end.length !== ABBREVIATED_YEAR_LENGTH) return Number(end);
+  const year = Number(start.slice(0, -ABBREVIATED_YEAR_LENGTH) + end);
+  return year < Number(start) ? year + CENTURY_YEARS : year;
 }
 
 /** `word` comes from `splitWordsAndRanges`. Returns null unless it is a range. */
