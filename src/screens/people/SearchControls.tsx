@@ -12,8 +12,9 @@ import type { SearchOptions } from './usePeopleSearch';
 
 const VIEWS = ['all', 'surnames'] as const;
 
-/** The field and the filters share one line once both have this width, as in landscape. */
-const MIN_COLUMN_WIDTH = 320;
+/** The field and the filters share one line once they have these widths, as in landscape. */
+const MIN_FIELD_WIDTH = 220;
+const MIN_FILTERS_WIDTH = 430;
 
 interface SearchControlsProps {
   readonly options: SearchOptions;
@@ -35,14 +36,14 @@ export const SearchControls = memo(function SearchControls({
   const { view, isBroad, isBookmarkedOnly } = options;
   return (
     <View style={styles.controls}>
-      <View style={styles.column}>
+      <View style={styles.field}>
         <SearchField
           placeholder={t(isBroad ? 'broader.placeholder' : 'searchPlaceholder')}
           value={options.query}
           onChangeText={(query) => onChange({ query })}
         />
       </View>
-      <View style={styles.column}>
+      <View style={styles.filters}>
         <SearchFilters
           view={view}
           isBookmarkedOnly={isBookmarkedOnly}
@@ -104,7 +105,8 @@ const styles = StyleSheet.create({
     rowGap: 6,
     marginBottom: 2,
   },
-  column: { flexBasis: MIN_COLUMN_WIDTH, flexGrow: 1, flexShrink: 1 },
+  field: { flexBasis: MIN_FIELD_WIDTH, flexGrow: 2, flexShrink: 1 },
+  filters: { flexBasis: MIN_FILTERS_WIDTH, flexGrow: 1, flexShrink: 1 },
   viewControl: { width: 140 },
   broaderChip: { paddingVertical: 6 },
 });
