@@ -89,9 +89,9 @@ test('the figure of a place agrees with the screen that it opens', async () => {
 test('a chart without data names the missing data', async () => {
   await openStatistics({ people: { orla: { name: 'Orla' } } });
 
-  expect(await screen.findByText('No birth in this file has a year.')).toBeVisible();
-  expect(screen.getByText('Nobody in this file has a surname.')).toBeVisible();
-  expect(screen.getByText('No event in this file has a place.')).toBeVisible();
+  expect(await screen.findByText('None of these people has a year of birth.')).toBeVisible();
+  expect(await screen.findByText('None of these people has a surname.')).toBeVisible();
+  expect(screen.getByText('No event of these people has a place.')).toBeVisible();
 });
 
 test('Statistics asks for a file when none is open', async () => {

@@ -8,7 +8,11 @@ import { placeIndex } from '@/domain/analysis/places/placeIndex';
 import { checkQuality } from '@/domain/analysis/quality/checkQuality';
 import { createEveryoneMembers } from '@/domain/analysis/scope/ScopeMembers';
 import { filterPeople } from '@/domain/analysis/search/filterPeople';
-import { statisticsIndex } from '@/domain/analysis/statistics/statisticsIndex';
+import {
+  loadDemographics,
+  loadOverview,
+  loadRankings,
+} from '@/domain/analysis/statistics/statisticsIndex';
 import { buildSurnameList } from '@/domain/analysis/surnames/buildSurnameList';
 import { buildTimeline } from '@/domain/analysis/timeline/buildTimeline';
 import { NODE_SIZE } from '@/domain/layout/familyChart/FamilyChart';
@@ -24,14 +28,17 @@ import { runTaskToCompletion, type ChunkedTask } from '@/domain/task/ChunkedTask
 /** A manifest has no expected values for these analyses, so they only have to finish. */
 export function runTreeAnalyses(tree: FamilyTree) {
   const todayKey = createLocalDateKey(new Date());
+  const members = createEveryoneMembers(tree);
   const tasks: ChunkedTask<unknown>[] = [
     fileProblemIndex.load(tree),
     buildSurnameList(tree, tree.people),
     placeIndex.load(tree),
     sourceIndex.load(tree),
-    statisticsIndex.load(tree),
+    loadOverview(tree, members, todayKey),
+    loadRankings(tree, members),
+    loadDemographics(tree, members),
     buildTimeline(tree, EVENT_CATEGORIES),
-    findUpcomingAnniversaries(tree, createEveryoneMembers(tree), todayKey),
+    findUpcomingAnniversaries(tree, members, todayKey),
     checkQuality(tree, todayKey),
     findDuplicates(tree),
   ];

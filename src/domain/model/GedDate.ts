@@ -40,6 +40,11 @@ export function hasYear(date: GedDate | null): date is DateWithYear {
   return date !== null && date.year !== null;
 }
 
+/** A future year is a typo, such as 2977 for 1977, or a plan. Neither belongs to a span of years. */
+export function hasPastYear(date: GedDate | null, todayKey: number): date is DateWithYear {
+  return hasYear(date) && date.year <= getKeyYear(todayKey);
+}
+
 export function hasGregorianMonths(calendar: Calendar): calendar is 'gregorian' | 'julian' {
   return calendar === 'gregorian' || calendar === 'julian';
 }

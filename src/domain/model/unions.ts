@@ -46,6 +46,7 @@ export function getUnionEvents(family: Family): GedEvent[] {
 
 /** Returns a divorce or annulment that no marriage follows: the earliest one that has a date. */
 export function findFinalDissolution(family: Family): GedEvent | null {
+  if (!family.events.some(isDissolution)) return null;
   const events = getUnionEvents(family);
   const marriages = events.filter((event) => event.type === 'MARR');
   const dissolutions = events.filter(

@@ -6,9 +6,10 @@ import { ThemeProvider, useTheme } from 'react-native-paper';
 
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
-import { treeSummaryIndex } from '@/domain/analysis/statistics/treeSummaryIndex';
+import { getTreeSummaryIndex } from '@/domain/analysis/statistics/treeSummaryIndex';
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useFocusPerson } from '@/hooks/useFocusPerson';
+import { useTodayKey } from '@/hooks/useTodayKey';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
 import type { OpenFile } from '@/stores/OpenFile';
@@ -33,7 +34,7 @@ export function FamilyCard({ openFile }: { readonly openFile: OpenFile }): React
   const { animation } = useTheme();
   const openTab = useOpenTab();
   const { focusPerson, parentSetIndexes } = useFocusPerson();
-  const summaryTask = useTreeIndex(treeSummaryIndex, tree);
+  const summaryTask = useTreeIndex(getTreeSummaryIndex(useTodayKey()), tree);
   const summary = summaryTask.status === 'done' ? summaryTask.result : null;
   if (!focusPerson) return null;
 

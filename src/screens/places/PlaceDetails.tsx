@@ -15,6 +15,7 @@ import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
 import type { ScopeMembers } from '@/domain/analysis/scope/ScopeMembers';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { usePersonScope, useScopedTask } from '@/hooks/usePersonScope';
+import { useTodayKey } from '@/hooks/useTodayKey';
 
 import { PlaceHeader } from './PlaceHeader';
 import { PlaceShareButton } from './PlaceShareButton';
@@ -40,10 +41,14 @@ export function PlaceDetails({
   const { height, fontScale } = useWindowDimensions();
   const [view, setView] = useState(initialView);
   const { scope, setScope, membersIndex } = usePersonScope(tree, initialScope);
+  const todayKey = useTodayKey();
   const task = useScopedTask(
     tree,
     membersIndex,
-    useCallback((members: ScopeMembers) => loadPlaceOverview(tree, place, members), [tree, place]),
+    useCallback(
+      (members: ScopeMembers) => loadPlaceOverview(tree, place, members, todayKey),
+      [tree, place, todayKey],
+    ),
   );
   const overview = task.status === 'done' ? task.result : null;
   const hasTitle = height / fontScale >= MIN_HEIGHT_FOR_TITLE;

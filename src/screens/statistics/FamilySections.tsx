@@ -1,15 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Bin, Sum } from '@/domain/analysis/statistics/measureFamilies';
-import type { Statistics } from '@/domain/analysis/statistics/statisticsIndex';
+import type {
+  Bin,
+  FamilySizes,
+  MarriageAges,
+  Sum,
+} from '@/domain/analysis/statistics/measureFamilies';
 import { joinDetails } from '@/i18n/format/formatText';
 
 import type { ChartBar } from './ChartBar';
 import { ChartSection } from './ChartSection';
 import { DistributionChart } from './DistributionChart';
 
-type FamilySectionsProps = Pick<Statistics, 'marriageAges' | 'familySizes'>;
+interface FamilySectionsProps {
+  readonly marriageAges: MarriageAges;
+  readonly familySizes: FamilySizes;
+}
 
 export function FamilySections({ marriageAges, familySizes }: FamilySectionsProps): ReactNode {
   const { t } = useTranslation('statistics');

@@ -5,6 +5,8 @@ import { findPlace, placeIndex } from './placeIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { loadScopeMembers } from '../scope/ScopeMembers';
 
+const TODAY_KEY = 2026_06_15;
+
 const tree = buildTree({
   people: {
     me: { birthPlace: 'York, England', birthDate: '1950' },
@@ -17,7 +19,7 @@ const tree = buildTree({
 });
 const england = findPlace(runTaskToCompletion(placeIndex.load(tree)), 'England')!;
 const ancestors = runTaskToCompletion(loadScopeMembers(tree, 'ancestors', getPerson(tree, 'me')));
-const overview = runTaskToCompletion(loadPlaceOverview(tree, england, ancestors));
+const overview = runTaskToCompletion(loadPlaceOverview(tree, england, ancestors, TODAY_KEY));
 
 test('lists only the members, and not the people whom they married', () => {
   expect(overview.people.map(({ xref }) => xref)).toEqual(['@father@']);

@@ -19,9 +19,10 @@ export function* loadPlaceOverview(
   tree: FamilyTree,
   wholePlace: Place,
   members: ScopeMembers,
+  todayKey: number,
 ): ChunkedTask<PlaceOverview> {
   const place = yield* scaleProgress(narrowPlace(wholePlace, members), 0, 0.1);
-  const placeEvents = yield* scaleProgress(collectPlaceEvents(place), 0.1, 0.7);
+  const placeEvents = yield* scaleProgress(collectPlaceEvents(place, todayKey), 0.1, 0.7);
   const eventPeople = yield* scaleProgress(collectEventPeople(tree, placeEvents.events), 0.7, 0.95);
   const people = yield* scaleProgress(selectMembers(eventPeople, members), 0.95, 1);
   return { ...placeEvents, place, members, people };

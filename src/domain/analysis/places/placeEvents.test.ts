@@ -5,10 +5,12 @@ import { findPlace, placeIndex } from './placeIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
+const TODAY_KEY = 2026_06_15;
+
 function collectEventsInLudlow(tree: FamilyTree) {
   const place = findPlace(runTaskToCompletion(placeIndex.load(tree)), 'Ludlow');
   if (!place) throw new Error('The tree has no place named Ludlow');
-  return runTaskToCompletion(collectPlaceEvents(place));
+  return runTaskToCompletion(collectPlaceEvents(place, TODAY_KEY));
 }
 
 function listOwnerXrefs(tree: FamilyTree) {
@@ -69,4 +71,12 @@ test('lists the people of personal and family events once each, by name', () => 
   const people = runTaskToCompletion(collectEventPeople(tree, collectEventsInLudlow(tree).events));
 
   expect(people.map((person) => person.xref)).toEqual(['@ada@', '@tam@']);
+});
+
+test('leaves a future year out of the years', () => {
+  const ada = { birthPlace: 'Ludlow', birthDate: '1900', deathPlace: 'Ludlow', deathDate: '2977' };
+
+  const { years } = collectEventsInLudlow(buildTree({ people: { ada } }));
+
+  expect(years).toEqual({ startYear: 1900, endYear: 1900 });
 });

@@ -1,7 +1,7 @@
 import { listPlacesWithin, type Place } from './placeIndex';
 import { getEventDate, isGenericEventType } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { hasYear } from '../../model/GedDate';
+import { hasPastYear, hasYear } from '../../model/GedDate';
 import type { GedEvent, Person } from '../../model/records';
 import { getEventPeople } from '../../model/relatives';
 import type { YearRange } from '../../model/yearPeriods';
@@ -19,7 +19,7 @@ export interface PlaceEvents {
   readonly events: readonly GedEvent[];
   /** The same events by type. */
   readonly groups: readonly EventsOfType[];
-  /** The years of the first and the last dated event. */
+  /** The years of the first and the last dated event, up to this year. */
   readonly years: YearRange | null;
 }
 
@@ -35,7 +35,7 @@ const UNDATED_SORT_KEY = Number.MAX_SAFE_INTEGER;
 const LEADING_TYPES = ['BURI', 'BIRT', 'MARR', 'DEAT'];
 
 /** Collects the events at `place` and at every place within it. */
-export function* collectPlaceEvents(place: Place): ChunkedTask<PlaceEvents> {
+export function* collectPlaceEvents(place: Place, todayKey: number): ChunkedTask<PlaceEvents> {
   const entries = yield* scaleProgress(collectSortEntries(place), 0, 0.5);
   const sortEntries = sortInChunks(entries, (first, second) => first.sortKey - second.sortKey);
   const sortedEntries = yield* scaleProgress(sortEntries, 0.5, 0.9);
@@ -45,7 +45,9 @@ export function* collectPlaceEvents(place: Place): ChunkedTask<PlaceEvents> {
   let years: PlaceEvents['years'] = null;
   const groupEvents = forEachInBatches(sortedEntries, ({ event }) => {
     const date = getEventDate(event);
-    if (hasYear(date)) years = { startYear: years?.startYear ?? date.year, endYear: date.year };
+    if (hasPastYear(date, todayKey)) {
+      years = { startYear: years?.startYear ?? date.year, endYear: date.year };
+    }
     events.push(event);
     appendToGroup(groupsByKey, getTypeKey(event), event);
   });

@@ -1,6 +1,6 @@
 import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { hasYear } from '../../model/GedDate';
+import { hasPastYear } from '../../model/GedDate';
 import type { Family, Person } from '../../model/records';
 import type { YearRange } from '../../model/yearPeriods';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -12,11 +12,15 @@ export interface ScopeTotals {
   readonly personCount: number;
   readonly familyCount: number;
   readonly eventCount: number;
-  /** The years of the earliest and the latest event; null when no event is dated. */
+  /** The years of the earliest and the latest event, up to this year; null without such an event. */
   readonly yearRange: YearRange | null;
 }
 
-export function* countTotals(tree: FamilyTree, members: ScopeMembers): ChunkedTask<ScopeTotals> {
+export function* countTotals(
+  tree: FamilyTree,
+  members: ScopeMembers,
+  todayKey: number,
+): ChunkedTask<ScopeTotals> {
   const recordCounts = { person: 0, family: 0 };
   let eventCount = 0;
   let startYear = Infinity;
@@ -28,7 +32,7 @@ export function* countTotals(tree: FamilyTree, members: ScopeMembers): ChunkedTa
     eventCount += record.events.length;
     for (const event of record.events) {
       const date = getEventDate(event);
-      if (!hasYear(date)) continue;
+      if (!hasPastYear(date, todayKey)) continue;
       startYear = Math.min(startYear, date.year);
       endYear = Math.max(endYear, date.year);
     }

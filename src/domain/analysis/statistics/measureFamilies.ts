@@ -42,13 +42,13 @@ export function* measureMarriageAges(people: readonly Person[]): ChunkedTask<Mar
   const sumsBySex = { M: createSum(), F: createSum(), U: createSum() };
 
   function addPerson(person: Person): void {
+    const start = getLifeStart(person);
+    if (!start) return;
     const family = getFamiliesInMarriageOrder(person).find(
       (union) => getUnionStatus(union).isMarriage,
     );
     if (!family) return;
-    const ageYears = getPlausibleYears(
-      computeAgeAtDate(getLifeStart(person), getMarriageDate(family)),
-    );
+    const ageYears = getPlausibleYears(computeAgeAtDate(start, getMarriageDate(family)));
     if (ageYears !== null) addValue(ageYears, bins, sumsBySex[person.sex]);
   }
 

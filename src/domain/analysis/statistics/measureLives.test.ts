@@ -4,10 +4,11 @@ import { buildTree } from '@tests/builders/buildTree';
 import { measureLives } from './measureLives';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
+const TODAY_KEY = 2026_06_15;
 const ADA = { birthDate: '2 MAY 1810', deathDate: '1 MAY 1890' };
 
 function measure(people: Record<string, PersonSpec>) {
-  return runTaskToCompletion(measureLives(buildTree({ people }).people));
+  return runTaskToCompletion(measureLives(buildTree({ people }).people, TODAY_KEY));
 }
 
 test('sums the ages at death by century of birth', () => {
@@ -46,4 +47,14 @@ test.each<[string, PersonSpec]>([
   ],
 ])('takes no record from %s', (_description, ben) => {
   expect(measure({ ben, ada: ADA }).longestLife?.person.xref).toBe('@ada@');
+});
+
+test('has no century for a birth in a future year', () => {
+  const { centuries } = measure({ ada: ADA, ben: { birthDate: '2977' } });
+
+  expect(centuries).toMatchObject([{ startYear: 1800 }]);
+});
+
+test('counts no life that ends in a future year', () => {
+  expect(measure({ ben: { birthDate: '1960', deathDate: '2060' } }).longestLife).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { getBirthDate } from '../../model/events';
-import { hasYear } from '../../model/GedDate';
-import { computeAgeAtDeath, getLifeStart } from '../../model/lifeSpan';
+import { hasPastYear } from '../../model/GedDate';
+import { computeAgeAtDeath, getLifeEnd, getLifeStart } from '../../model/lifeSpan';
 import type { RecordedAge } from '../../model/recordedAge';
 import type { Person } from '../../model/records';
 import {
@@ -43,7 +43,10 @@ export interface LifeStatistics {
 
 const NO_COUNTS = { birthCount: 0, lifeCount: 0, totalAgeYears: 0 };
 
-export function* measureLives(people: readonly Person[]): ChunkedTask<LifeStatistics> {
+export function* measureLives(
+  people: readonly Person[],
+  todayKey: number,
+): ChunkedTask<LifeStatistics> {
   const countsByCentury = new Map<number, typeof NO_COUNTS>();
   let longestLife: LongestLife | null = null;
 
@@ -56,11 +59,16 @@ export function* measureLives(people: readonly Person[]): ChunkedTask<LifeStatis
 
   function addPerson(person: Person): void {
     const birthDate = getBirthDate(person);
-    if (hasYear(birthDate)) getCounts(birthDate.year).birthCount += 1;
+    if (hasPastYear(birthDate, todayKey)) getCounts(birthDate.year).birthCount += 1;
     const start = getLifeStart(person);
     const age = start && computeAgeAtDeath(person);
     const ageYears = getPlausibleYears(age);
-    if (!start || ageYears === null) return;
+    if (
+      !start ||
+      ageYears === null ||
+      !hasPastYear(getLifeEnd(person)?.date ?? start.date, todayKey)
+    )
+      return;
     const counts = getCounts(start.date.year);
     counts.lifeCount += 1;
     counts.totalAgeYears += ageYears;

@@ -1,13 +1,24 @@
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { loadStatistics, statisticsIndex } from './statisticsIndex';
+import { loadDemographics, loadOverview, loadRankings } from './statisticsIndex';
+import type { FamilyTree } from '../../model/FamilyTree';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { loadScopeMembers } from '../scope/ScopeMembers';
+import { createEveryoneMembers, loadScopeMembers } from '../scope/ScopeMembers';
+
+const TODAY_KEY = 2026_06_15;
+
+function loadStatistics(tree: FamilyTree, members = createEveryoneMembers(tree)) {
+  return {
+    ...runTaskToCompletion(loadOverview(tree, members, TODAY_KEY)),
+    ...runTaskToCompletion(loadRankings(tree, members)),
+    ...runTaskToCompletion(loadDemographics(tree, members)),
+  };
+}
 
 function computeStatistics(specs: PersonSpec[]) {
   const people = Object.fromEntries(specs.map((spec, index) => [`I${index}`, spec]));
-  return runTaskToCompletion(statisticsIndex.load(buildTree({ people })));
+  return loadStatistics(buildTree({ people }));
 }
 
 function rankSurnames(surnames: string[]) {
@@ -24,6 +35,12 @@ test('finds the earliest and the latest year', () => {
   ]);
 
   expect(yearRange).toEqual({ startYear: -44, endYear: 1989 });
+});
+
+test('leaves a future year out of the year range', () => {
+  const { yearRange } = computeStatistics([{ birthDate: '1900' }, { birthDate: '2977' }]);
+
+  expect(yearRange).toEqual({ startYear: 1900, endYear: 1900 });
 });
 
 test('has no year range without a dated event', () => {
@@ -99,7 +116,7 @@ test('counts only the members of a scope', () => {
   });
   const members = runTaskToCompletion(loadScopeMembers(tree, 'ancestors', tree.people[0]));
 
-  expect(runTaskToCompletion(loadStatistics(tree, members))).toMatchObject({
+  expect(loadStatistics(tree, members)).toMatchObject({
     personCount: 1,
     familyCount: 1,
     eventCount: 2,

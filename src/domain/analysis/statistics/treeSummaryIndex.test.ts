@@ -1,7 +1,9 @@
 import { buildTree } from '@tests/builders/buildTree';
 
-import { treeSummaryIndex } from './treeSummaryIndex';
+import { getTreeSummaryIndex } from './treeSummaryIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
+
+const TODAY_KEY = 2026_06_15;
 
 test.each([
   ['ABCDEFGHIJKLL', 'L'],
@@ -13,7 +15,7 @@ test.each([
   ]);
 
   const summary = runTaskToCompletion(
-    treeSummaryIndex.load(buildTree({ people: Object.fromEntries(entries) })),
+    getTreeSummaryIndex(TODAY_KEY).load(buildTree({ people: Object.fromEntries(entries) })),
   );
 
   expect(summary.mainSurname).toBe(expectedSurname);

@@ -3,7 +3,7 @@ import { selectTopSurnames } from './rankItems';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { YearRange } from '../../model/yearPeriods';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { defineTreeIndex } from '../../task/TreeIndex';
+import { defineKeyedTreeIndex } from '../../task/TreeIndex';
 import { createEveryoneMembers } from '../scope/ScopeMembers';
 
 const MIN_SURNAME_SHARE = 0.1;
@@ -14,12 +14,13 @@ export interface TreeSummary {
   readonly yearRange: YearRange | null;
 }
 
-export const treeSummaryIndex = defineTreeIndex(summarizeTree);
+/** Takes the key of today, from `createLocalDateKey`. */
+export const getTreeSummaryIndex = defineKeyedTreeIndex(summarizeTree);
 
-function* summarizeTree(tree: FamilyTree): ChunkedTask<TreeSummary> {
+function* summarizeTree(tree: FamilyTree, todayKey: number): ChunkedTask<TreeSummary> {
   const members = createEveryoneMembers(tree);
   const [top] = yield* scaleProgress(selectTopSurnames(tree, members), 0, 0.3);
-  const { yearRange } = yield* scaleProgress(countTotals(tree, members), 0.3, 1);
+  const { yearRange } = yield* scaleProgress(countTotals(tree, members, todayKey), 0.3, 1);
   const isMain = top && top.count >= MIN_SURNAME_SHARE * tree.people.length;
   return { mainSurname: isMain ? top.item.name : null, yearRange };
 }
