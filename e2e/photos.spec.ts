@@ -15,8 +15,13 @@ const PHOTO_LINES = [
   ...['1 OBJE', '2 FILE photo.png', '2 TITL Detail', '2 CROP', '3 WIDTH 256', '3 HEIGHT 256'],
 ];
 
+/** The avatars of the linked people follow it. */
+function getViewerImage(page: Page) {
+  return page.getByRole('dialog').locator('img').first();
+}
+
 function getViewerImageBox(page: Page) {
-  return getBox(page.getByRole('dialog').locator('img').last());
+  return getBox(getViewerImage(page));
 }
 
 test.beforeEach(async ({ page }) => {
@@ -36,7 +41,7 @@ test.beforeEach(async ({ page }) => {
   await selectTab(page, 'People');
   await tapButton(page, /^Ada Cole/);
   await tapButton(page, 'Whole');
-  await expect(page.getByRole('dialog').locator('img')).toBeVisible();
+  await expect(getViewerImage(page)).toBeVisible();
 });
 
 test('a pinch enlarges the photo', async ({ page }) => {

@@ -14,14 +14,14 @@ import { TaskResult } from '@/components/TaskResult';
 import { findMediaUri, isRemotePath } from '@/domain/analysis/photos/mediaCatalog';
 import { mediaIndex, type MediaItem } from '@/domain/analysis/photos/mediaIndex';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import { useAppNavigation, useOpenPerson } from '@/hooks/useAppNavigation';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
-import { formatMediaTitle } from '@/i18n/format/formatMedia';
-import { formatNumber, formatPersonName } from '@/i18n/format/formatText';
+import { formatNumber } from '@/i18n/format/formatText';
 import { useMediaStore } from '@/stores/StoresContext';
 
 import { AddMediaButtons } from './AddMediaButtons';
 import { MediaSteps } from './MediaSteps';
+import { MissingRow } from './MissingRow';
 
 export function MissingMediaScreen(): ReactNode {
   const { t } = useTranslation('photos');
@@ -102,26 +102,6 @@ function MissingList({ items }: { readonly items: readonly MediaItem[] }): React
           </>
         );
       }}
-    />
-  );
-}
-
-function MissingRow({ item }: { readonly item: MediaItem }): ReactNode {
-  const { t } = useTranslation('photos');
-  const openPerson = useOpenPerson();
-  const [person] = item.people;
-  const name = person && formatPersonName(person);
-  const otherCount = item.people.length - 1;
-  const peopleText = otherCount > 0 ? t('missing.people', { name, count: otherCount }) : name;
-  const title = formatMediaTitle(item);
-  const fileIcon = item.kind === 'photo' ? 'image-outline' : 'document-text-outline';
-  return (
-    <MenuRow
-      icon={isRemotePath(item.filePath) ? 'cloud-offline-outline' : fileIcon}
-      iconColor="caption"
-      title={title}
-      subtitle={[peopleText !== title && peopleText, item.filePath].filter(Boolean).join('\n')}
-      onPress={person && (() => openPerson(person))}
     />
   );
 }
