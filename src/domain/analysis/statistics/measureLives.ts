@@ -1,6 +1,6 @@
 import { getBirthDate } from '../../model/events';
-import { hasPastYear } from '../../model/GedDate';
-import { computeAgeAtDeath, getLifeEnd, getLifeStart } from '../../model/lifeSpan';
+import { getKeyYear, hasPastYear } from '../../model/GedDate';
+import { computeAgeAtDeath, getLifeStart } from '../../model/lifeSpan';
 import type { RecordedAge } from '../../model/recordedAge';
 import type { Person } from '../../model/records';
 import {
@@ -63,12 +63,9 @@ export function* measureLives(
     const start = getLifeStart(person);
     const age = start && computeAgeAtDeath(person);
     const ageYears = getPlausibleYears(age);
-    if (
-      !start ||
-      ageYears === null ||
-      !hasPastYear(getLifeEnd(person)?.date ?? start.date, todayKey)
-    )
-      return;
+    if (!start || ageYears === null) return;
+    const endsInFuture = start.date.year + ageYears > getKeyYear(todayKey);
+    if (endsInFuture) return;
     const counts = getCounts(start.date.year);
     counts.lifeCount += 1;
     counts.totalAgeYears += ageYears;
