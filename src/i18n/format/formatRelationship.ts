@@ -42,7 +42,7 @@ export function formatPossessedRelationship(relationship: Relationship): string 
   return formatPossessedChain(getKinshipChain(relationship));
 }
 
-export function formatPossessedChain(chain: readonly Kinship[]): string {
+function formatPossessedChain(chain: readonly Kinship[]): string {
   return formatChain(chain, 'chainPossessive', MAX_COMPACT_GREAT_COUNT);
 }
 
