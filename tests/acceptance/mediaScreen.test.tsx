@@ -146,3 +146,17 @@ test('the notice on Home about missing media stays dismissed after a restart', a
 
   expect(screen.queryByText(/of this tree are not/, { includeHiddenElements: true })).toBeNull();
 });
+
+test('a cancelled import can be finished later', async () => {
+  const services = await renderMediaScreen(TREE);
+  const copy = Promise.withResolvers<void>();
+  jest.spyOn(services.files, 'copyExternalFile').mockReturnValueOnce(copy.promise);
+  services.setPickedDirectory({ 'Photos/ada.jpg': 'image', 'Photos/will.pdf': 'text' });
+  await pressButton('Add a photo folder');
+  await screen.findByText(/^Adding \d of 2 files/);
+
+  await pressButton('Cancel');
+  copy.reject(new Error('Interrupted'));
+
+  expect(await screen.findByRole('button', { name: 'Finish importing' })).toBeVisible();
+});
