@@ -133,8 +133,8 @@ describe('a visible person', () => {
     expect(getPrintable('father').showsPortrait).toBe(true);
   });
 
-  test('shows no portrait when a photo is restricted', () => {
-    const lines = { uncle: ['1 OBJE @M1@'], records: ['0 @M1@ OBJE', '1 RESN privacy'] };
+  test.each(['OBJE', '_PHOTO'])('shows no portrait when the photo of %s is restricted', (tag) => {
+    const lines = { uncle: [`1 ${tag} @M1@`], records: ['0 @M1@ OBJE', '1 RESN privacy'] };
 
     expect(getPrintable('uncle', lines).showsPortrait).toBe(false);
   });

@@ -1,9 +1,10 @@
 import { resolveNode } from '../../gedcom/readRecord';
 import { isRestricted } from '../../gedcom/restrictionTags';
 import type { FamilyTree } from '../../model/FamilyTree';
-import { findChild, findChildren, type GedNode } from '../../model/GedNode';
+import { findChild, type GedNode } from '../../model/GedNode';
 import type { Family } from '../../model/records';
 import { getUnionStatus, type UnionStatus } from '../../model/unions';
+import { listOwnLinks } from '../photos/readPortraits';
 
 /** Examines the primary name, from which `Person.fullName` comes. */
 export function hasRestrictedName(recordNode: GedNode): boolean {
@@ -18,7 +19,7 @@ export function hasRestrictedParentage({ children }: GedNode): boolean {
 
 /** Any of a person's media may be chosen as the portrait. */
 export function hasRestrictedMedia(tree: FamilyTree, recordNode: GedNode): boolean {
-  return findChildren(recordNode, 'OBJE').some(
+  return listOwnLinks(tree, recordNode).some(
     (link) => isRestricted(link) || isRestricted(resolveNode(tree, link) ?? link),
   );
 }
