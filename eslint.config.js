@@ -18,7 +18,7 @@ const LAYERS = [
 const DOMAIN_LAYERS = [
   ['domain/export', 'domain/layout'],
   ['domain/analysis'],
-  ['domain/gedcom', 'domain/text'],
+  ['domain/gazetteer', 'domain/gedcom', 'domain/text'],
   ['domain/task'],
   ['domain/model'],
 ];

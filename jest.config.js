@@ -33,7 +33,7 @@ function createPlatformProject(platform) {
     // Jest adds these to the transforms of the preset.
     transform: {
       '\\.mjs$': 'babel-jest',
-      '\\.gdz$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      '\\.(gdz|bin)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: [

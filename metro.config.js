@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The sample tree is a bundled asset.
-config.resolver.assetExts.push('gdz');
+// The sample tree and the map data are bundled assets.
+config.resolver.assetExts.push('gdz', 'bin');
 
 module.exports = config;

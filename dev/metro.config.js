@@ -6,6 +6,6 @@ const config = getDefaultConfig(__dirname);
 
 // The app's source and node_modules are outside this project root.
 config.watchFolders = [path.resolve(__dirname, '..')];
-config.resolver.assetExts.push('gdz');
+config.resolver.assetExts.push('gdz', 'bin');
 
 module.exports = config;

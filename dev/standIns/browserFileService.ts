@@ -1,10 +1,10 @@
-import { Asset } from 'expo-asset';
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 import type { FileService } from '@/services/FileService';
 
 import { browserExternalFiles, getExternalFile } from './browserExternalFiles';
 import { computeSha256 } from './computeSha256';
+import { fetchBundledAsset } from './fetchBundledAsset';
 import sampleAssetId from '../../assets/sample/ashby-family.gdz';
 
 const fileStore = createStore('goldbough-files', 'files');
@@ -15,10 +15,7 @@ export const browserFileService: FileService = {
   ...browserExternalFiles,
   copyExternalFile: async (uri, path) =>
     writeBlob(path, new Blob([await getExternalFile(uri).arrayBuffer()])),
-  async readSampleFile() {
-    const response = await fetch(Asset.fromModule(sampleAssetId).uri);
-    return new Uint8Array(await response.arrayBuffer());
-  },
+  readSampleFile: () => fetchBundledAsset(sampleAssetId),
   readFile,
   writeFile: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
   async writeFileInParts(path, writeParts) {

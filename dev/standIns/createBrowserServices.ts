@@ -1,3 +1,4 @@
+import { ASSET_IDS } from '@/services/assetIds';
 import type { Services } from '@/services/Services';
 
 import { browserFileService } from './browserFileService';
@@ -6,6 +7,7 @@ import { browserKeyValueStorage } from './browserKeyValueStorage';
 import { browserPrintingService } from './browserPrintingService';
 import { browserSharingService } from './browserSharingService';
 import { computeSha256 } from './computeSha256';
+import { fetchBundledAsset } from './fetchBundledAsset';
 
 export function createBrowserServices(): Services {
   return {
@@ -15,6 +17,7 @@ export function createBrowserServices(): Services {
     hashing: { computeSha256 },
     sharing: browserSharingService,
     printing: browserPrintingService,
+    assets: { readAsset: (name) => fetchBundledAsset(ASSET_IDS[name]) },
     haptics: { playLightImpact: () => undefined },
     appearance: { setColorScheme: () => undefined },
     clock: { getCurrentDate: () => new Date() },

@@ -63,6 +63,13 @@ export interface PrintingService {
   sharePdf(job: PrintJob, fileName: string): Promise<void>;
 }
 
+export type AssetName = 'gazetteer';
+
+export interface AssetService {
+  /** Reads a data file that is bundled with the app. */
+  readAsset(name: AssetName): Promise<Uint8Array>;
+}
+
 export interface HapticsService {
   playLightImpact(): void;
 }
@@ -84,6 +91,7 @@ export interface Services {
   readonly hashing: HashingService;
   readonly sharing: SharingService;
   readonly printing: PrintingService;
+  readonly assets: AssetService;
   readonly haptics: HapticsService;
   readonly appearance: AppearanceService;
   readonly clock: Clock;

@@ -3,3 +3,8 @@ declare module '*.gdz' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.bin' {
+  const assetId: number;
+  export default assetId;
+}

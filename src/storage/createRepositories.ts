@@ -5,12 +5,14 @@ import {
   annotatedPersonSchema,
   filePreferencesSchema,
   knownFileSchema,
+  placeChoiceSchema,
   recentFileSchema,
   settingsSchema,
   type AnnotatedPerson,
   type FilePreferences,
   type KnownFile,
   type RecentFile,
+  type StoredPlaceChoice,
   type StoredSettings,
 } from './schemas';
 
@@ -19,6 +21,7 @@ interface Repositories {
   readonly settings: Repository<StoredSettings>;
   readonly filePreferences: Repository<FilePreferences>;
   readonly knownFiles: Repository<KnownFile>;
+  readonly placeChoices: Repository<StoredPlaceChoice>;
   readonly annotatedPeople: Repository<AnnotatedPerson>;
 }
 
@@ -61,6 +64,7 @@ function createFormat2Repositories(services: StorageServices): Repositories {
     settings: createRepository(services, 'settings', settingsSchema),
     filePreferences: createRepository(services, 'filePreferences', filePreferencesSchema),
     knownFiles: createRepository(services, 'knownFiles', knownFileSchema),
+    placeChoices: createRepository(services, 'placeChoices', placeChoiceSchema),
     // One value holds only about 400 full notes.
     annotatedPeople: createRepository(services, 'person', annotatedPersonSchema, 'keyPerRecord'),
   };

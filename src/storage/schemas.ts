@@ -86,6 +86,24 @@ export const filePreferencesSchema = z.object({
   assignedXrefs: z.record(z.string(), z.string()).optional(),
 });
 
+const chosenTownSchema = z.object({
+  fullName: z.string(),
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+});
+
+export const placeChoiceSchema = z.object({
+  /** The folded place name. */
+  id: z.string(),
+  // `automatic` is the tombstone of an undone choice.
+  choice: z.union([
+    z.object({ kind: z.literal('town'), town: chosenTownSchema }),
+    z.object({ kind: z.literal('removed') }),
+    z.object({ kind: z.literal('automatic') }),
+  ]),
+  updatedAt: timestampSchema,
+});
+
 export type Flag = z.infer<typeof flagSchema>;
 export type Note = z.infer<typeof noteSchema>;
 export type AnnotatedPerson = z.infer<typeof annotatedPersonSchema>;
@@ -93,3 +111,4 @@ export type KnownFile = z.infer<typeof knownFileSchema>;
 export type RecentFile = z.infer<typeof recentFileSchema>;
 export type StoredSettings = z.infer<typeof settingsSchema>;
 export type FilePreferences = z.infer<typeof filePreferencesSchema>;
+export type StoredPlaceChoice = z.infer<typeof placeChoiceSchema>;

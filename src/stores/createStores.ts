@@ -16,6 +16,7 @@ import {
 import { createFocusStore, type FocusState } from './createFocusStore';
 import { createKnownFilesStore, type KnownFilesState } from './createKnownFilesStore';
 import { createOpenFileStore, type OpenFileState } from './createOpenFileStore';
+import { createPlaceChoicesStore, type PlaceChoicesState } from './createPlaceChoicesStore';
 import { createRecentsStore, type RecentsState } from './createRecentsStore';
 import type { RecordStore } from './createRecordStore';
 import { createSettingsStore, type SettingsState } from './createSettingsStore';
@@ -32,6 +33,7 @@ export interface Stores {
   readonly filePreferences: StoreApi<FilePreferencesState>;
   readonly knownFiles: StoreApi<KnownFilesState>;
   readonly annotations: StoreApi<AnnotationsState>;
+  readonly placeChoices: StoreApi<PlaceChoicesState>;
   /** All of the above except `openFile`, `media`, `focus` and `carryOver`. */
   readonly persistedStores: readonly RecordStore<StoredRecord>[];
   /**
@@ -51,6 +53,7 @@ export function createStores(services: Services): Stores {
     filePreferences: createFilePreferencesStore(repositories.filePreferences),
     knownFiles: createKnownFilesStore(repositories.knownFiles),
     annotations: createAnnotationsStore(repositories.annotatedPeople, services.clock),
+    placeChoices: createPlaceChoicesStore(repositories.placeChoices, services.clock),
   };
   const media = createMediaStore(services.files, stores.recents, (file): Promise<void> =>
     openFile.getState().importFile(file),

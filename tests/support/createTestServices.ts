@@ -1,4 +1,5 @@
 import type {
+  AssetName,
   KeyValueStorage,
   OutputFile,
   PrintJob,
@@ -7,6 +8,7 @@ import type {
 } from '@/services/Services';
 
 import { computeSha256, createTestFileServices } from './createTestFileServices';
+import { readMapAsset } from './readMapAsset';
 
 export type TestServices = ReturnType<typeof createTestServices>;
 
@@ -42,6 +44,7 @@ export function createTestServices() {
       printPdf: async (job) => void printedJobs.push(job),
       sharePdf: async (job, fileName) => void sharedPdfs.push({ job, fileName }),
     },
+    assets: { readAsset: jest.fn(async (name: AssetName) => readMapAsset(name)) },
     haptics: { playLightImpact: jest.fn() },
     appearance: { setColorScheme: jest.fn() },
     clock: { getCurrentDate: () => currentDate },

@@ -1,3 +1,4 @@
+import { ASSET_IDS } from '../assetIds';
 import type { Services } from '../Services';
 import { deviceAppearanceService } from './deviceAppearanceService';
 import { deviceFileService } from './deviceFileService';
@@ -7,6 +8,7 @@ import { deviceIncomingFileService } from './deviceIncomingFileService';
 import { deviceKeyValueStorage } from './deviceKeyValueStorage';
 import { devicePrintingService } from './devicePrintingService';
 import { deviceSharingService } from './deviceSharingService';
+import { readBundledAsset } from './readBundledAsset';
 
 export function createDeviceServices(): Services {
   return {
@@ -16,6 +18,7 @@ export function createDeviceServices(): Services {
     hashing: deviceHashingService,
     sharing: deviceSharingService,
     printing: devicePrintingService,
+    assets: { readAsset: (name) => readBundledAsset(ASSET_IDS[name]) },
     haptics: deviceHapticsService,
     appearance: deviceAppearanceService,
     clock: { getCurrentDate: () => new Date() },

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -12,6 +11,7 @@ import type {
 } from '../FileService';
 import { getUriName, listExternalDirectory, pickDirectory } from './externalDirectories';
 import { deleteSystemCopy, openExternalFile } from './openExternalFile';
+import { readBundledAsset } from './readBundledAsset';
 import { deleteIfExists, deleteTemporaryFiles, runInTemporaryDirectory } from './temporaryFiles';
 
 const PICKER_MIME_TYPES: Record<PickerFilter, string[]> = {
@@ -43,7 +43,7 @@ export const deviceFileService: FileService = {
   },
   copyExternalFile: (uri, path) => writeAtomically(path, (file) => new File(uri).copy(file)),
   releaseExternalFile: async (uri) => deleteSystemCopy(uri),
-  readSampleFile,
+  readSampleFile: () => readBundledAsset(sampleAssetId),
   readFile: async (path) => new File(Paths.document, path).bytes(),
   writeFile: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
   writeFileInParts,
@@ -78,12 +78,6 @@ async function pickFile(filter: PickerFilter): Promise<ExternalFile | null> {
 async function pickFiles(): Promise<ExternalEntry[]> {
   const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
   return (assets ?? []).map(({ uri, name }) => ({ uri, name, isDirectory: false }));
-}
-
-async function readSampleFile(): Promise<Uint8Array> {
-  const { localUri } = await Asset.fromModule(sampleAssetId).downloadAsync();
-  if (localUri === null) throw new Error('The sample asset has no localUri');
-  return new File(localUri).bytes();
 }
 
 /** Moves the file that `writeContent` creates to `path`, so that `path` is never partly written. */

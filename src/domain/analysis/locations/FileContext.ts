@@ -1,0 +1,39 @@
+import type { Step } from './narrowLevels';
+import { getCountryRow, type GazetteerEntry } from '../../gazetteer/readEntry';
+
+/** A file is at home in a country that has this share of its place names. */
+const MIN_HOME_SHARE = 0.02;
+const MIN_HOME_NAME_COUNT = 3;
+
+/** What the unambiguous place names of a file say about its ambiguous ones. */
+export class FileContext {
+  private nameCount = 0;
+  private readonly nameCountsByCountry = new Map<number, number>();
+  private readonly qualifiedRows = new Set<number>();
+
+  addName(steps: readonly Step[]): void {
+    this.nameCount += 1;
+    const [first, ...others] = steps.at(-1)?.candidates ?? [];
+    if (!first || others.some((other) => getCountryRow(other) !== getCountryRow(first))) return;
+    const countryRow = getCountryRow(first);
+    this.nameCountsByCountry.set(countryRow, (this.nameCountsByCountry.get(countryRow) ?? 0) + 1);
+    if (steps.length === 1) return;
+    this.qualifiedRows.add(countryRow);
+    const towns = [first, ...others].filter(({ kind }) => kind === 'town');
+    if (towns.length === 1 && towns[0]) this.qualifiedRows.add(towns[0].row);
+  }
+
+  /** Whether a name of several levels identifies `entry`. */
+  isQualified(entry: GazetteerEntry): boolean {
+    return this.qualifiedRows.has(entry.row);
+  }
+
+  isInHomeCountry(entry: GazetteerEntry, minShare = MIN_HOME_SHARE): boolean {
+    const countryRow = getCountryRow(entry);
+    const count = this.nameCountsByCountry.get(countryRow) ?? 0;
+    return (
+      count >= this.nameCount * minShare &&
+      (count >= MIN_HOME_NAME_COUNT || this.qualifiedRows.has(countryRow))
+    );
+  }
+}

@@ -1,0 +1,65 @@
+import { createResidences, locateTestPlaces } from '@tests/support/locateTestPlaces';
+
+function findName(placeName: string, ...otherNames: string[]) {
+  return locateTestPlaces(createResidences(placeName, ...otherNames)).getName(placeName);
+}
+
+test.each([
+  ['its county', 'Ludlow, Shropshire, England', /^Ludlow, Shropshire/],
+  ['its state', 'Paris, Texas', /^Paris, .*Texas/],
+  ['a postal abbreviation', 'Ludlow, VT', /^Ludlow, .*Vermont/],
+  ['a traditional abbreviation', 'Salem, Essex Co., Mass.', /^Salem, Essex County/],
+  ['native names', 'München, Bayern, Deutschland', /^Munich/],
+  ['Cyrillic names', 'г. Тверь, Россия', /^Tver/],
+  ['a former name', 'Breslau, Schlesien', /^Wrocław/],
+  ['a historic county', 'Whitby, Yorkshire', /^Whitby, North Yorkshire/],
+  ['a county that it has left', 'Liverpool, Lancashire, England', /^Liverpool/],
+  ['a country that it has left', 'Strassburg, Germany', /^Strasbourg/],
+  ['empty parts and a postal code', ', Tarare, 69170, , FRANCE', /^Tarare/],
+  ['a house number', 'Žalec 46, Slovenija', /^Žalec/],
+  ['no commas', 'Dayton Ohio USA', /^Dayton, .*Ohio/],
+  ['its castle', 'Ludlow Castle, England', /^Ludlow/],
+  ['an unknown building', 'The Old Forge, Clun, Shropshire', /^Clun/],
+])('finds a town written with %s', (_, placeName, expected) => {
+  expect(findName(placeName)).toMatch(expected);
+});
+
+test.each([
+  ['an unknown village', 'Nethercombe Parva, Shropshire, England', 'county'],
+  ['a county that has the name of its seat', 'Co. Kilkenny, Ireland', 'county'],
+  ['a state that has the name of its city', 'New York, USA', 'region'],
+  ['a town of another state', 'Chicago, Ohio, USA', 'region'],
+  [
+    'an unknown village in a county named like a distant town',
+    'Nowhere Mills, Spencer, Indiana',
+    'county',
+  ],
+  ['a town that has the name of a distant county', 'Decatur, Tennessee', 'region'],
+  ['an ambiguous town', 'Springfield, USA', 'country'],
+  ['a palace named after a distant town', 'Buckingham Palace, England', 'region'],
+])('stays at the area for %s', (_, placeName, precision) => {
+  expect(locateTestPlaces(createResidences(placeName)).getLocation(placeName)).toMatchObject({
+    precision,
+  });
+});
+
+test.each(['Springfield', 'Unknown', 'None', 'At sea', 'Paris, Xanadu Territories', 'Mill Island'])(
+  'leaves "%s" off the map',
+  (placeName) => {
+    expect(findName(placeName)).toBeNull();
+  },
+);
+
+test('takes an ambiguous name for the town that the file names in full', () => {
+  expect(findName('Ludlow', 'Ludlow, Vermont')).toMatch(/Vermont/);
+});
+
+test('takes an ambiguous name for the town in the country of the other places', () => {
+  expect(findName('Ludlow', 'Clun, England')).toMatch(/Shropshire/);
+});
+
+test('does not take a cemetery for a town of the same name', () => {
+  const { getName } = locateTestPlaces(['1 BURI Oak Hill', '2 PLAC Ohio, USA']);
+
+  expect(getName('Oak Hill, Ohio, USA')).toBe('Ohio, United States');
+});

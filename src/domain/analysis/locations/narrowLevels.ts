@@ -1,0 +1,92 @@
+import type { Level } from './readLevels';
+import { computeDistanceKm } from '../../gazetteer/Coordinates';
+import type { NameMatch } from '../../gazetteer/findEntries';
+import { getCountryRow, type GazetteerEntry } from '../../gazetteer/readEntry';
+
+/** The matches of one level that agree with all larger levels that the gazetteer knows. */
+export interface Step {
+  readonly levelIndex: number;
+  readonly candidates: readonly NameMatch[];
+}
+
+/** A village may be written under the town of its parish or district. */
+const TOWN_RADIUS_KM = 35;
+/** County borders have moved, most of all around cities. */
+const COUNTY_MARGIN_KM = 12;
+const CITY_COUNTY_MARGIN_KM = 35;
+/** So have those of countries, but only a city is well known enough to be found beyond one. */
+const COUNTRY_MARGIN_KM = 250;
+/** The circle around a larger country covers too much of its neighbours. */
+const MAX_SHIFTED_COUNTRY_RADIUS_KM = 800;
+const MIN_CITY_POPULATION = 100_000;
+
+const KIND_RANKS = { country: 0, region: 1, county: 2, town: 3 };
+
+/** Reads `levels` from the largest, and skips those with no match inside the step before. */
+export function narrowLevels(levels: readonly Level[]): Step[] {
+  const steps: Step[] = [];
+  levels.forEach(({ matches }, levelIndex) => {
+    const outerEntries = steps.at(-1)?.candidates;
+    const candidates = outerEntries ? selectMatchesWithin(matches, outerEntries) : matches;
+    if (candidates.length > 0) steps.push({ levelIndex, candidates });
+  });
+  return steps;
+}
+
+export function isWithin(entry: GazetteerEntry, area: GazetteerEntry): boolean {
+  if (!area.isHistoric) return entry.ancestorRows.includes(area.row);
+  const [parentRow] = area.ancestorRows;
+  return (
+    entry.row !== area.row &&
+    KIND_RANKS[entry.kind] >= KIND_RANKS[area.kind] &&
+    (parentRow === undefined || entry.ancestorRows.includes(parentRow)) &&
+    computeDistanceKm(entry, area) <= area.radiusKm
+  );
+}
+
+function selectMatchesWithin(
+  matches: readonly NameMatch[],
+  outerEntries: readonly GazetteerEntry[],
+): NameMatch[] {
+  const innerMatches = matches.filter((match) =>
+    outerEntries.some((outer) => isWithin(match, outer)),
+  );
+  if (innerMatches.length > 0) return innerMatches;
+  const isOnlyMatch = matches.length === 1;
+  return matches.filter((match) => outerEntries.some((outer) => isNear(match, outer, isOnlyMatch)));
+}
+
+function isNear(entry: GazetteerEntry, outer: GazetteerEntry, isOnlyMatch: boolean): boolean {
+  const isSameCountry = getCountryRow(entry) === getCountryRow(outer);
+  const isCity = entry.population >= MIN_CITY_POPULATION;
+  const marginKm = computeDistanceKm(entry, outer) - outer.radiusKm;
+  if (entry.isHistoric && entry.row !== outer.row) {
+    // A historic area may span several of today's, and so have none as its parent.
+    if (outer.kind === 'country' || outer.kind === 'region') return marginKm <= entry.radiusKm;
+  }
+  switch (outer.kind) {
+    case 'town':
+      return entry.kind === 'town' && marginKm <= TOWN_RADIUS_KM;
+    case 'county':
+      return (
+        entry.kind === 'town' &&
+        isInSameRegion(entry, outer) &&
+        marginKm <= (isCity ? CITY_COUNTY_MARGIN_KM : COUNTY_MARGIN_KM)
+      );
+    case 'region':
+      return (
+        isOnlyMatch && isSameCountry && entry.kind !== 'region' && marginKm <= COUNTY_MARGIN_KM
+      );
+    case 'country':
+      return (
+        entry.kind !== 'country' &&
+        isCity &&
+        outer.radiusKm < MAX_SHIFTED_COUNTRY_RADIUS_KM &&
+        marginKm <= COUNTRY_MARGIN_KM
+      );
+  }
+}
+
+function isInSameRegion(town: GazetteerEntry, county: GazetteerEntry): boolean {
+  return county.ancestorRows.every((row) => town.ancestorRows.includes(row));
+}

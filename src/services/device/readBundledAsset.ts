@@ -1,0 +1,8 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+export async function readBundledAsset(assetId: number): Promise<Uint8Array> {
+  const { localUri } = await Asset.fromModule(assetId).downloadAsync();
+  if (localUri === null) throw new Error(`The asset with assetId ${assetId} has no localUri`);
+  return new File(localUri).bytes();
+}
