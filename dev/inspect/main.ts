@@ -21,6 +21,7 @@ import {
 } from './commands';
 import { describePerson } from './describePerson';
 import { listMediaMatches } from './listMediaMatches';
+import { listPlaceLocations } from './listPlaceLocations';
 import { loadTree, readGedcomFile } from './loadTree';
 
 const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
@@ -32,6 +33,7 @@ const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
   search FILE QUERY
   quality FILE
   duplicates FILE
+  places FILE
   match FILE OTHER_FILE
   media ARCHIVE
   export FILE --root XREF [--scope ${BRANCH_SCOPES.join('|')}] [--depth COUNT] [--include-details]`;
@@ -68,6 +70,7 @@ const COMMANDS: Record<string, Command> = {
   search: (tree, words) => searchNames(tree, words.join(' ')),
   quality: listQualityIssues,
   duplicates: listDuplicates,
+  places: listPlaceLocations,
   match(tree, [otherFilePath], { encoding }) {
     if (!otherFilePath) throw new Error(USAGE);
     return listMatches(tree, loadTree(otherFilePath, encoding));

@@ -18,6 +18,8 @@ import { MissingMediaScreen } from '@/screens/gallery/MissingMediaScreen';
 import { GedcomHelpScreen } from '@/screens/gedcomHelp/GedcomHelpScreen';
 import { MyNotesScreen } from '@/screens/myNotes/MyNotesScreen';
 import { PersonScreen } from '@/screens/person/PersonScreen';
+import { PlaceLocationScreen } from '@/screens/placeLocation/PlaceLocationScreen';
+import { UnplacedPlacesScreen } from '@/screens/placeLocation/UnplacedPlacesScreen';
 import { PlaceScreen } from '@/screens/places/PlaceScreen';
 import { PlacesScreen } from '@/screens/places/PlacesScreen';
 import { QualityScreen } from '@/screens/quality/QualityScreen';
@@ -63,6 +65,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
       <Stack.Screen name="Place" component={PlaceScreen} />
+      <Stack.Screen name="PlaceLocation" component={PlaceLocationScreen} />
+      <Stack.Screen name="UnplacedPlaces" component={UnplacedPlacesScreen} />
       <Stack.Screen name="Sources" component={SourcesScreen} />
       <Stack.Screen name="Source" component={SourceScreen} />
       <Stack.Screen name="Relationship" component={RelationshipScreen} />

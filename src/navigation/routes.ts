@@ -31,6 +31,9 @@ export type RootStackParamList = {
   Places: undefined;
   /** `name` is a PLAC value, or the trailing part of one. */
   Place: { name: string; initialView?: 'events' | 'places'; scope?: PersonScope };
+  /** `placeName` is a `Place.fullName`. */
+  PlaceLocation: { placeName: string };
+  UnplacedPlaces: undefined;
   Sources: undefined;
   Source: { xref: string };
   Relationship: { firstXref?: string; secondXref?: string } | undefined;

@@ -4,7 +4,12 @@ import { convertAnnotations } from './format1/convertAnnotations';
 import { format1AnnotationsSchema } from './format1/schemas';
 import { isValid } from './isValid';
 import { parseJson } from './parseJson';
-import { annotatedPersonSchema, knownFileSchema, STORAGE_FORMAT_VERSION } from './schemas';
+import {
+  annotatedPersonSchema,
+  knownFileSchema,
+  placeChoiceSchema,
+  STORAGE_FORMAT_VERSION,
+} from './schemas';
 
 const BACKUP_FORMAT = 'goldbough-backup';
 const BACKUP_START = new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
@@ -16,6 +21,7 @@ const backupSchema = z.object({
   people: z.array(annotatedPersonSchema),
   files: z.array(knownFileSchema),
   chosenEncodings: z.array(z.object({ fileHash: z.string(), encoding: z.string() })),
+  placeChoices: z.array(placeChoiceSchema).optional(),
 });
 
 export type Backup = z.infer<typeof backupSchema>;

@@ -8,10 +8,15 @@ import { formatLifeSpanFromDates } from './formatLifeSpan';
 import { joinDetails } from './formatText';
 
 /** Returns "12 notes and 30 bookmarks", without a part whose count is 0. */
-export function formatAnnotationCounts({ noteCount, bookmarkCount }: AnnotationCounts): string {
+export function formatAnnotationCounts({
+  noteCount,
+  bookmarkCount,
+  placeChoiceCount = 0,
+}: AnnotationCounts): string {
   return joinWithAnd([
     noteCount > 0 ? i18n.t('myNotes:noteCount', { count: noteCount }) : '',
     bookmarkCount > 0 ? i18n.t('myNotes:bookmarkCount', { count: bookmarkCount }) : '',
+    placeChoiceCount > 0 ? i18n.t('placeLocation:choiceCount', { count: placeChoiceCount }) : '',
   ]);
 }
 

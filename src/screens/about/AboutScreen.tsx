@@ -54,6 +54,16 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode
               subtitle={t('licenses.subtitle')}
               onPress={() => navigation.navigate('Licenses')}
             />
+            <MenuRow
+              icon="location-outline"
+              title={t('geoNames.title')}
+              subtitle={t('geoNames.subtitle')}
+            />
+            <MenuRow
+              icon="earth-outline"
+              title={t('naturalEarth.title')}
+              subtitle={t('naturalEarth.subtitle')}
+            />
           </RowGroup>
         </Section>
       </ScreenScrollView>

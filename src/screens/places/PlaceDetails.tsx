@@ -18,6 +18,7 @@ import { usePersonScope, useScopedTask } from '@/hooks/usePersonScope';
 import { useTodayKey } from '@/hooks/useTodayKey';
 
 import { PlaceHeader } from './PlaceHeader';
+import { PlaceLocationChip } from './PlaceLocationChip';
 import { PlaceShareButton } from './PlaceShareButton';
 import { PLACE_VIEWS, PlaceViewContent, type PlaceView } from './PlaceViewContent';
 
@@ -63,6 +64,7 @@ export function PlaceDetails({
       <PlaceHeader place={place} scope={scope} overview={overview} hasTitle={hasTitle} />
       <ChipRow>
         <ScopeChip tree={tree} scope={scope} onChange={setScope} />
+        <PlaceLocationChip tree={tree} place={place} />
       </ChipRow>
       <UnderlineTabs
         options={views.map((value) => ({ value, label: t(`views.${value}`) }))}

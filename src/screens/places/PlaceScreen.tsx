@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
 import { NoFileState } from '@/components/file/RequireFile';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { findPlace, placeIndex } from '@/domain/analysis/places/placeIndex';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
 import type { RootScreenProps, RootStackParamList } from '@/navigation/routes';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { PlaceDetails } from './PlaceDetails';
+import { PlaceNotFoundState } from './PlaceNotFoundState';
 
 export function PlaceScreen({ route }: RootScreenProps<'Place'>): ReactNode {
   const file = useOpenFileStore((state) => state.openFile);
@@ -28,7 +27,6 @@ type PlaceLookupProps = RootStackParamList['Place'] & { readonly tree: FamilyTre
 
 function PlaceLookup({ tree, name, initialView, scope }: PlaceLookupProps): ReactNode {
   const { t } = useTranslation('places');
-  const navigation = useAppNavigation();
   const state = useTreeIndex(placeIndex, tree);
   const place = state.status === 'done' ? findPlace(state.result, name) : null;
   if (place) {
@@ -39,14 +37,7 @@ function PlaceLookup({ tree, name, initialView, scope }: PlaceLookupProps): Reac
   return (
     <Screen>
       <TaskResult state={state} progressLabel={t('preparing')}>
-        {() => (
-          <EmptyState
-            icon="location-outline"
-            title={t('notFound.title')}
-            message={t('notFound.message')}
-            action={{ label: t('notFound.action'), onPress: () => navigation.replace('Places') }}
-          />
-        )}
+        {() => <PlaceNotFoundState />}
       </TaskResult>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/components/AppText';
 import { RowGroup } from '@/components/Card';
@@ -11,6 +12,7 @@ import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
 import type { OutputFile } from '@/services/Services';
 import { createBackupFile } from '@/stores/annotations/backup';
 import { countAllAnnotations } from '@/stores/annotations/countAnnotations';
+import { listPlaceChoices } from '@/stores/annotations/restorePlaceChoices';
 import { useServices, useStores } from '@/stores/StoresContext';
 
 import { RestoreRow } from './RestoreRow';
@@ -20,7 +22,14 @@ export function BackupSection(): ReactNode {
   const stores = useStores();
   const services = useServices();
   const showSnackbar = useSnackbar();
-  const counts = formatAnnotationSummary(countAllAnnotations(useAnnotationRecords()));
+  const placeChoiceCount = useStore(
+    stores.placeChoices,
+    ({ records }) => listPlaceChoices(records).length,
+  );
+  const counts = formatAnnotationSummary({
+    ...countAllAnnotations(useAnnotationRecords()),
+    placeChoiceCount,
+  });
   // The native picker rejects a second call, such as that of a double tap.
   const [isBusy, setIsBusy] = useState(false);
 

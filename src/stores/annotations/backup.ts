@@ -11,6 +11,7 @@ import {
 import type { Stores } from '../createStores';
 import { listLinkedFileKeys } from './annotatedPerson';
 import { getAnnotationIndex } from './annotationIndex';
+import { listPlaceChoices } from './restorePlaceChoices';
 
 const MAX_BACKUP_BYTE_COUNT = 100 * 1024 * 1024;
 
@@ -35,6 +36,7 @@ export async function createBackupFile(stores: Stores, fileName: string): Promis
     chosenEncodings: preferences.flatMap(({ id, chosenEncoding }) =>
       chosenEncoding ? [{ fileHash: id, encoding: chosenEncoding }] : [],
     ),
+    placeChoices: listPlaceChoices(stores.placeChoices.getState().records),
   });
   return { fileName, mimeType: 'application/json', bytes };
 }

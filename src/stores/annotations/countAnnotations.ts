@@ -10,6 +10,8 @@ export interface AnnotationCounts {
   readonly bookmarkCount: number;
   readonly pairCount: number;
   readonly homeCount: number;
+  /** Only a backup counts these, since they belong to no person and to no file. */
+  readonly placeChoiceCount?: number;
 }
 
 export function countAnnotations(

@@ -1,4 +1,5 @@
 import type { Backup } from '@/storage/backupFile';
+import type { StoredPlaceChoice } from '@/storage/schemas';
 
 import { selectChosenEncoding } from '../createFilePreferencesStore';
 import type { Stores } from '../createStores';
@@ -7,6 +8,7 @@ import { collapseCopies } from './collapseCopies';
 import { countAddedAnnotations, type AnnotationCounts } from './countAnnotations';
 import { previewEdit, type Draft } from './createDraft';
 import { restorePeople, type DeletedAnnotationPolicy } from './restorePeople';
+import { selectRestoredChoices } from './restorePlaceChoices';
 
 export interface RestoreReport {
   readonly added: AnnotationCounts;
@@ -26,7 +28,15 @@ export async function restoreBackup(
   const getRecords = (): PersonRecords => stores.annotations.getState().records;
   const recordsBefore = getRecords();
   const { applyEdit } = stores.annotations.getState();
+  const selectChoices = (choicePolicy: DeletedAnnotationPolicy): StoredPlaceChoice[] =>
+    selectRestoredChoices(
+      stores.placeChoices.getState().records,
+      backup.placeChoices ?? [],
+      choicePolicy,
+    );
+  const addedChoices = selectChoices(policy);
   const writes = [
+    stores.placeChoices.getState().putRecords(addedChoices),
     applyEdit((draft) => restorePeople(draft, backup.people, policy)),
     applyEdit(collapseCopies),
   ];
@@ -34,7 +44,11 @@ export async function restoreBackup(
   const added = countAddedAnnotations(recordsBefore, getRecords());
   const leftOut = countAddedAnnotations(getRecords(), previewEdit(getRecords(), restoreAll));
   const isSaved = (await Promise.all(writes)).every(Boolean) && areFilesSaved;
-  return { added, leftOut, isSaved };
+  return {
+    added: addChoiceCount(added, addedChoices),
+    leftOut: addChoiceCount(leftOut, selectChoices('restoreDeleted')),
+    isSaved,
+  };
 }
 
 /** Applies a restored encoding to the open file, and repeats the carry-over offer of every file. */
@@ -46,6 +60,13 @@ export async function applyRestoredState(stores: Stores): Promise<void> {
   const encoding = selectChosenEncoding(stores.filePreferences.getState(), openFile.fileHash);
   if (encoding && encoding !== openFile.tree.encoding) await reopenWithEncoding(encoding);
   else await stores.carryOver.getState().checkOpenFile();
+}
+
+function addChoiceCount(
+  counts: AnnotationCounts,
+  choices: readonly StoredPlaceChoice[],
+): AnnotationCounts {
+  return choices.length > 0 ? { ...counts, placeChoiceCount: choices.length } : counts;
 }
 
 async function restoreFiles(

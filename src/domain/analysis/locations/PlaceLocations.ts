@@ -25,12 +25,14 @@ export interface PlaceLocations {
   readonly gazetteer: Gazetteer;
   /** The places with events of their own and a location, in the order of the place index. */
   readonly locatedPlaces: readonly Place[];
-  /** The other places with events of their own. */
+  /** The other places with events of their own, those with the most first. */
   readonly unplacedPlaces: readonly Place[];
   readonly getPlaceLocation: (place: Place) => PlaceLocation | null;
   /** Prefers the event's own coordinates to those of other events at a place of the same name. */
   readonly getEventLocation: (event: GedEvent) => PlaceLocation | null;
   readonly getEventPlace: (event: GedEvent) => Place | null;
+  readonly findPlaceByName: (placeName: string) => Place | null;
+  readonly hasOwnChoice: (place: Place) => boolean;
   /** Returns the choice that decides the location of `place`: its own or an enclosing place's. */
   readonly getChoice: (place: Place) => PlaceChoice;
   /** Returns the full name of the town or area at which `place` is, if the gazetteer gave it. */
@@ -45,8 +47,12 @@ export function applyPlaceChoices(
 ): PlaceLocations {
   const { gazetteer, index, eventPlaces, coordinatesByPlace, matchPlace } = automatic;
 
+  function getOwnChoice({ key }: Place): PlaceChoice {
+    return choices.get(key)?.choice ?? AUTOMATIC_CHOICE;
+  }
+
   function getChoice(place: Place): PlaceChoice {
-    const choice = choices.get(place.key)?.choice ?? AUTOMATIC_CHOICE;
+    const choice = getOwnChoice(place);
     if (choice.kind !== 'automatic' || !place.parent || choices.size === 0) return choice;
     // A church follows the choice for its town. A town that was found ignores that for its county.
     const hasOwnLocation =
@@ -70,11 +76,11 @@ export function applyPlaceChoices(
     return entry ? createLocation(entry, entry.kind) : null;
   });
 
-  const findPlaceByText = memoize((text: string) => findPlace(index, text));
+  const findPlaceByName = memoize((text: string) => findPlace(index, text));
 
   function getEventPlace(event: GedEvent): Place | null {
     const cemetery = automatic.cemeteriesByBurial.get(event);
-    return cemetery ?? (event.place === null ? null : findPlaceByText(event.place));
+    return cemetery ?? (event.place === null ? null : findPlaceByName(event.place));
   }
 
   function getEventLocation(event: GedEvent): PlaceLocation | null {
@@ -94,10 +100,14 @@ export function applyPlaceChoices(
   return {
     gazetteer,
     locatedPlaces: eventPlaces.filter((place) => getPlaceLocation(place) !== null),
-    unplacedPlaces: eventPlaces.filter((place) => getPlaceLocation(place) === null),
+    unplacedPlaces: eventPlaces
+      .filter((place) => getPlaceLocation(place) === null)
+      .sort((first, second) => second.events.length - first.events.length),
     getPlaceLocation,
     getEventLocation,
     getEventPlace,
+    findPlaceByName,
+    hasOwnChoice: (place) => getOwnChoice(place).kind !== 'automatic',
     getChoice,
     getLocationName,
   };

@@ -17,6 +17,7 @@ import myNotes from './myNotes.json';
 import people from './people.json';
 import person from './person.json';
 import photos from './photos.json';
+import placeLocation from './placeLocation.json';
 import places from './places.json';
 import print from './print.json';
 import quality from './quality.json';
@@ -51,6 +52,7 @@ export const en = {
   people,
   person,
   photos,
+  placeLocation,
   places,
   print,
   quality,
