@@ -4,11 +4,13 @@ import { writeFileSync } from 'node:fs';
 import { buildAreas, buildHistoricAreas } from './buildAreas';
 import { encodeGazetteer } from './encodeGazetteer';
 import { GAZETTEER_PATH } from './readGazetteer';
+import { readNewerTowns } from './readNewerTowns';
 import { readTowns } from './readTowns';
 
 const MAX_BYTE_COUNT = 6_500_000;
 
-const towns = readTowns();
+const describedTowns = readTowns();
+const towns = [...describedTowns, ...readNewerTowns(describedTowns)];
 const areas = [...buildAreas(towns), ...buildHistoricAreas(towns)];
 const bytes = encodeGazetteer(areas, towns);
 console.log(`${towns.length} towns and ${areas.length} areas in ${bytes.length} bytes`);

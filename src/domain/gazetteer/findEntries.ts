@@ -17,7 +17,7 @@ export function findEntries(gazetteer: Gazetteer, words: string): NameMatch[] {
     const slot = slots[index] ?? 0;
     if ((slot & SLOT_HASH_MASK) !== slotHash || slotChecks[index] !== check) continue;
     const entry = readEntry(gazetteer, slot & (ALTERNATE_FLAG - 1));
-    matches.push({ ...entry, isAlternate: (slot & ALTERNATE_FLAG) !== 0 });
+    matches.push(Object.assign(entry, { isAlternate: (slot & ALTERNATE_FLAG) !== 0 }));
   }
   return matches;
 }

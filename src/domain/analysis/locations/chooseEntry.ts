@@ -27,7 +27,9 @@ const MAX_CITY_AREA_RADIUS_KM = 25;
 /** The name of an area this large means the area: "New York", "Québec". */
 const MIN_LARGE_AREA_RADIUS_KM = 200;
 /** Outside the file's home countries, a name without an area must be this well known. */
-const MIN_FOREIGN_POPULATION = 50_000;
+const MIN_FOREIGN_POPULATION = 100_000;
+/** Few areas are as well known by their name alone as a town of their population. */
+const SOLE_NAME_WEIGHTS = { region: 0.1, county: 0.005, town: 1 };
 /** A village name without an area needs a country with this share of the file's place names. */
 const MIN_VILLAGE_HOME_SHARE = 0.08;
 const MAX_VILLAGE_POPULATION = 8000;
@@ -66,10 +68,11 @@ function isCredibleAlone(
   hasInnerMatch: boolean,
 ): boolean {
   if (entry.kind === 'country' || entry.isHistoric || hasInnerMatch) return true;
-  const isVillage = entry.population * getNameWeight(entry) < MAX_VILLAGE_POPULATION;
+  const population = entry.population * getNameWeight(entry) * SOLE_NAME_WEIGHTS[entry.kind];
+  const isVillage = population < MAX_VILLAGE_POPULATION;
   const minShare = isVillage ? MIN_VILLAGE_HOME_SHARE : undefined;
   if (context.isInHomeCountry(entry, minShare) || context.isQualified(entry)) return true;
-  return !hasUnknownArea && entry.population >= MIN_FOREIGN_POPULATION;
+  return !hasUnknownArea && population >= MIN_FOREIGN_POPULATION;
 }
 
 /** Of a town and an area of the same name around it, keeps the one that the level means. */

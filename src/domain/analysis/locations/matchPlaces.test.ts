@@ -8,6 +8,7 @@ test.each([
   ['its county', 'Ludlow, Shropshire, England', /^Ludlow, Shropshire/],
   ['its state', 'Paris, Texas', /^Paris, .*Texas/],
   ['a postal abbreviation', 'Ludlow, VT', /^Ludlow, .*Vermont/],
+  ['an abbreviation that is also a word', 'Salem, IN', /^Salem, .*Indiana/],
   ['a traditional abbreviation', 'Salem, Essex Co., Mass.', /^Salem, Essex County/],
   ['native names', 'München, Bayern, Deutschland', /^Munich/],
   ['Cyrillic names', 'г. Тверь, Россия', /^Tver/],
@@ -35,6 +36,7 @@ test.each([
     'county',
   ],
   ['a town that has the name of a distant county', 'Decatur, Tennessee', 'region'],
+  ['a town near a namesake of the country', 'Whitehall, England', 'region'],
   ['an ambiguous town', 'Springfield, USA', 'country'],
   ['a palace named after a distant town', 'Buckingham Palace, England', 'region'],
 ])('stays at the area for %s', (_, placeName, precision) => {
@@ -43,12 +45,18 @@ test.each([
   });
 });
 
-test.each(['Springfield', 'Unknown', 'None', 'At sea', 'Paris, Xanadu Territories', 'Mill Island'])(
-  'leaves "%s" off the map',
-  (placeName) => {
-    expect(findName(placeName)).toBeNull();
-  },
-);
+test.each([
+  'Springfield',
+  'Unknown',
+  'None',
+  'At sea',
+  'Margit',
+  'Isabella',
+  'Paris, Xanadu Territories',
+  'Mill Island',
+])('leaves "%s" off the map', (placeName) => {
+  expect(findName(placeName)).toBeNull();
+});
 
 test('takes an ambiguous name for the town that the file names in full', () => {
   expect(findName('Ludlow', 'Ludlow, Vermont')).toMatch(/Vermont/);

@@ -1,7 +1,7 @@
 import { chooseEntry, type EntryChoice } from './chooseEntry';
 import { FileContext } from './FileContext';
 import { narrowLevels } from './narrowLevels';
-import { createLevelReader } from './readLevels';
+import { createLevelReader, type Level } from './readLevels';
 import type { Gazetteer } from '../../gazetteer/gazetteerFormat';
 import { memoize } from '../../memoize';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -18,15 +18,22 @@ export function* matchPlaces(
 ): ChunkedTask<PlaceMatcher> {
   const readLevels = createLevelReader(gazetteer);
   const context = new FileContext();
+  /** Holds each place's levels from the first pass until the second. */
+  const pendingLevels = new Map<Place, Level[]>();
 
   const matchPlace: PlaceMatcher = memoize((place: Place) => {
     // A cemetery often has the name of an unrelated town, such as "Oak Hill".
     if (place.isCemetery) return place.parent && matchPlace(place.parent);
-    return chooseEntry(readLevels(place.fullName), context);
+    const levels = pendingLevels.get(place) ?? readLevels(place.fullName);
+    pendingLevels.delete(place);
+    return chooseEntry(levels, context);
   });
 
   function addToContext(place: Place): void {
-    if (!place.isCemetery) context.addName(narrowLevels(readLevels(place.fullName)));
+    if (place.isCemetery) return;
+    const levels = readLevels(place.fullName);
+    pendingLevels.set(place, levels);
+    context.addName(narrowLevels(levels));
   }
 
   yield* scaleProgress(forEachInBatches(places, addToContext, PLACE_BATCH_SIZE), 0, 0.6);

@@ -19,6 +19,7 @@ const COUNTRY_MARGIN_KM = 250;
 /** The circle around a larger country covers too much of its neighbours. */
 const MAX_SHIFTED_COUNTRY_RADIUS_KM = 800;
 const MIN_CITY_POPULATION = 100_000;
+const MAX_NAMESAKE_RATIO = 100;
 
 const KIND_RANKS = { country: 0, region: 1, county: 2, town: 3 };
 
@@ -27,7 +28,9 @@ export function narrowLevels(levels: readonly Level[]): Step[] {
   const steps: Step[] = [];
   levels.forEach(({ matches }, levelIndex) => {
     const outerEntries = steps.at(-1)?.candidates;
-    const candidates = outerEntries ? selectMatchesWithin(matches, outerEntries) : matches;
+    const candidates = outerEntries
+      ? selectMatchesWithin(matches, outerEntries)
+      : removeMinorNamesakes(matches);
     if (candidates.length > 0) steps.push({ levelIndex, candidates });
   });
   return steps;
@@ -42,6 +45,15 @@ export function isWithin(entry: GazetteerEntry, area: GazetteerEntry): boolean {
     (parentRow === undefined || entry.ancestorRows.includes(parentRow)) &&
     computeDistanceKm(entry, area) <= area.radiusKm
   );
+}
+
+/** As the last part, "England" is never the town in Arkansas. */
+function removeMinorNamesakes(matches: readonly NameMatch[]): readonly NameMatch[] {
+  const isMajorArea = ({ kind }: NameMatch): boolean => kind === 'country' || kind === 'region';
+  const areas = matches.filter((match) => isMajorArea(match) && !match.isAlternate);
+  if (areas.length === 0) return matches;
+  const minPopulation = Math.max(...areas.map(({ population }) => population)) / MAX_NAMESAKE_RATIO;
+  return matches.filter((match) => isMajorArea(match) || match.population >= minPopulation);
 }
 
 function selectMatchesWithin(

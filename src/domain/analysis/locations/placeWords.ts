@@ -7,7 +7,7 @@ export const LEVEL_SEPARATOR = /[()[\]/;]| - | (?:bei|near|nr\.?|près de|nära|
 export const CODE_WORD = /(?:^| )(?:[a-z]{1,2} (?=\d{4}))?\S*\d\S*/g;
 
 export const LEADING_QUALIFIER =
-  /^(?:(?:near|nr|of|at|in|probably|prob|possibly|poss|perhaps|about|abt|bei|zu|pres de|city of|town of|village of|stadt|ville de|trg|г|гор|город|с|село|д|деревня)(?: |$))+/;
+  /^(?:(?:near|nr|of|at|in(?= )|probably|prob|possibly|poss|perhaps|about|abt|bei|zu|pres de|city of|town of|village of|stadt|ville de|trg|г|гор|город|с|село|д|деревня)(?: |$))+/;
 
 /** A building that is named after the town in which it stands. A palace or a house often is not. */
 export const TOWN_SITE_WORD =

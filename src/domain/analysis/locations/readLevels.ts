@@ -46,7 +46,7 @@ export function createLevelReader(gazetteer: Gazetteer): (placeName: string) => 
       if (isDetached(part)) return [];
       const outerPart = parts[depth - 1] ?? '';
       const levels = readPart(isDetached(outerPart) ? `${part} ${outerPart}` : part);
-      return levels.map((level) => ({ ...level, depth }));
+      return levels.map(({ isSite, matches }) => ({ depth, isSite, matches }));
     });
   };
 }
@@ -99,10 +99,12 @@ function findDerivedMatches(gazetteer: Gazetteer, words: string): NameMatch[] {
     );
   }
   if (RIVER_SUFFIX.test(words)) {
-    return findEntries(gazetteer, words.replace(RIVER_SUFFIX, '')).filter(
-      ({ kind, population, isAlternate }) =>
-        kind === 'town' && !isAlternate && population >= MIN_RIVER_TOWN_POPULATION,
-    );
+    return findEntries(gazetteer, words.replace(RIVER_SUFFIX, ''))
+      .filter(
+        ({ kind, population, isAlternate }) =>
+          kind === 'town' && !isAlternate && population >= MIN_RIVER_TOWN_POPULATION,
+      )
+      .map((town) => ({ ...town, isAlternate: true }));
   }
   const regionName = words.replace(COMPASS_PREFIX, '');
   if (regionName === words) return [];
