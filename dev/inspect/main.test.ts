@@ -78,3 +78,19 @@ test('a refused file exits with status 1 and its error code', () => {
     stderr: expect.stringMatching(/^notGedcom/),
   });
 });
+
+test('places prints the location of each place name, or nulls', () => {
+  const text = buildGedcomText({
+    people: { tam: { birthPlace: 'Lyon,,France', deathPlace: 'Nethercombe' } },
+  });
+
+  expect(JSON.parse(runInspect('places', text).stdout)).toEqual([
+    {
+      name: 'Lyon,,France',
+      latitude: expect.closeTo(45.75, 1),
+      longitude: expect.closeTo(4.85, 1),
+      precision: 'town',
+    },
+    { name: 'Nethercombe', latitude: null, longitude: null, precision: null },
+  ]);
+});

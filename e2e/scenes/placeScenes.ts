@@ -1,4 +1,4 @@
-import { goBack, selectTab, tapButton, waitForText, type Step } from './steps';
+import { fillField, goBack, selectTab, tapButton, waitForText, type Step } from './steps';
 import { openSampleTree } from '../support/appActions';
 
 function selectView(name: string): Step {
@@ -16,6 +16,15 @@ export const PLACE_SCENES: Record<string, Step[]> = {
   'place-burials': [selectView('Burials'), waitForText('By cemetery and surname')],
   'place-places': [selectView('Places')],
   'place-to-find': [selectView('To find'), waitForText('things to find')],
-  'share-list': [tapButton('Share this list')],
+  'place-location': [tapButton('Approximate pin'), waitForText('Remove the pin')],
+  'place-location-search': [
+    fillField('Search for the right town', 'newport'),
+    waitForText('Population'),
+  ],
+  'place-location-no-towns': [
+    fillField('Search for the right town', 'qqq'),
+    waitForText('No town by that name'),
+  ],
+  'share-list': [goBack, tapButton('Share this list')],
   'share-list-text': [tapButton(/^Share as text/), waitForText('To find in Shropshire')],
 };
