@@ -5,7 +5,7 @@ import { buildGedcomText } from '@tests/builders/buildGedcomText';
 import { parseBytes } from '@tests/builders/parseLines';
 
 import { extractGedcom } from './archive/extractGedcom';
-import { bindSource } from './archive/ReadingTask';
+import { bindSource, sliceRange } from './archive/ReadingTask';
 import { GedcomError } from './GedcomError';
 import { readRecord, readRecordText } from './readRecord';
 import type { FamilyTree } from '../model/FamilyTree';
@@ -69,9 +69,7 @@ const mutatedArchive = mutateBytes(
 /** Returns null for a refused file, and rethrows any error that is not a `GedcomError`. */
 function openFile(bytes: Uint8Array, chunkSize?: number) {
   try {
-    const task = bindSource(extractGedcom(bytes.length), ({ offset, length }) =>
-      bytes.subarray(offset, offset + length),
-    );
+    const task = bindSource(extractGedcom(bytes.length), (range) => sliceRange(bytes, range));
     return parseBytes(runTaskToCompletion(task).bytes, { chunkSize });
   } catch (error) {
     if (error instanceof GedcomError) return null;
