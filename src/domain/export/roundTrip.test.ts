@@ -141,3 +141,11 @@ test('every pointer of an export has its record', async () => {
 
   await fc.assert(property, PARAMETERS);
 });
+
+test('a vendor event whose tag has no underscore keeps its type', () => {
+  const tree = buildTree({ people: { tam: { lines: ['1 RACE Sámi'] } } });
+
+  const exportedTree = parseGedcomText(exportTree(tree, { hidesLivingPeople: false }));
+
+  expect(exportedTree.people[0]?.events).toMatchObject([{ type: 'RACE', value: 'Sámi' }]);
+});

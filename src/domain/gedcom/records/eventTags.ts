@@ -92,7 +92,11 @@ export const KINDS_BY_VENDOR_TAG: ReadonlyMap<string, EventKind> = new Map(
     _LEGA: { type: 'LEGATEE' },
     _PURC: { type: 'LAND_PURCHASE' },
     _SALE: { type: 'LAND_SALE' },
-  }),
+  }).flatMap(([tag, kind]): [string, EventKind][] => [
+    [tag, kind],
+    // An export writes a tag that is not standard as an extension tag.
+    [tag.replace(/^_?/, '_'), kind],
+  ]),
 );
 
 /** The substructures of a burial that name its cemetery. */
