@@ -16,7 +16,7 @@ import {
   deleteStoredFiles,
   failChartRendering,
   failStorageWrites,
-  failTextDecoding,
+  failRecordReading,
   fillField,
   goBack,
   keepMenuOpen,
@@ -125,7 +125,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     'fan-sources-failure': [
       openSampleTree,
       selectTreeView('Fan'),
-      failTextDecoding,
+      failRecordReading,
       openViewSheet,
       tapButton(/^Sources/),
       closeSheet,

@@ -83,11 +83,13 @@ export const suspendTasks: Step = (page) =>
     window.requestIdleCallback = () => 0;
   });
 
-/** A task that reads records then fails, until the next launch. */
-export const failTextDecoding: Step = (page) =>
+/** Parsing the first line of a record then throws, until the next launch. */
+export const failRecordReading: Step = (page) =>
   page.evaluate(() => {
-    TextDecoder.prototype.decode = () => {
-      throw new Error('Simulated decoding failure');
+    const parseInteger = parseInt;
+    window.parseInt = (text, radix) => {
+      if (/^0 @/.test(text)) throw new Error('Simulated read failure');
+      return parseInteger(text, radix);
     };
   });
 

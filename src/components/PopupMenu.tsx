@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
-import { createPaperIcon, type IconName } from './Icon';
 import { useOverlay } from '@/hooks/useOverlay';
 import { CARD_RADIUS, FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
+
+import { createPaperIcon, type IconName } from './Icon';
 
 export interface PopupMenuItem {
   readonly label: string;

@@ -40,6 +40,9 @@ export function createNewerExport(tree: FamilyTree, { seed, editRate, removalRat
   const records = [...people, ...shuffle(tree.families, random)];
   const xrefs = new Map(records.map((record, index) => [record.xref, `@R${index}@`]));
 
+  const notes = [...tree.supportingRecordsByXref.values()].filter(({ tag }) => /NOTE$/.test(tag));
+  for (const { xref } of notes) xrefs.set(xref, xref);
+
   function writeRecord(record: Person | Family) {
     const body = readRecordText(tree, record)
       .replace(/^.*/, '')
@@ -51,7 +54,10 @@ export function createNewerExport(tree: FamilyTree, { seed, editRate, removalRat
   }
 
   const header = `0 HEAD\n1 GEDC\n2 VERS ${tree.version}\n1 CHAR UTF-8`;
-  const bytes = Buffer.from([header, ...records.map(writeRecord), '0 TRLR'].join('\n'));
+  const noteTexts = notes.map((note) => readRecordText(tree, note));
+  const bytes = Buffer.from(
+    [header, ...records.map(writeRecord), ...noteTexts, '0 TRLR'].join('\n'),
+  );
   return {
     tree: runTaskToCompletion(parseGedcom(bytes)),
     getOriginal: (person: Person) => people[person.index],

@@ -39,11 +39,7 @@ export function formatShortFormLabel(relationship: Relationship): string | null 
 
 /** Returns the compact form that follows a possessive such as "your": "first cousin’s wife". */
 export function formatPossessedRelationship(relationship: Relationship): string {
-  return formatPossessedChain(getKinshipChain(relationship));
-}
-
-function formatPossessedChain(chain: readonly Kinship[]): string {
-  return formatChain(chain, 'chainPossessive', MAX_COMPACT_GREAT_COUNT);
+  return formatChain(getKinshipChain(relationship), 'chainPossessive', MAX_COMPACT_GREAT_COUNT);
 }
 
 /** Returns, for example, "George is Eleanor’s first cousin, on her father’s side." */

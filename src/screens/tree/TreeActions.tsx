@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { PersonPickerModal } from '@/components/people/PersonPickerModal';
+import { PopupMenu, type PopupMenuItem } from '@/components/PopupMenu';
 import type { Person } from '@/domain/model/records';
 import { useHomePerson, useSetHomePerson } from '@/hooks/useHomePerson';
 
-import { PopupMenu, type PopupMenuItem } from '@/components/PopupMenu';
 import { PreviousFocusButton } from './PreviousFocusButton';
 import {
   TREE_OVERLAY_KINDS,

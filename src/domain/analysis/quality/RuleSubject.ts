@@ -3,7 +3,7 @@ import { hasYear, type GedDate } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { getBirthParents } from '../../model/relatives';
 
-export interface PersonDates {
+interface PersonDates {
   readonly person: Person;
   readonly birthDate: GedDate | null;
   readonly deathDate: GedDate | null;
