@@ -15,7 +15,7 @@ const HIT_SLOP = { top: 6, bottom: 6 };
 interface MenuChipProps {
   readonly label: string;
   readonly accessibilityLabel: string;
-  readonly icon: IconName;
+  readonly icon?: IconName;
   readonly isHighlighted: boolean;
   readonly onPress: () => void;
 }
@@ -44,7 +44,7 @@ export function MenuChip({
         onPress={onPress}
         style={[styles.chip, colors]}
       >
-        <Icon name={icon} size={15} color={color} />
+        {icon && <Icon name={icon} size={15} color={color} />}
         <AppText
           variant="caption"
           color={color}

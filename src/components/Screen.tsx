@@ -10,14 +10,21 @@ interface ScreenProps {
   readonly actions?: ReactNode;
   /** See `ScreenFrame`. */
   readonly backdrop?: ReactNode;
+  readonly isFullWidth?: boolean;
   readonly children: ReactNode;
 }
 
 /** A stack screen: an app bar with a back button above `children`. */
-export function Screen({ title, actions, backdrop, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  actions,
+  backdrop,
+  isFullWidth,
+  children,
+}: ScreenProps): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <ScreenFrame backdrop={backdrop}>
+    <ScreenFrame backdrop={backdrop} isFullWidth={isFullWidth}>
       <AppBar title={title} actions={actions} onBack={() => navigation.goBack()} />
       {children}
     </ScreenFrame>

@@ -16,6 +16,7 @@ import { GalleryScreen } from '@/screens/gallery/GalleryScreen';
 import { MediaScreen } from '@/screens/gallery/MediaScreen';
 import { MissingMediaScreen } from '@/screens/gallery/MissingMediaScreen';
 import { GedcomHelpScreen } from '@/screens/gedcomHelp/GedcomHelpScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
 import { MyNotesScreen } from '@/screens/myNotes/MyNotesScreen';
 import { PersonScreen } from '@/screens/person/PersonScreen';
 import { PlaceLocationScreen } from '@/screens/placeLocation/PlaceLocationScreen';
@@ -41,6 +42,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createSplitStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back, which would compete with a histogram or a map. */
+const NO_FULL_SCREEN_GESTURE = { fullScreenGestureEnabled: false };
+
 export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
@@ -56,12 +60,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="Gallery" component={GalleryScreen} />
       <Stack.Screen name="Media" component={MediaScreen} />
       <Stack.Screen name="MissingMedia" component={MissingMediaScreen} />
-      <Stack.Screen
-        name="Timeline"
-        component={TimelineScreen}
-        // From iOS 26 a swipe anywhere goes back, which would compete with the histogram.
-        options={{ fullScreenGestureEnabled: false }}
-      />
+      <Stack.Screen name="Timeline" component={TimelineScreen} options={NO_FULL_SCREEN_GESTURE} />
+      <Stack.Screen name="Map" component={MapScreen} options={NO_FULL_SCREEN_GESTURE} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
       <Stack.Screen name="Place" component={PlaceScreen} />

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PersonScope } from '@/domain/analysis/scope/PersonScope';
+import type { Point } from '@/domain/model/geometry';
 import type { PeopleSearch } from '@/hooks/usePeopleFilter';
 import type { ComparedFile } from '@/stores/comparison/compareWithFile';
 
@@ -28,6 +29,8 @@ export type RootStackParamList = {
   MissingMedia: undefined;
   Timeline: undefined;
   Statistics: undefined;
+  /** The map opens on `points`, in map units, or else on all places. */
+  Map: { points?: readonly Point[]; scope?: PersonScope } | undefined;
   Places: undefined;
   /** `name` is a PLAC value, or the trailing part of one. */
   Place: { name: string; initialView?: 'events' | 'places'; scope?: PersonScope };

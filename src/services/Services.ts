@@ -63,7 +63,7 @@ export interface PrintingService {
   sharePdf(job: PrintJob, fileName: string): Promise<void>;
 }
 
-export type AssetName = 'gazetteer';
+export type AssetName = 'baseMap' | 'gazetteer';
 
 export interface AssetService {
   /** Reads a data file that is bundled with the app. */

@@ -36,6 +36,11 @@ export interface Palette {
   readonly category3: string;
   readonly category4: string;
   readonly category5: string;
+  readonly sea: string;
+  readonly land: string;
+  /** Also borders. */
+  readonly coast: string;
+  readonly river: string;
 }
 
 export type ColorRole = keyof Palette;
@@ -74,6 +79,10 @@ export const DARK_PALETTE: Palette = {
   category3: '#EE7BAE',
   category4: '#F5A742',
   category5: '#B79CF2',
+  sea: '#0C1B31',
+  land: '#213855',
+  coast: '#3A5578',
+  river: '#142741',
 };
 
 /** Home's family card, which uses `DARK_PALETTE` in both themes. */
@@ -113,4 +122,8 @@ export const LIGHT_PALETTE: Palette = {
   category3: '#B82468',
   category4: '#9A5700',
   category5: '#6B45C0',
+  sea: '#D5E1E6',
+  land: '#F6F0DF',
+  coast: '#BDB59C',
+  river: '#BFD3DC',
 };

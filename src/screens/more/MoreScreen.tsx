@@ -19,6 +19,7 @@ const MENU_SECTIONS = [
     items: [
       { route: 'Timeline', icon: 'time-outline' },
       { route: 'Statistics', icon: 'bar-chart-outline' },
+      { route: 'Map', icon: 'map-outline' },
       { route: 'Places', icon: 'location-outline' },
       { route: 'Media', icon: 'images-outline' },
       { route: 'Sources', icon: 'book-outline' },

@@ -20,6 +20,7 @@ import { useTodayKey } from '@/hooks/useTodayKey';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
 
 import { LifeEventRow } from './LifeEventRow';
+import { LifeMap } from './LifeMap';
 import { PlaceChips } from './PlaceChips';
 import { RelativeEventRows } from './RelativeEventRows';
 
@@ -52,6 +53,7 @@ export const LifeEventsSection = memo(function LifeEventsSection({
     useCallback(() => readEventSummaries(tree, getLifeEvents(person)), [tree, person]),
   );
   const summaries = state.status === 'done' ? state.result : null;
+  const hasPlaces = items.some((item) => item.kind === 'lifeEvent' && item.lifeEvent.event.place);
 
   if (items.length === 0) {
     return (
@@ -63,6 +65,7 @@ export const LifeEventsSection = memo(function LifeEventsSection({
   return (
     <View style={styles.section}>
       <Card style={styles.card}>
+        {hasPlaces && <LifeMap tree={tree} person={person} />}
         {visibleItems.map((item, index) => {
           const position = { isFirst: index === 0, isLast: index === items.length - 1 };
           if (item.kind === 'relativeEvents') {

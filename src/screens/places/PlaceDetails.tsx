@@ -19,11 +19,14 @@ import { useTodayKey } from '@/hooks/useTodayKey';
 
 import { PlaceHeader } from './PlaceHeader';
 import { PlaceLocationChip } from './PlaceLocationChip';
+import { PlaceMap } from './PlaceMap';
 import { PlaceShareButton } from './PlaceShareButton';
 import { PLACE_VIEWS, PlaceViewContent, type PlaceView } from './PlaceViewContent';
 
 /** In a lower window, or with larger text, the name moves to the app bar to leave room for the list. */
 const MIN_HEIGHT_FOR_TITLE = 600;
+/** In a lower window the list needs the map's room. */
+const MIN_HEIGHT_FOR_MAP = 640;
 
 interface PlaceDetailsProps {
   readonly tree: FamilyTree;
@@ -62,6 +65,9 @@ export function PlaceDetails({
       }
     >
       <PlaceHeader place={place} scope={scope} overview={overview} hasTitle={hasTitle} />
+      {height / fontScale >= MIN_HEIGHT_FOR_MAP && (
+        <PlaceMap tree={tree} place={place} scope={scope} />
+      )}
       <ChipRow>
         <ScopeChip tree={tree} scope={scope} onChange={setScope} />
         <PlaceLocationChip tree={tree} place={place} />

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { HistogramBars } from '@/components/events/HistogramBars';
 import type { HistogramBin } from '@/domain/analysis/timeline/buildHistogram';
 import { joinDetails } from '@/i18n/format/formatText';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { HistogramAxis } from './HistogramAxis';
-import { HistogramBars } from './HistogramBars';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -73,7 +73,11 @@ export function Histogram({ bins, currentYear, onSelect }: HistogramProps): Reac
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={styles.histogram}
       >
-        <HistogramBars bins={bins} currentIndex={currentIndex} width={width} />
+        <HistogramBars
+          bins={bins}
+          isHighlighted={(index) => index === currentIndex}
+          width={width}
+        />
         <HistogramAxis firstBin={firstBin} currentBin={currentBin} lastBin={lastBin} />
       </View>
     </GestureDetector>

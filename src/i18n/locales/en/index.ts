@@ -12,6 +12,7 @@ import fileImport from './fileImport.json';
 import home from './home.json';
 import homePerson from './homePerson.json';
 import lineage from './lineage.json';
+import map from './map.json';
 import more from './more.json';
 import myNotes from './myNotes.json';
 import people from './people.json';
@@ -47,6 +48,7 @@ export const en = {
   home,
   homePerson,
   lineage,
+  map,
   more,
   myNotes,
   people,

@@ -16,11 +16,11 @@ const BAR_GAP = 2;
 
 interface HistogramBarsProps {
   readonly bins: readonly HistogramBin[];
-  readonly currentIndex: number;
+  readonly isHighlighted: (index: number) => boolean;
   readonly width: number;
 }
 
-export function HistogramBars({ bins, currentIndex, width }: HistogramBarsProps): ReactNode {
+export function HistogramBars({ bins, isHighlighted, width }: HistogramBarsProps): ReactNode {
   const palette = usePalette();
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
   const height = isCompact ? COMPACT_CHART_HEIGHT : CHART_HEIGHT;
@@ -39,7 +39,7 @@ export function HistogramBars({ bins, currentIndex, width }: HistogramBarsProps)
             width={Math.max(0, binWidth - BAR_GAP)}
             height={barHeight}
             rx={2}
-            fill={index === currentIndex ? palette.gold : applyOpacity(palette.outline, 0.5)}
+            fill={isHighlighted(index) ? palette.gold : applyOpacity(palette.outline, 0.5)}
           />
         );
       })}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { isApproximate } from '@/domain/analysis/locations/PlaceLocation';
+import type { CountedSite } from '@/domain/analysis/map/selectSites';
+import { joinDetails } from '@/i18n/format/formatText';
+
+interface SiteRowProps {
+  readonly site: CountedSite;
+  readonly onPress: () => void;
+}
+
+export function SiteRow({
+  site: { place, location, personCount },
+  onPress,
+}: SiteRowProps): ReactNode {
+  const { t } = useTranslation(['map', 'common']);
+  return (
+    <ListRow
+      leading={
+        <IconTile icon={isApproximate(location) ? 'locate-outline' : 'location-outline'} isRound />
+      }
+      title={place.name}
+      subtitle={joinDetails([
+        place.parent?.fullName,
+        isApproximate(location) ? t('approximate') : null,
+      ])}
+      trailing={
+        <AppText variant="caption">{t('common:personCount', { count: personCount })}</AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}
