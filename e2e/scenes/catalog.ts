@@ -132,7 +132,12 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
       waitForText('Could not read the sources'),
     ],
     'tool-failure': [selectTab('More'), tapButton(/^Sources/), waitForText('That didn’t work')],
-    'before-crash': [goBack, selectTab('Tree'), selectTreeView('Family')],
+    'before-crash': [
+      launchApp,
+      waitForText('Today in history'),
+      selectTab('Tree'),
+      selectTreeView('Family'),
+    ],
     crash: [failChartRendering, tapButton('Zoom in'), waitForText('Something went wrong')],
     'tool-progress': [
       launchApp,
