@@ -30,14 +30,7 @@ export function SmallMap({ assets, stops, label, scope, style }: SmallMapProps):
   const backgroundColor = usePalette().sea;
   const [viewport, setViewport] = useState<Size | null>(null);
   return (
-    <Touchable
-      aria-label={label}
-      onPress={() =>
-        navigation.push('Map', {
-          points: stops.map(({ location }) => projectCoordinates(location)),
-          scope,
-        })
-      }
+    <View
       onLayout={({ nativeEvent: { layout } }) => {
         // A covered screen reports an empty layout.
         if (layout.width > 0) setViewport({ width: layout.width, height: layout.height });
@@ -45,7 +38,18 @@ export function SmallMap({ assets, stops, label, scope, style }: SmallMapProps):
       style={[styles.map, { backgroundColor }, style]}
     >
       {viewport && <StopsDrawing assets={assets} stops={stops} viewport={viewport} />}
-    </Touchable>
+      {/* A sibling of the drawing, so that the town names are not part of the button's text. */}
+      <Touchable
+        aria-label={label}
+        onPress={() =>
+          navigation.push('Map', {
+            points: stops.map(({ location }) => projectCoordinates(location)),
+            scope,
+          })
+        }
+        style={styles.button}
+      />
+    </View>
   );
 }
 
@@ -78,5 +82,7 @@ function StopsDrawing({ assets, stops, viewport }: StopsDrawingProps): ReactNode
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
+  // The pressed colour tints the map.
+  button: { position: 'absolute', inset: 0, opacity: 0.4 },
   scene: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

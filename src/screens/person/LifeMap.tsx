@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { SmallMap } from '@/components/map/SmallMap';
 import { useMapAssets } from '@/components/map/useMapAssets';
 import { listLifeStops } from '@/domain/analysis/map/listLifeStops';
@@ -27,12 +28,19 @@ export function LifeMap({ tree, person }: LifeMapProps): ReactNode {
   );
 
   // Most places can be located, so reserving the room keeps the events from shifting.
-  if (state.status === 'running') return <View style={[styles.map, { backgroundColor }]} />;
+  if (state.status === 'running') {
+    return (
+      <View style={[styles.map, styles.placeholder, { backgroundColor }]}>
+        <Icon name="map-outline" size={32} color="outline" />
+      </View>
+    );
+  }
   if (!assets || stops.length === 0) return null;
   const label = t('openLifeMap', { stops: joinDetails(stops.map(({ name }) => name)) });
   return <SmallMap assets={assets} stops={stops} label={label} style={styles.map} />;
 }
 
 const styles = StyleSheet.create({
-  map: { height: 160, marginTop: -4, marginBottom: 4 },
+  map: { height: 168, marginTop: -4, marginBottom: 4 },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -8,10 +8,10 @@ import type { Size } from '../../model/geometry';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 
 // Lengths are in screen points.
-const MARGIN = 32;
-const MERGE_RADIUS = 26;
+const MARGIN = 24;
+const MERGE_RADIUS = 23;
 const DIAMETER = 20;
-const MERGED_DIAMETER = 26;
+const MERGED_DIAMETER = 24;
 const MAX_SCALE = 0.8;
 /** Shows enough of the coast around a single stop to recognize it. */
 const SINGLE_STOP_SCALE = 0.2;
