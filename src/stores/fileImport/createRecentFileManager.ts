@@ -26,7 +26,7 @@ export interface RecentFileManager {
 }
 
 export function createRecentFileManager(
-  { services, recents, knownFiles }: OpenFileDependencies,
+  { services, media, recents, knownFiles }: OpenFileDependencies,
   isWritingCopy: () => boolean,
 ): RecentFileManager {
   const { files, clock } = services;
@@ -95,7 +95,11 @@ export function createRecentFileManager(
     return readProblem === null && !records.has(fileHash) && !isWritingCopy();
   }
 
-  async function deleteUnusedCopies(): Promise<void> {
+  function deleteUnusedCopies(): Promise<void> {
+    return media.enqueue(deleteUnusedCopiesNow);
+  }
+
+  async function deleteUnusedCopiesNow(): Promise<void> {
     for (const fileHash of recents.getState().records.keys()) {
       if (isRemovalFinal(fileHash)) await deleteCopy(files, fileHash);
       // The row goes last: a copy without a row would be listed again.

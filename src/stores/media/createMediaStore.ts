@@ -34,6 +34,8 @@ export interface MediaController {
   /** Loads the tree's media, then imports and closes `source`. Cancels another tree's import. */
   openTree(file: Pick<OpenFile, 'fileHash' | 'tree'>, source?: MediaSource): void;
   closeTree(): void;
+  /** Runs `job` between imports. An import counts on the stored files that it found at its start. */
+  enqueue(job: () => Promise<void>): Promise<void>;
   /** Resolves when the work queued so far, also cancelled work, has stopped writing files. */
   waitUntilIdle(): Promise<void>;
 }
@@ -61,10 +63,10 @@ export function createMediaStore(
     dismissFailure: () => set({ failure: null }),
   }));
 
-  /** `job` must not reject. */
   function enqueue(job: () => Promise<void>): Promise<void> {
-    queue = queue.then(job);
-    return queue;
+    const result = queue.then(job);
+    queue = result.catch(() => undefined);
+    return result;
   }
 
   function publish({ signal }: MediaContext, changes: Partial<MediaData>): void {
@@ -171,6 +173,7 @@ export function createMediaStore(
       if (source) void runImport(context, source);
     },
     closeTree,
+    enqueue,
     waitUntilIdle: () => queue,
   };
 }

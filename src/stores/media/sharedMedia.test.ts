@@ -9,6 +9,7 @@ import {
   waitForMedia,
 } from '@tests/support/storedMedia';
 
+import { UNDO_PERIOD_MS } from '../fileImport/createRecentFileManager';
 import { measureUsedSpace } from '../fileImport/measureUsedSpace';
 
 const TEXTS = { 'media/ada.jpg': 'Ada', 'media/will.pdf': 'Will' };
@@ -95,6 +96,29 @@ describe('removing the earlier tree', () => {
 
     expect((await removeTree(app, 'new.ged')).services.storedFiles).toEqual(new Map());
   });
+});
+
+test('an Undo period that ends during an import keeps the files that the import shares', async () => {
+  const app = await launchStores();
+  await app.openContent(OLD_ARCHIVE, 'old.zip');
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  app.getState().removeRecentFile(app.getRecentFiles()[0]!, { onDeleteFailure: jest.fn() });
+  const timerIndex = setTimeoutSpy.mock.calls.findIndex(([, delay]) => delay === UNDO_PERIOD_MS);
+  const [endUndoPeriod] = setTimeoutSpy.mock.calls[timerIndex]!;
+  clearTimeout(setTimeoutSpy.mock.results[timerIndex]!.value);
+  setTimeoutSpy.mockRestore();
+  const { writeFile } = app.services.files;
+  jest.spyOn(app.services.files, 'writeFile').mockImplementation(async (path, bytes) => {
+    if (path.endsWith('manifest.json')) {
+      endUndoPeriod();
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    return writeFile(path, bytes);
+  });
+
+  await app.openContent(buildMediaArchive(NEW_TREE, { 'ada.jpg': 'Ada' }), 'new.zip');
+
+  expect(await readCatalogTexts(app)).toEqual({ 'D:\\New\\ada.jpg': 'Ada' });
 });
 
 test('removing the newer tree keeps all media of the earlier one', async () => {
