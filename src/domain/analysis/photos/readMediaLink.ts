@@ -6,7 +6,8 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import { findChild, findChildren, getChildValue, type GedNode } from '../../model/GedNode';
 
 const IMAGE_FORMAT = /^(image\/(?!svg)|(jpe?g|png|gif|bmp|tiff?|webp)$)/i;
-const MEDIA_TYPE_TAGS = ['MEDI', 'TYPE', '_TYPE'];
+/** Ancestry writes the medium as `_MTYPE`, beside a TYPE of "image" or "photo" even for a scan. */
+const MEDIA_TYPE_TAGS = ['_MTYPE', 'MEDI', 'TYPE', '_TYPE'];
 const PHOTO_TYPE = /^(photo|portrait|tombstone|headstone|painting)/i;
 const DOCUMENT_TYPE =
   /^(book|card|census|certificate|document|fiche|film|magazine|manuscript|map|newspaper)/i;

@@ -42,9 +42,32 @@ test.each([
   ['the image of an event', ['1 BURI', '2 OBJE @M1@']],
   ['the image of a citation', ['1 SOUR Parish register', '2 OBJE @M1@']],
   ['a document', ['1 OBJE', '2 FILE will.pdf']],
+  ['an image whose medium is a book', ['1 OBJE', '2 FILE a.jpg', '3 FORM jpg', '4 MEDI book']],
+  [
+    'an image that Ancestry calls a document',
+    ['1 OBJE', '2 FILE a.jpg', '3 FORM jpg', '4 TYPE photo', '4 _MTYPE document'],
+  ],
+  ['an own image that a citation links too', ['1 OBJE @M1@', '1 SOUR Register', '2 OBJE @M1@']],
   ['a dangling link', ['1 OBJE @M9@', '1 OBJE @VOID@']],
 ])('%s is no portrait', (_description, lines) => {
   expect(readAdaPortraits(lines)).toEqual([]);
+});
+
+describe('an own image that a cited source links too', () => {
+  const recordLines = ['0 @S1@ SOUR', '1 OBJE @M2@', ...MEDIA_RECORD_LINES];
+  const lines = ['1 BIRT', '2 SOUR @S1@', '1 OBJE @M2@'];
+
+  test('is no portrait', () => {
+    expect(readAdaPortraits(lines, recordLines)).toEqual([]);
+  });
+
+  test('is the portrait when it is marked primary', () => {
+    expect(readFirstPath([...lines, '2 _PRIM Y'], recordLines)).toBe('second.jpg');
+  });
+
+  test('is the portrait when its medium is a photo', () => {
+    expect(readFirstPath(lines, [...recordLines, '1 _TYPE PHOTO'])).toBe('second.jpg');
+  });
 });
 
 test("a family's image is no portrait", () => {
