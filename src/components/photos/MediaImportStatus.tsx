@@ -56,7 +56,9 @@ function formatFailure(failure: MediaFailure): string {
         size: formatByteCount(failure.requiredByteCount),
       });
     case 'filesSkipped':
-      return i18n.t('photos:failures.filesSkipped', { count: failure.skippedCount });
+      return [...failure.skippedCounts]
+        .map(([reason, count]) => i18n.t(`photos:failures.filesSkipped.${reason}`, { count }))
+        .join('\n');
     case 'unreadable':
     case 'notSaved':
       return i18n.t(`photos:failures.${failure.reason}`);

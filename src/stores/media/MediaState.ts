@@ -18,11 +18,14 @@ export interface MediaProgress {
   readonly totalCount: number;
 }
 
+/** `archiveCorrupt` includes an entry that expands beyond its stated size. */
+export type SkipReason = 'archiveCorrupt' | 'archiveUnsupported' | 'copyFailed';
+
 export type MediaFailure =
   /** `requiredByteCount` is how much more space the user must free. */
   | { readonly reason: 'notEnoughSpace'; readonly requiredByteCount: number }
-  /** The other files are stored. These are damaged, encrypted, or could not be read. */
-  | { readonly reason: 'filesSkipped'; readonly skippedCount: number }
+  /** The other files are stored. */
+  | { readonly reason: 'filesSkipped'; readonly skippedCounts: ReadonlyMap<SkipReason, number> }
   /** `unreadable`: the picker or the source failed. `notSaved`: a write failed. */
   | { readonly reason: 'unreadable' | 'notSaved' };
 

@@ -100,8 +100,8 @@ export function createMediaStore(
     return enqueue(async () => {
       const listener = createImportListener(store, signal);
       const failure = await importMedia({ ...context, signal }, source, listener).then(
-        (skippedCount): MediaFailure | null =>
-          skippedCount > 0 ? { reason: 'filesSkipped', skippedCount } : null,
+        (skippedCounts): MediaFailure | null =>
+          skippedCounts.size > 0 ? { reason: 'filesSkipped', skippedCounts } : null,
         (error: unknown) => (signal.aborted ? null : describeFailure(error)),
       );
       await source.close();

@@ -1,6 +1,6 @@
 import { NotEnoughSpaceError } from '@/services/FileService';
 
-import type { MediaFailure } from './MediaState';
+import type { MediaFailure, SkipReason } from './MediaState';
 import { getFailureReason } from '../fileImport/ImportError';
 
 export function describeFailure(
@@ -10,4 +10,9 @@ export function describeFailure(
   if (error instanceof NotEnoughSpaceError)
     return { reason: 'notEnoughSpace', requiredByteCount: error.requiredByteCount };
   return { reason: getFailureReason(error) === 'unexpected' ? defaultReason : 'unreadable' };
+}
+
+export function getSkipReason(error: unknown): SkipReason {
+  const reason = getFailureReason(error);
+  return reason === 'archiveCorrupt' || reason === 'archiveUnsupported' ? reason : 'copyFailed';
 }

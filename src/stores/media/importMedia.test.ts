@@ -93,7 +93,23 @@ describe('an archive', () => {
     const app = await launchWithContent(new Uint8Array(archive));
 
     expect(listStoredMediaTexts(app)).toEqual(['Ada']);
-    expect(app.getMedia().failure).toEqual({ reason: 'filesSkipped', skippedCount: 1 });
+    expect(app.getMedia().failure).toEqual({
+      reason: 'filesSkipped',
+      skippedCounts: new Map([['archiveCorrupt', 1]]),
+    });
+  });
+
+  test('reports an encrypted entry as unsupported', async () => {
+    const archive = Buffer.from(ARCHIVE);
+    const flagsOffset = archive.lastIndexOf('PK\x01\x02') + 8;
+    archive.writeUInt16LE(1, flagsOffset);
+
+    const app = await launchWithContent(new Uint8Array(archive));
+
+    expect(app.getMedia().failure).toEqual({
+      reason: 'filesSkipped',
+      skippedCounts: new Map([['archiveUnsupported', 1]]),
+    });
   });
 
   test('keeps its media when the same GEDCOM is opened without them', async () => {

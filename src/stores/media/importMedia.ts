@@ -2,6 +2,7 @@ import { TaskAbortedError } from '@/domain/task/runChunkedTask';
 import { assertSpaceAvailable, type FileService } from '@/services/FileService';
 
 import { deleteUnusedMedia } from './deleteUnusedMedia';
+import { getSkipReason } from './describeFailure';
 import { forEachAsync } from './forEachAsync';
 import type { MediaContext } from './MediaContext';
 import {
@@ -13,7 +14,7 @@ import {
   type ManifestItem,
 } from './mediaManifest';
 import type { MediaSource } from './MediaSource';
-import type { MediaProgress } from './MediaState';
+import type { MediaProgress, SkipReason } from './MediaState';
 import { planImport, type PlannedFile } from './planImport';
 import { rethrowWithReason } from '../fileImport/ImportError';
 
@@ -23,14 +24,14 @@ export interface ImportListener {
 }
 
 /**
- * Stores the files of `source` that the tree refers to, and returns how many it had to skip.
+ * Stores the files of `source` that the tree refers to, and counts the skipped ones by reason.
  * It can end at any point: the manifest is written before the files, and each file is atomic.
  */
 export async function importMedia(
   context: MediaContext,
   source: MediaSource,
   listener: ImportListener,
-): Promise<number> {
+): Promise<Map<SkipReason, number>> {
   const { files, fileHash, signal } = context;
   await writeUnfinishedImport(files, fileHash, source.kind);
   const plan = await source
@@ -41,22 +42,23 @@ export async function importMedia(
   const storedItems = await filterStoredItems(files, await readManifest(files, fileHash));
   const items = [...storedItems, ...plan.map(({ item }) => item)];
   await writeManifest(files, fileHash, items);
-  const skippedCount = await copyFiles(context, plan, listener);
+  const skippedCounts = await copyFiles(context, plan, listener);
 
   await writeManifest(files, fileHash, removeReplacedItems(await filterStoredItems(files, items)));
   await writeUnfinishedImport(files, fileHash, null);
   await deleteUnusedMedia(files, fileHash);
-  return skippedCount;
+  return skippedCounts;
 }
 
 async function copyFiles(
   { files, signal }: MediaContext,
   plan: readonly PlannedFile[],
   listener: ImportListener,
-): Promise<number> {
+): Promise<Map<SkipReason, number>> {
   const newFiles = plan.filter(({ isStored }) => !isStored);
   let remainingByteCount = newFiles.reduce((total, { byteCount }) => total + byteCount, 0);
   let storedCount = plan.length - newFiles.length;
+  const skippedCounts = new Map<SkipReason, number>();
   if (newFiles.length > 0) await assertSpaceFor(files, remainingByteCount);
   listener.onProgress({ storedCount, totalCount: plan.length });
 
@@ -64,10 +66,12 @@ async function copyFiles(
     try {
       await source.copyTo(getItemPath(item), signal);
       storedCount += 1;
-    } catch {
+    } catch (error) {
       if (signal.aborted) throw new TaskAbortedError();
       // The file system reports a full disk like any other error, which affects only this file.
       await assertSpaceFor(files, remainingByteCount);
+      const reason = getSkipReason(error);
+      skippedCounts.set(reason, (skippedCounts.get(reason) ?? 0) + 1);
       return;
     } finally {
       remainingByteCount -= byteCount;
@@ -75,7 +79,7 @@ async function copyFiles(
     listener.onFileStored(item.references ?? [], await files.getFileUri(getItemPath(item)));
     listener.onProgress({ storedCount, totalCount: plan.length });
   });
-  return plan.length - storedCount;
+  return skippedCounts;
 }
 
 async function assertSpaceFor(files: FileService, byteCount: number): Promise<void> {
