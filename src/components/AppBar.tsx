@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Appbar } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 
@@ -17,23 +16,23 @@ interface AppBarProps {
 export function AppBar({ title, actions, onBack }: AppBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Appbar style={styles.bar}>
+    <View style={styles.bar}>
       <IconButton icon="arrow-back" color="onSurface" label={t('actions.back')} onPress={onBack} />
       <AppText
         variant="rowTitle"
         role={title ? 'heading' : undefined}
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.title}
       >
         {title}
       </AppText>
       {actions}
-    </Appbar>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 60, marginHorizontal: 4, backgroundColor: 'transparent' },
+  bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
   title: { flex: 1, marginHorizontal: 8, fontSize: 19, lineHeight: 26 },
 });
