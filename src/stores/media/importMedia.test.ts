@@ -128,6 +128,15 @@ describe('an archive', () => {
     expect(listStoredMediaTexts(app)).toEqual(['Restored', 'Will']);
   });
 
+  test('keeps its photo when a later directory has only an equal file name', async () => {
+    const app = await launchWithContent(ARCHIVE);
+    app.services.setPickedDirectory({ 'holiday/ada.jpg': 'Someone else' });
+
+    await app.getMedia().addDirectory();
+
+    expect(await readCatalogTexts(app)).toEqual(TEXTS);
+  });
+
   test('resolves relative paths from the directory of its GEDCOM', async () => {
     const archive = zipSync({
       'tree/tree.ged': strToU8(buildGedcomText(buildMediaTree(['ada.jpg']))),

@@ -34,12 +34,12 @@ export async function importMedia(
 ): Promise<Map<SkipReason, number>> {
   const { files, fileHash, signal } = context;
   await writeUnfinishedImport(files, fileHash, source.kind);
+  const storedItems = await filterStoredItems(files, await readManifest(files, fileHash));
   const plan = await source
     .listFiles(signal)
-    .then((listing) => planImport(context, listing))
+    .then((listing) => planImport(context, listing, storedItems))
     .catch(rethrowWithReason('unreadable'));
 
-  const storedItems = await filterStoredItems(files, await readManifest(files, fileHash));
   const items = [...storedItems, ...plan.map(({ item }) => item)];
   await writeManifest(files, fileHash, items);
   const skippedCounts = await copyFiles(context, plan, listener);

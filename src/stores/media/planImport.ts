@@ -1,5 +1,6 @@
 import { str as computeCrc32 } from 'crc-32';
 
+import { countEqualSegments } from '@/domain/analysis/photos/matchMediaPaths';
 import { getFileName } from '@/domain/analysis/photos/mediaCatalog';
 import type { FileService } from '@/services/FileService';
 
@@ -19,15 +20,28 @@ export interface PlannedFile {
   readonly isStored: boolean;
 }
 
-/** Lists the files that the tree refers to, with where each is or will be stored. */
+/**
+ * Lists the files that the tree refers to, with where each is or will be stored. A file replaces
+ * one of `storedItems` only if its path fits the reference at least as well.
+ */
 export async function planImport(
   context: MediaContext,
   listing: SourceListing,
+  storedItems: readonly ManifestItem[],
 ): Promise<PlannedFile[]> {
   const matches = await matchReferences(context, listing.files, listing.baseDirectory);
   const ownersByFileName = await listStoredFiles(context.files);
+  const storedPathsByReference = new Map(
+    storedItems.flatMap(({ entryPath, references = [] }) =>
+      references.map((reference) => [reference, entryPath] as const),
+    ),
+  );
   const plan: PlannedFile[] = [];
-  await forEachAsync(matches, context.signal, async ([source, references]) => {
+  await forEachAsync(matches, context.signal, async ([source, matchedReferences]) => {
+    const references = matchedReferences.filter((reference) =>
+      canReplace(source, reference, storedPathsByReference.get(reference)),
+    );
+    if (references.length === 0) return;
     const identity = await source.getIdentity();
     const fileName = createFileName(source.path, identity);
     const ownerHash = ownersByFileName.get(fileName) ?? context.fileHash;
@@ -36,6 +50,16 @@ export async function planImport(
     plan.push({ source, item, byteCount, isStored: ownersByFileName.has(fileName) });
   });
   return plan;
+}
+
+function canReplace(
+  { paths }: SourceFile,
+  reference: string,
+  storedPath: string | undefined,
+): boolean {
+  if (storedPath === undefined) return true;
+  const storedSegmentCount = countEqualSegments(reference, storedPath);
+  return paths.some((path) => countEqualSegments(reference, path) >= storedSegmentCount);
 }
 
 /** Needs no read of the content, so a repeated import finds what is stored at once. */

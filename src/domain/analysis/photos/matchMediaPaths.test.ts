@@ -50,6 +50,21 @@ test('does not match by a file name that several references have', () => {
   ]);
 });
 
+test("does not match an entry whose directory is another reference's", () => {
+  const references = ['C:\\Ada\\Photos\\1.jpg', 'C:\\Ben\\Photos\\1.jpg'];
+
+  expect(matchEntryPaths(['Ben/Photos/1.jpg'], references)).toEqual([null, 'Ben/Photos/1.jpg']);
+});
+
+test('matches the relative and the absolute path of one entry', () => {
+  const entryPath = 'Tree/Media/ada.jpg';
+
+  expect(matchEntryPaths([entryPath], ['Media/ada.jpg', 'C:/Tree/Media/ada.jpg'])).toEqual([
+    entryPath,
+    entryPath,
+  ]);
+});
+
 test('treats two spellings of one path as one reference', () => {
   expect(matchEntryPaths(['ada.jpg'], ['Media\\Ada.jpg', 'media/ada.jpg'])).toEqual([
     'ada.jpg',

@@ -27,12 +27,14 @@ export function* matchMediaPaths<Candidate extends MediaCandidate>(
   const candidatesByPath: CandidateIndex<Candidate> = new Map();
   const candidatesBySuffix: CandidateIndex<Candidate> = new Map();
   const referencePathsByName: CandidateIndex<string> = new Map();
+  const referenceSuffixes = new Set<string>();
   const matches = new Map<string, Candidate>();
   const localReferences = references.filter((reference) => !isRemotePath(reference));
 
   function indexReference(reference: string): void {
     const segments = listSegments(reference);
     addToIndex(referencePathsByName, segments.at(-1) ?? '', segments.join('/'));
+    for (const suffix of listSuffixes(segments)) referenceSuffixes.add(suffix);
   }
 
   function indexCandidate(candidate: Candidate): void {
@@ -49,10 +51,21 @@ export function* matchMediaPaths<Candidate extends MediaCandidate>(
       listSegments(`${baseDirectory}/${reference}`).join('/'),
     );
     if (exactMatch) return exactMatch;
-    const suffix = listSuffixes(listSegments(reference)).find((key) => candidatesBySuffix.has(key));
+    const suffixes = listSuffixes(listSegments(reference));
+    const suffix = suffixes.find((key) => candidatesBySuffix.has(key));
     // A file name that several references share could show one person's face on another.
     if (suffix === undefined || referencePathsByName.get(suffix) === null) return null;
-    return candidatesBySuffix.get(suffix) ?? null;
+    const candidate = candidatesBySuffix.get(suffix);
+    if (!candidate) return null;
+    const isWholeReference = suffix === suffixes[0];
+    return isWholeReference || !hasCloserReference(candidate, suffix) ? candidate : null;
+  }
+
+  /** "Ben/Photos/1.jpg" belongs to the reference that names Ben, not to "Ada/Photos/1.jpg". */
+  function hasCloserReference({ paths }: Candidate, suffix: string): boolean {
+    return paths
+      .flatMap((path) => listSuffixes(listSegments(path)))
+      .some((key) => key.length > suffix.length && referenceSuffixes.has(key));
   }
 
   function matchReference(reference: string): void {
@@ -64,6 +77,12 @@ export function* matchMediaPaths<Candidate extends MediaCandidate>(
   yield* scaleProgress(forEachInBatches(candidates, indexCandidate, PATH_BATCH_SIZE), 0.2, 0.6);
   yield* scaleProgress(forEachInBatches(localReferences, matchReference, PATH_BATCH_SIZE), 0.6, 1);
   return matches;
+}
+
+/** Returns how many segments at the end of `path` equal those of `reference`. */
+export function countEqualSegments(reference: string, path: string): number {
+  const pathSuffixes = listSuffixes(listSegments(path));
+  return listSuffixes(listSegments(reference)).filter((key) => pathSuffixes.includes(key)).length;
 }
 
 function addToIndex<Value>(index: CandidateIndex<Value>, key: string, value: Value): void {
