@@ -2,7 +2,6 @@ import {
   ALTERNATE_FLAG,
   AREA_KINDS,
   BUCKET_COUNT,
-  COLUMN_TYPES,
   encodeDegrees,
   encodePopulation,
   hashNameKey,
@@ -86,8 +85,20 @@ function encodeHashTable(
 }
 
 function serializeColumns(columns: Columns): Buffer {
-  const parts = Object.entries(COLUMN_TYPES).flatMap(([name, ColumnType]) => {
-    const column = new ColumnType(columns[name as keyof Gazetteer]);
+  // The order is that in which `parseGazetteer` reads.
+  const parts = [
+    Uint16Array.from(columns.latitudes),
+    Uint16Array.from(columns.longitudes),
+    Uint16Array.from(columns.parentRows),
+    Uint8Array.from(columns.populations),
+    Uint8Array.from(columns.names),
+    Uint32Array.from(columns.nameOffsets),
+    Uint8Array.from(columns.areaKinds),
+    Uint16Array.from(columns.areaRadiiKm),
+    Uint32Array.from(columns.bucketOffsets),
+    Uint32Array.from(columns.slots),
+    Uint8Array.from(columns.slotChecks),
+  ].flatMap((column) => {
     const padding = new Uint8Array((4 - (column.byteLength % 4)) % 4);
     return [Uint32Array.of(column.length), column, padding];
   });

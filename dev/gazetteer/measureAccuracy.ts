@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { locatePlaces } from '@/domain/analysis/locations/locatePlaces';
 import { computeDistanceKm } from '@/domain/gazetteer/Coordinates';
+import { GedcomError } from '@/domain/gedcom/GedcomError';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 
 import { readGazetteer } from './readGazetteer';
@@ -13,7 +14,18 @@ const MAX_TOWN_ERROR_KM = 25;
 
 const gazetteer = readGazetteer();
 
-function measureFile(filePath: string): Record<string, string | number> | null {
+type ReportRow = Record<string, string | number>;
+
+function measureOrReport(filePath: string): ReportRow | null {
+  try {
+    return measureFile(filePath);
+  } catch (error) {
+    if (error instanceof GedcomError) return { Refused: error.code };
+    throw error;
+  }
+}
+
+function measureFile(filePath: string): ReportRow | null {
   const automatic = runTaskToCompletion(locatePlaces(loadTree(filePath), gazetteer));
   const counts = { events: 0, placed: 0, atTown: 0, comparedTowns: 0, closeTowns: 0 };
   for (const place of automatic.eventPlaces) {
@@ -48,6 +60,6 @@ const [directory] = process.argv.slice(2);
 if (!directory) throw new Error('Usage: npm run test:places -- DIRECTORY');
 const rows = readdirSync(directory)
   .filter((fileName) => /\.(?:ged|gdz)$/i.test(fileName))
-  .map((fileName) => [fileName, measureFile(path.join(directory, fileName))])
+  .map((fileName) => [fileName, measureOrReport(path.join(directory, fileName))])
   .filter(([, row]) => row !== null);
 console.table(Object.fromEntries(rows));

@@ -22,20 +22,6 @@ export interface Gazetteer {
   readonly slotChecks: Uint8Array;
 }
 
-export const COLUMN_TYPES = {
-  latitudes: Uint16Array,
-  longitudes: Uint16Array,
-  parentRows: Uint16Array,
-  populations: Uint8Array,
-  names: Uint8Array,
-  nameOffsets: Uint32Array,
-  areaKinds: Uint8Array,
-  areaRadiiKm: Uint16Array,
-  bucketOffsets: Uint32Array,
-  slots: Uint32Array,
-  slotChecks: Uint8Array,
-} satisfies Record<keyof Gazetteer, unknown>;
-
 export const AREA_KINDS = ['country', 'region', 'county'] as const;
 export const HISTORIC_FLAG = 0x80;
 export const NO_PARENT = 0xffff;
@@ -86,14 +72,28 @@ export function hashNameKey(key: string): { bucket: number; slotHash: number; ch
 /** Each column is its element count as 32 bits, its elements, and padding to a multiple of 4. */
 export function parseGazetteer(fileBytes: Uint8Array): Gazetteer {
   // A typed array must start at a multiple of its element size.
-  const bytes = fileBytes.byteOffset % 4 === 0 ? fileBytes : new Uint8Array(fileBytes);
-  const buffer = bytes.buffer as ArrayBuffer;
-  let offset = bytes.byteOffset;
-  const columns = Object.entries(COLUMN_TYPES).map(([name, ColumnType]) => {
+  const { buffer, byteOffset } =
+    fileBytes.byteOffset % 4 === 0 ? fileBytes : new Uint8Array(fileBytes);
+  let offset = byteOffset;
+
+  function consumeColumn(bytesPerElement: number): [startOffset: number, elementCount: number] {
     const elementCount = new DataView(buffer).getUint32(offset, true);
-    const column = new ColumnType(buffer, offset + 4, elementCount);
-    offset += 4 + Math.ceil(column.byteLength / 4) * 4;
-    return [name, column];
-  });
-  return Object.fromEntries(columns) as Gazetteer;
+    const startOffset = offset + 4;
+    offset = startOffset + Math.ceil((elementCount * bytesPerElement) / 4) * 4;
+    return [startOffset, elementCount];
+  }
+
+  return {
+    latitudes: new Uint16Array(buffer, ...consumeColumn(2)),
+    longitudes: new Uint16Array(buffer, ...consumeColumn(2)),
+    parentRows: new Uint16Array(buffer, ...consumeColumn(2)),
+    populations: new Uint8Array(buffer, ...consumeColumn(1)),
+    names: new Uint8Array(buffer, ...consumeColumn(1)),
+    nameOffsets: new Uint32Array(buffer, ...consumeColumn(4)),
+    areaKinds: new Uint8Array(buffer, ...consumeColumn(1)),
+    areaRadiiKm: new Uint16Array(buffer, ...consumeColumn(2)),
+    bucketOffsets: new Uint32Array(buffer, ...consumeColumn(4)),
+    slots: new Uint32Array(buffer, ...consumeColumn(4)),
+    slotChecks: new Uint8Array(buffer, ...consumeColumn(1)),
+  };
 }

@@ -1,11 +1,12 @@
 import { splitFoldedWords } from '../text/foldText';
 
-const CANONICAL_WORDS = new Map([
-  ...'saint sainte sankt sint ste sv sveti sveta szent'.split(' ').map((word) => [word, 'st']),
+const SAINT_WORDS = 'saint sainte sankt sint ste sv sveti sveta szent'.split(' ');
+const CANONICAL_WORDS = new Map<string, string>([
+  ...SAINT_WORDS.map((word): [string, string] => [word, 'st']),
   ['mt', 'mount'],
   ['ft', 'fort'],
   ['upon', 'on'],
-] as [string, string][]);
+]);
 
 /** Words that say what kind of area a name denotes, matched against `joinFoldedWords`. */
 const AREA_PREFIX =

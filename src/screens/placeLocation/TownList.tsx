@@ -19,13 +19,16 @@ interface TownListProps {
 
 export function TownList({ towns, title, header, onChoose }: TownListProps): ReactNode {
   const { t } = useTranslation('placeLocation');
+  const hasPopulations = towns.some(({ population }) => population > 0);
   return (
     <PagedList
       data={towns}
       header={
         <>
           {header}
-          {towns.length > 0 && <ListHeading title={title} detail={t('population')} />}
+          {towns.length > 0 && (
+            <ListHeading title={title} detail={hasPopulations ? t('population') : undefined} />
+          )}
         </>
       }
       footer={
@@ -37,20 +40,19 @@ export function TownList({ towns, title, header, onChoose }: TownListProps): Rea
       }
       renderItem={({ item: town, index }) => {
         const [name, ...areaNames] = splitPlaceParts(town.fullName);
+        const population =
+          town.population > 0 ? t('roundedPopulation', { population: town.population }) : null;
         return (
           <CardSegment isFirst={index === 0} isLast={index === towns.length - 1}>
             <ListRow
               title={name}
               subtitle={areaNames.join(PART_SEPARATOR)}
-              trailing={
-                town.population > 0 && (
-                  <AppText variant="caption">
-                    {t('roundedPopulation', { population: town.population })}
-                  </AppText>
-                )
-              }
+              trailing={population && <AppText variant="caption">{population}</AppText>}
               hasChevron={false}
-              aria-label={t('chooseTown', { name: town.fullName })}
+              aria-label={t(population ? 'chooseTownWithPopulation' : 'chooseTown', {
+                name: town.fullName,
+                population,
+              })}
               onPress={() => onChoose(town)}
             />
           </CardSegment>

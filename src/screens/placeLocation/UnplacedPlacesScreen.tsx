@@ -7,6 +7,7 @@ import { CardSegment } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { RequireFile } from '@/components/file/RequireFile';
 import { ListHeading } from '@/components/ListHeading';
+import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
@@ -14,9 +15,7 @@ import type { PlaceLocations } from '@/domain/analysis/locations/PlaceLocations'
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePlaceLocations } from '@/hooks/usePlaceLocations';
-import { joinDetails } from '@/i18n/format/formatText';
-
-import { PlaceRow } from '../places/PlaceRow';
+import { formatNumber, joinDetails } from '@/i18n/format/formatText';
 
 export function UnplacedPlacesScreen(): ReactNode {
   const { t } = useTranslation('placeLocation');
@@ -52,7 +51,7 @@ function UnplacedPlaces({ tree }: { readonly tree: FamilyTree }): ReactNode {
 }
 
 function UnplacedList({ locations }: { readonly locations: PlaceLocations }): ReactNode {
-  const { t } = useTranslation(['placeLocation', 'places']);
+  const { t } = useTranslation(['placeLocation', 'places', 'common']);
   const navigation = useAppNavigation();
   const places = locations.unplacedPlaces;
   return (
@@ -69,18 +68,25 @@ function UnplacedList({ locations }: { readonly locations: PlaceLocations }): Re
           />
         </>
       }
-      renderItem={({ item: place, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === places.length - 1}>
-          <PlaceRow
-            place={{ ...place, totalEventCount: place.events.length }}
-            subtitle={joinDetails([
-              place.parent?.fullName,
-              locations.getChoice(place).kind === 'removed' ? t('unplaced.removed') : null,
-            ])}
-            onPress={() => navigation.push('PlaceLocation', { placeName: place.fullName })}
-          />
-        </CardSegment>
-      )}
+      renderItem={({ item: place, index }) => {
+        const isRemoved = locations.getChoice(place).kind === 'removed';
+        const subtitle = joinDetails([
+          place.parent?.fullName,
+          isRemoved ? t('unplaced.removed') : null,
+        ]);
+        const count = place.events.length;
+        return (
+          <CardSegment isFirst={index === 0} isLast={index === places.length - 1}>
+            <ListRow
+              title={place.name}
+              subtitle={subtitle}
+              trailing={<AppText variant="caption">{formatNumber(count)}</AppText>}
+              aria-label={joinDetails([place.name, subtitle, t('common:eventCount', { count })])}
+              onPress={() => navigation.push('PlaceLocation', { placeName: place.fullName })}
+            />
+          </CardSegment>
+        );
+      }}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { Coordinates } from '../../gazetteer/Coordinates';
 import type { EntryKind } from '../../gazetteer/readEntry';
 
 /** `file` stands for the file's own coordinates, and the others for an entry of the gazetteer. */
-export type LocationPrecision = 'file' | EntryKind;
+type LocationPrecision = 'file' | EntryKind;
 
 export interface PlaceLocation extends Coordinates {
   readonly precision: LocationPrecision;
