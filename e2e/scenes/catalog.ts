@@ -10,6 +10,7 @@ import {
   ONE_PERSON_FILE,
 } from './fixtures';
 import { HOME_SCENES } from './homeScenes';
+import { MAP_SCENES } from './mapScenes';
 import { MEDIA_SCENES } from './mediaScenes';
 import { PLACE_SCENES } from './placeScenes';
 import {
@@ -317,6 +318,7 @@ export const SCENE_GROUPS: Record<string, SceneGroup> = {
     ],
     'delete-shared': [goBack, tapButton(/^Settings/), tapButton('Delete all bookmarks')],
   },
+  map: MAP_SCENES,
   media: MEDIA_SCENES,
   'long-names': {
     ...createFileScenes(LONG_NAME_FILE),
