@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { isApproximate } from '@/domain/analysis/locations/PlaceLocation';
@@ -25,12 +24,10 @@ export function SiteRow({
       }
       title={place.name}
       subtitle={joinDetails([
+        t('common:personCount', { count: personCount }),
         place.parent?.fullName,
         isApproximate(location) ? t('approximate') : null,
       ])}
-      trailing={
-        <AppText variant="caption">{t('common:personCount', { count: personCount })}</AppText>
-      }
       onPress={onPress}
     />
   );

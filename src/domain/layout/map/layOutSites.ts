@@ -9,9 +9,12 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { mapInBatches } from '../../task/mapInBatches';
 
 const BATCH_SIZE = 500;
+const MAX_SPARSE_SITE_COUNT = 100;
 
 // Lengths are in screen points.
 const CLUSTER_RADIUS = 52;
+/** A few pins leave room for their names even when they are close. */
+const SPARSE_CLUSTER_RADIUS = 38;
 const MIN_DIAMETER = 20;
 const MAX_DIAMETER = 40;
 const DIAMETER_PER_DOUBLING = 2.6;
@@ -50,7 +53,8 @@ export function* layOutSites(
     BATCH_SIZE,
   );
   const items = yield* scaleProgress(projectTask, 0, 0.1);
-  const groups = yield* scaleProgress(clusterPoints(items, CLUSTER_RADIUS / scale), 0.1, 0.4);
+  const radius = sites.length <= MAX_SPARSE_SITE_COUNT ? SPARSE_CLUSTER_RADIUS : CLUSTER_RADIUS;
+  const groups = yield* scaleProgress(clusterPoints(items, radius / scale), 0.1, 0.4);
 
   const clusters: SiteCluster[] = [];
   const pointsBySite = new Map<MapSite, Point>();
