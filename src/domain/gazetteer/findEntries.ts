@@ -5,6 +5,8 @@ import { readEntry, type GazetteerEntry } from './readEntry';
 export interface NameMatch extends GazetteerEntry {
   /** Whether the name is a translation, a former name or a short form. */
   readonly isAlternate: boolean;
+  /** Identifies the pair of name and row. */
+  readonly slotIndex: number;
 }
 
 /** Returns the towns and areas of which `words`, a result of `joinFoldedWords`, is a name. */
@@ -17,7 +19,8 @@ export function findEntries(gazetteer: Gazetteer, words: string): NameMatch[] {
     const slot = slots[index] ?? 0;
     if ((slot & SLOT_HASH_MASK) !== slotHash || slotChecks[index] !== check) continue;
     const entry = readEntry(gazetteer, slot & (ALTERNATE_FLAG - 1));
-    matches.push(Object.assign(entry, { isAlternate: (slot & ALTERNATE_FLAG) !== 0 }));
+    const isAlternate = (slot & ALTERNATE_FLAG) !== 0;
+    matches.push(Object.assign(entry, { isAlternate, slotIndex: index }));
   }
   return matches;
 }

@@ -1,4 +1,5 @@
 import type { Step } from './narrowLevels';
+import type { NameMatch } from '../../gazetteer/findEntries';
 import { getCountryRow, type GazetteerEntry } from '../../gazetteer/readEntry';
 
 /** A file is at home in a country that has this share of its place names. */
@@ -10,6 +11,7 @@ export class FileContext {
   private nameCount = 0;
   private readonly nameCountsByCountry = new Map<number, number>();
   private readonly qualifiedRows = new Set<number>();
+  private readonly qualifiedAlternateSlots = new Set<number>();
 
   addName(steps: readonly Step[]): void {
     this.nameCount += 1;
@@ -19,13 +21,22 @@ export class FileContext {
     this.nameCountsByCountry.set(countryRow, (this.nameCountsByCountry.get(countryRow) ?? 0) + 1);
     if (steps.length === 1) return;
     this.qualifiedRows.add(countryRow);
-    const towns = [first, ...others].filter(({ kind }) => kind === 'town');
-    if (towns.length === 1 && towns[0]) this.qualifiedRows.add(towns[0].row);
+    const [town, otherTown] = [first, ...others].filter(({ kind }) => kind === 'town');
+    if (!town || otherTown) return;
+    this.qualifiedRows.add(town.row);
+    if (town.isAlternate) this.qualifiedAlternateSlots.add(town.slotIndex);
   }
 
-  /** Whether a name of several levels identifies `entry`. */
-  isQualified(entry: GazetteerEntry): boolean {
+  /** Whether a name of several levels identifies `entry`, by any of its names. */
+  isNamedInFull(entry: GazetteerEntry): boolean {
     return this.qualifiedRows.has(entry.row);
+  }
+
+  /** Like `isNamedInFull`, but an alternate name must be the one that the file used there. */
+  isQualified(match: NameMatch): boolean {
+    return match.isAlternate
+      ? this.qualifiedAlternateSlots.has(match.slotIndex)
+      : this.isNamedInFull(match);
   }
 
   isInHomeCountry(entry: GazetteerEntry, minShare = MIN_HOME_SHARE): boolean {

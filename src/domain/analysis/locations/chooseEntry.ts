@@ -1,5 +1,5 @@
 import type { FileContext } from './FileContext';
-import { isWithin, narrowLevels } from './narrowLevels';
+import { isWithin, narrowLevels, TOWN_RADIUS_KM, type Step } from './narrowLevels';
 import type { Level } from './readLevels';
 import { computeDistanceKm } from '../../gazetteer/Coordinates';
 import type { NameMatch } from '../../gazetteer/findEntries';
@@ -33,6 +33,8 @@ const SOLE_NAME_WEIGHTS = { region: 0.1, county: 0.005, town: 1 };
 /** A village name without an area needs a country with this share of the file's place names. */
 const MIN_VILLAGE_HOME_SHARE = 0.08;
 const MAX_VILLAGE_POPULATION = 8000;
+/** A village name that this many towns have also belongs to villages that the gazetteer lacks. */
+const MIN_COMMON_NAME_COUNT = 6;
 /** A town this large is meant also where its county could be: "Roxbury, Boston". */
 const MIN_CITY_POPULATION = 60_000;
 
@@ -46,11 +48,13 @@ export function chooseEntry(
   for (const [stepIndex, { levelIndex, candidates }] of [...steps.entries()].reverse()) {
     const innerLevel = levels[levelIndex + 1];
     const isAreaExpected = innerLevel !== undefined && !innerLevel.isSite;
-    const entry = findDominantEntry(mergeNamesakes(candidates, isAreaExpected), context);
+    const entry = findDominantEntry(mergeNamesakes(candidates, isAreaExpected, context), context);
     if (!entry) continue;
     const isCredible =
-      stepIndex > 0 ||
-      isCredibleAlone(entry, context, hasUnknownArea || levelIndex > 0, steps.length > 1);
+      stepIndex > 0
+        ? !isNearForeignNamesake(entry, steps, context)
+        : steps.length > 1 ||
+          isCredibleAlone(entry, candidates, context, hasUnknownArea || levelIndex > 0);
     if (isCredible) return { entry, depth: levels[levelIndex]?.depth ?? 0 };
   }
 
@@ -61,28 +65,58 @@ export function chooseEntry(
   return chooseEntry(levels.slice(firstStep.levelIndex + 1), context, true);
 }
 
+/** In an English file, "Waltham, near Winchester" is not the pair of towns in Massachusetts. */
+function isNearForeignNamesake(
+  entry: NameMatch,
+  [firstStep]: readonly Step[],
+  context: FileContext,
+): boolean {
+  if (!firstStep || context.isInHomeCountry(entry, MIN_VILLAGE_HOME_SHARE)) return false;
+  const { candidates } = firstStep;
+  const outerEntries = candidates.filter(
+    (outer) => isWithin(entry, outer) || computeDistanceKm(entry, outer) <= TOWN_RADIUS_KM,
+  );
+  return (
+    outerEntries.length > 0 &&
+    outerEntries.every(isMinorTown) &&
+    candidates.some((outer) => context.isInHomeCountry(outer, MIN_VILLAGE_HOME_SHARE))
+  );
+}
+
+function isMinorTown({ kind, population }: NameMatch): boolean {
+  return kind === 'town' && population < MIN_CITY_POPULATION;
+}
+
 function isCredibleAlone(
   entry: NameMatch,
+  namesakes: readonly NameMatch[],
   context: FileContext,
   hasUnknownArea: boolean,
-  hasInnerMatch: boolean,
 ): boolean {
-  if (entry.kind === 'country' || entry.isHistoric || hasInnerMatch) return true;
+  const hasKnownRival = namesakes.some(
+    (rival) => context.isNamedInFull(rival) && computeDistanceKm(rival, entry) > SAME_TOWN_KM,
+  );
+  if (hasKnownRival && isMinorTown(entry)) return false;
+  if (entry.kind === 'country' || entry.isHistoric || context.isQualified(entry)) return true;
   const population = entry.population * getNameWeight(entry) * SOLE_NAME_WEIGHTS[entry.kind];
   const isVillage = population < MAX_VILLAGE_POPULATION;
-  const minShare = isVillage ? MIN_VILLAGE_HOME_SHARE : undefined;
-  if (context.isInHomeCountry(entry, minShare) || context.isQualified(entry)) return true;
-  return !hasUnknownArea && population >= MIN_FOREIGN_POPULATION;
+  const isWellKnown = population >= MIN_FOREIGN_POPULATION;
+  const isSmallTown = entry.kind === 'town' && entry.population < MAX_VILLAGE_POPULATION;
+  if (isSmallTown && namesakes.length >= MIN_COMMON_NAME_COUNT) return false;
+  const isDoubtful = isVillage || (hasUnknownArea && !isWellKnown);
+  if (context.isInHomeCountry(entry, isDoubtful ? MIN_VILLAGE_HOME_SHARE : undefined)) return true;
+  return !hasUnknownArea && isWellKnown;
 }
 
 /** Of a town and an area of the same name around it, keeps the one that the level means. */
-function mergeNamesakes(candidates: readonly NameMatch[], isAreaExpected: boolean): NameMatch[] {
+function mergeNamesakes(candidates: readonly NameMatch[], isAreaExpected: boolean, context: FileContext): NameMatch[] {
   const areas = candidates.filter(({ kind }) => kind !== 'town');
   const dropped = new Set<NameMatch>();
   for (const area of areas) {
     if (area.kind === 'county' && isAreaExpected) {
       for (const town of candidates) {
-        if (town.kind === 'town' && !isCity(town, area)) dropped.add(town);
+        const isCountyForeign = context.isInHomeCountry(town) && !context.isInHomeCountry(area);
+        if (town.kind === 'town' && !isCity(town, area) && !isCountyForeign) dropped.add(town);
       }
     }
     const namesakes = candidates.filter((entry) => !dropped.has(entry) && isAround(area, entry));

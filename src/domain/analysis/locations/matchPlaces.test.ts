@@ -39,6 +39,7 @@ test.each([
   ['a town near a namesake of the country', 'Whitehall, England', 'region'],
   ['an ambiguous town', 'Springfield, USA', 'country'],
   ['a palace named after a distant town', 'Buckingham Palace, England', 'region'],
+  ['a cemetery whose last word is a part of its own', 'St Albans, Cemetery, England', 'region'],
 ])('stays at the area for %s', (_, placeName, precision) => {
   expect(locateTestPlaces(createResidences(placeName)).getLocation(placeName)).toMatchObject({
     precision,
@@ -64,6 +65,36 @@ test('takes an ambiguous name for the town that the file names in full', () => {
 
 test('takes an ambiguous name for the town in the country of the other places', () => {
   expect(findName('Ludlow', 'Clun, England')).toMatch(/Shropshire/);
+});
+
+test('does not prefer a foreign county to a town in the country of the other places', () => {
+  expect(findName('The Old Forge, Perth', 'Perth, Scotland')).toBeNull();
+});
+
+test('does not take a hamlet more than 20 km from the town that follows it', () => {
+  expect(findName('Frogmore, Windsor, Berkshire, England')).toMatch(/^Windsor/);
+});
+
+test('does not apply a town that the file names in full to its other names', () => {
+  expect(findName('Gmunden, Austria', 'Grünau, Gmunden, Austria')).toMatch(/^Gmunden/);
+});
+
+const ENGLISH_PLACES = Array.from({ length: 40 }, (_, index) => `${index} Mill Lane, Clun, England`);
+
+test('does not take two names for a pair of towns in a foreign country', () => {
+  expect(findName('Waltham, near Winchester', ...ENGLISH_PLACES)).toBeNull();
+});
+
+test('does not take a town in an unknown area for one in a country with few places', () => {
+  expect(findName('Dole, Xanadu', 'Lyon, France', ...ENGLISH_PLACES)).toBeNull();
+});
+
+test('leaves a name off the map that is also a name of another town in the file', () => {
+  expect(findName('Marienberg', 'Marienberg, Sachsen', 'Bad Marienberg, Germany')).toBeNull();
+});
+
+test('leaves a common village name without an area off the map', () => {
+  expect(findName('Neudorf', 'Arad, Romania')).toBeNull();
 });
 
 test('does not take a cemetery for a town of the same name', () => {

@@ -10,7 +10,10 @@ export interface Step {
 }
 
 /** A village may be written under the town of its parish or district. */
-const TOWN_RADIUS_KM = 35;
+export const TOWN_RADIUS_KM = 35;
+/** The gazetteer lacks most hamlets, so one farther away is more likely a namesake. */
+const HAMLET_RADIUS_KM = 20;
+const MAX_HAMLET_POPULATION = 300;
 /** County borders have moved, most of all around cities. */
 const COUNTY_MARGIN_KM = 12;
 const CITY_COUNTY_MARGIN_KM = 35;
@@ -77,8 +80,10 @@ function isNear(entry: GazetteerEntry, outer: GazetteerEntry, isOnlyMatch: boole
     if (outer.kind === 'country' || outer.kind === 'region') return marginKm <= entry.radiusKm;
   }
   switch (outer.kind) {
-    case 'town':
-      return entry.kind === 'town' && marginKm <= TOWN_RADIUS_KM;
+    case 'town': {
+      const radiusKm = entry.population < MAX_HAMLET_POPULATION ? HAMLET_RADIUS_KM : TOWN_RADIUS_KM;
+      return entry.kind === 'town' && marginKm <= radiusKm;
+    }
     case 'county':
       return (
         entry.kind === 'town' &&

@@ -19,14 +19,15 @@ export const RIVER_SUFFIX = / (?:am|an der|a d) \S+$/;
 
 /** A building or an address, which lies in a town and not directly in a county. */
 export const SITE_WORD =
-  /\b(?:abbey|castle|cathedral|cem|cemetery|cemetary|chapel|church|churchyard|college|hall|hospital|house|lane|palace|park|road|school|square|street|university|abbaye|basilique|chateau|cimetiere|eglise|rue|burg|dom|kloster|schloss)\b|friedhof|kirche/;
+  /\b(?:abbey|castle|cathedral|cem|cemetery|cemetary|chapel|church|churchyard|college|convent|friary|hall|hospital|house|lane|monastery|palace|park|priory|road|school|square|street|university|abbaye|basilique|chateau|cimetiere|eglise|rue|burg|dom|kloster|schloss)\b|friedhof|kirche/;
 
 /** A part that is only the last word of the part before it: "Buckingham, Palace, London". */
-export const DETACHED_WORD = /^(?:abbey|castle|cathedral|chapel|hall|house|palace|park|county)$/;
+export const DETACHED_WORD =
+  /^(?:abbey|castle|cathedral|cemetery|chapel|church|hall|hospital|house|palace|park|county)$/;
 
 /** What people write in a place field, and what is also the name of a town somewhere. */
 export const COMMON_WORD =
-  /^(?:.|home|sea|same|none|young|infant|child|died|dead|living|private|single|war|battle|farm|city|town|village|north|south|east|west|yes|no|na|n a|unk|church|hospital|cemetery|chateau|eglise|abbaye|schloss|burg)$/;
+  /^(?:.|home|sea|same|none|young|infant|child|died|dead|living|private|single|war|battle|farm|city|town|village|north|south|east|west|yes|no|na|n a|unk|church|hospital|cemetery|grave|chateau|eglise|abbaye|schloss|burg)$/;
 
 /** "Südmähren" lies within "Mähren". */
 export const COMPASS_PREFIX = /^(?:nord|sud|ost|west|mittel|ober|nieder|unter)+/;
