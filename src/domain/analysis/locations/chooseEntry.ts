@@ -50,11 +50,12 @@ export function chooseEntry(
     const isAreaExpected = innerLevel !== undefined && !innerLevel.isSite;
     const entry = findDominantEntry(mergeNamesakes(candidates, isAreaExpected, context), context);
     if (!entry) continue;
+    if (stepIndex > 0 && isNearForeignNamesake(entry, steps, context)) {
+      return chooseEntry(levels.slice(0, levelIndex), context, hasUnknownArea);
+    }
     const isCredible =
-      stepIndex > 0
-        ? !isNearForeignNamesake(entry, steps, context)
-        : steps.length > 1 ||
-          isCredibleAlone(entry, candidates, context, hasUnknownArea || levelIndex > 0);
+      steps.length > 1 ||
+      isCredibleAlone(entry, candidates, context, hasUnknownArea || levelIndex > 0);
     if (isCredible) return { entry, depth: levels[levelIndex]?.depth ?? 0 };
   }
 
@@ -109,7 +110,11 @@ function isCredibleAlone(
 }
 
 /** Of a town and an area of the same name around it, keeps the one that the level means. */
-function mergeNamesakes(candidates: readonly NameMatch[], isAreaExpected: boolean, context: FileContext): NameMatch[] {
+function mergeNamesakes(
+  candidates: readonly NameMatch[],
+  isAreaExpected: boolean,
+  context: FileContext,
+): NameMatch[] {
   const areas = candidates.filter(({ kind }) => kind !== 'town');
   const dropped = new Set<NameMatch>();
   for (const area of areas) {

@@ -79,7 +79,10 @@ test('does not apply a town that the file names in full to its other names', () 
   expect(findName('Gmunden, Austria', 'Grünau, Gmunden, Austria')).toMatch(/^Gmunden/);
 });
 
-const ENGLISH_PLACES = Array.from({ length: 40 }, (_, index) => `${index} Mill Lane, Clun, England`);
+const ENGLISH_PLACES = Array.from(
+  { length: 40 },
+  (_, index) => `${index} Mill Lane, Clun, England`,
+);
 
 test('does not take two names for a pair of towns in a foreign country', () => {
   expect(findName('Waltham, near Winchester', ...ENGLISH_PLACES)).toBeNull();
@@ -91,6 +94,10 @@ test('does not take a town in an unknown area for one in a country with few plac
 
 test('leaves a name off the map that is also a name of another town in the file', () => {
   expect(findName('Marienberg', 'Marienberg, Sachsen', 'Bad Marienberg, Germany')).toBeNull();
+});
+
+test('does not take a county for the independent city of the same name', () => {
+  expect(findName('Richmond Co., VA')).toMatch(/^Richmond County/);
 });
 
 test('leaves a common village name without an area off the map', () => {

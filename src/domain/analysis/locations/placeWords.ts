@@ -13,6 +13,8 @@ export const LEADING_QUALIFIER =
 export const TOWN_SITE_WORD =
   /^(?:castle|abbey|abbey church of|battle of|tower of|(?:dom|munster|stiftskirche|stadtkirche|schlosskirche) (?:zu|in|von)|schloss|burg|kloster|stift|abtei|(?:chateau|abbaye|cathedrale) de) | (?:castle|abbey|cathedral|priory|minster|township|twp)$/;
 
+export const COUNTY_WORD = / (?:county|co|cnty)$/;
+
 export const TOWNSHIP_WORD = / (?:township|twp)$/;
 
 export const RIVER_SUFFIX = / (?:am|an der|a d) \S+$/;

@@ -2,6 +2,7 @@ import {
   CODE_WORD,
   COMMON_WORD,
   COMPASS_PREFIX,
+  COUNTY_WORD,
   DETACHED_WORD,
   LEADING_QUALIFIER,
   LEVEL_SEPARATOR,
@@ -14,6 +15,7 @@ import {
 import { findEntries, type NameMatch } from '../../gazetteer/findEntries';
 import type { Gazetteer } from '../../gazetteer/gazetteerFormat';
 import { joinFoldedWords, removeAreaWords } from '../../gazetteer/nameKeys';
+import { readName as readEntryName } from '../../gazetteer/readEntry';
 import { memoize } from '../../memoize';
 import { isPlaceholderPlace } from '../../text/isPlaceholderPlace';
 import { splitPlaceParts } from '../../text/placeNames';
@@ -82,11 +84,20 @@ function findMatches(gazetteer: Gazetteer, words: string): NameMatch[] {
   const areaName = removeAreaWords(words);
   if (areaName === words) return matches;
   // Many county seats have the county's name as an alternate name.
-  const areas = findEntries(gazetteer, areaName).filter(({ kind }) => kind !== 'town');
+  const areas = findAreas(gazetteer, areaName, COUNTY_WORD.test(words));
   const exactMatches = matches.filter(({ kind, isAlternate }) => kind !== 'town' || !isAlternate);
   return exactMatches.some(({ kind }) => kind === 'region')
     ? exactMatches
     : [...exactMatches, ...areas];
+}
+
+/** With `isCounty`, leaves out independent cities, which the gazetteer lists as counties. */
+function findAreas(gazetteer: Gazetteer, areaName: string, isCounty: boolean): NameMatch[] {
+  const isCity = ({ row }: NameMatch): boolean =>
+    readEntryName(gazetteer, row).startsWith('City of ');
+  return findEntries(gazetteer, areaName).filter(
+    (entry) => entry.kind !== 'town' && !(isCounty && isCity(entry)),
+  );
 }
 
 /** Finds the town of "Stirling Castle" or "Linz an der Donau", and the region of "Südmähren". */
