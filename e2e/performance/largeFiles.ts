@@ -15,6 +15,8 @@ export const MATCH_COUNT: ExpectedContent = { text: /^[\d,]+ of [\d,]+$/ };
 export const TOOLS = {
   Timeline: { text: /^Jump to a period$/ },
   Statistics: { text: /^Births by century$/ },
+  Map: { text: /^[\d,]+ (person|people) in [\d,]+ places?$/ },
+  'To find': { text: /things? to find$|^Nothing left to find$/ },
   Places: { text: /^[\d,]+ places?$/ },
   Sources: { text: /^All sources$|^No sources in this file$/ },
   'Relationship calculator': { text: /^Choose the first person$/ },
