@@ -71,7 +71,7 @@ export interface TreeDraft {
   /** The links whose ADOP event names one partner only. */
   readonly soleAdoptions: PedigreeOverride[];
   readonly disprovenLinks: DisprovenLink[];
-  /** The families with a MARR that has no date or place, but may have a note. */
+  /** The families with a MARR that has a note but no date or place. */
   readonly familiesWithMarriageNote: Set<FamilyDraft>;
   // These functions are memoized, so equal values share one result.
   readonly cleanPlace: (text: string) => string | null;

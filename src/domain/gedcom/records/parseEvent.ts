@@ -35,22 +35,21 @@ export function parseEvent(
   };
   const lineValue = reader.readValue();
   if (lineValue !== '') assignValue(event, lineValue.trim());
+  let hasNote = false;
   let isDocumented = false;
   while (reader.line.level > level) {
     const { tag } = reader.line;
     if (tag === 'DATE' && event.dateText === null) event.dateText = readDateText(reader) || null;
     else if (tag === 'PLAC' && event.place === null) event.place = readPlace(reader, draft);
-    else if (tag === 'SOUR' || tag === 'NOTE') {
+    else if (tag === 'SOUR' || tag === 'NOTE' || tag === 'SNOTE' || tag === 'OBJE') {
       isDocumented = true;
+      hasNote ||= tag === 'NOTE' || tag === 'SNOTE';
       reader.skipStructure();
     } else if (tag === 'TYPE') event.typeDescription = reader.readStructureValue() || null;
     else if (tag === '_STAT' && type === 'MARR') parseMarriageStatus(reader, event);
     else if (tag === 'FAMC' && type === 'ADOP' && owner.kind === 'person') {
       parseAdoptiveFamily(reader, draft, owner);
-    } else {
-      isDocumented ||= tag === 'SNOTE' || tag === 'OBJE';
-      parseEventQualifier(reader, event);
-    }
+    } else parseEventQualifier(reader, event);
   }
   const hasDateOrPlace = event.dateText !== null || event.place !== null;
   // PAF writes "DIV N" for a divorce that did not happen.
@@ -59,7 +58,7 @@ export function parseEvent(
   if (event.typeDescription !== null) applyTypeDescription(event, event.typeDescription, eventTag);
   if (event.value !== null && type === 'DEAT') applyAgeValue(event, event.value);
   if (isDeathPlaceholder(event, isDocumented)) return;
-  if (isDocumented && !hasDateOrPlace && type === 'MARR' && owner.kind === 'family') {
+  if (hasNote && !hasDateOrPlace && type === 'MARR' && owner.kind === 'family') {
     draft.familiesWithMarriageNote.add(owner);
   }
   owner.events = appendItem(owner.events, event);
