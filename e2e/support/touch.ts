@@ -52,10 +52,16 @@ export async function moveFingers(
 }
 
 /** Changes the horizontal distance between two fingers around `center`. */
-export async function pinchAround(page: Page, center: Point, startSpan: number, endSpan: number) {
+export async function pinchAround(
+  page: Page,
+  center: Point,
+  startSpan: number,
+  endSpan: number,
+  { stepCount = 40 }: TouchOptions = {},
+) {
   const createPath = (side: number): [Point, Point] => [
     { x: center.x + (side * startSpan) / 2, y: center.y },
     { x: center.x + (side * endSpan) / 2, y: center.y },
   ];
-  await moveFingers(page, [createPath(-1), createPath(1)], { stepCount: 40 });
+  await moveFingers(page, [createPath(-1), createPath(1)], { stepCount });
 }
