@@ -189,7 +189,6 @@ for (const [name, performGesture] of Object.entries(LONG_GESTURES)) {
 
     await performGesture(page, stepCount);
 
-    console.log(counter.commitCount - initialCommitCount);
     expect(initialCommitCount).toBeGreaterThan(0);
     expect(counter.commitCount - initialCommitCount).toBeLessThan(stepCount / 5);
   });
