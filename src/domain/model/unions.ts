@@ -9,7 +9,7 @@ import { getSpouseInFamily, PARTNERSHIP_EVENT_TYPE, sortByDate } from './relativ
 export interface UnionStatus {
   /** False for partners who did not marry. They have no in-laws and no steprelatives. */
   readonly isMarriage: boolean;
-  /** True after a divorce, an annulment or a status that says so. A death does not set it. */
+  /** True after a divorce, an annulment or a status that states it. A death does not set it. */
   readonly hasEnded: boolean;
 }
 

@@ -35,7 +35,7 @@ export function formatEventValue(event: GedEvent): string | null {
   return value?.toLowerCase() === formatEventType(event).toLowerCase() ? null : value;
 }
 
-/** Returns whether `formatEventType` already says what the event's TYPE does. */
+/** Returns whether `formatEventType` already states what the event's TYPE does. */
 export function isTypeInTitle(event: EventKind): boolean {
   return isNamedByDescription(event.type) || findEventSubtype(event) !== undefined;
 }

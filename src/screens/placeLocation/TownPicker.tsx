@@ -38,7 +38,7 @@ export function TownPicker({ place, locations }: TownPickerProps): ReactNode {
   const { gazetteer } = locations;
   const suggestions = useMemo(() => {
     const location = locations.getPlaceLocation(place);
-    // The middle of a country says nothing about which of its towns is meant.
+    // The middle of a country has no information about which of its towns is meant.
     const origin = location?.precision === 'country' ? null : location;
     return suggestTowns(gazetteer, place.fullName, origin);
   }, [gazetteer, locations, place]);

@@ -29,7 +29,7 @@ interface PlaceViewContentProps extends PlaceViewProps {
   readonly onShowEvents: () => void;
 }
 
-/** What lies below the tabs of a place that has at least one event. */
+/** What is below the tabs of a place that has at least one event. */
 export function PlaceViewContent({
   tree,
   overview,

@@ -18,7 +18,7 @@ interface PeopleList {
   readonly people: readonly PrintablePerson[];
 }
 
-/** Gives a list of people its heading, and a footnote that says how many it leaves out. */
+/** Gives a list of people its heading, and a footnote that states how many it leaves out. */
 export function createListContent(
   tree: FamilyTree,
   scope: PersonScope,

@@ -12,7 +12,7 @@ const MAX_MARRIAGE_YEARS = 75;
 const TYPES_AFTER_DEATH = ['FUNERAL', 'OBITUARY', 'CAUSE_OF_DEATH', 'PROB'];
 
 /**
- * Returns whether `event`, which lies `yearCount` years before `dateKey`, is the birth of a living
+ * Returns whether `event`, which is `yearCount` years before `dateKey`, is the birth of a living
  * person or the wedding of a living couple who are still married.
  */
 export function isCelebrated(

@@ -81,13 +81,13 @@ function isShownSex({ tag, value }: GedNode, record: Person | Family): boolean {
   return record.sex === 'U' ? isUnknown : parseSex(value.trim()) === record.sex;
 }
 
-/** The relatives' rows show a link, and "Father" or "Adoptive father" says its type. */
+/** The relatives' rows show a link, and "Father" or "Adoptive father" states its type. */
 function findShownLinkNodes(node: GedNode): GedNode[] {
   if (node.pointer === null || !FAMILY_LINK_TAGS.includes(node.tag)) return [];
   return [node, ...node.children.filter(isShownPedigree)];
 }
 
-/** A longer value, such as "Adopted in 1902", says more than the row does. */
+/** A longer value, such as "Adopted in 1902", has more information than the row. */
 function isShownPedigree({ tag, value }: GedNode): boolean {
   const type = value.trim().toLowerCase();
   const pedigree = parsePedigree(type);

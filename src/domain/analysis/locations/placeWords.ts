@@ -19,7 +19,7 @@ export const TOWNSHIP_WORD = / (?:township|twp)$/;
 
 export const RIVER_SUFFIX = / (?:am|an der|a d) \S+$/;
 
-/** A building or an address, which lies in a town and not directly in a county. */
+/** A building or an address, which is in a town and not directly in a county. */
 export const SITE_WORD =
   /\b(?:abbey|castle|cathedral|cem|cemetery|cemetary|chapel|church|churchyard|college|convent|friary|hall|hospital|house|lane|monastery|palace|park|priory|road|school|square|street|university|abbaye|basilique|chateau|cimetiere|eglise|rue|burg|dom|kloster|schloss)\b|friedhof|kirche/;
 
@@ -31,7 +31,7 @@ export const DETACHED_WORD =
 export const COMMON_WORD =
   /^(?:.|home|sea|same|none|young|infant|child|died|dead|living|private|single|war|battle|farm|city|town|village|north|south|east|west|yes|no|na|n a|unk|church|hospital|cemetery|grave|chateau|eglise|abbaye|schloss|burg)$/;
 
-/** "Südmähren" lies within "Mähren". */
+/** "Südmähren" is within "Mähren". */
 export const COMPASS_PREFIX = /^(?:nord|sud|ost|west|mittel|ober|nieder|unter)+/;
 
 /** After these words the name of an area is part of another name: "New England", "Lake Ontario". */

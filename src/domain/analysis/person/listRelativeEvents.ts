@@ -15,7 +15,7 @@ export interface RelativeEvent extends LifeSpanBound {
 
 /**
  * Returns the births of the birth children of `person`, and the deaths of their parents, partners
- * and children, in date order. Each lies within the life of `person`.
+ * and children, in date order. Each is within the life of `person`.
  */
 export function listRelativeEvents(person: Person, todayKey: number): RelativeEvent[] {
   const start = getLifeStart(person)?.date ?? null;

@@ -23,7 +23,7 @@ export interface MediaReference {
   readonly dateText: string | null;
   readonly crop: Crop | null;
   readonly isImage: boolean;
-  /** Null for an image whose media type says neither. */
+  /** Null for an image whose media type states neither. */
   readonly statedKind: MediaKind | null;
 }
 

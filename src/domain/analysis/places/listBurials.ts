@@ -45,7 +45,7 @@ export function* sortBurials<Site extends Pick<Place, 'key'>>(
   return yield* scaleProgress(sorting, 0.3, 1);
 }
 
-/** Of the versions of one burial, only the best that says where it took place is listed. */
+/** Of the versions of one burial, only the best that states where it took place is listed. */
 function isListedBurial(event: GedEvent): boolean {
   if (!isBurial(event) || event.qualifiers?.mark === 'disproven') return false;
   const versions = listEventVersions(event);

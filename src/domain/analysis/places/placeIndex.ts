@@ -21,7 +21,7 @@ export interface Place {
   readonly parent: Place | null;
   /** The number of places that contain this one. */
   readonly depth: number;
-  /** Whether a burial names it in its value, CEME or ADDR. It then lies within that burial's PLAC. */
+  /** Whether a burial names it in its value, CEME or ADDR. It then is within that burial's PLAC. */
   readonly isCemetery: boolean;
   readonly children: readonly Place[];
   /** The events at exactly this place. */

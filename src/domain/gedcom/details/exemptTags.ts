@@ -23,7 +23,7 @@ const FLAG_VALUE = /^(?:y|n|yes|no)$/i;
 export function isExempt(node: GedNode, parentTag: string): boolean {
   const { tag, value, children } = node;
   if (EXEMPT_TAGS.has(tag) || EXEMPT_TAGS.has(`${parentTag}.${tag}`)) return true;
-  // A yes or no says nothing unless its tag has a label.
+  // A yes or no has no information unless its tag has a label.
   const isFlag = children.length === 0 && FLAG_VALUE.test(value.trim());
   return isFlag && getDetailLabel(tag, parentTag) === 'other';
 }

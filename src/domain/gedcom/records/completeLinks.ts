@@ -19,7 +19,7 @@ export function* completeLinks(draft: TreeDraft): ChunkedTask<void> {
 }
 
 /**
- * The partner who did not adopt is no adoptive parent, whatever PEDI says of the family. They are
+ * The partner who did not adopt is no adoptive parent, whatever PEDI states of the family. They are
  * the birth parent, unless another family has one in their role.
  */
 function resetOtherPartner({ link, husbandPedigree }: PedigreeOverride): void {

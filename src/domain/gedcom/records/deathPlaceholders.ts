@@ -7,7 +7,7 @@ const LIVING_TEXT =
 
 /**
  * Returns whether `event` is a death or burial that reads "Living" or "Private", or an empty DEAT.
- * `isDocumented` says that it has a note, a source or media, which an empty DEAT lacks.
+ * `isDocumented` states that it has a note, a source or media, which an empty DEAT lacks.
  */
 export function isDeathPlaceholder(event: GedEvent, isDocumented: boolean): boolean {
   if (!isLifeEnd(event)) return false;

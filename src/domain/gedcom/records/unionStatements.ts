@@ -2,7 +2,7 @@ import { isUnsetFlag } from '../flagValues';
 
 const UNION_STATEMENTS = ['unmarried', 'ended', 'separated', 'noChange'] as const;
 
-/** What a status tag or an event's type says about a couple. `noChange` states nothing. */
+/** What a status tag or an event's type states about a couple. `noChange` states nothing. */
 export type UnionStatement = (typeof UNION_STATEMENTS)[number];
 
 function createTable(
