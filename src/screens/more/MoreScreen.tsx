@@ -17,30 +17,35 @@ const MENU_SECTIONS = [
   {
     name: 'explore',
     items: [
+      { route: 'Relationship', icon: 'git-compare-outline' },
       { route: 'Timeline', icon: 'time-outline' },
-      { route: 'Statistics', icon: 'bar-chart-outline' },
       { route: 'Map', icon: 'map-outline' },
       { route: 'Places', icon: 'location-outline' },
       { route: 'Media', icon: 'images-outline' },
-      { route: 'Sources', icon: 'book-outline' },
+      { route: 'Statistics', icon: 'bar-chart-outline' },
     ],
   },
   {
-    name: 'tools',
+    name: 'research',
     items: [
-      { route: 'Relationship', icon: 'git-compare-outline' },
       { route: 'ToFind', icon: 'search-outline' },
+      { route: 'Sources', icon: 'book-outline' },
+      { route: 'MyNotes', icon: 'create-outline' },
+      { route: 'Compare', icon: 'swap-horizontal-outline' },
+    ],
+  },
+  {
+    name: 'check',
+    items: [
       { route: 'Quality', icon: 'shield-checkmark-outline' },
       { route: 'Duplicates', icon: 'copy-outline' },
-      { route: 'Compare', icon: 'swap-horizontal-outline' },
-      { route: 'Export', icon: 'download-outline' },
+      { route: 'FileDetails', icon: 'document-text-outline' },
     ],
   },
   {
-    name: 'app',
+    name: 'manage',
     items: [
-      { route: 'MyNotes', icon: 'create-outline' },
-      { route: 'FileDetails', icon: 'document-text-outline' },
+      { route: 'Export', icon: 'download-outline' },
       { route: 'Settings', icon: 'settings-outline' },
     ],
   },
