@@ -1,4 +1,4 @@
-import { formatShortPlace } from './formatText';
+import { formatList, formatPercentage, formatShortPlace } from './formatText';
 
 test.each([
   ['Ludlow, Shropshire, England', 'Ludlow'],
@@ -7,4 +7,17 @@ test.each([
   [null, null],
 ])('shortens the place %j to %j', (place, expectedText) => {
   expect(formatShortPlace(place)).toBe(expectedText);
+});
+
+test.each([
+  [[], ''],
+  [['Ada', ''], 'Ada'],
+  [['Ada', 'Tam'], 'Ada and Tam'],
+  [['Ada', 'Tam', 'Orla'], 'Ada, Tam and Orla'],
+])('formats the list %j as "%s"', (items, expectedText) => {
+  expect(formatList(items)).toBe(expectedText);
+});
+
+test('rounds a ratio to a whole percentage', () => {
+  expect(formatPercentage(0.426)).toBe('43%');
 });
