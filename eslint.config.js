@@ -116,7 +116,7 @@ module.exports = defineConfig([
         { property: 'localeCompare', message: 'Sort by precomputed keys.' },
         { property: 'downloadFileAsync', message: 'The app makes no network calls.' },
         { object: 'Linking', property: 'openURL', message: 'Web addresses are never loaded.' },
-        ...['RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+        ...['RelativeTimeFormat', 'Segmenter'].map((property) => ({
           object: 'Intl',
           property,
           message: `Hermes has no Intl.${property}.`,

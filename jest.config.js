@@ -23,6 +23,7 @@ const sharedOptions = {
   ],
   modulePathIgnorePatterns: ['<rootDir>/output/'],
   setupFiles: ['<rootDir>/tests/support/setUpIdleCallbacks.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpLanguage.ts'],
 };
 
 function createPlatformProject(platform) {
@@ -41,7 +42,10 @@ function createPlatformProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',
     ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.ts'],
+    setupFilesAfterEnv: [
+      ...sharedOptions.setupFilesAfterEnv,
+      '<rootDir>/tests/support/setUpNativeMocks.ts',
+    ],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
   };
 }

@@ -11,7 +11,7 @@ import { AppThemeProvider } from './components/AppThemeProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { HomeRelationshipsProvider } from './components/people/HomeRelationshipsProvider';
 import { SnackbarProvider } from './components/SnackbarProvider';
-import { i18n } from './i18n/i18n';
+import { activateLanguage, i18n } from './i18n/i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Services } from './services/Services';
 import { createStores } from './stores/createStores';
@@ -20,6 +20,8 @@ import { BUNDLED_FONTS } from './theme/typography';
 
 // The splash screen stays until the first screen is drawn in the stored theme.
 void SplashScreen.preventAutoHideAsync();
+
+activateLanguage('en');
 
 interface AppProps {
   readonly services: Services;

@@ -7,6 +7,8 @@ import { BRANCH_SCOPES } from '@/domain/export/selectBranch';
 import { GedcomError } from '@/domain/gedcom/GedcomError';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { TEXT_ENCODINGS } from '@/domain/model/TextEncoding';
+import { activateLanguage } from '@/i18n/i18n';
+import { LANGUAGES } from '@/storage/languages';
 
 import {
   exportBranch,
@@ -24,7 +26,7 @@ import { listMediaMatches } from './listMediaMatches';
 import { listPlaceLocations } from './listPlaceLocations';
 import { loadTree, readGedcomFile } from './loadTree';
 
-const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
+const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME] [--language ${LANGUAGES.join('|')}]
 
   summary FILE
   people FILE [XREF...]
@@ -40,6 +42,7 @@ const USAGE = `Usage: npm run -s inspect -- COMMAND FILE [--encoding NAME]
 
 const optionsSchema = z.object({
   encoding: z.enum(TEXT_ENCODINGS).optional(),
+  language: z.enum(LANGUAGES).default('en'),
   root: z.string().optional(),
   scope: z.enum(BRANCH_SCOPES).default(DEFAULT_EXPORT_OPTIONS.scope),
   depth: z.coerce.number().default(DEFAULT_EXPORT_OPTIONS.depth),
@@ -86,6 +89,7 @@ function runCommand(): object {
     allowPositionals: true,
     options: {
       encoding: { type: 'string' },
+      language: { type: 'string' },
       root: { type: 'string' },
       scope: { type: 'string' },
       depth: { type: 'string' },
@@ -97,6 +101,7 @@ function runCommand(): object {
   if (!command || !filePath) throw new Error(USAGE);
   const options = optionsSchema.safeParse(values);
   if (!options.success) throw new Error(z.prettifyError(options.error));
+  activateLanguage(options.data.language);
   return command(loadTree(filePath, options.data.encoding), operands, options.data, filePath);
 }
 

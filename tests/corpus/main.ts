@@ -3,6 +3,7 @@ import { globSync } from 'node:fs';
 import path from 'node:path';
 
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { activateLanguage } from '@/i18n/i18n';
 
 import { checkFamilyChart, checkSearch, runPersonAnalyses, runTreeAnalyses } from './checkAnalyses';
 import { checkCarryOverBetweenExports, checkMatching, checkUnrelatedTree } from './checkCarryOver';
@@ -11,6 +12,8 @@ import { checkNothingHidden } from './checkNothingHidden';
 import { readManifest, readRelationshipPairs, type ManifestEntry } from './manifest';
 import { checkCounts, checkRelationshipPair, checkSamples, loadCorpusTree } from './manifestChecks';
 import { loadTree } from '../../dev/inspect/loadTree';
+
+activateLanguage('en');
 
 const SAMPLE_FILE_PATH = path.join(__dirname, '../../assets/sample/ashby-family.ged');
 const FOCUS_PERSON_COUNT = 50;

@@ -4,13 +4,13 @@ import { formatDate } from '@/i18n/format/formatDate';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, formatShortPlace } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
-import type { en } from '@/i18n/locales/en';
+import type { catalog } from '@/i18n/locales/en/catalog';
 
 import type { Heading } from '../PrintDocument';
 
 /** Returns the heading of a document about `person`. It names them only if their name is shown. */
 export function createPersonHeading(
-  kind: keyof typeof en.print.headings,
+  kind: keyof typeof catalog.print.headings,
   person: PrintablePerson,
 ): Heading {
   if (!person.showsName) {

@@ -1,0 +1,13 @@
+export interface Messages {
+  readonly [key: string]: string | string[] | Messages;
+}
+
+/** The messages of one language, by namespace. */
+export type Catalog = Readonly<Record<string, Messages>>;
+
+/** What `locales/<language>/index.ts` exports. That module also registers the `Intl` data. */
+export interface Locale {
+  readonly catalog: Catalog;
+  /** The plural suffixes that use the `_other` form where the catalog has none of their own. */
+  readonly pluralAliases: readonly string[];
+}

@@ -1,0 +1,11 @@
+import '@formatjs/intl-listformat/locale-data/pt.js';
+import '@formatjs/intl-pluralrules/locale-data/pt.js';
+
+import type { Locale } from '../../Locale';
+import { catalog } from '../en/catalog';
+
+export const locale: Locale = {
+  catalog,
+  // CLDR selects `_one` for 0, but "0 pessoas" is the usual form in Brazil and in Portugal.
+  pluralAliases: ['_many', '_zero'],
+};
