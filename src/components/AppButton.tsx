@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, TouchableRipple, useTheme } from 'react-native-paper';
 
+import { applyOpacity } from '@/theme/colors';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
-import { usePalette } from '@/theme/themes';
+import type { AppTheme } from '@/theme/themes';
 
+import { AppText } from './AppText';
 import { createPaperIcon, type IconName } from './Icon';
+
+const ICON_SIZE = 18;
+const RIPPLE_OPACITY = 0.12;
+
+type ButtonMode = 'contained' | 'outlined' | 'text';
 
 interface AppButtonProps {
   readonly label: string;
   readonly onPress: () => void;
-  readonly mode?: 'contained' | 'outlined' | 'text';
+  readonly mode?: ButtonMode;
   readonly icon?: IconName;
   readonly isIconTrailing?: boolean;
   readonly isDestructive?: boolean;
@@ -20,6 +27,7 @@ interface AppButtonProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
+/** A button whose label wraps. Paper's `Button` truncates a label to one line. */
 export function AppButton({
   label,
   onPress,
@@ -32,35 +40,75 @@ export function AppButton({
   accessibilityLabel = label,
   style,
 }: AppButtonProps): ReactNode {
-  const palette = usePalette();
-  const accentColor = isDestructive ? palette.error : palette.primary;
-  const containedColors = isDestructive
-    ? { buttonColor: palette.error, textColor: palette.background }
-    : { buttonColor: palette.gold, textColor: palette.onGold };
   const isDisabled = disabled || isLoading;
+  const { color, ...frameColors } = getColors(
+    useTheme<AppTheme>(),
+    mode,
+    isDestructive,
+    isDisabled,
+  );
+  const isText = mode === 'text';
   return (
-    <Button
-      mode={mode}
-      onPress={onPress}
-      icon={icon && createPaperIcon(icon)}
-      loading={isLoading}
-      disabled={isDisabled}
+    <TouchableRipple
+      borderless
+      accessibilityRole="button"
       accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      theme={mode === 'text' ? undefined : LARGE_LABEL_THEME}
-      style={[styles.button, !isDisabled && { borderColor: accentColor }, style]}
-      contentStyle={[styles.content, isIconTrailing && styles.reversed]}
-      {...(mode === 'contained' ? containedColors : { textColor: accentColor })}
+      disabled={isDisabled}
+      rippleColor={isDisabled ? undefined : applyOpacity(color, RIPPLE_OPACITY)}
+      onPress={onPress}
+      style={[styles.button, mode === 'outlined' && styles.outlined, frameColors, style]}
     >
-      {label}
-    </Button>
+      <View
+        style={[styles.content, isText && styles.textContent, isIconTrailing && styles.reversed]}
+      >
+        {isLoading && <ActivityIndicator size={ICON_SIZE} color={color} />}
+        {!isLoading && icon && createPaperIcon(icon)({ size: ICON_SIZE, color })}
+        <AppText
+          variant="label"
+          align="center"
+          selectable={false}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={[styles.label, !isText && styles.largeLabel, { color }]}
+        >
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
   );
 }
 
-const LARGE_LABEL_THEME = { fonts: { labelLarge: { fontSize: 16, fontWeight: '600' } } } as const;
+function getColors(
+  { palette, colors }: AppTheme,
+  mode: ButtonMode,
+  isDestructive: boolean,
+  isDisabled: boolean,
+): { color: string; backgroundColor?: string; borderColor?: string } {
+  if (mode !== 'contained') {
+    if (isDisabled) return { color: colors.onSurfaceDisabled, borderColor: colors.surfaceDisabled };
+    const accentColor = isDestructive ? palette.error : palette.primary;
+    return { color: accentColor, borderColor: accentColor };
+  }
+  if (isDisabled)
+    return { color: colors.onSurfaceDisabled, backgroundColor: colors.surfaceDisabled };
+  return isDestructive
+    ? { color: palette.background, backgroundColor: palette.error }
+    : { color: palette.onGold, backgroundColor: palette.gold };
+}
 
 const styles = StyleSheet.create({
-  button: { borderRadius: CARD_RADIUS },
+  button: { minWidth: 64, maxWidth: '100%', borderRadius: CARD_RADIUS },
+  outlined: { borderWidth: 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: 20,
+    paddingVertical: 8,
+  },
+  textContent: { paddingHorizontal: 12 },
   reversed: { flexDirection: 'row-reverse' },
-  content: { minHeight: MIN_TOUCH_TARGET_SIZE },
+  label: { flexShrink: 1 },
+  largeLabel: { fontSize: 16, fontWeight: '600' },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -33,14 +34,22 @@ export function AppDialog({
   actions,
   onDismiss,
 }: AppDialogProps): ReactNode {
-  const borderColor = applyOpacity(usePalette().gold, 0.3);
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const colors = { backgroundColor: palette.surface, borderColor: applyOpacity(palette.gold, 0.3) };
   const isLandscape = useIsLandscape();
   const sizeStyle = useDialogSize(isLandscape ? MAX_FLOATING_WIDTH : MAX_PORTRAIT_WIDTH);
   useOverlay(visible);
   if (!visible) return null;
   return (
     <Portal>
-      <Dialog visible onDismiss={onDismiss} style={[styles.dialog, sizeStyle, { borderColor }]}>
+      {/* Paper's Dialog cannot replace the English label of its backdrop. */}
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('actions.closeDialog')}
+        onDismiss={onDismiss}
+        contentContainerStyle={[styles.dialog, sizeStyle, colors]}
+      >
         <AppText variant="heading" role="heading" align="center" style={styles.title}>
           {title}
         </AppText>
@@ -49,7 +58,7 @@ export function AppDialog({
           {children}
         </ScrollView>
         <View style={[styles.actions, isLandscape && styles.landscapeActions]}>{actions}</View>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
@@ -68,8 +77,8 @@ function useDialogSize(maxWidth: number): ViewStyle {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: 16, borderWidth: 1 },
-  title: { marginHorizontal: 20, marginBottom: 12 },
+  dialog: { alignSelf: 'center', justifyContent: 'flex-start', borderRadius: 16, borderWidth: 1 },
+  title: { marginTop: 24, marginHorizontal: 20, marginBottom: 12 },
   scrollView: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: 20 },
   actions: { gap: 8, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 16 },

@@ -4,10 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { useOverlay } from '@/hooks/useOverlay';
-import { CARD_RADIUS, FLOATING_SHADOW, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+import {
+  CARD_RADIUS,
+  FLOATING_SHADOW,
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_TARGET_SIZE,
+} from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { createPaperIcon, type IconName } from './Icon';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 export interface PopupMenuItem {
   readonly label: string;
@@ -44,12 +51,10 @@ export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
           >
             <View role="menu">
               {items.map(({ label, icon, onPress }) => (
-                <Menu.Item
+                <MenuItem
                   key={label}
-                  title={label}
-                  titleMaxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-                  accessibilityLabel={label}
-                  leadingIcon={createPaperIcon(icon)}
+                  label={label}
+                  icon={icon}
                   onPress={() => {
                     closeMenu();
                     onPress();
@@ -64,8 +69,34 @@ export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
   );
 }
 
+/** Its label wraps. Paper's `Menu.Item` has a fixed height and truncates a label to one line. */
+function MenuItem({ label, icon, onPress }: PopupMenuItem): ReactNode {
+  return (
+    <Touchable role="menuitem" aria-label={label} onPress={onPress} style={styles.item}>
+      <Icon name={icon} size={24} color="onSurfaceVariant" />
+      <AppText
+        variant="rowTitle"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   menuContainer: { position: 'absolute', bottom: 0, width: '100%' },
   menuAnchor: { height: 1 },
   menu: { borderRadius: CARD_RADIUS, borderWidth: 1, boxShadow: FLOATING_SHADOW },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    maxWidth: 280,
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
+  label: { flexShrink: 1, fontWeight: '400' },
 });

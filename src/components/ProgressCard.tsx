@@ -14,7 +14,7 @@ interface ProgressCardProps {
 export function ProgressCard({ label, progress }: ProgressCardProps): ReactNode {
   return (
     <Card style={styles.card}>
-      <AppText numberOfLines={2}>{label}</AppText>
+      <AppText numberOfLines={4}>{label}</AppText>
       <ProgressBar progress={progress} label={label} />
     </Card>
   );

@@ -16,7 +16,7 @@ export function ProgressState({ label, progress, children }: ProgressStateProps)
   return (
     <View style={styles.container}>
       <Logo size={64} />
-      <AppText variant="rowTitle" align="center" numberOfLines={3}>
+      <AppText variant="rowTitle" align="center" numberOfLines={5}>
         {label}
       </AppText>
       <ProgressBar progress={progress} label={label} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
 import { usePalette } from '@/theme/themes';
@@ -12,15 +12,15 @@ interface SegmentedControlProps<Value extends string> {
   readonly options: readonly { readonly value: Value; readonly label: string }[];
   readonly value: Value;
   readonly onChange: (value: Value) => void;
-  /** The segments share the spare width equally; set `width` inside a row. */
-  readonly style?: StyleProp<ViewStyle>;
+  /** Takes the width of its labels, for use in a row. Otherwise it fills its parent's width. */
+  readonly isInline?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  style,
+  isInline = false,
 }: SegmentedControlProps<Value>): ReactNode {
   const palette = usePalette();
   const buttons = options.map((option) => ({
@@ -29,15 +29,14 @@ export function SegmentedControl<Value extends string>({
     hitSlop: HIT_SLOP,
     labelMaxFontSizeMultiplier: MAX_LABEL_FONT_SCALE,
     style: [styles.segment, { borderColor: palette.outlineVariant }],
-    labelStyle: styles.label,
+    labelStyle: [styles.label, isInline && styles.inlineLabel],
   }));
-  return (
-    <SegmentedButtons value={value} onValueChange={onChange} buttons={buttons} style={style} />
-  );
+  return <SegmentedButtons value={value} onValueChange={onChange} buttons={buttons} />;
 }
 
 const styles = StyleSheet.create({
   segment: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', flex: undefined, minWidth: 48 },
   // Reclaims most of Paper's fixed padding, so that three labels fit a 320-point screen.
   label: { marginHorizontal: -14, maxWidth: 240 },
+  inlineLabel: { marginHorizontal: -4 },
 });

@@ -58,7 +58,7 @@ export function TabScreen({
             {subtitle !== undefined && (
               <AppText
                 variant="caption"
-                numberOfLines={1}
+                numberOfLines={2}
                 maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               >
                 {subtitle}

@@ -1,3 +1,4 @@
+import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
@@ -36,6 +37,7 @@ const HANDLERS = {
 
 /** Each is laid out in a scrolling screen. A new shared component adds its entry here. */
 const SAMPLES = {
+  AppButton: <AppButton icon="star" label={MESSAGE} {...HANDLERS} />,
   Banner: <Banner message={MESSAGE} action={ACTION} {...HANDLERS} />,
   ChoiceSheet: (
     <ChoiceSheet
@@ -65,7 +67,7 @@ const SAMPLES = {
       icon="star"
       title={TITLE}
       message={MESSAGE}
-      action={{ ...ACTION, label: 'Try again' }}
+      action={{ ...ACTION, label: MESSAGE }}
     />
   ),
   FigureGrid: <FigureGrid figures={FIGURES} columnCount={3} />,

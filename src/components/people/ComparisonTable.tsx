@@ -6,7 +6,7 @@ import type { FactComparison } from '@/i18n/format/formatFactComparisons';
 
 import { AppText } from '../AppText';
 
-const LABEL_WIDTH = 64;
+const LABEL_WIDTH = 72;
 /** Below this window width, in units of the font scale, each label stands above its values. */
 const MIN_WIDTH_FOR_LABEL_COLUMN = 350;
 
@@ -102,7 +102,7 @@ function FactValue({ value, isDifferent }: FactValueProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   factRow: { paddingBottom: 8 },
-  label: { flexDirection: 'row', gap: 4 },
+  label: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   cell: { flex: 1, gap: 4 },
   value: { lineHeight: 18 },
 });

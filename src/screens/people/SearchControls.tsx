@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
+import { IconButton } from '@/components/IconButton';
 import { BookmarkedChip } from '@/components/people/BookmarkedChip';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -15,6 +16,8 @@ const VIEWS = ['all', 'surnames'] as const;
 /** The field and the filters share one line once they have these widths, as in landscape. */
 const MIN_FIELD_WIDTH = 220;
 const MIN_FILTERS_WIDTH = 430;
+/** Below this window width, in units of the font scale, the labelled chip would crowd the title. */
+const MIN_WIDTH_FOR_BROADER_LABEL = 375;
 
 interface SearchControlsProps {
   readonly options: SearchOptions;
@@ -69,7 +72,7 @@ const SearchFilters = memo(function SearchFilters({
         options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
         value={view}
         onChange={(newView) => onChange({ view: newView })}
-        style={styles.viewControl}
+        isInline
       />
       {scopeChip}
       <BookmarkedChip
@@ -85,14 +88,17 @@ export const BroaderSearchChip = memo(function BroaderSearchChip({
   onChange,
 }: OptionControlProps<'isBroad'>): ReactNode {
   const { t } = useTranslation('people');
+  const { width, fontScale } = useWindowDimensions();
+  const toggleProps = {
+    label: t('broader.chip'),
+    icon: isBroad ? 'telescope' : 'telescope-outline',
+    isSelected: isBroad,
+    onPress: () => onChange({ isBroad: !isBroad }),
+  } as const;
+  if (width / fontScale < MIN_WIDTH_FOR_BROADER_LABEL) return <IconButton {...toggleProps} />;
   return (
     <View style={styles.broaderChip}>
-      <FilterChip
-        label={t('broader.chip')}
-        icon={isBroad ? 'telescope' : 'telescope-outline'}
-        isSelected={isBroad}
-        onPress={() => onChange({ isBroad: !isBroad })}
-      />
+      <FilterChip {...toggleProps} />
     </View>
   );
 });
@@ -107,6 +113,5 @@ const styles = StyleSheet.create({
   },
   field: { flexBasis: MIN_FIELD_WIDTH, flexGrow: 2, flexShrink: 1 },
   filters: { flexBasis: MIN_FILTERS_WIDTH, flexGrow: 1, flexShrink: 1 },
-  viewControl: { width: 140 },
   broaderChip: { paddingVertical: 6 },
 });

@@ -86,6 +86,6 @@ export function LinkKeyRow({ kind }: { readonly kind: LinkKind }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  symbol: { width: 88, alignItems: 'center' },
+  symbol: { width: 96, alignItems: 'center' },
   label: { flex: 1 },
 });

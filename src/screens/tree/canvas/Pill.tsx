@@ -37,7 +37,12 @@ export function Pill({
   };
   return (
     <View aria-hidden style={[styles.pill, pillStyle]}>
-      <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle]}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.text, textStyle]}
+      >
         {text}
       </Text>
     </View>

@@ -33,7 +33,13 @@ export const PedigreeGapView = memo(function PedigreeGapView({
   return (
     <ChartItem center={gap.center} size={gap.size} resolution={resolution}>
       <EmptyBox resolution={resolution} style={styles.box}>
-        <AppText variant="caption" allowFontScaling={false} numberOfLines={2} style={textStyle}>
+        <AppText
+          variant="caption"
+          allowFontScaling={false}
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={textStyle}
+        >
           {t(`missingParent.${gap.status}.${gap.role}`)}
         </AppText>
       </EmptyBox>

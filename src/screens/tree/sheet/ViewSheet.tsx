@@ -13,7 +13,7 @@ import { ViewPictogram } from './ViewPictogram';
 import { useTreeOptions, useUpdateTreeOptions } from '../useTreeOptions';
 
 /** In a narrower window, measured in units of the font scale, the views form two columns. */
-const MIN_WIDTH_FOR_THREE_COLUMNS = 320;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
 
 interface ViewSheetProps {
   readonly onDismiss: () => void;
