@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CARD_PADDING, CARD_RADIUS } from '@/theme/metrics';
@@ -10,6 +9,8 @@ import { IconButton } from './IconButton';
 
 interface StepperRowProps {
   readonly title: string;
+  readonly decreaseLabel: string;
+  readonly increaseLabel: string;
   readonly value: number;
   readonly min: number;
   readonly max: number;
@@ -19,13 +20,14 @@ interface StepperRowProps {
 
 export function StepperRow({
   title,
+  decreaseLabel,
+  increaseLabel,
   value,
   min,
   max,
   onChange,
   style,
 }: StepperRowProps): ReactNode {
-  const { t } = useTranslation();
   const borderColor = usePalette().outlineVariant;
   return (
     <View style={[styles.row, style]}>
@@ -33,7 +35,7 @@ export function StepperRow({
       <View style={[styles.stepper, { borderColor }]}>
         <IconButton
           icon="remove"
-          label={t('actions.decrease', { label: title })}
+          label={decreaseLabel}
           disabled={value <= min}
           onPress={() => onChange(value - 1)}
           style={styles.button}
@@ -43,7 +45,7 @@ export function StepperRow({
         </AppText>
         <IconButton
           icon="add"
-          label={t('actions.increase', { label: title })}
+          label={increaseLabel}
           disabled={value >= max}
           onPress={() => onChange(value + 1)}
           style={styles.button}

@@ -52,7 +52,7 @@ test('a recent export shows a changed place with before and after', async () => 
 
   await pressButton(/Cole\.ged/);
 
-  expect((await screen.findByText('Birth place')).parent).toHaveTextContent(
+  expect((await screen.findByText('Birth · place')).parent).toHaveTextContent(
     /BeforeClunAfterLudlow/,
   );
 });
@@ -66,7 +66,7 @@ test('an open file that is the older export is shown as before', async () => {
   await pressButton('Choose a file');
 
   expect((await screen.findByText('Current file')).parent).toHaveTextContent(/^Before.*2024/);
-  expect(screen.getByText('Birth place').parent).toHaveTextContent(/BeforeClunAfterLudlow/);
+  expect(screen.getByText('Birth · place').parent).toHaveTextContent(/BeforeClunAfterLudlow/);
 });
 
 test('an added person opens', async () => {
@@ -103,7 +103,7 @@ test('a refused file can be replaced with another', async () => {
   services.setPickedFile(OLD_EXPORT);
   await pressButton('Choose a file');
 
-  expect(await screen.findByText('Birth place')).toBeOnTheScreen();
+  expect(await screen.findByText('Birth · place')).toBeOnTheScreen();
 });
 
 test('an unreadable copy is reported', async () => {

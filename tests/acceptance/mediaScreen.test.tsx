@@ -93,7 +93,7 @@ test('chosen files appear in the grid', async () => {
 
 test('the missing list names the person and the path of a missing file', async () => {
   await renderMediaScreen(buildPhotoArchive(TREE, ['ada.jpg']));
-  await screen.findByText('1 of 2 are on this phone');
+  await screen.findByText('1 of 2 is on this phone');
 
   await pressButton('See missing');
 

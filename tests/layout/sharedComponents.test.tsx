@@ -104,7 +104,15 @@ const SAMPLES = {
   ),
   StepperRow: (
     <RowGroup>
-      <StepperRow title="Generations" value={4} min={1} max={9} {...HANDLERS} />
+      <StepperRow
+        title="Generations"
+        decreaseLabel="Fewer"
+        increaseLabel="More"
+        value={4}
+        min={1}
+        max={9}
+        {...HANDLERS}
+      />
     </RowGroup>
   ),
   SwitchRow: (

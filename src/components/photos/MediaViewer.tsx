@@ -73,7 +73,7 @@ export function MediaViewer({ tree, selection, onDismiss }: MediaViewerProps): R
   const openInSystemViewer = (): void => void openDocument(media);
   return (
     <FullScreenModal
-      title={t('viewer.position', { number: index + 1, count: items.length })}
+      title={t('viewer.position', { number: index + 1, totalCount: items.length })}
       actions={
         media.isImage && (
           <IconButton

@@ -30,15 +30,22 @@ export function formatFactComparisons(
     return lines.concat(count > 0 ? i18n.t('changes:facts.moreNames', { count }) : []).join('\n');
   }
 
-  const labels = i18n.t('changes:facts', { returnObjects: true });
   return [
-    compareFact(labels.born, ({ birthDate }) => formatDate(birthDate)),
-    compareFact(labels.place, ({ birth }) => formatShortPlace(birth?.place ?? null)),
-    compareFact(labels.died, ({ deathDate }) => formatDate(deathDate)),
-    compareFact(labels.place, ({ death }) => formatShortPlace(death?.place ?? null)),
-    compareFact(labels.parents, ({ parents }) => formatNames(parents.map(formatPersonName))),
-    compareFact(labels.spouse, ({ spouses }) => formatNames(sortNames(spouses))),
-    compareFact(labels.children, ({ children }) => formatNames(sortNames(children))),
+    compareFact(i18n.t('changes:facts.born'), ({ birthDate }) => formatDate(birthDate)),
+    compareFact(i18n.t('changes:facts.place'), ({ birth }) =>
+      formatShortPlace(birth?.place ?? null),
+    ),
+    compareFact(i18n.t('changes:facts.died'), ({ deathDate }) => formatDate(deathDate)),
+    compareFact(i18n.t('changes:facts.place'), ({ death }) =>
+      formatShortPlace(death?.place ?? null),
+    ),
+    compareFact(i18n.t('changes:facts.parents'), ({ parents }) =>
+      formatNames(parents.map(formatPersonName)),
+    ),
+    compareFact(i18n.t('changes:facts.spouse'), ({ spouses }) => formatNames(sortNames(spouses))),
+    compareFact(i18n.t('changes:facts.children'), ({ children }) =>
+      formatNames(sortNames(children)),
+    ),
   ].filter(({ firstValue, secondValue }) => firstValue !== '' || secondValue !== '');
 }
 

@@ -8,6 +8,7 @@ import { MenuRow } from '@/components/MenuRow';
 import { AnnotatedPersonRow } from '@/components/people/AnnotatedPersonRow';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatPersonName } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { hasNoteOrBookmark, isFlagSet } from '@/stores/annotations/annotatedPerson';
 import type { CarryOverItem } from '@/stores/carryOver/planCarryOver';
 
@@ -50,7 +51,9 @@ export function CarryOverItemCard({
       <AnnotatedPersonRow
         person={{ ...person, fingerprint }}
         showsRelatives
-        remark={isOnlyInPair ? t('pairMember') : undefined}
+        remark={
+          isOnlyInPair ? t('pairMember', { context: getSexContext(fingerprint.sex) }) : undefined
+        }
       />
       {target && (
         <MenuRow

@@ -4,6 +4,7 @@ import type { Person } from '@/domain/model/records';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
 import { formatPersonName } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { countOfferedAnnotations } from '@/stores/carryOver/countOfferedAnnotations';
 import { selectItems, type CarryOverItem } from '@/stores/carryOver/planCarryOver';
 import type { OpenFile } from '@/stores/OpenFile';
@@ -31,9 +32,10 @@ export function useCarryOverActions(openFile: OpenFile): CarryOverActions {
 
   async function setLink({ person, status }: CarryOverItem, target: Person | null): Promise<void> {
     if (!(await stores.carryOver.getState().setLink(openFile, person.id, target))) return;
-    const name = formatPersonName(target ?? person.fingerprint);
+    const subject = target ?? person.fingerprint;
+    const values = { name: formatPersonName(subject), context: getSexContext(subject.sex) };
     const removalKey = status === 'linked' ? 'unlinked' : 'skipped';
-    showSnackbar({ message: t(target ? 'assigned' : removalKey, { name }) });
+    showSnackbar({ message: t(target ? 'assigned' : removalKey, values) });
   }
 
   return { linkMatchedPeople, setLink };

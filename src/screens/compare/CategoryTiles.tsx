@@ -30,6 +30,7 @@ export function CategoryTiles({
     <View role="radiogroup" style={styles.tiles}>
       {CHANGE_CATEGORIES.map((category) => {
         const isSelected = category === selectedCategory;
+        const count = changes[category].length;
 
         return (
           <RadioCard
@@ -39,14 +40,14 @@ export function CategoryTiles({
             style={styles.tile}
           >
             <AppText variant="title" color={isSelected ? 'primary' : 'onSurface'}>
-              {formatNumber(changes[category].length)}
+              {formatNumber(count)}
             </AppText>
             <AppText
               variant="caption"
               color={isSelected ? 'primary' : 'caption'}
               maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
-              {t(category)}
+              {t(`categories.${category}`, { count })}
             </AppText>
           </RadioCard>
         );

@@ -24,10 +24,18 @@ export function ChangeRow({ subject, before, after, showsSubject }: ChangeRowPro
         </AppText>
       )}
       {before !== '' && (
-        <ValueLine label={t(after === '' ? 'removed' : 'before')} value={before} color="caption" />
+        <ValueLine
+          label={t(after === '' ? 'values.removed' : 'values.before')}
+          value={before}
+          color="caption"
+        />
       )}
       {after !== '' && (
-        <ValueLine label={t(before === '' ? 'added' : 'after')} value={after} color="onSurface" />
+        <ValueLine
+          label={t(before === '' ? 'values.added' : 'values.after')}
+          value={after}
+          color="onSurface"
+        />
       )}
     </View>
   );

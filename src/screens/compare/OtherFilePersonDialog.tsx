@@ -9,7 +9,8 @@ import {
   RELATIVE_KINDS,
   type PersonDescription,
 } from '@/domain/analysis/comparison/describePerson';
-import { formatPersonName } from '@/i18n/format/formatText';
+import { formatPersonName, joinWithCommas } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 
 import { formatEventFacts } from './formatFacts';
 
@@ -27,12 +28,19 @@ export function OtherFilePersonDialog({
   onDismiss,
 }: OtherFilePersonDialogProps): ReactNode {
   const { t } = useTranslation(['changes', 'common']);
+  const context = getSexContext(person.sex);
   const facts = [
-    { label: t('otherFilePerson.born'), value: person.birth && formatEventFacts(person.birth) },
-    { label: t('otherFilePerson.died'), value: person.death && formatEventFacts(person.death) },
+    {
+      label: t('otherFilePerson.born', { context }),
+      value: person.birth && formatEventFacts(person.birth),
+    },
+    {
+      label: t('otherFilePerson.died', { context }),
+      value: person.death && formatEventFacts(person.death),
+    },
     ...RELATIVE_KINDS.map((kind) => ({
       label: t(`otherFilePerson.${kind}`),
-      value: person[kind].map(formatPersonName).join(', '),
+      value: joinWithCommas(person[kind].map(formatPersonName)),
     })),
   ].filter(({ value }) => value);
   return (

@@ -27,7 +27,7 @@ test.each<[Change, string[]]>([
       before: buildFacts('RESI', { place: 'Ely', address: '2 Ford Lane' }),
       after: buildFacts('RESI', { place: 'Ely', address: '5 Kiln Road' }),
     },
-    ['Residence address', '2 Ford Lane', '5 Kiln Road'],
+    ['Residence · address', '2 Ford Lane', '5 Kiln Road'],
   ],
   [
     { ...EVENT, partnerName: 'Ivy Lowe', after: buildFacts('MARR', { date: parseDate('1870') }) },

@@ -2,6 +2,7 @@ import type { Finding } from '@/domain/analysis/peopleInCommon/Finding';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
 
 import { formatEventFacts, formatPersonSummary } from './formatFacts';
@@ -9,8 +10,13 @@ import { formatEventFacts, formatPersonSummary } from './formatFacts';
 /** Returns "A father for Sarah Bevan". */
 export function formatFindingTitle(finding: Finding): string {
   const name = formatPersonName(finding.person);
-  if ('relative' in finding) return i18n.t(`changes:findings.${finding.kind}`, { name });
-  return i18n.t(`changes:findings.${finding.kind}`, { name, type: formatEventType(finding.event) });
+  if ('relative' in finding) {
+    const context = getSexContext(finding.relative.sex);
+    return i18n.t(`changes:findings.${finding.kind}`, { name, context });
+  }
+  return finding.kind === 'event'
+    ? i18n.t('changes:findings.event', { name, type: formatEventType(finding.event) })
+    : i18n.t(`changes:findings.${finding.kind}`, { name });
 }
 
 /** Returns what the other tree has. */
@@ -24,10 +30,9 @@ export function formatFindingValue(finding: Finding): string {
     case 'event':
       return formatEventFacts(finding.event);
     case 'date':
-      return formatDate(finding.event.date);
     case 'exactDate':
       return joinDetails([formatEventType(finding.event), formatDate(finding.event.date)]);
     case 'place':
-      return finding.event.place ?? '';
+      return joinDetails([formatEventType(finding.event), finding.event.place]);
   }
 }

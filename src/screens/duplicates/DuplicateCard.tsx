@@ -6,6 +6,7 @@ import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import type { DuplicatePair } from '@/domain/analysis/duplicates/DuplicatePair';
+import { formatPercentage } from '@/i18n/format/formatText';
 
 import { formatPairNames, formatRankReason } from './formatPair';
 import { PairCard } from './PairCard';
@@ -25,7 +26,7 @@ export const DuplicateCard = memo(function DuplicateCard({
       pair={pair}
       header={
         <View style={styles.header}>
-          <Badge label={t('match', { percentage: Math.round(pair.nameSimilarity * 100) })} />
+          <Badge label={t('match', { percentage: formatPercentage(pair.nameSimilarity) })} />
           <AppText variant="caption" style={styles.reason}>
             {formatRankReason(pair)}
           </AppText>

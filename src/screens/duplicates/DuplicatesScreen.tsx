@@ -84,7 +84,7 @@ function DuplicateFinder({ openFile, onOpenDismissedPairs }: DuplicateFinderProp
         </AppText>
         {pairs.length < totalCount && (
           <AppText variant="caption">
-            {t('limit', { listedCount: pairs.length, totalCount })}
+            {t('limit', { listedCount: pairs.length, count: totalCount })}
           </AppText>
         )}
         {isScanning && <ProgressBar progress={state.progress} label={t('scanning')} />}

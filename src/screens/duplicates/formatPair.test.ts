@@ -17,7 +17,7 @@ test.each<[MatchingFact[], string]>([
   [[], 'Name only'],
   [['closeBirthYear'], 'Born within 2 years'],
   [['birthPlace', 'closeBirthYear'], 'Same birthplace'],
-  [['spouse', 'deathYear', 'child'], 'Same spouse and death year'],
+  [['spouse', 'deathYear', 'child'], 'Same spouse · Same death year'],
 ])('describes the matching facts %j as "%s"', (matchingFacts, expectedReason) => {
   expect(formatRankReason({ ...pair, matchingFacts })).toBe(expectedReason);
 });

@@ -30,7 +30,9 @@ export function ExportOptionsSection({ options, onChange }: ExportOptionsSection
       />
       <RowGroup>
         <StepperRow
-          title={t('depth')}
+          title={t('depth.title')}
+          decreaseLabel={t('depth.decrease')}
+          increaseLabel={t('depth.increase')}
           value={options.depth}
           min={MIN_BRANCH_DEPTH}
           max={MAX_BRANCH_DEPTH}

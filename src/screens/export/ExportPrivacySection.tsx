@@ -9,6 +9,7 @@ import type { PrivacyOptions } from '@/domain/analysis/privacy/createRedactor';
 import { planExport, type ExportPlan, type ExportRequest } from '@/domain/export/planExport';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { useSearchTask } from '@/hooks/useSearchTask';
+import { formatList } from '@/i18n/format/formatText';
 
 const HIDDEN_REASONS = ['living', 'private'] as const;
 
@@ -73,11 +74,12 @@ function DetailsSwitch({ tree, request, onChange }: DetailsSwitchProps): ReactNo
     if (planTask.status !== 'done') return t(`details.${planTask.status}`);
     const { notes, sources, otherFacts } = planTask.result.detailCounts;
     if (notes + sources + otherFacts === 0) return t('details.none');
-    return t('details.counts', {
-      notes: t('details.noteCount', { count: notes }),
-      sources: t('details.sourceCount', { count: sources }),
-      otherFacts: t('details.otherFactCount', { count: otherFacts }),
-    });
+    const items = formatList([
+      t('details.noteCount', { count: notes }),
+      t('details.sourceCount', { count: sources }),
+      t('details.otherFactCount', { count: otherFacts }),
+    ]);
+    return t('details.counts', { items });
   }
 
   return (

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { FullScreenOverlay } from '@/components/FullScreenOverlay';
 import { ProgressState } from '@/components/ProgressState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { formatPercentage } from '@/i18n/format/formatText';
 import type { ActiveImport } from '@/stores/fileImport/OpenFileState';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
@@ -24,7 +25,7 @@ export function ImportProgressModal({ activeImport }: ImportProgressModalProps):
       <ScreenScrollView>
         <ProgressState label={label} progress={progress}>
           <AppText variant="heading" color="primary" aria-hidden>
-            {t('percentage', { value: Math.round(progress * 100) })}
+            {formatPercentage(progress)}
           </AppText>
           <AppButton mode="outlined" label={t('common:actions.cancel')} onPress={cancelImport} />
         </ProgressState>

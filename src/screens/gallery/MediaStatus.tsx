@@ -30,7 +30,7 @@ function SummaryCard(): ReactNode {
   if (matchedCount < localCount) {
     return (
       <MediaProgressCard
-        title={t('status.stored', { matchedCount, count: localCount })}
+        title={t('status.stored', { count: matchedCount, totalCount: localCount })}
         progress={matchedCount / localCount}
         action={{ label: t('status.seeMissing'), onPress: openMissingMedia }}
       >

@@ -17,6 +17,6 @@ export function useAddMedia(): (action: AddAction) => Promise<void> {
     // The card reports an import that failed, was cancelled or still runs.
     if (!isPicked || !summary || failure || activeImport || summary.unfinishedCount > 0) return;
     const { matchedCount, localCount } = summary;
-    showSnackbar({ message: t('import.result', { matchedCount, count: localCount }) });
+    showSnackbar({ message: t('import.result', { count: matchedCount, totalCount: localCount }) });
   };
 }

@@ -62,7 +62,7 @@ export function YearPanel({
   const summary = joinDetails([
     t('summary', {
       count: period.personCount,
-      places: t('placeCount', { count: period.sites.length }),
+      places: t('summaryPlaceCount', { count: period.sites.length }),
     }),
     period.moves && t('moves.count', { count: period.moves.length }),
   ]);

@@ -6,6 +6,7 @@ import { CardSegment } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
 import { AnnotatedPersonRow } from '@/components/people/AnnotatedPersonRow';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { getSexContext } from '@/i18n/getSexContext';
 import { getFileKey } from '@/storage/recordIds';
 import { getLinkedXref } from '@/stores/annotations/annotatedPerson';
 import type { AnnotatedTree } from '@/stores/annotations/groupByTree';
@@ -40,6 +41,7 @@ export function NoteList({ trees, words }: NoteListProps): ReactNode {
       resetKey={words}
       renderItem={({ item: { tree, isOpen, person, index } }) => {
         const xref = getLinkedXref(person, openFileKey);
+        const context = getSexContext(person.fingerprint.sex);
         return (
           <View>
             {/* The key stops a recycled row from moving an open confirmation to another tree. */}
@@ -50,7 +52,7 @@ export function NoteList({ trees, words }: NoteListProps): ReactNode {
               <AnnotatedPersonRow
                 person={person}
                 words={words}
-                remark={isOpen && xref === null ? t('notInCurrentFile') : undefined}
+                remark={isOpen && xref === null ? t('notInCurrentFile', { context }) : undefined}
                 onPress={xref === null ? undefined : () => openPerson({ xref })}
               />
             </CardSegment>

@@ -35,15 +35,18 @@ export function SurnameRow({ entry, words, onSelect }: SurnameRowProps): ReactNo
   const { group, matchCount } = entry;
   const totalCount = group.people.length;
   const surname = group.name || t('common:noSurname');
-  const countText =
-    matchCount < totalCount
-      ? t('matchCount', { matchCount, totalCount })
-      : formatNumber(totalCount);
+  const isFiltered = matchCount < totalCount;
+  const countText = isFiltered
+    ? t('matchCount', { matchCount, totalCount })
+    : formatNumber(totalCount);
+  const accessibilityLabel = isFiltered
+    ? t('filteredSurnameRow', { surname, count: matchCount, totalCount })
+    : t('surnameRow', { surname, count: totalCount });
   return (
     <ListRow
       title={group.name ? <HighlightedText text={surname} words={words} /> : surname}
       trailing={<AppText variant="caption">{countText}</AppText>}
-      aria-label={t('surnameRow', { surname, countText, count: totalCount })}
+      aria-label={accessibilityLabel}
       onPress={() => onSelect(group.name)}
     />
   );

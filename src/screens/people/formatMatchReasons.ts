@@ -8,7 +8,8 @@ import { foldText } from '@/domain/text/foldText';
 import { splitPlaceParts } from '@/domain/text/placeNames';
 import { formatDateYear } from '@/i18n/format/formatDate';
 import { formatEventTypeWithRank, formatEventValue } from '@/i18n/format/formatEvent';
-import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { formatPersonName, joinDetails, joinWithCommas } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
 
 /** Returns why a person matched, as in "Spouse of John Smith · Burial: 1887, Ludlow". */
@@ -41,6 +42,7 @@ function formatReason({ term, word }: MatchReason, reasons: readonly MatchReason
       const { isMarriage } = getCoupleStatus(term.person, term.spouse);
       return i18n.t(`people:broader.reasons.${isMarriage ? 'spouseSurname' : 'partnerSurname'}`, {
         name: formatPersonName(term.spouse),
+        context: getSexContext(term.person.sex),
       });
     }
     case 'note':
@@ -73,5 +75,5 @@ function formatEventReason(event: GedEvent, reasons: readonly MatchReason[]): st
   ].filter(Boolean);
   const type = formatEventTypeWithRank(event);
   if (details.length === 0) return type;
-  return i18n.t('people:broader.reasons.event', { type, details: details.join(', ') });
+  return i18n.t('people:broader.reasons.event', { type, details: joinWithCommas(details) });
 }

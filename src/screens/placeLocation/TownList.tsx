@@ -51,7 +51,7 @@ export function TownList({ towns, title, header, onChoose }: TownListProps): Rea
               hasChevron={false}
               aria-label={t(population ? 'chooseTownWithPopulation' : 'chooseTown', {
                 name: town.fullName,
-                population,
+                count: town.population,
               })}
               onPress={() => onChoose(town)}
             />

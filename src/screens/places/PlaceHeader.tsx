@@ -56,7 +56,7 @@ export function PlaceHeader({ place, scope, overview, hasTitle }: PlaceHeaderPro
       )}
       {parentName ? (
         <Touchable
-          aria-label={t('openParent', { name: joinDetails([parentName, figures]) })}
+          aria-label={joinDetails([t('openParent', { name: parentName }), figures])}
           onPress={() => navigation.push('Place', { name: parentName, scope })}
           style={styles.subtitle}
         >

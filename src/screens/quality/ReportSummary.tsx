@@ -26,7 +26,7 @@ export function ReportSummary({ report, fileName }: ReportSummaryProps): ReactNo
         <AppText variant="title" role="heading" align="center">
           {title}
         </AppText>
-        <AppText align="center">{t('allPassed', { ruleCount: report.ruleResults.length })}</AppText>
+        <AppText align="center">{t('allPassed', { count: report.ruleResults.length })}</AppText>
       </View>
     );
   }

@@ -10,6 +10,7 @@ import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
 
 /** Says what is wrong, with the values from the file: "Died 1900, born 1950". */
@@ -33,7 +34,7 @@ export function formatIssue(issue: QualityIssue): string {
     case 'birthAfterParentDeath':
       return i18n.t('quality:messages.birthAfterParentDeath', {
         birth,
-        role: i18n.t(`quality:parentRoles.${issue.parent.sex}`),
+        context: getSexContext(issue.parent.sex),
         parent: formatPersonName(issue.parent),
         parentDeath: formatDate(getDeathDate(issue.parent)),
       });
@@ -63,13 +64,17 @@ function appendAge(message: string, person: Person, date: GedDate | null): strin
 
 /** A relative's name is the only way to find an unnamed person in another program. */
 function formatClosestRelative(person: Person): string | null {
+  const context = getSexContext(person.sex);
   const [spouse] = getSpouses(person);
   if (spouse) {
     const key = getCoupleStatus(person, spouse).isMarriage ? 'spouseOf' : 'partnerOf';
-    return i18n.t(`quality:messages.${key}`, { name: formatPersonName(spouse) });
+    return i18n.t(`quality:messages.${key}`, { name: formatPersonName(spouse), context });
   }
   const [parent] = getParents(person);
-  if (parent) return i18n.t('quality:messages.childOf', { name: formatPersonName(parent) });
+  if (parent)
+    return i18n.t('quality:messages.childOf', { name: formatPersonName(parent), context });
   const [child] = getChildren(person);
-  return child ? i18n.t('quality:messages.parentOf', { name: formatPersonName(child) }) : null;
+  return child
+    ? i18n.t('quality:messages.parentOf', { name: formatPersonName(child), context })
+    : null;
 }

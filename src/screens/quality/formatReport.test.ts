@@ -29,7 +29,7 @@ test.each<[string, TreeSpec['people']]>([
     '- Tam Test: Born 1905, mother Ada Test died 1900',
     { Ada: { sex: 'F', deathDate: '1900' }, Tam: { birthDate: '1905' } },
   ],
-  ['- Ada Test: Death dated 3 May 2087', { Ada: { deathDate: '3 MAY 2087' } }],
+  ['- Ada Test: Death: 3 May 2087', { Ada: { deathDate: '3 MAY 2087' } }],
   [
     '- (No name): No name recorded · 1900–? · child of Ada Test',
     { Tam: { name: null, birthDate: '1900' } },

@@ -20,11 +20,15 @@ export function DataSection(): ReactNode {
   const openFile = useOpenFileStore((state) => state.openFile);
   const records = useAnnotationRecords();
   const counts = formatAnnotationCounts(countFileAnnotations(records, openFile?.fileHash ?? ''));
-  const fileValues = {
-    annotations: counts || t('deleteAnnotations.none'),
-    fileName: openFile?.fileName,
-  };
   const [dialog, setDialog] = useState<'deleteAnnotations' | 'deleteAll' | null>(null);
+
+  function formatFileAnnotations(): string {
+    if (!openFile) return t('common:noFile.title');
+    const { fileName } = openFile;
+    return counts === ''
+      ? t('deleteAnnotations.none', { fileName })
+      : t('deleteAnnotations.subtitle', { annotations: counts, fileName });
+  }
 
   function confirmDeletion(): void {
     setDialog(null);
@@ -48,9 +52,7 @@ export function DataSection(): ReactNode {
           iconColor="error"
           title={t('deleteAnnotations.title')}
           titleColor="error"
-          subtitle={
-            openFile ? t('deleteAnnotations.subtitle', fileValues) : t('common:noFile.title')
-          }
+          subtitle={formatFileAnnotations()}
           disabled={counts === ''}
           hasChevron={false}
           onPress={() => setDialog('deleteAnnotations')}

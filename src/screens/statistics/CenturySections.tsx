@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/AppButton';
 import type { Century } from '@/domain/analysis/statistics/measureLives';
+import { DETAIL_SEPARATOR } from '@/i18n/format/formatText';
 import { formatDecadeOrCentury } from '@/i18n/format/formatYearRange';
 
 import { BarChart } from './BarChart';
@@ -31,7 +32,7 @@ export function CenturySections({
       const label = formatDecadeOrCentury(century);
       const count = century.lifeCount;
       const value = Math.round(century.totalAgeYears / count);
-      const detail = t('lifespans.sampleSize', { count });
+      const detail = DETAIL_SEPARATOR + t('lifespans.sampleSize', { count });
       return {
         label,
         detail,

@@ -4,13 +4,12 @@ import type { Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
 import { formatDateYear } from '@/i18n/format/formatDate';
 import { formatPersonName, formatShortPlace } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
-
-const CONTEXTS_BY_SEX = { M: 'male', F: 'female', U: undefined } as const;
 
 /** Returns "Her mother", or "A source for his marriage, 1873". */
 export function formatGap(gap: Gap, person: Person): string {
-  const context = CONTEXTS_BY_SEX[person.sex];
+  const context = getSexContext(person.sex);
   if (gap.kind === 'name') return i18n.t('toFind:gaps.name', { context });
   if (gap.kind === 'parent') {
     const group = gap.hasNonBirthParent ? 'birthParent' : 'parent';
@@ -23,7 +22,7 @@ export function formatGap(gap: Gap, person: Person): string {
 
 /** The spouse is named if `person` has several families. */
 function formatFactGap({ kind, fact, owner }: FactGap, person: Person): string {
-  const context = CONTEXTS_BY_SEX[person.sex];
+  const context = getSexContext(person.sex);
   if (fact === 'burial') return i18n.t('toFind:gaps.burial.date', { context });
   const isAmbiguous = owner.kind === 'family' && person.familyAsSpouse.length > 1;
   const spouse = isAmbiguous ? getSpouseInFamily(person, owner) : null;

@@ -1,7 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
 import { formatPersonName } from '@/i18n/format/formatText';
-import { i18n } from '@/i18n/i18n';
 import { MAX_CONTENT_WIDTH } from '@/theme/metrics';
 
 import type { TreeViewProps } from './TreeView';
@@ -17,5 +16,5 @@ export const LIST_FRAME_STYLE: ViewStyle = {
 };
 
 export function formatListSubtitle({ focusPerson }: TreeViewProps): string {
-  return i18n.t('lineage:subtitle', { name: formatPersonName(focusPerson) });
+  return formatPersonName(focusPerson);
 }

@@ -7,6 +7,7 @@ import { NODE_SIZE, type FamilyNode } from '@/domain/layout/familyChart/FamilyCh
 import { getPortraitBounds, PORTRAIT_INSET } from '@/domain/layout/familyChart/nodeGeometry';
 import { getSize } from '@/domain/model/geometry';
 import type { Person } from '@/domain/model/records';
+import { joinWithCommas } from '@/i18n/format/formatText';
 
 import { showsOnlyGivenName, type DetailLevel } from './detailLevel';
 import { formatNodeTag } from './formatNodeTag';
@@ -41,7 +42,9 @@ export const FamilyNodeView = memo(function FamilyNodeView({
   const growth = showsOnlyGivenName(detailLevel) ? COMPACT_PORTRAIT_GROWTH : 0;
   const portraitSize = getSize(getPortraitBounds(node)).width;
   const portraitStyle = { marginTop: (PORTRAIT_INSET - portraitSize) * resolution };
-  const tagTexts = node.tags.filter((tag) => tag.kind !== 'otherParents').map(formatNodeTag);
+  const tagTexts = node.tags
+    .filter((tag) => tag.kind !== 'otherParents')
+    .map((tag) => formatNodeTag(tag, person.sex));
   return (
     <ChartItem center={node.center} size={NODE_SIZE} resolution={resolution}>
       <NodeBox
@@ -63,7 +66,7 @@ export const FamilyNodeView = memo(function FamilyNodeView({
       </View>
       <NodeButton
         node={node}
-        label={formatNodeLabel(node, focusPerson, tagTexts.join(', '))}
+        label={formatNodeLabel(node, focusPerson, joinWithCommas(tagTexts))}
         actions={actions}
       />
     </ChartItem>

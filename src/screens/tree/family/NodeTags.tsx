@@ -41,7 +41,12 @@ export const NodeTags = memo(function NodeTags({
         resolution={resolution}
         style={styles.frame}
       >
-        <TagPill tag={tag} resolution={resolution} isPressed={target !== null && isSwitchPressed} />
+        <TagPill
+          tag={tag}
+          sex={person.sex}
+          resolution={resolution}
+          isPressed={target !== null && isSwitchPressed}
+        />
         {target && (
           <View
             accessible

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { MAX_NODE_COUNT } from '@/domain/layout/familyChart/FamilyChart';
+import { joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
@@ -16,7 +17,10 @@ import type { TreeOverlayProps, TreeView } from '../TreeView';
 
 export const FAMILY_VIEW: TreeView = {
   formatSubtitle: ({ options: { generationsUp, generationsDown } }) =>
-    i18n.t('tree:family.subtitle', { generationsUp, generationsDown }),
+    joinDetails([
+      i18n.t('tree:family.generationsUp', { count: generationsUp }),
+      i18n.t('tree:family.generationsDown', { count: generationsDown }),
+    ]),
   Content: FamilyChartView,
   Options: FamilyOptions,
   overlays: {
@@ -29,8 +33,8 @@ function FamilyOptions(): ReactNode {
   const { t } = useTranslation('tree');
   return (
     <>
-      <GenerationStepper title={t('options.generationsUp')} option="generationsUp" />
-      <GenerationStepper title={t('options.generationsDown')} option="generationsDown" />
+      <GenerationStepper option="generationsUp" />
+      <GenerationStepper option="generationsDown" />
       <AppText variant="caption" style={styles.limit}>
         {t('family.limit', { limit: MAX_NODE_COUNT })}
       </AppText>

@@ -26,13 +26,10 @@ export function AncestorCountButton({ chart, actions }: AncestorCountButtonProps
   const { nodes, gaps, lineEnds } = chart;
   const knownCount = nodes.length - 1;
   const personCount = new Set(nodes.map((node) => node.person)).size - 1;
+  const known = t('knownCount', { count: knownCount, totalCount: knownCount + gaps.length });
   const summary = (
     <AppText variant="caption" color="onSurfaceVariant" {...TEXT_PROPS}>
-      {t(personCount < knownCount ? 'knownCountWithRepeats' : 'knownCount', {
-        knownCount,
-        totalCount: knownCount + gaps.length,
-        personCount,
-      })}
+      {personCount < knownCount ? t('withDistinctCount', { known, count: personCount }) : known}
     </AppText>
   );
   if (lineEnds.length === 0) return <View style={styles.button}>{summary}</View>;

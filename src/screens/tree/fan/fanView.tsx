@@ -26,11 +26,11 @@ export const FAN_VIEW: TreeView = {
 };
 
 function FanOptions({ options }: TreeViewProps): ReactNode {
-  const { t } = useTranslation(['fan', 'tree']);
+  const { t } = useTranslation('fan');
   const updateOptions = useUpdateTreeOptions();
   return (
     <>
-      <GenerationStepper title={t('tree:options.generations')} option="fanGenerationCount" />
+      <GenerationStepper option="fanGenerationCount" />
       <AppText variant="rowTitle" style={styles.colorTitle}>
         {t('colorBy')}
       </AppText>

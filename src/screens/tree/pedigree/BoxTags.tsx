@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Pedigree } from '@/domain/model/records';
+import type { Sex } from '@/domain/model/records';
 import { formatNumber } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 
 import { Pill } from '../canvas/Pill';
 
@@ -16,11 +18,18 @@ interface BoxTagsProps {
   readonly number: number | null;
   /** The type of the link to the child. */
   readonly pedigree?: Pedigree;
+  /** The sex of the parent whom `pedigree` describes. */
+  readonly sex?: Sex;
   readonly resolution: number;
 }
 
 /** The pills on the top edge of a box. */
-export function BoxTags({ number, pedigree = 'birth', resolution }: BoxTagsProps): ReactNode {
+export function BoxTags({
+  number,
+  pedigree = 'birth',
+  sex = 'U',
+  resolution,
+}: BoxTagsProps): ReactNode {
   const { t } = useTranslation('lineage');
   if (number === null && pedigree === 'birth') return null;
   const position = {
@@ -31,7 +40,10 @@ export function BoxTags({ number, pedigree = 'birth', resolution }: BoxTagsProps
   return (
     <View style={[styles.tags, position]}>
       {pedigree !== 'birth' && (
-        <Pill text={t(`pedigree.parentTags.${pedigree}`)} resolution={resolution} />
+        <Pill
+          text={t(`pedigree.parentTags.${pedigree}`, { context: getSexContext(sex) })}
+          resolution={resolution}
+        />
       )}
       {number !== null && <Pill text={formatNumber(number)} resolution={resolution} />}
     </View>

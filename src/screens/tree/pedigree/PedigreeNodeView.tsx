@@ -77,6 +77,7 @@ export const PedigreeNodeView = memo(function PedigreeNodeView({
       <BoxTags
         number={showsNumber ? id : null}
         pedigree={relation?.pedigree}
+        sex={person.sex}
         resolution={resolution}
       />
       <NodeButton

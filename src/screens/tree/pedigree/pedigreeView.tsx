@@ -42,11 +42,11 @@ function PedigreeChartView(props: TreeViewProps): ReactNode {
 }
 
 function PedigreeOptions({ options }: TreeViewProps): ReactNode {
-  const { t } = useTranslation(['lineage', 'tree']);
+  const { t } = useTranslation('lineage');
   const updateOptions = useUpdateTreeOptions();
   return (
     <>
-      <GenerationStepper title={t('tree:options.generations')} option="pedigreeGenerationCount" />
+      <GenerationStepper option="pedigreeGenerationCount" />
       <View style={styles.switchRow}>
         <SwitchRow
           title={t('pedigree.numbers.title')}

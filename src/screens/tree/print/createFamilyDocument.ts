@@ -122,7 +122,8 @@ function drawNode(node: FamilyNode, { privacy, showsPortraits }: ContentOptions)
     .filter((tag) => tag.kind !== 'otherParents')
     .map((tag, index) => {
       const { x, y } = getTagCenter(node.center, index);
-      return drawTag(formatNodeTag(tag), createBounds({ x, y: y + 1 }, TAG_FRAME_SIZE));
+      const text = formatNodeTag(tag, node.person.sex);
+      return drawTag(text, createBounds({ x, y: y + 1 }, TAG_FRAME_SIZE));
     });
   return joinFigures([box, ...tags]);
 }
