@@ -120,9 +120,9 @@ describe('other people in an event', () => {
 
   test.each([
     ['nora', /Ivo Marsh · Nephew · Census/],
-    ['ivo', /Census of Nora Pike.*\nRole: Nephew/],
+    ['ivo', /Census · Nora Pike.*\nRole: Nephew/],
     ['hugh', /Ivo Marsh · Witness · Marriage/],
-    ['ivo', /Marriage of Hugh Dale & Nora Pike.*\nRole: Witness/],
+    ['ivo', /Marriage · Hugh Dale & Nora Pike.*\nRole: Witness/],
     ['ivo', /Hugh Dale · Godfather/],
     ['hugh', /Ivo Marsh · Hugh’s role: Godfather/],
   ])('the details of %s match %s', (id, expectedPattern) => {
@@ -130,6 +130,6 @@ describe('other people in an event', () => {
   });
 
   test('a shared event has the age of the sharer, not the recorded age of the main person', () => {
-    expect(describeById(SPEC, 'ivo')).toMatch(/Census of Nora Pike · age (c\. )?3[01]/);
+    expect(describeById(SPEC, 'ivo')).toMatch(/Census · Nora Pike · age (c\. )?3[01]/);
   });
 });

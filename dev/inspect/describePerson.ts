@@ -80,7 +80,7 @@ function describeLifeEvents(tree: FamilyTree, person: Person): string[] {
     const { event } = lifeEvent;
     const roles = rolesByEvent.get(event);
     const row = roles
-      ? formatSharedEventRow(lifeEvent, roles)
+      ? formatSharedEventRow(person, lifeEvent, roles)
       : formatLifeEventRow(person, lifeEvent, summaries.get(event));
     return [
       joinDetails([row.title, row.ageCaption]),

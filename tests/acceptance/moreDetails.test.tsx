@@ -80,7 +80,7 @@ describe('an associate', () => {
   test('has the event and their role among their life events', async () => {
     await openIvo(CHRISTENING_LINES);
 
-    const row = await screen.findByRole('button', { name: /Christening of Nora Pike/ });
+    const row = await screen.findByRole('button', { name: /Christening · Nora Pike/ });
 
     expect(row).toHaveTextContent(/Role: Godfather/);
   });
@@ -88,7 +88,7 @@ describe('an associate', () => {
   test('reaches the main person through the event', async () => {
     await openIvo(CHRISTENING_LINES);
 
-    await pressButton(/Christening of Nora Pike/);
+    await pressButton(/Christening · Nora Pike/);
     await pressButton(/Main person/);
 
     expect(await screen.findByRole('heading', { name: 'Nora Pike' })).toBeOnTheScreen();

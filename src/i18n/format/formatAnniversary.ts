@@ -1,13 +1,14 @@
 import type { Anniversary } from '@/domain/analysis/anniversaries/Anniversary';
 import { getEventCategory, getEventDate } from '@/domain/model/events';
 import { splitDateKey } from '@/domain/model/GedDate';
-import type { GedEvent } from '@/domain/model/records';
+import type { GedEvent, Person } from '@/domain/model/records';
 import { getEventPeople } from '@/domain/model/relatives';
 
+import { getSexContext } from '../getSexContext';
 import { i18n } from '../i18n';
 import { formatDateYear, formatDayAndMonth } from './formatDate';
 import { formatEventPeople, formatEventType } from './formatEvent';
-import { formatPersonName, formatShortPlace, joinDetails } from './formatText';
+import { formatList, formatPersonName, formatShortPlace, joinDetails } from './formatText';
 
 const MS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
@@ -44,22 +45,35 @@ export function formatUpcomingAnniversary(
 function formatCountedHeadline({ event, yearCount, isCelebrated }: Anniversary): string {
   const category = getEventCategory(event);
   if (!yearCount || category === 'other') return formatEventHeadline(event);
-  const [first, second] = getEventPeople(event).map(formatPersonName);
-  const values = { first, second, count: yearCount, context: second ? 'couple' : undefined };
-  if (!isCelebrated) return i18n.t(`today:past.${category}`, values);
+  const people = getEventPeople(event);
+  if (people.length === 0) return formatEventHeadline(event);
+  const name = formatList(people.map(formatPersonName));
+  const values = { name, count: yearCount, context: getSharedSexContext(people) };
+  if (!isCelebrated) return i18n.t(`today:past.${people.length > 1 ? 'couple' : category}`, values);
   return category === 'birth'
-    ? i18n.t('today:birthday', { name: first, count: yearCount })
-    : i18n.t('today:weddingAnniversary', { first, second, count: yearCount, ordinal: true });
+    ? i18n.t('today:birthday', { name, count: yearCount })
+    : i18n.t('today:weddingAnniversary', { name, count: yearCount, ordinal: true });
 }
 
 function formatEventHeadline(event: GedEvent): string {
   const category = getEventCategory(event);
-  const [first, second] = getEventPeople(event).map(formatPersonName);
+  const people = getEventPeople(event);
+  const context = getSharedSexContext(people);
+  const [first, second] = people.map(formatPersonName);
   if (category === 'marriage' && first && second) {
-    return i18n.t('today:headlines.couple', { first, second });
+    return i18n.t('today:headlines.couple', { first, second, context });
   }
-  const values = { name: formatEventPeople(event), type: formatEventType(event) };
-  return i18n.t(`today:headlines.${category}`, values);
+  const name = formatEventPeople(event);
+  if (category === 'other' || people.length !== 1) {
+    return i18n.t('today:headlines.other', { name, type: formatEventType(event) });
+  }
+  return i18n.t(`today:headlines.${category}`, { name, context });
+}
+
+/** Returns undefined unless all `people` have the same sex. */
+function getSharedSexContext([first, ...others]: readonly Person[]): 'M' | 'F' | undefined {
+  const isShared = first !== undefined && others.every(({ sex }) => sex === first.sex);
+  return isShared ? getSexContext(first.sex) : undefined;
 }
 
 /** Returns "Today", "Tomorrow", a weekday within a week, or else "21 January". */

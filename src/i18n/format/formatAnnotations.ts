@@ -1,11 +1,13 @@
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 import { parseDate } from '@/domain/gedcom/date/parseDate';
+import type { Sex } from '@/domain/model/records';
 import type { KnownFile } from '@/storage/schemas';
 import type { AnnotationCounts } from '@/stores/annotations/countAnnotations';
 
+import { getSexContext } from '../getSexContext';
 import { i18n } from '../i18n';
 import { formatLifeSpanFromDates } from './formatLifeSpan';
-import { joinDetails } from './formatText';
+import { formatList, joinDetails } from './formatText';
 
 /** Returns "12 notes and 30 bookmarks", without a part whose count is 0. */
 export function formatAnnotationCounts({
@@ -13,7 +15,7 @@ export function formatAnnotationCounts({
   bookmarkCount,
   placeChoiceCount = 0,
 }: AnnotationCounts): string {
-  return joinWithAnd([
+  return formatList([
     noteCount > 0 ? i18n.t('myNotes:noteCount', { count: noteCount }) : '',
     bookmarkCount > 0 ? i18n.t('myNotes:bookmarkCount', { count: bookmarkCount }) : '',
     placeChoiceCount > 0 ? i18n.t('placeLocation:choiceCount', { count: placeChoiceCount }) : '',
@@ -24,7 +26,7 @@ export function formatAnnotationCounts({
 export function formatAnnotationSummary(counts: AnnotationCounts): string {
   return (
     formatAnnotationCounts(counts) ||
-    joinWithAnd([
+    formatList([
       counts.pairCount > 0 ? i18n.t('myNotes:pairCount', { count: counts.pairCount }) : '',
       counts.homeCount > 0 ? i18n.t('myNotes:homePersonMark') : '',
     ])
@@ -39,10 +41,15 @@ export function formatFileDetails({ personCount, addedAt }: KnownFile): string {
   ]);
 }
 
-export function formatFingerprintLifeSpan({ birthDate, deathDate }: PersonFingerprint): string {
+export function formatFingerprintLifeSpan({
+  birthDate,
+  deathDate,
+  sex,
+}: PersonFingerprint): string {
   return formatLifeSpanFromDates(
     birthDate === null ? null : parseDate(birthDate),
     deathDate === null ? null : parseDate(deathDate),
+    sex,
   );
 }
 
@@ -50,18 +57,13 @@ export function formatFingerprintLifeSpan({ birthDate, deathDate }: PersonFinger
 export function formatFingerprintRelatives({
   parentNames,
   spouseNames,
-}: Pick<PersonFingerprint, 'parentNames' | 'spouseNames'>): string {
-  const parents = joinWithAnd(parentNames);
-  const spouses = joinWithAnd(spouseNames);
+  sex = 'U',
+}: Pick<PersonFingerprint, 'parentNames' | 'spouseNames'> & { readonly sex?: Sex }): string {
+  const parents = formatList(parentNames);
+  const spouses = formatList(spouseNames);
+  const context = getSexContext(sex);
   return joinDetails([
-    parents && i18n.t('myNotes:childOf', { names: parents }),
-    spouses && i18n.t('myNotes:spouseOf', { names: spouses }),
+    parents && i18n.t('myNotes:childOf', { names: parents, context }),
+    spouses && i18n.t('myNotes:spouseOf', { names: spouses, context }),
   ]);
-}
-
-function joinWithAnd(parts: readonly string[]): string {
-  const leadingParts = parts.filter(Boolean);
-  const last = leadingParts.pop() ?? '';
-  if (leadingParts.length === 0) return last;
-  return i18n.t('myNotes:conjunction', { leading: leadingParts.join(', '), last });
 }

@@ -30,7 +30,7 @@ export function formatAssociate(
   return {
     person,
     title: typeof associate === 'string' ? associate : formatPersonName(associate),
-    subtitle: joinDetails([formatRole(role), ...context]),
+    subtitle: joinDetails([formatRole(role, person?.sex), ...context]),
   };
 }
 
@@ -43,7 +43,10 @@ export function formatRoleForOther(
   return {
     person: getRecordSubjects(subject)[0] ?? null,
     title: formatRecordPeople(subject),
-    subtitle: i18n.t('sources:person.roleOfPerson', { name, role: formatRole(role) }),
+    subtitle: i18n.t('sources:person.roleOfPerson', {
+      name,
+      role: formatRole(role, associate.sex),
+    }),
   };
 }
 

@@ -14,9 +14,16 @@ import {
 } from '@/domain/model/GedDate';
 
 import { i18n } from '../i18n';
+import { applyElisions, getDateGrammar } from './dateGrammar';
+import { capitalizeText } from './formatText';
 
 type MonthNamesKey = 'months' | 'shortMonths' | 'hebrewMonths' | 'frenchRepublicanMonths';
 type DayAndMonth = Pick<GedDate, 'month' | 'day'>;
+/** It selects the preposition and article: "avant le 12 mars 1904", but "avant 1904". */
+type Precision = 'day' | 'month' | 'year';
+
+/** The French Republican calendar was in use for 14 years. */
+const ROMAN_YEARS = 'I II III IV V VI VII VIII IX X XI XII XIII XIV'.split(' ');
 
 /**
  * Returns "12 March 1904" or "bef. 1851". A value that is not understood in full is shown as
@@ -28,7 +35,7 @@ export function formatDate(date: GedDate | null): string {
   const expression = readDateExpression(date.raw);
   const text =
     expression !== null && isFullyUnderstood(date, expression)
-      ? formatExpression(expression)
+      ? applyElisions(formatExpression(expression))
       : dateText.trim();
   return phrase ? `${text} ${phrase}` : text;
 }
@@ -38,7 +45,7 @@ export function formatDateYear(date: GedDate | null): string {
   if (!hasYear(date)) return '';
   const year = formatYear(date.year);
   if (date.qualifier === 'exact') return year;
-  if (date.qualifier !== 'bet') return i18n.t(`dates:qualified.${date.qualifier}`, { date: year });
+  if (date.qualifier !== 'bet') return i18n.t(`dates:qualifiedYear.${date.qualifier}`, { year });
   const endYear = readLastYear(date);
   if (endYear === date.year) return year;
   return i18n.t('dates:eitherYear', { start: year, end: formatYear(endYear) });
@@ -65,7 +72,15 @@ export function formatDayAndMonth(
 ): string {
   if (month === null) return '';
   const monthName = i18n.t(`dates:${namesKey}.${month - 1}`, { defaultValue: '' });
-  return day === null ? monthName : i18n.t('dates:dayAndMonth', { day, month: monthName });
+  if (day === null) return monthName;
+  const length = namesKey === 'shortMonths' ? 'short' : 'long';
+  const dayKind = day === 1 ? 'firstDay' : 'laterDay';
+  return i18n.t(`dates:dayAndMonth.${length}.${dayKind}`, { day, month: monthName });
+}
+
+/** Returns "March 1904" as a heading, which is capitalized in every language. */
+export function formatMonthAndYear(month: number, year: number): string {
+  return capitalizeText(joinDateParts(formatDayAndMonth({ month, day: null }), formatYear(year)));
 }
 
 /** `latestKey` does not give this year: the Julian year 1750 ends in the Gregorian year 1751. */
@@ -81,14 +96,25 @@ function isFullyUnderstood(date: GedDate, expression: DateExpression): boolean {
 }
 
 function formatExpression({ qualifier, start, end }: DateExpression): string {
+  const precision = getPrecision(start);
   let date = formatWrittenDate(start);
   if (end !== null) {
     const bounds = { start: date, end: formatWrittenDate(end) };
-    if (qualifier === 'bet') return i18n.t('dates:range', bounds);
-    date = i18n.t('dates:period', bounds);
-    if (qualifier === 'from') return date;
+    const precisions = `${precision}.${getPrecision(end)}` as const;
+    if (qualifier === 'bet') return i18n.t(`dates:range.${precisions}`, bounds);
+    if (qualifier === 'from' || qualifier === null) {
+      return i18n.t(`dates:period.${precisions}`, bounds);
+    }
+    date = i18n.t('dates:periodAfterQualifier', bounds);
   }
-  return qualifier === null ? date : i18n.t(`dates:qualified.${qualifier}`, { date });
+  if (qualifier === null || qualifier === 'bet') return date;
+  const kind = qualifier === 'est' ? 'abt' : qualifier;
+  return i18n.t(`dates:qualified.${kind}.${precision}`, { date });
+}
+
+function getPrecision({ month, day }: WrittenDate): Precision {
+  if (month === null) return 'year';
+  return day === null ? 'month' : 'day';
 }
 
 function formatWrittenDate(written: WrittenDate): string {
@@ -98,7 +124,9 @@ function formatWrittenDate(written: WrittenDate): string {
     const date = joinDateParts(formatDayAndMonth(written), year);
     return calendar === 'julian' ? i18n.t('dates:julian', { date }) : date;
   }
-  const date = joinDateParts(formatDayAndMonth(written, `${calendar}Months`), year);
+  const dayAndMonth = formatDayAndMonth(written, `${calendar}Months`);
+  const key = calendar === 'frenchRepublican' ? 'withFrenchRepublicanYear' : 'withYear';
+  const date = joinDateParts(dayAndMonth, year, key);
   const converted = convertWrittenDate(date, written);
   if (!hasYear(converted)) return date;
   const gregorianDate = joinDateParts(formatDayAndMonth(converted), formatYear(converted.year));
@@ -109,12 +137,19 @@ function formatWrittenYear({ calendar, era, year, endYear, isDualYear }: Written
   if (year === null) return '';
   if (isDualYear) return i18n.t('dates:eitherYear', { start: year - 1, end: `${year}`.slice(-2) });
   if (endYear !== null) return i18n.t('dates:yearRange', { start: year, end: endYear });
-  if (calendar === 'frenchRepublican') return i18n.t('dates:frenchRepublicanYear', { year });
+  if (calendar === 'frenchRepublican') return formatRepublicanYear(year);
   return formatYear(era === 'BCE' ? -year : year);
 }
 
-function joinDateParts(dayAndMonth: string, year: string): string {
-  return dayAndMonth && year
-    ? i18n.t('dates:withYear', { dayAndMonth, year })
-    : dayAndMonth || year;
+function formatRepublicanYear(year: number): string {
+  const numeral = getDateGrammar().usesRomanRepublicanYears ? ROMAN_YEARS[year - 1] : undefined;
+  return i18n.t('dates:frenchRepublicanYear', { year: numeral ?? year });
+}
+
+function joinDateParts(
+  dayAndMonth: string,
+  year: string,
+  key: 'withYear' | 'withFrenchRepublicanYear' = 'withYear',
+): string {
+  return dayAndMonth && year ? i18n.t(`dates:${key}`, { dayAndMonth, year }) : dayAndMonth || year;
 }

@@ -10,8 +10,11 @@ import { formatAgeText } from './formatAge';
 import { formatDate } from './formatDate';
 import { formatEventType, formatRecordPeople } from './formatEvent';
 import { formatCode, formatRoleValue } from './formatEvidence';
+import { joinWithCommas } from './formatText';
 
-const COORDINATE = /^([NSEW])\s*(\d+(?:\.\d+)?)$/;
+const COORDINATE = /^([NSEW])\s*(\d+(?:\.(\d+))?)$/;
+/** The limit of Intl.NumberFormat. */
+const MAX_FRACTION_DIGITS = 20;
 
 /** A card lists these first, in this order, and everything else under "More details". */
 const MAIN_LABELS: readonly DetailLabel[] = [
@@ -110,9 +113,13 @@ function formatDateValue(text: string): string {
 
 /** Returns "52.1616° N" for "N52.1616". */
 function formatCoordinate(text: string): string {
-  const [, hemisphere, degrees] = COORDINATE.exec(text) ?? [];
+  const [, hemisphere, degrees, fraction = ''] = COORDINATE.exec(text) ?? [];
   if (!hemisphere) return text;
-  return i18n.t(`sources:coordinates.${hemisphere}`, { degrees, defaultValue: text });
+  return i18n.t(`sources:coordinates.${hemisphere}`, {
+    degrees: Number(degrees),
+    minimumFractionDigits: Math.min(fraction.length, MAX_FRACTION_DIGITS),
+    defaultValue: text,
+  });
 }
 
 /** Returns "Birth, Marriage" for "BIRT, MARR", and other text as written. */
@@ -120,7 +127,7 @@ function formatEventTag(text: string): string {
   const tags = text.split(/,\s*/);
   if (!tags.every(isEventTag)) return formatCode(text);
   const names = tags.map((tag) => formatEventType({ typeDescription: null, ...getTagKind(tag) }));
-  return names.join(i18n.t('sources:listSeparator'));
+  return joinWithCommas(names);
 }
 
 function formatQuality(text: string): string {

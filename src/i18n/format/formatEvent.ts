@@ -7,8 +7,12 @@ import { convertCodeToWords } from '@/domain/text/convertCodeToWords';
 
 import { i18n } from '../i18n';
 import { capitalizeText, formatPersonName } from './formatText';
+import englishEvents from '../locales/en/events.json';
 
 type EventKind = Pick<GedEvent, 'type' | 'typeDescription'>;
+
+/** Programs repeat an event's type in English, whatever the language of the app. */
+const ENGLISH_NAMES_BY_TYPE: Partial<Record<string, string>> = englishEvents.types;
 
 /** Returns "Birth", "Civil marriage", or the TYPE of a custom event. It never returns a code. */
 export function formatEventType(event: EventKind): string {
@@ -32,7 +36,9 @@ export function formatEventTypeWithRank(event: GedEvent): string {
 /** Returns the event's value, else its TYPE; null if that only repeats `formatEventType`. */
 export function formatEventValue(event: GedEvent): string | null {
   const value = event.value ?? formatTypeDescription(event);
-  return value?.toLowerCase() === formatEventType(event).toLowerCase() ? null : value;
+  if (value === null) return null;
+  const typeNames = [formatEventType(event), ENGLISH_NAMES_BY_TYPE[event.type]];
+  return typeNames.some((name) => name?.toLowerCase() === value.toLowerCase()) ? null : value;
 }
 
 /** Returns whether `formatEventType` already states what the event's TYPE does. */

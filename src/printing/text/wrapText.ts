@@ -35,10 +35,14 @@ function wrapWords(words: readonly string[], style: Paragraph, maxWidth: number)
   return [...lines, line.trim()].filter((text) => text !== '');
 }
 
-/** Each word keeps the space that follows it. */
+/**
+ * Each word keeps the space that follows it. The narrow no-break space of French numbers and
+ * punctuation has no entry in glyphWidths.json, so it becomes an ordinary no-break space.
+ */
 function splitWords(text: string): string[] {
   return (
     text
+      .replace(/\u202F/g, '\u00A0')
       .replace(/[^\S\u00A0]+/g, ' ')
       .trim()
       .match(WORD) ?? []

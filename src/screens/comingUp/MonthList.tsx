@@ -12,8 +12,7 @@ import { Icon } from '@/components/Icon';
 import { PagedList, type PagedListRef } from '@/components/PagedList';
 import { Touchable } from '@/components/Touchable';
 import { formatUpcomingAnniversary } from '@/i18n/format/formatAnniversary';
-import { formatDayAndMonth } from '@/i18n/format/formatDate';
-import { i18n } from '@/i18n/i18n';
+import { formatMonthAndYear } from '@/i18n/format/formatDate';
 import { MIN_TOUCH_TARGET_SIZE, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -87,7 +86,7 @@ function isCardBoundary(row: MonthRow | undefined): boolean {
 }
 
 function formatMonth({ year, month }: Month): string {
-  return i18n.t('today:comingUp.month', { month: formatDayAndMonth({ month, day: null }), year });
+  return formatMonthAndYear(month, year);
 }
 
 interface MonthHeaderProps {

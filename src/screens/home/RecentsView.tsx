@@ -15,6 +15,7 @@ import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { OpenFileSections } from './OpenFileSections';
 import { RecentFileRow } from './RecentFileRow';
+import { SAMPLE_FILE_NAME } from './sampleFileName';
 import { useOpenSample } from './useOpenSample';
 
 interface RecentsViewProps {
@@ -25,7 +26,7 @@ export function RecentsView({ recentFiles }: RecentsViewProps): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useAppNavigation();
   const openSample = useOpenSample();
-  const isSampleListed = recentFiles.some((file) => file.fileName === t('sampleFileName'));
+  const isSampleListed = recentFiles.some((file) => file.fileName === SAMPLE_FILE_NAME);
   const pickFile = usePickFile();
   const hasTree = useOpenFileStore((state) => (state.openFile ?? state.activeImport) !== null);
   const actions = (

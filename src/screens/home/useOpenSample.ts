@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useOpenFileStore } from '@/stores/StoresContext';
 
+import { SAMPLE_FILE_NAME } from './sampleFileName';
+
 export function useOpenSample(): () => void {
-  const { t } = useTranslation('home');
   const importSample = useOpenFileStore((state) => state.importSample);
-  return () => void importSample(t('sampleFileName'));
+  return () => void importSample(SAMPLE_FILE_NAME);
 }

@@ -35,7 +35,7 @@ export function LifeEventRow({
   const navigation = useAppNavigation();
   const { event } = lifeEvent;
   const { title, subtitle, ageCaption, remarks, excerpt } = roles
-    ? formatSharedEventRow(lifeEvent, roles)
+    ? formatSharedEventRow(person, lifeEvent, roles)
     : formatLifeEventRow(person, lifeEvent, summary);
   return (
     <EventRow

@@ -2,6 +2,7 @@ import type { PersonEvidence } from '@/domain/analysis/evidence/readPersonEviden
 import type { GedNode } from '@/domain/model/GedNode';
 import type { Person } from '@/domain/model/records';
 import { formatCitedFacts, getSourceKey } from '@/i18n/format/formatCitedFacts';
+import { joinWithCommas } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 const MAX_LISTED_FACT_COUNT = 5;
@@ -37,7 +38,7 @@ export function formatCitedSources(person: Person, evidence: PersonEvidence): Ci
 }
 
 function formatFactList(labels: readonly string[]): string {
-  const facts = labels.slice(0, MAX_LISTED_FACT_COUNT).join(i18n.t('sources:listSeparator'));
+  const facts = joinWithCommas(labels.slice(0, MAX_LISTED_FACT_COUNT));
   const count = labels.length - MAX_LISTED_FACT_COUNT;
   return count > 0 ? i18n.t('sources:person.moreFacts', { facts, count }) : facts;
 }

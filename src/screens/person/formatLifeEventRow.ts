@@ -69,6 +69,7 @@ export function formatLifeEventRow(
 
 /** Describes someone else's event, in which the person had `roles`. */
 export function formatSharedEventRow(
+  person: Person,
   { event, age }: LifeEvent,
   roles: readonly Role[],
 ): LifeEventTexts {
@@ -79,7 +80,7 @@ export function formatSharedEventRow(
     subtitle: formatDateAndLocation(event, null),
     ageCaption: age && formatAge(age),
     remarks: roles.map((role) =>
-      i18n.t('sources:person.sharedEventRole', { role: formatRole(role) }),
+      i18n.t('sources:person.sharedEventRole', { role: formatRole(role, person.sex) }),
     ),
     excerpt: null,
   };
@@ -113,7 +114,7 @@ function formatAges(
   }
   const isContradicted = age !== null && areAgesInConflict(recordedAge, age);
   return {
-    ageCaption: formatAge(recordedAge),
+    ageCaption: formatAge(recordedAge, person.sex),
     ageRemark: isContradicted ? i18n.t('events:row.computedAge', { age: formatAge(age) }) : null,
   };
 }

@@ -2,6 +2,7 @@ import type { GedEvent, Person } from '@/domain/model/records';
 import { getSpouseInFamily } from '@/domain/model/relatives';
 import { formatEventLabel } from '@/i18n/format/formatEvent';
 import { formatPersonName } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
 
 /** Names an event in the life of `person`: "Birth", "Married James Okafor". */
@@ -14,6 +15,6 @@ export function formatLifeEventTitle(
   if (!spouse) return label;
   const name = formatPersonName(spouse);
   return label === i18n.t('events:types.MARR')
-    ? i18n.t('person:marriageTo', { name })
+    ? i18n.t('person:marriageTo', { name, context: getSexContext(person.sex) })
     : i18n.t('person:familyEvent', { label, name });
 }

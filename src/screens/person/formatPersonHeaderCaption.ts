@@ -11,6 +11,6 @@ export function formatPersonHeaderCaption(person: Person): string {
   return joinDetails([
     i18n.t(`person:sex.${person.sex}`),
     formatLifeSpan(person),
-    ageAtDeath && formatAgeAtDeath(ageAtDeath),
+    ageAtDeath && formatAgeAtDeath(ageAtDeath, person.sex),
   ]);
 }

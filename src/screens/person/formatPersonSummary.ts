@@ -39,13 +39,13 @@ export function formatPersonSummary(tree: FamilyTree, person: Person): string {
 
   const paragraphs = [
     `${formatPersonName(person)}\n${lifeSpan}`.trim(),
-    formatList(i18n.t('person:sections.lifeEvents'), eventLines),
-    formatList(i18n.t('person:sections.parents'), formatRelatives('parent')),
-    formatList(
+    formatBulletList(i18n.t('person:sections.lifeEvents'), eventLines),
+    formatBulletList(i18n.t('person:sections.parents'), formatRelatives('parent')),
+    formatBulletList(
       i18n.t(hasPartner ? 'person:sections.spousesAndPartners' : 'person:sections.spouses'),
       formatRelatives('spouse'),
     ),
-    formatList(i18n.t('person:sections.children'), formatRelatives('child')),
+    formatBulletList(i18n.t('person:sections.children'), formatRelatives('child')),
   ];
   // The events are scrubbed already, but a name can hold contact details too.
   return removeContactDetails(paragraphs.filter(Boolean).join('\n\n'));
@@ -65,6 +65,6 @@ function formatRelative(subject: Person, relative: Relative): string {
   return hasDefaultRole ? name : joinDetails([name, formatRelativeRole(subject, relative)]);
 }
 
-function formatList(heading: string, lines: readonly string[]): string {
+function formatBulletList(heading: string, lines: readonly string[]): string {
   return lines.length === 0 ? '' : [heading].concat(lines).join('\n• ');
 }
