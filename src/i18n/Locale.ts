@@ -1,3 +1,5 @@
+import type { KinshipFormatter } from './kinship/KinshipFormatter';
+
 export interface Messages {
   readonly [key: string]: string | string[] | Messages;
 }
@@ -8,6 +10,9 @@ export type Catalog = Readonly<Record<string, Messages>>;
 /** What `locales/<language>/index.ts` exports. That module also registers the `Intl` data. */
 export interface Locale {
   readonly catalog: Catalog;
+  readonly kinship: KinshipFormatter;
+  /** Interpolation formats that only this language's catalog uses: `{{name, withDe}}`. */
+  readonly formats?: Readonly<Record<string, (value: string) => string>>;
   /** The plural suffixes that use the `_other` form where the catalog has none of their own. */
   readonly pluralAliases: readonly string[];
 }

@@ -42,6 +42,9 @@ export function activateLanguage(language: Language): void {
   for (const [namespace, messages] of Object.entries(locale.catalog)) {
     i18n.addResourceBundle(language, namespace, addPluralAliases(messages, locale.pluralAliases));
   }
+  for (const [name, format] of Object.entries(locale.formats ?? {})) {
+    i18n.services.formatter?.add(name, format);
+  }
   active = { language, locale };
   // Without a backend, the change is synchronous.
   void i18n.changeLanguage(language);

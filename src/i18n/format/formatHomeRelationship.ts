@@ -1,7 +1,9 @@
+import { getKinshipChain } from '@/domain/analysis/relationship/getKinshipChain';
 import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 
-import { i18n } from '../i18n';
-import { formatCompactRelationshipLabel, formatPossessedRelationship } from './formatRelationship';
+import { getActiveLocale, i18n } from '../i18n';
+import { formatCompactRelationshipLabel } from './formatRelationship';
+import { capitalizeText } from './formatText';
 
 // In both functions, the first person of `relationship` is the home person.
 
@@ -16,9 +18,7 @@ export function formatHomeRelationship(relationship: Relationship): string {
 export function formatYourRelationship(relationship: Relationship): string {
   return isSelf(relationship)
     ? i18n.t('homePerson:you')
-    : i18n.t('homePerson:yourRelative', {
-        relationship: formatPossessedRelationship(relationship),
-      });
+    : capitalizeText(getActiveLocale().kinship.formatYourRelative(getKinshipChain(relationship)));
 }
 
 function isSelf({ first, second }: Relationship): boolean {

@@ -4,18 +4,14 @@ import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 import { getCardName } from '@/domain/model/names';
 import type { Person } from '@/domain/model/records';
 
-import { i18n } from '../i18n';
+import { getSexContext } from '../getSexContext';
+import { getActiveLocale, i18n } from '../i18n';
 import { formatLifeSpan } from './formatLifeSpan';
 import { capitalizeText, formatPersonName } from './formatText';
 
-/** Above this count, a compact label reads "3rd great-grandfather". */
-const MAX_COMPACT_GREAT_COUNT = 2;
-/** Above this count, the repeated prefixes are hard to count. */
-const MAX_READABLE_GREAT_COUNT = 3;
-
-/** Returns the lower-case name, such as "first cousin" or "wife of first cousin". */
+/** Returns the name for the middle of a sentence, such as "wife of first cousin". */
 export function formatRelationshipName(relationship: Relationship): string {
-  return formatChain(getKinshipChain(relationship), 'chainLabel', Infinity);
+  return getActiveLocale().kinship.formatName(getKinshipChain(relationship), 'full');
 }
 
 /** Returns the name as a label, such as "Great-great-great-grandfather". */
@@ -26,20 +22,15 @@ export function formatRelationshipLabel(relationship: Relationship): string {
 /** Returns the label for a narrow card, such as "3rd great-grandfather". */
 export function formatCompactRelationshipLabel(relationship: Relationship): string {
   return capitalizeText(
-    formatChain(getKinshipChain(relationship), 'chainLabel', MAX_COMPACT_GREAT_COUNT),
+    getActiveLocale().kinship.formatName(getKinshipChain(relationship), 'compact'),
   );
 }
 
 /** Returns the compact label where the full one is hard to read, and null otherwise. */
 export function formatShortFormLabel(relationship: Relationship): string | null {
-  const chain = getKinshipChain(relationship);
-  const isLong = chain.some(({ greatCount }) => greatCount > MAX_READABLE_GREAT_COUNT);
+  const formatter = getActiveLocale().kinship;
+  const isLong = getKinshipChain(relationship).some((kinship) => formatter.needsShortForm(kinship));
   return isLong ? formatCompactRelationshipLabel(relationship) : null;
-}
-
-/** Returns the compact form that follows a possessive such as "your": "first cousin’s wife". */
-export function formatPossessedRelationship(relationship: Relationship): string {
-  return formatChain(getKinshipChain(relationship), 'chainPossessive', MAX_COMPACT_GREAT_COUNT);
 }
 
 /** Returns, for example, "George is Eleanor’s first cousin, on her father’s side." */
@@ -47,19 +38,27 @@ export function formatRelationshipSentence(relationship: Relationship): string {
   const { first, second } = relationship;
   const values = {
     ...formatDistinctNames(first.person, second.person, formatShortName),
-    relationship: formatChain(getKinshipChain(relationship), 'chainPossessive', Infinity),
+    relationship: getActiveLocale().kinship.formatPredicate(getKinshipChain(relationship), 'full'),
   };
   const parent = first.line[1]?.person;
   if (!parent || parent.sex === 'U' || first.spouse || second.spouse) {
     return capitalizeText(i18n.t('relationship:sentence', values));
   }
-  return capitalizeText(
-    i18n.t('relationship:sentenceWithSide', {
-      ...values,
-      pronoun: i18n.t(`relationship:pronouns.${first.person.sex}`),
-      parent: i18n.t(`relationship:terms.parent.${parent.sex}`),
-    }),
-  );
+  const side = parent.sex === 'M' ? 'paternal' : 'maternal';
+  const context = getSexContext(first.person.sex);
+  return capitalizeText(i18n.t(`relationship:sentenceWithSide.${side}`, { ...values, context }));
+}
+
+/** Returns the sentence with the compact name and without the side, for the given `names`. */
+export function formatCompactRelationshipSentence(
+  relationship: Relationship,
+  names: { readonly first: string; readonly second: string },
+): string {
+  const chain = getKinshipChain(relationship);
+  return i18n.t('relationship:sentence', {
+    ...names,
+    relationship: getActiveLocale().kinship.formatPredicate(chain, 'compact'),
+  });
 }
 
 /** Returns the card name up to a particle such as "von", or else the full name. */
@@ -90,50 +89,16 @@ function formatNameWithLifeSpan(person: Person): string {
   return lifeSpan ? i18n.t('relationship:namesakes.withLifeSpan', { name, lifeSpan }) : name;
 }
 
-function formatChain(
-  chain: readonly Kinship[],
-  joinKey: 'chainLabel' | 'chainPossessive',
-  maxRepeatedGreatCount: number,
-): string {
-  return chain
-    .map((kinship) => formatKinship(kinship, maxRepeatedGreatCount))
-    .reduce((owner, relative) => i18n.t(`relationship:${joinKey}`, { owner, relative }));
-}
-
 /** Returns one term as a label, such as "Half-sister". */
 export function formatKinshipLabel(kinship: Kinship): string {
   return capitalizeText(formatKinship(kinship));
 }
 
-export function formatKinship(
-  kinship: Kinship,
-  maxRepeatedGreatCount: number = MAX_COMPACT_GREAT_COUNT,
-): string {
-  const term =
-    kinship.term === 'cousin'
-      ? formatCousin(kinship)
-      : i18n.t(`relationship:terms.${kinship.term}.${kinship.sex}`, {
-          prefix: formatPrefix(kinship, maxRepeatedGreatCount),
-        });
-  const isDescendant = kinship.term === 'child' || kinship.term === 'grandchild';
-  const context = isDescendant ? 'descendant' : undefined;
-  return i18n.t(`relationship:pedigrees.${kinship.pedigree}`, { term, context });
+export function formatKinship(kinship: Kinship): string {
+  return getActiveLocale().kinship.formatName([kinship], 'compact');
 }
 
-function formatPrefix({ isHalf, greatCount }: Kinship, maxRepeatedGreatCount: number): string {
-  const greatPrefix =
-    greatCount > maxRepeatedGreatCount
-      ? i18n.t('relationship:countedGreatPrefix', { count: greatCount, ordinal: true })
-      : i18n.t('relationship:greatPrefix').repeat(greatCount);
-  return isHalf ? i18n.t('relationship:halfPrefix') + greatPrefix : greatPrefix;
-}
-
-function formatCousin({ isHalf, cousinDegree, cousinRemoval }: Kinship): string {
-  const degree = i18n.t('relationship:cousinDegrees', { returnObjects: true })[cousinDegree - 1];
-  const cousin = i18n.t(isHalf ? 'relationship:halfCousin' : 'relationship:cousin', { degree });
-  if (cousinRemoval === 0) return cousin;
-  const removal =
-    i18n.t('relationship:cousinRemovals', { returnObjects: true })[cousinRemoval - 1] ??
-    i18n.t('relationship:countedCousinRemoval', { count: cousinRemoval });
-  return i18n.t('relationship:removedCousin', { cousin, removal });
+/** Returns the label for `count` descendants of `generation`, such as "grandchildren" for 2. */
+export function formatGenerationName(generation: number, count: number): string {
+  return getActiveLocale().kinship.formatGenerationName(generation, count);
 }

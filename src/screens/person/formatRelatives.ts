@@ -1,5 +1,6 @@
 import type { RelativeEvent } from '@/domain/analysis/person/listRelativeEvents';
 import type {
+  AcceptedRelative,
   FamilyGroup,
   Relative,
   RelativeGroup,
@@ -8,6 +9,7 @@ import {
   getLinealKinship,
   getSiblingKinship,
   getSpouseKinship,
+  type Kinship,
 } from '@/domain/analysis/relationship/kinship';
 import { getEventDate } from '@/domain/model/events';
 import { getCardName } from '@/domain/model/names';
@@ -19,8 +21,8 @@ import { shortenPlaceName } from '@/domain/text/shortenPlaceName';
 import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { formatKinshipLabel } from '@/i18n/format/formatRelationship';
-import { joinDetails } from '@/i18n/format/formatText';
-import { i18n } from '@/i18n/i18n';
+import { capitalizeText, joinDetails } from '@/i18n/format/formatText';
+import { getActiveLocale, i18n } from '@/i18n/i18n';
 
 /** Returns, for example, "Parents" or "Partner and children". */
 export function formatGroupTitle(subject: Person, group: RelativeGroup): string {
@@ -40,19 +42,9 @@ export function formatGroupDetail(group: RelativeGroup): string | undefined {
 
 /** Returns what `relative` is to `subject`, such as "Half-sister" or "Former husband". */
 export function formatRelativeRole(subject: Person, relative: Relative): string {
-  const { person } = relative;
-  switch (relative.role) {
-    case 'parent':
-    case 'child':
-      return formatKinshipLabel(getLinealKinship(person, relative.role, relative.pedigree));
-    case 'sibling':
-      return formatKinshipLabel(getSiblingKinship(subject, person));
-    case 'spouse':
-      return formatKinshipLabel(getSpouseKinship(subject, person));
-    case 'disprovenParent':
-    case 'disprovenChild':
-      return i18n.t(`person:roles.${relative.role}.${person.sex}`);
-  }
+  return relative.role === 'disprovenParent' || relative.role === 'disprovenChild'
+    ? i18n.t(`person:roles.${relative.role}.${relative.person.sex}`)
+    : formatKinshipLabel(getRelativeKinship(subject, relative));
 }
 
 /** Returns, for example, "Marriage · 1880 · Leeds". */
@@ -66,10 +58,21 @@ export function formatRelativeEvent(subject: Person, { relative, type }: Relativ
   const { person, role } = relative;
   const name = (role !== 'spouse' && getCardName(person)) || person.fullName;
   const group = isPlaceholderName(person) ? 'unnamedRelativeEvents' : 'relativeEvents';
-  return i18n.t(`person:${group}.${type}`, {
-    relation: formatRelativeRole(subject, relative),
-    name,
-  });
+  const kinship = getRelativeKinship(subject, relative);
+  const relation = getActiveLocale().kinship.formatEventRelative(kinship);
+  return capitalizeText(i18n.t(`person:${group}.${type}`, { relation, name }));
+}
+
+function getRelativeKinship(subject: Person, relative: AcceptedRelative): Kinship {
+  switch (relative.role) {
+    case 'parent':
+    case 'child':
+      return getLinealKinship(relative.person, relative.role, relative.pedigree);
+    case 'sibling':
+      return getSiblingKinship(subject, relative.person);
+    case 'spouse':
+      return getSpouseKinship(subject, relative.person);
+  }
 }
 
 function formatFamilyTitle(subject: Person, { family }: FamilyGroup): string {

@@ -8,7 +8,7 @@ import type { Person } from '@/domain/model/records';
 import { mapInBatches } from '@/domain/task/mapInBatches';
 import {
   formatCompactRelationshipLabel,
-  formatPossessedRelationship,
+  formatCompactRelationshipSentence,
 } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
@@ -107,10 +107,7 @@ function createHeading(
   second: PrintablePerson,
 ): Heading {
   const names = { first: formatName(first, 'first'), second: formatName(second, 'second') };
-  const subtitle = i18n.t('relationship:sentence', {
-    ...names,
-    relationship: formatPossessedRelationship(relationship),
-  });
+  const subtitle = formatCompactRelationshipSentence(relationship, names);
   if (first.showsName && second.showsName) {
     const title = i18n.t('print:relationship.pair', names);
     return { title, overline: i18n.t('print:relationship.overline'), headline: title, subtitle };

@@ -1,5 +1,5 @@
 import { findKnownLifetime } from './findKnownLifetime';
-import { listRelativeGroups, type Relative } from './listRelativeGroups';
+import { listRelativeGroups, type AcceptedRelative, type Relative } from './listRelativeGroups';
 import { getPreferredEvent } from '../../model/events';
 import { createDateKey, removeApproximationMargin, type DateWithYear } from '../../model/GedDate';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
@@ -10,7 +10,7 @@ const LISTED_ROLES: readonly Relative['role'][] = ['parent', 'spouse', 'child'];
 
 /** The start or the end of a relative's life. */
 export interface RelativeEvent extends LifeSpanBound {
-  readonly relative: Relative;
+  readonly relative: AcceptedRelative;
 }
 
 /**
@@ -55,15 +55,19 @@ export function listRelativeEvents(person: Person, todayKey: number): RelativeEv
 }
 
 /** Lists a relative once, even if several families hold them. */
-function listCloseRelatives(person: Person): Relative[] {
-  const relativesByPerson = new Map<Person, Relative>();
+function listCloseRelatives(person: Person): AcceptedRelative[] {
+  const relativesByPerson = new Map<Person, AcceptedRelative>();
   for (const relative of listRelativeGroups(person).flatMap(({ relatives }) => relatives)) {
     const isNew = relative.person !== person && !relativesByPerson.has(relative.person);
-    if (isNew && LISTED_ROLES.includes(relative.role)) {
+    if (isNew && hasListedRole(relative)) {
       relativesByPerson.set(relative.person, relative);
     }
   }
   return [...relativesByPerson.values()];
+}
+
+function hasListedRole(relative: Relative): relative is AcceptedRelative {
+  return LISTED_ROLES.includes(relative.role);
 }
 
 /** A death in "1901" follows a birth on 5 March 1901. */

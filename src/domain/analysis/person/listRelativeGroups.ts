@@ -9,10 +9,15 @@ import {
   getSpouseInFamily,
 } from '../../model/relatives';
 
-export type Relative = { readonly person: Person } & (
+export type AcceptedRelative = { readonly person: Person } & (
   | { readonly role: 'parent' | 'child'; readonly pedigree: Pedigree }
-  | { readonly role: 'sibling' | 'spouse' | 'disprovenParent' | 'disprovenChild' }
+  | { readonly role: 'sibling' | 'spouse' }
 );
+
+export type Relative =
+  | AcceptedRelative
+  | { readonly person: Person; readonly role: 'disprovenParent' }
+  | { readonly person: Person; readonly role: 'disprovenChild' };
 
 /** The spouse, if the file names one, and the children of one family. */
 export interface FamilyGroup {

@@ -3,6 +3,7 @@ import {
   createKinship,
   getLineKinship,
   getSpouseKinship,
+  type FixedTerm,
   type Kinship,
   type KinshipTerm,
 } from './kinship';
@@ -11,7 +12,7 @@ import { getBirthDate, getDeathDate } from '../../model/events';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { Person } from '../../model/records';
 
-type TermTable = Partial<Record<KinshipTerm, KinshipTerm>>;
+type TermTable = Partial<Record<KinshipTerm, FixedTerm>>;
 
 const SPOUSE_OF_RELATIVE_TERMS: TermTable = { child: 'childInLaw', sibling: 'siblingInLaw' };
 const RELATIVE_OF_SPOUSE_TERMS: TermTable = { parent: 'parentInLaw', sibling: 'siblingInLaw' };
@@ -35,7 +36,7 @@ export function getKinshipChain(relationship: Relationship): Kinship[] {
   return term ? [createKinship(term, second.person)] : chain;
 }
 
-function findStepTerm({ first, second }: Relationship, { term }: Kinship): KinshipTerm | null {
+function findStepTerm({ first, second }: Relationship, { term }: Kinship): FixedTerm | null {
   if (term === 'parent' && second.spouse) {
     return isStepparent(second.person, first.person, second.spouse) ? 'stepparent' : null;
   }
@@ -46,7 +47,7 @@ function findStepTerm({ first, second }: Relationship, { term }: Kinship): Kinsh
 }
 
 /** Only a marriage that was not dissolved gives in-laws. */
-function findInLawTerm([head, tail]: readonly Kinship[]): KinshipTerm | undefined {
+function findInLawTerm([head, tail]: readonly Kinship[]): FixedTerm | undefined {
   if (!head || !tail) return undefined;
   if (head.term === 'spouse') return RELATIVE_OF_SPOUSE_TERMS[tail.term];
   return tail.term === 'spouse' ? SPOUSE_OF_RELATIVE_TERMS[head.term] : undefined;

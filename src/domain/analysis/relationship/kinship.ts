@@ -3,18 +3,25 @@ import type { Pedigree, Person, Sex } from '../../model/records';
 import { getCoupleStatus } from '../../model/unions';
 import { getSiblingKind } from '../person/findSiblings';
 
-export type KinshipTerm =
-  | 'self'
+/** A kinship that a language names from the distances to the common ancestor. */
+export type LineTerm =
   | 'parent'
-  | 'grandparent'
+  /** A grandparent, or further up. */
+  | 'ancestor'
   | 'child'
-  | 'grandchild'
+  /** A grandchild, or further down. */
+  | 'descendant'
   | 'sibling'
-  | 'parentSibling'
-  | 'grandparentSibling'
-  | 'siblingChild'
-  | 'siblingGrandchild'
+  /** A cousin of the same generation. */
   | 'cousin'
+  /** An ancestor's sibling or cousin. */
+  | 'olderCollateral'
+  /** A sibling's or a cousin's descendant. */
+  | 'youngerCollateral';
+
+/** A kinship whose name depends only on the sex. */
+export type FixedTerm =
+  | 'self'
   | 'spouse'
   | 'formerSpouse'
   | 'partner'
@@ -26,48 +33,57 @@ export type KinshipTerm =
   | 'stepchild'
   | 'stepsibling';
 
-/** What one person is to another, as one noun with its modifiers. */
-export interface Kinship {
-  readonly term: KinshipTerm;
-  readonly sex: Sex;
-  readonly pedigree: Pedigree;
-  readonly isHalf: boolean;
-  /** The number of "great" prefixes. */
-  readonly greatCount: number;
-  /** 1 for a first cousin; 0 for other terms. */
-  readonly cousinDegree: number;
-  readonly cousinRemoval: number;
-}
+export type KinshipTerm = LineTerm | FixedTerm;
 
-interface KinshipDistances extends Pick<Kinship, 'pedigree' | 'isHalf'> {
+interface KinshipPath {
+  /** The first person's distance to the common ancestor, in generations. */
   readonly firstDistance: number;
   readonly secondDistance: number;
+  /** The weakest link type on the path. */
+  readonly pedigree: Pedigree;
+  readonly isHalf: boolean;
 }
 
-/**
- * Rows are the first person's distance to the common ancestor, columns the second person's.
- * Each generation beyond the table adds one "great". The missing cells are cousins.
- */
-const TERMS_BY_DISTANCES: readonly (readonly KinshipTerm[])[] = [
-  ['self', 'child', 'grandchild', 'grandchild'],
-  ['parent', 'sibling', 'siblingChild', 'siblingGrandchild'],
-  ['grandparent', 'parentSibling'],
-  ['grandparent', 'grandparentSibling'],
-];
-const MAX_TABLE_DISTANCE = 3;
-const GRANDPARENT_GENERATION_GAP = 2;
+export interface LineKinship extends KinshipPath {
+  readonly term: LineTerm;
+  readonly sex: Sex;
+}
 
-const STEP_TERMS: Partial<Record<KinshipTerm, KinshipTerm>> = {
+interface FixedKinship {
+  readonly term: FixedTerm;
+  readonly sex: Sex;
+}
+
+/** What a second person, of `sex`, is to a first person, independent of any language. */
+export type Kinship = LineKinship | FixedKinship;
+
+const STEP_TERMS: Partial<Record<LineTerm, FixedTerm>> = {
   parent: 'stepparent',
   child: 'stepchild',
   sibling: 'stepsibling',
 };
 
+export function isLineKinship(kinship: Kinship): kinship is LineKinship {
+  return 'firstDistance' in kinship;
+}
+
+/** Returns the number of generations between the two people. */
+export function getGenerationGap({ firstDistance, secondDistance }: KinshipPath): number {
+  return Math.abs(firstDistance - secondDistance);
+}
+
+/** Returns the shorter distance: 0 in a direct line, 1 for an uncle, 2 for a first cousin. */
+export function getCollateralDegree({ firstDistance, secondDistance }: KinshipPath): number {
+  return Math.min(firstDistance, secondDistance);
+}
+
 /** Whether the two closest relationships are the same cousinship through different couples. */
 export function areDoubleCousins([closest, next]: readonly Relationship[]): boolean {
   if (!closest || !next || closest.isHalf || next.isHalf) return false;
+  const kinship = getLineKinship(closest);
   return (
-    getLineKinship(closest).term === 'cousin' &&
+    isLineKinship(kinship) &&
+    getCollateralDegree(kinship) > 1 &&
     closest.first.line.length === next.first.line.length &&
     closest.second.line.length === next.second.line.length
   );
@@ -84,26 +100,19 @@ export function getLineKinship(relationship: Relationship): Kinship {
 }
 
 /** Returns what `relative`, at `secondDistance` from a common ancestor, is to the other person. */
-function getKinshipAtDistances(
-  { firstDistance, secondDistance, pedigree, isHalf }: KinshipDistances,
-  relative: Person,
-): Kinship {
-  const row = TERMS_BY_DISTANCES[Math.min(firstDistance, MAX_TABLE_DISTANCE)];
-  const term = row?.[Math.min(secondDistance, MAX_TABLE_DISTANCE)] ?? 'cousin';
-  const stepTerm = pedigree === 'step' && STEP_TERMS[term];
+function getKinshipAtDistances(path: KinshipPath, relative: Person): Kinship {
+  if (path.firstDistance === 0 && path.secondDistance === 0) return createKinship('self', relative);
+  const term = getLineTerm(path);
+  const stepTerm = path.pedigree === 'step' && STEP_TERMS[term];
   if (stepTerm) return createKinship(stepTerm, relative);
+  return { ...path, term, sex: relative.sex, isHalf: path.isHalf && path.pedigree === 'birth' };
+}
 
-  const kinship = {
-    ...createKinship(term, relative),
-    pedigree,
-    isHalf: isHalf && pedigree === 'birth',
-  };
-  const generationGap = Math.abs(firstDistance - secondDistance);
-  if (term !== 'cousin') {
-    return { ...kinship, greatCount: Math.max(generationGap - GRANDPARENT_GENERATION_GAP, 0) };
-  }
-  const cousinDegree = Math.min(firstDistance, secondDistance) - 1;
-  return { ...kinship, cousinDegree, cousinRemoval: generationGap };
+function getLineTerm({ firstDistance, secondDistance }: KinshipPath): LineTerm {
+  if (secondDistance === 0) return firstDistance === 1 ? 'parent' : 'ancestor';
+  if (firstDistance === 0) return secondDistance === 1 ? 'child' : 'descendant';
+  if (firstDistance === secondDistance) return firstDistance === 1 ? 'sibling' : 'cousin';
+  return firstDistance > secondDistance ? 'olderCollateral' : 'youngerCollateral';
 }
 
 /** `sibling` is one of `findSiblings(person)`. */
@@ -137,14 +146,6 @@ export function getSpouseKinship(person: Person, spouse: Person): Kinship {
   return createKinship(hasEnded ? 'formerPartner' : 'partner', spouse);
 }
 
-export function createKinship(term: KinshipTerm, { sex }: Person): Kinship {
-  return {
-    term,
-    sex,
-    pedigree: 'birth',
-    isHalf: false,
-    greatCount: 0,
-    cousinDegree: 0,
-    cousinRemoval: 0,
-  };
+export function createKinship(term: FixedTerm, { sex }: Person): Kinship {
+  return { term, sex };
 }

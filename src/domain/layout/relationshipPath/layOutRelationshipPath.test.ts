@@ -56,7 +56,7 @@ test('relates each node to the first person, in path order', () => {
 
   expect(
     nodes.map(({ relationship }) => relationship && getKinshipChain(relationship)[0].term),
-  ).toEqual([null, 'parent', 'grandparent', 'grandparent', 'parentSibling', 'cousin']);
+  ).toEqual([null, 'parent', 'ancestor', 'ancestor', 'olderCollateral', 'cousin']);
 });
 
 test('centres a direct line', () => {

@@ -1,10 +1,12 @@
 import '@formatjs/intl-listformat/locale-data/es.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
 
+import { spanishKinship } from '../../kinship/spanish';
 import type { Locale } from '../../Locale';
 import { catalog } from '../en/catalog';
 
 export const locale: Locale = {
   catalog,
+  kinship: spanishKinship,
   pluralAliases: ['_many'],
 };

@@ -1,10 +1,12 @@
 import '@formatjs/intl-listformat/locale-data/it.js';
 import '@formatjs/intl-pluralrules/locale-data/it.js';
 
+import { italianKinship } from '../../kinship/italian';
 import type { Locale } from '../../Locale';
 import { catalog } from '../en/catalog';
 
 export const locale: Locale = {
   catalog,
+  kinship: italianKinship,
   pluralAliases: ['_many'],
 };

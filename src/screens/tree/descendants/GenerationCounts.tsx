@@ -5,11 +5,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import type { DescendantOutline } from '@/domain/analysis/lineage/DescendantOutline';
+import { formatGenerationName } from '@/i18n/format/formatRelationship';
 import { formatNumber } from '@/i18n/format/formatText';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
-
-import { formatGenerationName } from './formatOutline';
 
 /** The count of each generation, which scroll sideways, and the total beside them. */
 export function GenerationCounts({ outline }: { readonly outline: DescendantOutline }): ReactNode {

@@ -6,18 +6,6 @@ import { formatShortName } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
-const NAMED_GENERATIONS = ['children', 'grandchildren', 'greatGrandchildren'] as const;
-const GRANDCHILD_GENERATION = 2;
-
-/** Returns the label for `count` people of `generation`, such as "grandchildren" for 2. */
-export function formatGenerationName(generation: number, count: number): string {
-  const name = NAMED_GENERATIONS[generation - 1];
-  if (name) return i18n.t(`lineage:descendants.generations.${name}`, { count });
-  const greatCount = generation - GRANDCHILD_GENERATION;
-  const prefix = i18n.t('relationship:countedGreatPrefix', { count: greatCount, ordinal: true });
-  return i18n.t('lineage:descendants.generations.counted', { count, prefix });
-}
-
 /** Returns, for example, "born 1962 · adopted". */
 export function formatRowSubtitle({ person, pedigree }: OutlineRow): string {
   const linkType = pedigree === 'birth' ? null : i18n.t(`lineage:descendants.links.${pedigree}`);
