@@ -3,12 +3,15 @@ import type { Person } from '@/domain/model/records';
 import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/relatives';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatShortName } from '@/i18n/format/formatRelationship';
-import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
+import { formatPersonName, joinDetails, joinWithCommas } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
 
 /** Returns, for example, "born 1962 · adopted". */
 export function formatRowSubtitle({ person, pedigree }: OutlineRow): string {
-  const linkType = pedigree === 'birth' ? null : i18n.t(`lineage:descendants.links.${pedigree}`);
+  const context = getSexContext(person.sex);
+  const linkType =
+    pedigree === 'birth' ? null : i18n.t(`lineage:descendants.links.${pedigree}`, { context });
   return joinDetails([formatLifeSpan(person), linkType]);
 }
 
@@ -21,20 +24,24 @@ export function listPartners(person: Person): Person[] {
 }
 
 export function formatPartners(person: Person): string {
-  return listPartners(person).map(formatPersonName).join(', ');
+  return joinWithCommas(listPartners(person).map(formatPersonName));
 }
 
 /** Returns why the row is not counted; null for a row that is. */
-export function formatCountNote({ kind, countedUnder }: OutlineRow): string | null {
+export function formatCountNote({ kind, person, countedUnder }: OutlineRow): string | null {
+  const context = getSexContext(person.sex);
   switch (kind) {
     case 'descendant':
       return null;
     case 'nonDescendant':
-      return i18n.t('lineage:descendants.notCounted');
+      return i18n.t('lineage:descendants.notCounted', { context });
     case 'repeat':
       return countedUnder
-        ? i18n.t('lineage:descendants.countedUnder', { name: formatPersonName(countedUnder) })
-        : i18n.t('lineage:descendants.ownDescendant');
+        ? i18n.t('lineage:descendants.countedUnder', {
+            name: formatPersonName(countedUnder),
+            context,
+          })
+        : i18n.t('lineage:descendants.ownDescendant', { context });
   }
 }
 
