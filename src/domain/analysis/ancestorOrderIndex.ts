@@ -8,22 +8,20 @@ import { defineTreeIndex } from '../task/TreeIndex';
 interface AncestorOrder {
   /** Everyone, each after their birth parents, except where a link closes a cycle. */
   readonly ancestorsFirst: readonly Person[];
-  /** Holds for at least one link of every ancestor cycle, and for no other link. */
-  readonly closesCycle: (child: Person, birthParent: Person) => boolean;
+  /** Whether anyone is their own ancestor by birth. */
+  readonly hasCycle: boolean;
 }
 
 export const ancestorOrderIndex = defineTreeIndex(buildAncestorOrder);
 
 function* buildAncestorOrder({ people }: FamilyTree): ChunkedTask<AncestorOrder> {
   const ancestorsFirst: Person[] = [];
-  const ranks = new Uint32Array(people.length);
-  yield* traverseDepthFirst(people, getBirthParents, (person) => {
-    ranks[person.index] = ancestorsFirst.length;
+  const isListed = new Uint8Array(people.length);
+  let hasCycle = false;
+  yield* traverseDepthFirst(people, getBirthParents, (person, _root, parents) => {
+    for (const parent of parents) hasCycle ||= !isListed[parent.index];
+    isListed[person.index] = 1;
     ancestorsFirst.push(person);
   });
-  return {
-    ancestorsFirst,
-    closesCycle: (child, birthParent) =>
-      (ranks[birthParent.index] ?? 0) >= (ranks[child.index] ?? 0),
-  };
+  return { ancestorsFirst, hasCycle };
 }

@@ -11,11 +11,11 @@ interface StackFrame {
   readonly previous: StackFrame | null;
 }
 
-/** Visits each of `people` once, in post-order, with the root from which they were reached. */
+/** Visits each of `people` once, in post-order, with their neighbors and the root that led to them. */
 export function* traverseDepthFirst(
   people: readonly Person[],
   getNeighbors: (person: Person) => readonly Person[],
-  visitPerson: (person: Person, root: Person) => void,
+  visitPerson: (person: Person, root: Person, neighbors: readonly Person[]) => void,
 ): ChunkedTask<void> {
   const isDiscovered = new Uint8Array(people.length);
   let discoveredCount = 0;
@@ -37,7 +37,7 @@ export function* traverseDepthFirst(
       if (neighbor) {
         frame = pushIfUndiscovered(neighbor, frame);
       } else {
-        visitPerson(frame.person, root);
+        visitPerson(frame.person, root, frame.neighbors);
         frame = frame.previous;
       }
       if (++stepCount % STEPS_PER_YIELD === 0) yield discoveredCount / people.length;

@@ -40,6 +40,10 @@ export function hasYear(date: GedDate | null): date is DateWithYear {
   return date !== null && date.year !== null;
 }
 
+export function hasExactDay({ qualifier, day }: GedDate): boolean {
+  return qualifier === 'exact' && day !== null;
+}
+
 /** A future year is a typo, such as 2977 for 1977, or a plan. Neither belongs to a span of years. */
 export function hasPastYear(date: GedDate | null, todayKey: number): date is DateWithYear {
   return hasYear(date) && date.year <= getKeyYear(todayKey);

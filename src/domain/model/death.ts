@@ -29,7 +29,10 @@ export function isLifeEnd({ type }: GedEvent): boolean {
  * `createLocalDateKey`. A future or unreadable date and an undated burial prove nothing.
  */
 export function hasEvidenceOfDeath(person: Person, todayKey: number): boolean {
-  return person.events.some((event) => isEvidenceOfDeath(event, todayKey));
+  for (const event of person.events) {
+    if (isEvidenceOfDeath(event, todayKey)) return true;
+  }
+  return false;
 }
 
 function isEvidenceOfDeath(event: GedEvent, todayKey: number): boolean {

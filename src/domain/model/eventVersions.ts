@@ -1,6 +1,6 @@
 import { haveDisjointDates, haveDisjointPlaces } from './disjointFacts';
 import { getEventDate, rankEvent } from './events';
-import { countYearsBetweenKeys, hasYear, type DateWithYear } from './GedDate';
+import { countYearsBetweenKeys, hasExactDay, hasYear, type DateWithYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
 import { isDissolution } from './isDissolution';
 import type { GedEvent } from './records';
@@ -13,6 +13,7 @@ export type EventVersions = [GedEvent, ...GedEvent[]];
 const UNIQUE_TYPES = ['BIRT', 'DEAT', 'CREM'];
 /** Several events of such a type are versions unless the file sets them apart. */
 const RARELY_REPEATED_TYPES = ['CHR', 'BAPM', 'BURI', 'MARR', 'DIV'];
+const VERSIONED_TYPES: ReadonlySet<string> = new Set([...UNIQUE_TYPES, ...RARELY_REPEATED_TYPES]);
 /** Tests for an event that, between two events of the key's type, sets those apart. */
 const SEPARATOR_TESTS: Partial<Record<string, (event: GedEvent) => boolean>> = {
   MARR: isDissolution,
@@ -46,15 +47,15 @@ export function groupEventVersions(events: readonly GedEvent[]): EventVersions[]
 
 /** Returns `event` with the other versions of its occurrence. */
 export function listEventVersions(event: GedEvent): EventVersions {
-  if (!canHaveVersions(event)) return [event];
+  if (!mayHaveOtherVersion(event)) return [event];
   const events = event.owner.events.filter(({ type }) => type === event.type);
-  if (events.length === 1) return [event];
   return groupEventVersions(events).find((versions) => versions.includes(event)) ?? [event];
 }
 
 /** Returns whether `event` is disproven, or another version of its occurrence is preferred. */
 export function isSupersededVersion(event: GedEvent): boolean {
-  return event.qualifiers?.mark === 'disproven' || listEventVersions(event)[0] !== event;
+  if (event.qualifiers?.mark === 'disproven') return true;
+  return mayHaveOtherVersion(event) && listEventVersions(event)[0] !== event;
 }
 
 /** Returns whether two of `versions` disagree. "1633" agrees with "1 DEC 1633". */
@@ -66,7 +67,15 @@ export function hasConflict(versions: readonly GedEvent[]): boolean {
 }
 
 function canHaveVersions({ type }: GedEvent): boolean {
-  return UNIQUE_TYPES.includes(type) || RARELY_REPEATED_TYPES.includes(type);
+  return VERSIONED_TYPES.has(type);
+}
+
+function mayHaveOtherVersion(event: GedEvent): boolean {
+  if (!canHaveVersions(event)) return false;
+  for (const other of event.owner.events) {
+    if (other !== event && other.type === event.type) return true;
+  }
+  return false;
 }
 
 function isVersionOf(versions: EventVersions, event: GedEvent): boolean {
@@ -113,9 +122,7 @@ function isMarkedAsVersion({ qualifiers }: GedEvent): boolean {
 
 /** A civil and a religious ceremony mostly have exact days in one month or in adjacent months. */
 function areDaysApart(first: DateWithYear, second: DateWithYear): boolean {
-  const haveExactDays = [first, second].every(
-    ({ qualifier, day }) => qualifier === 'exact' && day !== null,
-  );
+  const haveExactDays = hasExactDay(first) && hasExactDay(second);
   const monthCount =
     (first.year - second.year) * MONTHS_PER_YEAR + (first.month ?? 0) - (second.month ?? 0);
   return haveExactDays && first.sortKey !== second.sortKey && Math.abs(monthCount) <= 1;

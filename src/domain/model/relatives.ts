@@ -67,6 +67,8 @@ export function getParentLinks(person: Person): ParentLink[] {
 
 /** Returns the parents of every pedigree type. */
 export function getParents(person: Person): Person[] {
+  const birthFamily = findOnlyBirthFamily(person);
+  if (birthFamily) return removeDuplicates(getPartners(birthFamily));
   const parents: Person[] = [];
   for (const link of person.familyAsChild) {
     const { husband, wife } = link.family;
@@ -78,12 +80,24 @@ export function getParents(person: Person): Person[] {
 
 /** Returns the blood parents. A parent who is linked through two families is returned once. */
 export function getBirthParents(person: Person): Person[] {
+  const birthFamily = findOnlyBirthFamily(person);
+  if (birthFamily) return removeDuplicates(getPartners(birthFamily));
   const parents: Person[] = [];
   for (const { family, husbandPedigree, wifePedigree } of person.familyAsChild) {
     if (family.husband && husbandPedigree === 'birth') parents.push(family.husband);
     if (family.wife && wifePedigree === 'birth') parents.push(family.wife);
   }
   return removeDuplicates(parents);
+}
+
+export function isBirthLink({ husbandPedigree, wifePedigree }: ChildLink): boolean {
+  return husbandPedigree === 'birth' && wifePedigree === 'birth';
+}
+
+/** Most people have one birth link and no other. Its partners need no `push`, which is slow on Hermes. */
+function findOnlyBirthFamily({ familyAsChild }: Person): Family | null {
+  const link = familyAsChild.length === 1 ? familyAsChild[0] : undefined;
+  return link && isBirthLink(link) ? link.family : null;
 }
 
 /** Returns the children of every pedigree type. */
@@ -94,7 +108,8 @@ export function getChildren(person: Person): Person[] {
       if (holdsForParent(link, person)) children.push(link.child);
     }
   }
-  return removeDuplicates(children);
+  // A family has one link for each child.
+  return person.familyAsSpouse.length > 1 ? removeDuplicates(children) : children;
 }
 
 export function getBirthChildren(person: Person): Person[] {
@@ -140,6 +155,7 @@ export function sortByDate<Item>(
   items: readonly Item[],
   getDate: (item: Item) => GedDate | null,
 ): Item[] {
+  if (items.length < 2) return [...items];
   let sortKey = Number.MIN_SAFE_INTEGER;
   let isSorted = true;
   const entries = items.map((item) => {

@@ -27,6 +27,8 @@ const FOLDABLE_CHARACTER = new RegExp(
 );
 
 const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+/** Without any of these, a text only needs its case changed. */
+const SPECIAL_CHARACTER = /[_'`\x80-\uffff]/;
 
 /**
  * A run without white space and punctuation. Chinese and Japanese names are typed without spaces,
@@ -40,6 +42,7 @@ const WORD =
  * "ovaessen".
  */
 export function foldText(text: string): string {
+  if (!SPECIAL_CHARACTER.test(text)) return text.toLowerCase();
   // On Android, each call of `normalize` enters Java.
   const decomposedText = NON_ASCII_CHARACTER.test(text) ? text.normalize('NFKD') : text;
   return decomposedText

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import type { Person } from '../model/records';
 
 const PLACEHOLDER_WORDS: ReadonlySet<string> = new Set([
@@ -14,14 +15,22 @@ const PLACEHOLDER_WORDS: ReadonlySet<string> = new Set([
 /** A run without white space, digits, ASCII punctuation, dashes and the ellipsis. */
 const WORD = /[^\s!-@[-`{-~–—…]+/g;
 
+const MAX_CACHED_TEXT_COUNT = 5000;
+
+const isPlaceholderText = memoize(hasOnlyPlaceholderWords, MAX_CACHED_TEXT_COUNT);
+
 /**
  * Returns whether the name identifies nobody, such as "", "? /Venn/", "Unknown //" or
  * "Son_2 /Tudor/". The surname is examined only when there is no given name.
  */
 export function isPlaceholderName(name: Pick<Person, 'givenName' | 'surname'>): boolean {
-  const text = (name.givenName || name.surname).toLowerCase();
+  return isPlaceholderText(name.givenName || name.surname);
+}
+
+function hasOnlyPlaceholderWords(text: string): boolean {
+  const lowerCaseText = text.toLowerCase();
   WORD.lastIndex = 0;
-  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+  for (let match = WORD.exec(lowerCaseText); match; match = WORD.exec(lowerCaseText)) {
     if (!PLACEHOLDER_WORDS.has(match[0])) return false;
   }
   return true;

@@ -6,7 +6,8 @@ const MAX_LEVEL_COUNT = 12;
 /** Returns the non-empty parts of the PLAC value `text`, most specific first. */
 export function splitPlaceParts(text: string | null): string[] {
   const parts = (text ?? '')
-    .split(/[,，]/)
+    .replaceAll('，', ',')
+    .split(',')
     .map((part) => part.trim())
     .filter((part) => part !== '');
   if (parts.length <= MAX_LEVEL_COUNT) return parts;

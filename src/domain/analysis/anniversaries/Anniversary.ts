@@ -14,6 +14,8 @@ export interface Anniversary {
   readonly dateKey: number;
   /** The years from the event to `dateKey`; null for a date without a year. */
   readonly yearCount: number | null;
+  /** Whether the event is a birth, a marriage or a death. */
+  readonly isVital: boolean;
   /** See `isCelebrated`. */
   readonly isCelebrated: boolean;
   /** The one of the event's people who is closest to the scope's root, and their distance. */
@@ -37,6 +39,7 @@ export function createAnniversary(
     event,
     dateKey,
     yearCount,
+    isVital: isVital(event),
     isCelebrated: yearCount !== null && yearCount > 0 && isCelebrated(event, yearCount, dateKey),
     closestPerson,
     distance: Math.min(closestPerson ? getDistance(closestPerson) : Infinity, MAX_DISTANCE),
@@ -45,12 +48,10 @@ export function createAnniversary(
 
 /** Births, marriages and deaths come first, then the closest, the living, and the most recent. */
 export function compareAnniversaries(first: Anniversary, second: Anniversary): number {
-  return (
-    Number(isVital(second.event)) - Number(isVital(first.event)) ||
-    first.distance - second.distance ||
-    Number(second.isCelebrated) - Number(first.isCelebrated) ||
-    (first.yearCount ?? 0) - (second.yearCount ?? 0)
-  );
+  if (first.isVital !== second.isVital) return first.isVital ? -1 : 1;
+  if (first.distance !== second.distance) return first.distance - second.distance;
+  if (first.isCelebrated !== second.isCelebrated) return first.isCelebrated ? -1 : 1;
+  return (first.yearCount ?? 0) - (second.yearCount ?? 0);
 }
 
 export function isVital(event: GedEvent): boolean {

@@ -41,11 +41,11 @@ function areListsEqual<Item>(
   second: readonly Item[],
   isEqual: (first: Item, second: Item) => boolean,
 ): boolean {
-  return (
-    first.length === second.length &&
-    first.every((item, index) => {
-      const other = second[index];
-      return other !== undefined && isEqual(item, other);
-    })
-  );
+  if (first.length !== second.length) return false;
+  let index = 0;
+  for (const item of first) {
+    const other = second[index++];
+    if (other === undefined || !isEqual(item, other)) return false;
+  }
+  return true;
 }

@@ -1,4 +1,4 @@
-import type { ChangedPerson } from './Change';
+import type { Change, ChangedPerson } from './Change';
 import { comparePerson } from './comparePerson';
 import { pairRemainingPeople } from './pairRemainingPeople';
 import { readRecordDetails } from './readRecordDetails';
@@ -38,21 +38,31 @@ export function* listChanges(linkage: Linkage, isTargetOlder = false): ChunkedTa
   const onlyInTarget: Person[] = [];
   const onlyInSource: PersonDescription[] = [];
   const changed: ChangedPerson[] = [];
-  function addTargetPerson(person: Person): void {
+  const changesByPerson = new Map<Person, Change[]>();
+
+  function compareTargetPerson(person: Person): void {
     const counterpart = target.getCounterpart(person);
-    if (!counterpart) {
-      onlyInTarget.push(person);
-      return;
-    }
+    if (!counterpart) return;
     const changes = isTargetOlder
       ? comparePerson(person, counterpart, targetToSource)
       : comparePerson(counterpart, person, sourceToTarget);
-    if (changes.length > 0) changed.push({ person, changes });
+    if (changes.length > 0) changesByPerson.set(person, changes);
   }
+
+  function addTargetPerson(person: Person): void {
+    const changes = changesByPerson.get(person);
+    if (changes) changed.push({ person, changes });
+    else if (!target.getCounterpart(person)) onlyInTarget.push(person);
+  }
+
   function addSourcePerson(person: Person): void {
     if (!source.getCounterpart(person)) onlyInSource.push(describePerson(person));
   }
-  yield* scaleProgress(forEachInBatches(people, addTargetPerson, BATCH_SIZE), 0.45, 0.95);
+
+  // Records that are adjacent in the file are adjacent in memory, which makes this order faster.
+  const comparison = forEachInBatches(target.tree.people, compareTargetPerson, BATCH_SIZE);
+  yield* scaleProgress(comparison, 0.45, 0.9);
+  yield* scaleProgress(forEachInBatches(people, addTargetPerson), 0.9, 0.95);
   yield* scaleProgress(forEachInBatches(source.tree.people, addSourcePerson, BATCH_SIZE), 0.95, 1);
   return isTargetOlder
     ? { added: onlyInSource, changed, removed: onlyInTarget }

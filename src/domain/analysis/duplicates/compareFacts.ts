@@ -1,7 +1,7 @@
 import type { MaskedName } from './MaskedName';
 import { matchNames } from './matchNames';
 import type { RelativeProfile } from './PersonProfile';
-import { countYearsBetweenKeys, type DateWithYear } from '../../model/GedDate';
+import { countYearsBetweenKeys, hasExactDay, type DateWithYear } from '../../model/GedDate';
 
 const MAX_CLOSE_YEAR_DIFFERENCE = 2;
 const MIN_DISTANT_YEAR_GAP = 5;
@@ -17,7 +17,7 @@ export function compareEventDates(
   if (!first || !second) return 'unknown';
   if (areDistant(first, second)) return 'distant';
   if (isOpenInterval(first) || isOpenInterval(second)) return 'unknown';
-  if (isFullDate(first) && isFullDate(second)) {
+  if (hasExactDay(first) && hasExactDay(second)) {
     return first.sortKey === second.sortKey ? 'sameDay' : 'otherDay';
   }
   if (first.year === second.year) return 'sameYear';
@@ -58,10 +58,6 @@ function compareNameParts(first: MaskedName | null, second: MaskedName | null): 
   return first.text.includes(second.text) || second.text.includes(first.text)
     ? 'unknown'
     : 'different';
-}
-
-function isFullDate(date: DateWithYear): boolean {
-  return date.qualifier === 'exact' && date.day !== null;
 }
 
 function isOpenInterval({ qualifier }: DateWithYear): boolean {

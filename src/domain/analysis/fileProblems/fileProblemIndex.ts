@@ -3,7 +3,9 @@ import { forEachDanglingPointer } from './forEachDanglingPointer';
 import { findDateProblem } from '../../gedcom/date/findDateProblem';
 import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
 import { memoize } from '../../memoize';
+import { getEventDate } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
+import { hasExactDay, hasYear } from '../../model/GedDate';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getRecordSubjects } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
@@ -82,7 +84,10 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
   }
 
   function checkDate(event: GedEvent): void {
-    const dateProblem = event.dateText === null ? null : getDateProblem(event.dateText);
+    const date = getEventDate(event);
+    // Only a valid date has an exact day, and most dates are already parsed.
+    if (date === null || (hasExactDay(date) && hasYear(date))) return;
+    const dateProblem = getDateProblem(date.raw);
     if (dateProblem) addProblem(`${dateProblem}Date`, event.owner, event);
   }
 

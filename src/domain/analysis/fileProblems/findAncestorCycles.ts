@@ -2,7 +2,6 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { getBirthChildren, getBirthParents } from '../../model/relatives';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { filterInBatches } from '../../task/filterInBatches';
 import { ancestorOrderIndex } from '../ancestorOrderIndex';
 import { traverseDepthFirst } from '../traverseDepthFirst';
 
@@ -11,16 +10,8 @@ import { traverseDepthFirst } from '../traverseDepthFirst';
  * connected components of the parent graph, which Kosaraju's algorithm finds in two traversals.
  */
 export function* findAncestorCycles(tree: FamilyTree): ChunkedTask<Person[]> {
-  const { ancestorsFirst, closesCycle } = yield* scaleProgress(
-    ancestorOrderIndex.load(tree),
-    0,
-    0.5,
-  );
-  const cycleSearch = filterInBatches(tree.people, (person) =>
-    getBirthParents(person).some((parent) => closesCycle(person, parent)),
-  );
-  const closingPeople = yield* scaleProgress(cycleSearch, 0.5, 0.7);
-  if (closingPeople.length === 0) return [];
+  const { ancestorsFirst, hasCycle } = yield* scaleProgress(ancestorOrderIndex.load(tree), 0, 0.7);
+  if (!hasCycle) return [];
 
   const cycleMembers: Person[] = [];
   let previousRoot: Person | null = null;

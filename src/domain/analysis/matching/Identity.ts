@@ -49,8 +49,8 @@ export interface Profile<Member extends Identity = Identity> {
   readonly parents: readonly Member[];
   readonly spouses: readonly Member[];
   readonly children: readonly Member[];
-  /** The relatives of those. Between two trees, matched relatives take their place. */
-  readonly indirectRelatives: readonly Identity[];
+  /** The relatives of those, which are slow to list. Between two trees, matched relatives replace them. */
+  readonly getIndirectRelatives: () => readonly Identity[];
 }
 
 export function createIdentity(person: Person): PersonIdentity {
@@ -60,13 +60,14 @@ export function createIdentity(person: Person): PersonIdentity {
 export function createProfile(
   person: Person,
   getIdentity: (person: Person) => PersonIdentity,
+  getIndirectRelatives: () => readonly Identity[] = () => NO_RELATIVES,
 ): Profile<PersonIdentity> {
   return {
     identity: getIdentity(person),
     parents: limitRelatives(getParents(person)).map(getIdentity),
     spouses: limitRelatives(getSpouses(person)).map(getIdentity),
     children: limitRelatives(getChildren(person)).map(getIdentity),
-    indirectRelatives: NO_RELATIVES,
+    getIndirectRelatives,
   };
 }
 

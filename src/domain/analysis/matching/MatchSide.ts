@@ -19,7 +19,8 @@ export interface MatchSide {
 export function* createMatchSide(tree: FamilyTree): ChunkedTask<MatchSide> {
   const namesakes = yield* scaleProgress(namesakeIndex.load(tree), 0, 0.7);
   const uids = yield* scaleProgress(uidIndex.load(tree), 0.7, 1);
-  const identities = new Array<PersonIdentity | undefined>(tree.people.length);
+  // On Hermes, reading a hole of an array is several times slower than reading null.
+  const identities = new Array<PersonIdentity | null>(tree.people.length).fill(null);
   const getIdentity = (person: Person): PersonIdentity =>
     (identities[person.index] ??= createIdentity(person));
   return {

@@ -1,4 +1,5 @@
 import { joinWords } from '../../gedcom/splitName';
+import { memoize } from '../../memoize';
 import { getGenerationNumeral } from '../../model/names';
 import type { Person } from '../../model/records';
 import { splitFoldedWords } from '../../text/foldText';
@@ -17,10 +18,15 @@ export type Name = Pick<Person, 'fullName' | 'givenName' | 'surname'>;
  */
 export type NameAgreement = 'equal' | 'affixed' | 'variant' | 'different';
 
+const MAX_CACHED_NAME_COUNT = 2000;
+
+/** Each relative of a person is compared with each relative of every candidate. */
+const getWords = memoize<string, readonly string[]>(splitFoldedWords, MAX_CACHED_NAME_COUNT);
+
 export function compareNames(first: Name, second: Name): NameAgreement {
   if (first.fullName === second.fullName) return 'equal';
-  const firstWords = splitFoldedWords(first.fullName);
-  const secondWords = splitFoldedWords(second.fullName);
+  const firstWords = getWords(first.fullName);
+  const secondWords = getWords(second.fullName);
   const [shorter, longer] =
     firstWords.length <= secondWords.length ? [firstWords, secondWords] : [secondWords, firstWords];
   if (shorter.length === 0) return 'different';

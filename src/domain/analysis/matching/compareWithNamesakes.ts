@@ -18,10 +18,12 @@ export function compareWithNamesakes(
   person: Person,
   fingerprint: PersonFingerprint,
 ): NamesakeFacts {
+  const rivals = listRivals(index, person);
+  if (rivals.length === 0) return { namesakeOverlap: 'none', namesakePoints: 0 };
   const profile = restoreProfile(fingerprint);
   let namesakeOverlap: NamesakeFacts['namesakeOverlap'] = 'none';
   let namesakePoints = 0;
-  for (const namesake of listRivals(index, person)) {
+  for (const namesake of rivals) {
     const other = createComparableProfile(namesake, profile);
     const evidence = weighEvidence(profile, other);
     if (!hasRelatedName(evidence)) continue;

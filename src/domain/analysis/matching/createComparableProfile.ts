@@ -5,38 +5,38 @@ import {
   PersonIdentity,
   type Profile,
 } from './Identity';
-import { createBound, createLifeBounds } from './LifeBounds';
+import { createBound, createLifeBounds, type LifeBounds } from './LifeBounds';
 import { getEventDate } from '../../model/events';
 import type { GedDate } from '../../model/GedDate';
 import { getLifeEnd, getLifeStart, type LifeSpanBound } from '../../model/lifeSpan';
 import type { Person } from '../../model/records';
 
 /**
- * Returns the identity of `person` for a comparison with a fingerprint's profile. Among alternative
+ * Returns the bounds of `person` for a comparison with a fingerprint's profile. Among alternative
  * births or deaths it takes the fingerprint's, since another one may be preferred by now.
  */
-export function createComparableIdentity(person: Person, restored: Profile): PersonIdentity {
+export function getComparableBounds(person: Person, restored: Profile): LifeBounds {
   const { startDate, endDate } = restored.identity.bounds;
-  const bounds = createLifeBounds(
+  return createLifeBounds(
     findAlternative(person, 'BIRT', startDate) ?? getLifeStart(person),
     findAlternative(person, 'DEAT', endDate) ?? getLifeEnd(person),
   );
-  return new PersonIdentity(person, bounds);
 }
 
-/** Has indirect relatives only if `restored` has, since listing them is slow. */
+export function createComparableIdentity(person: Person, restored: Profile): PersonIdentity {
+  return new PersonIdentity(person, getComparableBounds(person, restored));
+}
+
 export function createComparableProfile(
   person: Person,
   restored: Profile,
 ): Profile<PersonIdentity> {
-  const indirectRelatives =
-    restored.indirectRelatives.length > 0 ? listIndirectRelatives(person) : [];
-  return {
-    ...createProfile(person, (member) =>
+  return createProfile(
+    person,
+    (member) =>
       member === person ? createComparableIdentity(person, restored) : createIdentity(member),
-    ),
-    indirectRelatives: indirectRelatives.map(createIdentity),
-  };
+    () => listIndirectRelatives(person).map(createIdentity),
+  );
 }
 
 function findAlternative(
@@ -44,6 +44,10 @@ function findAlternative(
   type: LifeSpanBound['type'],
   date: GedDate | null,
 ): LifeSpanBound | null {
-  const event = date && events.find((other) => other.type === type && other.dateText === date.raw);
-  return event ? createBound(type, getEventDate(event)) : null;
+  if (date === null) return null;
+  for (const event of events) {
+    if (event.type === type && event.dateText === date.raw)
+      return createBound(type, getEventDate(event));
+  }
+  return null;
 }

@@ -1,4 +1,8 @@
-import { createComparableIdentity, createComparableProfile } from './createComparableProfile';
+import {
+  createComparableIdentity,
+  createComparableProfile,
+  getComparableBounds,
+} from './createComparableProfile';
 import { findLeaders, MIN_LEAD_POINTS, selectNamesakes, type Candidate } from './findLeaders';
 import type { PersonIdentity, Profile } from './Identity';
 import { isCertainMatch } from './isCertainMatch';
@@ -24,11 +28,8 @@ export function matchByFacts(
     createComparableProfile(person, profile);
 
   function findCertainCandidate(maxCount: number): Candidate | null {
-    const candidates = selectNamesakes(
-      profile.identity,
-      namesakes,
-      maxCount,
-      (person) => getIdentity(person).bounds,
+    const candidates = selectNamesakes(profile.identity, namesakes, maxCount, (person) =>
+      getComparableBounds(person, profile),
     );
     const [best, rival] = findLeaders(profile, candidates.map(getIdentity), getProfile);
     if (!best || rival || !isCertainMatch(best.evidence, namesakes.length ** 2)) return null;

@@ -2,13 +2,20 @@ import type { Identity, Profile } from './Identity';
 import { createBound, createLifeBounds } from './LifeBounds';
 import type { PersonFingerprint, RelativeFingerprint } from './PersonFingerprint';
 import { parseDate } from '../../gedcom/date/parseDate';
+import { memoize } from '../../memoize';
 import type { LifeSpanBound } from '../../model/lifeSpan';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
+
+const MAX_CACHED_DATE_COUNT = 2000;
+
+/** A fingerprint is restored repeatedly, and those of relatives share most of their dates. */
+const getDate = memoize(parseDate, MAX_CACHED_DATE_COUNT);
 
 export function restoreProfile(fingerprint: PersonFingerprint): Profile {
   const relatives = fingerprint.relatives ?? listFormat1Relatives(fingerprint);
   const restoreRole = (role: RelativeFingerprint['role']): Identity[] =>
     relatives.filter((relative) => relative.role === role).map(restoreRelative);
+  let indirectRelatives: Identity[] | undefined;
   return {
     identity: {
       name: fingerprint,
@@ -23,7 +30,7 @@ export function restoreProfile(fingerprint: PersonFingerprint): Profile {
     parents: restoreRole('parent'),
     spouses: restoreRole('spouse'),
     children: restoreRole('child'),
-    indirectRelatives: restoreRole('indirect'),
+    getIndirectRelatives: () => (indirectRelatives ??= restoreRole('indirect')),
   };
 }
 
@@ -48,5 +55,5 @@ function parseBound(
   type: LifeSpanBound['type'],
   dateText: string | null | undefined,
 ): LifeSpanBound | null {
-  return dateText ? createBound(type, parseDate(dateText)) : null;
+  return dateText ? createBound(type, getDate(dateText)) : null;
 }

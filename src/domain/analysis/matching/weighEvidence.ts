@@ -41,9 +41,7 @@ export function weighEvidence(first: Profile, second: Profile): Evidence {
   const closePoints = parents.points + spouses.points + children.points;
   // Cousins share indirect relatives, so these only add to a common close relative.
   const indirectPoints =
-    closePoints > 0
-      ? weighRelatives(first.indirectRelatives, second.indirectRelatives, countedSurnames).points
-      : 0;
+    closePoints > 0 ? weighIndirectRelatives(first, second, countedSurnames) : 0;
   const datePoints = weighDates(first.identity.bounds, second.identity.bounds);
   const points = datePoints + closePoints + indirectPoints;
   const { name } = first.identity;
@@ -66,4 +64,14 @@ export function weighEvidence(first: Profile, second: Profile): Evidence {
       (hasConflictingSex(first.identity, second.identity) ? 1 : 0),
     hasRelativeConflict: parents.hasConflict || (spouses.hasConflict && spouses.commonCount === 0),
   };
+}
+
+function weighIndirectRelatives(
+  first: Profile,
+  second: Profile,
+  countedSurnames: string[],
+): number {
+  const relatives = first.getIndirectRelatives();
+  if (relatives.length === 0) return 0;
+  return weighRelatives(relatives, second.getIndirectRelatives(), countedSurnames).points;
 }

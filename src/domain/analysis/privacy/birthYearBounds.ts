@@ -10,7 +10,9 @@ const MIN_MARRIAGE_AGE_YEARS = 12;
 const MAX_POSTHUMOUS_BIRTH_YEARS = 1;
 
 /** These may take place centuries after a birth. */
-const POSTHUMOUS_EVENT_TYPE = /^(?:BURI|CREM|PROB|BAPL|CONL|ENDL|INIL|SLGC|SLGS)$/;
+const POSTHUMOUS_EVENT_TYPES: ReadonlySet<string> = new Set(
+  'BURI CREM PROB BAPL CONL ENDL INIL SLGC SLGS'.split(' '),
+);
 
 export interface BirthYearBounds {
   /** A birth or an upper bound before this year comes from a wrong link or a mistyped date. */
@@ -20,44 +22,52 @@ export interface BirthYearBounds {
 }
 
 export function getBirthYearBounds(person: Person): BirthYearBounds {
-  let earliestYear = -Infinity;
-  const upperBounds: number[] = [];
+  const parents = getBirthParents(person);
+  const earliestYear = findEarliestYear(person, parents);
+  return { earliestYear, latestYear: findLatestYear(person, parents, earliestYear) };
+}
 
-  function addLowerBound(date: GedDate | null, offsetYears: number): void {
-    if (date) earliestYear = Math.max(earliestYear, getKeyYear(date.earliestKey) + offsetYears);
-  }
-
-  function addUpperBound(date: GedDate | null, offsetYears: number): void {
-    if (date && !mayLackCentury(date)) upperBounds.push(getKeyYear(date.latestKey) + offsetYears);
-  }
-
+function findEarliestYear(person: Person, parents: readonly Person[]): number {
+  // The birth is no earlier than `birthKey`, and at most one lifetime before `lifeKey`.
+  let birthKey = -Infinity;
+  let lifeKey = getLifeEnd(person)?.date.earliestKey ?? -Infinity;
   for (const event of person.events) {
     const date = getEventDate(event);
-    addUpperBound(date, 0);
-    if (event.type === 'BIRT') addLowerBound(date, 0);
-    else if (!POSTHUMOUS_EVENT_TYPE.test(event.type)) addLowerBound(date, -MAX_LIVING_AGE_YEARS);
+    if (event.type === 'BIRT') birthKey = selectLaterKey(birthKey, date);
+    else if (!POSTHUMOUS_EVENT_TYPES.has(event.type)) lifeKey = selectLaterKey(lifeKey, date);
   }
-  addLowerBound(getLifeEnd(person)?.date ?? null, -MAX_LIVING_AGE_YEARS);
   for (const family of person.familyAsSpouse) {
     for (const event of family.events) {
-      if (event.type !== 'MARR') continue;
-      addUpperBound(getEventDate(event), -MIN_MARRIAGE_AGE_YEARS);
-      addLowerBound(getEventDate(event), -MAX_LIVING_AGE_YEARS);
+      if (event.type === 'MARR') lifeKey = selectLaterKey(lifeKey, getEventDate(event));
     }
   }
-  for (const parent of getBirthParents(person)) {
-    addUpperBound(getDeathDate(parent), MAX_POSTHUMOUS_BIRTH_YEARS);
-    addLowerBound(getBirthDate(parent), 0);
-  }
-  for (const relative of getBirthChildren(person).concat(getSpouses(person))) {
-    addLowerBound(getBirthDate(relative), -MAX_LIVING_AGE_YEARS);
+  for (const parent of parents) birthKey = selectLaterKey(birthKey, getBirthDate(parent));
+  for (const child of getBirthChildren(person))
+    lifeKey = selectLaterKey(lifeKey, getBirthDate(child));
+  for (const spouse of getSpouses(person)) lifeKey = selectLaterKey(lifeKey, getBirthDate(spouse));
+  return Math.max(getKeyYear(birthKey), getKeyYear(lifeKey) - MAX_LIVING_AGE_YEARS);
+}
+
+function selectLaterKey(key: number, date: GedDate | null): number {
+  return date && date.earliestKey > key ? date.earliestKey : key;
+}
+
+function findLatestYear(person: Person, parents: readonly Person[], earliestYear: number): number {
+  let latestYear = Infinity;
+  function addUpperBound(date: GedDate | null, offsetYears: number): void {
+    if (!date || mayLackCentury(date)) return;
+    const year = getKeyYear(date.latestKey) + offsetYears;
+    if (year >= earliestYear && year < latestYear) latestYear = year;
   }
 
-  const latestYear = upperBounds.reduce(
-    (minYear, year) => (year >= earliestYear ? Math.min(minYear, year) : minYear),
-    Infinity,
-  );
-  return { earliestYear, latestYear };
+  for (const event of person.events) addUpperBound(getEventDate(event), 0);
+  for (const family of person.familyAsSpouse) {
+    for (const event of family.events) {
+      if (event.type === 'MARR') addUpperBound(getEventDate(event), -MIN_MARRIAGE_AGE_YEARS);
+    }
+  }
+  for (const parent of parents) addUpperBound(getDeathDate(parent), MAX_POSTHUMOUS_BIRTH_YEARS);
+  return latestYear;
 }
 
 /** "15 MAR 85" and "ABT 85" are more often 1985 than a date of the first century. */

@@ -37,13 +37,14 @@ export function* estimateLatestBirthYears(
     person: Person,
     visitRelative: (relative: Person, offsetYears: number) => void,
   ): void {
-    function visitOutsideCycle(relative: Person, offsetYears: number): void {
-      const isInCycle = cycleMembers.has(person) && cycleMembers.has(relative);
-      if (!isInCycle) visitRelative(relative, offsetYears);
-    }
+    const isInCycle = cycleMembers.has(person);
     const maxParentAge = person.sex === 'F' ? MAX_MOTHER_AGE_YEARS : MAX_FATHER_AGE_YEARS;
-    for (const parent of getBirthParents(person)) visitOutsideCycle(parent, -MIN_PARENT_AGE_YEARS);
-    for (const child of getBirthChildren(person)) visitOutsideCycle(child, maxParentAge);
+    for (const parent of getBirthParents(person)) {
+      if (!(isInCycle && cycleMembers.has(parent))) visitRelative(parent, -MIN_PARENT_AGE_YEARS);
+    }
+    for (const child of getBirthChildren(person)) {
+      if (!(isInCycle && cycleMembers.has(child))) visitRelative(child, maxParentAge);
+    }
     for (const spouse of getSpouses(person)) visitRelative(spouse, MAX_SPOUSE_AGE_GAP_YEARS);
   }
 
@@ -76,6 +77,7 @@ export function* estimateLatestBirthYears(
   function propagateBound(person: Person): void {
     if (!isPending[person.index]) return;
     isPending[person.index] = 0;
+    if (latestYears[person.index] === Infinity) return;
     forEachRelative(person, (relative, offsetYears) => {
       const { index } = relative;
       const year = (latestYears[person.index] ?? Infinity) + offsetYears;

@@ -18,6 +18,8 @@ const NON_NAME_WORD = /^(?:[a-z]|of|the|and|und|von|vom|van|zu|de[lnrs]?|d[aiou]
 /** The index of a surname relative to the given name: before it, or after up to 2 middle names. */
 const SURNAME_OFFSETS = [-1, 1, 2, 3];
 const BATCH_SIZE = 100;
+/** Places and citations recur in many records. */
+const MAX_CACHED_TEXT_COUNT = 2000;
 
 type NameParts = Pick<Person, 'givenName' | 'surname'>;
 
@@ -81,7 +83,7 @@ export function* collectHiddenNames(
   });
   yield* scaleProgress(reading, 0.05, 0.5);
   yield* scaleProgress(forEachInBatches(tree.people, addFullNames, BATCH_SIZE), 0.5, 1);
-  return { getGivenNames, hasFullName };
+  return { getGivenNames, hasFullName: memoize(hasFullName, MAX_CACHED_TEXT_COUNT) };
 }
 
 /** `_MARNM` holds a surname without slashes. */

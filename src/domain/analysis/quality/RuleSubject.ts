@@ -15,9 +15,15 @@ export interface RuleSubject extends PersonDates {
   readonly parents: readonly PersonDates[];
 }
 
-export function createRuleSubject(person: Person): RuleSubject {
+/** `checkedParents` limits the rules to some of the birth parents. */
+export function createRuleSubject(
+  person: Person,
+  checkedParents?: readonly PersonDates[],
+): RuleSubject {
   const { birthDate, deathDate } = getPersonDates(person);
-  const parents = hasYear(birthDate) ? getBirthParents(person).map(getPersonDates) : [];
+  const parents = hasYear(birthDate)
+    ? (checkedParents ?? getBirthParents(person).map(getPersonDates))
+    : [];
   return { person, birthDate, deathDate, parents };
 }
 

@@ -25,13 +25,14 @@ export interface QualityReport {
 export const getQualityIndex = defineKeyedTreeIndex(checkQuality);
 
 export function* checkQuality(tree: FamilyTree, todayKey: number): ChunkedTask<QualityReport> {
-  const checks = QUALITY_RULES.map((rule) => ({ rule, issues: new Array<QualityIssue>() }));
+  const checks = QUALITY_RULES.map((rule) => {
+    const issues: QualityIssue[] = [];
+    return { rule, issues, addIssue: (issue: QualityIssue) => issues.push(issue) };
+  });
 
   function checkPerson(person: Person): void {
     const subject = createRuleSubject(person);
-    for (const { rule, issues } of checks) {
-      for (const issue of rule.findIssues(subject, todayKey)) issues.push(issue);
-    }
+    for (const { rule, addIssue } of checks) rule.checkSubject(subject, addIssue, todayKey);
   }
 
   yield* forEachInBatches(tree.people, checkPerson, PERSON_BATCH_SIZE);

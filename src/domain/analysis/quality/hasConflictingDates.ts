@@ -18,22 +18,20 @@ export function hasConflictingDates(person: Person): boolean {
   const subject = createRuleSubject(person);
   const { birthDate, deathDate } = subject;
   const getDate = (type: string): GedDate | null => getEventDate(getPreferredEvent(person, type));
-  const datesAfterBirth = [
-    getDate('CHR'),
-    getDate('BAPM'),
-    ...person.familyAsSpouse.map(getMarriageDate),
-  ];
+  const isBeforeBirth = (date: GedDate | null): boolean => isCertainlyBefore(date, birthDate);
   return (
-    datesAfterBirth.some((date) => isCertainlyBefore(date, birthDate)) ||
+    isBeforeBirth(getDate('CHR')) ||
+    isBeforeBirth(getDate('BAPM')) ||
+    person.familyAsSpouse.some((family) => isBeforeBirth(getMarriageDate(family))) ||
     isCertainlyBefore(getDate('BURI'), deathDate) ||
     hasParentIssue(subject) ||
-    getBirthChildren(person).some((child) =>
-      hasParentIssue({ ...createRuleSubject(child), parents: [subject] }),
-    )
+    getBirthChildren(person).some((child) => hasParentIssue(createRuleSubject(child, [subject])))
   );
 }
 
 function hasParentIssue(subject: RuleSubject): boolean {
+  let hasIssue = false;
   // These rules do not read today's key.
-  return PARENT_RULES.some((rule) => rule.findIssues(subject, 0).length > 0);
+  for (const rule of PARENT_RULES) rule.checkSubject(subject, () => (hasIssue = true), 0);
+  return hasIssue;
 }

@@ -16,74 +16,87 @@ export const MIN_MARRIAGE_AGE_YEARS = 12;
 interface QualityRule {
   readonly id: number;
   readonly name: QualityRuleName;
-  findIssues(subject: RuleSubject, todayKey: number): QualityIssue[];
+  checkSubject(
+    subject: RuleSubject,
+    reportIssue: (issue: QualityIssue) => void,
+    todayKey: number,
+  ): void;
 }
 
 export const QUALITY_RULES: readonly QualityRule[] = [
   {
     id: 1,
     name: 'deathBeforeBirth',
-    findIssues: ({ person, birthDate, deathDate }) =>
-      isCertainlyBefore(deathDate, birthDate) ? [{ rule: 'deathBeforeBirth', person }] : [],
+    checkSubject({ person, birthDate, deathDate }, reportIssue) {
+      if (isCertainlyBefore(deathDate, birthDate))
+        reportIssue({ rule: 'deathBeforeBirth', person });
+    },
   },
   {
     id: 2,
     name: 'ageAtDeath',
-    findIssues: ({ person, birthDate, deathDate }) =>
-      isAgeAbove(birthDate, deathDate, MAX_AGE_AT_DEATH_YEARS)
-        ? [{ rule: 'ageAtDeath', person }]
-        : [],
+    checkSubject({ person, birthDate, deathDate }, reportIssue) {
+      if (isAgeAbove(birthDate, deathDate, MAX_AGE_AT_DEATH_YEARS)) {
+        reportIssue({ rule: 'ageAtDeath', person });
+      }
+    },
   },
   {
     id: 3,
     name: 'youngParent',
-    findIssues: ({ person, birthDate, parents }) =>
-      parents
-        .filter((parent) => isAgeBelow(parent.birthDate, birthDate, MIN_PARENT_AGE_YEARS))
-        .map((parent) => ({ rule: 'youngParent', person: parent.person, child: person })),
+    checkSubject({ person, birthDate, parents }, reportIssue) {
+      for (const parent of parents) {
+        if (isAgeBelow(parent.birthDate, birthDate, MIN_PARENT_AGE_YEARS)) {
+          reportIssue({ rule: 'youngParent', person: parent.person, child: person });
+        }
+      }
+    },
   },
   {
     id: 4,
     name: 'oldMother',
-    findIssues: ({ person, birthDate, parents }) =>
-      parents
-        .filter(
-          (parent) =>
-            parent.person.sex === 'F' &&
-            isAgeAbove(parent.birthDate, birthDate, MAX_MOTHER_AGE_YEARS),
-        )
-        .map((parent) => ({ rule: 'oldMother', person: parent.person, child: person })),
+    checkSubject({ person, birthDate, parents }, reportIssue) {
+      for (const parent of parents) {
+        const isMother = parent.person.sex === 'F';
+        if (isMother && isAgeAbove(parent.birthDate, birthDate, MAX_MOTHER_AGE_YEARS)) {
+          reportIssue({ rule: 'oldMother', person: parent.person, child: person });
+        }
+      }
+    },
   },
   {
     id: 5,
     name: 'birthAfterParentDeath',
-    findIssues: ({ person, birthDate, parents }) =>
-      parents
-        .filter((parent) =>
-          isAgeBelow(birthDate, parent.deathDate, -getDeathAllowanceYears(parent.person)),
-        )
-        .map((parent) => ({ rule: 'birthAfterParentDeath', person, parent: parent.person })),
+    checkSubject({ person, birthDate, parents }, reportIssue) {
+      for (const parent of parents) {
+        if (isAgeBelow(birthDate, parent.deathDate, -getDeathAllowanceYears(parent.person))) {
+          reportIssue({ rule: 'birthAfterParentDeath', person, parent: parent.person });
+        }
+      }
+    },
   },
   {
     id: 6,
     name: 'earlyMarriage',
-    findIssues: ({ person, birthDate }) =>
-      person.familyAsSpouse
-        .filter((family) => isAgeBelow(birthDate, getMarriageDate(family), MIN_MARRIAGE_AGE_YEARS))
-        .map((family) => ({ rule: 'earlyMarriage', person, family })),
+    checkSubject({ person, birthDate }, reportIssue) {
+      for (const family of person.familyAsSpouse) {
+        if (isAgeBelow(birthDate, getMarriageDate(family), MIN_MARRIAGE_AGE_YEARS)) {
+          reportIssue({ rule: 'earlyMarriage', person, family });
+        }
+      }
+    },
   },
   {
     id: 7,
     name: 'futureEvent',
-    findIssues({ person }, todayKey) {
-      const issues: QualityIssue[] = [];
+    checkSubject({ person }, reportIssue, todayKey) {
       function checkRecord(record: Person | Family): void {
         for (const event of record.events) {
           const date = getEventDate(event);
           if (!hasYear(date) || date.earliestKey <= todayKey) continue;
           // A family's event is reported once, for its first member.
           if (getRecordSubjects(record)[0] === person)
-            issues.push({ rule: 'futureEvent', person, event });
+            reportIssue({ rule: 'futureEvent', person, event });
         }
       }
       checkRecord(person);
@@ -91,13 +104,14 @@ export const QUALITY_RULES: readonly QualityRule[] = [
       for (const { family } of person.familyAsChild) {
         if (!family.husband && !family.wife) checkRecord(family);
       }
-      return issues;
     },
   },
   {
     id: 8,
     name: 'missingName',
-    findIssues: ({ person }) => (person.fullName === '' ? [{ rule: 'missingName', person }] : []),
+    checkSubject({ person }, reportIssue) {
+      if (person.fullName === '') reportIssue({ rule: 'missingName', person });
+    },
   },
 ];
 

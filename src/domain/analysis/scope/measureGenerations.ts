@@ -1,5 +1,6 @@
 import { getMainParents, getSetLinks } from '../../model/parents';
-import type { ChildLink, Person } from '../../model/records';
+import type { Person } from '../../model/records';
+import { isBirthLink } from '../../model/relatives';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
 const BATCH_SIZE = 2000;
@@ -39,8 +40,4 @@ export function forEachLineParent(person: Person, visitParent: (parent: Person) 
   }
   if (person.familyAsChild.every(isBirthLink)) return;
   for (const { parent } of getSetLinks(getMainParents(person))) visitParent(parent);
-}
-
-function isBirthLink({ husbandPedigree, wifePedigree }: ChildLink): boolean {
-  return husbandPedigree === 'birth' && wifePedigree === 'birth';
 }

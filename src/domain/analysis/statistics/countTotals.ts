@@ -33,8 +33,8 @@ export function* countTotals(
     for (const event of record.events) {
       const date = getEventDate(event);
       if (!hasPastYear(date, todayKey)) continue;
-      startYear = Math.min(startYear, date.year);
-      endYear = Math.max(endYear, date.year);
+      if (date.year < startYear) startYear = date.year;
+      if (date.year > endYear) endYear = date.year;
     }
   }
 

@@ -42,7 +42,7 @@ export function* measureMarriageAges(people: readonly Person[]): ChunkedTask<Mar
   const sumsBySex = { M: createSum(), F: createSum(), U: createSum() };
 
   function addPerson(person: Person): void {
-    const start = getLifeStart(person);
+    const start = person.familyAsSpouse.length > 0 && getLifeStart(person);
     if (!start) return;
     const family = getFamiliesInMarriageOrder(person).find(
       (union) => getUnionStatus(union).isMarriage,

@@ -56,40 +56,53 @@ export function* selectTopPlaces(
 
 /** Counts the name that a person is called by. Placeholders and initials are not ranked. */
 export function selectTopGivenNames(people: readonly Person[]): ChunkedTask<RankedItem<string>[]> {
-  const isName = memoize(
-    (givenName: string) =>
-      !INITIAL.test(givenName) && !isPlaceholderName({ givenName, surname: '' }),
+  // Most people have no name details, so their given name alone decides.
+  const findInGivenName = memoize((givenName: string) =>
+    findRankedName({ givenName, nameDetails: null }),
   );
-  return selectTopTexts(people, (person) => getCardName(person).split(' ', 1).filter(isName));
+  return selectTopTexts(people, (person, countText) => {
+    const name = person.nameDetails ? findRankedName(person) : findInGivenName(person.givenName);
+    if (name !== null) countText(name, person);
+  });
+}
+
+function findRankedName(name: Pick<Person, 'givenName' | 'nameDetails'>): string | null {
+  const [givenName = ''] = getCardName(name).split(' ', 1);
+  return INITIAL.test(givenName) || isPlaceholderName({ givenName, surname: '' })
+    ? null
+    : givenName;
 }
 
 export function selectTopOccupations(people: readonly Person[]): ChunkedTask<RankedItem<string>[]> {
-  return selectTopTexts(people, ({ events }) =>
-    events
-      .filter(({ type, qualifiers }) => type === 'OCCU' && qualifiers?.mark !== 'disproven')
-      .flatMap(({ value }) => (value !== null && LETTER.test(value) ? value : [])),
-  );
+  const hasLetter = memoize((text: string) => LETTER.test(text));
+  return selectTopTexts(people, (person, countText) => {
+    for (const { type, qualifiers, value } of person.events) {
+      if (type !== 'OCCU' || qualifiers?.mark === 'disproven') continue;
+      if (value !== null && hasLetter(value)) countText(value, person);
+    }
+  });
 }
 
 /** Counts a person once for each text, ignoring case and accents, preferring a mixed-case spelling. */
 function* selectTopTexts(
   people: readonly Person[],
-  listTexts: (person: Person) => string[],
+  countTextsOf: (person: Person, countText: (text: string, owner: Person) => void) => void,
 ): ChunkedTask<RankedItem<string>[]> {
   const entriesByKey = new Map<string, { text: string; count: number; lastPerson: Person }>();
   const getKey = memoize(foldText);
-  const countTexts = forEachInBatches(people, (person) => {
-    for (const text of listTexts(person)) {
-      const entry = entriesByKey.get(getKey(text));
-      if (!entry) entriesByKey.set(getKey(text), { text, count: 1, lastPerson: person });
-      else if (entry.lastPerson !== person) {
-        entry.count += 1;
-        entry.lastPerson = person;
-        if (entry.text !== text && entry.text === entry.text.toUpperCase()) entry.text = text;
-      }
+
+  function countText(text: string, owner: Person): void {
+    const entry = entriesByKey.get(getKey(text));
+    if (!entry) entriesByKey.set(getKey(text), { text, count: 1, lastPerson: owner });
+    else if (entry.lastPerson !== owner) {
+      entry.count += 1;
+      entry.lastPerson = owner;
+      if (entry.text !== text && entry.text === entry.text.toUpperCase()) entry.text = text;
     }
-  });
-  yield* scaleProgress(countTexts, 0, 0.9);
+  }
+
+  const counting = forEachInBatches(people, (person) => countTextsOf(person, countText));
+  yield* scaleProgress(counting, 0, 0.9);
   const ranking = selectTopItems([...entriesByKey.values()], ({ count }) => count);
   const topEntries = yield* scaleProgress(ranking, 0.9, 1);
   return topEntries.map(({ item, count }) => ({ item: item.text, count }));

@@ -18,11 +18,13 @@ export interface FactGap {
   readonly event: GedEvent | null;
 }
 
+export type Precision = 'missing' | 'vague' | 'exact';
+
 /** What the rules need to know about the whole file. */
 export interface GapContext {
   readonly mayBeLiving: (person: Person) => boolean;
-  /** Returns whether the PLAC value `text` names only a country or a similar outermost region. */
-  readonly isRegion: (text: string) => boolean;
+  /** Takes a PLAC value. */
+  readonly getPlacePrecision: (text: string) => Precision;
   /** Null if the file cites no source at all. */
   readonly citedEvents: ReadonlySet<GedEvent> | null;
 }

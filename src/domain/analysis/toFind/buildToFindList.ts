@@ -1,10 +1,10 @@
 import type { Gap, GapContext } from './Gap';
-import { isRegion } from './isRegion';
+import { getPlacePrecision } from './getPlacePrecision';
 import { listGaps, listParentGaps } from './listGaps';
 import { memoize } from '../../memoize';
 import { hasEvidenceOfDeath } from '../../model/death';
 import type { FamilyTree } from '../../model/FamilyTree';
-import type { Family, Person } from '../../model/records';
+import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sourceIndex } from '../evidence/sourceIndex';
 import { placeIndex } from '../places/placeIndex';
@@ -43,15 +43,13 @@ export function* buildToFindList(request: ToFindRequest): ChunkedTask<ToFindList
   const { tree, members, noteTextsByXref, todayKey } = request;
   const context = yield* scaleProgress(loadGapContext(tree, todayKey), 0, 0.6);
   const people = yield* scaleProgress(sortByCloseness(request.people, members), 0.6, 0.7);
-  const listedFamilies = new Set<Person | Family>();
+  const isFamilyListed = new Uint8Array(tree.families.length);
   const entries: ToFindEntry[] = [];
   let itemCount = 0;
 
   function listNewGaps(person: Person): Gap[] {
-    const gaps = listGaps(person, context).filter(
-      (gap) => !('owner' in gap && listedFamilies.has(gap.owner)),
-    );
-    for (const family of person.familyAsSpouse) listedFamilies.add(family);
+    const gaps = listGaps(person, context, (family) => isFamilyListed[family.index] === 1);
+    for (const family of person.familyAsSpouse) isFamilyListed[family.index] = 1;
     return gaps;
   }
 
@@ -75,7 +73,7 @@ function* loadGapContext(tree: FamilyTree, todayKey: number): ChunkedTask<GapCon
   return {
     // A restricted person is hidden whether or not they have died.
     mayBeLiving: (person) => hiddenPeople.has(person) && !hasEvidenceOfDeath(person, todayKey),
-    isRegion: memoize((text: string) => isRegion(places, text)),
+    getPlacePrecision: memoize((text: string) => getPlacePrecision(places, text)),
     citedEvents,
   };
 }

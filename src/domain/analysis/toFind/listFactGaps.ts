@@ -1,11 +1,9 @@
-import type { FactGap, GapContext } from './Gap';
+import type { FactGap, GapContext, Precision } from './Gap';
 import { getEventDate, rankEvent } from '../../model/events';
-import { hasYear } from '../../model/GedDate';
+import { hasExactDay, hasYear, type GedDate } from '../../model/GedDate';
 import type { Family, GedEvent, Person } from '../../model/records';
-import { isPlaceholderPlace } from '../../text/isPlaceholderPlace';
 
 const EVENT_TYPES = { birth: 'BIRT', marriage: 'MARR', death: 'DEAT', burial: 'BURI' } as const;
-const UNCERTAIN_PLACE = /^(?:of|near|nr|prob|probably|poss|possibly|perhaps)\.? |\?/i;
 
 /**
  * Returns what is missing from `fact`, which any of `owners` may record: a couple can have several
@@ -16,32 +14,51 @@ export function listFactGaps(
   owners: readonly [Person | Family, ...(Person | Family)[]],
   context: GapContext,
 ): FactGap[] {
-  const versions = owners
-    .flatMap(({ events }) => events)
-    .filter(
-      ({ type, qualifiers }) => type === EVENT_TYPES[fact] && qualifiers?.mark !== 'disproven',
-    )
-    .sort((first, second) => rankEvent(first) - rankEvent(second));
-  const [event = null] = versions;
+  const versions = listVersions(owners, EVENT_TYPES[fact]);
+  const event = versions[0] ?? null;
   const owner = event?.owner ?? owners[0];
   return listGapKinds(versions, context).map((kind) => ({ kind, fact, owner, event }));
 }
 
-function listGapKinds(versions: readonly GedEvent[], context: GapContext): FactGap['kind'][] {
-  const dates = versions.map(getEventDate).filter(hasYear);
-  const places = versions.flatMap(({ place }) =>
-    place && !isPlaceholderPlace(place) ? place : [],
-  );
-  if (dates.length === 0 && places.length === 0) return ['dateAndPlace'];
+/** Returns the events of `type` that are not disproven, with the preferred one first. */
+function listVersions(owners: readonly (Person | Family)[], type: string): GedEvent[] {
+  const versions: GedEvent[] = [];
+  for (const { events } of owners) {
+    for (const event of events) {
+      if (event.type === type && event.qualifiers?.mark !== 'disproven') versions.push(event);
+    }
+  }
+  if (versions.length > 1) versions.sort((first, second) => rankEvent(first) - rankEvent(second));
+  return versions;
+}
+
+function listGapKinds(
+  versions: readonly GedEvent[],
+  { getPlacePrecision, citedEvents }: GapContext,
+): FactGap['kind'][] {
+  let datePrecision: Precision = 'missing';
+  let placePrecision: Precision = 'missing';
+  let lacksSource = citedEvents !== null;
+  for (const version of versions) {
+    datePrecision = selectHigher(datePrecision, getDatePrecision(getEventDate(version)));
+    if (version.place)
+      placePrecision = selectHigher(placePrecision, getPlacePrecision(version.place));
+    if (citedEvents?.has(version)) lacksSource = false;
+  }
+  if (datePrecision === 'missing' && placePrecision === 'missing') return ['dateAndPlace'];
 
   const kinds: FactGap['kind'][] = [];
-  const hasExactDate = dates.some(({ qualifier, day }) => qualifier === 'exact' && day !== null);
-  if (!hasExactDate) kinds.push(dates.length === 0 ? 'date' : 'exactDate');
-  const hasExactPlace = places.some(
-    (text) => !UNCERTAIN_PLACE.test(text) && !context.isRegion(text),
-  );
-  if (!hasExactPlace) kinds.push(places.length === 0 ? 'place' : 'exactPlace');
-  const { citedEvents } = context;
-  if (citedEvents && !versions.some((version) => citedEvents.has(version))) kinds.push('source');
+  if (datePrecision !== 'exact') kinds.push(datePrecision === 'missing' ? 'date' : 'exactDate');
+  if (placePrecision !== 'exact') kinds.push(placePrecision === 'missing' ? 'place' : 'exactPlace');
+  if (lacksSource) kinds.push('source');
   return kinds;
+}
+
+function getDatePrecision(date: GedDate | null): Precision {
+  if (!hasYear(date)) return 'missing';
+  return hasExactDay(date) ? 'exact' : 'vague';
+}
+
+function selectHigher(first: Precision, second: Precision): Precision {
+  return first === 'exact' || second === 'missing' ? first : second;
 }

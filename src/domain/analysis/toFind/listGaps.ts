@@ -13,18 +13,24 @@ import { getUnionStatus } from '../../model/unions';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
 import { appendToGroup } from '../appendToGroup';
 
-/** Returns what the file lacks about `person`, in the order of a life. */
-export function listGaps(person: Person, context: GapContext): Gap[] {
+/**
+ * Returns what the file lacks about `person`, in the order of a life. It omits the marriages of the
+ * families for which `isListed` is true.
+ */
+export function listGaps(
+  person: Person,
+  context: GapContext,
+  isListed: (family: Family) => boolean,
+): Gap[] {
   const hasDied = !context.mayBeLiving(person);
   // A living person's placeholder is usually a name that the file's author withheld.
   const nameGaps: Gap[] = hasDied && isPlaceholderName(person) ? [{ kind: 'name' }] : [];
-  return [
-    ...nameGaps,
-    ...listParentGaps(person),
-    ...listFactGaps('birth', [person], context),
-    ...groupMarriages(person).flatMap((families) => listFactGaps('marriage', families, context)),
-    ...(hasDied ? listLifeEndGaps(person, context) : []),
-  ];
+  return nameGaps.concat(
+    listParentGaps(person),
+    listFactGaps('birth', [person], context),
+    listMarriageGaps(person, context, isListed),
+    hasDied ? listLifeEndGaps(person, context) : [],
+  );
 }
 
 export function listParentGaps(person: Person): ParentGap[] {
@@ -38,10 +44,22 @@ export function listParentGaps(person: Person): ParentGap[] {
 
 /** A burial is not required, but one that has only a place lacks its date. */
 function listLifeEndGaps(person: Person, context: GapContext): FactGap[] {
-  return [
-    ...listFactGaps('death', [person], context),
-    ...listFactGaps('burial', [person], context).filter(({ kind }) => kind === 'date'),
-  ];
+  const deathGaps = listFactGaps('death', [person], context);
+  if (getPreferredEvent(person, 'BURI') === null) return deathGaps;
+  return deathGaps.concat(
+    listFactGaps('burial', [person], context).filter(({ kind }) => kind === 'date'),
+  );
+}
+
+function listMarriageGaps(
+  person: Person,
+  context: GapContext,
+  isListed: (family: Family) => boolean,
+): FactGap[] {
+  if (person.familyAsSpouse.every(isListed)) return [];
+  return groupMarriages(person)
+    .filter((families) => !families.some(isListed))
+    .flatMap((families) => listFactGaps('marriage', families, context));
 }
 
 /** Returns the FAM records of each marriage. A single parent is married only if a MARR states it. */
