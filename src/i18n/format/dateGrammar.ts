@@ -1,4 +1,6 @@
-import { i18n } from '../i18n';
+import type { Language } from '@/storage/languages';
+
+import { getActiveLanguage } from '../i18n';
 
 /** The rules for dates that a catalog cannot express. */
 interface DateGrammar {
@@ -16,11 +18,13 @@ const DEFAULT_GRAMMAR: DateGrammar = {
   usesRomanRepublicanYears: true,
 };
 
-/** The numbers whose Italian names begin with a vowel: 8, 11, 80 to 89 and 800 to 899. */
-const ITALIAN_VOWEL_NUMBER = String.raw`(?=(?:8\d{0,2}|11)\b|anno )`;
+/** Looks ahead for what begins with a vowel in Italian: 8, 11, 80 to 89, 800 to 899 and "anno". */
+const ITALIAN_VOWEL_LOOKAHEAD = String.raw`(?=(?:8\d{0,2}|11)\b|anno )`;
 
-const GRAMMARS_BY_LANGUAGE: Partial<Record<string, DateGrammar>> = {
+const GRAMMARS_BY_LANGUAGE: Record<Language, DateGrammar> = {
+  de: DEFAULT_GRAMMAR,
   en: { elisions: [], namesCenturyByFirstYear: true, usesRomanRepublicanYears: false },
+  es: DEFAULT_GRAMMAR,
   fr: {
     ...DEFAULT_GRAMMAR,
     elisions: [
@@ -32,14 +36,15 @@ const GRAMMARS_BY_LANGUAGE: Partial<Record<string, DateGrammar>> = {
   it: {
     ...DEFAULT_GRAMMAR,
     elisions: [
-      [new RegExp(String.raw`\b(al|dal|del) ${ITALIAN_VOWEL_NUMBER}`, 'g'), '$1l’'],
-      [new RegExp(String.raw`\bil ${ITALIAN_VOWEL_NUMBER}`, 'g'), 'l’'],
+      [new RegExp(String.raw`\b(al|dal|del) ${ITALIAN_VOWEL_LOOKAHEAD}`, 'g'), '$1l’'],
+      [new RegExp(String.raw`\bil ${ITALIAN_VOWEL_LOOKAHEAD}`, 'g'), 'l’'],
     ],
   },
+  pt: DEFAULT_GRAMMAR,
 };
 
 export function getDateGrammar(): DateGrammar {
-  return GRAMMARS_BY_LANGUAGE[i18n.language] ?? DEFAULT_GRAMMAR;
+  return GRAMMARS_BY_LANGUAGE[getActiveLanguage()];
 }
 
 /** Returns "d’avril 1904" for "de avril 1904", and "dall’8 marzo" for "dal 8 marzo". */

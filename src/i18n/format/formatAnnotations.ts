@@ -1,6 +1,5 @@
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 import { parseDate } from '@/domain/gedcom/date/parseDate';
-import type { Sex } from '@/domain/model/records';
 import type { KnownFile } from '@/storage/schemas';
 import type { AnnotationCounts } from '@/stores/annotations/countAnnotations';
 
@@ -57,8 +56,8 @@ export function formatFingerprintLifeSpan({
 export function formatFingerprintRelatives({
   parentNames,
   spouseNames,
-  sex = 'U',
-}: Pick<PersonFingerprint, 'parentNames' | 'spouseNames'> & { readonly sex?: Sex }): string {
+  sex,
+}: Pick<PersonFingerprint, 'parentNames' | 'spouseNames' | 'sex'>): string {
   const parents = formatList(parentNames);
   const spouses = formatList(spouseNames);
   const context = getSexContext(sex);

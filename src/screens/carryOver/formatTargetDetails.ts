@@ -11,6 +11,7 @@ export function formatTargetDetails(person: Person): string {
 
 export function formatTargetRelatives(person: Person): string {
   return formatFingerprintRelatives({
+    sex: person.sex,
     parentNames: getParents(person).map(formatPersonName),
     spouseNames: getSpouses(person).map(formatPersonName),
   });

@@ -22,6 +22,7 @@ import { formatDate } from '@/i18n/format/formatDate';
 import { formatEventType } from '@/i18n/format/formatEvent';
 import { formatKinshipLabel } from '@/i18n/format/formatRelationship';
 import { capitalizeText, joinDetails } from '@/i18n/format/formatText';
+import { getSexContext } from '@/i18n/getSexContext';
 import { getActiveLocale, i18n } from '@/i18n/i18n';
 
 /** Returns, for example, "Parents" or "Partner and children". */
@@ -79,7 +80,6 @@ function formatFamilyTitle(subject: Person, { family }: FamilyGroup): string {
   const spouse = getSpouseInFamily(subject, family);
   if (!spouse) return i18n.t('person:sections.children');
   const noun = getCoupleStatus(subject, spouse).isMarriage ? 'spouse' : 'partner';
-  return i18n.t(
-    `person:sections.${family.childLinks.length > 0 ? (`${noun}AndChildren` as const) : noun}`,
-  );
+  const key = family.childLinks.length > 0 ? (`${noun}AndChildren` as const) : noun;
+  return i18n.t(`person:sections.${key}`, { context: getSexContext(spouse.sex) });
 }

@@ -1,12 +1,13 @@
 import '@formatjs/intl-listformat/locale-data/pt.js';
 import '@formatjs/intl-pluralrules/locale-data/pt.js';
 
+import dates from './dates.json';
 import { portugueseKinship } from '../../kinship/portuguese';
 import type { Locale } from '../../Locale';
 import { catalog } from '../en/catalog';
 
 export const locale: Locale = {
-  catalog,
+  catalog: { ...catalog, dates },
   kinship: portugueseKinship,
   // CLDR selects `_one` for 0, but "0 pessoas" is the usual form in Brazil and in Portugal.
   pluralAliases: ['_many', '_zero'],
