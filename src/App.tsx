@@ -11,17 +11,16 @@ import { AppThemeProvider } from './components/AppThemeProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { HomeRelationshipsProvider } from './components/people/HomeRelationshipsProvider';
 import { SnackbarProvider } from './components/SnackbarProvider';
-import { activateLanguage, i18n } from './i18n/i18n';
+import { followLanguageSetting } from './i18n/followLanguageSetting';
+import { i18n } from './i18n/i18n';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Services } from './services/Services';
 import { createStores } from './stores/createStores';
 import { StoresProvider } from './stores/StoresContext';
 import { BUNDLED_FONTS } from './theme/typography';
 
-// The splash screen stays until the first screen is drawn in the stored theme.
+// The splash screen stays until the first screen is drawn in the stored theme and language.
 void SplashScreen.preventAutoHideAsync();
-
-activateLanguage('en');
 
 interface AppProps {
   readonly services: Services;
@@ -33,8 +32,13 @@ export function App({ services }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...BUNDLED_FONTS, ...Ionicons.font });
 
   useEffect(() => {
-    void stores.loadPersistedState().then(() => setIsStateLoaded(true));
-  }, [stores]);
+    const subscription = stores.loadPersistedState().then(() => {
+      const unsubscribe = followLanguageSetting(stores.settings, services.locale);
+      setIsStateLoaded(true);
+      return unsubscribe;
+    });
+    return () => void subscription.then((unsubscribe) => unsubscribe());
+  }, [stores, services]);
 
   // The OS can end a background app without notice.
   useEffect(() => {

@@ -4,6 +4,7 @@ import type { Services } from '@/services/Services';
 import { browserFileService } from './browserFileService';
 import { browserIncomingFileService } from './browserIncomingFileService';
 import { browserKeyValueStorage } from './browserKeyValueStorage';
+import { browserLocaleService } from './browserLocaleService';
 import { browserPrintingService } from './browserPrintingService';
 import { browserSharingService } from './browserSharingService';
 import { computeSha256 } from './computeSha256';
@@ -20,6 +21,7 @@ export function createBrowserServices(): Services {
     assets: { readAsset: (name) => fetchBundledAsset(ASSET_IDS[name]) },
     haptics: { playLightImpact: () => undefined },
     appearance: { setColorScheme: () => undefined },
+    locale: browserLocaleService,
     clock: { getCurrentDate: () => new Date() },
   };
 }

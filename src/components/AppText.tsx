@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { getActiveLanguage } from '@/i18n/i18n';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
@@ -35,6 +36,7 @@ export function AppText({
 
   return (
     <Text
+      accessibilityLanguage={getActiveLanguage()}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}

@@ -1,16 +1,17 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { Icon, type IconName } from './Icon';
-import { MenuRow } from './MenuRow';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-interface Choice<Value extends string> {
+interface Choice<Value extends string> extends AccessibilityProps {
   readonly value: Value;
-  readonly icon: IconName;
+  readonly icon: IconName | ReactElement;
   readonly title: string;
   readonly subtitle?: string;
 }
@@ -35,11 +36,12 @@ export function ChoiceSheet<Value extends string>({
   return (
     <Sheet title={title} onDismiss={onDismiss}>
       <View role="radiogroup" aria-label={title}>
-        {choices.map(({ value, ...rowProps }) => {
+        {choices.map(({ value, icon, ...rowProps }) => {
           const isSelected = value === selectedValue;
           return (
-            <MenuRow
+            <ListRow
               key={value}
+              leading={typeof icon === 'string' ? <IconTile icon={icon} /> : icon}
               role="radio"
               aria-checked={isSelected}
               subtitleColor={isSelected ? 'onSurfaceVariant' : undefined}

@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -10,6 +11,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { SnackbarContext, type SnackbarRequest } from '@/hooks/useSnackbar';
 import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
+import { subscribeToLanguage } from '@/i18n/i18n';
 import { CARD_RADIUS, MAX_FLOATING_WIDTH } from '@/theme/metrics';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -43,6 +45,9 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
     }));
   }, []);
   useVoiceOverAnnouncement(message);
+
+  // A request holds text in the language that was active when it was made.
+  useEffect(() => subscribeToLanguage(() => setState((state) => ({ ...state, requests: [] }))), []);
 
   function runActions(): void {
     for (const { action } of requests) action?.onPress();

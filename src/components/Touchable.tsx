@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getActiveLanguage } from '@/i18n/i18n';
 import { usePalette } from '@/theme/themes';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -19,6 +20,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
   return (
     <Pressable
       role="button"
+      accessibilityLanguage={getActiveLanguage()}
       style={({ pressed }) => [
         style,
         pressed && { backgroundColor: palette.surfaceVariant },

@@ -50,6 +50,12 @@ export function activateLanguage(language: Language): void {
   void i18n.changeLanguage(language);
 }
 
+/** Calls `listener` after each change of language. Returns the function that unsubscribes. */
+export function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
 export function getActiveLanguage(): Language {
   return getActive().language;
 }

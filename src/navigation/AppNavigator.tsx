@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import { LanguageBoundary } from '@/components/LanguageBoundary';
 import { OverlayHost } from '@/components/OverlayHost';
 import { CarryOverOffer } from '@/screens/carryOver/CarryOverOffer';
 import { FileImportOverlay } from '@/screens/fileImport/FileImportOverlay';
@@ -19,7 +20,9 @@ export function AppNavigator(): ReactNode {
       <OverlayHost>
         <RootStack />
         <FileImportOverlay />
-        <CarryOverOffer />
+        <LanguageBoundary>
+          <CarryOverOffer />
+        </LanguageBoundary>
       </OverlayHost>
       <StorageNotices />
     </NavigationContainer>

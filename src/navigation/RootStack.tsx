@@ -37,6 +37,7 @@ import { ToFindScreen } from '@/screens/toFind/ToFindScreen';
 
 import { createSplitStackNavigator } from './createSplitStackNavigator';
 import { refinePush } from './refinePush';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -48,8 +49,13 @@ const NO_FULL_SCREEN_GESTURE = { fullScreenGestureEnabled: false };
 export function RootStack(): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }} UNSTABLE_router={refinePush}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation }}
+      screenLayout={renderScreenLayout}
+      UNSTABLE_router={refinePush}
+    >
+      {/* A remount would reset the state of the tab navigator. */}
+      <Stack.Screen name="Tabs" component={TabNavigator} layout={({ children }) => children} />
       <Stack.Screen name="GedcomHelp" component={GedcomHelpScreen} />
       <Stack.Screen name="TodayInHistory" component={TodayInHistoryScreen} />
       <Stack.Screen name="ComingUp" component={ComingUpScreen} />

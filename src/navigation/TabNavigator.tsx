@@ -9,6 +9,7 @@ import { MoreScreen } from '@/screens/more/MoreScreen';
 import { PeopleScreen } from '@/screens/people/PeopleScreen';
 import { TreeScreen } from '@/screens/tree/TreeScreen';
 
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -33,6 +34,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition }}
+      screenLayout={renderScreenLayout}
       tabBar={({ state, navigation }) => (
         <TabBar selectedIndex={state.index} navigation={navigation} />
       )}

@@ -79,6 +79,15 @@ export interface AppearanceService {
   setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
 }
 
+export interface LocaleService {
+  /** Returns ISO 639 codes, the most preferred first. The system's per-app language leads. */
+  getLanguageCodes(): readonly string[];
+  /** Returns an ISO 3166 code, such as `US`. */
+  getRegionCode(): string | null;
+  /** Calls `listener` when either may have changed. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}
+
 export interface Clock {
   getCurrentDate(): Date;
 }
@@ -94,5 +103,6 @@ export interface Services {
   readonly assets: AssetService;
   readonly haptics: HapticsService;
   readonly appearance: AppearanceService;
+  readonly locale: LocaleService;
   readonly clock: Clock;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { fingerprintSchema } from './fingerprintSchema';
+import { LANGUAGE_SETTINGS } from './languages';
 import { PAPERS } from './printPapers';
 import { treeOptionsSchema } from './treeOptions';
 
@@ -64,6 +65,7 @@ export const recentFileSchema = z.object({
 export const settingsSchema = z.object({
   id: z.string(),
   theme: z.enum(THEME_SETTINGS).optional(),
+  language: z.enum(LANGUAGE_SETTINGS).optional(),
   lastFileId: z.string().nullable().optional(),
   printPaper: z.enum(PAPERS).optional(),
   ...treeOptionsSchema.partial().shape,

@@ -6,7 +6,9 @@ import { DEFAULT_TREE_OPTIONS } from '@/storage/treeOptions';
 
 import { createRecordStore, type RecordState } from './createRecordStore';
 
-export type Settings = Required<Omit<StoredSettings, 'id'>>;
+/** `printPaper` is absent until the user chooses one, since its default depends on the region. */
+export type Settings = Required<Omit<StoredSettings, 'id' | 'printPaper'>> &
+  Pick<StoredSettings, 'printPaper'>;
 
 export interface SettingsState extends RecordState<StoredSettings> {
   updateSettings(changes: Partial<Settings>): Promise<boolean>;
@@ -15,8 +17,8 @@ export interface SettingsState extends RecordState<StoredSettings> {
 const SETTINGS_ID = 'app';
 const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
+  language: 'system',
   lastFileId: null,
-  printPaper: 'a4',
   ...DEFAULT_TREE_OPTIONS,
 };
 

@@ -77,6 +77,30 @@ test('remembers the chosen paper', async () => {
   expect((await sharePdf(services)).pageSize).toEqual({ width: 612, height: 792 });
 });
 
+test.each([
+  ['en-US', { width: 612, height: 792 }],
+  ['en-GB', { width: 595, height: 842 }],
+])('the default paper follows the region of %s', async (tag, expectedPageSize) => {
+  const services = await renderAppWithFile(ELEANOR_FAMILY);
+  services.setDeviceLocales(tag);
+
+  await openPrintScreen();
+
+  expect((await sharePdf(services)).pageSize).toEqual(expectedPageSize);
+});
+
+test('a chosen paper outlasts a change of region', async () => {
+  const services = await renderAppWithFile(ELEANOR_FAMILY);
+  await openPrintScreen();
+  await pressButton('Letter');
+  await pressButton('Back');
+
+  services.setDeviceLocales('en-AU');
+  await openPrintScreen();
+
+  expect((await sharePdf(services)).pageSize).toEqual({ width: 612, height: 792 });
+});
+
 test('hides a living focus person by default, in the file name too', async () => {
   const services = await renderAppWithFile(ELEANOR_FAMILY);
   await tapNode('Ruth Okafor');

@@ -6,6 +6,8 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
+import { LANGUAGES } from '@/storage/languages';
+
 const { getMainActivityOrThrow, getMainApplicationOrThrow, readAndroidManifestAsync } =
   AndroidConfig.Manifest;
 
@@ -109,6 +111,12 @@ describe('Android', () => {
     expect(getMainApplicationOrThrow(await readManifest()).$['android:supportsRtl']).toBe('false');
   });
 
+  test('offers each language in the per-app language setting', () => {
+    const localeConfig = readGeneratedFile('android/app/src/main/res/xml/locales_config.xml');
+
+    expect(localeConfig.match(/(?<=android:name=")\w+/g)).toEqual(LANGUAGES);
+  });
+
   test('drops a replayed launch intent before React Native and expo-sharing read it', () => {
     const [beforeSuperCall] = readGeneratedFile(MAIN_ACTIVITY_PATH).split('super.onCreate(');
 
@@ -139,6 +147,22 @@ describe('iOS', () => {
     expect(readInfoPlist().CFBundleDocumentTypes).toMatchObject([
       { LSItemContentTypes: ['app.goldbough.gedcom', 'app.goldbough.gedzip'] },
       { LSItemContentTypes: ['public.zip-archive'] },
+    ]);
+  });
+
+  test('offers each language in the per-app language setting', () => {
+    expect(readInfoPlist().CFBundleLocalizations).toEqual(LANGUAGES);
+  });
+
+  test.each(LANGUAGES)('names each document type in %s', (language) => {
+    const strings = readGeneratedFile(
+      `ios/Goldbough/Supporting/${language}.lproj/InfoPlist.strings`,
+    );
+
+    expect(strings.match(/(?<=^")[^"]+/gm)).toEqual([
+      'GEDCOM family tree',
+      'GEDZIP family tree',
+      'ZIP archive',
     ]);
   });
 

@@ -23,6 +23,8 @@ export function createTestServices() {
   const printedJobs: PrintJob[] = [];
   const sharedPdfs: { job: PrintJob; fileName: string }[] = [];
   let currentDate = new Date(2026, 5, 15, 12);
+  let deviceLocales = [new Intl.Locale('en-GB')];
+  const localeListeners = new Set<() => void>();
 
   const services = {
     ...createTestFileServices(),
@@ -47,6 +49,14 @@ export function createTestServices() {
     assets: { readAsset: jest.fn(async (name: AssetName) => readMapAsset(name)) },
     haptics: { playLightImpact: jest.fn() },
     appearance: { setColorScheme: jest.fn() },
+    locale: {
+      getLanguageCodes: () => deviceLocales.map(({ language }) => language),
+      getRegionCode: () => deviceLocales[0]?.region ?? null,
+      subscribe(listener) {
+        localeListeners.add(listener);
+        return () => void localeListeners.delete(listener);
+      },
+    },
     clock: { getCurrentDate: () => currentDate },
   } satisfies Services;
 
@@ -60,6 +70,10 @@ export function createTestServices() {
     savedFiles,
     printedJobs,
     sharedPdfs,
+    setDeviceLocales(...tags: string[]) {
+      deviceLocales = tags.map((tag) => new Intl.Locale(tag));
+      localeListeners.forEach((listener) => listener());
+    },
     setCurrentDate(date: Date) {
       currentDate = date;
     },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { LanguageBoundary } from '@/components/LanguageBoundary';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { ImportFailureDialog } from './ImportFailureDialog';
@@ -10,10 +11,18 @@ import { useResetToTreeAfterImport } from './useResetToTreeAfterImport';
 
 /** Shows the progress and the failure of an import above whichever screen is open. */
 export function FileImportOverlay(): ReactNode {
-  const activeImport = useOpenFileStore((state) => state.activeImport);
-  const importFailure = useOpenFileStore((state) => state.importFailure);
   useResetToTreeAfterImport();
   useIncomingFiles();
+  return (
+    <LanguageBoundary>
+      <ImportStatus />
+    </LanguageBoundary>
+  );
+}
+
+function ImportStatus(): ReactNode {
+  const activeImport = useOpenFileStore((state) => state.activeImport);
+  const importFailure = useOpenFileStore((state) => state.importFailure);
 
   if (activeImport && activeImport.mode !== 'background') {
     return <ImportProgressModal activeImport={activeImport} />;

@@ -12,8 +12,9 @@ import {
   type PrintOptions,
 } from '@/printing/layOutDocument';
 import type { PrintDocument } from '@/printing/PrintDocument';
+import { getDefaultPaper } from '@/storage/printPapers';
 import type { OpenFile } from '@/stores/OpenFile';
-import { useOpenFileStore, useSettingsStore, useStores } from '@/stores/StoresContext';
+import { useOpenFileStore, useServices, useSettingsStore, useStores } from '@/stores/StoresContext';
 
 import { PreviewPanel } from './PreviewPanel';
 import { PrintActions } from './PrintActions';
@@ -43,10 +44,11 @@ interface PrintFormProps extends Pick<PrintScreenProps, 'document'> {
 function PrintForm({ document, file }: PrintFormProps): ReactNode {
   const todayKey = useTodayKey();
   const { settings } = useStores();
+  const { locale } = useServices();
   const storedPaper = useSettingsStore(({ printPaper }) => printPaper);
   const [options, setOptions] = useState<PrintOptions>({
     ...DEFAULT_PRINT_OPTIONS,
-    paper: storedPaper,
+    paper: storedPaper ?? getDefaultPaper(locale.getRegionCode()),
   });
   const layoutTask = useChunkedTask(
     useCallback(

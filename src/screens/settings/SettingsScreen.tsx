@@ -13,6 +13,7 @@ import { useSettingsStore, useStores } from '@/stores/StoresContext';
 
 import { BackupSection } from './BackupSection';
 import { DataSection } from './DataSection';
+import { LanguageSection } from './LanguageSection';
 import { SpaceSection } from './SpaceSection';
 
 export function SettingsScreen(): ReactNode {
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(theme) => void settings.getState().updateSettings({ theme })}
           />
         </Section>
+        <LanguageSection />
         <BackupSection />
         <SpaceSection />
         <DataSection />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenTab } from '@/hooks/useAppNavigation';
 import { useSnackbar } from '@/hooks/useSnackbar';
+import { i18n } from '@/i18n/i18n';
 import { removeNotesAndBookmarks } from '@/stores/annotations/removeLinks';
 import { selectRecentFiles } from '@/stores/createRecentsStore';
 import { deleteAllAppData } from '@/stores/deleteAllAppData';
@@ -49,7 +50,8 @@ export function useDeletionActions(): DeletionActions {
     try {
       await deleteAllAppData(stores, keyValueStorage);
       openTab('Home');
-      showSnackbar({ message: t('deleteAll.done') });
+      // `t` is bound to the language of the deleted setting.
+      showSnackbar({ message: i18n.t('settings:deleteAll.done') });
     } catch {
       reportFailure(() => void deleteAppData());
     }
@@ -57,8 +59,8 @@ export function useDeletionActions(): DeletionActions {
 
   function reportFailure(onRetry: () => void): void {
     showSnackbar({
-      message: t('deleteFailed'),
-      action: { label: t('common:actions.retry'), onPress: onRetry },
+      message: i18n.t('settings:deleteFailed'),
+      action: { label: i18n.t('actions.retry'), onPress: onRetry },
     });
   }
 

@@ -6,6 +6,7 @@ import { deviceHapticsService } from './deviceHapticsService';
 import { deviceHashingService } from './deviceHashingService';
 import { deviceIncomingFileService } from './deviceIncomingFileService';
 import { deviceKeyValueStorage } from './deviceKeyValueStorage';
+import { deviceLocaleService } from './deviceLocaleService';
 import { devicePrintingService } from './devicePrintingService';
 import { deviceSharingService } from './deviceSharingService';
 import { readBundledAsset } from './readBundledAsset';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     assets: { readAsset: (name) => readBundledAsset(ASSET_IDS[name]) },
     haptics: deviceHapticsService,
     appearance: deviceAppearanceService,
+    locale: deviceLocaleService,
     clock: { getCurrentDate: () => new Date() },
   };
 }
