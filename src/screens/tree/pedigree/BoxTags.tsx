@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Pedigree } from '@/domain/model/records';
-import type { Sex } from '@/domain/model/records';
+import type { Pedigree, Sex } from '@/domain/model/records';
 import { formatNumber } from '@/i18n/format/formatText';
 import { getSexContext } from '@/i18n/getSexContext';
 
