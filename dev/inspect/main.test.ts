@@ -94,3 +94,16 @@ test('places prints the location of each place name, or nulls', () => {
     { name: 'Nethercombe', latitude: null, longitude: null, precision: null },
   ]);
 });
+
+test('--language selects the language of the text', () => {
+  const { stdout } = runInspect('relationships', GEDCOM_TEXT, ['@ivo@:@tam@', '--language', 'fr']);
+
+  expect(JSON.parse(stdout)).toMatchObject([{ labels: [expect.stringMatching(/^père$/i)] }]);
+});
+
+test('an unknown --language is refused with the list of codes', () => {
+  const { status, stderr } = runInspect('summary', GEDCOM_TEXT, ['--language', 'xx']);
+
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/"de"\|"en"\|"es"\|"fr"\|"it"\|"pt".*language/s);
+});

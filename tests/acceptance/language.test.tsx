@@ -29,7 +29,7 @@ async function launchWithDeviceLocales(...tags: string[]) {
 
 async function openSettings() {
   await pressTab('More');
-  await pressButton(/^Settings/);
+  await pressButton(/Settings/);
 }
 
 async function chooseLanguage(currentName: string | RegExp, name: string | RegExp) {

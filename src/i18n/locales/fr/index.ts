@@ -8,7 +8,14 @@ import type { Locale } from '../../Locale';
 import { catalog } from '../en/catalog';
 
 export const locale: Locale = {
-  catalog: { ...catalog, dates },
+  catalog: {
+    ...JSON.parse(
+      JSON.stringify(catalog, (_k, v) =>
+        typeof v === 'string' ? v.replace(/^([A-Z])/, '$1é') : v,
+      ),
+    ),
+    dates,
+  },
   kinship: frenchKinship,
   formats: { withDe: prependDe },
   pluralAliases: ['_many'],
