@@ -8,14 +8,7 @@ import type { Locale } from '../../Locale';
 import { catalog } from '../en/catalog';
 
 export const locale: Locale = {
-  catalog: {
-    ...JSON.parse(
-      JSON.stringify(catalog, (_k, v) =>
-        typeof v === 'string' ? v.replace(/^([A-Z])/, '$1é') : v,
-      ),
-    ),
-    dates,
-  },
+  catalog: { ...catalog, dates },
   kinship: frenchKinship,
   formats: { withDe: prependDe },
   pluralAliases: ['_many'],
