@@ -37,6 +37,8 @@ const SPECIAL_CHARACTER = /[_'`\x80-\uffff]/;
 const WORD =
   /[\u3400-\u9fff]|[^\s!-/:-@[-`{-~\u00a1-\u00bf\u05be\u060c\u2000-\u206f\u3001-\u3003\u3008-\u3011\u30fb\u3400-\u9fff]+/g;
 
+const NON_PLAIN_CHARACTER = /[^a-z ]/;
+
 /**
  * Returns `text` in lower case and without accents and apostrophes, for comparison: "O'Væßen" gives
  * "ovaessen".
@@ -53,5 +55,7 @@ export function foldText(text: string): string {
 /** Returns the folded words of `text`. A text of punctuation alone, such as "?", is one word. */
 export function splitFoldedWords(text: string): string[] {
   const foldedText = foldText(text);
+  // Most names have only letters and spaces, and on Hermes `split` is much faster than `match`.
+  if (!NON_PLAIN_CHARACTER.test(foldedText)) return foldedText.split(' ').filter(Boolean);
   return foldedText.match(WORD) ?? foldedText.match(/\S+/g) ?? [];
 }

@@ -36,16 +36,7 @@ export function getAnnotationIndex(records: PersonRecords): AnnotationIndex {
 
 // This runs for every keystroke of a note, so it allocates nothing for a person without a pair.
 function buildAnnotationIndex(records: PersonRecords): AnnotationIndex {
-  const peopleById = new Map<string, AnnotatedPerson>();
-  const mergedIds = new Set<string>();
-  records.forEach((person) => person.mergedIds?.forEach((id) => mergedIds.add(id)));
-  const people: AnnotatedPerson[] = [];
-  records.forEach((person) => {
-    if (mergedIds.has(person.id)) return;
-    people.push(person);
-    peopleById.set(person.id, person);
-    person.mergedIds?.forEach((id) => peopleById.set(id, person));
-  });
+  const { people, peopleById } = resolveMerges(records);
 
   const storedPairs = people
     .filter((owner) => owner.dismissedPairs)
@@ -59,6 +50,21 @@ function buildAnnotationIndex(records: PersonRecords): AnnotationIndex {
     (person) => hasNoteOrBookmark(person) || isFlagSet(person.home) || pairMembers.has(person),
   );
   return { people, peopleById, storedPairs, dismissedPairs, annotatedPeople };
+}
+
+function resolveMerges(records: PersonRecords): Pick<AnnotationIndex, 'people' | 'peopleById'> {
+  const storedPeople = [...records.values()];
+  const mergedIds = new Set<string>();
+  for (const person of storedPeople) person.mergedIds?.forEach((id) => mergedIds.add(id));
+  if (mergedIds.size === 0) return { people: storedPeople, peopleById: records };
+
+  const people = storedPeople.filter(({ id }) => !mergedIds.has(id));
+  const peopleById = new Map<string, AnnotatedPerson>();
+  people.forEach((person) => {
+    peopleById.set(person.id, person);
+    person.mergedIds?.forEach((id) => peopleById.set(id, person));
+  });
+  return { people, peopleById };
 }
 
 function listStoredPairs(owner: AnnotatedPerson, peopleById: PersonRecords): StoredPair[] {
