@@ -2,6 +2,7 @@ import { createChunkedFile } from './createChunkedFile';
 import { decodeChunk, hasUndecodableBytes } from './encoding/decodeChunk';
 import { GedcomError } from './GedcomError';
 import { LineReader } from './lines/LineReader';
+import { createPrefixCache } from './lines/PrefixCache';
 import { applyMarriageNotes } from './records/applyMarriageNotes';
 import { assignGeneratedXrefs } from './records/assignGeneratedXrefs';
 import { completeLinks } from './records/completeLinks';
@@ -13,6 +14,8 @@ import type { TextEncoding } from '../model/TextEncoding';
 import { scaleProgress, type ChunkedTask } from '../task/ChunkedTask';
 
 const PROGRESS_AFTER_RECORDS = 0.95;
+/** Collecting the tags starts with an empty prefix cache, so consecutive chunks share one set. */
+const CHUNKS_PER_TAG_SET = 32;
 
 export interface ParseOptions {
   /** Overrides the encoding that the file declares. */
@@ -30,10 +33,20 @@ export function* parseGedcom(
   const draft = createTreeDraft();
   let { encodingNoticeCause } = file;
 
+  const tagsByChunk: Set<string>[] = [];
+  let tags = new Set<string>();
+  let cache = createPrefixCache(tags);
+
   for (const [chunkIndex, chunk] of file.chunks.entries()) {
+    // The first chunk has its own set, because the header has tags such as SOUR and ADDR.
+    if (chunkIndex % CHUNKS_PER_TAG_SET === 1) {
+      tags = new Set();
+      cache = createPrefixCache(tags);
+    }
+    tagsByChunk.push(tags);
     const text = decodeChunk(chunk, file.encoding);
     if (hasUndecodableBytes(text)) encodingNoticeCause ??= 'undecodableBytes';
-    const reader = new LineReader(text, file.majorVersion);
+    const reader = new LineReader(text, file.majorVersion, 0, cache);
     while (reader.hasLine()) parseRecord(reader, draft, chunkIndex);
     yield (PROGRESS_AFTER_RECORDS * chunkIndex) / file.chunks.length;
   }
@@ -46,6 +59,7 @@ export function* parseGedcom(
   const tree: FamilyTree = {
     ...file,
     encodingNoticeCause,
+    tagsByChunk,
     people: draft.people,
     families: draft.families,
     eventCount: draft.eventCount,

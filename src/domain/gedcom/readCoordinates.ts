@@ -1,6 +1,7 @@
+import { findChunkText } from './chunkTags';
 import { LineReader } from './lines/LineReader';
 import { readNode } from './lines/readNode';
-import { getChunkText, resolveNode } from './readRecord';
+import { resolveNode } from './readRecord';
 import type { Coordinates } from '../gazetteer/Coordinates';
 import { memoize } from '../memoize';
 import type { FamilyTree } from '../model/FamilyTree';
@@ -27,7 +28,7 @@ const PLACE_RECORD_READERS = new Map<string, (record: GedNode) => GedNode | null
 ]);
 /** The pointer from a PLAC to its record, in GEDCOM-L. */
 const PLACE_POINTER_TAG = '_LOC';
-const COORDINATE_TAG = /LATI|_LOC/i;
+const COORDINATE_TAGS = ['LATI', PLACE_POINTER_TAG];
 const DEGREES = /^([NSEW+-]?) ?(\d+(?:[.,]\d+)?)°? ?([NSEW]?)$/i;
 
 /** Reads the coordinates that the file states, from only the chunks that may have any. */
@@ -59,8 +60,8 @@ export function* readCoordinates(tree: FamilyTree): ChunkedTask<FileCoordinates>
 
   for (const [chunkIndex, owners] of ownersByChunk.entries()) {
     yield chunkIndex / tree.chunks.length;
-    const text = getChunkText(tree, chunkIndex);
-    if (!COORDINATE_TAG.test(text)) continue;
+    const text = findChunkText(tree, chunkIndex, COORDINATE_TAGS);
+    if (text === null) continue;
     const ownersByOffset = new Map(owners.map((owner) => [owner.characterOffset, owner]));
     // The tree does not list the records without an xref, so this reads the chunk from its start.
     const reader = new LineReader(text, tree.majorVersion, 0);

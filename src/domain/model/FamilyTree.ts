@@ -27,6 +27,8 @@ export interface FamilyTree {
   readonly encodingNoticeCause: EncodingNoticeCause | null;
   /** Record-aligned views of the file's bytes, without the BOM. */
   readonly chunks: readonly Uint8Array[];
+  /** For each of `chunks`, a superset of the tags of its lines. */
+  readonly tagsByChunk: readonly ReadonlySet<string>[];
   /** In file order. */
   readonly people: readonly Person[];
   readonly families: readonly Family[];

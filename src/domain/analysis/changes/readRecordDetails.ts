@@ -8,7 +8,7 @@ import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { getAddress } from '../evidence/addresses';
 import { readNames } from '../evidence/readNames';
 
-const DETAIL_TAGS = [' ADDR', ' CAUS'];
+const DETAIL_TAGS = ['ADDR', 'CAUS'];
 
 interface EventDetails {
   readonly address: string | null;

@@ -1,11 +1,12 @@
-import { createLineReader, findRecordLocation, getChunkText } from '../../gedcom/readRecord';
+import { findChunkText } from '../../gedcom/chunkTags';
+import { createLineReader, findRecordLocation } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { VOID_POINTER } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 
 /** The pointers that are resolved on demand. The parser itself warns about family links. */
-const POINTER_TAGS = new Set(['ALIA', 'ASSO', 'NOTE', 'OBJE', 'REPO', 'SNOTE', 'SOUR', 'SUBM']);
+const POINTER_TAGS = new Set(['SOUR', 'NOTE', 'OBJE', 'ALIA', 'ASSO', 'REPO', 'SNOTE', 'SUBM']);
 
 /** Calls `visitOwner` for each pointer to a missing record, with null outside INDI and FAM. */
 export function* forEachDanglingPointer(
@@ -38,7 +39,8 @@ export function* forEachDanglingPointer(
   }
 
   for (const chunkIndex of tree.chunks.keys()) {
-    if (mayHoldMissingXref(tree, getChunkText(tree, chunkIndex))) checkChunk(chunkIndex);
+    const text = findChunkText(tree, chunkIndex, [...POINTER_TAGS]);
+    if (text !== null && mayHoldMissingXref(tree, text)) checkChunk(chunkIndex);
     yield chunkIndex / tree.chunks.length;
   }
 }

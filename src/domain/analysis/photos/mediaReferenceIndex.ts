@@ -1,14 +1,11 @@
 import { MEDIA_LINK_TAGS } from './findMediaLinks';
+import { findChunkText } from '../../gedcom/chunkTags';
 import { LineReader } from '../../gedcom/lines/LineReader';
 import { readNode } from '../../gedcom/lines/readNode';
-import { getChunkText } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
-
-/** A prefilter: it also matches other text. */
-const FILE_TAG = /\sFILE\s/i;
 
 /** The distinct, trimmed FILE values of all multimedia structures, in file order. */
 export const mediaReferenceIndex = defineTreeIndex(listMediaReferences);
@@ -25,8 +22,8 @@ function* listMediaReferences(tree: FamilyTree): ChunkedTask<readonly string[]> 
   }
 
   for (const chunkIndex of tree.chunks.keys()) {
-    const text = getChunkText(tree, chunkIndex);
-    if (FILE_TAG.test(text)) {
+    const text = findChunkText(tree, chunkIndex, ['FILE']);
+    if (text !== null) {
       const reader = new LineReader(text, tree.majorVersion);
       while (reader.hasLine()) collectReferences(readNode(reader));
     }

@@ -1,6 +1,12 @@
 import { GedcomError } from '../GedcomError';
 import { MAX_NESTING_LEVEL } from '../limits';
-import { matchLinePrefix, type LinePrefix } from './matchLinePrefix';
+import type { LinePrefix } from './matchLinePrefix';
+import {
+  CACHE_KEY_LENGTH,
+  createPrefixCache,
+  matchAndCachePrefix,
+  type PrefixCache,
+} from './PrefixCache';
 
 /** Its level is below every real one, so a loop over substructures also stops at it. */
 const END_OF_TEXT: LinePrefix = {
@@ -16,10 +22,7 @@ const START_OF_TEXT: LinePrefix = { ...END_OF_TEXT, level: 0 };
 
 const BLANK_LINES = /\s*\n/y;
 
-// Nearly every line starts like an earlier one, and on Hermes a lookup is far cheaper than a match.
-const prefixCache = new Map<string, LinePrefix>();
-const CACHE_KEY_LENGTH = '2 _FREL '.length;
-const MAX_CACHE_SIZE = 10_000;
+const sharedCache = createPrefixCache(null);
 
 /**
  * A cursor over the lines of a decoded chunk. `line` describes the current line, and the `read` and
@@ -30,13 +33,20 @@ export class LineReader {
   private valueOffset = 0;
   private lineEndOffset: number;
   private readonly text: string;
+  private readonly cache: PrefixCache;
   private readonly mayHaveEscapes: boolean;
   private readonly escapePattern: RegExp;
 
   /** Every line of `text` must end with LF. */
-  constructor(text: string, majorVersion: number, startOffset = 0) {
+  constructor(
+    text: string,
+    majorVersion: number,
+    startOffset = 0,
+    cache: PrefixCache = sharedCache,
+  ) {
     this.lineEndOffset = startOffset - 1;
     this.text = text;
+    this.cache = cache;
     // For a reader of a whole chunk, one search of the text replaces a search of each value.
     this.mayHaveEscapes = startOffset > 0 || text.includes('@@');
     // 5.x doubles every `@` of a value, and 7.0 only one at the start of a line.
@@ -100,10 +110,10 @@ export class LineReader {
   }
 
   skipLine(): void {
-    const { text } = this;
+    const { text, cache } = this;
     const offset = this.lineEndOffset + 1;
     const cacheKey = text.slice(offset, offset + CACHE_KEY_LENGTH);
-    let line = prefixCache.get(cacheKey) ?? matchAndCachePrefix(text, offset, cacheKey);
+    let line = cache.prefixes.get(cacheKey) ?? matchAndCachePrefix(cache, text, offset, cacheKey);
     // "3 DATE 1900" directly under level 1 is GEDCOM, whereas "10 DOWNING ST" is prose.
     if (line === null || (line.isAmbiguous && !validateLevel(line.level, this.line.level))) {
       line = createMissingPrefix(text, offset, this.line);
@@ -113,15 +123,6 @@ export class LineReader {
     this.valueOffset = valueOffset;
     this.lineEndOffset = line.hasValue ? text.indexOf('\n', valueOffset) : valueOffset - 1;
   }
-}
-
-function matchAndCachePrefix(text: string, offset: number, cacheKey: string): LinePrefix | null {
-  const prefix = matchLinePrefix(text, offset);
-  if (prefix && prefix.length <= CACHE_KEY_LENGTH) {
-    if (prefixCache.size === MAX_CACHE_SIZE) prefixCache.clear();
-    prefixCache.set(cacheKey, prefix);
-  }
-  return prefix;
 }
 
 /** Returns false if `level` skips a level, and otherwise throws above `MAX_NESTING_LEVEL`. */
