@@ -1,4 +1,5 @@
-import { startTransition, useCallback, useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { startTransition, use, useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import type { RunOptions } from '@/domain/task/runChunkedTask';
 import { throttleProgress } from '@/domain/task/throttleProgress';
@@ -19,11 +20,14 @@ interface TaskRun<Result> {
 
 /**
  * Calls the memoised `runTask`. A new `runTask` or an unmount aborts the
- * previous task, and its outcome is never returned for the new one.
+ * previous task, and its outcome is never returned for the new one. The task of a screen that is
+ * not focused is a background task.
  */
 export function useAsyncTask<Result>(runTask: AsyncTask<Result>): TaskState<Result> {
   const [run, setRun] = useState<TaskRun<Result> | null>(null);
   const [retryCount, setRetryCount] = useState(0);
+  const navigation = use(NavigationContext);
+  const isScreenCovered = useEffectEvent(() => navigation?.isFocused() === false);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -34,7 +38,7 @@ export function useAsyncTask<Result>(runTask: AsyncTask<Result>): TaskState<Resu
     }
 
     const onProgress = throttleProgress((progress) => setOutcome({ status: 'running', progress }));
-    runTask({ signal: controller.signal, onProgress }).then(
+    runTask({ signal: controller.signal, onProgress, isBackground: () => isScreenCovered() }).then(
       (result) => setOutcome({ status: 'done', result }),
       (error: unknown) => setOutcome({ status: 'failed', error }),
     );

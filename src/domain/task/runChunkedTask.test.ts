@@ -69,6 +69,50 @@ describe('when idle callbacks run ahead of all timers, as on iOS', () => {
   });
 });
 
+describe('a background task', () => {
+  const isBackground = () => true;
+
+  test('is paused while a foreground task runs', async () => {
+    const steps: string[] = [];
+
+    await Promise.all([
+      runChunkedTask(
+        createSlowTask(2, () => steps.push('background')),
+        { isBackground },
+      ),
+      runChunkedTask(createSlowTask(2, () => steps.push('foreground'))),
+    ]);
+
+    expect(steps).toEqual(['background', 'foreground', 'foreground', 'background']);
+  });
+
+  test('takes turns with another background task', async () => {
+    const steps: string[] = [];
+
+    await Promise.all([
+      runChunkedTask(
+        createSlowTask(2, () => steps.push('first')),
+        { isBackground },
+      ),
+      runChunkedTask(
+        createSlowTask(2, () => steps.push('second')),
+        { isBackground },
+      ),
+    ]);
+
+    expect(steps).toEqual(['first', 'second', 'first', 'second']);
+  });
+
+  test('resumes after a foreground task has failed', async () => {
+    const failStep = () => {
+      throw new RangeError();
+    };
+    await expect(runChunkedTask(createSlowTask(1, failStep))).rejects.toThrow(RangeError);
+
+    await expect(runChunkedTask(createSlowTask(2), { isBackground })).resolves.toBe('result');
+  });
+});
+
 test('runs no further time slice before an idle callback', async () => {
   jest.spyOn(globalThis, 'requestIdleCallback').mockReturnValue(0);
   const onStep = jest.fn();

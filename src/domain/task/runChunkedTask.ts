@@ -7,6 +7,9 @@ const MAX_TIME_WITHOUT_TIMERS_MS = 32;
 /** Every timer that was due at this time has fired. It is shared, since any task can block timers. */
 let timersFiredUntilMs = 0;
 
+/** The options of the tasks that have started and not yet ended. */
+const activeRuns = new Set<RunOptions>();
+
 export class TaskAbortedError extends Error {
   constructor() {
     super('The task was aborted through its AbortSignal');
@@ -17,6 +20,8 @@ export class TaskAbortedError extends Error {
 export interface RunOptions {
   readonly signal?: AbortSignal;
   readonly onProgress?: (progress: number) => void;
+  /** While it returns true, the task is paused whenever a foreground task is running. */
+  readonly isBackground?: () => boolean;
 }
 
 /**
@@ -25,15 +30,28 @@ export interface RunOptions {
  */
 export async function runChunkedTask<Result>(
   task: ChunkedTask<Result>,
-  { signal, onProgress }: RunOptions = {},
+  options: RunOptions = {},
 ): Promise<Result> {
-  while (!signal?.aborted) {
-    const step = runTimeSlice(task);
-    if (step.done) return step.value;
-    onProgress?.(step.value);
-    await yieldToEventLoop();
+  // A copy, because concurrent tasks can share their options.
+  const run = { ...options };
+  activeRuns.add(run);
+  try {
+    while (!run.signal?.aborted) {
+      if (isForeground(run) || ![...activeRuns].some(isForeground)) {
+        const step = runTimeSlice(task);
+        if (step.done) return step.value;
+        run.onProgress?.(step.value);
+      }
+      await yieldToEventLoop();
+    }
+    throw new TaskAbortedError();
+  } finally {
+    activeRuns.delete(run);
   }
-  throw new TaskAbortedError();
+}
+
+function isForeground({ signal, isBackground }: RunOptions): boolean {
+  return !signal?.aborted && !isBackground?.();
 }
 
 /** Lets input, renders and timers run between two time slices. */

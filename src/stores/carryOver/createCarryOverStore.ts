@@ -72,15 +72,16 @@ export function createCarryOverStore({
 
     async function refreshAndSearch(file: OpenFile, signal: AbortSignal): Promise<void> {
       const { records, applyEdit } = annotations.getState();
-      const links = await runChunkedTask(findOutdatedLinks(records, file), { signal });
+      const options = { signal, isBackground: () => true };
+      const links = await runChunkedTask(findOutdatedLinks(records, file), options);
       if (signal.aborted) return;
       if (links.length > 0)
         await applyEdit((draft) => refreshFingerprints(draft, getFileKey(file.fileHash), links));
 
       if (filePreferences.getState().records.get(file.fileHash)?.isCarryOverOfferClosed) return;
-      const matches = await matchPeople(file, { signal });
+      const matches = await matchPeople(file, options);
       const search = findOffer(annotations.getState().records, file, matches);
-      const offer = await runChunkedTask(search, { signal });
+      const offer = await runChunkedTask(search, options);
       if (!signal.aborted) set({ offer });
     }
 

@@ -5,7 +5,7 @@ import type { Services } from '@/services/Services';
 import type { MediaSource } from '../media/MediaSource';
 import type { OpenFile } from '../OpenFile';
 
-export interface LoadContext extends Required<RunOptions> {
+export interface LoadContext extends Required<Pick<RunOptions, 'signal' | 'onProgress'>> {
   readonly services: Pick<Services, 'files' | 'hashing'>;
   /** Returns the encoding that overrides the one that the file declares. */
   readonly getChosenEncoding: (fileHash: string) => TextEncoding | null;

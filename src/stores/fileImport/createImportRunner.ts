@@ -92,7 +92,8 @@ export function createImportRunner(
     indexController.abort();
     indexController = new AbortController();
     // The first search resumes an unfinished build, and reports its failure.
-    runChunkedTask(searchIndex.load(tree), indexController).catch(() => undefined);
+    const options = { signal: indexController.signal, isBackground: () => true };
+    runChunkedTask(searchIndex.load(tree), options).catch(() => undefined);
   }
 
   /** Saves null during an import, so that a crash cannot make the next launch repeat it. */
