@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { PROGRESS_INTERVAL_MS } from '@/domain/task/throttleProgress';
 import { usePalette } from '@/theme/themes';
 
-/** Paper ignores an `animatedValue` of 0, and would keep showing the previous value. */
-const MIN_ANIMATED_VALUE = Number.EPSILON;
+const FILL_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: PROGRESS_INTERVAL_MS,
+  transitionTimingFunction: 'linear',
+} as const;
 
 interface ProgressBarProps {
   /** Between 0 and 1. */
@@ -13,12 +17,11 @@ interface ProgressBarProps {
   readonly label: string;
 }
 
-/**
- * Paper restarts a fade animation at each change of its `progress` prop, so the bar gets only
- * `animatedValue`, and the outer view reports the value to screen readers.
- */
+/** Moves from one `progress` to the next on the UI thread, so it needs few renders. */
 export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
-  const palette = usePalette();
+  const { gold, surfaceVariant } = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const fillStyle = { backgroundColor: gold, transform: [{ scaleX: progress }] };
   return (
     <View
       accessible
@@ -27,18 +30,14 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
-      style={styles.bar}
+      style={[styles.track, { backgroundColor: surfaceVariant }]}
     >
-      <PaperProgressBar
-        aria-hidden
-        animatedValue={Math.max(progress, MIN_ANIMATED_VALUE)}
-        color={palette.gold}
-        style={styles.bar}
-      />
+      <Animated.View style={[styles.fill, fillStyle, !isMotionReduced && FILL_TRANSITION]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { alignSelf: 'stretch', height: 6, borderRadius: 3 },
+  track: { alignSelf: 'stretch', height: 6, borderRadius: 3, overflow: 'hidden' },
+  fill: { flex: 1, transformOrigin: 'left' },
 });
