@@ -1,7 +1,8 @@
-import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 
 /** Mounts `children` after the rest of the screen, in a render that yields to input. */
 export function Deferred({ children }: PropsWithChildren): ReactNode {
-  const isMounted = useDeferredValue(true, false);
-  return isMounted && children;
+  return useIsFirstRender() ? null : children;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppBar } from './AppBar';
+import { Deferred } from './Deferred';
 import { FullScreenOverlay } from './FullScreenOverlay';
 
 interface FullScreenModalProps {
@@ -10,7 +11,7 @@ interface FullScreenModalProps {
   readonly children: ReactNode;
 }
 
-/** A `FullScreenOverlay` with an app bar above `children`. */
+/** A `FullScreenOverlay` with an app bar above `children`, which mount after it. */
 export function FullScreenModal({
   title,
   actions,
@@ -20,7 +21,7 @@ export function FullScreenModal({
   return (
     <FullScreenOverlay label={title} onDismiss={onDismiss}>
       <AppBar title={title} actions={actions} onBack={onDismiss} />
-      {children}
+      <Deferred>{children}</Deferred>
     </FullScreenOverlay>
   );
 }

@@ -1,7 +1,6 @@
 import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
-  useDeferredValue,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -12,6 +11,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 
 import { AppButton } from './AppButton';
 import { VirtualList } from './VirtualList';
@@ -24,6 +25,9 @@ const PAGE_SIZE = 5000;
  * its first render, that render is slow, and the first jump renders several wrong positions.
  */
 const FIRST_RENDER_PAGE_SIZE = 100;
+
+/** By default FlashList fills the screen two rows at a time, with a commit and a layout for each. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
 
 /** A page that a jump opens starts this many rows before the target, to allow scrolling back. */
 const ROWS_BEFORE_JUMP_TARGET = 200;
@@ -74,7 +78,7 @@ export function PagedList<Item>({
   const { startIndex, scrollIndex } = page;
   const isPageValid = page.resetKey === resetKey && startIndex < data.length;
   if (!isPageValid && scrollIndex > 0) setPage({ resetKey, ...FIRST_PAGE });
-  const isFirstRender = useDeferredValue(false, true) && scrollIndex === 0;
+  const isFirstRender = useIsFirstRender() && scrollIndex === 0;
   const pageSize = isFirstRender ? FIRST_RENDER_PAGE_SIZE : PAGE_SIZE;
   const endIndex = Math.min(startIndex + pageSize, data.length);
 
@@ -131,6 +135,7 @@ export function PagedList<Item>({
     <VirtualList<Item>
       ref={listRef}
       data={rows}
+      overrideProps={OVERRIDE_PROPS}
       renderItem={renderRow}
       getItemType={isStickyHeader && ((row) => (isStickyHeader(row) ? 'header' : 'row'))}
       stickyHeaderIndices={stickyHeaderIndices}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { AppBar } from './AppBar';
+import { Deferred } from './Deferred';
 import { ScreenFrame } from './ScreenFrame';
 
 interface ScreenProps {
@@ -14,7 +15,7 @@ interface ScreenProps {
   readonly children: ReactNode;
 }
 
-/** A stack screen: an app bar with a back button above `children`. */
+/** A stack screen: an app bar with a back button above `children`, which mount after it. */
 export function Screen({
   title,
   actions,
@@ -26,7 +27,7 @@ export function Screen({
   return (
     <ScreenFrame backdrop={backdrop} isFullWidth={isFullWidth}>
       <AppBar title={title} actions={actions} onBack={() => navigation.goBack()} />
-      {children}
+      <Deferred>{children}</Deferred>
     </ScreenFrame>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 
 import { AppText } from './AppText';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { ScreenFrame } from './ScreenFrame';
 import { Touchable } from './Touchable';
@@ -19,7 +20,7 @@ interface TabScreenProps {
   readonly children: ReactNode;
 }
 
-/** A tab's root screen: a large serif title above `children`. */
+/** A tab's root screen: a large serif title above `children`, which mount after it. */
 export function TabScreen({
   title,
   subtitle,
@@ -68,7 +69,7 @@ export function TabScreen({
         </View>
         <View style={styles.actions}>{actions}</View>
       </View>
-      {children}
+      <Deferred>{children}</Deferred>
     </ScreenFrame>
   );
 }

@@ -10,6 +10,8 @@ export interface RegionFactors {
 }
 
 export const CHART_REGION_FACTORS: RegionFactors = { size: 2.4, lookahead: 1.5 };
+/** For a chart's first render, which its surroundings follow. */
+export const VISIBLE_REGION_FACTORS: RegionFactors = { size: 1, lookahead: 1 };
 
 /** Returns the area around `pose` whose nodes and links are mounted. */
 export function getMountedRegion(

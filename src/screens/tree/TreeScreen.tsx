@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -39,7 +39,8 @@ function OpenTreeScreen({
 }: Pick<TreeViewProps, 'tree' | 'focusPerson'>): ReactNode {
   const { t } = useTranslation('tree');
   const actions = useFocusActions();
-  const options = useTreeOptions();
+  // Another view renders in time slices, while the previous one stays on the screen.
+  const options = useDeferredValue(useTreeOptions());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const { formatSubtitle, Content, Options, overlays } = TREE_VIEWS[options.treeView];

@@ -4,11 +4,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { convertFromViewport } from '@/components/canvas/cameraPose';
-import { getMountedRegion } from '@/components/canvas/mountedRegion';
+import {
+  CHART_REGION_FACTORS,
+  getMountedRegion,
+  VISIBLE_REGION_FACTORS,
+} from '@/components/canvas/mountedRegion';
 import { SceneView } from '@/components/canvas/SceneView';
 import { ZoomControl } from '@/components/canvas/ZoomControl';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Point, type Size } from '@/domain/model/geometry';
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
@@ -50,9 +55,9 @@ export function ChartCanvas<CanvasChart extends Chart>({
   renderContent,
   footer,
 }: ChartCanvasProps<CanvasChart>): ReactNode {
-  // A new chart renders in time slices, while the previous one stays on the screen. The first one
-  // is not deferred: every urgent update restarts a deferred render, and several follow an open.
+  // A new chart renders in time slices, while the previous one stays on the screen.
   const chart = useDeferredValue(requestedChart);
+  const regionFactors = useIsFirstRender() ? VISIBLE_REGION_FACTORS : CHART_REGION_FACTORS;
   const { background } = usePalette();
   const { width, height } = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
@@ -84,7 +89,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
 
   function renderScene(renderedScene: Scene<CanvasChart>): ReactNode {
     const { id, chart: sceneChart, origin } = renderedScene;
-    const cameraRegion = getMountedRegion(camera.renderedPose, viewport);
+    const cameraRegion = getMountedRegion(camera.renderedPose, viewport, regionFactors);
     const region = translateBounds(cameraRegion, -origin.x, -origin.y);
     return (
       <SceneView
