@@ -1,6 +1,5 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
-
-import { i18n } from '@/i18n/i18n';
+import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
 import { ScreenFrame } from './ScreenFrame';
@@ -19,19 +18,24 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <ScreenFrame>
-        <EmptyState
-          icon="alert-circle-outline"
-          iconColor="error"
-          title={i18n.t('crash.title')}
-          message={i18n.t('crash.message')}
-          action={{
-            label: i18n.t('actions.goHome'),
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
-      </ScreenFrame>
-    );
+    return <CrashScreen onRestart={() => this.setState({ hasError: false })} />;
   }
+}
+
+function CrashScreen({ onRestart }: { readonly onRestart: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame>
+      <EmptyState
+        icon="alert-circle-outline"
+        iconColor="error"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{
+          label: t('actions.goHome'),
+          onPress: onRestart,
+        }}
+      />
+    </ScreenFrame>
+  );
 }
