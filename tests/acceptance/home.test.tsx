@@ -57,7 +57,7 @@ test('Coming up gives the day and the relationship to the home person', async ()
   await pickPerson('Which person are you?', 'Tam Venn');
 
   expect(await screen.findByText('Thursday · Daughter')).toBeVisible();
-  expect(screen.getByText('Orla Venn turns 66')).toBeVisible();
+  expect(screen.getByText('Orla Venn’s 66th birthday')).toBeVisible();
 });
 
 describe('the Coming up screen', () => {
@@ -76,7 +76,7 @@ describe('the Coming up screen', () => {
     await fireEvent.press(screen.getByRole('radio', { name: /My ancestors/ }));
     await pickPerson('Which person are you?', 'Orla Venn');
 
-    await waitFor(() => expect(screen.queryByText('Orla Venn turns 66')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Orla Venn’s 66th birthday')).toBeNull());
     expect(await screen.findByText('Tam Venn, born 97 years ago')).toBeVisible();
   });
 });

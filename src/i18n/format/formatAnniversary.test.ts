@@ -15,7 +15,7 @@ function formatFirst(spec: TreeSpec) {
 }
 
 test.each<[string, TreeSpec]>([
-  ['Ada Test turns 66', { people: { Ada: { birthDate: '9 MAY 1961' } } }],
+  ['Ada Test’s 66th birthday', { people: { Ada: { birthDate: '9 MAY 1961' } } }],
   ['Ada Test, born 210 years ago', { people: { Ada: { birthDate: '9 MAY 1817' } } }],
   ['Ada Test, died 1 year ago', { people: { Ada: { deathDate: '9 MAY 2026' } } }],
   ['Ada Test was born', { people: { Ada: { birthDate: '9 MAY' } } }],

@@ -31,7 +31,10 @@ export function formatTodayAnniversary(anniversary: Anniversary): AnniversaryTex
   };
 }
 
-/** Returns "Claire Ashby turns 66" or "Ann Pryce, born 210 years ago", above "Tuesday". */
+/**
+ * Returns "Claire Ashby’s 66th birthday" or "Ann Pryce, born 210 years ago", above "Tuesday".
+ * Neither says that the person is alive, since a file may omit a death.
+ */
 export function formatUpcomingAnniversary(
   anniversary: Anniversary,
   todayKey: number,
@@ -51,7 +54,7 @@ function formatCountedHeadline({ event, yearCount, isCelebrated }: Anniversary):
   const values = { name, count: yearCount, context: getSharedSexContext(people) };
   if (!isCelebrated) return i18n.t(`today:past.${people.length > 1 ? 'couple' : category}`, values);
   return category === 'birth'
-    ? i18n.t('today:birthday', { name, count: yearCount })
+    ? i18n.t('today:birthday', { name, count: yearCount, ordinal: true })
     : i18n.t('today:weddingAnniversary', { name, count: yearCount, ordinal: true });
 }
 
