@@ -13,6 +13,7 @@ import { getFanPose } from './getFanPose';
 import { useFanChart } from './useFanChart';
 import { useFanLegend } from './useFanLegend';
 import { ChartCanvas } from '../canvas/ChartCanvas';
+import { OtherParentsButton } from '../OtherParentsButton';
 import type { TreeViewProps } from '../TreeView';
 
 /** The fan, above a line for its legend and one for its count of known ancestors. */
@@ -45,7 +46,12 @@ export function FanChartView(props: TreeViewProps): ReactNode {
       renderContent={(contentProps) => (
         <FanChartContent colorMode={colorMode} sourcedXrefs={sourcedXrefs} {...contentProps} />
       )}
-      footer={footer}
+      footer={
+        <>
+          <OtherParentsButton person={props.focusPerson} />
+          {footer}
+        </>
+      }
     />
   );
 }
