@@ -36,9 +36,13 @@ export function formatEventTypeWithRank(event: GedEvent): string {
 /** Returns the event's value, else its TYPE; null if that only repeats `formatEventType`. */
 export function formatEventValue(event: GedEvent): string | null {
   const value = event.value ?? formatTypeDescription(event);
-  if (value === null) return null;
+  return value === null || isTypeName(event, value) ? null : value;
+}
+
+/** Returns whether `text` is the name of the event's type, in the app's language or in English. */
+export function isTypeName(event: EventKind, text: string): boolean {
   const typeNames = [formatEventType(event), ENGLISH_NAMES_BY_TYPE[event.type]];
-  return typeNames.some((name) => name?.toLowerCase() === value.toLowerCase()) ? null : value;
+  return typeNames.some((name) => name?.toLowerCase() === text.toLowerCase());
 }
 
 /** Returns whether `formatEventType` already states what the event's TYPE does. */

@@ -1,5 +1,6 @@
 import type { Change, DetailedEventFacts } from '@/domain/analysis/changes/Change';
 import { parseDate } from '@/domain/gedcom/date/parseDate';
+import { i18n } from '@/i18n/i18n';
 
 import { formatChange } from './formatChange';
 
@@ -47,4 +48,32 @@ test.each<[Change, string[]]>([
   ],
 ])('formats change %#', (change, [subject, before, after]) => {
   expect(formatChange(change)).toEqual({ subject, before, after });
+});
+
+describe('in a language that translates the type', () => {
+  beforeEach(async () => {
+    const events = { types: { BIRT: 'Geburt' }, subtypes: { civilMarriage: 'Ziviltrauung' } };
+    i18n.addResourceBundle('de', 'events', events, true);
+    await i18n.changeLanguage('de');
+  });
+  afterEach(() => i18n.changeLanguage('en'));
+
+  test.each([
+    ['BIRT', 'Birth'],
+    ['MARR', 'Civil marriage'],
+  ])('omits the English TYPE of a %s', (type, typeDescription) => {
+    const after = buildFacts(type, { typeDescription, place: 'Ely' });
+
+    expect(formatChange({ ...EVENT, after }).after).toBe('Ely');
+  });
+});
+
+test('shows both values of an edited TYPE', () => {
+  const before = buildFacts('MARR', { typeDescription: 'Civil' });
+  const after = buildFacts('MARR', { typeDescription: 'Religious' });
+
+  expect(formatChange({ ...EVENT, before, after })).toMatchObject({
+    before: 'Civil',
+    after: 'Religious',
+  });
 });

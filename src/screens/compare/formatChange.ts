@@ -1,7 +1,7 @@
 import type { Change, DetailedEventFacts, EventChange } from '@/domain/analysis/changes/Change';
 import type { UnionStatus } from '@/domain/model/unions';
 import { formatDate } from '@/i18n/format/formatDate';
-import { formatEventType } from '@/i18n/format/formatEvent';
+import { formatEventType, isTypeInTitle, isTypeName } from '@/i18n/format/formatEvent';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
@@ -77,9 +77,13 @@ function formatUnionStatus({ isMarriage, hasEnded }: UnionStatus): string {
 function formatEventChange(change: EventChange): FormattedChange {
   const event = change.after ?? change.before;
   const type = event ? formatEventType(event) : '';
+  const isTypeEdited =
+    change.before !== null &&
+    change.after !== null &&
+    change.before.typeDescription !== change.after.typeDescription;
   if (change.before && change.after) {
-    const before = formatEventTexts(change.before);
-    const after = formatEventTexts(change.after);
+    const before = formatEventTexts(change.before, isTypeEdited);
+    const after = formatEventTexts(change.after, isTypeEdited);
     const [part, otherPart] = EVENT_PARTS.filter((name) => before[name] !== after[name]);
     if (part && !otherPart && part !== 'value' && part !== 'description') {
       const subject = i18n.t(`changes:eventParts.${part}`, { type });
@@ -87,15 +91,18 @@ function formatEventChange(change: EventChange): FormattedChange {
     }
   }
   return formatValues(type, change, (facts) => {
-    const texts = formatEventTexts(facts);
+    const texts = formatEventTexts(facts, isTypeEdited);
     return joinDetails(EVENT_PARTS.map((part) => texts[part])) || i18n.t('changes:undatedEvent');
   });
 }
 
-function formatEventTexts(facts: DetailedEventFacts): EventTexts {
+/** A TYPE that repeats the subject is left out, unless `isTypeEdited`. */
+function formatEventTexts(facts: DetailedEventFacts, isTypeEdited: boolean): EventTexts {
   const { typeDescription, value, date, place, address, cause } = facts;
+  const description = typeDescription ?? '';
+  const repeatsSubject = isTypeInTitle(facts) || isTypeName(facts, description);
   return {
-    description: typeDescription === formatEventType(facts) ? '' : (typeDescription ?? ''),
+    description: repeatsSubject && !isTypeEdited ? '' : description,
     value: value ?? '',
     date: formatDate(date),
     place: place ?? '',
