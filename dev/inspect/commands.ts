@@ -43,7 +43,7 @@ export function summarizeTree(tree: FamilyTree): object {
     warnings: runTaskToCompletion(fileProblemIndex.load(tree)).map((group) => ({
       kind: group.kind,
       count: group.totalCount,
-      xrefs: group.problems.map(({ person }) => person.xref),
+      xrefs: group.problems.map(({ subject }) => subject.xref),
     })),
   };
 }

@@ -21,7 +21,7 @@ const MAX_REPORTED_COUNT = 20;
  * - `reworded`: the screens' text changes when the value is replaced or removed, as for "M" and "Male".
  * - `implied`: the screens say the same without the value, as for a "Natural" child, and they show
  *   an unknown value in its position.
- * - `unattached`: the family has no member, date or place, so no screen leads to it.
+ * - `unattached`: the family has no member, date or place, so only File details leads to it.
  */
 type Outcome = 'written' | 'reworded' | 'implied' | 'exempt' | 'unattached' | 'hidden';
 

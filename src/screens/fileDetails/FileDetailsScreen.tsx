@@ -5,17 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { CardSegment } from '@/components/Card';
 import { RequireFile } from '@/components/file/RequireFile';
-import { PersonRow } from '@/components/people/PersonRow';
 import { Screen } from '@/components/Screen';
 import { VirtualList } from '@/components/VirtualList';
 import {
   fileProblemIndex,
-  type FileProblem,
   type FileProblemKind,
 } from '@/domain/analysis/fileProblems/fileProblemIndex';
-import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
-import { formatEventType } from '@/i18n/format/formatEvent';
 import type { OpenFile } from '@/stores/OpenFile';
 import { CARD_PADDING } from '@/theme/metrics';
 
@@ -25,6 +21,7 @@ import { OriginSection } from './OriginSection';
 import { OtherVersionsSection } from './OtherVersionsSection';
 import { ProblemCheckStatus } from './ProblemCheckStatus';
 import { ProblemGroupHeader } from './ProblemGroupHeader';
+import { ProblemSubjectRow } from './ProblemSubjectRow';
 
 export function FileDetailsScreen(): ReactNode {
   const { t } = useTranslation('fileDetails');
@@ -42,7 +39,7 @@ function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const rows = checkTask.status === 'done' ? buildProblemRows(checkTask.result, expandedKinds) : [];
 
   function renderRowContent(row: ProblemRow): ReactNode {
-    if (row.type === 'problem') return <ProblemPersonRow problem={row.problem} />;
+    if (row.type === 'problem') return <ProblemSubjectRow problem={row.problem} />;
     if (row.type === 'unlisted') {
       return (
         <AppText variant="caption" style={styles.unlisted}>
@@ -82,23 +79,6 @@ function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
           {renderRowContent(row)}
         </CardSegment>
       )}
-    />
-  );
-}
-
-function ProblemPersonRow({ problem }: { readonly problem: FileProblem }): ReactNode {
-  const { t } = useTranslation('fileDetails');
-  const openPerson = useOpenPerson();
-  const { person, event, count } = problem;
-  const subtitle = event?.dateText
-    ? t('problems.eventDate', { event: formatEventType(event), date: event.dateText })
-    : undefined;
-  return (
-    <PersonRow
-      person={person}
-      subtitle={subtitle}
-      detail={count > 1 && t('problems.occurrences', { count })}
-      onPress={() => openPerson(person)}
     />
   );
 }

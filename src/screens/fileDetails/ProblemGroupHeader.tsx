@@ -19,6 +19,7 @@ const ICONS: Record<FileProblemKind, IconName> = {
   missingRecord: 'unlink-outline',
   duplicateXref: 'copy-outline',
   extraPartner: 'people-outline',
+  familyWithoutMembers: 'home-outline',
   danglingPointer: 'attach-outline',
   invalidDate: 'calendar-outline',
   unreadableDate: 'help-circle-outline',

@@ -10,7 +10,7 @@ function findProblems(spec: TreeSpec) {
     ({ kind, totalCount, problems }) => ({
       kind,
       totalCount,
-      xrefs: problems.map(({ person }) => person.xref),
+      xrefs: problems.map(({ subject }) => subject.xref),
     }),
   );
 }
@@ -63,7 +63,7 @@ test('lists the broken links of one person once, with their number', () => {
 
   const [group] = runTaskToCompletion(fileProblemIndex.load(tree));
 
-  expect(group.problems.map(({ person, count }) => [person.xref, count])).toEqual([['@tam@', 2]]);
+  expect(group.problems.map(({ subject, count }) => [subject.xref, count])).toEqual([['@tam@', 2]]);
 });
 
 test('stores a bounded number of problems and counts them all', () => {
@@ -76,4 +76,16 @@ test('stores a bounded number of problems and counts them all', () => {
 
   expect(group.xrefs).toHaveLength(MAX_WARNINGS_PER_KIND);
   expect(group.totalCount).toBe(2000);
+});
+
+test('reports a family that has a fact and no member', () => {
+  const recordLines = ['0 @F7@ FAM', '1 MARR', '2 DATE 1463'];
+
+  expect(findProblems({ people: { tam: {} }, recordLines })).toEqual([
+    { kind: 'familyWithoutMembers', totalCount: 1, xrefs: ['@F7@'] },
+  ]);
+});
+
+test('ignores a family that has only bookkeeping tags', () => {
+  expect(findProblems({ people: { tam: {} }, recordLines: ['0 @F7@ FAM', '1 RIN 7'] })).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { findAncestorCycles } from './findAncestorCycles';
 import { forEachDanglingPointer } from './forEachDanglingPointer';
+import { isFamilyWithoutMembers } from './isFamilyWithoutMembers';
 import { findDateProblem } from '../../gedcom/date/findDateProblem';
 import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
 import { memoize } from '../../memoize';
@@ -20,6 +21,7 @@ const FILE_PROBLEM_KINDS = [
   'missingRecord',
   'duplicateXref',
   'extraPartner',
+  'familyWithoutMembers',
   'danglingPointer',
   'invalidDate',
   'unreadableDate',
@@ -28,18 +30,18 @@ const FILE_PROBLEM_KINDS = [
 export type FileProblemKind = (typeof FILE_PROBLEM_KINDS)[number];
 
 export interface FileProblem {
-  /** The person whose record holds the problem, or the first member of the family that does. */
-  readonly person: Person;
+  /** The person whose record holds the problem, or the family's first member, or else the family. */
+  readonly subject: Person | Family;
   /** Set for a problem with a date. */
   readonly event: GedEvent | null;
-  /** The number of problems that have this person, and this type of event and date text. */
+  /** The number of problems that have this subject, and this type of event and date text. */
   count: number;
 }
 
 export interface FileProblemGroup {
   readonly kind: FileProblemKind;
   readonly totalCount: number;
-  /** The first `MAX_WARNINGS_PER_KIND` distinct problems that concern a person. */
+  /** The first `MAX_WARNINGS_PER_KIND` distinct problems that concern a person or a family. */
   readonly problems: readonly FileProblem[];
 }
 
@@ -50,6 +52,7 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
   const totalCounts = {
     ...tree.warningCounts,
     ancestorCycle: 0,
+    familyWithoutMembers: 0,
     danglingPointer: 0,
     invalidDate: 0,
     unreadableDate: 0,
@@ -63,13 +66,13 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     record: Person | Family | null,
     event: GedEvent | null = null,
   ): void {
-    const person = record && getRecordSubjects(record)[0];
-    if (!person) return;
-    const key = [kind, person.index, event?.type, event?.dateText].join(':');
+    if (!record) return;
+    const subject = getRecordSubjects(record)[0] ?? record;
+    const key = [kind, subject.kind, subject.index, event?.type, event?.dateText].join(':');
     const equalProblem = problemsByKey.get(key);
     if (equalProblem) equalProblem.count += 1;
     if (equalProblem || problemsByKind.get(kind)?.length === MAX_WARNINGS_PER_KIND) return;
-    const problem = { person, event, count: 1 };
+    const problem = { subject, event, count: 1 };
     problemsByKey.set(key, problem);
     appendToGroup(problemsByKind, kind, problem);
   }
@@ -91,10 +94,15 @@ function* findFileProblems(tree: FamilyTree): ChunkedTask<FileProblemGroup[]> {
     if (dateProblem) addProblem(`${dateProblem}Date`, event.owner, event);
   }
 
+  function checkMembers(family: Family): void {
+    if (isFamilyWithoutMembers(tree, family)) addProblem('familyWithoutMembers', family);
+  }
+
   for (const { kind, record } of tree.warnings) storeProblem(kind, record);
   const cycleMembers = yield* scaleProgress(findAncestorCycles(tree), 0, 0.2);
   const listing = forEachInBatches(cycleMembers, (person) => addProblem('ancestorCycle', person));
   yield* scaleProgress(listing, 0.2, 0.2);
+  yield* scaleProgress(forEachInBatches(tree.families, checkMembers), 0.2, 0.2);
   const pointerCheck = forEachDanglingPointer(tree, (record) =>
     addProblem('danglingPointer', record),
   );
