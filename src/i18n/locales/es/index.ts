@@ -1,13 +1,14 @@
 import '@formatjs/intl-listformat/locale-data/es.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';
 
-import dates from './dates.json';
+import catalog from './catalog.json';
 import { spanishKinship } from '../../kinship/spanish';
+import { prependY } from '../../kinship/spanishConjunction';
 import type { Locale } from '../../Locale';
-import { catalog } from '../en/catalog';
 
 export const locale: Locale = {
-  catalog: { ...catalog, dates },
+  catalog,
   kinship: spanishKinship,
+  formats: { withY: prependY },
   pluralAliases: ['_many'],
 };
