@@ -8,6 +8,7 @@ import { createDeviceServices } from '@/services/device/createDeviceServices';
 
 import { emulateIdleCallbacks } from './emulateIdleCallbacks';
 import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout';
+import { reportFontScale } from './reportFontScale';
 import { createBrowserServices } from './standIns/createBrowserServices';
 import { suppressChartClicks } from './suppressChartClicks';
 
@@ -16,6 +17,7 @@ const services = Platform.OS === 'web' ? createBrowserServices() : createDeviceS
 if (Platform.OS === 'web') {
   emulateIdleCallbacks();
   preserveCoveredScreenLayout();
+  reportFontScale();
   suppressChartClicks();
 }
 

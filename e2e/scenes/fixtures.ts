@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
 
@@ -58,7 +58,7 @@ export const NEWER_SAMPLE_FILE = createTextFile(
     .replace(/Arthur \/Ashby\/.*?(?=\n0 )/s, 'Edmund /Ashby/'),
 );
 
-/** Every date is the same day of the year, so Today in history lists them on any date. */
+/** Every date is the same day of the year, so that Today in history lists them all on 13 May. */
 const LONG_NAME_TEXT = buildGedcomText({
   people: {
     focus: {
@@ -149,3 +149,95 @@ export const ADOPTION_FILE = createTextFile(
     ],
   }),
 );
+
+const KNIGHTON = 'Knighton, Radnorshire, Wales';
+
+/** A cousin's tree, which shares one family with the sample. */
+export const COUSIN_FILE = createTextFile(
+  'Bevan family (DNA match).ged',
+  buildGedcomText({
+    people: {
+      sarah: {
+        name: 'Sarah /Bevan/',
+        sex: 'F',
+        birthDate: '14 FEB 1821',
+        birthPlace: KNIGHTON,
+        deathDate: '10 AUG 1889',
+        lines: ['1 CHR', '2 DATE 4 MAR 1821', `2 PLAC ${KNIGHTON}`],
+      },
+      edwin: { name: 'Edwin /Whitlock/', sex: 'M', birthDate: '5 SEP 1819' },
+      alfred: { name: 'Alfred /Whitlock/', sex: 'M', birthDate: '1846' },
+      lucy: { name: 'Lucy /Whitlock/', sex: 'F', birthDate: '1849', deathDate: '1920' },
+      evan: { name: 'Evan /Bevan/', sex: 'M', birthDate: '1790', deathDate: '1851' },
+      gwen: { name: 'Gwen /Pryce/', sex: 'F', birthPlace: 'Clun, Shropshire' },
+      owen: { name: 'Owen /Bevan/', sex: 'M', birthDate: '1824', birthPlace: KNIGHTON },
+    },
+    families: [
+      { husband: 'edwin', wife: 'sarah', children: ['alfred', 'lucy'] },
+      { husband: 'evan', wife: 'gwen', children: ['sarah', 'owen'] },
+    ],
+  }),
+);
+
+function createColeExport(exportDate: string, birthPlace: string, children: string[]) {
+  const text = buildGedcomText({
+    people: { ada: { name: 'Ada /Cole/', birthDate: '2 MAY 1880', birthPlace } },
+    families: [{ husband: 'Hugh', wife: 'Ivy', children }],
+  });
+  return createTextFile('Cole.ged', text.replace('0 HEAD', `0 HEAD\n1 DATE ${exportDate}`));
+}
+
+export const OLDER_COLE_FILE = createColeExport('3 MAR 2024', 'Clun', ['ada']);
+export const REDATED_COLE_FILE = createColeExport('4 MAR 2024', 'Clun', ['ada']);
+export const NEWER_COLE_FILE = createColeExport('28 SEP 2026', 'Ludlow', ['ada', 'Zoe']);
+
+const SAMPLE_ENTRIES = unzipSync(
+  readFileSync(path.join(ASSET_DIRECTORY, 'sample/ashby-family.gdz')),
+);
+
+/** The sample without the portraits of Eleanor, John, Odile and Edwin. */
+export const INCOMPLETE_FILE = {
+  name: 'Ashby export.zip',
+  mimeType: 'application/zip',
+  buffer: Buffer.from(
+    zipSync(
+      Object.fromEntries(
+        Object.entries(SAMPLE_ENTRIES).filter(([name]) => !name.includes('portrait-i1')),
+      ),
+    ),
+  ),
+};
+
+export const NEWER_EXPORT_FILE = createTextFile(
+  'Ashby export, March.ged',
+  Buffer.from(SAMPLE_ENTRIES['gedcom.ged'] ?? [])
+    .toString()
+    .replace('2 NOV 1989', '3 NOV 1989'),
+);
+
+export const REMOTE_FILE = createTextFile(
+  'Online tree.ged',
+  buildGedcomText({
+    people: {
+      ada: { name: 'Ada /Cole/', lines: ['1 OBJE', '2 FILE https://example.com/ada.jpg'] },
+    },
+  }),
+);
+
+export const BACKUP_FILE = createTextFile(
+  'Goldbough backup.json',
+  '{"format":"goldbough-backup","version":2,"people":[],"files":[],"chosenEncodings":[]}',
+);
+
+export const UNDECODABLE_PHOTO_FILE = createTextFile('portrait-i1.jpg', 'image');
+
+export const EMPTY_FILE = createTextFile('Empty.ged', '');
+
+export const UNKNOWN_PLACE_FILE = createTextFile(
+  'Unknown place.ged',
+  buildGedcomText({
+    people: { ada: { name: 'Ada /Cole/', birthDate: '1880', birthPlace: 'Qqq' } },
+  }),
+);
+
+export const NOTE_TEXT = 'Ask Ruth about the letters.';

@@ -1,46 +1,57 @@
+import { BACKUP_FILE, NON_GEDCOM_FILE } from './fixtures';
 import {
+  closeDialog,
+  closeSheet,
   goBack,
+  launchApp,
+  openFocusPerson,
+  openSampleTree,
+  openTool,
   pickFile,
-  scrollToHeading,
+  selectChoiceAt,
   selectTab,
   tapButton,
+  tapLastButton,
   waitForText,
-  type Step,
+  type SceneGroup,
 } from './steps';
-import { createTextFile, openSampleTree } from '../support/appActions';
-
-const BACKUP_FILE = createTextFile(
-  'Goldbough backup.json',
-  '{"format":"goldbough-backup","version":2,"people":[],"files":[],"chosenEncodings":[]}',
-);
 
 /** A sticky header is drawn over its own row, after it. */
-const openMonthSheet: Step = (page) =>
-  page
-    .getByRole('button', { name: /^\w+ \d{4}/ })
-    .last()
-    .tap();
+const openMonthSheet = tapLastButton(/^\S+ (de )?\d{4}/);
 
-export const HOME_SCENES: Record<string, Step[]> = {
+export const NO_FILE_SCENES: SceneGroup = {
+  welcome: [launchApp, waitForText('home:whatIsGedcom.title')],
+  help: [tapButton('home:help.title')],
+  tree: [goBack, selectTab('Tree')],
+  people: [selectTab('People')],
+  more: [selectTab('More')],
+  tool: [openTool('Timeline')],
+  'my-notes': [goBack, openTool('MyNotes')],
+  settings: [goBack, openTool('Settings')],
+  language: [tapButton('settings:language.system')],
+  'restore-failure': [
+    closeSheet,
+    pickFile(NON_GEDCOM_FILE, 'settings:restore.title'),
+    waitForText('settings:restore.refused'),
+  ],
+  about: [closeDialog, tapButton('settings:about.title')],
+  licenses: [tapButton('about:licenses.title')],
+};
+
+export const HOME_SCENES: SceneGroup = {
   'recently-viewed': [
     openSampleTree,
-    tapButton(/^Open details of/),
+    openFocusPerson,
     goBack,
     selectTab('Home'),
-    waitForText('Recently viewed'),
+    waitForText('home:recentlyViewed.title'),
   ],
-  'coming-up': [tapButton('See all birthdays and anniversaries'), waitForText('Living')],
-  months: [openMonthSheet, waitForText('Go to a month')],
-  living: [(page) => page.getByRole('radio').first().tap(), tapButton(/^Living$/)],
+  'coming-up': [tapButton('today:comingUp.seeAllLabel'), waitForText('today:comingUp.living')],
+  months: [openMonthSheet, waitForText('today:comingUp.chooseMonth')],
+  living: [selectChoiceAt(0), tapButton('today:comingUp.living')],
   'incoming-backup': [
     goBack,
-    pickFile(BACKUP_FILE, 'Open another file'),
-    waitForText('Restore this backup?'),
-  ],
-  'statistics-families': [
-    tapButton('Cancel'),
-    selectTab('More'),
-    tapButton(/^Statistics/),
-    scrollToHeading('Lifespans by century'),
+    pickFile(BACKUP_FILE, 'home:openAnotherFile'),
+    waitForText('settings:restore.incoming.title'),
   ],
 };

@@ -1,30 +1,49 @@
-import { fillField, goBack, selectTab, tapButton, waitForText, type Step } from './steps';
-import { openSampleTree } from '../support/appActions';
+import {
+  cancelDialog,
+  fillField,
+  goBack,
+  openSampleTree,
+  openTool,
+  selectSection,
+  selectTab,
+  tapButton,
+  waitForText,
+  type SceneGroup,
+} from './steps';
 
-function selectView(name: string): Step {
-  return (page) => page.getByRole('tab', { name, exact: true }).filter({ visible: true }).tap();
-}
-
-export const PLACE_SCENES: Record<string, Step[]> = {
+export const PLACE_SCENES: SceneGroup = {
   'to-find': [
     openSampleTree,
     selectTab('More'),
-    tapButton(/^To find/),
-    waitForText('Closest first'),
+    openTool('ToFind'),
+    waitForText('toFind:closestFirst'),
   ],
-  'place-events': [goBack, tapButton(/^Places/), tapButton(/^Shropshire/), selectView('Events')],
-  'place-burials': [selectView('Burials'), waitForText('By cemetery and surname')],
-  'place-places': [selectView('Places')],
-  'place-to-find': [selectView('To find'), waitForText('things to find')],
-  'place-location': [tapButton('Approximate pin'), waitForText('Remove the pin')],
+  all: [goBack, openTool('Places')],
+  'no-results': [fillField('places:searchPlaceholder', 'qqq')],
+  search: [fillField('places:searchPlaceholder', 'shropshire')],
+  'place-people': [tapButton(/^Shropshire/)],
+  'place-events': [selectSection('places:views.events')],
+  'place-burials': [selectSection('places:views.burials'), waitForText('places:burials.order')],
+  'place-places': [selectSection('places:views.places')],
+  'place-to-find': [selectSection('places:views.toFind'), waitForText('toFind:itemCount')],
+  'place-location': [
+    tapButton('placeLocation:chip.approximate'),
+    waitForText('placeLocation:removePin'),
+  ],
   'place-location-search': [
-    fillField('Search for the right town', 'newport'),
-    waitForText('Population'),
+    fillField('placeLocation:searchPlaceholder', 'newport'),
+    waitForText('placeLocation:population'),
   ],
   'place-location-no-towns': [
-    fillField('Search for the right town', 'qqq'),
-    waitForText('No town by that name'),
+    fillField('placeLocation:searchPlaceholder', 'qqq'),
+    waitForText('placeLocation:noTowns.title'),
   ],
-  'share-list': [goBack, tapButton('Share this list')],
-  'share-list-text': [tapButton(/^Share as text/), waitForText('To find in Shropshire')],
+  'share-list': [goBack, tapButton('share:list.open')],
+  'share-list-text': [tapButton('share:list.text.title'), waitForText('share:list.disclosure')],
+  'share-list-print': [
+    cancelDialog,
+    tapButton('share:list.open'),
+    tapButton('share:list.print.title'),
+    waitForText('print:paper.title'),
+  ],
 };

@@ -1,120 +1,178 @@
-import { expect, type Page } from '@playwright/test';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 
-import * as actions from '../support/appActions';
+import { createMessagePattern, type MessageKey, type PlaceholderValues } from '../support/catalogs';
 
-export type Step = (page: Page) => Promise<unknown>;
-export type PickedFile = Parameters<typeof actions.pickFile>[1];
+export type Step = (page: Page, language: string) => Promise<unknown>;
+/** Maps each scene's name to the steps that reach it from the previous scene. */
+export type SceneGroup = Record<string, Step[]>;
+export type PickedFile = Parameters<FileChooser['setFiles']>[0];
+
+/** The app's own text is named by its key, and text from the open file by a regular expression. */
+type Label = MessageKey | RegExp;
+type Role = Parameters<Page['getByRole']>[0];
 
 const MENU_REOPEN_DELAY_MS = 30;
-const IMPORT_TIMEOUT_MS = 120_000;
-const MIN_SNACKBAR_DURATION_MS = 4000;
+const LARGE_FILE_IMPORT_TIMEOUT_MS = 120_000;
 
-export const launchApp: Step = (page) => page.goto('/');
-
-/** The button of a modal is the last one, after that of the screen below it. */
-export const goBack: Step = (page) =>
-  page
-    .getByRole('button', { name: /^Back$/ })
-    .last()
-    .tap();
-
-export function tapButton(name: string | RegExp): Step {
-  return (page) => actions.tapButton(page, name);
+function createNamePattern(language: string, label: Label, values?: PlaceholderValues) {
+  if (label instanceof RegExp) return label;
+  return new RegExp(`^${createMessagePattern(language, label, values)}$`);
 }
 
-export function selectTab(name: Parameters<typeof actions.selectTab>[1]): Step {
-  return (page) => actions.selectTab(page, name);
+/**
+ * Locates the visible elements whose name, or one of whose texts, matches `name`. Screens below the
+ * top of the stack stay mounted, but are not visible.
+ */
+function locateControls(page: Page, role: Role, name: RegExp): Locator {
+  const byText = page.getByRole(role).filter({ has: page.getByText(name) });
+  return page.getByRole(role, { name }).or(byText).filter({ visible: true });
 }
 
-export function selectTreeView(name: string): Step {
-  return (page) => actions.selectTreeView(page, name);
+function locateButtons(page: Page, language: string, label: Label) {
+  return locateControls(page, 'button', createNamePattern(language, label));
 }
 
-/** A menu closes when the viewport is resized, so this reopens it until the next launch. */
-export function keepMenuOpen(buttonName: string): Step {
-  return (page) =>
-    actions.getButton(page, buttonName).evaluate((button: HTMLElement, delayMs) => {
-      button.click();
-      visualViewport?.addEventListener('resize', () => setTimeout(() => button.click(), delayMs));
-    }, MENU_REOPEN_DELAY_MS);
+function tapControl(role: Role, label: Label, values?: PlaceholderValues): Step {
+  return (page, language) =>
+    locateControls(page, role, createNamePattern(language, label, values))
+      .first()
+      .tap();
 }
 
-export function selectMenuItem(name: string): Step {
-  return (page) => page.getByRole('menuitem', { name }).tap();
-}
-
-export function fillField(label: string, text: string): Step {
-  return (page) => page.getByLabel(label, { exact: true }).last().fill(text);
-}
-
-export function waitForText(text: string | RegExp): Step {
-  return (page) => page.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
-export function scrollToHeading(name: string): Step {
-  return (page) => actions.getHeading(page, name).evaluate((heading) => heading.scrollIntoView());
-}
-
-export function pickFile(file: PickedFile, buttonName?: string): Step {
-  return (page) => actions.pickFile(page, file, buttonName);
-}
-
-export function openFile(file: PickedFile): Step {
-  return async (page) => {
-    await page.goto('/');
-    await actions.pickFile(page, file);
-    await expect(actions.getButton(page, 'Change view')).toBeVisible({
-      timeout: IMPORT_TIMEOUT_MS,
-    });
+export function combineSteps(...steps: Step[]): Step {
+  return async (page, language) => {
+    for (const step of steps) await step(page, language);
   };
 }
 
-/** An import then stays in progress until the next launch. */
-export const suspendHashing: Step = (page) =>
-  page.evaluate(() => {
-    crypto.subtle.digest = () => new Promise(() => undefined);
-  });
+export function tapButton(label: Label, values?: PlaceholderValues): Step {
+  return tapControl('button', label, values);
+}
 
-/** A task then reports the progress of its first step, and stays there until the next launch. */
-export const suspendTasks: Step = (page) =>
-  page.evaluate(() => {
-    let timeMs = 0;
-    window.performance = Object.create(performance, { now: { value: () => (timeMs += 1000) } });
-    window.requestIdleCallback = () => 0;
-  });
+/** A button of a modal comes after those of the screen below it. */
+export function tapLastButton(label: Label): Step {
+  return (page, language) => locateButtons(page, language, label).last().tap();
+}
 
-/** Parsing the first line of a record then throws, until the next launch. */
-export const failRecordReading: Step = (page) =>
-  page.evaluate(() => {
-    const parseInteger = parseInt;
-    window.parseInt = (text, radix) => {
-      if (/^0 @/.test(text)) throw new Error('Simulated read failure');
-      return parseInteger(text, radix);
-    };
-  });
+export function selectChoice(label: Label): Step {
+  return tapControl('radio', label);
+}
 
-/** Rendering the links of a family chart then throws, until the next launch. */
-export const failChartRendering: Step = (page) =>
-  page.evaluate(() => {
-    Math.hypot = () => {
-      throw new Error('Simulated render error');
-    };
-  });
+export function selectChoiceAt(index: number): Step {
+  return (page) => page.getByRole('radio').nth(index).tap();
+}
 
-/** A snackbar then stays until it is replaced, or until the next launch. */
-export const suspendSnackbarTimeouts: Step = (page) =>
-  page.evaluate((minDelayMs) => {
-    window.setTimeout = new Proxy(window.setTimeout, {
-      apply: (target, _, args) => (args[1] >= minDelayMs ? 0 : Reflect.apply(target, window, args)),
-    });
-  }, MIN_SNACKBAR_DURATION_MS);
+export function selectSection(key: MessageKey): Step {
+  return tapControl('tab', key);
+}
 
-export const failStorageWrites: Step = (page) =>
-  page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('Simulated full storage', 'QuotaExceededError');
-    };
-  });
+export function selectMenuItem(key: MessageKey): Step {
+  return tapControl('menuitem', key);
+}
 
-export const deleteStoredFiles: Step = (page) =>
-  page.evaluate(() => void indexedDB.deleteDatabase('goldbough-files'));
+export function toggleSwitch(key: MessageKey): Step {
+  return (page, language) =>
+    page
+      .getByLabel(new RegExp(`^${createMessagePattern(language, key)}`))
+      .last()
+      .tap();
+}
+
+export function fillField(key: MessageKey, text: string): Step {
+  return (page, language) =>
+    page
+      .getByLabel(createNamePattern(language, key))
+      .and(page.locator('input, textarea'))
+      .last()
+      .fill(text);
+}
+
+export function waitForText(label: Label): Step {
+  return (page, language) =>
+    page
+      .getByText(
+        label instanceof RegExp ? label : new RegExp(createMessagePattern(language, label)),
+      )
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+}
+
+export function scrollToHeading(key: MessageKey): Step {
+  return (page, language) =>
+    locateControls(page, 'heading', createNamePattern(language, key))
+      .first()
+      .evaluate((heading) => heading.scrollIntoView());
+}
+
+/** A menu closes when the viewport is resized, so this reopens it until the next launch. */
+export function keepMenuOpen(buttonKey: MessageKey): Step {
+  return (page, language) =>
+    locateButtons(page, language, buttonKey)
+      .first()
+      .evaluate((button: HTMLElement, delayMs) => {
+        button.click();
+        visualViewport?.addEventListener('resize', () => setTimeout(() => button.click(), delayMs));
+      }, MENU_REOPEN_DELAY_MS);
+}
+
+export const launchApp: Step = (page) => page.goto('/');
+export const goBack = tapLastButton('common:actions.back');
+export const cancelDialog = tapLastButton('common:actions.cancel');
+export const closeDialog = tapButton('common:actions.close');
+export const openFocusPerson = tapButton('tree:bar.openDetails');
+export const openViewSheet = tapButton('tree:views.change');
+
+/** The middle of the backdrop may be behind the sheet. */
+export const closeSheet: Step = (page, language) =>
+  locateButtons(page, language, 'common:actions.close')
+    .first()
+    .tap({ position: { x: 8, y: 8 } });
+
+export function selectTab(name: 'Home' | 'Tree' | 'People' | 'More'): Step {
+  return tapControl('tab', `common:tabs.${name}`);
+}
+
+export function selectTreeView(viewName: string): Step {
+  return combineSteps(openViewSheet, selectChoice(`tree:views.${viewName}`));
+}
+
+/** Taps the row of More that opens `routeName`. */
+export function openTool(routeName: string): Step {
+  return tapButton(`more:${routeName}.title`);
+}
+
+/** Searches for `name` in the open person picker, and taps the first match. */
+export function pickPerson(name: string): Step {
+  const tapRow: Step = (page) =>
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: new RegExp(`^${name}\\b`) })
+      .first()
+      .tap();
+  return combineSteps(fillField('people:searchPlaceholder', name), tapRow);
+}
+
+/** Picks `file` in the picker that a button opens, without waiting for the import. */
+export function pickFile(file: PickedFile, buttonKey: MessageKey = 'home:openFile'): Step {
+  return async (page, language) => {
+    const [fileChooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      tapButton(buttonKey)(page, language),
+    ]);
+    await fileChooser.setFiles(file);
+  };
+}
+
+function waitForTree(timeout?: number): Step {
+  return (page, language) =>
+    locateButtons(page, language, 'tree:views.change').first().waitFor({ timeout });
+}
+
+export const openSampleTree = combineSteps(launchApp, tapButton('home:openSample'), waitForTree());
+
+/** A `file` that is given by its path may be large. */
+export function openFile(file: PickedFile): Step {
+  const timeout = typeof file === 'string' ? LARGE_FILE_IMPORT_TIMEOUT_MS : undefined;
+  return combineSteps(launchApp, pickFile(file), waitForTree(timeout));
+}
