@@ -1,4 +1,4 @@
-import { Dimensions } from 'react-native';
+import { Dimensions, type ScaledSize } from 'react-native';
 
 /**
  * react-native-web always reports a `fontScale` of 1. This reports the `data-font-scale` attribute
@@ -6,7 +6,7 @@ import { Dimensions } from 'react-native';
  */
 export function reportFontScale(): void {
   // This listener is the first, and the later ones receive the same object.
-  Dimensions.addEventListener('change', ({ window }) => {
+  Dimensions.addEventListener('change', ({ window }: { window: ScaledSize }) => {
     window.fontScale = Number(document.documentElement.dataset.fontScale ?? 1);
   });
 }
