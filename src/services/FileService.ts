@@ -101,7 +101,10 @@ export interface FileService {
   readSampleFile(): Promise<Uint8Array>;
 
   readFile(path: string): Promise<Uint8Array>;
-  /** Creates missing directories. A failure never leaves a partial file at `path`. */
+  /**
+   * Creates missing directories. A failure or a crash never leaves a partial file at `path`, but it
+   * may leave none: an existing file is deleted just before the new one takes its name.
+   */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Like `writeFile`, with the bytes that `writeParts` appends. Writes nothing if that rejects. */
   writeFileInParts(path: string, writeParts: (append: AppendBytes) => Promise<void>): Promise<void>;

@@ -1,6 +1,9 @@
 import type { TestServices } from './createTestServices';
 
-/** A `failure` rejects one call. After a `crash` no call settles, and a batch is half written. */
+/**
+ * A `failure` rejects one call. After a `crash` no call settles, and a batch is half written.
+ * An interrupted file write has deleted its target, as a move with `overwrite` does first.
+ */
 export type Interruption = 'failure' | 'crash';
 
 /** Interrupts the storage or file call at `callIndex` of `run`. Returns whether `run` reached it. */
@@ -15,6 +18,10 @@ export async function interruptRun(
 
   async function interruptCall(methodName: string, method: Method, parameters: unknown[]) {
     const index = callCount++;
+    if (index === callIndex && FILE_WRITE_METHODS.includes(methodName))
+      await services.files.deleteFile(
+        String(parameters[methodName === 'copyExternalFile' ? 1 : 0]),
+      );
     if (interruption === 'failure' && index === callIndex) throw new Error('Injected failure');
     if (interruption === 'failure' || index < callIndex) return method(...parameters);
     const [batch] = parameters;
@@ -40,3 +47,4 @@ export async function interruptRun(
 type Method = (...parameters: unknown[]) => Promise<unknown>;
 
 const BATCH_WRITE_METHODS = ['setItems', 'removeItems'];
+const FILE_WRITE_METHODS = ['writeFile', 'writeFileInParts', 'copyExternalFile'];

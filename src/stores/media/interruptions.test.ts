@@ -29,6 +29,13 @@ async function runImports(services: TestServices) {
   return app;
 }
 
+async function reimportOldTree(services: TestServices) {
+  const app = await launchStores(services);
+  await app.importContent(buildMediaArchive(OLD_TREE, KEPT_TEXTS));
+  services.setPickedDirectory(KEPT_TEXTS);
+  await app.stores.media.getState().addDirectory();
+}
+
 async function createServicesWithRemovedTree() {
   const app = await runImports(await createServicesWithOldTree());
   const row = app.getRecentFiles().find(({ fileName }) => fileName === 'old.zip')!;
@@ -72,6 +79,15 @@ describe.each<Interruption>(['failure', 'crash'])('a %s at any call', (kind) => 
       expect(await readCatalogTexts(app)).toEqual(NEW_TEXTS);
       expect(listStoredMediaTexts(app)).toEqual(['Ada', 'Ben', 'Old', 'Will']);
     }
+  });
+
+  test("of a further import keeps the tree's own media", async () => {
+    for (const services of await interruptAtEachCall(
+      kind,
+      createServicesWithOldTree,
+      reimportOldTree,
+    ))
+      expect(await openAndReadTexts(services, OLD_TREE)).toEqual(OLD_TEXTS);
   });
 
   test('of a removal keeps the media that another tree uses', async () => {

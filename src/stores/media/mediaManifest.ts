@@ -1,9 +1,8 @@
-import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { FileService } from '@/services/FileService';
-import { parseJson } from '@/storage/parseJson';
 
+import { deleteJsonFile, getPendingPath, readJsonFile, writeJsonFile } from './jsonFile';
 import { MEDIA_SOURCE_KINDS, type MediaSourceKind } from './MediaSource';
 import { getMediaDirectory } from '../fileImport/importedCopies';
 
@@ -23,6 +22,10 @@ export type ManifestItem = z.infer<typeof manifestItemSchema> & { readonly owner
 
 const MANIFEST_FILE_NAME = 'manifest.json';
 const UNFINISHED_IMPORT_FILE_NAME = 'unfinished.json';
+const JSON_FILE_NAMES = [MANIFEST_FILE_NAME, UNFINISHED_IMPORT_FILE_NAME].flatMap((name) => [
+  name,
+  getPendingPath(name),
+]);
 const unfinishedImportSchema = z.object({ sourceKind: z.enum(MEDIA_SOURCE_KINDS) });
 
 export function getItemPath({ ownerHash, fileName }: ManifestItem): string {
@@ -42,11 +45,11 @@ export function writeManifest(
   items: readonly ManifestItem[],
 ): Promise<void> {
   const path = getMediaPath(fileHash, MANIFEST_FILE_NAME);
-  if (items.length === 0) return files.deleteFile(path);
+  if (items.length === 0) return deleteJsonFile(files, path);
   const storedItems = items.map((item) =>
     item.ownerHash === fileHash ? { ...item, ownerHash: undefined } : item,
   );
-  return files.writeFile(path, strToU8(JSON.stringify(storedItems)));
+  return writeJsonFile(files, path, storedItems);
 }
 
 /** Returns the kind of source whose import has not finished, if any. */
@@ -64,16 +67,14 @@ export function writeUnfinishedImport(
   sourceKind: MediaSourceKind | null,
 ): Promise<void> {
   const path = getMediaPath(fileHash, UNFINISHED_IMPORT_FILE_NAME);
-  if (sourceKind === null) return files.deleteFile(path);
-  return files.writeFile(path, strToU8(JSON.stringify({ sourceKind })));
+  if (sourceKind === null) return deleteJsonFile(files, path);
+  return writeJsonFile(files, path, { sourceKind });
 }
 
 /** Returns the names of the media files in the directory of `ownerHash`. */
 export async function listMediaFileNames(files: FileService, ownerHash: string): Promise<string[]> {
   const names = await files.listDirectory(getMediaDirectory(ownerHash));
-  return names.filter(
-    (name) => name !== MANIFEST_FILE_NAME && name !== UNFINISHED_IMPORT_FILE_NAME,
-  );
+  return names.filter((name) => !JSON_FILE_NAMES.includes(name));
 }
 
 /** Returns the items whose file exists. */
@@ -89,8 +90,4 @@ export async function filterStoredItems(
 
 export function getMediaPath(ownerHash: string, fileName: string): string {
   return `${getMediaDirectory(ownerHash)}/${fileName}`;
-}
-
-async function readJsonFile(files: FileService, path: string): Promise<unknown> {
-  return (await files.hasFile(path)) ? parseJson(strFromU8(await files.readFile(path))) : null;
 }
