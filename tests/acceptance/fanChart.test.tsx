@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as sourcesModule from '@/domain/analysis/evidence/findSourcedXrefs';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
@@ -106,4 +106,20 @@ test('the key explains the current colors', async () => {
   await selectMenuItem('More options', 'How to read the tree');
 
   expect(await screen.findByText(/^Each color is the line of one grandparent/)).toBeOnTheScreen();
+});
+
+test('switches to the other parents of the focus person', async () => {
+  await renderAppWithFile({
+    people: { Alice: { lines: ['1 FAMC @F1@', '2 PEDI adopted'] }, Adam: { sex: 'M' } },
+    families: [
+      { husband: 'Adam', children: ['Alice'] },
+      { wife: 'Beth', children: ['Alice'] },
+    ],
+  });
+  await selectTreeView('Fan');
+
+  await pressButton('Alice’s other parents');
+  await fireEvent.press(await screen.findByRole('radio', { name: /Adoptive father/ }));
+
+  expect(await findNode('Adam Test')).toBeOnTheScreen();
 });

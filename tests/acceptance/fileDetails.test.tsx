@@ -40,6 +40,17 @@ describe('File details', () => {
     expect(await screen.findByLabelText('Person: 1')).toBeOnTheScreen();
   });
 
+  test('opens the record of a family without members', async () => {
+    const recordLines = ['0 @F7@ FAM', '1 NOTE Eloped'];
+    await renderAppWithFile({ people: { orla: {} }, recordLines });
+    await openFileDetails();
+
+    await pressButton(/Families without people/);
+    await pressButton(/Family F7/);
+
+    expect(await screen.findByText(/Eloped/)).toBeOnTheScreen();
+  });
+
   test('opens the person of a problem', async () => {
     await renderAppWithFile({
       people: { orla: {}, tam: { name: 'Tam /Venn/', birthDate: '31 FEB 1702' } },
