@@ -1,4 +1,5 @@
 import { isContactStructure } from '../../gedcom/contactTags';
+import { removePrivateText } from '../../gedcom/privateMarkup';
 import { readRecord } from '../../gedcom/readRecord';
 import { isRestricted } from '../../gedcom/restrictionTags';
 import type { FamilyTree } from '../../model/FamilyTree';
@@ -39,7 +40,7 @@ function scrubEvent(event: GedEvent): GedEvent {
 
 /** Also removes the brackets and separators that are left without their text. */
 function scrubText(text: string | null): string | null {
-  const scrubbedText = text && removeContactDetails(text);
+  const scrubbedText = text && removeContactDetails(removePrivateText(text));
   if (scrubbedText === null || scrubbedText === text) return text;
   const textWithoutBrackets = scrubbedText.replace(/\([\s,;]*\)/g, '');
   return textWithoutBrackets.replace(/^[\s,;]+|[\s,;:]+$|[\s,;]+(?=[,;)])| +(?= )/g, '') || null;

@@ -162,3 +162,24 @@ test('removes an e-mail address from a name', () => {
 
   expect(buildPrintPrivacy(tree).getPerson(tree.people[0]!).fullName).not.toContain('example');
 });
+
+describe('text that a program marks as private', () => {
+  const lines = ['1 NOTE Kept bees{SECRET}', '1 EVEN Miner[[SECRET]]', '2 TYPE Work[[SECRET]]'];
+  const tree = buildTree({
+    people: { tam: { name: 'Tam[[SECRET]] /Venn/', deathDate: '1800', lines } },
+  });
+  const privacy = buildPrintPrivacy(tree, { includesDetails: true });
+  const person = privacy.getPerson(tree.people[0]!);
+
+  test('is cut out of a note', () => {
+    expect(privacy.getTexts(person).notes).toEqual(['Kept bees']);
+  });
+
+  test('is cut out of a fact', () => {
+    expect(person.events.at(-1)).toMatchObject({ value: 'Miner', typeDescription: 'Work' });
+  });
+
+  test('is cut out of a name', () => {
+    expect(person.fullName).toBe('Tam Venn');
+  });
+});

@@ -2,6 +2,7 @@ import { addSubtype, getEventRule, getPersonRule, type AllowRule } from './allow
 import { splitWords } from './hiddenNames';
 import { hasSensitiveText, redactDetail } from './redactDetail';
 import type { RedactionIndex } from './redactionIndex';
+import { removePrivateText, removePrivateValue } from '../../gedcom/privateMarkup';
 import { isRestricted } from '../../gedcom/restrictionTags';
 import { mapChildren } from '../../model/editNodes';
 import type { GedNode } from '../../model/GedNode';
@@ -53,17 +54,19 @@ export function createRedactor(
     return !DIGIT.test(part) && !words.some((word) => nameGroups.some((names) => names.has(word)));
   }
 
-  function scrubPlace(place: string): string {
+  function scrubPlace(originalPlace: string): string {
+    const place = removePrivateText(originalPlace);
     if (isPublicPlacePart(place)) return place.trim();
     const parts = splitPlaceParts(place);
     const publicParts = parts.filter(isPublicPlacePart);
     return publicParts.length === parts.length ? place.trim() : publicParts.join(PART_SEPARATOR);
   }
 
-  function redactNode(node: GedNode, parentTag: string, rule?: AllowRule): GedNode | null {
+  function redactNode(originalNode: GedNode, parentTag: string, rule?: AllowRule): GedNode | null {
+    const node = removePrivateValue(originalNode);
     const allowedValue = rule && !isRestricted(node) ? rule.getValue(node, scrubPlace) : null;
     if (allowedValue === null) {
-      return includesDetails ? redactDetail(node, parentTag, redaction) : null;
+      return includesDetails ? redactDetail(originalNode, parentTag, redaction) : null;
     }
     const value = includesDetails && !hasSensitiveText(node, redaction) ? node.value : allowedValue;
     return mapChildren({ ...node, value, pointer: null }, (child) =>

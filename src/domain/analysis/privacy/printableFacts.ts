@@ -1,4 +1,5 @@
 import type { Redactor } from './createRedactor';
+import { removePrivateText } from '../../gedcom/privateMarkup';
 import { isRestricted } from '../../gedcom/restrictionTags';
 import { getPreferredEvent } from '../../model/events';
 import { getChildValue, type GedNode } from '../../model/GedNode';
@@ -24,8 +25,8 @@ export function listPrintableEvents(
       owner,
       nodeIndex: event.nodeIndex,
       type: event.type,
-      typeDescription: getChildValue(node, 'TYPE') && event.typeDescription,
-      value: node.value === '' ? null : event.value,
+      typeDescription: getChildValue(node, 'TYPE') && getPublicText(event.typeDescription),
+      value: node.value === '' ? null : getPublicText(event.value),
       dateText: getChildValue(node, 'DATE'),
       place: getChildValue(node, 'PLAC'),
       qualifiers: mark ? { mark } : null,
@@ -34,6 +35,10 @@ export function listPrintableEvents(
       cachedDate: null,
     };
   });
+}
+
+function getPublicText(text: string | null): string | null {
+  return removePrivateText(text ?? '') || null;
 }
 
 /** The cemetery is scrubbed like a place. A burial's value counts only if it calls itself one. */

@@ -8,6 +8,7 @@ import {
   hasRestrictedName,
   hasRestrictedParentage,
 } from './restrictions';
+import { removePrivateText } from '../../gedcom/privateMarkup';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getMainParents } from '../../model/parents';
@@ -61,7 +62,8 @@ export function createPrintablePerson(person: Person, context: PrintContext): Pr
     context.revealedPeople.includes(person) || !(isHidden || (redactor && hasRestrictedName(node)));
   const showsLinkTypes = !(isHidden || (redactor && hasRestrictedParentage(node)));
   const placeholder = context.placeholderNames[redaction?.hiddenPeople.get(person) ?? 'private'];
-  const scrubName = redaction ? removeContactDetails : (name: string): string => name;
+  const scrubName = (name: string): string =>
+    redaction ? removeContactDetails(removePrivateText(name)) : name;
   const childLinks = showsLinkTypes ? person.familyAsChild : sortMainLinksFirst(person);
   const printablePerson = {
     [PRINTABLE]: true as const,
@@ -77,7 +79,7 @@ export function createPrintablePerson(person: Person, context: PrintContext): Pr
     givenName: showsName ? scrubName(person.givenName) : placeholder,
     surname: showsName ? scrubName(person.surname) : '',
     fullName: showsName ? scrubName(person.fullName) : placeholder,
-    nameDetails: showsName ? person.nameDetails : null,
+    nameDetails: showsName ? scrubNameDetails(person, scrubName) : null,
     sex: isHidden ? 'U' : person.sex,
     cemetery: isHidden ? null : readCemetery(person, node, redactor),
     events: new Array<GedEvent>(),
@@ -137,6 +139,21 @@ export function createPrintableLink(link: ChildLink, context: PrintContext): Chi
     disprovenParent:
       child.showsLinkTypes && link.disprovenParent ? context.getPerson(link.disprovenParent) : null,
   };
+}
+
+function scrubNameDetails(
+  { nameDetails }: Person,
+  scrubName: (name: string) => string,
+): Person['nameDetails'] {
+  return (
+    nameDetails && {
+      baseName: scrubName(nameDetails.baseName),
+      prefix: scrubName(nameDetails.prefix),
+      callName: scrubName(nameDetails.callName),
+      // Only the search reads them.
+      otherWords: [],
+    }
+  );
 }
 
 /** Among links without types a chart follows the first, which must be the one that the screen shows. */

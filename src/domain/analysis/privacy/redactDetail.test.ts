@@ -162,3 +162,36 @@ describe('personal data', () => {
     expect(exportTreeSpec(spec, { hidesLivingPeople: false })).toContain('SECRET');
   });
 });
+
+describe('text that a program marks as private', () => {
+  test.each<[string, ExtraLines]>([
+    ['braces in a note', { uncle: ['1 NOTE Kept {SECRET} bees'] }],
+    ['double brackets in a note', { uncle: ['1 NOTE Kept [[SECRET]] bees'] }],
+    ['several lines', { uncle: ['1 NOTE Kept {a', '2 CONT SECRET', '2 CONT b} bees'] }],
+    ['nested markers', { uncle: ['1 NOTE Kept {a {b} SECRET} bees'] }],
+    ['an unclosed marker', { uncle: ['1 NOTE Kept bees [[SECRET'] }],
+    ['a shared note', { uncle: ['1 NOTE @N1@'], records: ['0 @N1@ NOTE Kept {SECRET} bees'] }],
+    ["an event's note", { uncle: ['1 BURI', '2 NOTE Kept {SECRET} bees'] }],
+    ["a fact's value", { uncle: ['1 OCCU Kept [[SECRET]] bees'] }],
+    ['a place', { uncle: ['1 BURI', '2 PLAC Kept [[SECRET]] bees'] }],
+  ])('is cut out: %s', (_name, lines) => {
+    const text = exportWithDetails(lines);
+
+    expect(text).not.toContain('SECRET');
+    expect(text).toMatch(/Kept +bees/);
+  });
+
+  test('removes a note that has no other text, with its citation', () => {
+    expect(exportWithDetails({ uncle: ['1 NOTE {a}', '2 SOUR SECRET'] })).not.toContain('SECRET');
+  });
+
+  test('is cut out of a name in a default export', () => {
+    const spec = buildLivingFamily({ uncle: ['1 NAME Tam [[SECRET]] /Venn/'] });
+
+    expect(exportTreeSpec(spec, {})).not.toContain('SECRET');
+  });
+
+  test('does not include the braces of an identifier', () => {
+    expect(exportWithDetails({ uncle: ['1 _UID {C215-9E8E}'] })).toContain('{C215-9E8E}');
+  });
+});

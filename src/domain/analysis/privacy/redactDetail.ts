@@ -2,6 +2,7 @@ import { removeContactDetails } from './contactDetails';
 import type { RedactionIndex } from './redactionIndex';
 import { isContactStructure } from '../../gedcom/contactTags';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
+import { removePrivateValue } from '../../gedcom/privateMarkup';
 import { isRestricted } from '../../gedcom/restrictionTags';
 import { mapChildren } from '../../model/editNodes';
 import type { GedNode } from '../../model/GedNode';
@@ -12,16 +13,18 @@ const ATTACHMENT_TAGS: ReadonlySet<string> = new Set(['NOTE', 'SNOTE', 'TEXT', '
 const UNSCANNED_TAG = /^(?:_?UID|_APID|LATI|LONG)$/;
 
 /**
- * Returns a note, a citation or a fact outside the allowlist, without its contact details and
- * its sensitive attachments. Returns null when any other part of it is sensitive: the date and
- * place of "Wedding of Emma Hart" must go with its title.
+ * Returns a note, a citation or a fact outside the allowlist, without its private text, contact
+ * details and sensitive attachments. Returns null when any other part of it is sensitive: the date
+ * and place of "Wedding of Emma Hart" must go with its title.
  */
 export function redactDetail(
-  node: GedNode,
+  originalNode: GedNode,
   parentTag: string,
   index: RedactionIndex,
 ): GedNode | null {
-  if (isRestricted(node) || isContactStructure(node, parentTag)) return null;
+  const node = removePrivateValue(originalNode);
+  const isWhollyPrivate = node.value === '' && originalNode.value !== '';
+  if (isWhollyPrivate || isRestricted(node) || isContactStructure(node, parentTag)) return null;
   if (containsSensitiveText(node, index) || pointsToHiddenPerson(node, index)) return null;
   return mapChildren(node, (child) => redactDetail(child, node.tag, index));
 }
