@@ -74,3 +74,18 @@ test('for a living person, ends today', () => {
 
   expect(events).toEqual(['parent DEAT']);
 });
+
+test.each([
+  ['after the marriage', '1900', ['DEAT']],
+  ['before the marriage', '1920', []],
+  ['with an undated marriage', undefined, []],
+])("lists a stepchild's death only if it follows the marriage: %s", (_, marriageDate, types) => {
+  const tree = buildTree({
+    people: { ada: ADA, son: { deathDate: '1910', lines: ['1 FAMC @F1@', '2 _MREL Step'] } },
+    families: [{ husband: 'husband', wife: 'ada', children: ['son'], marriageDate }],
+  });
+
+  const events = listRelativeEvents(getPerson(tree, 'ada'), TODAY_KEY);
+
+  expect(events.map(({ type }) => type)).toEqual(types);
+});

@@ -1,6 +1,6 @@
 import { findKnownLifetime } from './findKnownLifetime';
 import { listRelativeGroups, type AcceptedRelative, type Relative } from './listRelativeGroups';
-import { getPreferredEvent } from '../../model/events';
+import { getMarriageDate } from '../../model/events';
 import { createDateKey, removeApproximationMargin, type DateWithYear } from '../../model/GedDate';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import { getLifeEnd, getLifeStart, type LifeSpanBound } from '../../model/lifeSpan';
@@ -44,14 +44,27 @@ export function listRelativeEvents(person: Person, todayKey: number): RelativeEv
     if (birth && isBirthInLife(birth.date)) {
       entries.push({ event: { ...birth, relative }, orderKey: birth.date.sortKey });
     }
-    if (death && isDeathInLife(death.date, relative)) {
+    if (
+      death &&
+      isDeathInLife(death.date, relative) &&
+      wasRelatedAt(death.date, person, relative)
+    ) {
       entries.push({ event: { ...death, relative }, orderKey: getDeathOrderKey(death.date) });
     }
   }
   return entries
     .sort((first, second) => first.orderKey - second.orderKey)
-    .map(({ event }) => event)
-    .filter((event) => !isDisproven(event));
+    .map(({ event }) => event);
+}
+
+/** A stepchild is related to `person` only from the marriage on. */
+function wasRelatedAt(date: DateWithYear, person: Person, relative: AcceptedRelative): boolean {
+  if (relative.role !== 'child' || relative.pedigree !== 'step') return true;
+  return person.familyAsSpouse.some(
+    (family) =>
+      family.childLinks.some(({ child }) => child === relative.person) &&
+      isCertainlyBefore(getMarriageDate(family), date),
+  );
 }
 
 /** Lists a relative once, even if several families hold them. */
@@ -73,8 +86,4 @@ function hasListedRole(relative: Relative): relative is AcceptedRelative {
 /** A death in "1901" follows a birth on 5 March 1901. */
 function getDeathOrderKey({ year, month, day, sortKey }: DateWithYear): number {
   return day === null ? createDateKey(year, month ?? 12, 31) : sortKey;
-}
-
-function isDisproven({ relative, type }: RelativeEvent): boolean {
-  return getPreferredEvent(relative.person, type)?.qualifiers?.mark === 'disproven';
 }
