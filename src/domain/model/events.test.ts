@@ -1,6 +1,8 @@
 import { buildPerson } from '@tests/builders/buildTree';
 
 import { getPreferredEvent } from './events';
+import { getLifeEvents } from './lifeEvents';
+import { getLifeStart, hasDeathRecord } from './lifeSpan';
 
 function getPreferredBirth(...births: string[]) {
   const lines = births.map((birth) => `1 BIRT\n${birth}`);
@@ -28,4 +30,28 @@ test.each(['2 PLAC Clun', '2 DATE unknown', '2 DATE 1851\n2 _PROOF disproven'])(
 
 test('prefers the first of several undated events', () => {
   expect(getPreferredBirth('2 PLAC Clun', '2 PLAC Bath')?.place).toBe('Clun');
+});
+
+describe('a sole disproven event', () => {
+  const DISPROVEN_LINES = ['2 DATE 1851', '2 _PROOF disproven'];
+
+  test('is not the preferred one', () => {
+    expect(getPreferredBirth(DISPROVEN_LINES.join('\n'))).toBeNull();
+  });
+
+  test('gives way to a baptism as the start of a life', () => {
+    const person = buildPerson({ lines: ['1 BIRT', ...DISPROVEN_LINES, '1 CHR', '2 DATE 1860'] });
+
+    expect(getLifeStart(person)?.type).toBe('CHR');
+  });
+
+  test('is no death record', () => {
+    expect(hasDeathRecord(buildPerson({ lines: ['1 DEAT', ...DISPROVEN_LINES] }))).toBe(false);
+  });
+
+  test('is listed without an age', () => {
+    const person = buildPerson({ birthDate: '1800', lines: ['1 DEAT', ...DISPROVEN_LINES] });
+
+    expect(getLifeEvents(person).at(-1)).toMatchObject({ event: { type: 'DEAT' }, age: null });
+  });
 });

@@ -35,11 +35,15 @@ export function getEventDate(event: GedEvent | null): GedDate | null {
   return event.cachedDate;
 }
 
-/** Returns the event of `type` that every screen and tool takes as the fact. */
+export function isDisproven({ qualifiers }: GedEvent): boolean {
+  return qualifiers?.mark === 'disproven';
+}
+
+/** Returns the event of `type` that every screen and tool takes as the fact; never a disproven one. */
 export function getPreferredEvent(owner: Person | Family, type: string): GedEvent | null {
   let preferredEvent: GedEvent | null = null;
   for (const event of owner.events) {
-    if (event.type !== type) continue;
+    if (event.type !== type || isDisproven(event)) continue;
     if (preferredEvent === null || rankEvent(event) < rankEvent(preferredEvent)) {
       preferredEvent = event;
     }

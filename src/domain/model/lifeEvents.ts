@@ -1,5 +1,5 @@
 import type { Age } from './age';
-import { getEventDate } from './events';
+import { getEventDate, isDisproven } from './events';
 import { getStage, STAGES } from './eventStages';
 import { groupEventVersions } from './eventVersions';
 import { isCertainlyBefore } from './isCertainlyBefore';
@@ -17,7 +17,7 @@ export interface LifeEvent {
   /** The preferred version of the occurrence. */
   readonly event: GedEvent;
   readonly otherVersions: readonly GedEvent[];
-  /** Computed from the dates. Null for an undated event, at the start of life and after death. */
+  /** Computed from the dates. Null for an undated or disproven event, at the start of life and after death. */
   readonly age: Age | null;
 }
 
@@ -51,7 +51,8 @@ function computeAgeAtEvent(
   end: LifeSpanBound | null,
 ): Age | null {
   const isLifeStart = stage < STAGES.life && event.type === start?.type;
-  if (stage === STAGES.birth || stage > STAGES.death || isLifeStart) return null;
+  if (stage === STAGES.birth || stage > STAGES.death || isLifeStart || isDisproven(event))
+    return null;
   const date = getEventDate(event);
   const age = computeAgeAtDate(start, date);
   if (stage === STAGES.death || age === null) return age;

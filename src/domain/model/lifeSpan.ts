@@ -1,6 +1,6 @@
 import { computeAge, type Age } from './age';
 import { isLifeEnd } from './death';
-import { getPreferredEvent, getEventDate } from './events';
+import { getPreferredEvent, getEventDate, isDisproven } from './events';
 import { hasYear, type DateWithYear, type GedDate } from './GedDate';
 import { getRecordedAgeText, parseRecordedAge, type RecordedAge } from './recordedAge';
 import type { Person } from './records';
@@ -25,9 +25,9 @@ export function getLifeEnd(person: Person): LifeSpanBound | null {
   return findBound(person, END_TYPES);
 }
 
-/** Returns whether `person` has a death, burial or cremation, dated or not. */
+/** Returns whether `person` has a death, burial or cremation that is not disproven, dated or not. */
 export function hasDeathRecord(person: Person): boolean {
-  return person.events.some(isLifeEnd);
+  return person.events.some((event) => isLifeEnd(event) && !isDisproven(event));
 }
 
 /** Returns the age at `date` of a life that began at `start`. An age from a baptism is inexact. */

@@ -1,7 +1,7 @@
 import type { Sex } from '../../model/records';
 
 /** Increase it when one file gives other fingerprints than before, so that they are refreshed. */
-export const FINGERPRINT_VERSION = 1;
+export const FINGERPRINT_VERSION = 2;
 
 /** An `indirect` relative is a parent, spouse or child of a close relative. */
 export const RELATIVE_ROLES = ['parent', 'spouse', 'child', 'indirect'] as const;

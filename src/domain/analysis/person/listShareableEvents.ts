@@ -2,17 +2,18 @@ import { isContactStructure } from '../../gedcom/contactTags';
 import { removePrivateText } from '../../gedcom/privateMarkup';
 import { readRecord } from '../../gedcom/readRecord';
 import { isRestricted } from '../../gedcom/restrictionTags';
+import { isDisproven } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getLifeEvents } from '../../model/lifeEvents';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { removeContactDetails } from '../privacy/contactDetails';
 
-/** Returns the life events without identity numbers, contact details and restricted facts. */
+/** Returns the life events without identity numbers, contact details, restricted or disproven facts. */
 export function listShareableEvents(tree: FamilyTree, person: Person): GedEvent[] {
   const owners = [person, ...person.familyAsSpouse];
   const privateEvents = new Set(owners.flatMap((owner) => findPrivateEvents(tree, owner)));
   return getLifeEvents(person).flatMap(({ event }) =>
-    privateEvents.has(event) ? [] : scrubEvent(event),
+    privateEvents.has(event) || isDisproven(event) ? [] : scrubEvent(event),
   );
 }
 

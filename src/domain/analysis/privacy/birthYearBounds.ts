@@ -1,5 +1,5 @@
 import { MAX_LIVING_AGE_YEARS } from '../../model/death';
-import { getBirthDate, getDeathDate, getEventDate } from '../../model/events';
+import { getBirthDate, getDeathDate, getEventDate, isDisproven } from '../../model/events';
 import { getKeyYear, type GedDate } from '../../model/GedDate';
 import { getLifeEnd } from '../../model/lifeSpan';
 import type { Person } from '../../model/records';
@@ -41,11 +41,19 @@ function findEarliestYear(person: Person, parents: readonly Person[]): number {
       if (event.type === 'MARR') lifeKey = selectLaterKey(lifeKey, getEventDate(event));
     }
   }
-  for (const parent of parents) birthKey = selectLaterKey(birthKey, getBirthDate(parent));
+  for (const parent of parents) birthKey = selectLaterKey(birthKey, getStatedBirthDate(parent));
   for (const child of getBirthChildren(person))
-    lifeKey = selectLaterKey(lifeKey, getBirthDate(child));
-  for (const spouse of getSpouses(person)) lifeKey = selectLaterKey(lifeKey, getBirthDate(spouse));
+    lifeKey = selectLaterKey(lifeKey, getStatedBirthDate(child));
+  for (const spouse of getSpouses(person))
+    lifeKey = selectLaterKey(lifeKey, getStatedBirthDate(spouse));
   return Math.max(getKeyYear(birthKey), getKeyYear(lifeKey) - MAX_LIVING_AGE_YEARS);
+}
+
+/** Falls back to a disproven birth, which can only hide more people when it raises a lower bound. */
+function getStatedBirthDate(person: Person): GedDate | null {
+  return (
+    getBirthDate(person) ?? getEventDate(person.events.find(({ type }) => type === 'BIRT') ?? null)
+  );
 }
 
 function selectLaterKey(key: number, date: GedDate | null): number {
@@ -60,10 +68,13 @@ function findLatestYear(person: Person, parents: readonly Person[], earliestYear
     if (year >= earliestYear && year < latestYear) latestYear = year;
   }
 
-  for (const event of person.events) addUpperBound(getEventDate(event), 0);
+  for (const event of person.events) {
+    if (!isDisproven(event)) addUpperBound(getEventDate(event), 0);
+  }
   for (const family of person.familyAsSpouse) {
     for (const event of family.events) {
-      if (event.type === 'MARR') addUpperBound(getEventDate(event), -MIN_MARRIAGE_AGE_YEARS);
+      if (event.type === 'MARR' && !isDisproven(event))
+        addUpperBound(getEventDate(event), -MIN_MARRIAGE_AGE_YEARS);
     }
   }
   for (const parent of parents) addUpperBound(getDeathDate(parent), MAX_POSTHUMOUS_BIRTH_YEARS);

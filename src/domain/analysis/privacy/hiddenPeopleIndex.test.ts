@@ -263,3 +263,18 @@ test('shows a person who is only locked', () => {
 test('shows a person of whom only one fact is restricted', () => {
   expect(getReasonForPerson({ lines: ['1 DEAT Y', '2 RESN privacy'] })).toBeNull();
 });
+
+test.each(['BIRT', 'DEAT'])('a disproven %s does not make a person look old', (tag) => {
+  const lines = [`1 ${tag}`, '2 DATE 1850', '2 _PROOF disproven'];
+
+  expect(getReasonForPerson({ lines })).toBe('living');
+});
+
+test("a child's disproven birth still casts doubt on an early birth of the parent", () => {
+  const child = { lines: ['1 BIRT', '2 DATE 1990', '2 _PROOF disproven'] };
+  const families = [{ wife: 'subject', children: ['child'] }];
+
+  expect(getHiddenReason({ people: { subject: { birthDate: '1860' }, child }, families })).toBe(
+    'living',
+  );
+});

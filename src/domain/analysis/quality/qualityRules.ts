@@ -1,7 +1,7 @@
 import type { QualityIssue, QualityRuleName } from './QualityIssue';
 import type { RuleSubject } from './RuleSubject';
 import { computeMaximumAgeYears, computeMinimumAgeYears } from '../../model/age';
-import { getEventDate, getMarriageDate } from '../../model/events';
+import { getEventDate, getMarriageDate, isDisproven } from '../../model/events';
 import { hasYear, type GedDate } from '../../model/GedDate';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { Family, Person } from '../../model/records';
@@ -93,7 +93,7 @@ export const QUALITY_RULES: readonly QualityRule[] = [
       function checkRecord(record: Person | Family): void {
         for (const event of record.events) {
           const date = getEventDate(event);
-          if (!hasYear(date) || date.earliestKey <= todayKey) continue;
+          if (!hasYear(date) || date.earliestKey <= todayKey || isDisproven(event)) continue;
           // A family's event is reported once, for its first member.
           if (getRecordSubjects(record)[0] === person)
             reportIssue({ rule: 'futureEvent', person, event });
