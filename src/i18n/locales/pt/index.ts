@@ -1,13 +1,12 @@
 import '@formatjs/intl-listformat/locale-data/pt.js';
 import '@formatjs/intl-pluralrules/locale-data/pt.js';
 
-import dates from './dates.json';
+import catalog from './catalog.json';
 import { portugueseKinship } from '../../kinship/portuguese';
 import type { Locale } from '../../Locale';
-import { catalog } from '../en/catalog';
 
 export const locale: Locale = {
-  catalog: { ...catalog, dates },
+  catalog,
   kinship: portugueseKinship,
   // CLDR selects `_one` for 0, but "0 pessoas" is the usual form in Brazil and in Portugal.
   pluralAliases: ['_many', '_zero'],
