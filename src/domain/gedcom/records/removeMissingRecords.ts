@@ -24,17 +24,28 @@ export function* removeMissingRecords(draft: TreeDraft): ChunkedTask<void> {
     return isValid;
   }
 
+  /** Returns `links` itself when all are valid, as they are in nearly every record. */
+  function filterLinks<Link>(
+    source: Person | Family,
+    links: Link[],
+    getTarget: (link: Link) => Person | Family,
+  ): Link[] {
+    for (const link of links) {
+      if (getTarget(link).index !== PLACEHOLDER_INDEX) continue;
+      return links.filter((candidate) => validateLink(source, getTarget(candidate)));
+    }
+    return links;
+  }
+
   function filterFamilyLinks(family: FamilyDraft): void {
     if (family.husband && !validateLink(family, family.husband)) family.husband = null;
     if (family.wife && !validateLink(family, family.wife)) family.wife = null;
-    family.childLinks = family.childLinks.filter(({ child }) => validateLink(family, child));
+    family.childLinks = filterLinks(family, family.childLinks, ({ child }) => child);
   }
 
   function filterPersonLinks(person: PersonDraft): void {
-    person.familyAsChild = person.familyAsChild.filter(({ family }) =>
-      validateLink(person, family),
-    );
-    person.familyAsSpouse = person.familyAsSpouse.filter((family) => validateLink(person, family));
+    person.familyAsChild = filterLinks(person, person.familyAsChild, ({ family }) => family);
+    person.familyAsSpouse = filterLinks(person, person.familyAsSpouse, (family) => family);
   }
 
   yield* scaleProgress(forEachInBatches(draft.forwardReferences, removePlaceholder), 0, 0.2);
