@@ -57,6 +57,27 @@ test.each([
   expect(formatMessage(language, '{{total, number}}', { total: 12345 })).toBe(expected);
 });
 
+test.each([
+  ['style: percent', 0.42, '42%'],
+  ['minimumFractionDigits: 2', 1.5, '1.50'],
+  ['maximumFractionDigits: 1', 1.26, '1.3'],
+  ['maximumSignificantDigits: 2', 12345, '12,000'],
+])('formats a number with the option %s', (option, value, expected) => {
+  expect(formatMessage('en', `{{value, number(${option})}}`, { value })).toBe(expected);
+});
+
+test('messages with different values share one Intl.NumberFormat', () => {
+  const { i18n } = launchIn('en');
+  const constructorSpy = jest.spyOn(Intl, 'NumberFormat');
+
+  for (const name of ['Ann', 'Ben', 'Cleo']) {
+    i18n.t('missingKey', { defaultValue: '{{name}}: {{total, number}}', name, total: 2 });
+  }
+
+  expect(constructorSpy).toHaveBeenCalledTimes(1);
+  constructorSpy.mockRestore();
+});
+
 describe('plural forms', () => {
   function selectForm(language: Language, count: number): string {
     const { i18n, getActiveLocale } = launchIn(language);

@@ -9,6 +9,7 @@ import { initReactI18next } from 'react-i18next';
 import type { Language } from '@/storage/languages';
 
 import { addPluralAliases } from './addPluralAliases';
+import { formatNumberPlaceholder } from './formatNumberPlaceholder';
 import { loadLocale } from './loadLocale';
 import type { Locale } from './Locale';
 import type { catalog } from './locales/en/catalog';
@@ -32,6 +33,7 @@ void i18n.use(initReactI18next).init({
   // Text components do not interpret markup.
   interpolation: { escapeValue: false },
 });
+i18n.services.formatter?.add('number', formatNumberPlaceholder);
 
 let active: { readonly language: Language; readonly locale: Locale } | null = null;
 
