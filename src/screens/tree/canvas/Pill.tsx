@@ -33,7 +33,6 @@ export function Pill({
   const textStyle = {
     color: isGold ? palette.onGold : palette.primary,
     fontSize: FONT_SIZE * resolution,
-    lineHeight: (TAG_HEIGHT - 2) * resolution,
   };
   return (
     <View aria-hidden style={[styles.pill, pillStyle]}>
@@ -51,5 +50,6 @@ export function Pill({
 
 const styles = StyleSheet.create({
   pill: { justifyContent: 'center', maxWidth: '100%' },
-  text: { fontWeight: '700' },
+  // A `lineHeight` does not shrink with the font: if it exceeds the pill, the font drops to 4 points.
+  text: { includeFontPadding: false, fontWeight: '700' },
 });

@@ -11,7 +11,7 @@ import { EmptyBox } from '../EmptyBox';
 
 const FONT_SIZE = 11.5;
 const LINE_HEIGHT = 14;
-const PADDING = 8;
+const MARGIN = 8;
 
 interface PedigreeGapViewProps {
   readonly gap: PedigreeGap;
@@ -26,7 +26,8 @@ export const PedigreeGapView = memo(function PedigreeGapView({
 }: PedigreeGapViewProps): ReactNode {
   const { t } = useTranslation('lineage');
   const textStyle = {
-    paddingHorizontal: PADDING * resolution,
+    // Android fits the font to the width of the view, including any padding.
+    marginHorizontal: MARGIN * resolution,
     fontSize: FONT_SIZE * resolution,
     lineHeight: LINE_HEIGHT * resolution,
   };
