@@ -153,6 +153,8 @@ const styles = StyleSheet.create({
     height: LABEL_HEIGHT,
     marginTop: -LABEL_HEIGHT / 2,
     lineHeight: LABEL_HEIGHT,
+    // iOS draws no shadow without an offset.
+    textShadowOffset: { width: 0, height: 0 },
     textShadowRadius: 3,
   },
   pinLabel: { fontFamily: SERIF_FONT_FAMILY, fontSize: PIN_LABEL_FONT_SIZE },

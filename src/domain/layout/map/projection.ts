@@ -16,7 +16,7 @@ export const WORLD_BOUNDS: Bounds = {
   right: WORLD_SIZE / 2,
   bottom: WORLD_SIZE / 2,
 };
-/** The whole world is then narrower than any phone. */
+/** The whole world is then narrower than any phone. Android cannot apply a scale below 0.0032. */
 export const MIN_MAP_SCALE = 0.004;
 
 const MAX_LATITUDE = 85;
