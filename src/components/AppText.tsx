@@ -6,6 +6,8 @@ import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
+const SOFT_HYPHEN = '\u00ad';
+
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
   body: 'onSurfaceVariant',
   caption: 'caption',
@@ -33,10 +35,14 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  const { children } = textProps;
+  const hasSoftHyphen = typeof children === 'string' && children.includes(SOFT_HYPHEN);
 
   return (
     <Text
       accessibilityLanguage={getActiveLanguage()}
+      // With 'none', Android ignores soft hyphens. With 'normal', it would also hyphenate names.
+      android_hyphenationFrequency={hasSoftHyphen ? 'normal' : 'none'}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}
