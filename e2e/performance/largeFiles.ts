@@ -19,7 +19,7 @@ export const TOOLS = {
   'To find': { text: /things? to find$|^Nothing left to find$/ },
   Places: { text: /^[\d,]+ places?$/ },
   Sources: { text: /^All sources$|^No sources in this file$/ },
-  'Relationship calculator': { text: /^Choose the second person$/ },
+  'Relationship calculator': { text: /^Choose the first person$/ },
   'Data quality': { text: /^[\d,]+ issues?$|^No issues found$/ },
   'Duplicate finder': { text: /possible duplicate|^No duplicates found$/, allowsProgressBar: true },
   Export: { text: /will appear as|^Nobody in this branch is living$/ },
