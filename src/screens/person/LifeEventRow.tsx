@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -25,7 +25,7 @@ interface LifeEventRowProps {
 }
 
 /** Opens the evidence for the event. */
-export function LifeEventRow({
+export const LifeEventRow = memo(function LifeEventRow({
   person,
   lifeEvent,
   summary,
@@ -67,7 +67,7 @@ export function LifeEventRow({
       )}
     </EventRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footerLine: { marginTop: 2 },

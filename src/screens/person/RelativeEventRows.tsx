@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -25,7 +25,7 @@ interface RelativeEventRowsProps {
 }
 
 /** The births and deaths of relatives between two life events. Each row opens its relative. */
-export function RelativeEventRows({
+export const RelativeEventRows = memo(function RelativeEventRows({
   subject,
   events,
   isFirst,
@@ -64,7 +64,7 @@ export function RelativeEventRows({
       {showMoreButton}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2, borderWidth: 2 },
