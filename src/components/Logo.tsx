@@ -21,7 +21,7 @@ interface LogoProps {
   readonly size: number;
 }
 
-/** Memoized, because it stands above a progress bar that renders many times a second. */
+/** Memoized, because it stands above a progress bar that renders at each report. */
 export const Logo = memo(function Logo({ size }: LogoProps): ReactNode {
   const { gold } = usePalette();
   return (
