@@ -43,7 +43,8 @@ function getFacts({ fullName, sex, events }: Person) {
       // A 7.0 tag that 5.5.1 lacks is written as an extension tag.
       type: event.type.replace(/^_/, ''),
       sortKey: getEventDate(event)?.sortKey,
-      place: event.place,
+      // An export keeps a description in PLAC, which is a value only in Family Tree Maker's files.
+      placeOrValue: event.place ?? event.value,
     })),
   };
 }

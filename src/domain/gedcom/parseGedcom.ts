@@ -6,6 +6,7 @@ import { createPrefixCache } from './lines/PrefixCache';
 import { applyMarriageNotes } from './records/applyMarriageNotes';
 import { assignGeneratedXrefs } from './records/assignGeneratedXrefs';
 import { completeLinks } from './records/completeLinks';
+import { movePlaceDescriptions } from './records/movePlaceDescriptions';
 import { parseRecord } from './records/parseRecord';
 import { removeMissingRecords } from './records/removeMissingRecords';
 import { addWarning, createTreeDraft } from './records/TreeDraft';
@@ -73,6 +74,7 @@ export function* parseGedcom(
     warnings: draft.warnings,
     warningCounts: draft.warningCounts,
   };
+  yield* scaleProgress(movePlaceDescriptions(tree), 1, 1);
   yield* scaleProgress(applyMarriageNotes(tree, draft), 1, 1);
   return { ...tree, eventCount: draft.eventCount };
 }

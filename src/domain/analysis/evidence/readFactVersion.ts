@@ -34,7 +34,10 @@ function findFieldNodes(eventNode: GedNode, event: GedEvent): GedNode[] {
         if (value === event.dateText) return node;
         return node.children.filter((child) => `(${child.value.trim()})` === event.dateText);
       case 'PLAC':
-        return normalizePlaceName(value) === normalizePlaceName(event.place) ? node : [];
+        // A description that is written as PLAC has become the event's value.
+        return normalizePlaceName(value) === normalizePlaceName(event.place ?? event.value)
+          ? node
+          : [];
       case 'TYPE':
         // A TYPE such as "TitleOfNobility" has become the event's type.
         return value === event.typeDescription || findDescribedKind(value)?.type === event.type

@@ -20,15 +20,19 @@ export function listPrintableEvents(
     const originalNode = recordNode.children[event.nodeIndex];
     const node = originalNode && redactor.redactFact(originalNode, event);
     if (!node) return [];
+    const place = getChildValue(node, 'PLAC');
+    const value = node.value === '' ? null : getPublicText(event.value);
+    // The parser has read such a PLAC as the event's value.
+    const isPlaceDescription = place !== null && event.place === null;
     const mark = event.qualifiers?.mark;
     return {
       owner,
       nodeIndex: event.nodeIndex,
       type: event.type,
       typeDescription: getChildValue(node, 'TYPE') && getPublicText(event.typeDescription),
-      value: node.value === '' ? null : getPublicText(event.value),
+      value: isPlaceDescription ? place : value,
       dateText: getChildValue(node, 'DATE'),
-      place: getChildValue(node, 'PLAC'),
+      place: isPlaceDescription ? null : place,
       qualifiers: mark ? { mark } : null,
       isAsserted: true,
       parseDate: event.parseDate,
