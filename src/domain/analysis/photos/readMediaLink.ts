@@ -1,5 +1,6 @@
 import { readCrop, type Crop } from './crop';
-import { getImageExtension } from './mediaCatalog';
+import { isDocumentTitle } from './isDocumentTitle';
+import { getFileName, getImageExtension } from './mediaCatalog';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { resolveNode } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
@@ -23,7 +24,7 @@ export interface MediaReference {
   readonly dateText: string | null;
   readonly crop: Crop | null;
   readonly isImage: boolean;
-  /** Null for an image whose media type states neither. */
+  /** Null for an image whose media type, title and file name state neither. */
   readonly statedKind: MediaKind | null;
 }
 
@@ -44,7 +45,7 @@ export function readMediaLink(tree: FamilyTree, link: GedNode): MediaReference[]
       // GEDCOM 7 applies CROP to the first image of a record with several files.
       crop: cropNode && file === firstImage ? readCrop(cropNode) : null,
       isImage,
-      statedKind: isImage ? readStatedKind(file, media) : 'document',
+      statedKind: isImage ? readStatedKind(file, media, title) : 'document',
     };
   });
 }
@@ -64,11 +65,14 @@ function isImageFile(file: GedNode, media: GedNode): boolean {
   return getImageExtension(file.value.trim()) !== null || IMAGE_FORMAT.test(format);
 }
 
-function readStatedKind(file: GedNode, media: GedNode): MediaKind | null {
+function readStatedKind(file: GedNode, media: GedNode, title: string | null): MediaKind | null {
   const nodes = [file, media].flatMap((node) => [...findChildren(node, 'FORM'), node]);
   const mediaType = findFirstValue(nodes, MEDIA_TYPE_TAGS) ?? '';
   if (PHOTO_TYPE.test(mediaType)) return 'photo';
-  return DOCUMENT_TYPE.test(mediaType) ? 'document' : null;
+  const isDocument =
+    DOCUMENT_TYPE.test(mediaType) ||
+    isDocumentTitle(`${title ?? ''} ${getFileName(file.value.trim())}`);
+  return isDocument ? 'document' : null;
 }
 
 function findFirstValue(nodes: readonly GedNode[], tags: readonly string[]): string | null {

@@ -48,6 +48,8 @@ test.each([
     ['1 OBJE', '2 FILE a.jpg', '3 FORM jpg', '4 TYPE photo', '4 _MTYPE document'],
   ],
   ['an own image that a citation links too', ['1 OBJE @M1@', '1 SOUR Register', '2 OBJE @M1@']],
+  ['an image titled as a record', ['1 OBJE', '2 FILE a.jpg', '2 TITL Acte de Baptême de Louis']],
+  ['an image named as a record', ['1 OBJE', '2 FILE scans/Ada_BirthCertificate.jpg']],
   ['a dangling link', ['1 OBJE @M9@', '1 OBJE @VOID@']],
 ])('%s is no portrait', (_description, lines) => {
   expect(readAdaPortraits(lines)).toEqual([]);
@@ -92,4 +94,12 @@ test('findStoredPhotos skips the images that the catalog lacks', () => {
   expect(findStoredPhotos(new Map([['second.jpg', 'uri']]), portraits)).toEqual([
     { uri: 'uri', crop: null },
   ]);
+});
+
+test.each([
+  ['a directory named like a record', ['2 FILE Census/ada.jpg']],
+  ['a title with the name Will', ['2 FILE a.jpg', '2 TITL Will and Ada']],
+  ['the medium photo', ['2 FILE a.jpg', '2 TITL Ada with her certificate', '2 _TYPE PHOTO']],
+])('an image with %s is a portrait', (_description, lines) => {
+  expect(readAdaPortraits(['1 OBJE', ...lines])).toHaveLength(1);
 });
