@@ -39,9 +39,14 @@ export class FileContext {
       : this.isNamedInFull(match);
   }
 
+  /** Returns the number of the file's place names in the country of `entry`. */
+  countNamesInCountry(entry: GazetteerEntry): number {
+    return this.nameCountsByCountry.get(getCountryRow(entry)) ?? 0;
+  }
+
   isInHomeCountry(entry: GazetteerEntry, minShare = MIN_HOME_SHARE): boolean {
     const countryRow = getCountryRow(entry);
-    const count = this.nameCountsByCountry.get(countryRow) ?? 0;
+    const count = this.countNamesInCountry(entry);
     return (
       count >= this.nameCount * minShare &&
       (count >= MIN_HOME_NAME_COUNT || this.qualifiedRows.has(countryRow))

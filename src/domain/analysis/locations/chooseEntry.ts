@@ -106,7 +106,15 @@ function isCredibleAlone(
   if (isSmallTown && namesakes.length >= MIN_COMMON_NAME_COUNT) return false;
   const isDoubtful = isVillage || (hasUnknownArea && !isWellKnown);
   if (context.isInHomeCountry(entry, isDoubtful ? MIN_VILLAGE_HOME_SHARE : undefined)) return true;
-  return !hasUnknownArea && isWellKnown;
+  // "Belem" is not the city in Brazil if the file has more places in Portugal.
+  const hasLikelierNamesake =
+    entry.kind === 'town' &&
+    namesakes.some(
+      (namesake) =>
+        !namesake.isAlternate &&
+        context.countNamesInCountry(namesake) > context.countNamesInCountry(entry),
+    );
+  return !hasUnknownArea && isWellKnown && !hasLikelierNamesake;
 }
 
 /** Of a town and an area of the same name around it, keeps the one that the level means. */

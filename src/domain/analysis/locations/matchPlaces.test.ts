@@ -109,3 +109,15 @@ test('does not take a cemetery for a town of the same name', () => {
 
   expect(getName('Oak Hill, Ohio, USA')).toBe('Ohio, United States');
 });
+
+test('finds a city of the named country beside an area that now lies abroad', () => {
+  expect(findName('Pau, Navarre, France')).toMatch(/^Pau, .*France/);
+});
+
+test('does not take a foreign city that has a namesake where the file has more places', () => {
+  expect(findName('Belem', 'Estoril, Portugal')).toBeNull();
+});
+
+test('takes a foreign city without such a namesake', () => {
+  expect(findName('Bangkok', ...ENGLISH_PLACES)).toMatch(/^Bangkok/);
+});

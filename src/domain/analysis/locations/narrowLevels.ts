@@ -22,6 +22,7 @@ const COUNTRY_MARGIN_KM = 250;
 /** The circle around a larger country covers too much of its neighbours. */
 const MAX_SHIFTED_COUNTRY_RADIUS_KM = 800;
 const MIN_CITY_POPULATION = 100_000;
+const MIN_BORDER_CITY_POPULATION = 60_000;
 const MAX_NAMESAKE_RATIO = 100;
 
 const KIND_RANKS = { country: 0, region: 1, county: 2, town: 3 };
@@ -34,7 +35,12 @@ export function narrowLevels(levels: readonly Level[]): Step[] {
     const candidates = outerEntries
       ? selectMatchesWithin(matches, outerEntries)
       : removeMinorNamesakes(matches);
-    if (candidates.length > 0) steps.push({ levelIndex, candidates });
+    if (candidates.length > 0) {
+      steps.push({ levelIndex, candidates });
+      return;
+    }
+    const cities = selectCitiesAcrossBorder(matches, steps);
+    if (cities.length > 0) steps.splice(-1, 1, { levelIndex, candidates: cities });
   });
   return steps;
 }
@@ -69,6 +75,28 @@ function selectMatchesWithin(
   if (innerMatches.length > 0) return innerMatches;
   const isOnlyMatch = matches.length === 1;
   return matches.filter((match) => outerEntries.some((outer) => isNear(match, outer, isOnlyMatch)));
+}
+
+/**
+ * In "Pau, Navarre, France", today's Navarre lies outside the country and lacks the city. Returns
+ * the cities of that country that are near the area of the last step.
+ */
+function selectCitiesAcrossBorder(
+  matches: readonly NameMatch[],
+  steps: readonly Step[],
+): NameMatch[] {
+  const areas = steps.at(-1)?.candidates ?? [];
+  const countries = steps.at(-2)?.candidates.filter(({ kind }) => kind === 'country') ?? [];
+  const isInCountry = (entry: NameMatch): boolean =>
+    countries.some((country) => isWithin(entry, country));
+  if (countries.length === 0 || areas.some(isInCountry)) return [];
+  return matches.filter(
+    (match) =>
+      match.kind === 'town' &&
+      match.population >= MIN_BORDER_CITY_POPULATION &&
+      isInCountry(match) &&
+      areas.some((area) => computeDistanceKm(match, area) - area.radiusKm <= COUNTRY_MARGIN_KM),
+  );
 }
 
 function isNear(entry: GazetteerEntry, outer: GazetteerEntry, isOnlyMatch: boolean): boolean {
