@@ -51,4 +51,6 @@ export interface PageSet {
   readonly pages: readonly Page[];
   /** Whether the pages are parts of one chart. */
   readonly isTiled: boolean;
+  /** The page on which the preview opens. It defaults to the first. */
+  readonly startPageIndex?: number;
 }

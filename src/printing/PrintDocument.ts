@@ -63,6 +63,8 @@ export interface Drawing {
   readonly background: readonly Figure[];
   /** Everything that holds text or a portrait. A sheet shows an item whole or not at all. */
   readonly items: readonly Figure[];
+  /** One of `items`. The preview opens on its sheet, since a corner of a chart can be nearly blank. */
+  readonly focusItem?: Figure;
 }
 
 /** Rows that flow over as many pages as they need. Font sizes are in points. */

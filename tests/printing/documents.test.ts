@@ -111,6 +111,16 @@ test('the sheets of a chart are numbered', () => {
   expect(labels).toEqual(['Sheet 1 of 2', 'Sheet 2 of 2']);
 });
 
+test('the start page of a tiled chart holds the focus person', () => {
+  const { tree, children } = buildLargeFamily(60);
+  const focusId = children.at(-1)!;
+
+  const { pageSet } = layOutPages(tree, createTreeDocument(tree, getPerson(tree, focusId), {}));
+
+  const { pages, startPageIndex } = pageSet!;
+  expect(listTexts(pages[startPageIndex!]!)).toContain(`${focusId} Test`);
+});
+
 test.each(['family', 'descendants'] as const)('a %s poster is one page', (treeView) => {
   const { tree } = buildLargeFamily(120);
   const document = createTreeDocument(tree, tree.people[0]!, { treeView });

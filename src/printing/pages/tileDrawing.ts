@@ -1,5 +1,7 @@
 import {
+  containsPoint,
   expandBounds,
+  getCenter,
   getSize,
   intersectsBounds,
   type Bounds,
@@ -71,7 +73,14 @@ export function* tileDrawing(
     });
   }
   yield* scaleProgress(forEachInBatches(sheets, addPage, 1), LAYOUT_PROGRESS, 1);
-  return { size, pages, isTiled: sheets.length > 1 };
+  const startPageIndex = findFocusSheetIndex(sheets, drawing);
+  return { size, pages, isTiled: sheets.length > 1, startPageIndex };
+}
+
+function findFocusSheetIndex(sheets: readonly Sheet[], { focusItem }: MeasuredDrawing): number {
+  if (!focusItem) return 0;
+  const center = getCenter(focusItem.bounds);
+  return sheets.findIndex(({ cell }) => containsPoint(cell, center));
 }
 
 function drawSheetFrame(content: PrintContent, size: Size, number: number, count: number): Frame {

@@ -14,7 +14,7 @@ import { PagePreview } from './PagePreview';
 const CENTIMETERS_PER_POINT = 2.54 / 72;
 /** Room for the shadow above and below a page. */
 const VERTICAL_PADDING = 16;
-/** Pages outside this window are unmounted, but for the first. That bounds their bitmaps. */
+/** Pages outside this window are unmounted, but for the initial one. That bounds their bitmaps. */
 const WINDOW_PAGE_COUNT = 3;
 
 interface PagePagerProps {
@@ -28,9 +28,9 @@ interface PagePagerProps {
 /** The pages side by side, above their count or the controls that turn them. */
 export function PagePager({ pageSet, isPoster, file, slotSize }: PagePagerProps): ReactNode {
   const { t } = useTranslation('print');
-  const { pages, size, isTiled } = pageSet;
+  const { pages, size, isTiled, startPageIndex = 0 } = pageSet;
   const listRef = useRef<FlatList<Page>>(null);
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState(startPageIndex);
   const count = pages.length;
   const scale = Math.min(
     (slotSize.width - 2 * SCREEN_MARGIN) / size.width,
@@ -61,6 +61,7 @@ export function PagePager({ pageSet, isPoster, file, slotSize }: PagePagerProps)
         tabIndex={0}
         showsHorizontalScrollIndicator={false}
         data={pages}
+        initialScrollIndex={startPageIndex}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
         windowSize={WINDOW_PAGE_COUNT}

@@ -58,9 +58,10 @@ export function createFamilyDocument({
       yield 0;
       const drawItem = (node: FamilyNode): Figure => drawNode(node, contentOptions);
       const items = yield* mapInBatches(nodes, drawItem, PERSON_BATCH_SIZE);
+      const focusItem = items[nodes.findIndex(({ relation }) => relation === null)];
       return {
         heading: createPersonHeading('family', person),
-        body: { kind: 'drawing', background: drawLinks(links), items },
+        body: { kind: 'drawing', background: drawLinks(links), items, focusItem },
         footnote: formatLifeLine(person),
         people: nodes.map((node) => privacy.getPerson(node.person)),
       };

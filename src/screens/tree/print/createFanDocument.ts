@@ -66,7 +66,12 @@ export function createFanDocument({
       const center = drawFanCenter(person, showsPortraits);
       return {
         heading: createPersonHeading('fan', person),
-        body: { kind: 'drawing', background: [...gaps, ...segments], items: [center, ...labels] },
+        body: {
+          kind: 'drawing',
+          background: [...gaps, ...segments],
+          items: [center, ...labels],
+          focusItem: center,
+        },
         footnote: formatLifeLine(person),
         note: dottedIds.length > 0 ? i18n.t('print:page.dottedLink') : undefined,
         legend: isByLine

@@ -54,7 +54,12 @@ export function createPedigreeDocument({
       return {
         heading: createPersonHeading('pedigree', person),
         note: childIds.length > 0 ? i18n.t('print:page.dottedLink') : undefined,
-        body: { kind: 'drawing', background: drawLinks(links), items: [...boxes, ...emptyBoxes] },
+        body: {
+          kind: 'drawing',
+          background: drawLinks(links),
+          items: [...boxes, ...emptyBoxes],
+          focusItem: boxes[chart.nodes.findIndex(({ id }) => id === 1)],
+        },
         footnote: formatLifeLine(person),
         people: people.map(privacy.getPerson),
       };
