@@ -16,6 +16,8 @@ test('the bitmaps of the preview stay within the target on every sheet', async (
   await tapButton(page, /^More/);
   await page.getByRole('menuitem', { name: 'Print or share' }).tap();
 
+  while (await getButton(page, /^Previous/).isEnabled()) await tapButton(page, /^Previous/);
+
   const totals = [];
   while (await getButton(page, /^Next/).isEnabled()) {
     await tapButton(page, /^Next/);
