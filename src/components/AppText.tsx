@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { getActiveLanguage } from '@/i18n/i18n';
+import { useScaledWindowWidth } from '@/hooks/useScaledWindowWidth';
+import { SOFT_HYPHEN } from '@/i18n/createHyphenator';
+import { getActiveLanguage, getActiveLocale } from '@/i18n/i18n';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
-const SOFT_HYPHEN = '\u00ad';
+/** The average width of a letter of a row title, in points. */
+const LETTER_WIDTH = 8;
+/** A word is hyphenated if it may be wider than this share of the window. */
+const MAX_WORD_WIDTH_RATIO = 0.5;
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
   body: 'onSurfaceVariant',
@@ -32,11 +37,17 @@ export function AppText({
   color = DEFAULT_COLORS[variant] ?? 'onSurface',
   align = 'left',
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const palette = usePalette();
-  const { children } = textProps;
-  const hasSoftHyphen = typeof children === 'string' && children.includes(SOFT_HYPHEN);
+  const scaledWindowWidth = useScaledWindowWidth();
+  // Soft hyphens would be copied with a selection.
+  const content =
+    typeof children === 'string' && !textProps.selectable
+      ? hyphenateLongWords(children, scaledWindowWidth)
+      : children;
+  const hasSoftHyphen = typeof content === 'string' && content.includes(SOFT_HYPHEN);
 
   return (
     <Text
@@ -46,6 +57,13 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[TEXT_STYLES[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {content}
+    </Text>
   );
+}
+
+function hyphenateLongWords(text: string, scaledWindowWidth: number): string {
+  const minWordLength = (scaledWindowWidth * MAX_WORD_WIDTH_RATIO) / LETTER_WIDTH;
+  return getActiveLocale().hyphenate?.(text, minWordLength) ?? text;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -45,7 +45,7 @@ export function ChoiceSheet<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               subtitleColor={isSelected ? 'onSurfaceVariant' : undefined}
-              trailing={isSelected && <Icon name="checkmark" color="primary" />}
+              hasCheckmark={isSelected}
               hasChevron={false}
               onPress={() => onSelect(value)}
               style={[styles.row, isSelected && selectedStyle]}

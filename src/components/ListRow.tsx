@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { CARD_PADDING } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 
@@ -20,13 +21,20 @@ export interface ListRowProps extends AccessibilityProps {
   readonly subtitle?: ReactNode;
   readonly titleColor?: ColorRole;
   readonly subtitleColor?: ColorRole;
+  /** An icon or an avatar, which the compact layout omits. */
   readonly leading?: ReactNode;
-  /** Not interactive: a button belongs beside the row, since buttons must not nest. */
+  /** A number or a radio button in place of `leading`, which every layout shows. */
+  readonly marker?: ReactNode;
+  /**
+   * The compact layout shows it below the texts. It is not interactive: a button belongs beside the
+   * row, since buttons must not nest.
+   */
   readonly trailing?: ReactNode;
   readonly onPress?: () => void;
   readonly onAccessibilityAction?: ViewProps['onAccessibilityAction'];
   /** Defaults to true when the row has `onPress`. */
   readonly hasChevron?: boolean;
+  readonly hasCheckmark?: boolean;
   /** Makes the row a disclosure, whose chevron points down or up. */
   readonly isExpanded?: boolean;
   readonly disabled?: boolean;
@@ -39,17 +47,21 @@ export function ListRow({
   titleColor,
   subtitleColor,
   leading,
+  marker,
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
+  hasCheckmark = false,
   isExpanded,
   disabled,
   style,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
-      {leading}
+      {marker}
+      {!isCompact && leading}
       <View style={styles.texts}>
         <AppText variant="rowTitle" color={titleColor} numberOfLines={6}>
           {title}
@@ -59,8 +71,10 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isCompact && Boolean(trailing) && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing}
+      {!isCompact && trailing}
+      {hasCheckmark && <Icon name="checkmark" color="primary" />}
       {hasChevron && <Icon name={getChevronIcon(isExpanded)} color="caption" />}
     </>
   );
@@ -96,4 +110,5 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   texts: { flex: 1 },
+  stackedTrailing: { flexDirection: 'row', gap: 12, marginTop: 4 },
 });

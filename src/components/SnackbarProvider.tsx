@@ -7,12 +7,15 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { Snackbar, useTheme } from 'react-native-paper';
 
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { SnackbarContext, type SnackbarRequest } from '@/hooks/useSnackbar';
 import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { subscribeToLanguage } from '@/i18n/i18n';
-import { CARD_RADIUS, MAX_FLOATING_WIDTH } from '@/theme/metrics';
+import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, MAX_FLOATING_WIDTH } from '@/theme/metrics';
+
+import { AppText } from './AppText';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
@@ -37,6 +40,8 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
     requests.length > 1 ? request?.batch?.formatMessage(requests.length) : request?.message;
 
   const [offset, setOffset] = useState(0);
+  const color = useTheme().colors.inverseOnSurface;
+  const isStacked = useIsCompactLayout() && request?.action !== undefined;
 
   const showSnackbar = useCallback((nextRequest: SnackbarRequest) => {
     setState((state) => ({
@@ -65,13 +70,20 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
         <Snackbar
           key={requestCount}
           visible
-          action={request.action && { label: request.action.label, onPress: runActions }}
+          action={
+            request.action && {
+              label: request.action.label,
+              onPress: runActions,
+              maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
+            }
+          }
           duration={request.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
           onDismiss={dismissSnackbar}
           wrapperStyle={[styles.wrapper, { bottom: offset }]}
-          style={styles.snackbar}
+          style={[styles.snackbar, isStacked && styles.stacked]}
+          contentStyle={isStacked && styles.stackedMessage}
         >
-          {message}
+          <AppText style={{ color }}>{message}</AppText>
         </Snackbar>
       )}
     </SnackbarContext>
@@ -85,4 +97,6 @@ function isSameBatch(first: SnackbarRequest, second: SnackbarRequest): boolean {
 const styles = StyleSheet.create({
   wrapper: { alignSelf: 'center', maxWidth: MAX_FLOATING_WIDTH },
   snackbar: { marginHorizontal: 12, borderRadius: CARD_RADIUS },
+  stacked: { flexDirection: 'column' },
+  stackedMessage: { flex: undefined, marginBottom: 0 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { CARD_PADDING, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -24,7 +25,10 @@ interface TimelineRowProps {
   readonly onPress?: () => void;
 }
 
-/** Three columns: a date, a marker on a vertical line, and `children`. */
+/**
+ * Three columns: a date, a marker on a vertical line, and `children`. The compact layout shows the
+ * date above `children`.
+ */
 export function TimelineRow({
   date,
   marker,
@@ -36,29 +40,38 @@ export function TimelineRow({
 }: TimelineRowProps): ReactNode {
   const lineColor = { backgroundColor: usePalette().outlineVariant };
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CONTROL_FONT_SCALE);
+  const isCompact = useIsCompactLayout();
+  const rowStyle = [styles.row, isCompact && styles.compactRow];
   const lineAboveHeight = { height: MARKER_CENTER_OFFSET - markerSize / 2 };
   const content = (
     <>
-      <View style={[styles.column, { width: DATE_COLUMN_WIDTH * fontScale }]}>{date}</View>
+      {!isCompact && (
+        <View style={[styles.column, { width: DATE_COLUMN_WIDTH * fontScale }]}>{date}</View>
+      )}
       <View style={styles.connector}>
         <View style={[styles.lineAbove, lineAboveHeight, !isFirst && lineColor]} />
         {marker}
         <View style={[styles.lineBelow, !isLast && lineColor]} />
       </View>
-      <View style={[styles.column, styles.texts]}>{children}</View>
+      <View style={[styles.column, styles.texts]}>
+        {isCompact && <View style={styles.dateLine}>{date}</View>}
+        {children}
+      </View>
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, paddingLeft: 4, paddingRight: CARD_PADDING },
+  compactRow: { paddingLeft: 10 },
+  dateLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
   column: { paddingTop: TEXT_TOP_OFFSET, paddingBottom: 10 },
   connector: { alignItems: 'center', width: MARKER_SIZE },
   lineAbove: { width: 2 },

@@ -41,7 +41,7 @@ export function EncodingPicker({ tree, onDismiss }: EncodingPickerProps): ReactN
         key={encoding}
         role="radio"
         aria-checked={isSelected}
-        leading={
+        marker={
           isSelected ? (
             <Icon name="radio-button-on" size={24} />
           ) : (

@@ -6,6 +6,7 @@ import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import type { DuplicatePair } from '@/domain/analysis/duplicates/DuplicatePair';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { formatPercentage } from '@/i18n/format/formatText';
 
 import { formatPairNames, formatRankReason } from './formatPair';
@@ -21,11 +22,12 @@ export const DuplicateCard = memo(function DuplicateCard({
   onDismiss,
 }: DuplicateCardProps): ReactNode {
   const { t } = useTranslation('duplicates');
+  const isCompact = useIsCompactLayout();
   return (
     <PairCard
       pair={pair}
       header={
-        <View style={styles.header}>
+        <View style={isCompact ? styles.compactHeader : styles.header}>
           <Badge label={t('match', { percentage: formatPercentage(pair.nameSimilarity) })} />
           <AppText variant="caption" style={styles.reason}>
             {formatRankReason(pair)}
@@ -47,5 +49,6 @@ export const DuplicateCard = memo(function DuplicateCard({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingTop: 12 },
-  reason: { flex: 1 },
+  compactHeader: { alignItems: 'flex-start', gap: 4, paddingTop: 12 },
+  reason: { flexShrink: 1 },
 });

@@ -32,7 +32,7 @@ export function VersionComparison({
         {visibleItems.map(({ event, citationNodes }, index) => (
           <ListRow
             key={event.nodeIndex}
-            leading={
+            marker={
               <AppText variant="heading" color="primary">
                 {index + 1}
               </AppText>

@@ -59,7 +59,7 @@ function StepRow({ step, index }: StepRowProps): ReactNode {
   const { t } = useTranslation('photos');
   return (
     <ListRow
-      leading={
+      marker={
         <AppText variant="heading" color="primary">
           {formatNumber(index + 1)}
         </AppText>

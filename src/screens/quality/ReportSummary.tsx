@@ -32,7 +32,7 @@ export function ReportSummary({ report, fileName }: ReportSummaryProps): ReactNo
   }
   return (
     <View style={styles.summary}>
-      <AppText variant="display" color="primary" role="heading" align="center">
+      <AppText variant="title" color="primary" role="heading" align="center">
         {title}
       </AppText>
       <AppText align="center" style={styles.advice}>
