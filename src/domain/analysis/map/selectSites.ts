@@ -1,5 +1,5 @@
-import { getEventYear, type MapSite } from './loadMapData';
-import type { Person } from '../../model/records';
+import { ALL_YEARS, getEventYear, type MapSite } from './loadMapData';
+import type { GedEvent, Person } from '../../model/records';
 import { getEventPeople } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
@@ -23,8 +23,7 @@ export function* selectSites(
   const sites: CountedSite[] = [];
   for (const [index, site] of allSites.entries()) {
     const progress = (0.7 * index) / allSites.length;
-    const filterTask = filterInBatches(site.events, (event) => getEventYear(event) <= endYear);
-    const events = yield* scaleProgress(filterTask, progress, progress);
+    const events = yield* scaleProgress(selectEvents(site, endYear), progress, progress);
     if (events.length === 0) continue;
     const personCount = yield* scaleProgress(countPeople([{ events }]), progress, progress);
     sites.push({ ...site, events, personCount });
@@ -34,6 +33,11 @@ export function* selectSites(
     sites: yield* scaleProgress(sortTask, 0.7, 0.8),
     personCount: yield* scaleProgress(countPeople(sites), 0.8, 1),
   };
+}
+
+function* selectEvents({ events }: MapSite, endYear: number): ChunkedTask<readonly GedEvent[]> {
+  if (endYear === ALL_YEARS) return events;
+  return yield* filterInBatches(events, (event) => getEventYear(event) <= endYear);
 }
 
 /** Counts each person once, however many events they have at `sites`. */
