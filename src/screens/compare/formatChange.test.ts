@@ -1,6 +1,6 @@
 import type { Change, DetailedEventFacts } from '@/domain/analysis/changes/Change';
 import { parseDate } from '@/domain/gedcom/date/parseDate';
-import { i18n } from '@/i18n/i18n';
+import { activateLanguage } from '@/i18n/i18n';
 
 import { formatChange } from './formatChange';
 
@@ -51,12 +51,8 @@ test.each<[Change, string[]]>([
 });
 
 describe('in a language that translates the type', () => {
-  beforeEach(async () => {
-    const events = { types: { BIRT: 'Geburt' }, subtypes: { civilMarriage: 'Ziviltrauung' } };
-    i18n.addResourceBundle('de', 'events', events, true);
-    await i18n.changeLanguage('de');
-  });
-  afterEach(() => i18n.changeLanguage('en'));
+  beforeEach(() => activateLanguage('de'));
+  afterEach(() => activateLanguage('en'));
 
   test.each([
     ['BIRT', 'Birth'],
