@@ -1,5 +1,4 @@
 import type { WrittenQualifier } from './dateKeywords';
-import { readStandardDate } from './readStandardDate';
 import { readWrittenDate } from './readWrittenDate';
 import { tokenizeDate, type DateToken } from './tokenizeDate';
 import { MAX_DAY, type WrittenDate } from './WrittenDate';
@@ -27,8 +26,6 @@ export function splitDatePhrase(raw: string): { dateText: string; phrase: string
 
 /** Returns null when the DATE value `raw` is not a date, a range or a period. */
 export function readDateExpression(raw: string): DateExpression | null {
-  const start = readStandardDate(raw);
-  if (start !== null) return { qualifier: null, end: null, hasDescription: false, start };
   const tokens = tokenizeDate(splitDatePhrase(raw).dateText);
   const expression = tokens && readTokenSequence(tokens);
   if (expression === null) return null;
