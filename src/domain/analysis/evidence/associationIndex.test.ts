@@ -32,6 +32,7 @@ test('reads an associate of the person', () => {
 
 test.each([
   [['1 ASSO @ben@', '2 RELA GODF'], 'godfather'],
+  [['1 ASSO @ben@', '2 RELA Godmother'], 'godmother'],
   [['1 ASSO @ben@', '2 ROLE NGHBR'], 'neighbor'],
   [['1 ASSO @ben@', '2 ROLE OTHER', '3 PHRASE Landlord'], 'Landlord'],
   [['1 ASSO @ben@'], 'associate'],
