@@ -118,7 +118,7 @@ const LIFE_SPANS: Row<PersonSpec>[] = [
     [
       'bapt. 1702–inh. 1760',
       'get. 1702–begr. 1760',
-      'baut. 1702–sep. 1760',
+      'baut. 1702–ent. 1760',
       'batt. 1702–sep. 1760',
       'bat. 1702–sep. 1760',
     ],
@@ -142,7 +142,7 @@ const AGES_AT_DEATH: Row<[RecordedAge, Sex]>[] = [
   ],
   [
     [{ kind: 'stillborn' }, 'F'],
-    ['Mort-née', 'Totgeburt', 'Nació sin vida', 'Nata morta', 'Nasceu sem vida'],
+    ['Mort-née', 'Totgeburt', 'Nació sin vida', 'Nata morta', 'Natimorta'],
   ],
 ];
 

@@ -4,6 +4,7 @@ import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
+import { activateLanguage } from '../i18n';
 import { formatUpcomingAnniversary } from './formatAnniversary';
 
 const THURSDAY_KEY = 2027_02_25;
@@ -13,6 +14,8 @@ function formatFirst(spec: TreeSpec) {
   const task = findUpcomingAnniversaries(tree, createEveryoneMembers(tree), THURSDAY_KEY);
   return formatUpcomingAnniversary(runTaskToCompletion(task)[0], THURSDAY_KEY);
 }
+
+afterEach(() => activateLanguage('en'));
 
 test.each<[string, TreeSpec]>([
   ['Ada Test’s 66th birthday', { people: { Ada: { birthDate: '9 MAY 1961' } } }],
@@ -40,4 +43,13 @@ test.each([
   ['4 MAR 1904', '4 March'],
 ])('on Thursday 25 February, the day of "%s" is "%s"', (birthDate, expectedDay) => {
   expect(formatFirst({ people: { ada: { birthDate } } }).details).toBe(expectedDay);
+});
+
+test.each([
+  ['9 MAY 2006', '21.er\u00a0cumpleaños de Ada Test'],
+  ['9 MAY 1961', '66.º\u00a0cumpleaños de Ada Test'],
+])('gives a birth on %s the Spanish title "%s"', (birthDate, expectedTitle) => {
+  activateLanguage('es');
+
+  expect(formatFirst({ people: { Ada: { birthDate } } }).title).toBe(expectedTitle);
 });

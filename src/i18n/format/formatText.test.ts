@@ -1,4 +1,7 @@
+import { activateLanguage } from '../i18n';
 import { formatList, formatPercentage, formatShortPlace } from './formatText';
+
+afterEach(() => activateLanguage('en'));
 
 test.each([
   ['Ludlow, Shropshire, England', 'Ludlow'],
@@ -16,6 +19,12 @@ test.each([
   [['Ada', 'Tam', 'Orla'], 'Ada, Tam and Orla'],
 ])('formats the list %j as "%s"', (items, expectedText) => {
   expect(formatList(items)).toBe(expectedText);
+});
+
+test('joins a Spanish list with "e" before a name that starts with I', () => {
+  activateLanguage('es');
+
+  expect(formatList(['Ana', 'Luis', 'Isabel'])).toBe('Ana, Luis e Isabel');
 });
 
 test('rounds a ratio to a whole percentage', () => {

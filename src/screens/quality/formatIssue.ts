@@ -28,7 +28,8 @@ export function formatIssue(issue: QualityIssue): string {
     case 'oldMother': {
       const childBirthDate = getBirthDate(issue.child);
       const child = formatPersonName(issue.child);
-      const values = { birth, child, childBirth: formatDate(childBirthDate) };
+      const context = getSexContext(issue.child.sex);
+      const values = { birth, child, context, childBirth: formatDate(childBirthDate) };
       return appendAge(i18n.t('quality:messages.parentAge', values), person, childBirthDate);
     }
     case 'birthAfterParentDeath':

@@ -1,5 +1,6 @@
 import { checkQuality } from '@/domain/analysis/quality/checkQuality';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+import { activateLanguage } from '@/i18n/i18n';
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 
@@ -10,6 +11,8 @@ function formatReportLines(people: TreeSpec['people'], marriageDate?: string) {
   const report = runTaskToCompletion(checkQuality(tree, 2026_06_15));
   return runTaskToCompletion(formatReport(report, 'Venn.ged')).split('\n');
 }
+
+afterEach(() => activateLanguage('en'));
 
 test.each<[string, TreeSpec['people']]>([
   ['- Ada Test: Died 1900, born 1950', { Ada: { birthDate: '1950', deathDate: '1900' } }],
@@ -55,4 +58,15 @@ test('starts with the file name and lists failed and passed rules', () => {
     '',
     'Rule 2. Age at death over 120: Passed',
   ]);
+});
+
+test('names the child of a young parent by sex in Spanish', () => {
+  activateLanguage('es');
+
+  const lines = formatReportLines({
+    Ada: { birthDate: '1900' },
+    Tam: { sex: 'M', birthDate: '1850' },
+  });
+
+  expect(lines).toContain('- Ada Test: Nacimiento: 1900; nacimiento de su hijo Tam Test: 1850');
 });
