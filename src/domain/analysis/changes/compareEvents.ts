@@ -70,9 +70,11 @@ function hasCommonValue(first: DetailedEventFacts, second: DetailedEventFacts): 
 }
 
 function getEventKey(facts: DetailedEventFacts): string {
-  return [getEventKind(facts), facts.typeDescription?.toLowerCase(), ...listValues(facts)].join(
-    '|',
+  // One PLAC is read as a value in Family Tree Maker's file, and as a place in another program's.
+  const values = listValues(
+    facts.place === null ? { ...facts, place: facts.value, value: null } : facts,
   );
+  return [getEventKind(facts), facts.typeDescription?.toLowerCase(), ...values].join('|');
 }
 
 function listValues({ date, place, value, address, cause }: DetailedEventFacts): (string | null)[] {

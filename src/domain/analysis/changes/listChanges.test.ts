@@ -299,3 +299,9 @@ test('the changes are the same when the open tree is the older export', () => {
 
   expect(compareSpecs(previous, current, true)).toEqual(compareSpecs(previous, current));
 });
+
+test("a fact's only text is the same as its place and as its value", () => {
+  const previous = buildVersion({ lines: ['1 OCCU', '2 PLAC Glover'] });
+
+  expect(compareSpecs(previous, buildVersion({ lines: ['1 OCCU Glover'] }))).toEqual(NO_CHANGES);
+});
