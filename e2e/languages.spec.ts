@@ -42,7 +42,10 @@ async function findTextFaults(page: Page, language: string, scenes: SceneGroup) 
 
   async function inspectView(location: string) {
     for (const rendered of await page.evaluate(readRenderedTexts)) {
-      for (const problem of [...findCutText(rendered), ...findUntranslatedText(rendered.text)]) {
+      for (const problem of [
+        ...findCutText(rendered, language),
+        ...findUntranslatedText(rendered.text),
+      ]) {
         const fault = `${problem} in ${JSON.stringify(rendered.text)}`;
         if (!locationsByFault.has(fault)) locationsByFault.set(fault, location);
       }

@@ -42,6 +42,7 @@ export const HOME_SCENES: SceneGroup = {
   'recently-viewed': [
     openSampleTree,
     openFocusPerson,
+    waitForText('person:sections.lifeEvents'),
     goBack,
     selectTab('Home'),
     waitForText('home:recentlyViewed.title'),

@@ -12,7 +12,8 @@ interface Fiber {
 
 /** Runs in the page. Returns a function that restores the text. */
 function enlargeTexts(fontScale: number) {
-  const MAX_TEXT_DEPTH = 4;
+  /** The element, three providers of react-native-web, and the `Text`. */
+  const MAX_TEXT_DEPTH = 5;
   let animations: Animation[] = [];
 
   function getFiber(element: Element): Fiber | null {
