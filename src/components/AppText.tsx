@@ -8,8 +8,8 @@ import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
-/** The average width of a letter of a row title, in points. */
-const LETTER_WIDTH = 8;
+/** The average width of a letter, as a share of the font size. */
+const LETTER_WIDTH_RATIO = 0.5;
 /** A word is hyphenated if it may be wider than this share of the window. */
 const MAX_WORD_WIDTH_RATIO = 0.5;
 
@@ -45,7 +45,7 @@ export function AppText({
   // Soft hyphens would be copied with a selection.
   const content =
     typeof children === 'string' && !textProps.selectable
-      ? hyphenateLongWords(children, scaledWindowWidth)
+      ? hyphenateLongWords(children, variant, scaledWindowWidth)
       : children;
   const hasSoftHyphen = typeof content === 'string' && content.includes(SOFT_HYPHEN);
 
@@ -63,7 +63,10 @@ export function AppText({
   );
 }
 
-function hyphenateLongWords(text: string, scaledWindowWidth: number): string {
-  const minWordLength = (scaledWindowWidth * MAX_WORD_WIDTH_RATIO) / LETTER_WIDTH;
+function hyphenateLongWords(text: string, variant: TextVariant, scaledWindowWidth: number): string {
+  // Type that is larger than a row title has the whole width of the screen.
+  const fontSize = Math.min(TEXT_STYLES[variant].fontSize, TEXT_STYLES.rowTitle.fontSize);
+  const maxWordWidth = scaledWindowWidth * MAX_WORD_WIDTH_RATIO;
+  const minWordLength = maxWordWidth / (fontSize * LETTER_WIDTH_RATIO);
   return getActiveLocale().hyphenate?.(text, minWordLength) ?? text;
 }

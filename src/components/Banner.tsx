@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { applyOpacity } from '@/theme/colors';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
@@ -32,11 +33,14 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { t } = useTranslation();
   const borderColor = applyOpacity(usePalette()[color], 0.4);
+  const isCompact = useIsCompactLayout();
   return (
     <Card aria-live="polite" style={[styles.banner, { borderColor }, style]}>
-      <View style={styles.icon}>
-        <Icon name={icon} color={color} />
-      </View>
+      {!isCompact && (
+        <View style={styles.icon}>
+          <Icon name={icon} color={color} />
+        </View>
+      )}
       <View style={styles.body}>
         <AppText style={styles.message}>{message}</AppText>
         {action && (

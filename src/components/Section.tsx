@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   },
   action: {
     marginVertical: -ACTION_PADDING,
-    marginRight: -8,
+    marginHorizontal: -8,
     paddingVertical: ACTION_PADDING,
     paddingHorizontal: 8,
     borderRadius: CARD_RADIUS,

@@ -11,6 +11,7 @@ import { MenuRow } from '@/components/MenuRow';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import type { RootScreenProps } from '@/navigation/routes';
 import { CARD_PADDING } from '@/theme/metrics';
 
@@ -24,6 +25,7 @@ const PRIVACY_STATEMENTS = [
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode {
   const { t } = useTranslation(['about', 'common']);
+  const isCompact = useIsCompactLayout();
   return (
     <Screen title={t('title')}>
       <ScreenScrollView>
@@ -37,7 +39,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactNode
           <RowGroup>
             {PRIVACY_STATEMENTS.map(({ topic, icon }) => (
               <View key={topic} style={styles.statement}>
-                <IconTile icon={icon} />
+                {!isCompact && <IconTile icon={icon} />}
                 <View style={styles.statementTexts}>
                   <AppText variant="rowTitle">{t(`privacy.${topic}Title`)}</AppText>
                   <AppText>{t(`privacy.${topic}Text`)}</AppText>

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET_SIZE,
     marginHorizontal: -CARD_PADDING,
     paddingHorizontal: CARD_PADDING,
+    paddingVertical: 12,
   },
   privacy: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   privacyText: { flexShrink: 1 },

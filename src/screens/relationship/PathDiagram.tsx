@@ -14,14 +14,12 @@ import { layOutRelationshipPath } from '@/domain/layout/relationshipPath/layOutR
 import type { PathLink } from '@/domain/layout/relationshipPath/RelationshipPath';
 import { enclosePoints, expandBounds, getSize } from '@/domain/model/geometry';
 import { getLinkStyle } from '@/theme/chartStyles';
-import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
+import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-import { PathNodeView } from './PathNodeView';
+import { estimateNodeHeight, PathNodeView } from './PathNodeView';
 
 const MAX_DIAGRAM_WIDTH = 480;
-/** Fits a portrait, the years, and two lines each of name and relationship. */
-const NODE_HEIGHT = 128;
 const STROKE_MARGIN = 2;
 
 interface PathDiagramProps {
@@ -31,10 +29,16 @@ interface PathDiagramProps {
 export function PathDiagram({ relationship }: PathDiagramProps): ReactNode {
   const { t } = useTranslation('relationship');
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(windowWidth - 2 * SCREEN_MARGIN, MAX_DIAGRAM_WIDTH);
+  // The labels and widths of the nodes do not depend on their height.
+  const nodeHeight = estimateNodeHeight(
+    layOutRelationshipPath(relationship, maxWidth).nodes,
+    fontScale,
+  );
   const { width, height, nodes, links } = layOutRelationshipPath(
     relationship,
-    Math.min(windowWidth - 2 * SCREEN_MARGIN, MAX_DIAGRAM_WIDTH),
-    NODE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE),
+    maxWidth,
+    nodeHeight,
   );
 
   function formatTitle(): string {

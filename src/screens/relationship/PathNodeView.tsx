@@ -18,6 +18,13 @@ import { usePalette } from '@/theme/themes';
 
 const RING_OFFSET = 3;
 const PORTRAIT_SIZE = 38;
+const NODE_PADDING = 6;
+const CAPTION_LINE_HEIGHT = 14;
+/** Fits a portrait, two lines of name, and the years. */
+const HEIGHT_WITHOUT_LABEL = 100;
+const MIN_LABEL_LINE_COUNT = 2;
+/** The average for a caption, including the space that wrapping leaves at the end of a line. */
+const CHARACTER_WIDTH = 8;
 
 interface PathNodeViewProps {
   readonly node: PathNode;
@@ -75,7 +82,7 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
           </AppText>
         )}
         {label !== null && (
-          <AppText color="primary" numberOfLines={2} {...captionProps}>
+          <AppText color="primary" {...captionProps}>
             {label}
           </AppText>
         )}
@@ -84,13 +91,25 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
   );
 }
 
+/** Estimates the height at which each of `nodes` shows its whole relationship. */
+export function estimateNodeHeight(nodes: readonly PathNode[], fontScale: number): number {
+  const scale = Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
+  const lineCounts = nodes.map(({ relationship, bounds }) => {
+    const label = relationship ? formatCompactRelationshipLabel(relationship) : '';
+    const lineWidth = getSize(bounds).width - 2 * NODE_PADDING;
+    return Math.ceil((label.length * CHARACTER_WIDTH * scale) / lineWidth);
+  });
+  const lineCount = Math.max(MIN_LABEL_LINE_COUNT, ...lineCounts);
+  return (HEIGHT_WITHOUT_LABEL + lineCount * CAPTION_LINE_HEIGHT) * scale;
+}
+
 const styles = StyleSheet.create({
   node: { position: 'absolute', borderRadius: CARD_RADIUS },
   content: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: NODE_PADDING,
     borderWidth: 1,
     borderRadius: CARD_RADIUS,
   },
@@ -102,5 +121,5 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS + RING_OFFSET,
   },
   name: { marginTop: 3, lineHeight: 17 },
-  caption: { marginTop: 1, fontSize: 12, lineHeight: 14 },
+  caption: { marginTop: 1, fontSize: 12, lineHeight: CAPTION_LINE_HEIGHT },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RadioCard } from '@/components/RadioCard';
@@ -9,7 +9,9 @@ import { isLineal, type Relationship } from '@/domain/analysis/relationship/Rela
 import { getCoupleStatus } from '@/domain/model/unions';
 import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
-import { SCREEN_MARGIN } from '@/theme/metrics';
+import { MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
+
+const CHOICE_WIDTH = 156;
 
 interface RelationshipChoicesProps {
   readonly relationships: readonly Relationship[];
@@ -24,6 +26,8 @@ export function RelationshipChoices({
   onSelect,
 }: RelationshipChoicesProps): ReactNode {
   const { t } = useTranslation('relationship');
+  const { fontScale } = useWindowDimensions();
+  const width = CHOICE_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
 
   /** Names the ancestor's child, which tells most lines to one ancestor apart. */
   function formatDirectLine({ first, second }: Relationship): string {
@@ -55,12 +59,12 @@ export function RelationshipChoices({
         key={index}
         isSelected={isSelected}
         onPress={() => onSelect(relationship)}
-        style={styles.choice}
+        style={[styles.choice, { width }]}
       >
         <AppText variant="label" color={isSelected ? 'primary' : 'onSurface'}>
           {formatCompactRelationshipLabel(relationship)}
         </AppText>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+        <AppText variant="caption" color="onSurfaceVariant">
           {formatOrigin(relationship)}
         </AppText>
       </RadioCard>
@@ -85,9 +89,5 @@ export function RelationshipChoices({
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SCREEN_MARGIN },
   choices: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN },
-  choice: {
-    gap: 2,
-    width: 156,
-    padding: 12,
-  },
+  choice: { gap: 2, padding: 12 },
 });

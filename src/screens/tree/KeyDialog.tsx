@@ -8,6 +8,7 @@ import { AppDialog } from '@/components/AppDialog';
 import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import type { LinkKind } from '@/domain/layout/familyChart/FamilyChart';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { getLinkStyle } from '@/theme/chartStyles';
 import { SEX_COLOR_ROLES } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
@@ -37,12 +38,13 @@ export function KeyRow({
   label,
   children,
 }: PropsWithChildren<{ readonly label: string }>): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.row}>
-      <View aria-hidden style={styles.symbol}>
+    <View style={isCompact ? styles.compactRow : styles.row}>
+      <View aria-hidden style={!isCompact && styles.symbol}>
         {children}
       </View>
-      <AppText color="onSurface" style={styles.label}>
+      <AppText color="onSurface" style={!isCompact && styles.label}>
         {label}
       </AppText>
     </View>
@@ -86,6 +88,7 @@ export function LinkKeyRow({ kind }: { readonly kind: LinkKind }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  compactRow: { alignItems: 'flex-start', gap: 4 },
   symbol: { width: 96, alignItems: 'center' },
   label: { flex: 1 },
 });
