@@ -18,9 +18,14 @@ const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@tests/(.*)$': '<rootDir>/tests/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    // These files are published as plain CommonJS.
+    '/node_modules/.*/lib/commonjs/',
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
+  // Reading a global through Node's VM context is much slower than reading a parameter.
+  sandboxInjectedGlobals: ['Array', 'Map', 'Math', 'Number', 'Object'],
   modulePathIgnorePatterns: ['<rootDir>/output/'],
   setupFiles: ['<rootDir>/tests/support/setUpIdleCallbacks.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpLanguage.ts'],
@@ -51,6 +56,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves a core to the main process, which only waits.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
