@@ -80,6 +80,16 @@ function expandOption(
   checker: ts.TypeChecker,
 ): string[] {
   if (!options) return [];
+  // The type of an object literal depends on the overloads of `t`, which are slow to resolve.
+  if (ts.isObjectLiteralExpression(options)) {
+    return options.properties.flatMap((property) => {
+      if (ts.isSpreadAssignment(property)) return expandOption(property.expression, name, checker);
+      if (property.name.getText() !== name) return [];
+      return ts.isPropertyAssignment(property)
+        ? expandExpression(property.initializer, checker)
+        : expandType(checker.getTypeAtLocation(property.name));
+    });
+  }
   const property = checker.getTypeAtLocation(options).getProperty(name);
   return property ? expandType(checker.getTypeOfSymbol(property)) : [];
 }
