@@ -15,18 +15,20 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const sharedOptions = {
+  // With the default root, each project would also crawl node_modules.
+  roots: ['src', 'tests', 'dev', 'benchmarks', 'plugins'].map((name) => `<rootDir>/${name}`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@tests/(.*)$': '<rootDir>/tests/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     // These files are published as plain CommonJS.
     '/node_modules/.*/lib/commonjs/',
     '/node_modules/react-native/Libraries/Renderer/implementations/',
+    // These are part of the transformer.
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
   // Reading a global through Node's VM context is much slower than reading a parameter.
   sandboxInjectedGlobals: ['Array', 'Map', 'Math', 'Number', 'Object'],
-  modulePathIgnorePatterns: ['<rootDir>/output/'],
   setupFiles: ['<rootDir>/tests/support/setUpIdleCallbacks.ts'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setUpLanguage.ts'],
 };
