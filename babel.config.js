@@ -1,5 +1,5 @@
-// These packages act on import: Expo installs globals, and Testing Library registers Jest hooks.
-const EAGER_PACKAGES = new Set(['expo', 'expo-asset', '@testing-library/react-native']);
+// Importing these packages installs globals.
+const EAGER_PACKAGES = new Set(['expo', 'expo-asset']);
 
 const testOptions = {
   // Metro selects this profile for Hermes. Jest names no engine, and would get ES5 output.

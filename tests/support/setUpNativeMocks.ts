@@ -1,3 +1,6 @@
+// Registers the cleanup hook for the whole file. A lazy import could load it inside a `describe`.
+import '@testing-library/react-native';
+
 // The timers of navigation and animations then fire only inside `findBy` and `waitFor`, and no
 // result depends on the speed of the machine.
 jest.useFakeTimers();
