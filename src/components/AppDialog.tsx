@@ -16,7 +16,6 @@ const MAX_PORTRAIT_WIDTH = 420;
 const MAX_SAFE_AREA_RATIO = 0.9;
 
 interface AppDialogProps {
-  readonly visible: boolean;
   readonly title: string;
   readonly message?: string;
   /** Rendered in a portal, outside the screen's navigation context. */
@@ -26,8 +25,8 @@ interface AppDialogProps {
   readonly onDismiss: () => void;
 }
 
+/** A dialog that is shown for as long as it is mounted. */
 export function AppDialog({
-  visible,
   title,
   message,
   children,
@@ -39,8 +38,7 @@ export function AppDialog({
   const colors = { backgroundColor: palette.surface, borderColor: applyOpacity(palette.gold, 0.3) };
   const isLandscape = useIsLandscape();
   const sizeStyle = useDialogSize(isLandscape ? MAX_FLOATING_WIDTH : MAX_PORTRAIT_WIDTH);
-  useOverlay(visible);
-  if (!visible) return null;
+  useOverlay();
   return (
     <Portal>
       {/* Paper's Dialog cannot replace the English label of its backdrop. */}

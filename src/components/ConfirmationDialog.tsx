@@ -5,7 +5,6 @@ import { AppButton } from './AppButton';
 import { AppDialog } from './AppDialog';
 
 interface ConfirmationDialogProps {
-  readonly visible: boolean;
   readonly title: string;
   readonly message: string;
   /** Shown below `message`. */

@@ -75,7 +75,6 @@ export function ShareTextDialog({
   );
   return (
     <AppDialog
-      visible
       title={t(`${subject}.title`)}
       message={t(`${subject}.disclosure`)}
       actions={actions}

@@ -6,9 +6,7 @@ import { PHONE, renderLayout, TABLET } from './renderLayout';
 
 const TITLE = 'Delete all app data?';
 const MESSAGE = 'This deletes every note, bookmark and setting. It cannot be undone. '.repeat(2);
-const DIALOG = (
-  <AppDialog visible title={TITLE} message={MESSAGE} actions={null} onDismiss={jest.fn()} />
-);
+const DIALOG = <AppDialog title={TITLE} message={MESSAGE} actions={null} onDismiss={jest.fn()} />;
 
 describe.each([PHONE, TABLET])('at a width of $width', (display) => {
   test('a dialog shows its whole message without scrolling', async () => {

@@ -54,13 +54,7 @@ const SAMPLES = {
     />
   ),
   ConfirmationDialog: (
-    <ConfirmationDialog
-      visible
-      title={TITLE}
-      message={MESSAGE}
-      confirmLabel="Delete"
-      {...HANDLERS}
-    />
+    <ConfirmationDialog title={TITLE} message={MESSAGE} confirmLabel="Delete" {...HANDLERS} />
   ),
   EmptyState: (
     <EmptyState

@@ -53,7 +53,6 @@ export function useEventPersonChooser(): EventPersonChooser {
   const people = familyEvent ? getRecordSubjects(familyEvent.owner) : [];
   const chooserDialog = familyEvent && (
     <AppDialog
-      visible
       title={formatEventType(familyEvent)}
       message={
         people.length > 0

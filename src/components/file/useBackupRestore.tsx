@@ -77,7 +77,6 @@ export function useBackupRestore(onBusyChange?: (isBusy: boolean) => void): Back
     <>
       {problem && (
         <ConfirmationDialog
-          visible
           title={t('restore.refused')}
           message={t(`restore.problems.${problem}`)}
           confirmLabel={t('restore.chooseAgain')}
@@ -88,7 +87,6 @@ export function useBackupRestore(onBusyChange?: (isBusy: boolean) => void): Back
       )}
       {question && (
         <ConfirmationDialog
-          visible
           title={t('restore.deleted.title', { annotations: question.leftOut })}
           message={t('restore.deleted.message')}
           confirmLabel={t('restore.deleted.confirm')}

@@ -25,7 +25,6 @@ export function HomePersonPicker({ tree, onSelect, onDismiss }: HomePersonPicker
 
   return (
     <PersonPickerModal
-      visible
       tree={tree}
       title={t('suggestion.pickerTitle')}
       onSelect={selectPerson}

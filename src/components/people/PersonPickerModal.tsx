@@ -27,19 +27,16 @@ interface PersonSearchProps {
 }
 
 interface PersonPickerModalProps extends PersonSearchProps {
-  readonly visible: boolean;
   readonly title: string;
   readonly onDismiss: () => void;
 }
 
-/** A full-screen name search, which starts with suggestions. The caller hides it in `onSelect` and `onDismiss`. */
+/** A full-screen name search, which starts with suggestions. The caller unmounts it in `onSelect` and `onDismiss`. */
 export function PersonPickerModal({
-  visible,
   title,
   onDismiss,
   ...searchProps
 }: PersonPickerModalProps): ReactNode {
-  if (!visible) return null;
   return (
     <FullScreenModal title={title} onDismiss={onDismiss}>
       <PersonSearch {...searchProps} />

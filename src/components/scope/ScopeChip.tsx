@@ -87,7 +87,6 @@ export function ScopeChip({ tree, scope, onChange }: ScopeChipProps): ReactNode 
       )}
       {(overlay === 'ancestors' || overlay === 'descendants') && (
         <PersonPickerModal
-          visible
           tree={tree}
           title={t(`scope.${overlay}.pickerTitle`)}
           onSelect={({ xref }) => applyScope({ kind: overlay, xref })}

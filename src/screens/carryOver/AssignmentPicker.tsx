@@ -30,7 +30,6 @@ export function AssignmentPicker({
   if (!target) {
     return (
       <PersonPickerModal
-        visible
         tree={tree}
         title={t('assign.pickerTitle', { name: formatPersonName(source) })}
         initialQuery={source.fullName}
@@ -42,7 +41,6 @@ export function AssignmentPicker({
   }
   return (
     <ConfirmationDialog
-      visible
       title={t('assign.confirmTitle', { name: formatPersonName(target) })}
       message={formatTargetDetails(target) || t('assign.noDetails')}
       confirmLabel={t('assign.confirm')}

@@ -53,7 +53,6 @@ function OfferDialog({ openFile, offer }: OfferDialogProps): ReactNode {
   const annotations = formatAnnotationSummary(offer.counts);
   return (
     <AppDialog
-      visible
       title={
         sourceFiles.length === 1
           ? t('offer.title', { annotations, fileName: sourceFiles[0]?.fileName })

@@ -22,7 +22,6 @@ export function LinkRemovalDialog({ item, ...callbacks }: LinkRemovalDialogProps
   const kind = otherFiles.length > 0 ? 'unlink' : 'unlinkLast';
   return (
     <ConfirmationDialog
-      visible
       isDestructive
       title={t(`${kind}.title`, { name: formatPersonName(item.target ?? item.fingerprint) })}
       message={t(`${kind}.message`)}

@@ -45,7 +45,6 @@ export function OtherFilePersonDialog({
   ].filter(({ value }) => value);
   return (
     <AppDialog
-      visible
       title={formatPersonName(person)}
       message={t('otherFilePerson.message', { fileName })}
       actions={<AppButton mode="text" label={t('common:actions.close')} onPress={onDismiss} />}

@@ -92,16 +92,18 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
           delivery={delivery}
         />
       </ScreenScrollView>
-      <PersonPickerModal
-        tree={tree}
-        visible={isPickerVisible}
-        title={t('root')}
-        onSelect={(root) => {
-          setIsPickerVisible(false);
-          updateRequest({ root });
-        }}
-        onDismiss={() => setIsPickerVisible(false)}
-      />
+      {isPickerVisible && (
+        <PersonPickerModal
+          tree={tree}
+
+          title={t('root')}
+          onSelect={(root) => {
+            setIsPickerVisible(false);
+            updateRequest({ root });
+          }}
+          onDismiss={() => setIsPickerVisible(false)}
+        />
+      )}
     </>
   );
 }

@@ -45,7 +45,6 @@ export function ImportFailureDialog({ failure }: ImportFailureDialogProps): Reac
   );
   return (
     <AppDialog
-      visible
       title={t(`failure.${reason}.title`)}
       message={t(`failure.${reason}.message`)}
       actions={actions}

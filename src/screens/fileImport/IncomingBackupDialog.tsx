@@ -14,7 +14,6 @@ export function IncomingBackupDialog(): ReactNode {
   if (!backup) return restoreDialogs;
   return (
     <ConfirmationDialog
-      visible
       title={t('restore.incoming.title')}
       message={t('restore.incoming.message', { fileName: backup.fileName })}
       confirmLabel={t('restore.title')}

@@ -65,7 +65,6 @@ function DeletionDialog({ file: { id, fileName }, onClose }: DeletionDialogProps
 
   return (
     <ConfirmationDialog
-      visible
       isDestructive
       title={t(`${kind}.title`, { annotations, fileName })}
       message={t(`${kind}.message`, { fileName })}

@@ -61,7 +61,6 @@ function RelationshipCalculator({ tree, params }: RelationshipCalculatorProps): 
       </ScreenScrollView>
       {pickerPosition && (
         <PersonPickerModal
-          visible
           tree={tree}
           title={t(`pickers.${pickerPosition}.choose`)}
           onSelect={(person) => {

@@ -74,15 +74,16 @@ export function DataSection(): ReactNode {
           onDismiss={() => setDialog(null)}
         />
       )}
-      <ConfirmationDialog
-        visible={dialog === 'deleteAll'}
-        isDestructive
-        title={t('deleteAll.confirmTitle')}
-        message={t('deleteAll.confirmMessage')}
-        confirmLabel={t('deleteAll.confirm')}
-        onConfirm={confirmDeletion}
-        onDismiss={() => setDialog(null)}
-      />
+      {dialog === 'deleteAll' && (
+        <ConfirmationDialog
+          isDestructive
+          title={t('deleteAll.confirmTitle')}
+          message={t('deleteAll.confirmMessage')}
+          confirmLabel={t('deleteAll.confirm')}
+          onConfirm={confirmDeletion}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
     </Section>
   );
 }

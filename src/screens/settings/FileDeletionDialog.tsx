@@ -32,7 +32,6 @@ export function FileDeletionDialog({
   const otherFiles = linkedFiles.filter(({ isOpen }) => !isOpen);
   return (
     <ConfirmationDialog
-      visible
       isDestructive
       title={t('deleteAnnotations.confirmTitle', {
         annotations: formatAnnotationCounts(countFileAnnotations(records, fileHash)),

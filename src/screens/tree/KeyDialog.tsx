@@ -22,7 +22,6 @@ export function KeyDialog({ onDismiss, children }: KeyDialogProps): ReactNode {
   const { t } = useTranslation(['tree', 'common']);
   return (
     <AppDialog
-      visible
       title={t('menu.key')}
       message={t('key.gestures')}
       actions={<AppButton mode="text" label={t('common:actions.close')} onPress={onDismiss} />}

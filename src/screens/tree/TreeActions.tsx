@@ -70,13 +70,15 @@ export function TreeActions({ overlays, viewProps }: TreeActionsProps): ReactNod
           <IconButton icon="ellipsis-vertical" label={t('menu.open')} onPress={openMenu} />
         )}
       />
-      <PersonPickerModal
-        tree={tree}
-        visible={picker !== null}
-        title={picker === 'search' ? t('findPerson') : t('homePerson:suggestion.pickerTitle')}
-        onSelect={selectPerson}
-        onDismiss={() => setPicker(null)}
-      />
+      {picker && (
+        <PersonPickerModal
+          tree={tree}
+
+          title={picker === 'search' ? t('findPerson') : t('homePerson:suggestion.pickerTitle')}
+          onSelect={selectPerson}
+          onDismiss={() => setPicker(null)}
+        />
+      )}
       {Overlay && <Overlay {...viewProps} onDismiss={() => setOverlayKind(null)} />}
     </>
   );
