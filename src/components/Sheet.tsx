@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -12,12 +12,11 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
-import { useOverlay } from '@/hooks/useOverlay';
 import { MAX_FLOATING_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from './AppText';
+import { ModalPortal } from './ModalPortal';
 
 const SHEET_RADIUS = 24;
 /** The part of the backdrop that stays visible above the tallest sheet. */
@@ -25,7 +24,6 @@ const TOP_GAP = 32;
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 800;
 
-const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: 200 };
 const SLIDE_IN = {
   animationName: { from: { transform: [{ translateY: 160 }] } },
   animationDuration: 200,
@@ -46,8 +44,6 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
-  useOverlay();
-  useAndroidBackButton(onDismiss);
 
   const dragDistance = useSharedValue(0);
   const drag = usePanGesture({
@@ -66,44 +62,38 @@ export function Sheet({ title, onDismiss, children }: SheetProps): ReactNode {
     backgroundColor: palette.surface,
   };
   return (
-    <Portal>
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onDismiss}
-        style={[styles.overlay, { backgroundColor: backdropColor }, !isMotionReduced && FADE_IN]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('actions.close')}
-          onPress={onDismiss}
-          style={styles.backdrop}
-        />
-        <Animated.View style={[styles.frame, !isMotionReduced && SLIDE_IN]}>
-          <Animated.View style={[styles.panel, panelStyle, dragStyle]}>
-            <GestureDetector gesture={drag}>
-              <View collapsable={false} style={styles.header}>
-                <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-                <AppText variant="heading" role="heading">
-                  {title}
-                </AppText>
-              </View>
-            </GestureDetector>
-            <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          </Animated.View>
+    <ModalPortal
+      label={title}
+      onDismiss={onDismiss}
+      style={[styles.overlay, { backgroundColor: backdropColor }]}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('actions.close')}
+        onPress={onDismiss}
+        style={styles.backdrop}
+      />
+      <Animated.View style={[styles.frame, !isMotionReduced && SLIDE_IN]}>
+        <Animated.View style={[styles.panel, panelStyle, dragStyle]}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.header}>
+              <View style={[styles.handle, { backgroundColor: palette.outline }]} />
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+            </View>
+          </GestureDetector>
+          <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
         </Animated.View>
       </Animated.View>
-    </Portal>
+    </ModalPortal>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: {
-    position: 'absolute',
-    inset: 0,
     alignItems: 'center',
     justifyContent: 'flex-end',
     overflow: 'hidden',
