@@ -7,8 +7,8 @@ import { HistogramBars } from '@/components/events/HistogramBars';
 import type { HistogramBin } from '@/domain/analysis/timeline/buildHistogram';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
+import { getAdjustableProps } from '@/components/getAdjustableProps';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const THUMB_SIZE = 20;
 const TRACK_HEIGHT = 4;
 
@@ -40,18 +40,13 @@ export function YearSlider({ bins, index, valueText, onSelect }: YearSliderProps
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        // The slider role lacks the trait with which VoiceOver changes the value.
-        accessibilityRole="adjustable"
-        aria-label={t('slider')}
-        aria-valuemin={0}
-        aria-valuemax={lastIndex}
-        aria-valuenow={index}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
+        {...getAdjustableProps({
+          label: t('slider'),
+          index,
+          itemCount: bins.length,
+          valueText,
+          onStep: (indexOffset) => selectIndex(index + indexOffset),
+        })}
         onLayout={({ nativeEvent }) =>
           setWidth(Math.max(nativeEvent.layout.width - 2 * SCREEN_MARGIN, 0))
         }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
@@ -8,9 +8,9 @@ import { FLOATING_SHADOW, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { findSectionIndex, layOutIndexBar } from './indexBarLayout';
+import { getAdjustableProps } from '@/components/getAdjustableProps';
 
 const BUBBLE_SIZE = 56;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface IndexBarProps {
   readonly initials: readonly string[];
@@ -37,8 +37,8 @@ export function IndexBar({ initials, currentIndex, onSelect }: IndexBarProps): R
     onSelect(index);
   }
 
-  function selectAdjacentSection({ nativeEvent }: AccessibilityActionEvent): void {
-    const index = currentIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
+  function selectAdjacentSection(indexOffset: number): void {
+    const index = currentIndex + indexOffset;
     if (index >= 0 && index < initials.length) onSelect(index);
   }
 
@@ -61,16 +61,13 @@ export function IndexBar({ initials, currentIndex, onSelect }: IndexBarProps): R
     >
       <GestureDetector gesture={gesture}>
         <View
-          accessible
-          // The slider role lacks the trait with which VoiceOver changes the value.
-          accessibilityRole="adjustable"
-          aria-label={t('indexBar')}
-          aria-valuemin={0}
-          aria-valuemax={initials.length - 1}
-          aria-valuenow={activeIndex}
-          aria-valuetext={initials[activeIndex]}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={selectAdjacentSection}
+          {...getAdjustableProps({
+            label: t('indexBar'),
+            index: activeIndex,
+            itemCount: initials.length,
+            valueText: initials[activeIndex],
+            onStep: selectAdjacentSection,
+          })}
           style={[styles.bar, { height: barHeight }]}
         >
           {labeledIndices.map((sectionIndex, labelIndex) => (

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { HistogramBars } from '@/components/events/HistogramBars';
@@ -10,8 +10,7 @@ import { formatYearRange } from '@/i18n/format/formatYearRange';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { HistogramAxis } from './HistogramAxis';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+import { getAdjustableProps } from '@/components/getAdjustableProps';
 
 interface HistogramProps {
   readonly bins: readonly HistogramBin[];
@@ -36,11 +35,9 @@ export function Histogram({ bins, currentYear, onSelect }: HistogramProps): Reac
     if (bin) onSelect(bin.startYear);
   }
 
-  function selectAdjacentBin({ nativeEvent }: AccessibilityActionEvent): void {
+  function selectAdjacentBin(indexOffset: number): void {
     const candidates =
-      nativeEvent.actionName === 'increment'
-        ? bins.slice(currentIndex + 1)
-        : bins.slice(0, currentIndex).reverse();
+      indexOffset > 0 ? bins.slice(currentIndex + 1) : bins.slice(0, currentIndex).reverse();
     selectBin(candidates.find((bin) => bin.eventCount > 0));
   }
 
@@ -60,16 +57,13 @@ export function Histogram({ bins, currentYear, onSelect }: HistogramProps): Reac
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        // The slider role lacks the trait with which VoiceOver changes the value.
-        accessibilityRole="adjustable"
-        aria-label={t('histogram')}
-        aria-valuemin={0}
-        aria-valuemax={bins.length - 1}
-        aria-valuenow={currentIndex}
-        aria-valuetext={joinDetails([currentYears, currentCount])}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={selectAdjacentBin}
+        {...getAdjustableProps({
+          label: t('histogram'),
+          index: currentIndex,
+          itemCount: bins.length,
+          valueText: joinDetails([currentYears, currentCount]),
+          onStep: selectAdjacentBin,
+        })}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={styles.histogram}
       >
