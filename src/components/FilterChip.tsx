@@ -3,14 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { applyOpacity, TEXT_TINT_OPACITY } from '@/theme/colors';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+import { CHIP_HIT_SLOP, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 
 import { Icon, type IconName } from './Icon';
-
-/** Extends the 36-point chip to the minimum touch target. */
-const HIT_SLOP = { top: 6, bottom: 6 };
 
 interface FilterChipProps {
   readonly label: string;
@@ -44,7 +41,7 @@ export function FilterChip({
       onPress={onPress}
       accessibilityLabel={label}
       icon={icon && (() => <Icon name={icon} size={15} color={contentColor} />)}
-      hitSlop={HIT_SLOP}
+      hitSlop={CHIP_HIT_SLOP}
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       style={[styles.chip, colors]}
       textStyle={[styles.label, { color: palette[contentColor] }]}

@@ -2,15 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity } from '@/theme/colors';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+import { CHIP_HIT_SLOP, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-
-/** Extends the 36-point chip to the minimum touch target. */
-const HIT_SLOP = { top: 6, bottom: 6 };
 
 interface MenuChipProps {
   readonly label: string;
@@ -40,7 +37,7 @@ export function MenuChip({
     <View style={styles.frame}>
       <Touchable
         aria-label={accessibilityLabel}
-        hitSlop={HIT_SLOP}
+        hitSlop={CHIP_HIT_SLOP}
         onPress={onPress}
         style={[styles.chip, colors]}
       >

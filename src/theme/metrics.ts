@@ -2,6 +2,8 @@ export const SCREEN_MARGIN = 20;
 export const CARD_PADDING = 16;
 export const CARD_RADIUS = 12;
 export const MIN_TOUCH_TARGET_SIZE = 48;
+/** Extends a 36-point chip to `MIN_TOUCH_TARGET_SIZE`. */
+export const CHIP_HIT_SLOP = { top: 6, bottom: 6 };
 
 /** Lists and forms are centred at this width on tablets and in landscape. */
 export const MAX_CONTENT_WIDTH = 720;

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { LifeStop } from '@/domain/analysis/map/listLifeStops';
@@ -12,6 +12,7 @@ import { usePalette } from '@/theme/themes';
 import { MapContent } from './MapContent';
 import type { MapAssets } from './useMapAssets';
 import { Touchable } from '../Touchable';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 interface SmallMapProps {
   readonly assets: MapAssets;
@@ -28,15 +29,9 @@ interface SmallMapProps {
 export function SmallMap({ assets, stops, label, scope, style }: SmallMapProps): ReactNode {
   const navigation = useAppNavigation();
   const backgroundColor = usePalette().sea;
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const [viewport, measureViewport] = useMeasuredSize();
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A covered screen reports an empty layout.
-        if (layout.width > 0) setViewport({ width: layout.width, height: layout.height });
-      }}
-      style={[styles.map, { backgroundColor }, style]}
-    >
+    <View onLayout={measureViewport} style={[styles.map, { backgroundColor }, style]}>
       {viewport && <StopsDrawing assets={assets} stops={stops} viewport={viewport} />}
       {/* A sibling of the drawing, so that the town names are not part of the button's text. */}
       <Touchable

@@ -14,7 +14,8 @@ import { MediaViewer, type ViewerSelection } from '@/components/photos/MediaView
 import { VirtualList } from '@/components/VirtualList';
 import type { MediaReference } from '@/domain/analysis/photos/readMediaLink';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import { MAX_CONTENT_WIDTH, MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
+import { useControlScale } from '@/hooks/useControlScale';
 
 const PREFERRED_CELL_WIDTH = 112;
 const CELL_PADDING = 4;
@@ -42,7 +43,7 @@ export function MediaGrid({
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [listWidth, setListWidth] = useState(Math.min(windowWidth, MAX_CONTENT_WIDTH));
   const gridWidth = listWidth - 2 * LIST_PADDING;
-  const cellWidth = PREFERRED_CELL_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
+  const cellWidth = PREFERRED_CELL_WIDTH * useControlScale();
   const columnCount = Math.max(Math.round(gridWidth / cellWidth), 1);
   const tileSize = gridWidth / columnCount - 2 * CELL_PADDING;
   const captionLineCount = fontScale > 1 ? 2 : 1;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
@@ -12,6 +12,7 @@ import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatShortName } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
+import { useControlScale } from '@/hooks/useControlScale';
 
 const AVATAR_SIZE = 56;
 const ITEM_WIDTH = 73;
@@ -20,8 +21,7 @@ export function RecentlyViewedSection(): ReactNode {
   const { t } = useTranslation('home');
   const people = useRecentlyViewedPeople();
   const openPerson = useOpenPerson();
-  const { fontScale } = useWindowDimensions();
-  const width = ITEM_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
+  const width = ITEM_WIDTH * useControlScale();
   if (people.length === 0) return null;
   return (
     <Section title={t('recentlyViewed.title')}>

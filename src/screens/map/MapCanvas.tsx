@@ -1,28 +1,25 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '@/domain/model/geometry';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
 import { MapViewport, type MapViewportProps } from './MapViewport';
 import { PANEL_RADIUS } from './YearPanel';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 /** Measures the room for the map, which its first pose depends on. */
 export function MapCanvas(props: Omit<MapViewportProps, 'viewport'>): ReactNode {
   const { sea, background } = usePalette();
   const isLandscape = useIsLandscape();
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const [viewport, measureViewport] = useMeasuredSize();
   return (
     <View
       testID="map-canvas"
       style={[styles.canvas, !isLandscape && styles.belowPanel, { backgroundColor: sea }]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A covered screen reports an empty layout.
-        if (layout.width > 0) setViewport({ width: layout.width, height: layout.height });
-      }}
+      onLayout={measureViewport}
     >
       {viewport && <MapViewport {...props} viewport={viewport} />}
       <LinearGradient colors={[background, applyOpacity(background, 0)]} style={styles.fade} />

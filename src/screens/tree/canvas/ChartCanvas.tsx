@@ -12,7 +12,7 @@ import {
 import { SceneView } from '@/components/canvas/SceneView';
 import { ZoomControl } from '@/components/canvas/ZoomControl';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
-import { translateBounds, type Bounds, type Point, type Size } from '@/domain/model/geometry';
+import { translateBounds, type Bounds, type Point } from '@/domain/model/geometry';
 import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
@@ -23,6 +23,7 @@ import type { NodeActions } from './nodeAccessibility';
 import { useChartCamera, type GetStartPose } from './useChartCamera';
 import { useNodeGestures } from './useNodeGestures';
 import { useScenes, type Scene } from './useScenes';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 export interface ChartContentProps<ContentChart extends Chart> {
   readonly chart: ContentChart;
@@ -60,7 +61,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
   const regionFactors = useIsFirstRender() ? VISIBLE_REGION_FACTORS : CHART_REGION_FACTORS;
   const { background } = usePalette();
   const { width, height } = useWindowDimensions();
-  const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
+  const [measuredSize, measureViewport] = useMeasuredSize();
   const viewport = measuredSize ?? { width, height };
 
   const [activatedNode, setActivatedNode] = useState<ChartNode | null>(null);
@@ -112,10 +113,7 @@ export function ChartCanvas<CanvasChart extends Chart>({
           testID="chart-viewport"
           collapsable={false}
           style={styles.viewport}
-          onLayout={({ nativeEvent: { layout } }) => {
-            // A hidden tab reports an empty layout.
-            if (layout.width > 0) setMeasuredSize({ width: layout.width, height: layout.height });
-          }}
+          onLayout={measureViewport}
         >
           {(exitingScene ? [exitingScene, scene] : [scene]).map(renderScene)}
           <LinearGradient colors={[applyOpacity(background, 0), background]} style={styles.fade} />
