@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import { PersonRow } from '@/components/people/PersonRow';
@@ -19,6 +18,7 @@ import { ExportOptionsSection } from './ExportOptionsSection';
 import { ExportPrivacySection } from './ExportPrivacySection';
 import { ExportSummary, type ExportActivity } from './ExportSummary';
 import { useExportDelivery } from './useExportDelivery';
+import { RetryBanner } from '@/components/RetryBanner';
 
 interface ExportFormProps {
   readonly tree: FamilyTree;
@@ -26,7 +26,7 @@ interface ExportFormProps {
 }
 
 export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
-  const { t } = useTranslation(['export', 'common']);
+  const { t } = useTranslation('export');
   const { clock } = useServices();
   const delivery = useExportDelivery();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -81,11 +81,7 @@ export function ExportForm({ tree, initialRoot }: ExportFormProps): ReactNode {
           activity={getActivity()}
         />
         {planTask.status === 'failed' && (
-          <Banner
-            color="error"
-            message={t('failures.plan')}
-            action={{ label: t('common:actions.retry'), onPress: planTask.retry }}
-          />
+          <RetryBanner message={t('failures.plan')} onRetry={planTask.retry} />
         )}
         <ExportActions
           plan={latestPlan?.request === request ? latestPlan : null}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
 import { ProgressCard } from '@/components/ProgressCard';
 import { Section } from '@/components/Section';
 import type { FileProblemGroup } from '@/domain/analysis/fileProblems/fileProblemIndex';
 import type { TaskState } from '@/hooks/useAsyncTask';
+import { RetryBanner } from '@/components/RetryBanner';
 
 interface ProblemCheckStatusProps {
   readonly check: TaskState<readonly FileProblemGroup[]>;
@@ -22,11 +22,7 @@ export function ProblemCheckStatus({ check }: ProblemCheckStatusProps): ReactNod
         <ProgressCard label={t('problems.checking')} progress={check.progress} />
       )}
       {check.status === 'failed' && (
-        <Banner
-          color="error"
-          message={t('common:taskFailed.message')}
-          action={{ label: t('common:actions.retry'), onPress: check.retry }}
-        />
+        <RetryBanner message={t('common:taskFailed.message')} onRetry={check.retry} />
       )}
       {check.status === 'done' && check.result.length === 0 && (
         <RowGroup>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { useExpandableList } from '@/components/useExpandableList';
 import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
@@ -23,6 +22,7 @@ import { LifeEventRow } from './LifeEventRow';
 import { LifeMap } from './LifeMap';
 import { PlaceChips } from './PlaceChips';
 import { RelativeEventRows } from './RelativeEventRows';
+import { RetryBanner } from '@/components/RetryBanner';
 
 const INITIAL_EVENT_COUNT = 30;
 
@@ -35,7 +35,7 @@ export const LifeEventsSection = memo(function LifeEventsSection({
   tree,
   person,
 }: LifeEventsSectionProps): ReactNode {
-  const { t } = useTranslation(['person', 'common']);
+  const { t } = useTranslation('person');
   const todayKey = useTodayKey();
   const relativeEvents = useMemo(() => listRelativeEvents(person, todayKey), [person, todayKey]);
   const indexState = useTreeIndex(associationIndex, tree);
@@ -87,11 +87,7 @@ export const LifeEventsSection = memo(function LifeEventsSection({
         {showMoreButton}
       </Card>
       {state.status === 'failed' && (
-        <Banner
-          color="error"
-          message={t('recordsFailed')}
-          action={{ label: t('common:actions.retry'), onPress: state.retry }}
-        />
+        <RetryBanner message={t('recordsFailed')} onRetry={state.retry} />
       )}
       <PlaceChips
         events={visibleItems.flatMap((item) =>

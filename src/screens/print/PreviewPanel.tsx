@@ -12,6 +12,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { PagePager } from './PagePager';
+import { RetryBanner } from '@/components/RetryBanner';
 
 /** The room for a page, as a fraction of the window's height and in points. */
 const SLOT_HEIGHT = { ratio: 0.4, min: 220, max: 520 };
@@ -25,7 +26,7 @@ interface PreviewPanelProps {
 
 /** The pages, or the reason why there are none. Its height is the same in every state. */
 export function PreviewPanel({ layoutTask, isPoster, file }: PreviewPanelProps): ReactNode {
-  const { t } = useTranslation(['print', 'common']);
+  const { t } = useTranslation('print');
   const windowSize = useWindowDimensions();
   const [width, setWidth] = useState(Math.min(windowSize.width, MAX_CONTENT_WIDTH));
   const { ratio, min, max } = SLOT_HEIGHT;
@@ -35,10 +36,10 @@ export function PreviewPanel({ layoutTask, isPoster, file }: PreviewPanelProps):
     switch (layoutTask.status) {
       case 'running':
         return <ProgressState label={t('preparing')} progress={layoutTask.progress} />;
-      case 'failed': {
-        const action = { label: t('common:actions.retry'), onPress: layoutTask.retry };
-        return <Banner color="error" message={t('failed')} action={action} style={styles.banner} />;
-      }
+      case 'failed':
+        return (
+          <RetryBanner message={t('failed')} onRetry={layoutTask.retry} style={styles.banner} />
+        );
       case 'done': {
         const { pageSet } = layoutTask.result;
         if (!pageSet) {

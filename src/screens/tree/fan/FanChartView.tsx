@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { findFanNode } from '@/domain/layout/fanChart/layOutFanChart';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
@@ -15,22 +14,18 @@ import { useFanLegend } from './useFanLegend';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import { OtherParentsButton } from '../OtherParentsButton';
 import type { TreeViewProps } from '../TreeView';
+import { RetryBanner } from '@/components/RetryBanner';
 
 /** The fan, above a line for its legend and one for its count of known ancestors. */
 export function FanChartView(props: TreeViewProps): ReactNode {
-  const { t } = useTranslation(['fan', 'common']);
+  const { t } = useTranslation('fan');
   const isLandscape = useIsLandscape();
   const { actions } = props;
   const colorMode = props.options.fanColorMode;
   const chart = useFanChart(props);
   const { legend, sourcedXrefs, hasFailed, retry } = useFanLegend(props, chart);
   const footer = hasFailed ? (
-    <Banner
-      color="error"
-      message={t('sourcesFailed')}
-      action={{ label: t('common:actions.retry'), onPress: retry }}
-      style={styles.banner}
-    />
+    <RetryBanner message={t('sourcesFailed')} onRetry={retry} style={styles.banner} />
   ) : (
     <View style={isLandscape && styles.landscapeFooter}>
       <FanLegend legend={legend} />
