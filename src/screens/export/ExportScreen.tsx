@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { RequirePerson } from '@/components/file/RequirePerson';
 import { Screen } from '@/components/Screen';
-import { useFocusPerson } from '@/hooks/useFocusPerson';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { ExportForm } from './ExportForm';
+import { useFocusStore } from '@/stores/StoresContext';
 
 export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactNode {
   const { t } = useTranslation('export');
-  const { focusPerson } = useFocusPerson();
+  const focusPerson = useFocusStore((state) => state.focusPerson);
   return (
     <Screen title={t('title')}>
       <RequirePerson xref={route.params?.rootXref ?? focusPerson?.xref ?? ''}>

@@ -8,7 +8,6 @@ import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { getTreeSummaryIndex } from '@/domain/analysis/statistics/treeSummaryIndex';
 import { useOpenTab } from '@/hooks/useAppNavigation';
-import { useFocusPerson } from '@/hooks/useFocusPerson';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
@@ -20,6 +19,8 @@ import { DARK_THEME } from '@/theme/themes';
 
 import { formatContinueLabel, formatFamilyName } from './formatFamilyCard';
 import { SmallFan } from './SmallFan';
+import { useFocusStore } from '@/stores/StoresContext';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 const FAN_WINDOW_SHARE = 0.4;
 const MAX_FAN_WIDTH = 220;
@@ -33,7 +34,8 @@ export function FamilyCard({ openFile }: { readonly openFile: OpenFile }): React
   const { width, fontScale } = useWindowDimensions();
   const { animation } = useTheme();
   const openTab = useOpenTab();
-  const { focusPerson, parentSetIndexes } = useFocusPerson();
+  const focusPerson = useFocusStore((state) => state.focusPerson);
+  const parentSetIndexes = useParentSetIndexes();
   const summaryTask = useTreeIndex(getTreeSummaryIndex(useTodayKey()), tree);
   const summary = summaryTask.status === 'done' ? summaryTask.result : null;
   if (!focusPerson) return null;

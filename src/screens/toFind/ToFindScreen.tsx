@@ -12,10 +12,9 @@ import type { ScopeMembers } from '@/domain/analysis/scope/ScopeMembers';
 import { listScopePeople } from '@/domain/analysis/toFind/listScopePeople';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { ChunkedTask } from '@/domain/task/ChunkedTask';
-import { useFocusPerson } from '@/hooks/useFocusPerson';
 import { useHomePerson } from '@/hooks/useHomePerson';
 import { usePersonScope, useScopedTask } from '@/hooks/usePersonScope';
-import { useOpenFileStore } from '@/stores/StoresContext';
+import { useFocusStore, useOpenFileStore } from '@/stores/StoresContext';
 
 import { ShareToFindButton } from './ShareToFindButton';
 import { ToFindView } from './ToFindView';
@@ -63,7 +62,7 @@ function ScopedToFind({ tree }: { readonly tree: FamilyTree }): ReactNode {
 /** Returns the ancestors of the home person, or else of the focus person. */
 function useInitialScope(): PersonScope {
   const homePerson = useHomePerson();
-  const { focusPerson } = useFocusPerson();
+  const focusPerson = useFocusStore((state) => state.focusPerson);
   if (homePerson) return { kind: 'myAncestors' };
   return focusPerson ? { kind: 'ancestors', xref: focusPerson.xref } : EVERYONE;
 }

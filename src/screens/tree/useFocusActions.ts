@@ -2,8 +2,7 @@ import { useMemo } from 'react';
 
 import type { Person } from '@/domain/model/records';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
-import { useFocusPerson } from '@/hooks/useFocusPerson';
-import { useServices } from '@/stores/StoresContext';
+import { useServices, useStores } from '@/stores/StoresContext';
 
 import type { NodeActions } from './canvas/nodeAccessibility';
 
@@ -16,7 +15,8 @@ export interface FocusActions extends NodeActions {
 export function useFocusActions(): FocusActions {
   const { haptics } = useServices();
   const openPerson = useOpenPerson();
-  const { setFocusPerson, moveFocusWithinChart, returnToPreviousFocus } = useFocusPerson();
+  const { setFocusPerson, moveFocusWithinChart, returnToPreviousFocus } =
+    useStores().focus.getState();
 
   return useMemo(
     (): FocusActions => ({

@@ -14,7 +14,7 @@ import { formatPersonName } from '@/i18n/format/formatText';
 import { OutlineList } from './OutlineList';
 import { formatListSubtitle, LIST_FRAME_STYLE } from '../listView';
 import type { TreeView, TreeViewProps } from '../TreeView';
-import { useParentSetIndexes } from '../useParentSetIndexes';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export const DESCENDANTS_VIEW: TreeView = {
   formatSubtitle: formatListSubtitle,

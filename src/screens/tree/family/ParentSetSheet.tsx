@@ -16,6 +16,7 @@ import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { useFocusStore } from '@/stores/StoresContext';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 interface ParentSetSheetProps {
   readonly person: Person;
@@ -26,7 +27,7 @@ interface ParentSetSheetProps {
 export function ParentSetSheet({ person, onDismiss }: ParentSetSheetProps): ReactNode {
   const { t } = useTranslation('tree');
   const { outlineVariant } = usePalette();
-  const selectedIndex = useFocusStore((state) => state.parentSetIndexes.get(person) ?? 0);
+  const selectedIndex = useParentSetIndexes().get(person) ?? 0;
   const selectParentSet = useFocusStore((state) => state.selectParentSet);
   const title = t('parentSets.title', { name: formatPersonName(person) });
   return (

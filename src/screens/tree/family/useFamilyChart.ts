@@ -4,16 +4,16 @@ import { createParentSelector } from '@/domain/layout/familyChart/createParentSe
 import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
 import { useHomePerson } from '@/hooks/useHomePerson';
-import { useFocusStore } from '@/stores/StoresContext';
 
 import type { TreeViewProps } from '../TreeView';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function useFamilyChart({
   focusPerson,
   options: { generationsUp, generationsDown },
 }: Pick<TreeViewProps, 'focusPerson' | 'options'>): FamilyChart {
   const homePerson = useHomePerson();
-  const parentSetIndexes = useFocusStore((state) => state.parentSetIndexes);
+  const parentSetIndexes = useParentSetIndexes();
   return useMemo(
     () =>
       layOutFamilyChart(focusPerson, {

@@ -4,7 +4,7 @@ import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
 
 import type { TreeViewProps } from '../TreeView';
-import { useParentSetIndexes } from '../useParentSetIndexes';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function useFanChart({ focusPerson, options }: TreeViewProps): FanChart {
   const { fanGenerationCount } = options;

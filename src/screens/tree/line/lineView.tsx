@@ -13,7 +13,7 @@ import { formatLineSummary } from './formatLine';
 import { LineEndCard, LineStepCard } from './LineCards';
 import { formatListSubtitle, LIST_FRAME_STYLE } from '../listView';
 import type { TreeView } from '../TreeView';
-import { useParentSetIndexes } from '../useParentSetIndexes';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function createLineView(role: LineRole): TreeView {
   return {

@@ -4,7 +4,7 @@ import { layOutPedigreeChart } from '@/domain/layout/pedigreeChart/layOutPedigre
 import type { PedigreeChart } from '@/domain/layout/pedigreeChart/PedigreeChart';
 
 import type { TreeViewProps } from '../TreeView';
-import { useParentSetIndexes } from '../useParentSetIndexes';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function usePedigreeChart({ focusPerson, options }: TreeViewProps): PedigreeChart {
   const { pedigreeGenerationCount } = options;
