@@ -41,8 +41,3 @@ export function formatCitedFacts(person: Person, evidence: PersonEvidence): Cite
   }));
   return [...events, ...records, ...names].filter(({ citationNodes }) => citationNodes.length > 0);
 }
-
-/** Returns the xref of the cited source, or the text of a source that is given inline. */
-export function getSourceKey(citationNode: GedNode): string {
-  return citationNode.pointer ?? citationNode.value;
-}

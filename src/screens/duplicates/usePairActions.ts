@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useStores } from '@/stores/StoresContext';

@@ -11,8 +11,9 @@ import {
   formatPrincipal,
   type AssociationTexts,
 } from '@/i18n/format/formatAssociation';
-import { formatCitedFacts, getSourceKey } from '@/i18n/format/formatCitedFacts';
+import { formatCitedFacts } from '@/i18n/format/formatCitedFacts';
 import { i18n } from '@/i18n/i18n';
+import { getSourceKey } from '@/domain/analysis/evidence/getSourceKey';
 
 export type EvidenceRow =
   | { readonly kind: 'heading'; readonly title: string; readonly detail?: string }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EncodingNotice } from '@/components/file/EncodingNotice';
 import { MediaImportStatus } from '@/components/photos/MediaImportStatus';
-import { MissingMediaNotice } from '@/components/photos/MissingMediaNotice';
+import { MissingMediaNotice } from './MissingMediaNotice';
 import { ProgressCard } from '@/components/ProgressCard';
 import { useOpenFileStore } from '@/stores/StoresContext';
 

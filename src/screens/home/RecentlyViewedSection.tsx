@@ -9,10 +9,10 @@ import { Touchable } from '@/components/Touchable';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { useRecentlyViewedPeople } from '@/hooks/useRecentlyViewedPeople';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
-import { formatShortName } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
 import { useControlScale } from '@/hooks/useControlScale';
+import { formatShortName } from '@/i18n/format/formatNames';
 
 const AVATAR_SIZE = 56;
 const ITEM_WIDTH = 73;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { TaskResult } from '@/components/TaskResult';
-import { formatDistinctNames } from '@/i18n/format/formatRelationship';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 import { formatNoBloodRelationship } from './formatNoBloodRelationship';
@@ -12,6 +11,7 @@ import type { PersonPair, Position } from './PersonPairCard';
 import { RelationshipChoices } from './RelationshipChoices';
 import { RelationshipSummary } from './RelationshipSummary';
 import type { RelationshipSearch } from './useRelationshipSearch';
+import { formatDistinctNames } from '@/i18n/format/formatNames';
 
 interface RelationshipResultViewProps {
   readonly pair: PersonPair;

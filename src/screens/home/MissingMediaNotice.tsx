@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFilePreferencesStore, useMediaStore } from '@/stores/StoresContext';
 
-import { Banner } from '../Banner';
+import { Banner } from '@/components/Banner';
 
 /** Says, until it is dismissed for the file, that media are missing or are only web addresses. */
 export function MissingMediaNotice({ fileHash }: { readonly fileHash: string }): ReactNode {
