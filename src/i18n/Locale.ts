@@ -6,7 +6,7 @@ export interface Messages {
 }
 
 /** The messages of one language, by namespace. */
-export type Catalog = Readonly<Record<string, Messages>>;
+type Catalog = Readonly<Record<string, Messages>>;
 
 /** What `locales/<language>/index.ts` exports. That module also registers the `Intl` data. */
 export interface Locale {

@@ -1,5 +1,4 @@
 import { useCallback, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Person } from '@/domain/model/records';
@@ -22,8 +21,7 @@ interface PeopleListProps {
   readonly formatReason?: (person: Person) => string;
   /** A section title above the first row. */
   readonly title?: string;
-  /** Makes the number of people the default `title`. */
-  readonly showsCount?: boolean;
+
   /** Shown above `title`. */
   readonly header?: ReactNode;
   /** Shown below the last row. */
@@ -39,11 +37,10 @@ export function PeopleList({
   words = NO_WORDS,
   formatReason,
   title,
-  showsCount = false,
+
   header,
   ...listProps
 }: PeopleListProps): ReactNode {
-  const { t } = useTranslation();
   const personCount = people.length;
   const renderPerson = useCallback(
     ({ item: person, index }: { item: Person; index: number }) => (
@@ -58,14 +55,13 @@ export function PeopleList({
     ),
     [personCount, words, formatReason, onSelect],
   );
-  const sectionTitle = title ?? (showsCount && t('personCount', { count: personCount }));
   return (
     <PagedList
       data={people}
       header={
-        <View style={[styles.header, Boolean(sectionTitle) && styles.titledHeader]}>
+        <View style={[styles.header, title !== undefined && styles.titledHeader]}>
           {header}
-          {sectionTitle ? <Section title={sectionTitle} /> : null}
+          {title !== undefined && <Section title={title} />}
         </View>
       }
       renderItem={renderPerson}

@@ -2,7 +2,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '@/components/AppButton';
-import { RequireFile } from '@/components/file/RequireFile';
+import { NoFileState } from '@/components/file/RequireFile';
 import { ProgressState } from '@/components/ProgressState';
 import { Screen } from '@/components/Screen';
 import type { RunOptions } from '@/domain/task/runChunkedTask';
@@ -29,7 +29,7 @@ export function ComparisonScreen({ route }: RootScreenProps<'Comparison'>): Reac
   if (openFile) return <Comparison openFile={openFile} file={route.params.file} />;
   return (
     <Screen title={t('chooser.title')}>
-      <RequireFile>{() => null}</RequireFile>
+      <NoFileState />
     </Screen>
   );
 }

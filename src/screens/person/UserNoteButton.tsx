@@ -14,7 +14,7 @@ interface UserNoteButtonProps {
 /** Shows in the app bar whether `person` has a note, which is far down the screen. */
 export function UserNoteButton({ person, onPress }: UserNoteButtonProps): ReactNode {
   const { t } = useTranslation('person');
-  const hasNote = useUserNoteText(person).trim() !== '';
+  const hasNote = useUserNoteText(person) !== '';
   return (
     <IconButton
       icon={hasNote ? 'create' : 'create-outline'}

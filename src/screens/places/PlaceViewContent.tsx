@@ -37,7 +37,7 @@ export function PlaceViewContent({
   view,
   onShowEvents,
 }: PlaceViewContentProps): ReactNode {
-  const { t } = useTranslation('places');
+  const { t } = useTranslation(['places', 'common']);
   const openPerson = useOpenPerson();
   const { place, people } = overview;
 
@@ -57,7 +57,11 @@ export function PlaceViewContent({
       if (people.length === 0) return renderEmptyState('noPeople');
       return (
         <View style={styles.people}>
-          <PeopleList people={people} onSelect={openPerson} showsCount />
+          <PeopleList
+            people={people}
+            onSelect={openPerson}
+            title={t('common:personCount', { count: people.length })}
+          />
         </View>
       );
     case 'events':

@@ -29,5 +29,5 @@ export function OtherParentsButton({ person }: { readonly person: Person }): Rea
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center', maxWidth: '100%' },
+  button: { alignSelf: 'center' },
 });
