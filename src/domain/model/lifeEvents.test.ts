@@ -99,6 +99,16 @@ test('puts an undated marriage before its dated divorce', () => {
   expect(types).toEqual(['MARR', 'DIV']);
 });
 
+test('puts an undated marriage before a custom event that dissolves it', () => {
+  const tree = buildTree({
+    families: [{ wife: 'ada', lines: ['1 MARR', '1 EVEN', '2 TYPE Divorced', '2 DATE 1930'] }],
+  });
+
+  const types = getLifeEvents(getPerson(tree, 'ada')).map(({ event }) => event.type);
+
+  expect(types).toEqual(['MARR', 'EVEN']);
+});
+
 test('lists the versions of a birth as one event', () => {
   const person = buildPerson({ birthDate: '1850', lines: ['1 BIRT', '2 DATE 1851'] });
 

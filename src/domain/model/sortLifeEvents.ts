@@ -2,6 +2,7 @@ import { getEventDate } from './events';
 import { computeOrderKey, STAGES } from './eventStages';
 import { hasYear, type GedDate } from './GedDate';
 import type { GedEvent } from './records';
+import { isDissolution } from './isDissolution';
 
 type StageGetter = (event: GedEvent) => number;
 
@@ -72,8 +73,7 @@ function moveUndatedMarriages(events: readonly GedEvent[]): GedEvent[] {
   // A set keeps the position at which an event is first added.
   const orderedEvents = new Set<GedEvent>();
   for (const event of events) {
-    const isUnionEnd = event.type === 'DIV' || event.type === 'ANUL';
-    const marriage = isUnionEnd && event.owner.events.find(({ type }) => type === 'MARR');
+    const marriage = isDissolution(event) && event.owner.events.find(({ type }) => type === 'MARR');
     if (marriage && eventSet.has(marriage) && !getOrderDate(marriage)) orderedEvents.add(marriage);
     orderedEvents.add(event);
   }
