@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ScreenFrame } from './ScreenFrame';
 import { ModalPortal } from './ModalPortal';
+import { ScreenFrame } from './ScreenFrame';
 
 interface FullScreenOverlayProps {
   readonly label: string;

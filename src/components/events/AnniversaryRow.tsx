@@ -6,13 +6,13 @@ import type { GedEvent, Person } from '@/domain/model/records';
 import { useRelationshipToHome } from '@/hooks/useRelationshipToHome';
 import type { AnniversaryText } from '@/i18n/format/formatAnniversary';
 import { formatHomeRelationship } from '@/i18n/format/formatHomeRelationship';
+import { formatShortName } from '@/i18n/format/formatNames';
 import { DETAIL_SEPARATOR } from '@/i18n/format/formatText';
 
 import { AppText } from '../AppText';
 import { EventIcon } from './EventIcon';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
-import { formatShortName } from '@/i18n/format/formatNames';
 
 interface AnniversaryRowProps {
   readonly anniversary: Anniversary;

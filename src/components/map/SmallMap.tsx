@@ -7,12 +7,12 @@ import { layOutStops } from '@/domain/layout/map/layOutStops';
 import { projectCoordinates } from '@/domain/layout/map/projection';
 import { createBounds, type Size } from '@/domain/model/geometry';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { usePalette } from '@/theme/themes';
 
 import { MapContent } from './MapContent';
 import type { MapAssets } from './useMapAssets';
 import { Touchable } from '../Touchable';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 interface SmallMapProps {
   readonly assets: MapAssets;

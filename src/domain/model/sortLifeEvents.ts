@@ -1,8 +1,8 @@
 import { getEventDate } from './events';
 import { computeOrderKey, STAGES } from './eventStages';
 import { hasYear, type GedDate } from './GedDate';
-import type { GedEvent } from './records';
 import { isDissolution } from './isDissolution';
+import type { GedEvent } from './records';
 
 type StageGetter = (event: GedEvent) => number;
 

@@ -4,8 +4,8 @@ import type { Relationship } from '@/domain/analysis/relationship/Relationship';
 
 import { getSexContext } from '../getSexContext';
 import { getActiveLocale, i18n } from '../i18n';
-import { capitalizeText } from './formatText';
 import { formatDistinctNames, formatShortName } from './formatNames';
+import { capitalizeText } from './formatText';
 
 /** Returns the name for the middle of a sentence, such as "wife of first cousin". */
 export function formatRelationshipName(relationship: Relationship): string {

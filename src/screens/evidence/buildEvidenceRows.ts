@@ -1,4 +1,5 @@
 import type { AssociationIndex } from '@/domain/analysis/evidence/associationIndex';
+import { getSourceKey } from '@/domain/analysis/evidence/getSourceKey';
 import { listEventAssociates } from '@/domain/analysis/evidence/listAssociations';
 import type { EventEvidence } from '@/domain/analysis/evidence/readEventEvidence';
 import type { FactVersion } from '@/domain/analysis/evidence/readFactVersion';
@@ -13,7 +14,6 @@ import {
 } from '@/i18n/format/formatAssociation';
 import { formatCitedFacts } from '@/i18n/format/formatCitedFacts';
 import { i18n } from '@/i18n/i18n';
-import { getSourceKey } from '@/domain/analysis/evidence/getSourceKey';
 
 export type EvidenceRow =
   | { readonly kind: 'heading'; readonly title: string; readonly detail?: string }

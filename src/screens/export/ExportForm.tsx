@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/Card';
 import { PersonPickerModal } from '@/components/people/PersonPickerModal';
 import { PersonRow } from '@/components/people/PersonRow';
+import { RetryBanner } from '@/components/RetryBanner';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { DEFAULT_EXPORT_OPTIONS, planExport, type ExportRequest } from '@/domain/export/planExport';
@@ -18,7 +19,6 @@ import { ExportOptionsSection } from './ExportOptionsSection';
 import { ExportPrivacySection } from './ExportPrivacySection';
 import { ExportSummary, type ExportActivity } from './ExportSummary';
 import { useExportDelivery } from './useExportDelivery';
-import { RetryBanner } from '@/components/RetryBanner';
 
 interface ExportFormProps {
   readonly tree: FamilyTree;

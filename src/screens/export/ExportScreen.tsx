@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RequirePerson } from '@/components/file/RequirePerson';
 import { Screen } from '@/components/Screen';
 import type { RootScreenProps } from '@/navigation/routes';
+import { useFocusStore } from '@/stores/StoresContext';
 
 import { ExportForm } from './ExportForm';
-import { useFocusStore } from '@/stores/StoresContext';
 
 export function ExportScreen({ route }: RootScreenProps<'Export'>): ReactNode {
   const { t } = useTranslation('export');

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
 import { ProgressCard } from '@/components/ProgressCard';
+import { RetryBanner } from '@/components/RetryBanner';
 import { Section } from '@/components/Section';
 import type { FileProblemGroup } from '@/domain/analysis/fileProblems/fileProblemIndex';
 import type { TaskState } from '@/hooks/useAsyncTask';
-import { RetryBanner } from '@/components/RetryBanner';
 
 interface ProblemCheckStatusProps {
   readonly check: TaskState<readonly FileProblemGroup[]>;

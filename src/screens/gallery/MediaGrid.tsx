@@ -14,8 +14,8 @@ import { MediaViewer, type ViewerSelection } from '@/components/photos/MediaView
 import { VirtualList } from '@/components/VirtualList';
 import type { MediaReference } from '@/domain/analysis/photos/readMediaLink';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 import { useControlScale } from '@/hooks/useControlScale';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 
 const PREFERRED_CELL_WIDTH = 112;
 const CELL_PADDING = 4;

@@ -8,10 +8,12 @@ import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { getTreeSummaryIndex } from '@/domain/analysis/statistics/treeSummaryIndex';
 import { useOpenTab } from '@/hooks/useAppNavigation';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
 import type { OpenFile } from '@/stores/OpenFile';
+import { useFocusStore } from '@/stores/StoresContext';
 import { applyOpacity } from '@/theme/colors';
 import { CARD_PADDING, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { DARK_PALETTE, FAMILY_CARD_GRADIENT } from '@/theme/palettes';
@@ -19,8 +21,6 @@ import { DARK_THEME } from '@/theme/themes';
 
 import { formatContinueLabel, formatFamilyName } from './formatFamilyCard';
 import { SmallFan } from './SmallFan';
-import { useFocusStore } from '@/stores/StoresContext';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 const FAN_WINDOW_SHARE = 0.4;
 const MAX_FAN_WIDTH = 220;

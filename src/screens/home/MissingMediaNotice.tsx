@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFilePreferencesStore, useMediaStore } from '@/stores/StoresContext';
 
-import { Banner } from '@/components/Banner';
 
 /** Says, until it is dismissed for the file, that media are missing or are only web addresses. */
 export function MissingMediaNotice({ fileHash }: { readonly fileHash: string }): ReactNode {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EncodingNotice } from '@/components/file/EncodingNotice';
 import { MediaImportStatus } from '@/components/photos/MediaImportStatus';
-import { MissingMediaNotice } from './MissingMediaNotice';
 import { ProgressCard } from '@/components/ProgressCard';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { ComingUpSection } from './ComingUpSection';
 import { FamilyCard } from './FamilyCard';
 import { HomePersonSuggestion } from './HomePersonSuggestion';
+import { MissingMediaNotice } from './MissingMediaNotice';
 import { RecentlyViewedSection } from './RecentlyViewedSection';
 import { TodayInHistorySection } from './TodayInHistorySection';
 

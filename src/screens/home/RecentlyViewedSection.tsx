@@ -7,12 +7,12 @@ import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Section } from '@/components/Section';
 import { Touchable } from '@/components/Touchable';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { useControlScale } from '@/hooks/useControlScale';
 import { useRecentlyViewedPeople } from '@/hooks/useRecentlyViewedPeople';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { formatShortName } from '@/i18n/format/formatNames';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE, SCREEN_MARGIN } from '@/theme/metrics';
-import { useControlScale } from '@/hooks/useControlScale';
-import { formatShortName } from '@/i18n/format/formatNames';
 
 const AVATAR_SIZE = 56;
 const ITEM_WIDTH = 73;

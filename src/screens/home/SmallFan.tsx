@@ -7,8 +7,8 @@ import { Circle, Path, Svg } from 'react-native-svg';
 import type { ParentSetIndexes } from '@/domain/analysis/lineage/getFollowedParents';
 import { collectAncestors } from '@/domain/layout/ancestors/collectAncestors';
 import type { Person } from '@/domain/model/records';
-import { usePalette } from '@/theme/themes';
 import { formatShortName } from '@/i18n/format/formatNames';
+import { usePalette } from '@/theme/themes';
 
 /** One ring for each generation, from the parents outwards. */
 const RING_OPACITIES = [0.95, 0.8, 0.66, 0.54, 0.44];

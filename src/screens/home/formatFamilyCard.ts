@@ -1,8 +1,8 @@
 import { replaceUnderscores } from '@/domain/model/names';
 import type { Person } from '@/domain/model/records';
 import { isPlaceholderName } from '@/domain/text/isPlaceholderName';
-import { i18n } from '@/i18n/i18n';
 import { formatShortName } from '@/i18n/format/formatNames';
+import { i18n } from '@/i18n/i18n';
 
 const FILE_EXTENSION = /\.(ged|gedcom|gdz|zip)$/i;
 /** A button's label has one line. */

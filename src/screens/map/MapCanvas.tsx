@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
 import { MapViewport, type MapViewportProps } from './MapViewport';
 import { PANEL_RADIUS } from './YearPanel';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 /** Measures the room for the map, which its first pose depends on. */
 export function MapCanvas(props: Omit<MapViewportProps, 'viewport'>): ReactNode {

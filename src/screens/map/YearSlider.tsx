@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { HistogramBars } from '@/components/events/HistogramBars';
+import { getAdjustableProps } from '@/components/getAdjustableProps';
 import type { HistogramBin } from '@/domain/analysis/timeline/buildHistogram';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
-import { getAdjustableProps } from '@/components/getAdjustableProps';
 
 const THUMB_SIZE = 20;
 const TRACK_HEIGHT = 4;

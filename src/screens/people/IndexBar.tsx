@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
+import { getAdjustableProps } from '@/components/getAdjustableProps';
 import { FLOATING_SHADOW, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { findSectionIndex, layOutIndexBar } from './indexBarLayout';
-import { getAdjustableProps } from '@/components/getAdjustableProps';
 
 const BUBBLE_SIZE = 56;
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { RetryBanner } from '@/components/RetryBanner';
 import { useExpandableList } from '@/components/useExpandableList';
 import { associationIndex } from '@/domain/analysis/evidence/associationIndex';
 import { findSharedEvents } from '@/domain/analysis/evidence/listAssociations';
@@ -22,7 +23,6 @@ import { LifeEventRow } from './LifeEventRow';
 import { LifeMap } from './LifeMap';
 import { PlaceChips } from './PlaceChips';
 import { RelativeEventRows } from './RelativeEventRows';
-import { RetryBanner } from '@/components/RetryBanner';
 
 const INITIAL_EVENT_COUNT = 30;
 

@@ -1,10 +1,10 @@
+import { getSourceKey } from '@/domain/analysis/evidence/getSourceKey';
 import type { PersonEvidence } from '@/domain/analysis/evidence/readPersonEvidence';
 import type { GedNode } from '@/domain/model/GedNode';
 import type { Person } from '@/domain/model/records';
 import { formatCitedFacts } from '@/i18n/format/formatCitedFacts';
 import { joinWithCommas } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
-import { getSourceKey } from '@/domain/analysis/evidence/getSourceKey';
 
 const MAX_LISTED_FACT_COUNT = 5;
 

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { ProgressState } from '@/components/ProgressState';
+import { RetryBanner } from '@/components/RetryBanner';
 import type { TaskState } from '@/hooks/useAsyncTask';
 import type { DocumentLayout } from '@/printing/layOutDocument';
 import { MAX_PAGE_COUNT } from '@/printing/pages/paper';
@@ -12,7 +13,6 @@ import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { PagePager } from './PagePager';
-import { RetryBanner } from '@/components/RetryBanner';
 
 /** The room for a page, as a fraction of the window's height and in points. */
 const SLOT_HEIGHT = { ratio: 0.4, min: 220, max: 520 };

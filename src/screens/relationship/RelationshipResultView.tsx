@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { TaskResult } from '@/components/TaskResult';
+import { formatDistinctNames } from '@/i18n/format/formatNames';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 import { formatNoBloodRelationship } from './formatNoBloodRelationship';
@@ -11,7 +12,6 @@ import type { PersonPair, Position } from './PersonPairCard';
 import { RelationshipChoices } from './RelationshipChoices';
 import { RelationshipSummary } from './RelationshipSummary';
 import type { RelationshipSearch } from './useRelationshipSearch';
-import { formatDistinctNames } from '@/i18n/format/formatNames';
 
 interface RelationshipResultViewProps {
   readonly pair: PersonPair;

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { HistogramBars } from '@/components/events/HistogramBars';
+import { getAdjustableProps } from '@/components/getAdjustableProps';
 import type { HistogramBin } from '@/domain/analysis/timeline/buildHistogram';
 import { joinDetails } from '@/i18n/format/formatText';
 import { formatYearRange } from '@/i18n/format/formatYearRange';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { HistogramAxis } from './HistogramAxis';
-import { getAdjustableProps } from '@/components/getAdjustableProps';
 
 interface HistogramProps {
   readonly bins: readonly HistogramBin[];

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/AppButton';
 import { getParentSets } from '@/domain/model/parents';
 import type { Person } from '@/domain/model/records';
+import { formatShortName } from '@/i18n/format/formatNames';
 
 import { ParentSetSheet } from './family/ParentSetSheet';
-import { formatShortName } from '@/i18n/format/formatNames';
 
 /** Offers the choice among the sets of parents of `person`, if there are several. */
 export function OtherParentsButton({ person }: { readonly person: Person }): ReactNode {

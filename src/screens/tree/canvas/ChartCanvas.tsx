@@ -14,6 +14,7 @@ import { ZoomControl } from '@/components/canvas/ZoomControl';
 import type { Chart, ChartNode } from '@/domain/layout/Chart';
 import { translateBounds, type Bounds, type Point } from '@/domain/model/geometry';
 import { useIsFirstRender } from '@/hooks/useIsFirstRender';
+import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';
 
@@ -23,7 +24,6 @@ import type { NodeActions } from './nodeAccessibility';
 import { useChartCamera, type GetStartPose } from './useChartCamera';
 import { useNodeGestures } from './useNodeGestures';
 import { useScenes, type Scene } from './useScenes';
-import { useMeasuredSize } from '@/hooks/useMeasuredSize';
 
 export interface ChartContentProps<ContentChart extends Chart> {
   readonly chart: ContentChart;

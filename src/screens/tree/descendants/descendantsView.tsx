@@ -8,13 +8,13 @@ import { buildDescendantOutline } from '@/domain/analysis/lineage/buildDescendan
 import { getFollowedParents } from '@/domain/analysis/lineage/getFollowedParents';
 import { getSetLinks } from '@/domain/model/parents';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
+import { formatShortName } from '@/i18n/format/formatNames';
 import { formatPersonName } from '@/i18n/format/formatText';
 
 import { OutlineList } from './OutlineList';
 import { formatListSubtitle, LIST_FRAME_STYLE } from '../listView';
 import type { TreeView, TreeViewProps } from '../TreeView';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
-import { formatShortName } from '@/i18n/format/formatNames';
 
 export const DESCENDANTS_VIEW: TreeView = {
   formatSubtitle: formatListSubtitle,

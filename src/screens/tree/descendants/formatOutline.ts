@@ -2,10 +2,10 @@ import type { OutlineRow } from '@/domain/analysis/lineage/DescendantOutline';
 import type { Person } from '@/domain/model/records';
 import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/relatives';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
+import { formatShortName } from '@/i18n/format/formatNames';
 import { formatPersonName, joinDetails, joinWithCommas } from '@/i18n/format/formatText';
 import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
-import { formatShortName } from '@/i18n/format/formatNames';
 
 /** Returns, for example, "born 1962 · adopted". */
 export function formatRowSubtitle({ person, pedigree }: OutlineRow): string {

@@ -10,13 +10,13 @@ import { getLinealKinship } from '@/domain/analysis/relationship/kinship';
 import { getParentSets, getSetLinks } from '@/domain/model/parents';
 import type { Person } from '@/domain/model/records';
 import type { ParentLink } from '@/domain/model/relatives';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatKinshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { useFocusStore } from '@/stores/StoresContext';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 interface ParentSetSheetProps {
   readonly person: Person;

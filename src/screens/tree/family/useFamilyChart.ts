@@ -4,9 +4,9 @@ import { createParentSelector } from '@/domain/layout/familyChart/createParentSe
 import type { FamilyChart } from '@/domain/layout/familyChart/FamilyChart';
 import { layOutFamilyChart } from '@/domain/layout/familyChart/layOutFamilyChart';
 import { useHomePerson } from '@/hooks/useHomePerson';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 import type { TreeViewProps } from '../TreeView';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function useFamilyChart({
   focusPerson,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RetryBanner } from '@/components/RetryBanner';
 import { findFanNode } from '@/domain/layout/fanChart/layOutFanChart';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
@@ -14,7 +15,6 @@ import { useFanLegend } from './useFanLegend';
 import { ChartCanvas } from '../canvas/ChartCanvas';
 import { OtherParentsButton } from '../OtherParentsButton';
 import type { TreeViewProps } from '../TreeView';
-import { RetryBanner } from '@/components/RetryBanner';
 
 /** The fan, above a line for its legend and one for its count of known ancestors. */
 export function FanChartView(props: TreeViewProps): ReactNode {

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import { layOutFanChart } from '@/domain/layout/fanChart/layOutFanChart';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 import type { TreeViewProps } from '../TreeView';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function useFanChart({ focusPerson, options }: TreeViewProps): FanChart {
   const { fanGenerationCount } = options;

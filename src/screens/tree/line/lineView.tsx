@@ -8,12 +8,12 @@ import { TaskResult } from '@/components/TaskResult';
 import { traceLine, type AncestralLine, type LineRole } from '@/domain/analysis/lineage/traceLine';
 import type { Person } from '@/domain/model/records';
 import { useChunkedTask } from '@/hooks/useChunkedTask';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 import { formatLineSummary } from './formatLine';
 import { LineEndCard, LineStepCard } from './LineCards';
 import { formatListSubtitle, LIST_FRAME_STYLE } from '../listView';
 import type { TreeView } from '../TreeView';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function createLineView(role: LineRole): TreeView {
   return {

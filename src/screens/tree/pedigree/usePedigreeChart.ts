@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { layOutPedigreeChart } from '@/domain/layout/pedigreeChart/layOutPedigreeChart';
 import type { PedigreeChart } from '@/domain/layout/pedigreeChart/PedigreeChart';
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 import type { TreeViewProps } from '../TreeView';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 export function usePedigreeChart({ focusPerson, options }: TreeViewProps): PedigreeChart {
   const { pedigreeGenerationCount } = options;

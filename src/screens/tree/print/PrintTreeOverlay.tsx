@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
+
 import { TREE_DOCUMENTS } from './treeDocuments';
 import { PrintScreen } from '../../print/PrintScreen';
 import type { TreeOverlayProps } from '../TreeView';
-import { useParentSetIndexes } from '@/hooks/useParentSetIndexes';
 
 /** Prints what the Tree tab shows at the moment when it opens. */
 export function PrintTreeOverlay({ onDismiss, ...viewProps }: TreeOverlayProps): ReactNode {
