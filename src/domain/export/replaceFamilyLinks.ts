@@ -3,6 +3,7 @@ import { PEDIGREE_TAGS } from '../gedcom/records/parsePedigree';
 import { createNode, createPointerNode } from '../model/editNodes';
 import { findChild, type GedNode } from '../model/GedNode';
 import type { ChildLink, Family, Person } from '../model/records';
+import { isBirthLink } from '../model/relatives';
 
 export const LINK_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL']);
 
@@ -44,8 +45,8 @@ export function replaceFamilyLinks(
     for (const link of record.familyAsChild) {
       if (!branch.families.has(link.family)) continue;
       const linkNode = getLinkNode('FAMC', link.family);
-      const isByBirth = link.husbandPedigree === 'birth' && link.wifePedigree === 'birth';
-      children.push(isByBirth || !showsLinkTypes(record) ? linkNode : addPedigree(linkNode, link));
+      const showsPedigree = !isBirthLink(link) && showsLinkTypes(record);
+      children.push(showsPedigree ? addPedigree(linkNode, link) : linkNode);
     }
     for (const { family } of record.disprovenFamilyAsChild) {
       if (!branch.families.has(family) || !showsLinkTypes(record)) continue;

@@ -1,4 +1,4 @@
-import { getEventDate } from './events';
+import { getEventDate, isDisproven } from './events';
 import { getKeyYear, hasYear, removeApproximationMargin, type GedDate } from './GedDate';
 import type { GedEvent, Person } from './records';
 
@@ -36,7 +36,7 @@ export function hasEvidenceOfDeath(person: Person, todayKey: number): boolean {
 }
 
 function isEvidenceOfDeath(event: GedEvent, todayKey: number): boolean {
-  if (!isLifeEnd(event) || event.qualifiers?.mark === 'disproven') return false;
+  if (!isLifeEnd(event) || isDisproven(event)) return false;
   const date = getEventDate(event);
   if (hasYear(date)) {
     return date.sortKey <= todayKey && (event.isAsserted || !mayBeFuture(date, todayKey));

@@ -1,5 +1,5 @@
 import { findEventSubtype } from '@/domain/gedcom/records/eventDescriptions';
-import { isGenericEventType } from '@/domain/model/events';
+import { isDisproven, isGenericEventType } from '@/domain/model/events';
 import { isSupersededVersion } from '@/domain/model/eventVersions';
 import type { Family, GedEvent, Person } from '@/domain/model/records';
 import { getEventPeople, getRecordPeople } from '@/domain/model/relatives';
@@ -29,8 +29,7 @@ export function formatEventType(event: EventKind): string {
 export function formatEventTypeWithRank(event: GedEvent): string {
   const type = formatEventType(event);
   if (!isSupersededVersion(event)) return type;
-  const isDisproven = event.qualifiers?.mark === 'disproven';
-  return i18n.t(isDisproven ? 'events:disprovenType' : 'events:alternativeType', { type });
+  return i18n.t(isDisproven(event) ? 'events:disprovenType' : 'events:alternativeType', { type });
 }
 
 /** Returns the event's value, else its TYPE; null if that only repeats `formatEventType`. */

@@ -1,6 +1,6 @@
 import type { Role } from '@/domain/analysis/evidence/readAssociations';
 import type { EventSummary } from '@/domain/analysis/person/readEventSummaries';
-import { getEventDate } from '@/domain/model/events';
+import { getEventDate, isDisproven } from '@/domain/model/events';
 import { hasConflict } from '@/domain/model/eventVersions';
 import { hasYear } from '@/domain/model/GedDate';
 import type { LifeEvent } from '@/domain/model/lifeEvents';
@@ -130,8 +130,9 @@ function formatOtherVersions({ event, otherVersions }: LifeEvent): string[] {
     const doesShortFormDiffer = !preferredText.includes(shortDetails);
     if (!doesShortFormDiffer && !hasConflict([event, version])) return [];
     const details = doesShortFormDiffer ? shortDetails : formatDateAndPlace(version);
-    const isDisproven = version.qualifiers?.mark === 'disproven';
-    return i18n.t(isDisproven ? 'events:row.disproven' : 'events:row.alternative', { details });
+    return i18n.t(isDisproven(version) ? 'events:row.disproven' : 'events:row.alternative', {
+      details,
+    });
   });
   const distinctLines = [...new Set(lines)];
   const count = distinctLines.length - MAX_LISTED_VERSION_COUNT;

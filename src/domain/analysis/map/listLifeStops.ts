@@ -3,6 +3,7 @@ import { getLifeEvents } from '../../model/lifeEvents';
 import type { Person } from '../../model/records';
 import { isApproximate, type PlaceLocation } from '../locations/PlaceLocation';
 import type { PlaceLocations } from '../locations/PlaceLocations';
+import { isDisproven } from '../../model/events';
 
 /** A church and its town are one stop. */
 const MAX_STOP_RADIUS_KM = 5;
@@ -20,7 +21,7 @@ export function listLifeStops(person: Person, locations: PlaceLocations): LifeSt
   const visits = getLifeEvents(person).flatMap(({ event }) => {
     const place = locations.getEventPlace(event);
     const location = locations.getEventLocation(event);
-    return place && location && event.qualifiers?.mark !== 'disproven' ? { place, location } : [];
+    return place && location && !isDisproven(event) ? { place, location } : [];
   });
   return visits
     .filter(

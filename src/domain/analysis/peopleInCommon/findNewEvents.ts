@@ -6,6 +6,7 @@ import { getSpouseInFamily } from '../../model/relatives';
 import { getCoupleFamilies } from '../../model/unions';
 import { copyEventFacts, getEventKind, type EventFacts } from '../comparison/EventFacts';
 import type { Linkage } from '../matching/Linkage';
+import { isDisproven } from '../../model/events';
 
 /** These happen once, so another date is a disagreement and no further event. */
 const ONCE_IN_LIFE_KINDS: ReadonlySet<string> = new Set(['BIRT', 'BAPM', 'DEAT', 'BURI', 'CREM']);
@@ -16,7 +17,7 @@ export function findNewEvents(theirs: Person, ours: Person, { source }: Linkage)
   function addFindings(events: readonly GedEvent[], known: readonly GedEvent[]): void {
     const knownFacts = known.map(copyEventFacts);
     for (const event of events) {
-      if (event.qualifiers?.mark === 'disproven') continue;
+      if (isDisproven(event)) continue;
       const facts = copyEventFacts(event);
       const isSingle = event.owner.kind === 'family' || ONCE_IN_LIFE_KINDS.has(getKind(facts));
       const kinds = listNewParts(facts, selectVersions(facts, knownFacts, isSingle));

@@ -7,6 +7,7 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../../text/compareKeys';
 import { nameOrderIndex } from '../surnames/surnameIndex';
+import { isDisproven } from '../../model/events';
 
 export interface Burial<Site = Place> {
   readonly person: Person;
@@ -47,7 +48,7 @@ export function* sortBurials<Site extends Pick<Place, 'key'>>(
 
 /** Of the versions of one burial, only the best that states where it took place is listed. */
 function isListedBurial(event: GedEvent): boolean {
-  if (!isBurial(event) || event.qualifiers?.mark === 'disproven') return false;
+  if (!isBurial(event) || isDisproven(event)) return false;
   const versions = listEventVersions(event);
   return event === versions.find((version) => version === event || version.place !== null);
 }

@@ -1,5 +1,5 @@
 import type { FactGap, GapContext, Precision } from './Gap';
-import { getEventDate, rankEvent } from '../../model/events';
+import { getEventDate, isDisproven, rankEvent } from '../../model/events';
 import { hasExactDay, hasYear, type GedDate } from '../../model/GedDate';
 import type { Family, GedEvent, Person } from '../../model/records';
 
@@ -25,7 +25,7 @@ function listVersions(owners: readonly (Person | Family)[], type: string): GedEv
   const versions: GedEvent[] = [];
   for (const { events } of owners) {
     for (const event of events) {
-      if (event.type === type && event.qualifiers?.mark !== 'disproven') versions.push(event);
+      if (event.type === type && !isDisproven(event)) versions.push(event);
     }
   }
   if (versions.length > 1) versions.sort((first, second) => rankEvent(first) - rankEvent(second));

@@ -6,6 +6,7 @@ import type { GedEvent } from '../../model/records';
 import { isUnsetFlag } from '../flagValues';
 import type { LineReader } from '../lines/LineReader';
 import { readNode } from '../lines/readNode';
+import { isDisproven } from '../../model/events';
 
 type QualifierParser = (event: Mutable<GedEvent>, value: string, node: GedNode) => void;
 
@@ -60,7 +61,7 @@ function parseSortDate(event: Mutable<GedEvent>, value: string): void {
 }
 
 function parsePrimaryFlag(event: Mutable<GedEvent>, value: string): void {
-  if (isUnsetFlag(value) || event.qualifiers?.mark === 'disproven') return;
+  if (isUnsetFlag(value) || isDisproven(event)) return;
   addQualifiers(event, { mark: 'primary' });
 }
 
