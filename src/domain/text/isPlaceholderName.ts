@@ -1,23 +1,5 @@
-import { memoize } from '../memoize';
+import { isPlaceholderText } from './isPlaceholderText';
 import type { Person } from '../model/records';
-
-const PLACEHOLDER_WORDS: ReadonlySet<string> = new Set([
-  ...['unknown', 'unk', 'unnamed', 'anonymous', 'fnu', 'lnu', 'n', 'nn', 'xx', 'xxx'],
-  ...['no', 'not', 'known', 'name', 'living', 'private'],
-  ...['son', 'sons', 'daughter', 'daughters', 'dau', 'child', 'children', 'issue'],
-  ...['baby', 'infant', 'boy', 'girl', 'twin', 'stillborn'],
-  ...['wife', 'husband', 'mr', 'mrs', 'miss'],
-  ...['inconnu', 'inconnue', 'unbekannt', 'onbekend', 'desconocido', 'desconocida'],
-  ...['sconosciuto', 'sconosciuta', 'okänd', 'ukendt', 'ukjent', 'nieznany', 'nieznana'],
-  ...['неизвестно', 'неизвестный', 'неизвестная'],
-]);
-
-/** A run without white space, digits, ASCII punctuation, dashes and the ellipsis. */
-const WORD = /[^\s!-@[-`{-~–—…]+/g;
-
-const MAX_CACHED_TEXT_COUNT = 5000;
-
-const isPlaceholderText = memoize(hasOnlyPlaceholderWords, MAX_CACHED_TEXT_COUNT);
 
 /**
  * Returns whether the name identifies nobody, such as "", "? /Venn/", "Unknown //" or
@@ -25,13 +7,4 @@ const isPlaceholderText = memoize(hasOnlyPlaceholderWords, MAX_CACHED_TEXT_COUNT
  */
 export function isPlaceholderName(name: Pick<Person, 'givenName' | 'surname'>): boolean {
   return isPlaceholderText(name.givenName || name.surname);
-}
-
-function hasOnlyPlaceholderWords(text: string): boolean {
-  const lowerCaseText = text.toLowerCase();
-  WORD.lastIndex = 0;
-  for (let match = WORD.exec(lowerCaseText); match; match = WORD.exec(lowerCaseText)) {
-    if (!PLACEHOLDER_WORDS.has(match[0])) return false;
-  }
-  return true;
 }

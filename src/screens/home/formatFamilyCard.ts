@@ -3,6 +3,7 @@ import type { Person } from '@/domain/model/records';
 import { isPlaceholderName } from '@/domain/text/isPlaceholderName';
 import { formatShortName } from '@/i18n/format/formatNames';
 import { i18n } from '@/i18n/i18n';
+import { isPlaceholderText } from '@/domain/text/isPlaceholderText';
 
 const FILE_EXTENSION = /\.(ged|gedcom|gdz|zip)$/i;
 /** A button's label has one line. */
@@ -10,7 +11,7 @@ const MAX_BUTTON_NAME_LENGTH = 14;
 
 /** Returns "Ashby family", or the file's name where `surname` is missing or a placeholder. */
 export function formatFamilyName(surname: string, fileName: string): string {
-  return isPlaceholderName({ givenName: '', surname })
+  return isPlaceholderText(surname)
     ? fileName.replace(FILE_EXTENSION, '')
     : i18n.t('home:family.title', { surname: replaceUnderscores(surname) });
 }

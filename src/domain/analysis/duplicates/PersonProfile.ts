@@ -6,8 +6,8 @@ import { getGenerationNumeral } from '../../model/names';
 import { getMainParents } from '../../model/parents';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getChildren, getParents, getSpouses } from '../../model/relatives';
-import { isPlaceholderName } from '../../text/isPlaceholderName';
 import { splitPlaceParts } from '../../text/placeNames';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 /** Bounds the cost of comparing two people who have thousands of children. */
 const MAX_COMPARED_RELATIVE_COUNT = 20;
@@ -55,7 +55,7 @@ export function createProfileReader(): (person: Person) => PersonProfile {
     normalizeName(splitPlaceParts(place)[0] ?? ''),
   );
   const getNamePart = memoize((namePart: string) =>
-    isPlaceholderName({ givenName: namePart, surname: '' }) ? null : createMaskedName(namePart),
+    isPlaceholderText(namePart) ? null : createMaskedName(namePart),
   );
   const getRelativeProfile = memoize((person: Person): RelativeProfile => ({
     person,

@@ -17,8 +17,8 @@ import type { Gazetteer } from '../../gazetteer/gazetteerFormat';
 import { joinFoldedWords, removeAreaWords } from '../../gazetteer/nameKeys';
 import { readName as readEntryName } from '../../gazetteer/readEntry';
 import { memoize } from '../../memoize';
-import { isPlaceholderPlace } from '../../text/isPlaceholderPlace';
 import { splitPlaceParts } from '../../text/placeNames';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 /** One name within a place name, with everything that the gazetteer has under it. */
 export interface Level {
@@ -54,7 +54,7 @@ export function createLevelReader(gazetteer: Gazetteer): (placeName: string) => 
 }
 
 function readPartLevels(gazetteer: Gazetteer, part: string): PartLevel[] {
-  if (part.length > MAX_PART_LENGTH || isPlaceholderPlace(part)) return [];
+  if (part.length > MAX_PART_LENGTH || isPlaceholderText(part)) return [];
   const wholeLevels = readName(gazetteer, part);
   const names = part.split(LEVEL_SEPARATOR);
   const isWholeName = wholeLevels.length === 1 && wholeLevels[0]?.matches.length !== 0;

@@ -2,9 +2,9 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { foldText } from '../../text/foldText';
-import { isPlaceholderName } from '../../text/isPlaceholderName';
 import { placeIndex, type Place } from '../places/placeIndex';
 import { surnameIndex } from '../surnames/surnameIndex';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 /** A surname with its people in each tree, or a place with its events. */
 export interface SharedName {
@@ -29,7 +29,7 @@ export function* findSharedSurnames(
   const shared: SharedName[] = [];
   const listing = forEachInBatches(ourGroups, ({ key, name, people }) => {
     const theirCount = theirCounts.get(key);
-    if (theirCount && !isPlaceholderName({ givenName: '', surname: name })) {
+    if (theirCount && !isPlaceholderText(name)) {
       shared.push({ name, ourCount: people.length, theirCount });
     }
   });
@@ -61,7 +61,7 @@ export function* findSharedPlaces(
   const shared: SharedName[] = [];
   const listing = forEachInBatches(ourIndex.places, (place) => {
     const theirCount = theirCounts.get(getLocalKey(place));
-    const isNamed = !isPlaceholderName({ givenName: '', surname: place.name });
+    const isNamed = !isPlaceholderText(place.name);
     if (theirCount && isNamed && !regions.has(place)) {
       shared.push({ name: place.fullName, ourCount: place.totalEventCount, theirCount });
     }

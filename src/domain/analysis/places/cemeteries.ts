@@ -6,9 +6,9 @@ import type { GedEvent } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { foldText } from '../../text/foldText';
-import { isPlaceholderPlace } from '../../text/isPlaceholderPlace';
 import { splitPlaceParts } from '../../text/placeNames';
 import { getEventLocation } from '../evidence/addresses';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 /** A longer part is a remark, not a name. */
 const MAX_NAME_WORD_COUNT = 8;
@@ -60,7 +60,7 @@ export function listCemeteryParts(
 }
 
 function isName(part: string): boolean {
-  if (REMARK.test(part) || isPlaceholderPlace(part)) return false;
+  if (REMARK.test(part) || isPlaceholderText(part)) return false;
   if (part.split(' ').length > MAX_NAME_WORD_COUNT) return false;
   return !/\d/.test(part) || hasCemeteryWord(part);
 }

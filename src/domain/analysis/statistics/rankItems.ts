@@ -4,10 +4,10 @@ import { getCardName } from '../../model/names';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { foldText } from '../../text/foldText';
-import { isPlaceholderName } from '../../text/isPlaceholderName';
 import { placeIndex, type Place } from '../places/placeIndex';
 import type { ScopeMembers } from '../scope/ScopeMembers';
 import { surnameIndex, type NameGroup } from '../surnames/surnameIndex';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 const TOP_ITEM_COUNT = 10;
 const LETTER = /\p{L}/u;
@@ -68,9 +68,7 @@ export function selectTopGivenNames(people: readonly Person[]): ChunkedTask<Rank
 
 function findRankedName(name: Pick<Person, 'givenName' | 'nameDetails'>): string | null {
   const [givenName = ''] = getCardName(name).split(' ', 1);
-  return INITIAL.test(givenName) || isPlaceholderName({ givenName, surname: '' })
-    ? null
-    : givenName;
+  return INITIAL.test(givenName) || isPlaceholderText(givenName) ? null : givenName;
 }
 
 export function selectTopOccupations(people: readonly Person[]): ChunkedTask<RankedItem<string>[]> {

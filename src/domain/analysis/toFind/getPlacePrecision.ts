@@ -1,13 +1,13 @@
 import type { Precision } from './Gap';
-import { isPlaceholderPlace } from '../../text/isPlaceholderPlace';
 import { PART_SEPARATOR } from '../../text/placeNames';
 import { findPlace, type Place, type PlaceIndex } from '../places/placeIndex';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 const UNCERTAIN_PLACE = /^(?:of|near|nr|prob|probably|poss|possibly|perhaps)\.? |\?/i;
 
 /** `text` is a PLAC value of the tree of `index`. */
 export function getPlacePrecision(index: PlaceIndex, text: string): Precision {
-  if (isPlaceholderPlace(text)) return 'missing';
+  if (isPlaceholderText(text)) return 'missing';
   return UNCERTAIN_PLACE.test(text) || isRegion(index, text) ? 'vague' : 'exact';
 }
 
