@@ -1,6 +1,7 @@
 import { ALLOWED_EVENT_TYPES } from '../analysis/privacy/allowlist';
 import { isEventTag, isUnknownTag } from '../gedcom/records/eventTags';
 import { findChild, type GedNode } from '../model/GedNode';
+import { NOTE_TAGS } from '../gedcom/noteTags';
 
 const ALLOWED_EVENT_TAGS = Object.values(ALLOWED_EVENT_TYPES).flat();
 
@@ -21,7 +22,7 @@ export function addDetailCounts(counts: DetailCounts, record: GedNode): void {
 
 /** A pointer is not counted, so that a shared note or source counts once. */
 function addTextCounts(counts: DetailCounts, { tag, pointer, children }: GedNode): void {
-  if (pointer === null && (tag === 'NOTE' || tag === 'SNOTE')) counts.notes += 1;
+  if (pointer === null && NOTE_TAGS.includes(tag)) counts.notes += 1;
   if (pointer === null && tag === 'SOUR') counts.sources += 1;
   for (const child of children) addTextCounts(counts, child);
 }

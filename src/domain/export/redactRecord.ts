@@ -1,4 +1,3 @@
-import { LINK_TAGS } from './replaceFamilyLinks';
 import { getEventRule } from '../analysis/privacy/allowlist';
 import { createRedactor, type Redaction } from '../analysis/privacy/createRedactor';
 import { getPublicUnionStatus } from '../analysis/privacy/restrictions';
@@ -6,6 +5,7 @@ import { createNode } from '../model/editNodes';
 import { findChild, type GedNode } from '../model/GedNode';
 import type { Family, GedEvent, Person } from '../model/records';
 import type { UnionStatus } from '../model/unions';
+import { FAMILY_LINK_TAGS } from '../gedcom/familyLinkTags';
 
 const PLACEHOLDER_NAMES = { living: 'Living', private: 'Private' };
 const MARK_NODES = {
@@ -29,7 +29,7 @@ export function redactRecord(
   const eventsByIndex = new Map(record.events.map((event) => [event.nodeIndex, event]));
   const facts = node.children.flatMap((child, index) => {
     const event = eventsByIndex.get(index);
-    const fact = LINK_TAGS.has(child.tag) ? null : redactor.redactFact(child, event);
+    const fact = FAMILY_LINK_TAGS.has(child.tag) ? null : redactor.redactFact(child, event);
     if (fact === null) return [];
     return event && getEventRule(event) ? completeEvent(fact, event) : fact;
   });

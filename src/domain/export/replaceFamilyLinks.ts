@@ -4,8 +4,7 @@ import { createNode, createPointerNode } from '../model/editNodes';
 import { findChild, type GedNode } from '../model/GedNode';
 import type { ChildLink, Family, Person } from '../model/records';
 import { isBirthLink } from '../model/relatives';
-
-export const LINK_TAGS: ReadonlySet<string> = new Set(['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL']);
+import { FAMILY_LINK_TAGS } from '../gedcom/familyLinkTags';
 
 /**
  * Replaces the family links of `node` with those of the model that stay inside `branch`, so that
@@ -18,10 +17,10 @@ export function replaceFamilyLinks(
   branch: Branch,
   showsLinkTypes: (child: Person) => boolean,
 ): GedNode {
-  const children = node.children.filter((child) => !LINK_TAGS.has(child.tag));
+  const children = node.children.filter((child) => !FAMILY_LINK_TAGS.has(child.tag));
   const originalLinks = new Map<string, GedNode>();
   for (const child of node.children) {
-    if (LINK_TAGS.has(child.tag) && child.children.length > 0) {
+    if (FAMILY_LINK_TAGS.has(child.tag) && child.children.length > 0) {
       originalLinks.set(`${child.tag} ${child.pointer}`, child);
     }
   }

@@ -12,9 +12,8 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { getRecordPeople } from '../../model/relatives';
-
-const NOTE_TAGS = ['NOTE', 'SNOTE'];
-const FAMILY_LINK_TAGS = ['FAMC', 'FAMS', 'HUSB', 'WIFE', 'CHIL'];
+import { NOTE_TAGS } from '../../gedcom/noteTags';
+import { FAMILY_LINK_TAGS } from '../../gedcom/familyLinkTags';
 
 interface FileNote {
   readonly text: string;
@@ -83,7 +82,7 @@ function isShownSex({ tag, value }: GedNode, record: Person | Family): boolean {
 
 /** The relatives' rows show a link, and "Father" or "Adoptive father" states its type. */
 function findShownLinkNodes(node: GedNode): GedNode[] {
-  if (node.pointer === null || !FAMILY_LINK_TAGS.includes(node.tag)) return [];
+  if (node.pointer === null || !FAMILY_LINK_TAGS.has(node.tag)) return [];
   return [node, ...node.children.filter(isShownPedigree)];
 }
 

@@ -7,6 +7,7 @@ import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { findCitationNodes } from '../evidence/findCitationNodes';
 import { getSourceLabel, type SourceLabel } from '../evidence/readSource';
+import { NOTE_TAGS } from '../../gedcom/noteTags';
 
 export interface PrintableCitation extends SourceLabel {
   readonly page: string | null;
@@ -60,7 +61,7 @@ export function readPrintableTexts(record: Person | Family, context: TextContext
 
 function readNoteTexts(nodes: readonly GedNode[], context: TextContext): string[] {
   return nodes
-    .filter(({ tag }) => tag === 'NOTE' || tag === 'SNOTE')
+    .filter(({ tag }) => NOTE_TAGS.includes(tag))
     .map((node) => convertToPlainText(resolvePointer(node, context)?.value ?? ''))
     .filter((text) => text !== '');
 }

@@ -14,6 +14,7 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { filterInBatches } from '../../task/filterInBatches';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { nameOrderIndex } from '../surnames/surnameIndex';
+import { NOTE_TAGS } from '../../gedcom/noteTags';
 
 const PERSON_BATCH_SIZE = 100;
 /** The people of one block are indexed completely before the next, for the partial searches. */
@@ -98,7 +99,7 @@ function* addSharedNotes(
 ): ChunkedTask<Map<string, TermEntry>> {
   const entriesByXref = new Map<string, TermEntry>();
   const records = [...tree.supportingRecordsByXref.values()];
-  const selectNotes = filterInBatches(records, ({ tag }) => tag === 'NOTE' || tag === 'SNOTE');
+  const selectNotes = filterInBatches(records, ({ tag }) => NOTE_TAGS.includes(tag));
   yield* forEachRecord(tree, yield* scaleProgress(selectNotes, 0, 0), ({ value }, { xref }) => {
     entriesByXref.set(xref, getEntry(convertToPlainText(value)));
   });

@@ -1,6 +1,7 @@
 import { convertAgeValue, convertMediaType, convertRestrictionList } from './convertValues';
 import { createNode, mapChildren } from '../../model/editNodes';
 import { findChildren, getChildValue, VOID_POINTER, type GedNode } from '../../model/GedNode';
+import { NOTE_TAGS } from '../../gedcom/noteTags';
 
 /** Receives a node whose children are converted, and returns its replacement. */
 type NodeConverter = (node: GedNode) => GedNode | GedNode[];
@@ -111,7 +112,7 @@ function convertNonEvent(node: GedNode): GedNode[] {
 }
 
 function convertToNote(node: GedNode, summary: string): GedNode[] {
-  const notes = node.children.filter((child) => child.tag === 'NOTE' || child.tag === 'SNOTE');
+  const notes = node.children.filter((child) => NOTE_TAGS.includes(child.tag));
   return [createNode('NOTE', summary, findChildren(node, 'SOUR')), ...notes];
 }
 
