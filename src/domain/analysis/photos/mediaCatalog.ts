@@ -12,9 +12,8 @@ export function findMediaUri(catalog: MediaCatalog, filePath: string): string | 
   return catalog.get(filePath.trim()) ?? null;
 }
 
-/** Returns the lower-case extension with its dot, or null when `path` does not name an image. */
-export function getImageExtension(path: string): string | null {
-  return IMAGE_EXTENSION.exec(path)?.[0].toLowerCase() ?? null;
+export function hasImageExtension(path: string): boolean {
+  return IMAGE_EXTENSION.test(path);
 }
 
 export function isRemotePath(filePath: string): boolean {

@@ -1,6 +1,6 @@
 import { readCrop, type Crop } from './crop';
 import { isDocumentTitle } from './isDocumentTitle';
-import { getFileName, getImageExtension } from './mediaCatalog';
+import { getFileName, hasImageExtension } from './mediaCatalog';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { resolveNode } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
@@ -62,7 +62,7 @@ export function isShownMediaDate(dateText: string): boolean {
 
 function isImageFile(file: GedNode, media: GedNode): boolean {
   const format = findFirstValue([file, media], ['FORM']) ?? '';
-  return getImageExtension(file.value.trim()) !== null || IMAGE_FORMAT.test(format);
+  return hasImageExtension(file.value.trim()) || IMAGE_FORMAT.test(format);
 }
 
 function readStatedKind(file: GedNode, media: GedNode, title: string | null): MediaKind | null {

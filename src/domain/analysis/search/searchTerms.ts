@@ -72,7 +72,7 @@ export function forEachModelTerm(
   }
 }
 
-/** Returns the words of all parts of the primary name, those of `fullName` first. */
+/** Returns the words of all parts of the primary name. */
 export function listNameWords({ fullName, nameDetails }: Person): string[] {
   const words = splitAtSpaces(fullName);
   return nameDetails ? words.concat(nameDetails.otherWords) : words;

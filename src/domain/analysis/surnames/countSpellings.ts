@@ -5,7 +5,7 @@ export interface Spelling {
   /** Index in `SpellingTable.spellings`. */
   readonly id: number;
   readonly name: string;
-  /** Empty until `rankNames` assigns it. See `computeNameKeys`. */
+  /** Empty until `rankNames` assigns it. See `computeNameKey`. */
   key: string;
   personCount: number;
   lastPersonIndex: number;

@@ -6,14 +6,12 @@ const LETTER = /\p{L}/u;
 const NO_LETTER_PREFIX = '\ufffe';
 const EMPTY_NAME_KEY = '\uffff';
 
-/** Returns the keys for sorting and grouping: each of `names`, folded, from its first letter. */
-export function computeNameKeys(names: readonly string[]): string[] {
-  return names.map((name) => {
-    if (name === '') return EMPTY_NAME_KEY;
-    const letterOffset = findFirstLetter(name);
-    if (letterOffset < 0) return NO_LETTER_PREFIX + name;
-    return foldText(name.slice(letterOffset));
-  });
+/** Returns the key for sorting and grouping: `name`, folded, from its first letter. */
+export function computeNameKey(name: string): string {
+  if (name === '') return EMPTY_NAME_KEY;
+  const letterOffset = findFirstLetter(name);
+  if (letterOffset < 0) return NO_LETTER_PREFIX + name;
+  return foldText(name.slice(letterOffset));
 }
 
 /** Returns the upper-case first letter of a name's `key`, or "#" for a name without letters. */

@@ -1,5 +1,5 @@
 import type { Spelling, SpellingTable } from './countSpellings';
-import { computeNameKeys } from './nameKeys';
+import { computeNameKey } from './nameKeys';
 import {
   forEachBatch,
   forEachInBatches,
@@ -51,11 +51,10 @@ export function* rankNames({ spellings, spellingIds }: SpellingTable): ChunkedTa
 }
 
 function assignKeys(spellings: readonly Spelling[]): ChunkedTask<void> {
-  return forEachBatch(spellings.length, SPELLING_BATCH_SIZE, (startIndex, endIndex) => {
-    const batch = spellings.slice(startIndex, endIndex);
-    const keys = computeNameKeys(batch.map((spelling) => spelling.name));
-    for (const spelling of batch) spelling.key = keys[spelling.id - startIndex] ?? '';
-  });
+  const assignKey = (spelling: Spelling): void => {
+    spelling.key = computeNameKey(spelling.name);
+  };
+  return forEachInBatches(spellings, assignKey, SPELLING_BATCH_SIZE);
 }
 
 /** Returns the rank of `spelling`: the last of `mainSpellings` for an equal key, else a new one. */

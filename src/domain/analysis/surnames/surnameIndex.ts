@@ -1,5 +1,5 @@
 import { countSpellings } from './countSpellings';
-import { computeNameKeys } from './nameKeys';
+import { computeNameKey } from './nameKeys';
 import { rankNames, type NameRanking } from './rankNames';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { replaceUnderscores } from '../../model/names';
@@ -20,7 +20,7 @@ const PERSON_BATCH_SIZE = 10_000;
 export interface NameGroup {
   /** The most frequent spelling; empty for the people without a surname. */
   readonly name: string;
-  /** See `computeNameKeys`. */
+  /** See `computeNameKey`. */
   readonly key: string;
   readonly people: readonly Person[];
 }
@@ -44,7 +44,7 @@ export function* findSurnameGroup(
   tree: FamilyTree,
   surname: string,
 ): ChunkedTask<NameGroup | null> {
-  const [key] = computeNameKeys([surname]);
+  const key = computeNameKey(surname);
   const groups = yield* scaleProgress(surnameIndex.load(tree), 0, 0.9);
   const selectGroups = filterInBatches(groups, (group) => group.key === key);
   const [group = null] = yield* scaleProgress(selectGroups, 0.9, 1);
