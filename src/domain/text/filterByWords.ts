@@ -1,4 +1,4 @@
-import type { ChunkedTask } from '../task/ChunkedTask';
+import { forEachBatch, type ChunkedTask } from '../task/ChunkedTask';
 
 const BATCH_SIZE = 10_000;
 
@@ -32,11 +32,9 @@ export function* filterByWords<Item extends object>(
     }
   }
 
-  for (let startIndex = 0; startIndex < keys.length; startIndex += BATCH_SIZE) {
-    const endIndex = Math.min(startIndex + BATCH_SIZE, keys.length);
-    scanBatch(startIndex, endIndex, longestWord);
-    yield endIndex / keys.length;
-  }
+  yield* forEachBatch(keys.length, BATCH_SIZE, (startIndex, endIndex) =>
+    scanBatch(startIndex, endIndex, longestWord),
+  );
   matches.length = matchCount;
   return matches;
 }

@@ -12,7 +12,7 @@ import { routeHomePath } from './routeHomePath';
 import { routeLinks, type Route } from './routeLinks';
 import type { RowNode } from './Row';
 import { stackRows, type StackedRow } from './stackRows';
-import { enclosePoints, type Bounds, type Point } from '../../model/geometry';
+import { encloseBounds, enclosePoints } from '../../model/geometry';
 import type { Person } from '../../model/records';
 import { getParents } from '../../model/relatives';
 import type { ChartNode } from '../Chart';
@@ -51,7 +51,7 @@ export function layOutFamilyChart(
   }));
 
   const itemBounds = nodes.map(getNodeBounds).concat(links.map((link) => link.bounds));
-  const bounds = enclosePoints(itemBounds.flatMap(getCorners));
+  const bounds = encloseBounds(itemBounds);
   return { kind: 'family', focusPerson, nodes, links, bounds, isTruncated };
 }
 
@@ -81,11 +81,4 @@ function routeContinuations({ nodes, centerY, index }: StackedRow): Route[] {
         { x, y },
       ],
     }));
-}
-
-function getCorners({ left, top, right, bottom }: Bounds): Point[] {
-  return [
-    { x: left, y: top },
-    { x: right, y: bottom },
-  ];
 }

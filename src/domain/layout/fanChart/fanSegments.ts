@@ -5,6 +5,7 @@ import { layOutLabel } from './layOutLabel';
 import { getSectorBounds } from './polarGeometry';
 import type { Bounds } from '../../model/geometry';
 import { getGeneration } from '../ancestors/collectAncestors';
+import { memoize } from '../../memoize';
 
 const FAN_ANGLE = (250 / 180) * Math.PI;
 
@@ -30,18 +31,13 @@ const createSectorPath = arc<Sector>()
   .padAngle(({ outerRadius }) => SEGMENT_GAP / outerRadius)
   .digits(1);
 
-const segmentsByGenerationCount = new Map<FanGenerationCount, readonly FanSegment[]>();
-
 /** Returns the segments in Ahnentafel order. They are the same for every person, so are cached. */
-export function getFanSegments(generationCount: FanGenerationCount): readonly FanSegment[] {
-  const segments =
-    segmentsByGenerationCount.get(generationCount) ??
+export const getFanSegments = memoize(
+  (generationCount: FanGenerationCount): readonly FanSegment[] =>
     Array.from({ length: 2 ** (generationCount + 1) - 1 }, (_, index) =>
       createSegment(index + 1, generationCount),
-    );
-  segmentsByGenerationCount.set(generationCount, segments);
-  return segments;
-}
+    ),
+);
 
 export function getFanBounds(generationCount: FanGenerationCount): Bounds {
   return getSectorBounds({
