@@ -28,5 +28,7 @@ test('prefers a dated birth to a baptism', () => {
 });
 
 test('formats two dates without a person', () => {
-  expect(formatLifeSpanFromDates(parseDate('ABT 1790'), parseDate('1851'))).toBe('c. 1790–1851');
+  expect(formatLifeSpanFromDates(parseDate('ABT 1790'), parseDate('1851'), 'U')).toBe(
+    'c. 1790–1851',
+  );
 });

@@ -23,7 +23,7 @@ export function formatLifeSpan(person: Person): string {
 export function formatLifeSpanFromDates(
   birthDate: GedDate | null,
   deathDate: GedDate | null,
-  sex: Sex = 'U',
+  sex: Sex,
 ): string {
   return formatBounds(
     hasYear(birthDate) ? { type: 'BIRT', date: birthDate } : null,

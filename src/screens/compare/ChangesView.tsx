@@ -80,7 +80,7 @@ export function ChangesView({ changes, summary, fileName }: ChangesViewProps): R
       <ListRow
         leading={<Avatar person={person} />}
         title={formatPersonName(person)}
-        subtitle={formatLifeSpanFromDates(person.birthDate, person.deathDate)}
+        subtitle={formatLifeSpanFromDates(person.birthDate, person.deathDate, person.sex)}
         onPress={() => setOtherFilePerson(person)}
       />
     );

@@ -5,7 +5,7 @@ import { formatEventType, isTypeInTitle, isTypeName } from '@/i18n/format/format
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
-import { formatPersonSummary } from './formatFacts';
+import { formatNameAndLifeSpan } from './formatFacts';
 
 const EVENT_PARTS = ['description', 'value', 'date', 'place', 'address', 'cause'] as const;
 
@@ -32,7 +32,7 @@ export function formatChange(change: Change): FormattedChange {
     case 'parents':
     case 'spouses':
     case 'children':
-      return formatValues(i18n.t(`changes:subjects.${change.kind}`), change, formatPersonSummary);
+      return formatValues(i18n.t(`changes:subjects.${change.kind}`), change, formatNameAndLifeSpan);
     case 'parentLink': {
       const subject = i18n.t('changes:subjects.parentLink', {
         name: formatName(change.parentName),

@@ -5,8 +5,8 @@ import { formatLifeSpanFromDates } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 
 /** Returns "John Reed · 1800–1871", which tells namesakes apart. */
-export function formatPersonSummary(person: PersonSummary): string {
-  const lifeSpan = formatLifeSpanFromDates(person.birthDate, person.deathDate);
+export function formatNameAndLifeSpan(person: PersonSummary): string {
+  const lifeSpan = formatLifeSpanFromDates(person.birthDate, person.deathDate, person.sex);
   return joinDetails([formatPersonName(person), lifeSpan]);
 }
 

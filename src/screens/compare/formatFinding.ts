@@ -5,7 +5,7 @@ import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
 import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
 
-import { formatEventFacts, formatPersonSummary } from './formatFacts';
+import { formatEventFacts, formatNameAndLifeSpan } from './formatFacts';
 
 /** Returns "A father for Sarah Bevan". */
 export function formatFindingTitle(finding: Finding): string {
@@ -26,7 +26,7 @@ export function formatFindingValue(finding: Finding): string {
     case 'mother':
     case 'spouse':
     case 'child':
-      return formatPersonSummary(finding.relative);
+      return formatNameAndLifeSpan(finding.relative);
     case 'event':
       return formatEventFacts(finding.event);
     case 'date':
