@@ -53,7 +53,7 @@ test('a restore reports an undone choice as left out', async () => {
 
   const report = await restoreBackup(app.stores, backup);
 
-  expect(report.leftOut.placeChoiceCount).toBe(1);
+  expect(report.omitted.placeChoiceCount).toBe(1);
 });
 
 test('deleting all app data deletes the choices', async () => {

@@ -32,7 +32,7 @@ export function useBackupRestore(onBusyChange?: (isBusy: boolean) => void): Back
   const services = useServices();
   const showSnackbar = useSnackbar();
   const [problem, setProblem] = useState<RestoreProblem | null>(null);
-  const [question, setQuestion] = useState<{ backup: Backup; leftOut: string } | null>(null);
+  const [question, setQuestion] = useState<{ backup: Backup; omitted: string } | null>(null);
 
   function restorePickedFile(): Promise<void> {
     return restoreChoice(pickBackup(stores, services));
@@ -53,10 +53,10 @@ export function useBackupRestore(onBusyChange?: (isBusy: boolean) => void): Back
 
   async function mergeBackup(backup: Backup): Promise<void> {
     const report = await restoreBackup(stores, backup);
-    const leftOut = formatAnnotationSummary(report.leftOut);
-    reportResult(report, leftOut !== '');
+    const omitted = formatAnnotationSummary(report.omitted);
+    reportResult(report, omitted !== '');
     // The carry-over offer waits for the answer, so that two dialogs never overlap.
-    if (leftOut) setQuestion({ backup, leftOut });
+    if (omitted) setQuestion({ backup, omitted });
     else void applyRestoredState(stores);
   }
 
@@ -87,7 +87,7 @@ export function useBackupRestore(onBusyChange?: (isBusy: boolean) => void): Back
       )}
       {question && (
         <ConfirmationDialog
-          title={t('restore.deleted.title', { annotations: question.leftOut })}
+          title={t('restore.deleted.title', { annotations: question.omitted })}
           message={t('restore.deleted.message')}
           confirmLabel={t('restore.deleted.confirm')}
           cancelLabel={t('restore.deleted.decline')}

@@ -32,7 +32,7 @@ interface BaseMapProps {
 export function BaseMap({ baseMap, region, scale, arcs, hasDashedArcs }: BaseMapProps): ReactNode {
   const { width, height } = getSize(region);
   const maxArea = (width * scale + MAX_CELL_SIZE) * (height * scale + MAX_CELL_SIZE);
-  const sharpness = Math.min(Math.sqrt(MAX_PIXEL_COUNT / maxArea) / PixelRatio.get(), 1);
+  const resolutionFactor = Math.min(Math.sqrt(MAX_PIXEL_COUNT / maxArea) / PixelRatio.get(), 1);
   return listMapCells(region, scale).map((cell) => {
     const cellBounds = getTileBounds(cell);
     const cellArcs = arcs.filter(({ bounds }) => intersectsBounds(bounds, cellBounds));
@@ -42,7 +42,7 @@ export function BaseMap({ baseMap, region, scale, arcs, hasDashedArcs }: BaseMap
         {...cell}
         baseMap={baseMap}
         scale={scale}
-        sharpness={Number(sharpness.toFixed(2))}
+        resolutionFactor={Number(resolutionFactor.toFixed(2))}
         curves={cellArcs.map(({ curve }) => curve).join('')}
         arrows={cellArcs.map(({ arrow }) => arrow).join('')}
         hasDashedArcs={hasDashedArcs}
@@ -54,7 +54,7 @@ export function BaseMap({ baseMap, region, scale, arcs, hasDashedArcs }: BaseMap
 /** The props are equal between pans, so a cell is redrawn only when its content changes. */
 interface MapCellProps extends TileAddress, Omit<BaseMapProps, 'region' | 'arcs'> {
   /** The factor on the bitmap's width and height. */
-  readonly sharpness: number;
+  readonly resolutionFactor: number;
   readonly curves: string;
   readonly arrows: string;
 }
@@ -65,7 +65,7 @@ const MapCell = memo(function MapCell({
   row,
   baseMap,
   scale,
-  sharpness,
+  resolutionFactor,
   curves,
   arrows,
   hasDashedArcs,
@@ -80,7 +80,7 @@ const MapCell = memo(function MapCell({
   const unitsPerPoint = 1 / (tileScale * scale);
   const bounds = expandBounds(getTileBounds({ level, column, row }), CELL_OVERLAP / scale);
   return (
-    <ChartShape bounds={bounds} resolution={scale * sharpness}>
+    <ChartShape bounds={bounds} resolution={scale * resolutionFactor}>
       {paths && (
         <G
           transform={`matrix(${tileScale} 0 0 ${tileScale} ${left} ${top})`}

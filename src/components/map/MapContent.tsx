@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import type { MapArc } from '@/domain/layout/map/createArc';
 import { listRegionTowns } from '@/domain/layout/map/listRegionTowns';
-import { placeLabels, type MapPin } from '@/domain/layout/map/placeLabels';
+import { layOutLabels, type MapPin } from '@/domain/layout/map/layOutLabels';
 import type { MapPose } from '@/domain/layout/map/projection';
 import { containsPoint, type Bounds, type Size } from '@/domain/model/geometry';
 
@@ -47,7 +47,7 @@ export function MapContent({
   const regionArcs = arcs
     .filter(({ start, end }) => containsPoint(region, start) || containsPoint(region, end))
     .slice(0, MAX_DRAWN_ARC_COUNT);
-  const { sides, towns } = placeLabels(regionPins, regionTowns, pose, viewport);
+  const { sides, towns } = layOutLabels(regionPins, regionTowns, pose, viewport);
   return (
     <>
       <BaseMap

@@ -11,7 +11,7 @@ import {
   type LabelSide,
   type MapPin,
   type NamedPoint,
-} from '@/domain/layout/map/placeLabels';
+} from '@/domain/layout/map/layOutLabels';
 import type { Point } from '@/domain/model/geometry';
 import { applyOpacity } from '@/theme/colors';
 import { usePalette } from '@/theme/themes';

@@ -66,7 +66,7 @@ export function drawPersonBox(box: PersonBox): Figure {
 }
 
 /** Divides a wide box into a portrait at the left and text at the right. */
-export function placeSidePortrait(
+export function layOutSidePortrait(
   bounds: Bounds,
 ): Pick<PersonBox, 'textBounds' | 'portraitBounds'> {
   const diameter = Math.min(

@@ -32,12 +32,12 @@ export function listLabelVariants(
     (isSurnameFirst ? [surname, given] : [given, surname]).join(' ');
   const [firstWord = '', ...laterWords] = splitNameTokens(givenName);
   const numeral = getGenerationNumeral(person);
-  const firstName = [firstWord, ...laterWords.filter((word) => word === numeral)].join(' ');
+  const firstGivenName = [firstWord, ...laterWords.filter((word) => word === numeral)].join(' ');
 
   const fullName = createNameParagraph(person, fontSizes.name);
   const createName = (text: string): Paragraph => ({ ...fullName, text });
   const cardName = createName(joinName(givenName));
-  const shortName = createName(joinName(firstName));
+  const shortName = createName(joinName(firstGivenName));
   // A year stays with its qualifier, as in "bef. 1851".
   const years = createParagraph('detail', lifeSpan.replace(/ /g, NO_BREAK_SPACE), fontSizes.detail);
   const place = createParagraph('aside', formatShortPlace(getBirthPlace(person)), years.fontSize);

@@ -22,7 +22,7 @@ import { DARK_THEME } from '@/theme/themes';
 import { formatContinueLabel, formatFamilyName } from './formatFamilyCard';
 import { SmallFan } from './SmallFan';
 
-const FAN_WINDOW_SHARE = 0.4;
+const FAN_WINDOW_RATIO = 0.4;
 const MAX_FAN_WIDTH = 220;
 /** A longer word would break inside the title's column, in the larger type. */
 const MAX_LARGE_TITLE_WORD_LENGTH = 9;
@@ -73,7 +73,7 @@ export function FamilyCard({ openFile }: { readonly openFile: OpenFile }): React
           <SmallFan
             person={focusPerson}
             parentSetIndexes={parentSetIndexes}
-            width={Math.min(width * FAN_WINDOW_SHARE, MAX_FAN_WIDTH)}
+            width={Math.min(width * FAN_WINDOW_RATIO, MAX_FAN_WIDTH)}
           />
         </View>
         <AppButton

@@ -17,7 +17,7 @@ import type { MapPeriod } from '@/domain/analysis/map/loadMapPeriod';
 import { findNearest } from '@/domain/layout/map/clusterPoints';
 import { getClusterDiameter, layOutSites, type SiteCluster } from '@/domain/layout/map/layOutSites';
 import { listCorePoints } from '@/domain/layout/map/listCorePoints';
-import type { MapPin } from '@/domain/layout/map/placeLabels';
+import type { MapPin } from '@/domain/layout/map/layOutLabels';
 import {
   fitPoints,
   MIN_MAP_SCALE,

@@ -21,7 +21,7 @@ export type SectionName = (typeof SECTIONS)[number];
 export type ScrollLayout = Partial<Record<Block | 'viewport', number>>;
 
 /** A section counts as reached this far before its start. */
-const REACH_DISTANCE = 24;
+const SECTION_OFFSET_TOLERANCE = 24;
 const NOTE_BOTTOM_MARGIN = 12;
 
 /** Returns the scroll offset at which `block` starts right under the links. */
@@ -49,7 +49,7 @@ export function findSectionAt(
   const isAtEnd = offset > 0 && offset + (layout.viewport ?? 0) >= sumHeights(layout, BLOCKS) - 1;
   if (isAtEnd) return requestedSection ?? 'sources';
   const reachedSections = sections.filter(
-    (section) => getBlockOffset(layout, section) <= offset + REACH_DISTANCE,
+    (section) => getBlockOffset(layout, section) <= offset + SECTION_OFFSET_TOLERANCE,
   );
   return reachedSections.at(-1) ?? 'life';
 }

@@ -18,7 +18,7 @@ import {
   drawPersonBox,
   drawTag,
   joinFigures,
-  placeSidePortrait,
+  layOutSidePortrait,
 } from '@/printing/people/drawPersonBox';
 import {
   PERSON_BATCH_SIZE,
@@ -56,7 +56,7 @@ export function createRelationshipDocument(original: Relationship): PrintDocumen
           bounds,
           isOutlined: isEndpoint,
           overline: node.relationship ? formatCompactRelationshipLabel(node.relationship) : '',
-          ...(showsPortraits && placeSidePortrait(bounds)),
+          ...(showsPortraits && layOutSidePortrait(bounds)),
         });
         if (!isEndpoint || person.showsName) return box;
         const tagFrame = createBounds(

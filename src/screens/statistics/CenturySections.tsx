@@ -9,7 +9,7 @@ import { formatDecadeOrCentury } from '@/i18n/format/formatYearRange';
 import { BarChart } from './BarChart';
 import { ChartSection } from './ChartSection';
 import { DistributionChart } from './DistributionChart';
-import { selectBusiestCenturies } from './selectBusiestCenturies';
+import { selectPeakCenturies } from './selectPeakCenturies';
 
 /** Births and lifespans, over the same centuries. */
 export function CenturySections({
@@ -19,7 +19,7 @@ export function CenturySections({
 }): ReactNode {
   const { t } = useTranslation('statistics');
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleCenturies = isExpanded ? centuries : selectBusiestCenturies(centuries);
+  const visibleCenturies = isExpanded ? centuries : selectPeakCenturies(centuries);
   const hiddenCount = centuries.length - visibleCenturies.length;
   const birthBars = visibleCenturies.map((century) => {
     const label = formatDecadeOrCentury(century);

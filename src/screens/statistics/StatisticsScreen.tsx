@@ -31,7 +31,7 @@ export function StatisticsScreen(): ReactNode {
   const { t } = useTranslation('statistics');
   return (
     <Screen title={t('title')}>
-      <RequireFile>{({ tree }) => <Dashboard tree={tree} />}</RequireFile>
+      <RequireFile>{({ tree }) => <StatisticsContent tree={tree} />}</RequireFile>
     </Screen>
   );
 }
@@ -41,7 +41,7 @@ interface ScopedOverview {
   readonly overview: Overview;
 }
 
-function Dashboard({ tree }: { readonly tree: FamilyTree }): ReactNode {
+function StatisticsContent({ tree }: { readonly tree: FamilyTree }): ReactNode {
   const { t } = useTranslation('statistics');
   const { scope, setScope, membersIndex } = usePersonScope(tree);
   const todayKey = useTodayKey();

@@ -79,7 +79,7 @@ describe('on another device', () => {
 test('restoring an unchanged backup reports nothing as added', async () => {
   const report = await restoreBackup(app.stores, await createBackup());
 
-  expect(report).toEqual({ added: NO_COUNTS, leftOut: NO_COUNTS, isSaved: true });
+  expect(report).toEqual({ added: NO_COUNTS, omitted: NO_COUNTS, isSaved: true });
 });
 
 test('restoring twice keeps both texts of a differing note, once each', async () => {
@@ -101,7 +101,7 @@ describe('a bookmark that was deleted after the backup', () => {
 
     const report = await restoreBackup(app.stores, backup);
 
-    expect(report).toMatchObject({ added: NO_COUNTS, leftOut: { bookmarkCount: 1 } });
+    expect(report).toMatchObject({ added: NO_COUNTS, omitted: { bookmarkCount: 1 } });
   });
 
   test('returns on request', async () => {
@@ -134,10 +134,10 @@ describe('a link that was removed after the backup', () => {
   }
 
   test('is left out and reported', async () => {
-    const { leftOut, notes } = await restoreAfterRemoval('keepDeleted');
+    const { omitted, notes } = await restoreAfterRemoval('keepDeleted');
 
     expect(notes).toEqual({});
-    expect(leftOut.noteCount).toBe(1);
+    expect(omitted.noteCount).toBe(1);
   });
 
   test('returns on request', async () => {

@@ -13,7 +13,7 @@ import { selectRestoredChoices } from './restorePlaceChoices';
 export interface RestoreReport {
   readonly added: AnnotationCounts;
   /** What the backup has and the user has since deleted. `restoreDeleted` would add it. */
-  readonly leftOut: AnnotationCounts;
+  readonly omitted: AnnotationCounts;
   readonly isSaved: boolean;
 }
 
@@ -42,11 +42,11 @@ export async function restoreBackup(
   ];
   const restoreAll = (draft: Draft): void => restorePeople(draft, backup.people, 'restoreDeleted');
   const added = countAddedAnnotations(recordsBefore, getRecords());
-  const leftOut = countAddedAnnotations(getRecords(), previewEdit(getRecords(), restoreAll));
+  const omitted = countAddedAnnotations(getRecords(), previewEdit(getRecords(), restoreAll));
   const isSaved = (await Promise.all(writes)).every(Boolean) && areFilesSaved;
   return {
     added: addChoiceCount(added, addedChoices),
-    leftOut: addChoiceCount(leftOut, selectChoices('restoreDeleted')),
+    omitted: addChoiceCount(omitted, selectChoices('restoreDeleted')),
     isSaved,
   };
 }

@@ -5,7 +5,7 @@ import { filterStoredItems, readManifest, type ManifestItem } from './mediaManif
 import type { EarlierExport } from './MediaState';
 
 /** An unrelated tree shares a few file names by chance. */
-const MIN_MATCHED_SHARE = 0.5;
+const MIN_MATCHED_RATIO = 0.5;
 
 export interface EarlierMedia {
   readonly earlierExport: EarlierExport;
@@ -39,7 +39,7 @@ export async function findEarlierMedia(
       .filter(({ references }) => references.length > 0);
     const matchedCount = items.reduce((total, { references }) => total + references.length, 0);
     const isRelated =
-      matchedCount >= MIN_MATCHED_SHARE * Math.min(missingPaths.length, storedItems.length);
+      matchedCount >= MIN_MATCHED_RATIO * Math.min(missingPaths.length, storedItems.length);
     if (isRelated && matchedCount > (best?.earlierExport.matchedCount ?? 0))
       best = { earlierExport: { fileHash, fileName, matchedCount }, items };
   }

@@ -4,7 +4,7 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { filterInBatches } from '../../task/filterInBatches';
 import { appendToGroup } from '../appendToGroup';
 import { createSignature } from '../matching/createSignature';
-import { hasRelatedName } from '../matching/findLeaders';
+import { hasRelatedName } from '../matching/findBestCandidates';
 import { listCloseRelatives } from '../matching/Identity';
 import { addLink, type Linkage, type LinkRule } from '../matching/Linkage';
 import { linkPeople } from '../matching/linkPeople';

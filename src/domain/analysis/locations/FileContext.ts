@@ -3,7 +3,7 @@ import type { NameMatch } from '../../gazetteer/findEntries';
 import { getCountryRow, type GazetteerEntry } from '../../gazetteer/readEntry';
 
 /** A file is at home in a country that has this share of its place names. */
-const MIN_HOME_SHARE = 0.02;
+const MIN_HOME_RATIO = 0.02;
 const MIN_HOME_NAME_COUNT = 3;
 
 /** What the unambiguous place names of a file say about its ambiguous ones. */
@@ -44,11 +44,11 @@ export class FileContext {
     return this.nameCountsByCountry.get(getCountryRow(entry)) ?? 0;
   }
 
-  isInHomeCountry(entry: GazetteerEntry, minShare = MIN_HOME_SHARE): boolean {
+  isInHomeCountry(entry: GazetteerEntry, minRatio = MIN_HOME_RATIO): boolean {
     const countryRow = getCountryRow(entry);
     const count = this.countNamesInCountry(entry);
     return (
-      count >= this.nameCount * minShare &&
+      count >= this.nameCount * minRatio &&
       (count >= MIN_HOME_NAME_COUNT || this.qualifiedRows.has(countryRow))
     );
   }

@@ -31,7 +31,7 @@ const MIN_FOREIGN_POPULATION = 100_000;
 /** Few areas are as well known by their name alone as a town of their population. */
 const SOLE_NAME_WEIGHTS = { region: 0.1, county: 0.005, town: 1 };
 /** A village name without an area needs a country with this share of the file's place names. */
-const MIN_VILLAGE_HOME_SHARE = 0.08;
+const MIN_VILLAGE_HOME_RATIO = 0.08;
 const MAX_VILLAGE_POPULATION = 8000;
 /** A village name that this many towns have also belongs to villages that the gazetteer lacks. */
 const MIN_COMMON_NAME_COUNT = 6;
@@ -72,7 +72,7 @@ function isNearForeignNamesake(
   [firstStep]: readonly Step[],
   context: FileContext,
 ): boolean {
-  if (!firstStep || context.isInHomeCountry(entry, MIN_VILLAGE_HOME_SHARE)) return false;
+  if (!firstStep || context.isInHomeCountry(entry, MIN_VILLAGE_HOME_RATIO)) return false;
   const { candidates } = firstStep;
   const outerEntries = candidates.filter(
     (outer) => isWithin(entry, outer) || computeDistanceKm(entry, outer) <= TOWN_RADIUS_KM,
@@ -80,7 +80,7 @@ function isNearForeignNamesake(
   return (
     outerEntries.length > 0 &&
     outerEntries.every(isMinorTown) &&
-    candidates.some((outer) => context.isInHomeCountry(outer, MIN_VILLAGE_HOME_SHARE))
+    candidates.some((outer) => context.isInHomeCountry(outer, MIN_VILLAGE_HOME_RATIO))
   );
 }
 
@@ -94,10 +94,11 @@ function isCredibleAlone(
   context: FileContext,
   hasUnknownArea: boolean,
 ): boolean {
-  const hasKnownRival = namesakes.some(
-    (rival) => context.isNamedInFull(rival) && computeDistanceKm(rival, entry) > SAME_TOWN_KM,
+  const hasKnownAlternative = namesakes.some(
+    (alternative) =>
+      context.isNamedInFull(alternative) && computeDistanceKm(alternative, entry) > SAME_TOWN_KM,
   );
-  if (hasKnownRival && isMinorTown(entry)) return false;
+  if (hasKnownAlternative && isMinorTown(entry)) return false;
   if (entry.kind === 'country' || entry.isHistoric || context.isQualified(entry)) return true;
   const population = entry.population * getNameWeight(entry) * SOLE_NAME_WEIGHTS[entry.kind];
   const isVillage = population < MAX_VILLAGE_POPULATION;
@@ -105,7 +106,7 @@ function isCredibleAlone(
   const isSmallTown = entry.kind === 'town' && entry.population < MAX_VILLAGE_POPULATION;
   if (isSmallTown && namesakes.length >= MIN_COMMON_NAME_COUNT) return false;
   const isDoubtful = isVillage || (hasUnknownArea && !isWellKnown);
-  if (context.isInHomeCountry(entry, isDoubtful ? MIN_VILLAGE_HOME_SHARE : undefined)) return true;
+  if (context.isInHomeCountry(entry, isDoubtful ? MIN_VILLAGE_HOME_RATIO : undefined)) return true;
   // "Belem" is not the city in Brazil if the file has more places in Portugal.
   const hasLikelierNamesake =
     entry.kind === 'town' &&
@@ -174,8 +175,10 @@ function findDominantEntry(
     .map((entry) => ({ entry, weight: computeWeight(entry, context) + getBonus(entry) }))
     .sort((first, second) => second.weight - first.weight);
   if (!best) return null;
-  const rival = others.find(({ entry }) => computeDistanceKm(entry, best.entry) > SAME_TOWN_KM);
-  return rival && rival.weight * MIN_WEIGHT_RATIO > best.weight ? null : best.entry;
+  const alternative = others.find(
+    ({ entry }) => computeDistanceKm(entry, best.entry) > SAME_TOWN_KM,
+  );
+  return alternative && alternative.weight * MIN_WEIGHT_RATIO > best.weight ? null : best.entry;
 }
 
 function computeWeight(entry: NameMatch, context: FileContext): number {

@@ -1,5 +1,5 @@
 import { createComparableProfile } from './createComparableProfile';
-import { hasRelatedName, selectNamesakes } from './findLeaders';
+import { hasRelatedName, selectNamesakes } from './findBestCandidates';
 import { createIdentity, listIndirectRelatives } from './Identity';
 import { getLifeBounds } from './LifeBounds';
 import { MAX_COMPARED_NAMESAKE_COUNT } from './matchByFacts';
@@ -18,12 +18,12 @@ export function compareWithNamesakes(
   person: Person,
   fingerprint: PersonFingerprint,
 ): NamesakeFacts {
-  const rivals = listRivals(index, person);
-  if (rivals.length === 0) return { namesakeOverlap: 'none', namesakePoints: 0 };
+  const alternatives = listAlternatives(index, person);
+  if (alternatives.length === 0) return { namesakeOverlap: 'none', namesakePoints: 0 };
   const profile = restoreProfile(fingerprint);
   let namesakeOverlap: NamesakeFacts['namesakeOverlap'] = 'none';
   let namesakePoints = 0;
-  for (const namesake of rivals) {
+  for (const namesake of alternatives) {
     const other = createComparableProfile(namesake, profile);
     const evidence = weighEvidence(profile, other);
     if (!hasRelatedName(evidence)) continue;
@@ -37,18 +37,18 @@ export function compareWithNamesakes(
 }
 
 /** Among too many namesakes, only those with a common date or a common relative are compared. */
-function listRivals(index: NamesakeIndex, person: Person): Person[] {
+function listAlternatives(index: NamesakeIndex, person: Person): Person[] {
   const nameKey = index.nameKeys[person.index];
   const namesakes = getNamesakes(index, nameKey);
-  const rivals = selectNamesakes(
+  const alternatives = selectNamesakes(
     createIdentity(person),
     namesakes,
     MAX_COMPARED_NAMESAKE_COUNT,
     getLifeBounds,
   );
-  const relatedRivals =
-    rivals === namesakes
+  const relatedAlternatives =
+    alternatives === namesakes
       ? []
       : listIndirectRelatives(person).filter((other) => index.nameKeys[other.index] === nameKey);
-  return rivals.concat(relatedRivals).filter((other) => other !== person);
+  return alternatives.concat(relatedAlternatives).filter((other) => other !== person);
 }

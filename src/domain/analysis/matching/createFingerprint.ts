@@ -2,7 +2,7 @@ import { compareWithNamesakes } from './compareWithNamesakes';
 import { listCloseRelatives, listIndirectRelatives } from './Identity';
 import { getLifeBounds } from './LifeBounds';
 import { matchByFacts } from './matchByFacts';
-import { describeRecord } from './matchUnchangedRecord';
+import { describeUnchangedRecord } from './matchUnchangedRecord';
 import { getNamesakes, namesakeIndex } from './namesakeIndex';
 import type { PersonFingerprint, RelativeFingerprint } from './PersonFingerprint';
 import { getUniqueUids, uidIndex } from './uidIndex';
@@ -48,7 +48,7 @@ export function createFingerprint(tree: FamilyTree, person: Person): PersonFinge
   const fingerprint = { ...facts, ...compareWithNamesakes(index, person, facts) };
   const namesakes = getNamesakes(index, index.nameKeys[person.index]);
   if (matchByFacts(fingerprint, namesakes) === person) return fingerprint;
-  const unchangedRecord = describeRecord(tree, index, person);
+  const unchangedRecord = describeUnchangedRecord(tree, index, person);
   return unchangedRecord ? { ...fingerprint, unchangedRecord } : fingerprint;
 }
 

@@ -1,5 +1,5 @@
 import { createSignature } from './createSignature';
-import { findLeaders, hasRelatedName, type Candidate } from './findLeaders';
+import { findBestCandidates, hasRelatedName, type Candidate } from './findBestCandidates';
 import type { PersonIdentity, Profile } from './Identity';
 import { isCertainMatch } from './isCertainMatch';
 import type { Linkage, LinkRule } from './Linkage';
@@ -18,7 +18,7 @@ export function findCounterpart(linkage: Linkage, person: Person, rule: LinkRule
   if (targetNamesakeCount === 0 && !rule.includesOtherNames) return null;
 
   const profile = source.getProfile(person);
-  const targets = findLeadersIn(linkage, target, profile, rule);
+  const targets = findBestCandidatesIn(linkage, target, profile, rule);
   const best = selectBest(targets, person, rule);
   if (!best) return null;
 
@@ -30,8 +30,8 @@ export function findCounterpart(linkage: Linkage, person: Person, rule: LinkRule
   // Most names are unique on both sides. Skipping the reverse search for them halves the time.
   if (namesakePairCount === 1 && !rule.includesOtherNames) return counterpart;
 
-  const sources = findLeadersIn(linkage, source, best.profile, rule);
-  // Once any rival changes, a record may look unchanged because an edit made it like another.
+  const sources = findBestCandidatesIn(linkage, source, best.profile, rule);
+  // Once any alternative changes, a record may look unchanged because an edit made it like another.
   const isTie = sources.length > 1 || targets.length > 1;
   if (isTie && !(rule.acceptsUnchanged && joinSignatures(sources) === joinSignatures(targets))) {
     return null;
@@ -48,17 +48,18 @@ function isCertain(
   rule: LinkRule,
   namesakePairCount: number,
 ): boolean {
-  const rivals = namesakePairCount === 1 ? [] : listMatchedRivals(source, best);
-  if (rivals.length === 0 && isCertainMatch(best.evidence, namesakePairCount)) return true;
+  const alternatives = namesakePairCount === 1 ? [] : listMatchedAlternatives(source, best);
+  if (alternatives.length === 0 && isCertainMatch(best.evidence, namesakePairCount)) return true;
   if (!rule.acceptsUnchanged) return false;
   const signature = createSignature(person);
   return (
-    isUnchanged(best, signature) && rivals.every((rival) => createSignature(rival) !== signature)
+    isUnchanged(best, signature) &&
+    alternatives.every((alternative) => createSignature(alternative) !== signature)
   );
 }
 
 /** A candidate whom no date confirms may be a new copy of an already matched sibling or co-spouse. */
-function listMatchedRivals(source: MatchSide, { profile, evidence }: Candidate): Person[] {
+function listMatchedAlternatives(source: MatchSide, { profile, evidence }: Candidate): Person[] {
   if (evidence.datePoints > 0 && evidence.factConflictCount === 0) return [];
   const { givenName } = profile.identity.name;
   return listPeopleInSamePosition(profile).filter((person) => {
@@ -70,7 +71,7 @@ function listMatchedRivals(source: MatchSide, { profile, evidence }: Candidate):
   });
 }
 
-function findLeadersIn(
+function findBestCandidatesIn(
   linkage: Linkage,
   side: MatchSide,
   subject: Profile<PersonIdentity>,
@@ -85,14 +86,18 @@ function findLeadersIn(
       (candidate) => !areUidsDisjoint(uids, getUniqueUids(side.uids, candidate.person)),
     );
   }
-  return findLeaders(subject, candidates, side.getProfile, rule.isEligible);
+  return findBestCandidates(subject, candidates, side.getProfile, rule.isEligible);
 }
 
-function selectBest(leaders: Candidate[], subject: Person, rule: LinkRule): Candidate | undefined {
-  if (leaders.length <= 1) return leaders[0];
+function selectBest(
+  bestCandidates: Candidate[],
+  subject: Person,
+  rule: LinkRule,
+): Candidate | undefined {
+  if (bestCandidates.length <= 1) return bestCandidates[0];
   if (!rule.acceptsUnchanged) return undefined;
   const signature = createSignature(subject);
-  const unchanged = leaders.filter((leader) => isUnchanged(leader, signature));
+  const unchanged = bestCandidates.filter((candidate) => isUnchanged(candidate, signature));
   return unchanged.length === 1 ? unchanged[0] : undefined;
 }
 

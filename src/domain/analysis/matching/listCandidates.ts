@@ -1,4 +1,4 @@
-import { selectNamesakes } from './findLeaders';
+import { selectNamesakes } from './findBestCandidates';
 import type { PersonIdentity, Profile } from './Identity';
 import type { LifeBounds } from './LifeBounds';
 import type { MatchSide } from './MatchSide';

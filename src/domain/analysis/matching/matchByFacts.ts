@@ -3,7 +3,12 @@ import {
   createComparableProfile,
   getComparableBounds,
 } from './createComparableProfile';
-import { findLeaders, MIN_LEAD_POINTS, selectNamesakes, type Candidate } from './findLeaders';
+import {
+  findBestCandidates,
+  MIN_MARGIN_POINTS,
+  selectNamesakes,
+  type Candidate,
+} from './findBestCandidates';
 import type { PersonIdentity, Profile } from './Identity';
 import { isCertainMatch } from './isCertainMatch';
 import type { PersonFingerprint } from './PersonFingerprint';
@@ -31,8 +36,12 @@ export function matchByFacts(
     const candidates = selectNamesakes(profile.identity, namesakes, maxCount, (person) =>
       getComparableBounds(person, profile),
     );
-    const [best, rival] = findLeaders(profile, candidates.map(getIdentity), getProfile);
-    if (!best || rival || !isCertainMatch(best.evidence, namesakes.length ** 2)) return null;
+    const [best, alternative] = findBestCandidates(
+      profile,
+      candidates.map(getIdentity),
+      getProfile,
+    );
+    if (!best || alternative || !isCertainMatch(best.evidence, namesakes.length ** 2)) return null;
     return excludesFormerNamesakes(fingerprint, profile, best) ? best : null;
   }
 
@@ -52,7 +61,7 @@ function excludesFormerNamesakes(
   best: Candidate,
 ): boolean {
   if (namesakePoints !== undefined) {
-    return best.evidence.rankingPoints >= namesakePoints + MIN_LEAD_POINTS;
+    return best.evidence.rankingPoints >= namesakePoints + MIN_MARGIN_POINTS;
   }
   if (namesakeOverlap === 'none') return true;
   return (

@@ -1,4 +1,4 @@
-import { hasRelatedName } from './findLeaders';
+import { hasRelatedName } from './findBestCandidates';
 import { addLink, type Linkage, type LinkRule } from './Linkage';
 import { linkPeople } from './linkPeople';
 import { createMatchSide } from './MatchSide';
@@ -42,7 +42,7 @@ export function* matchTrees(sourceTree: FamilyTree, tree: FamilyTree): ChunkedTa
     haveMostPeopleInCommon(linkage.matchCount, sizes) ||
     haveSameNames(yield* scaleProgress(countCommonNames(linkage), 0.9, 0.9), sizes);
   if (isSameTree) {
-    // The first pass removes rivals, which decides ties that it had already passed.
+    // The first pass removes alternatives, which decides ties that it had already passed.
     yield* scaleProgress(linkPeople(linkage, SAME_TREE_RULE), 0.9, 0.95);
     yield* scaleProgress(linkPeople(linkage, SAME_TREE_RULE), 0.95, 1);
   }

@@ -12,7 +12,7 @@ const MAX_NAMESAKE_COUNT = 200;
 const SAMPLE_SIZE = 10;
 
 /** Returns null when a namesake has the same record, or when there are too many to tell. */
-export function describeRecord(
+export function describeUnchangedRecord(
   tree: FamilyTree,
   index: NamesakeIndex,
   person: Person,

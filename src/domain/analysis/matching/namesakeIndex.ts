@@ -8,7 +8,7 @@ import { splitFoldedWords } from '../../text/foldText';
 import { appendToGroup } from '../appendToGroup';
 
 const BATCH_SIZE = 200;
-const NOBODY: readonly Person[] = [];
+const NO_PEOPLE: readonly Person[] = [];
 
 /** Namesakes have the same first and last word in their given name and surname. */
 export interface NamesakeIndex {
@@ -20,7 +20,7 @@ export interface NamesakeIndex {
 export const namesakeIndex = defineTreeIndex(buildNamesakeIndex);
 
 export function getNamesakes(index: NamesakeIndex, nameKey: string | undefined): readonly Person[] {
-  return index.peopleByNameKey.get(nameKey ?? '') ?? NOBODY;
+  return index.peopleByNameKey.get(nameKey ?? '') ?? NO_PEOPLE;
 }
 
 /** The key ignores prefixes, suffixes and middle names, which programs and edits add. */

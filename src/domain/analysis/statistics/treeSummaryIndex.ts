@@ -6,7 +6,7 @@ import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineKeyedTreeIndex } from '../../task/TreeIndex';
 import { createEveryoneMembers } from '../scope/ScopeMembers';
 
-const MIN_SURNAME_SHARE = 0.1;
+const MIN_SURNAME_RATIO = 0.1;
 
 export interface TreeSummary {
   /** The most frequent surname, if at least a tenth of the people have it. */
@@ -21,6 +21,6 @@ function* summarizeTree(tree: FamilyTree, todayKey: number): ChunkedTask<TreeSum
   const members = createEveryoneMembers(tree);
   const [top] = yield* scaleProgress(selectTopSurnames(tree, members), 0, 0.3);
   const { yearRange } = yield* scaleProgress(countTotals(tree, members, todayKey), 0.3, 1);
-  const isMain = top && top.count >= MIN_SURNAME_SHARE * tree.people.length;
+  const isMain = top && top.count >= MIN_SURNAME_RATIO * tree.people.length;
   return { mainSurname: isMain ? top.item.name : null, yearRange };
 }

@@ -33,7 +33,7 @@ export function buildRows(focusNode: RowNode, options: FamilyChartOptions): Char
   const rows = [parentRow, focusRow, descendantRow];
 
   let isTruncated = false;
-  const hasRoomFor = (row: Row): boolean =>
+  const fitsNodeLimit = (row: Row): boolean =>
     row.nodes.length === 0 ||
     rows.reduce((count, { nodes }) => count + nodes.length, row.nodes.length) <= MAX_NODE_COUNT;
 
@@ -41,7 +41,7 @@ export function buildRows(focusNode: RowNode, options: FamilyChartOptions): Char
   for (let generation = 2; generation <= options.generationsUp; generation++) {
     const childNodes = ancestorRow.nodes.filter((node) => node.relation?.kind === 'parent');
     ancestorRow = buildAncestorRow(childNodes, selectParents, DISTANT_ANCESTOR_GAP);
-    if (!hasRoomFor(ancestorRow)) {
+    if (!fitsNodeLimit(ancestorRow)) {
       isTruncated = true;
       break;
     }
@@ -51,7 +51,7 @@ export function buildRows(focusNode: RowNode, options: FamilyChartOptions): Char
   for (let generation = 2; generation <= options.generationsDown; generation++) {
     const { families } = descendantRow;
     descendantRow = buildDescendantRow(families, DEFAULT_GAP);
-    if (!hasRoomFor(descendantRow)) {
+    if (!fitsNodeLimit(descendantRow)) {
       for (const rowFamily of families) rowFamily.children = [];
       isTruncated = true;
       break;

@@ -1,6 +1,6 @@
 import { clusterPoints } from './clusterPoints';
 import { createArc, type MapArc } from './createArc';
-import type { MapPin } from './placeLabels';
+import type { MapPin } from './layOutLabels';
 import { fitPoints, projectCoordinates, type MapPose } from './projection';
 import { isApproximate } from '../../analysis/locations/PlaceLocation';
 import type { LifeStop } from '../../analysis/map/listLifeStops';

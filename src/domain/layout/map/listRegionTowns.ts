@@ -1,4 +1,4 @@
-import type { NamedPoint } from './placeLabels';
+import type { NamedPoint } from './layOutLabels';
 import { projectCoordinates, unprojectPoint } from './projection';
 import type { Gazetteer } from '../../gazetteer/gazetteerFormat';
 import { listLargestTowns } from '../../gazetteer/listLargestTowns';

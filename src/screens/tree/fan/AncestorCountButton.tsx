@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import type { FanChart } from '@/domain/layout/fanChart/FanChart';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 
-import { formatLineEnd } from './formatLineEnd';
+import { formatMissingParents } from './formatMissingParents';
 import type { NodeActions } from '../canvas/nodeAccessibility';
 import { ChartListModal } from '../ChartListModal';
 
@@ -50,7 +50,7 @@ export function AncestorCountButton({ chart, actions }: AncestorCountButtonProps
           message={t('lineEnds.message')}
           nodes={lineEnds}
           focusPerson={chart.focusPerson}
-          formatReason={formatLineEnd}
+          formatReason={formatMissingParents}
           actions={actions}
           onDismiss={() => setIsListVisible(false)}
         />

@@ -11,7 +11,7 @@ import {
   drawPersonBox,
   drawTag,
   joinFigures,
-  placeSidePortrait,
+  layOutSidePortrait,
 } from '@/printing/people/drawPersonBox';
 import { PERSON_BATCH_SIZE, type Figure, type PrintDocument } from '@/printing/PrintDocument';
 
@@ -36,7 +36,7 @@ export function createPedigreeDocument({
           person: privacy.getPerson(node.person),
           bounds,
           isOutlined: id === 1,
-          ...(showsPortraits && isLarge && placeSidePortrait(bounds)),
+          ...(showsPortraits && isLarge && layOutSidePortrait(bounds)),
         });
         return showsAncestorNumbers ? joinFigures([box, drawNumber(node)]) : box;
       }

@@ -3,7 +3,7 @@ import { joinDetails } from '@/i18n/format/formatText';
 import { i18n } from '@/i18n/i18n';
 
 /** Returns why the line ends at this ancestor, such as "Mother unknown". */
-export function formatLineEnd({ parentStatuses }: Ancestor): string {
+export function formatMissingParents({ parentStatuses }: Ancestor): string {
   if (PARENT_ROLES.every((role) => parentStatuses[role] === 'unknown')) {
     return i18n.t('fan:lineEnds.bothUnknown');
   }

@@ -49,7 +49,7 @@ interface MapLabels {
 }
 
 /** Finds room for the names of `pins` and then of `towns`. Earlier items take precedence. */
-export function placeLabels(
+export function layOutLabels(
   pins: readonly MapPin[],
   towns: readonly NamedPoint[],
   pose: MapPose,

@@ -5,7 +5,7 @@ import { weighEvidence, type Evidence } from './weighEvidence';
 import type { Person } from '../../model/records';
 
 /** The points by which the best candidate must exceed the next: one undated relative. */
-export const MIN_LEAD_POINTS = 4;
+export const MIN_MARGIN_POINTS = 4;
 /** More namesakes than this are not searched, since that takes quadratic time. */
 const MAX_SEARCHED_NAMESAKE_COUNT = 1000;
 
@@ -38,13 +38,13 @@ export function selectNamesakes(
  * a corrected one, so it excludes a candidate only when another agrees with `subject` in a date. It
  * never outranks a candidate who has some evidence and no conflict.
  */
-export function findLeaders(
+export function findBestCandidates(
   subject: Profile,
   identities: readonly PersonIdentity[],
   getProfile: (person: Person) => Profile<PersonIdentity>,
   isEligible: (evidence: Evidence) => boolean = hasRelatedName,
 ): Candidate[] {
-  function selectLeaders(group: readonly PersonIdentity[]): Candidate[] {
+  function selectBestCandidates(group: readonly PersonIdentity[]): Candidate[] {
     const candidates: Candidate[] = [];
     let maxPoints = 0;
     for (const { person } of group) {
@@ -55,24 +55,24 @@ export function findLeaders(
       maxPoints = Math.max(maxPoints, evidence.rankingPoints);
     }
     return candidates.filter(
-      ({ evidence }) => maxPoints - evidence.rankingPoints < MIN_LEAD_POINTS,
+      ({ evidence }) => maxPoints - evidence.rankingPoints < MIN_MARGIN_POINTS,
     );
   }
 
-  if (identities.length <= 1) return selectLeaders(identities);
+  if (identities.length <= 1) return selectBestCandidates(identities);
   const consistent = identities.filter(
     ({ bounds }) => countDateConflicts(subject.identity.bounds, bounds) === 0,
   );
-  const leaders = selectLeaders(consistent);
+  const bestCandidates = selectBestCandidates(consistent);
   const isDecided =
     consistent.length === identities.length ||
-    leaders.some(({ evidence }) => evidence.datePoints > 0 && !evidence.hasRelativeConflict);
-  if (isDecided) return leaders;
-  const conflicting = selectLeaders(identities).filter(
+    bestCandidates.some(({ evidence }) => evidence.datePoints > 0 && !evidence.hasRelativeConflict);
+  if (isDecided) return bestCandidates;
+  const conflicting = selectBestCandidates(identities).filter(
     ({ evidence }) => evidence.factConflictCount > 0,
   );
-  if (conflicting.length === 0) return leaders;
-  return conflicting.concat(leaders.filter(({ evidence }) => evidence.points > 0));
+  if (conflicting.length === 0) return bestCandidates;
+  return conflicting.concat(bestCandidates.filter(({ evidence }) => evidence.points > 0));
 }
 
 export function hasRelatedName(evidence: Evidence): boolean {

@@ -1,4 +1,4 @@
-import { placeLabels } from './placeLabels';
+import { layOutLabels } from './layOutLabels';
 
 const POSE = { x: 0, y: 0, scale: 1 };
 const VIEWPORT = { width: 400, height: 400 };
@@ -15,18 +15,18 @@ function buildPin(x: number) {
 }
 
 test('a name goes to the left of its pin when another pin is on the right', () => {
-  expect(placeLabels([buildPin(0), buildPin(45)], [], POSE, VIEWPORT).sides).toEqual([
+  expect(layOutLabels([buildPin(0), buildPin(45)], [], POSE, VIEWPORT).sides).toEqual([
     'left',
     'right',
   ]);
 });
 
 test('a name goes to the left of its pin at the right edge', () => {
-  expect(placeLabels([buildPin(180)], [], POSE, VIEWPORT).sides).toEqual(['left']);
+  expect(layOutLabels([buildPin(180)], [], POSE, VIEWPORT).sides).toEqual(['left']);
 });
 
 test('a name without room on either side goes below its pin', () => {
-  expect(placeLabels([0, -45, 45].map(buildPin), [], POSE, VIEWPORT).sides[0]).toBe('below');
+  expect(layOutLabels([0, -45, 45].map(buildPin), [], POSE, VIEWPORT).sides[0]).toBe('below');
 });
 
 test('a town under a pin is left out', () => {
@@ -35,7 +35,7 @@ test('a town under a pin is left out', () => {
     { name: 'Hereford', point: { x: 0, y: 90 } },
   ];
 
-  expect(placeLabels([buildPin(0)], towns, POSE, VIEWPORT).towns).toMatchObject([
+  expect(layOutLabels([buildPin(0)], towns, POSE, VIEWPORT).towns).toMatchObject([
     { name: 'Hereford' },
   ]);
 });

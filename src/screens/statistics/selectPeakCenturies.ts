@@ -4,7 +4,7 @@ import type { Century } from '@/domain/analysis/statistics/measureLives';
 const MAX_CENTURY_COUNT = 8;
 
 /** Returns the consecutive centuries that have the most births, without empty ones at either end. */
-export function selectBusiestCenturies(centuries: readonly Century[]): readonly Century[] {
+export function selectPeakCenturies(centuries: readonly Century[]): readonly Century[] {
   let bestRange = centuries.slice(0, MAX_CENTURY_COUNT);
   for (let index = 1; index + MAX_CENTURY_COUNT <= centuries.length; index++) {
     const range = centuries.slice(index, index + MAX_CENTURY_COUNT);

@@ -2,7 +2,7 @@ import { measureLives } from '@/domain/analysis/statistics/measureLives';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { buildTree } from '@tests/builders/buildTree';
 
-import { selectBusiestCenturies } from './selectBusiestCenturies';
+import { selectPeakCenturies } from './selectPeakCenturies';
 
 const TODAY_KEY = 2026_06_15;
 
@@ -14,5 +14,5 @@ test('a mistyped year does not displace the centuries that have most births', ()
   };
   const { centuries } = runTaskToCompletion(measureLives(buildTree({ people }).people, TODAY_KEY));
 
-  expect(selectBusiestCenturies(centuries).map(({ startYear }) => startYear)).toEqual([1800, 1900]);
+  expect(selectPeakCenturies(centuries).map(({ startYear }) => startYear)).toEqual([1800, 1900]);
 });
