@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-/** Below this scaled width, a row with an icon and a chevron has room for about 15 letters. */
+/** Below this scaled width, a row with an icon and a chevron has space for about 15 letters. */
 const MIN_REGULAR_WIDTH = 250;
 
 /** A context, so that each text does not subscribe to the window's dimensions. */

@@ -74,7 +74,7 @@ export interface List {
 }
 
 export interface ListRow {
-  /** Usually from `createParagraph`. An empty one takes no room. */
+  /** Usually from `createParagraph`. An empty one takes no space. */
   readonly paragraphs: readonly Paragraph[];
   /** A short text in a column at the left, such as a year or a generation. */
   readonly marker?: string;

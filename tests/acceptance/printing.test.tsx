@@ -66,7 +66,7 @@ test('prints the view that the tab shows', async () => {
   await waitFor(() => expect(printedJobs[0]?.html).toContain('>The ancestors of</text>'));
 });
 
-test('remembers the chosen paper', async () => {
+test('the chosen paper persists', async () => {
   const services = await renderAppWithFile(ELEANOR_FAMILY);
   await openPrintScreen();
   await pressButton('Letter');

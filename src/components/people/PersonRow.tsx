@@ -18,7 +18,7 @@ interface PersonRowProps extends Partial<Omit<ListRowProps, 'leading'>> {
   readonly person: Person;
   /** Whether `subtitle` relates the person to somebody else, which needs "Your uncle" for "Uncle". */
   readonly hasRole?: boolean;
-  /** Adds the birthplace to `subtitle`, unless a relationship takes that room. */
+  /** Adds the birthplace to `subtitle`, unless a relationship takes that space. */
   readonly hasBirthplace?: boolean;
   /** Further text below `subtitle`. */
   readonly detail?: ReactNode;

@@ -25,7 +25,7 @@ interface FrameOptions {
 
 export interface Frame {
   readonly layer: Layer;
-  /** The room for the body, in points. A long heading can make its height negative. */
+  /** The space for the body, in points. A long heading can make its height negative. */
   readonly area: Bounds;
 }
 

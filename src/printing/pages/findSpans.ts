@@ -13,7 +13,7 @@ export interface Span extends Interval {
 
 /** A seam moves back by up to this fraction of a sheet, to cross fewer items. */
 const SEAM_SEARCH_RATIO = 0.15;
-/** A longer item could leave no room for the next seam. */
+/** A longer item could leave no space for the next seam. */
 const MAX_ITEM_LENGTH_RATIO = 0.4;
 
 /**

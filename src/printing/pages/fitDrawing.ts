@@ -11,7 +11,7 @@ import { listOrientations, MAX_PAGE_LENGTH, PAPER_SIZES } from './paper';
 const MAX_ENLARGEMENT = 1.8;
 const POSTER_ENLARGEMENTS = [1.3, 1];
 
-/** A drawing leaves some room around itself if its text allows that. */
+/** A drawing leaves some space around itself if its text allows that. */
 const FILL_RATIO = 0.96;
 
 /** Puts the drawing on one page, in the better orientation. Returns null if it is too large. */
@@ -20,7 +20,7 @@ export function fitDrawing(
   drawing: MeasuredDrawing,
   paper: Paper,
 ): PageSet | null {
-  // The frame grows with the paper, unless the drawing needs the room.
+  // The frame grows with the paper, unless the drawing needs the space.
   const frameScale = PAPER_SIZES[paper].width / PAPER_SIZES.a4.width;
   return fitInFrame(content, drawing, paper, frameScale) ?? fitInFrame(content, drawing, paper, 1);
 }
@@ -49,7 +49,7 @@ function fitInFrame(
   return { size, pages: [{ layers }], isTiled: false };
 }
 
-/** Enlarges `paperSize`, whose frame is `frame`, by the room that the drawing lacks. */
+/** Enlarges `paperSize`, whose frame is `frame`, by the space that the drawing lacks. */
 function getPosterSize(drawing: MeasuredDrawing, paperSize: Size, frame: Frame): Size | undefined {
   const drawingSize = getSize(drawing.bounds);
   const areaSize = getSize(frame.area);

@@ -4,7 +4,7 @@ import type { Layer } from '../Page';
 import type { Drawing, Figure } from '../PrintDocument';
 import { MIN_FONT_SIZE } from '../text/Paragraph';
 
-/** Room for half of a stroke's width. */
+/** Space for half of a stroke's width. */
 const STROKE_MARGIN = 2;
 
 export interface MeasuredDrawing extends Drawing {

@@ -27,7 +27,7 @@ const MAX_FAN_WIDTH = 220;
 /** A longer word would break inside the title's column, in the larger type. */
 const MAX_LARGE_TITLE_WORD_LENGTH = 9;
 
-/** The open tree at a glance. It is navy in both themes. */
+/** A summary of the open tree. It is navy in both themes. */
 export function FamilyCard({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation();
   const { tree, fileName } = openFile;

@@ -16,7 +16,7 @@ const VIEWS = ['all', 'surnames'] as const;
 /** The field and the filters share one line once they have these widths, as in landscape. */
 const MIN_FIELD_WIDTH = 220;
 const MIN_FILTERS_WIDTH = 430;
-/** Below this window width, in units of the font scale, the labelled chip would crowd the title. */
+/** Below this window width, in units of the font scale, the title and the labelled chip do not fit. */
 const MIN_WIDTH_FOR_BROADER_LABEL = 375;
 
 interface SearchControlsProps {

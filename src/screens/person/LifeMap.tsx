@@ -27,7 +27,7 @@ export function LifeMap({ tree, person }: LifeMapProps): ReactNode {
     [assets, person],
   );
 
-  // Most places can be located, so reserving the room keeps the events from shifting.
+  // Most places can be located, so reserving the space keeps the events from shifting.
   if (state.status === 'running') {
     return (
       <View style={[styles.map, styles.placeholder, { backgroundColor }]}>

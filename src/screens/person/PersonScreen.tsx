@@ -24,7 +24,7 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const [isSharing, setIsSharing] = useState(false);
   const [noteRequestCount, setNoteRequestCount] = useState(0);
 
-  // Four buttons leave no room for a full name.
+  // Four buttons leave no space for a full name.
   const shortName = appBarPerson && (getCardName(appBarPerson) || formatPersonName(appBarPerson));
   const actions = appBarPerson && (
     <>

@@ -13,7 +13,7 @@ const SECTION_GAP = 20;
 const STICKY_INDICES = [1];
 
 interface SectionScrollViewProps {
-  /** A block that is false takes no room, and a section that is undefined also has no link. */
+  /** A block that is false takes no space, and a section that is undefined also has no link. */
   readonly blocks: Partial<Record<Exclude<Block, 'links'>, ReactNode>>;
   /** While true, the user's note is kept in view. */
   readonly isNoteFocused: boolean;

@@ -39,7 +39,7 @@ interface AssociationSection {
   readonly people: readonly AssociationTexts[];
 }
 
-/** Returns no rows for a main name without details or citations, which the header shows. */
+/** Returns no rows for a primary name without details or citations, which the header shows. */
 export function formatNames({ names }: PersonEvidence): NameTexts[] {
   const isInHeader = names.every(
     ({ kind, details, citationNodes, typeDescription }) =>

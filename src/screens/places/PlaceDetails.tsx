@@ -23,9 +23,9 @@ import { PlaceMap } from './PlaceMap';
 import { PlaceShareButton } from './PlaceShareButton';
 import { PLACE_VIEWS, PlaceViewContent, type PlaceView } from './PlaceViewContent';
 
-/** In a lower window, or with larger text, the name moves to the app bar to leave room for the list. */
+/** In a lower window, or with larger text, the name moves to the app bar to leave space for the list. */
 const MIN_HEIGHT_FOR_TITLE = 600;
-/** In a lower window the list needs the map's room. */
+/** In a lower window the list needs the map's space. */
 const MIN_HEIGHT_FOR_MAP = 640;
 
 interface PlaceDetailsProps {

@@ -12,7 +12,7 @@ import { MIN_TOUCH_TARGET_SIZE, SCREEN_MARGIN } from '@/theme/metrics';
 import { PagePreview } from './PagePreview';
 
 const CENTIMETERS_PER_POINT = 2.54 / 72;
-/** Room for the shadow above and below a page. */
+/** Space for the shadow above and below a page. */
 const VERTICAL_PADDING = 16;
 /** Pages outside this window are unmounted, but for the initial one. That bounds their bitmaps. */
 const WINDOW_PAGE_COUNT = 3;
@@ -21,7 +21,7 @@ interface PagePagerProps {
   readonly pageSet: PageSet;
   readonly isPoster: boolean;
   readonly file: OpenFile;
-  /** The room for one page with its margins. */
+  /** The space for one page with its margins. */
   readonly slotSize: Size;
 }
 

@@ -51,7 +51,7 @@ export interface OpenFileState {
   importFile(file: ExternalFile): Promise<void>;
   importSample(fileName: string): Promise<void>;
   reopenFile(file: RecentFile): Promise<void>;
-  /** Parses the open file again and remembers `encoding`; null selects the declared one. */
+  /** Parses the open file again and stores `encoding`; null selects the declared one. */
   reopenWithEncoding(encoding: TextEncoding | null): Promise<void>;
   cancelImport(): void;
   dismissImportFailure(): void;

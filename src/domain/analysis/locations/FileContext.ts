@@ -2,7 +2,7 @@ import type { Step } from './narrowLevels';
 import type { NameMatch } from '../../gazetteer/findEntries';
 import { getCountryRow, type GazetteerEntry } from '../../gazetteer/readEntry';
 
-/** A file is at home in a country that has this share of its place names. */
+/** A home country has at least this fraction of the file's place names. */
 const MIN_HOME_RATIO = 0.02;
 const MIN_HOME_NAME_COUNT = 3;
 

@@ -2,7 +2,7 @@ import { enclosePoints, expandBounds, intersectsBounds, type Bounds } from '../.
 import { CORNER_RADIUS, createRoundedPath } from '../createRoundedPath';
 import type { FamilyLink, LinkKind } from './FamilyChart';
 
-/** Room for half of a stroke's width. */
+/** Space for half of a stroke's width. */
 const STROKE_MARGIN = 2;
 /** Adjacent tiles overlap, so that pixel rounding leaves no seam between them. */
 const TILE_OVERLAP = 1;

@@ -2,7 +2,7 @@ import { assignLanes } from './assignLanes';
 import { getBottomDistance, PORTRAIT_TOP_DISTANCE } from './nodeGeometry';
 import type { Row, RowFamily, RowNode } from './Row';
 
-/** The distance from the lowest tag of a row to its first lane. Every row has room for one tag. */
+/** The distance from the lowest tag of a row to its first lane. Every row has space for one tag. */
 const TAG_MARGIN = 3;
 /** The distance from the last lane to the portraits, or to the arches, of the next row. */
 const LANE_MARGIN = 8;

@@ -12,7 +12,7 @@ const FAN_ANGLE = (250 / 180) * Math.PI;
 /** Relative outer radius of each generation's ring; generation 0 is the centre disc. */
 const RING_RADII = [33, 66, 99, 143, 185, 229, 275, 323];
 
-/** The fan's radius for each generation count. At 3× every segment has room for three lines. */
+/** The fan's radius for each generation count. At 3× every segment has space for three lines. */
 const FAN_RADII: Readonly<Record<FanGenerationCount, number>> = {
   3: 185,
   4: 185,

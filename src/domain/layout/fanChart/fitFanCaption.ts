@@ -4,7 +4,7 @@ import { fitCaption, LINE_HEIGHT_RATIO, type Caption, type CaptionLine } from '.
 // All sizes here are in points as the user sees them, after the scale.
 
 const MIN_FONT_SIZE = 7.5;
-/** At scale 1. Text grows with the cube root of the scale, which leaves room for more lines. */
+/** At scale 1. Text grows with the cube root of the scale, which leaves space for more lines. */
 const MAX_FONT_SIZE = 13;
 const MAX_FONT_SIZE_PER_WIDTH = 1 / 3.4;
 

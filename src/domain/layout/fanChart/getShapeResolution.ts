@@ -1,7 +1,7 @@
 import type { FanSegment } from './FanChart';
 import { expandBounds, getSize, type Bounds } from '../../model/geometry';
 
-/** Room for half of a stroke's width. */
+/** Space for half of a stroke's width. */
 const STROKE_MARGIN = 2;
 
 /** A transition shows two fans, which together stay under 64 MB at 4 bytes for each pixel. */

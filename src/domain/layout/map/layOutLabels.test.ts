@@ -25,7 +25,7 @@ test('a name goes to the left of its pin at the right edge', () => {
   expect(layOutLabels([buildPin(180)], [], POSE, VIEWPORT).sides).toEqual(['left']);
 });
 
-test('a name without room on either side goes below its pin', () => {
+test('a name without space on either side goes below its pin', () => {
   expect(layOutLabels([0, -45, 45].map(buildPin), [], POSE, VIEWPORT).sides[0]).toBe('below');
 });
 

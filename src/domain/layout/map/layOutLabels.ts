@@ -42,13 +42,13 @@ export interface MapPin extends NamedPoint {
 }
 
 interface MapLabels {
-  /** For each pin; null where its name has no room. */
+  /** For each pin; null where its name has no space. */
   readonly sides: readonly (LabelSide | null)[];
-  /** The towns whose names have room. */
+  /** The towns whose names have space. */
   readonly towns: readonly NamedPoint[];
 }
 
-/** Finds room for the names of `pins` and then of `towns`. Earlier items take precedence. */
+/** Finds space for the names of `pins` and then of `towns`. Earlier items take precedence. */
 export function layOutLabels(
   pins: readonly MapPin[],
   towns: readonly NamedPoint[],

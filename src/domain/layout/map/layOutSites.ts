@@ -13,7 +13,7 @@ const MAX_SPARSE_SITE_COUNT = 100;
 
 // Lengths are in screen points.
 const CLUSTER_RADIUS = 52;
-/** A few pins leave room for their names even when they are close. */
+/** A few pins leave space for their names even when they are close. */
 const SPARSE_CLUSTER_RADIUS = 38;
 const MIN_DIAMETER = 20;
 const MAX_DIAMETER = 40;

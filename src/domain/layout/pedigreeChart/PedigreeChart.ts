@@ -8,7 +8,7 @@ import type { FamilyLink } from '../familyChart/FamilyChart';
 export interface PedigreeBox {
   /** The Ahnentafel (Sosa) number: 1 for the focus person, 2n and 2n + 1 for the parents of n. */
   readonly id: number;
-  /** A large box has room for a portrait and a birthplace. */
+  /** A large box has space for a portrait and a birthplace. */
   readonly isLarge: boolean;
   readonly center: Point;
   readonly size: Size;

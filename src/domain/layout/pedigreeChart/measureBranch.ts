@@ -3,7 +3,7 @@ import { getParentId, PARENT_ROLES } from '../ancestors/collectAncestors';
 
 const LARGE_BOX_GAP = 14;
 export const MIN_BOX_GAP = 10;
-/** Leaves room for a link to rise from a large box and turn towards a small one. */
+/** Leaves space for a link to rise from a large box and turn towards a small one. */
 const MIN_LINK_RISE = 20;
 
 /** The distances that boxes reach above and below the centre of one box. */

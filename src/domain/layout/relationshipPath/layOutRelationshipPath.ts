@@ -11,7 +11,7 @@ import type { Person } from '../../model/records';
 const PATH_NODE_HEIGHT = 76;
 const COLUMN_GAP = 28;
 const ROW_GAP = 28;
-/** Leaves room for the link that forks below the common ancestors. */
+/** Leaves space for the link that forks below the common ancestors. */
 const FORK_ROW_GAP = 48;
 
 interface Box {

@@ -13,7 +13,7 @@ import { useHomeRelationship } from '@/hooks/useHomeRelationship';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatPersonName } from '@/i18n/format/formatText';
 
-/** In a narrower window, measured in units of the font scale, the name takes the avatar's room. */
+/** In a narrower window, measured in units of the font scale, the name takes the avatar's space. */
 const MIN_WIDTH_FOR_AVATAR = 360;
 /** Two lines at this font scale fill the card. */
 const MAX_FONT_SCALE = 1.2;

@@ -17,11 +17,11 @@ const GESTURES = [
 ] as const satisfies readonly { name: string; icon: IconName }[];
 
 const MAX_FONT_SCALE = 1.2;
-/** In a narrower window, measured in units of the font scale, the words take the icons' room. */
+/** In a narrower window, measured in units of the font scale, the words take the icons' space. */
 const MIN_WIDTH_FOR_ICONS = 360;
 
 /**
- * Teaches the gestures once. After `hasTapped` it is not shown on a later visit, but it stays until
+ * Explains the gestures once. After `hasTapped` it is not shown on a later visit, but it stays until
  * it is closed, since its removal would shift the chart in the middle of a transition.
  */
 export function GestureHint({ hasTapped }: { readonly hasTapped: boolean }): ReactNode {

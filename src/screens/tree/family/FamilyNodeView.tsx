@@ -17,7 +17,7 @@ import { NodeBox } from '../canvas/NodeBox';
 import { NodeButton } from '../canvas/NodeButton';
 import { formatNodeLabel } from '../formatNodeLabel';
 
-/** Above only a given name, a portrait grows downward by this much, into the room of the surname. */
+/** Above only a given name, a portrait grows downward by this much, into the space of the surname. */
 const COMPACT_PORTRAIT_GROWTH = 18;
 const BOTTOM_PADDING = 4;
 
