@@ -11,9 +11,10 @@ import { parseGedcomText } from '@tests/builders/buildTree';
 import { buildPrintPrivacy } from '@tests/support/buildPrintPrivacy';
 import { exportTree, planTreeExport } from '@tests/support/exportGedcom';
 import { createTreeDocument, listDocuments, renderHtml } from '@tests/support/layOutPages';
-import { buildBurialDocument, buildToFindDocument, TODAY_KEY } from '@tests/support/listDocuments';
+import { buildBurialDocument, buildToFindDocument } from '@tests/support/listDocuments';
 
 import { MARKER, markedFileArbitrary } from './buildMarkedFile';
+import { TODAY_KEY } from '../support/todayKey';
 
 const MARKER_PATTERN = new RegExp(MARKER, 'i');
 

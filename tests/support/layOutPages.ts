@@ -3,7 +3,6 @@ import {
   listFoundRelationships,
 } from '@/domain/analysis/relationship/findRelationships';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import { createDateKey } from '@/domain/model/GedDate';
 import type { Person } from '@/domain/model/records';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import {
@@ -21,6 +20,7 @@ import { DEFAULT_TREE_OPTIONS, TREE_VIEW_KINDS, type TreeOptions } from '@/stora
 import { MARKER } from '@tests/privacy/buildMarkedFile';
 
 import { buildToFindDocument } from './listDocuments';
+import { TODAY_KEY } from './todayKey';
 
 export function createTreeDocument(
   tree: FamilyTree,
@@ -54,7 +54,7 @@ export function listDocuments(
   ];
 }
 
-/** Applies the screen's defaults on 15 June 2026. */
+/** Applies the screen's defaults at `TODAY_KEY`. */
 export function layOutPages(
   tree: FamilyTree,
   document: PrintDocument,
@@ -65,7 +65,7 @@ export function layOutPages(
     paper: 'a4',
     ...changes,
   };
-  return runTaskToCompletion(layOutDocument(tree, document, options, createDateKey(2026, 6, 15)));
+  return runTaskToCompletion(layOutDocument(tree, document, options, TODAY_KEY));
 }
 
 /** The HTML holds the title, which is also the name of the PDF. */

@@ -2,12 +2,10 @@ import { findPlace, placeIndex } from '@/domain/analysis/places/placeIndex';
 import { EVERYONE, type PersonScope } from '@/domain/analysis/scope/PersonScope';
 import { createEveryoneMembers } from '@/domain/analysis/scope/ScopeMembers';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
-import { createDateKey } from '@/domain/model/GedDate';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { createBurialDocument } from '@/screens/places/createBurialDocument';
 import { createToFindDocument } from '@/screens/toFind/createToFindDocument';
-
-export const TODAY_KEY = createDateKey(2026, 6, 15);
+import { TODAY_KEY } from './todayKey';
 
 interface ToFindOptions {
   /** The user's note on every person. */

@@ -1,9 +1,7 @@
 import { buildPerson } from '@tests/builders/buildTree';
 
 import { hasEvidenceOfDeath } from './death';
-import { createDateKey } from './GedDate';
-
-const TODAY_KEY = createDateKey(2026, 6, 15);
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 test.each([
   '1 DEAT\n2 DATE 1990',

@@ -3,6 +3,8 @@ import { activateLanguage } from '@/i18n/i18n';
 
 import { formatNameAndLifeSpan } from './formatFacts';
 
+afterEach(() => activateLanguage('en'));
+
 test('the life span of a living person agrees with their sex', () => {
   activateLanguage('fr');
   const birthDate = parseDate('1990');

@@ -3,8 +3,7 @@ import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { buildTree } from '@tests/builders/buildTree';
 
 import { selectPeakCenturies } from './selectPeakCenturies';
-
-const TODAY_KEY = 2026_06_15;
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 test('a mistyped year does not displace the centuries that have most births', () => {
   const people = {

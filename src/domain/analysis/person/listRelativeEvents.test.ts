@@ -2,8 +2,8 @@ import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { listRelativeEvents } from './listRelativeEvents';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
-const TODAY_KEY = 2026_06_15;
 const ADA = { birthDate: '3 MAR 1880', deathDate: '5 MAY 1950' };
 
 function listEventsOfAda(people: TreeSpec['people']) {

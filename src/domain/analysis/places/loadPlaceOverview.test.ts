@@ -4,8 +4,7 @@ import { loadPlaceOverview } from './loadPlaceOverview';
 import { findPlace, placeIndex } from './placeIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { loadScopeMembers } from '../scope/ScopeMembers';
-
-const TODAY_KEY = 2026_06_15;
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 const tree = buildTree({
   people: {

@@ -4,8 +4,7 @@ import { collectEventPeople, collectPlaceEvents } from './placeEvents';
 import { findPlace, placeIndex } from './placeIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-
-const TODAY_KEY = 2026_06_15;
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 function collectEventsInLudlow(tree: FamilyTree) {
   const place = findPlace(runTaskToCompletion(placeIndex.load(tree)), 'Ludlow');

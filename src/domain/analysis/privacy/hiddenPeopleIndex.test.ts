@@ -3,10 +3,9 @@ import { buildLine } from '@tests/builders/buildRelationships';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { getHiddenPeopleIndex } from './hiddenPeopleIndex';
-import { createDateKey } from '../../model/GedDate';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
-const TODAY_KEY = createDateKey(2026, 6, 15);
 const EARLIEST_LIVING_BIRTH_YEAR = 1916;
 
 function getHiddenReason(spec: TreeSpec) {

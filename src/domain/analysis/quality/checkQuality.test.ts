@@ -3,8 +3,7 @@ import { buildTree } from '@tests/builders/buildTree';
 
 import { checkQuality, getQualityIndex } from './checkQuality';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-
-const TODAY_KEY = 2026_06_15;
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 /** Returns the xref of each issue of the rule. */
 function findXrefs(ruleId: number, spec: TreeSpec) {

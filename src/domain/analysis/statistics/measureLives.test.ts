@@ -3,8 +3,8 @@ import { buildTree } from '@tests/builders/buildTree';
 
 import { measureLives } from './measureLives';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
-const TODAY_KEY = 2026_06_15;
 const ADA = { birthDate: '2 MAY 1810', deathDate: '1 MAY 1890' };
 
 function measure(people: Record<string, PersonSpec>) {

@@ -5,8 +5,7 @@ import { loadDemographics, loadOverview, loadRankings } from './statisticsIndex'
 import type { FamilyTree } from '../../model/FamilyTree';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { createEveryoneMembers, loadScopeMembers } from '../scope/ScopeMembers';
-
-const TODAY_KEY = 2026_06_15;
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 function loadStatistics(tree: FamilyTree, members = createEveryoneMembers(tree)) {
   return {

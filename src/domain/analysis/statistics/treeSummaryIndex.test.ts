@@ -2,8 +2,7 @@ import { buildTree } from '@tests/builders/buildTree';
 
 import { getTreeSummaryIndex } from './treeSummaryIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-
-const TODAY_KEY = 2026_06_15;
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 test.each([
   ['ABCDEFGHIJKLL', 'L'],
