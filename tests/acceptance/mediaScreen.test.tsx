@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
+import { buildPhotoArchive } from '../builders/buildArchive';
 import type { FileContent } from '@tests/support/createTestFileServices';
 import { createTestServices } from '@tests/support/createTestServices';
 import {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
+import { buildPhotoArchive } from '../builders/buildArchive';
 import { type FileContent } from '@tests/support/createTestFileServices';
 import type { TestServices } from '@tests/support/createTestServices';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';

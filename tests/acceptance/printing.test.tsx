@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as sourceReader from '@/domain/analysis/evidence/findSourcedXrefs';
-import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
+import { buildPhotoArchive } from '../builders/buildArchive';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
   pressViewOptions,

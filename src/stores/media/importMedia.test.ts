@@ -6,12 +6,12 @@ import { computeSha256 } from '@tests/support/createTestFileServices';
 import { injectFailure } from '@tests/support/createTestServices';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 import {
-  buildMediaArchive,
   buildMediaTree,
   listStoredMediaTexts,
   readCatalogTexts,
   waitForMedia,
 } from '@tests/support/storedMedia';
+import { buildMediaArchive } from '@tests/builders/buildArchive';
 
 const TEXTS = { 'media/ada.jpg': 'Ada', 'media/will.pdf': 'Will' };
 const TREE = buildMediaTree(Object.keys(TEXTS));

@@ -2,7 +2,6 @@ import { strToU8 } from 'fflate';
 
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 import {
-  buildMediaArchive,
   buildMediaTree,
   listStoredMediaTexts,
   readCatalogTexts,
@@ -11,6 +10,7 @@ import {
 
 import { UNDO_PERIOD_MS } from '../fileImport/createRecentFileManager';
 import { measureUsedSpace } from '../fileImport/measureUsedSpace';
+import { buildMediaArchive } from '@tests/builders/buildArchive';
 
 const TEXTS = { 'media/ada.jpg': 'Ada', 'media/will.pdf': 'Will' };
 const OLD_ARCHIVE = buildMediaArchive(buildMediaTree(Object.keys(TEXTS)), TEXTS);

@@ -6,14 +6,9 @@ import { createParentSelector } from './createParentSelector';
 import { NODE_SIZE, type FamilyChart, type FamilyLink } from './FamilyChart';
 import { layOutFamilyChart } from './layOutFamilyChart';
 import { getNodeBounds, getPortraitBounds } from './nodeGeometry';
-import {
-  containsPoint,
-  createBounds,
-  enclosePoints,
-  intersectsBounds,
-  type Bounds,
-} from '../../model/geometry';
+import { containsPoint, createBounds, enclosePoints } from '../../model/geometry';
 import { getParentSets } from '../../model/parents';
+import { findIntersecting } from '@tests/support/findIntersecting';
 
 /** Few ids, so that remarriage, pedigree collapse and ancestor cycles are frequent. */
 const personId = fc.integer({ min: 0, max: 24 }).map((number) => `p${number}`);
@@ -56,12 +51,6 @@ function getBoxBounds(chart: FamilyChart) {
 
 function getSegmentBounds({ points }: FamilyLink) {
   return points.slice(1).map((_, index) => enclosePoints(points.slice(index, index + 2)));
-}
-
-function findIntersecting(candidates: Bounds[], others: Bounds[]) {
-  return candidates.filter((bounds) =>
-    others.some((other) => other !== bounds && intersectsBounds(bounds, other)),
-  );
 }
 
 test('no two nodes overlap, with their portraits and tags', async () => {

@@ -5,7 +5,8 @@ import { buildTree, getPerson } from '@tests/builders/buildTree';
 
 import { layOutPedigreeChart } from './layOutPedigreeChart';
 import type { PedigreeChart } from './PedigreeChart';
-import { enclosePoints, intersectsBounds, type Bounds } from '../../model/geometry';
+import { enclosePoints } from '../../model/geometry';
+import { findIntersecting } from '@tests/support/findIntersecting';
 
 const GENERATION_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 
@@ -16,12 +17,6 @@ function listBoxBounds({ nodes, gaps }: PedigreeChart) {
 function listSegmentBounds({ links }: PedigreeChart) {
   return links.flatMap(({ points }) =>
     points.slice(1).map((_, index) => enclosePoints(points.slice(index, index + 2))),
-  );
-}
-
-function findIntersecting(candidates: Bounds[], others: Bounds[]) {
-  return candidates.filter((bounds) =>
-    others.some((other) => other !== bounds && intersectsBounds(bounds, other)),
   );
 }
 
