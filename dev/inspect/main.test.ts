@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
-import { buildPhotoArchive } from '@tests/builders/buildArchive';
+import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 
 const GEDCOM_TEXT = buildGedcomText({
   people: { tam: { name: 'Tam /Venn/', sex: 'M', birthDate: '3 MAR 1702' } },

@@ -1,4 +1,4 @@
-import { buildPhotoArchive } from '@tests/builders/buildArchive';
+import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import { injectFailure, type TestServices } from '@tests/support/createTestServices';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildPhotoArchive } from '../builders/buildArchive';
 import type { FileContent } from '@tests/support/createTestFileServices';
 import { createTestServices } from '@tests/support/createTestServices';
 import {
@@ -10,6 +9,8 @@ import {
   renderAppWithFile,
   restartApp,
 } from '@tests/support/renderApp';
+
+import { buildPhotoArchive } from '../builders/buildPhotoArchive';
 
 const PEOPLE = {
   ada: {

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import { buildPhotoArchive } from '../builders/buildArchive';
 import { type FileContent } from '@tests/support/createTestFileServices';
 import type { TestServices } from '@tests/support/createTestServices';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 import { readStoredText } from '@tests/support/storedMedia';
+
+import { buildPhotoArchive } from '../builders/buildPhotoArchive';
 
 const INCLUDING_DECORATIVE = { includeHiddenElements: true };
 const PORTRAIT_LINES = ['1 OBJE', '2 FILE C:\\Tree\\portrait.jpg', '2 TITL Portrait, 1921'];

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as sourceReader from '@/domain/analysis/evidence/findSourcedXrefs';
-import { buildPhotoArchive } from '../builders/buildArchive';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
   pressViewOptions,
@@ -12,6 +11,8 @@ import {
 import { injectFailure, type TestServices } from '@tests/support/createTestServices';
 import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
 import { readStoredText } from '@tests/support/storedMedia';
+
+import { buildPhotoArchive } from '../builders/buildPhotoArchive';
 
 const PHOTO_ARCHIVE = buildPhotoArchive(
   {

@@ -4,6 +4,7 @@ import { createListText } from '@/printing/createListText';
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 import { buildBurialDocument, buildToFindDocument } from '@tests/support/listDocuments';
+
 import { TODAY_KEY } from '../support/todayKey';
 
 const IN_LUDLOW = '2 PLAC Ludlow, England';

@@ -5,6 +5,7 @@ import {
 import { DEFAULT_PRIVACY_OPTIONS } from '@/domain/analysis/privacy/createRedactor';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
+
 import { TODAY_KEY } from './todayKey';
 
 /** Applies the default switches at `TODAY_KEY`. */

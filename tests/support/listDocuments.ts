@@ -5,6 +5,7 @@ import type { FamilyTree } from '@/domain/model/FamilyTree';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { createBurialDocument } from '@/screens/places/createBurialDocument';
 import { createToFindDocument } from '@/screens/toFind/createToFindDocument';
+
 import { TODAY_KEY } from './todayKey';
 
 interface ToFindOptions {

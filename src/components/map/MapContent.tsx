@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 
 import type { MapArc } from '@/domain/layout/map/createArc';
-import { listRegionTowns } from '@/domain/layout/map/listRegionTowns';
 import { layOutLabels, type MapPin } from '@/domain/layout/map/layOutLabels';
+import { listRegionTowns } from '@/domain/layout/map/listRegionTowns';
 import type { MapPose } from '@/domain/layout/map/projection';
 import { containsPoint, type Bounds, type Size } from '@/domain/model/geometry';
 

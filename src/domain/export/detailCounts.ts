@@ -1,7 +1,7 @@
 import { ALLOWED_EVENT_TYPES } from '../analysis/privacy/allowlist';
+import { NOTE_TAGS } from '../gedcom/noteTags';
 import { isEventTag, isUnknownTag } from '../gedcom/records/eventTags';
 import { findChild, type GedNode } from '../model/GedNode';
-import { NOTE_TAGS } from '../gedcom/noteTags';
 
 const ALLOWED_EVENT_TAGS = Object.values(ALLOWED_EVENT_TYPES).flat();
 

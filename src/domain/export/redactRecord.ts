@@ -1,11 +1,11 @@
 import { getEventRule } from '../analysis/privacy/allowlist';
 import { createRedactor, type Redaction } from '../analysis/privacy/createRedactor';
 import { getPublicUnionStatus } from '../analysis/privacy/restrictions';
+import { FAMILY_LINK_TAGS } from '../gedcom/familyLinkTags';
 import { createNode } from '../model/editNodes';
 import { findChild, type GedNode } from '../model/GedNode';
 import type { Family, GedEvent, Person } from '../model/records';
 import type { UnionStatus } from '../model/unions';
-import { FAMILY_LINK_TAGS } from '../gedcom/familyLinkTags';
 
 const PLACEHOLDER_NAMES = { living: 'Living', private: 'Private' };
 const MARK_NODES = {

@@ -1,10 +1,10 @@
 import type { Branch } from './selectBranch';
+import { FAMILY_LINK_TAGS } from '../gedcom/familyLinkTags';
 import { PEDIGREE_TAGS } from '../gedcom/records/parsePedigree';
 import { createNode, createPointerNode } from '../model/editNodes';
 import { findChild, type GedNode } from '../model/GedNode';
 import type { ChildLink, Family, Person } from '../model/records';
 import { isBirthLink } from '../model/relatives';
-import { FAMILY_LINK_TAGS } from '../gedcom/familyLinkTags';
 
 /**
  * Replaces the family links of `node` with those of the model that stay inside `branch`, so that

@@ -1,8 +1,8 @@
 import { convertToPlainText } from './convertToPlainText';
+import { NOTE_TAGS } from './noteTags';
 import { resolveNode } from './readRecord';
 import type { FamilyTree } from '../model/FamilyTree';
 import type { GedNode } from '../model/GedNode';
-import { NOTE_TAGS } from './noteTags';
 
 /** Returns the NOTE and SNOTE children of `node` as plain text, without empty or missing ones. */
 export function readNotes(tree: FamilyTree, node: GedNode): string[] {

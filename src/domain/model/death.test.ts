@@ -1,7 +1,7 @@
 import { buildPerson } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { hasEvidenceOfDeath } from './death';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 test.each([
   '1 DEAT\n2 DATE 1990',

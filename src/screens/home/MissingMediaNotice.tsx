@@ -5,7 +5,6 @@ import { Banner } from '@/components/Banner';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFilePreferencesStore, useMediaStore } from '@/stores/StoresContext';
 
-
 /** Says, until it is dismissed for the file, that media are missing or are only web addresses. */
 export function MissingMediaNotice({ fileHash }: { readonly fileHash: string }): ReactNode {
   const { t } = useTranslation('photos');

@@ -1,9 +1,9 @@
 import { replaceUnderscores } from '@/domain/model/names';
 import type { Person } from '@/domain/model/records';
 import { isPlaceholderName } from '@/domain/text/isPlaceholderName';
+import { isPlaceholderText } from '@/domain/text/isPlaceholderText';
 import { formatShortName } from '@/i18n/format/formatNames';
 import { i18n } from '@/i18n/i18n';
-import { isPlaceholderText } from '@/domain/text/isPlaceholderText';
 
 const FILE_EXTENSION = /\.(ged|gedcom|gdz|zip)$/i;
 /** A button's label has one line. */

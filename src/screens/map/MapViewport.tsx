@@ -15,9 +15,9 @@ import { isApproximate } from '@/domain/analysis/locations/PlaceLocation';
 import type { MapSite } from '@/domain/analysis/map/loadMapData';
 import type { MapPeriod } from '@/domain/analysis/map/loadMapPeriod';
 import { findNearest } from '@/domain/layout/map/clusterPoints';
+import type { MapPin } from '@/domain/layout/map/layOutLabels';
 import { getClusterDiameter, layOutSites, type SiteCluster } from '@/domain/layout/map/layOutSites';
 import { listCorePoints } from '@/domain/layout/map/listCorePoints';
-import type { MapPin } from '@/domain/layout/map/layOutLabels';
 import {
   fitPoints,
   MIN_MAP_SCALE,

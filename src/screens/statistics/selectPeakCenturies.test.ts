@@ -1,9 +1,9 @@
 import { measureLives } from '@/domain/analysis/statistics/measureLives';
 import { runTaskToCompletion } from '@/domain/task/ChunkedTask';
 import { buildTree } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { selectPeakCenturies } from './selectPeakCenturies';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 test('a mistyped year does not displace the centuries that have most births', () => {
   const people = {

@@ -4,7 +4,7 @@ import { searchIndex } from '@/domain/analysis/search/searchIndex';
 import { MAX_FILE_BYTES } from '@/domain/gedcom/limits';
 import { openBytes } from '@/services/FileService';
 import { buildGedcomText, type TreeSpec } from '@tests/builders/buildGedcomText';
-import { buildPhotoArchive } from '@tests/builders/buildArchive';
+import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import { computeSha256 } from '@tests/support/createTestFileServices';
 import { injectFailure } from '@tests/support/createTestServices';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';

@@ -2,6 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { RESERVED_BYTE_COUNT } from '@/services/FileService';
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
+import { buildMediaArchive } from '@tests/builders/buildPhotoArchive';
 import { computeSha256 } from '@tests/support/createTestFileServices';
 import { injectFailure } from '@tests/support/createTestServices';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
@@ -11,7 +12,6 @@ import {
   readCatalogTexts,
   waitForMedia,
 } from '@tests/support/storedMedia';
-import { buildMediaArchive } from '@tests/builders/buildArchive';
 
 const TEXTS = { 'media/ada.jpg': 'Ada', 'media/will.pdf': 'Will' };
 const TREE = buildMediaTree(Object.keys(TEXTS));

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { buildMediaArchive } from '@tests/builders/buildPhotoArchive';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 import {
   buildMediaTree,
@@ -10,7 +11,6 @@ import {
 
 import { UNDO_PERIOD_MS } from '../fileImport/createRecentFileManager';
 import { measureUsedSpace } from '../fileImport/measureUsedSpace';
-import { buildMediaArchive } from '@tests/builders/buildArchive';
 
 const TEXTS = { 'media/ada.jpg': 'Ada', 'media/will.pdf': 'Will' };
 const OLD_ARCHIVE = buildMediaArchive(buildMediaTree(Object.keys(TEXTS)), TEXTS);

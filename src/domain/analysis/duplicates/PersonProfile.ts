@@ -6,8 +6,8 @@ import { getGenerationNumeral } from '../../model/names';
 import { getMainParents } from '../../model/parents';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getChildren, getParents, getSpouses } from '../../model/relatives';
-import { splitPlaceParts } from '../../text/placeNames';
 import { isPlaceholderText } from '../../text/isPlaceholderText';
+import { splitPlaceParts } from '../../text/placeNames';
 
 /** Bounds the cost of comparing two people who have thousands of children. */
 const MAX_COMPARED_RELATIVE_COUNT = 20;

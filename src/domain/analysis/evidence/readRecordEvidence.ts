@@ -2,7 +2,9 @@ import { findCitationNodes } from './findCitationNodes';
 import { readAssociations } from './readAssociations';
 import { readEvidence, type Evidence } from './readEvidence';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
+import { FAMILY_LINK_TAGS } from '../../gedcom/familyLinkTags';
 import { inlineLinkedRecords } from '../../gedcom/inlineLinkedRecords';
+import { NOTE_TAGS } from '../../gedcom/noteTags';
 import { readRecord } from '../../gedcom/readRecord';
 import { parsePedigree, PEDIGREE_TAGS } from '../../gedcom/records/parsePedigree';
 import { parseSex } from '../../gedcom/records/parsePerson';
@@ -12,8 +14,6 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { getRecordPeople } from '../../model/relatives';
-import { NOTE_TAGS } from '../../gedcom/noteTags';
-import { FAMILY_LINK_TAGS } from '../../gedcom/familyLinkTags';
 
 interface FileNote {
   readonly text: string;

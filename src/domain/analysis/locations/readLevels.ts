@@ -17,8 +17,8 @@ import type { Gazetteer } from '../../gazetteer/gazetteerFormat';
 import { joinFoldedWords, removeAreaWords } from '../../gazetteer/nameKeys';
 import { readName as readEntryName } from '../../gazetteer/readEntry';
 import { memoize } from '../../memoize';
-import { splitPlaceParts } from '../../text/placeNames';
 import { isPlaceholderText } from '../../text/isPlaceholderText';
+import { splitPlaceParts } from '../../text/placeNames';
 
 /** One name within a place name, with everything that the gazetteer has under it. */
 export interface Level {

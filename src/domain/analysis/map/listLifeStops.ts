@@ -1,9 +1,9 @@
 import { computeDistanceKm } from '../../gazetteer/Coordinates';
+import { isDisproven } from '../../model/events';
 import { getLifeEvents } from '../../model/lifeEvents';
 import type { Person } from '../../model/records';
 import { isApproximate, type PlaceLocation } from '../locations/PlaceLocation';
 import type { PlaceLocations } from '../locations/PlaceLocations';
-import { isDisproven } from '../../model/events';
 
 /** A church and its town are one stop. */
 const MAX_STOP_RADIUS_KM = 5;

@@ -1,4 +1,5 @@
 import type { EventFinding } from './Finding';
+import { isDisproven } from '../../model/events';
 import { hasYear, type GedDate } from '../../model/GedDate';
 import { isCertainlyBefore } from '../../model/isCertainlyBefore';
 import type { GedEvent, Person } from '../../model/records';
@@ -6,7 +7,6 @@ import { getSpouseInFamily } from '../../model/relatives';
 import { getCoupleFamilies } from '../../model/unions';
 import { copyEventFacts, getEventKind, type EventFacts } from '../comparison/EventFacts';
 import type { Linkage } from '../matching/Linkage';
-import { isDisproven } from '../../model/events';
 
 /** These happen once, so another date is a disagreement and no further event. */
 const ONCE_IN_LIFE_KINDS: ReadonlySet<string> = new Set(['BIRT', 'BAPM', 'DEAT', 'BURI', 'CREM']);

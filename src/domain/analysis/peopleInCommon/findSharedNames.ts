@@ -2,9 +2,9 @@ import type { FamilyTree } from '../../model/FamilyTree';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
 import { foldText } from '../../text/foldText';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 import { placeIndex, type Place } from '../places/placeIndex';
 import { surnameIndex } from '../surnames/surnameIndex';
-import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 /** A surname with its people in each tree, or a place with its events. */
 export interface SharedName {

@@ -1,8 +1,8 @@
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { listRelativeEvents } from './listRelativeEvents';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 const ADA = { birthDate: '3 MAR 1880', deathDate: '5 MAY 1950' };
 

@@ -6,9 +6,9 @@ import type { GedEvent } from '../../model/records';
 import { scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { foldText } from '../../text/foldText';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 import { splitPlaceParts } from '../../text/placeNames';
 import { getEventLocation } from '../evidence/addresses';
-import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 /** A longer part is a remark, not a name. */
 const MAX_NAME_WORD_COUNT = 8;

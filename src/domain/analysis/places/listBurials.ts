@@ -1,5 +1,6 @@
 import { isBurial } from './cemeteries';
 import { listPlacesWithin, type Place } from './placeIndex';
+import { isDisproven } from '../../model/events';
 import { listEventVersions } from '../../model/eventVersions';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { GedEvent, Person } from '../../model/records';
@@ -7,7 +8,6 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { sortInChunks } from '../../task/sortInChunks';
 import { compareKeys } from '../../text/compareKeys';
 import { nameOrderIndex } from '../surnames/surnameIndex';
-import { isDisproven } from '../../model/events';
 
 export interface Burial<Site = Place> {
   readonly person: Person;

@@ -1,10 +1,10 @@
 import { buildTree, getPerson } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { loadPlaceOverview } from './loadPlaceOverview';
 import { findPlace, placeIndex } from './placeIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { loadScopeMembers } from '../scope/ScopeMembers';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 const tree = buildTree({
   people: {

@@ -1,10 +1,10 @@
 import { buildTree } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { collectEventPeople, collectPlaceEvents } from './placeEvents';
 import { findPlace, placeIndex } from './placeIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 function collectEventsInLudlow(tree: FamilyTree) {
   const place = findPlace(runTaskToCompletion(placeIndex.load(tree)), 'Ludlow');

@@ -1,10 +1,10 @@
 import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildLine } from '@tests/builders/buildRelationships';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { getHiddenPeopleIndex } from './hiddenPeopleIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 const EARLIEST_LIVING_BIRTH_YEAR = 1916;
 

@@ -1,13 +1,13 @@
 import { createRedactor, type Redaction } from './createRedactor';
 import { redactSupportingRecord } from './redactDetail';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
+import { NOTE_TAGS } from '../../gedcom/noteTags';
 import { readRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { Family, Person } from '../../model/records';
 import { findCitationNodes } from '../evidence/findCitationNodes';
 import { getSourceLabel, type SourceLabel } from '../evidence/readSource';
-import { NOTE_TAGS } from '../../gedcom/noteTags';
 
 export interface PrintableCitation extends SourceLabel {
   readonly page: string | null;

@@ -1,9 +1,9 @@
 import type { PersonSpec, TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { checkQuality, getQualityIndex } from './checkQuality';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 /** Returns the xref of each issue of the rule. */
 function findXrefs(ruleId: number, spec: TreeSpec) {

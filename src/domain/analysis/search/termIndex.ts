@@ -6,6 +6,7 @@ import { forEachModelTerm, getTextKind } from './searchTerms';
 import { convertToPlainText } from '../../gedcom/convertToPlainText';
 import { forEachMatchingRecord } from '../../gedcom/forEachMatchingRecord';
 import type { LineReader } from '../../gedcom/lines/LineReader';
+import { NOTE_TAGS } from '../../gedcom/noteTags';
 import { forEachRecord } from '../../gedcom/readRecord';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Family, Person } from '../../model/records';
@@ -14,7 +15,6 @@ import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/Ch
 import { filterInBatches } from '../../task/filterInBatches';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { nameOrderIndex } from '../surnames/surnameIndex';
-import { NOTE_TAGS } from '../../gedcom/noteTags';
 
 const PERSON_BATCH_SIZE = 100;
 /** The people of one block are indexed completely before the next, for the partial searches. */

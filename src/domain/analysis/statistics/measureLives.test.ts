@@ -1,9 +1,9 @@
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { measureLives } from './measureLives';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 const ADA = { birthDate: '2 MAY 1810', deathDate: '1 MAY 1890' };
 

@@ -4,10 +4,10 @@ import { getCardName } from '../../model/names';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { foldText } from '../../text/foldText';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 import { placeIndex, type Place } from '../places/placeIndex';
 import type { ScopeMembers } from '../scope/ScopeMembers';
 import { surnameIndex, type NameGroup } from '../surnames/surnameIndex';
-import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 const TOP_ITEM_COUNT = 10;
 const LETTER = /\p{L}/u;

@@ -1,11 +1,11 @@
 import type { PersonSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { loadDemographics, loadOverview, loadRankings } from './statisticsIndex';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
 import { createEveryoneMembers, loadScopeMembers } from '../scope/ScopeMembers';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 function loadStatistics(tree: FamilyTree, members = createEveryoneMembers(tree)) {
   return {

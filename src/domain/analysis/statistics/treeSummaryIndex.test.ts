@@ -1,8 +1,8 @@
 import { buildTree } from '@tests/builders/buildTree';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { getTreeSummaryIndex } from './treeSummaryIndex';
 import { runTaskToCompletion } from '../../task/ChunkedTask';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 test.each([
   ['ABCDEFGHIJKLL', 'L'],

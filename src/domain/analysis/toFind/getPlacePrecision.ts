@@ -1,7 +1,7 @@
 import type { Precision } from './Gap';
+import { isPlaceholderText } from '../../text/isPlaceholderText';
 import { PART_SEPARATOR } from '../../text/placeNames';
 import { findPlace, type Place, type PlaceIndex } from '../places/placeIndex';
-import { isPlaceholderText } from '../../text/isPlaceholderText';
 
 const UNCERTAIN_PLACE = /^(?:of|near|nr|prob|probably|poss|possibly|perhaps)\.? |\?/i;
 

@@ -1,7 +1,7 @@
 import { convertAgeValue, convertMediaType, convertRestrictionList } from './convertValues';
+import { NOTE_TAGS } from '../../gedcom/noteTags';
 import { createNode, mapChildren } from '../../model/editNodes';
 import { findChildren, getChildValue, VOID_POINTER, type GedNode } from '../../model/GedNode';
-import { NOTE_TAGS } from '../../gedcom/noteTags';
 
 /** Receives a node whose children are converted, and returns its replacement. */
 type NodeConverter = (node: GedNode) => GedNode | GedNode[];

@@ -1,12 +1,12 @@
 import type { Mutable } from './TreeDraft';
 import { isBlankText } from '../../model/death';
 import type { EventQualifiers } from '../../model/EventQualifiers';
+import { isDisproven } from '../../model/events';
 import { getChildValue, type GedNode } from '../../model/GedNode';
 import type { GedEvent } from '../../model/records';
 import { isUnsetFlag } from '../flagValues';
 import type { LineReader } from '../lines/LineReader';
 import { readNode } from '../lines/readNode';
-import { isDisproven } from '../../model/events';
 
 type QualifierParser = (event: Mutable<GedEvent>, value: string, node: GedNode) => void;
 

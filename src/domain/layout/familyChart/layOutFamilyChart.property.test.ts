@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { buildTree } from '@tests/builders/buildTree';
+import { findIntersecting } from '@tests/support/findIntersecting';
 
 import { createParentSelector } from './createParentSelector';
 import { NODE_SIZE, type FamilyChart, type FamilyLink } from './FamilyChart';
@@ -8,7 +9,6 @@ import { layOutFamilyChart } from './layOutFamilyChart';
 import { getNodeBounds, getPortraitBounds } from './nodeGeometry';
 import { containsPoint, createBounds, enclosePoints } from '../../model/geometry';
 import { getParentSets } from '../../model/parents';
-import { findIntersecting } from '@tests/support/findIntersecting';
 
 /** Few ids, so that remarriage, pedigree collapse and ancestor cycles are frequent. */
 const personId = fc.integer({ min: 0, max: 24 }).map((number) => `p${number}`);

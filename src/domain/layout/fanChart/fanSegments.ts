@@ -3,9 +3,9 @@ import { arc } from 'd3-shape';
 import type { FanGenerationCount, FanSegment, Sector } from './FanChart';
 import { layOutLabel } from './layOutLabel';
 import { getSectorBounds } from './polarGeometry';
+import { memoize } from '../../memoize';
 import type { Bounds } from '../../model/geometry';
 import { getGeneration } from '../ancestors/collectAncestors';
-import { memoize } from '../../memoize';
 
 const FAN_ANGLE = (250 / 180) * Math.PI;
 

@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 
 import { buildPedigreeFamilies } from '@tests/builders/buildPedigreeFamilies';
 import { buildTree, getPerson } from '@tests/builders/buildTree';
+import { findIntersecting } from '@tests/support/findIntersecting';
 
 import { layOutPedigreeChart } from './layOutPedigreeChart';
 import type { PedigreeChart } from './PedigreeChart';
 import { enclosePoints } from '../../model/geometry';
-import { findIntersecting } from '@tests/support/findIntersecting';
 
 const GENERATION_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 
