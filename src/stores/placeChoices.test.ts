@@ -25,7 +25,7 @@ async function createBackup() {
   return parseBackup(bytes);
 }
 
-test('a choice outlasts a restart', async () => {
+test('a choice persists across a restart', async () => {
   expect(getChoice(await loadStores(app.services))).toEqual(CHOICE);
 });
 

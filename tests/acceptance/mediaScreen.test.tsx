@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import type { FileContent } from '@tests/support/createTestFileServices';
 import { createTestServices } from '@tests/support/createTestServices';
 import {
@@ -9,8 +10,6 @@ import {
   renderAppWithFile,
   restartApp,
 } from '@tests/support/renderApp';
-
-import { buildPhotoArchive } from '../builders/buildPhotoArchive';
 
 const PEOPLE = {
   ada: {

@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
+import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import { type FileContent } from '@tests/support/createTestFileServices';
 import type { TestServices } from '@tests/support/createTestServices';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 import { readStoredText } from '@tests/support/storedMedia';
-
-import { buildPhotoArchive } from '../builders/buildPhotoArchive';
 
 const INCLUDING_DECORATIVE = { includeHiddenElements: true };
 const PORTRAIT_LINES = ['1 OBJE', '2 FILE C:\\Tree\\portrait.jpg', '2 TITL Portrait, 1921'];
@@ -64,7 +63,7 @@ test('a remote photo is never loaded', async () => {
   expect(queryImages()).toHaveLength(0);
 });
 
-test('a portrait that cannot be decoded gives way to the next one', async () => {
+test('a portrait that cannot be decoded falls back to the next one', async () => {
   const services = await renderAppWithFile(buildAdaArchive([...PORTRAIT_LINES, ...WEDDING_LINES]));
 
   await failToDecodeImages();

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as sourceReader from '@/domain/analysis/evidence/findSourcedXrefs';
+import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
 import { ELEANOR_FAMILY } from '@tests/builders/eleanorFamily';
 import {
   pressViewOptions,
@@ -11,8 +12,6 @@ import {
 import { injectFailure, type TestServices } from '@tests/support/createTestServices';
 import { pressButton, renderAppWithFile } from '@tests/support/renderApp';
 import { readStoredText } from '@tests/support/storedMedia';
-
-import { buildPhotoArchive } from '../builders/buildPhotoArchive';
 
 const PHOTO_ARCHIVE = buildPhotoArchive(
   {
@@ -90,7 +89,7 @@ test.each([
   expect((await sharePdf(services)).pageSize).toEqual(expectedPageSize);
 });
 
-test('a chosen paper outlasts a change of region', async () => {
+test('a chosen paper persists across a change of region', async () => {
   const services = await renderAppWithFile(ELEANOR_FAMILY);
   await openPrintScreen();
   await pressButton('Letter');

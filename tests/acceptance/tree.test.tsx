@@ -152,7 +152,7 @@ describe('the view sheet', () => {
     await waitFor(() => expect(screen.queryByRole('heading', { name: 'View' })).toBeNull());
   });
 
-  test('the view and its options are remembered after a restart', async () => {
+  test('the view and its options persist across a restart', async () => {
     const services = await renderAppWithFile(ELEANOR_FAMILY);
     await selectTreeView('Fan');
     await pressViewOptions('Increase Generations');

@@ -5,7 +5,7 @@ import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 import { buildBurialDocument, buildToFindDocument } from '@tests/support/listDocuments';
 
-import { TODAY_KEY } from '../support/todayKey';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 const IN_LUDLOW = '2 PLAC Ludlow, England';
 const ADA = { name: 'Ada /Cole/', sex: 'F', birthDate: '1800', birthPlace: 'Clun' } as const;

@@ -14,7 +14,7 @@ import { createTreeDocument, listDocuments, renderHtml } from '@tests/support/la
 import { buildBurialDocument, buildToFindDocument } from '@tests/support/listDocuments';
 
 import { MARKER, markedFileArbitrary } from './buildMarkedFile';
-import { TODAY_KEY } from '../support/todayKey';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 const MARKER_PATTERN = new RegExp(MARKER, 'i');
 

@@ -39,7 +39,7 @@ describe('a sole disproven event', () => {
     expect(getPreferredBirth(DISPROVEN_LINES.join('\n'))).toBeNull();
   });
 
-  test('gives way to a baptism as the start of a life', () => {
+  test('is superseded by a baptism as the start of a life', () => {
     const person = buildPerson({ lines: ['1 BIRT', ...DISPROVEN_LINES, '1 CHR', '2 DATE 1860'] });
 
     expect(getLifeStart(person)?.type).toBe('CHR');

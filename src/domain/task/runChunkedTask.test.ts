@@ -86,7 +86,7 @@ describe('a background task', () => {
     expect(steps).toEqual(['background', 'foreground', 'foreground', 'background']);
   });
 
-  test('takes turns with another background task', async () => {
+  test('is interleaved with another background task', async () => {
     const steps: string[] = [];
 
     await Promise.all([

@@ -269,7 +269,7 @@ test.each(['BIRT', 'DEAT'])('a disproven %s does not make a person look old', (t
   expect(getReasonForPerson({ lines })).toBe('living');
 });
 
-test("a child's disproven birth still casts doubt on an early birth of the parent", () => {
+test("a child's disproven birth still counts against an early birth of the parent", () => {
   const child = { lines: ['1 BIRT', '2 DATE 1990', '2 _PROOF disproven'] };
   const families = [{ wife: 'subject', children: ['child'] }];
 

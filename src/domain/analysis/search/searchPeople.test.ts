@@ -63,7 +63,7 @@ test.each([
   expect(runTaskToCompletion(searchPeople(tree, splitFoldedWords(query)))).toHaveLength(1);
 });
 
-test('ignores every name after the first', () => {
+test('ignores every name but the primary name', () => {
   const tree = buildTree({ people: { ada: { name: 'Ada /Cole/', lines: ['1 NAME Ada /Venn/'] } } });
 
   expect(runTaskToCompletion(searchPeople(tree, ['venn']))).toHaveLength(0);

@@ -78,7 +78,7 @@ test('prefers the text between slashes to SURN', () => {
   expect(buildPerson({ name: 'Tam /de Venne/', lines: ['2 SURN Venne'] }).surname).toBe('de Venne');
 });
 
-test('uses the first of several names', () => {
+test('takes the first NAME as the primary name', () => {
   expect(buildPerson({ name: 'Orla /Venn/', lines: ['1 NAME Orla /Fenn/'] }).fullName).toBe(
     'Orla Venn',
   );
