@@ -4,7 +4,6 @@ import { createListText } from '@/printing/createListText';
 import type { TreeSpec } from '@tests/builders/buildGedcomText';
 import { buildTree } from '@tests/builders/buildTree';
 import { buildBurialDocument, buildToFindDocument } from '@tests/support/listDocuments';
-
 import { TODAY_KEY } from '@tests/support/todayKey';
 
 const IN_LUDLOW = '2 PLAC Ludlow, England';

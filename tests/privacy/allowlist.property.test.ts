@@ -12,9 +12,9 @@ import { buildPrintPrivacy } from '@tests/support/buildPrintPrivacy';
 import { exportTree, planTreeExport } from '@tests/support/exportGedcom';
 import { createTreeDocument, listDocuments, renderHtml } from '@tests/support/layOutPages';
 import { buildBurialDocument, buildToFindDocument } from '@tests/support/listDocuments';
+import { TODAY_KEY } from '@tests/support/todayKey';
 
 import { MARKER, markedFileArbitrary } from './buildMarkedFile';
-import { TODAY_KEY } from '@tests/support/todayKey';
 
 const MARKER_PATTERN = new RegExp(MARKER, 'i');
 
