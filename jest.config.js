@@ -60,7 +60,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The default leaves a core to the main process, which only waits.
   maxWorkers: '100%',
-  testTimeout: 60_000,
+  // With an empty cache, a worker's first test includes the transform of the whole app.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedOptions,
