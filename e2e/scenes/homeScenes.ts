@@ -42,7 +42,7 @@ export const HOME_SCENES: SceneGroup = {
   'recently-viewed': [
     openSampleTree,
     openFocusPerson,
-    waitForText('person:sections.lifeEvents'),
+    waitForText('person:actions.centerTree'),
     goBack,
     selectTab('Home'),
     waitForText('home:recentlyViewed.title'),

@@ -150,7 +150,10 @@ export function pickPerson(name: string): Step {
       .getByRole('button', { name: new RegExp(`^${name}\\b`) })
       .first()
       .tap();
-  return combineSteps(fillField('people:searchPlaceholder', name), tapRow);
+  // The People tab has a field of the same name, which is there before the picker opens.
+  const fillPickerSearch: Step = (page) =>
+    page.getByRole('dialog').getByRole('searchbox').fill(name);
+  return combineSteps(fillPickerSearch, tapRow);
 }
 
 /** Picks `file` in the picker that a button opens, without waiting for the import. */
