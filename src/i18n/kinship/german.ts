@@ -182,7 +182,7 @@ function getLinePhrase(kinship: LineKinship): NounPhrase {
     ],
     prefix,
     nouns: LINE_NOUNS[term],
-    complement: degree > 1 ? `${degree}. Grades` : null,
+    complement: degree > 1 ? `${degree}.\u00a0Grades` : null,
   };
 }
 
