@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useOverlay } from '@/hooks/useOverlay';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { applyOpacity } from '@/theme/colors';
 import { MAX_FLOATING_WIDTH } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
@@ -39,6 +47,17 @@ export function AppDialog({
   const isLandscape = useIsLandscape();
   const sizeStyle = useDialogSize(isLandscape ? MAX_FLOATING_WIDTH : MAX_PORTRAIT_WIDTH);
   useOverlay();
+  // At large text, a fixed title would leave no height for the content.
+  const isCompact = useIsCompactLayout();
+
+  function renderTitle(style: TextStyle): ReactNode {
+    return (
+      <AppText variant="heading" role="heading" align="center" style={style}>
+        {title}
+      </AppText>
+    );
+  }
+
   return (
     <Portal>
       {/* Paper's Dialog cannot replace the English label of its backdrop. */}
@@ -48,10 +67,9 @@ export function AppDialog({
         onDismiss={onDismiss}
         contentContainerStyle={[styles.dialog, sizeStyle, colors]}
       >
-        <AppText variant="heading" role="heading" align="center" style={styles.title}>
-          {title}
-        </AppText>
+        {!isCompact && renderTitle(styles.title)}
         <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+          {isCompact && renderTitle(styles.scrollingTitle)}
           {message !== undefined && <AppText align="center">{message}</AppText>}
           {children}
         </ScrollView>
@@ -77,6 +95,7 @@ function useDialogSize(maxWidth: number): ViewStyle {
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', justifyContent: 'flex-start', borderRadius: 16, borderWidth: 1 },
   title: { marginTop: 24, marginHorizontal: 20, marginBottom: 12 },
+  scrollingTitle: { marginTop: 24 },
   scrollView: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: 20 },
   actions: { gap: 8, paddingHorizontal: 20, paddingTop: 20, paddingBottom: 16 },

@@ -67,7 +67,7 @@ export function ListRow({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color={subtitleColor} numberOfLines={10}>
+          <AppText variant="caption" color={subtitleColor} numberOfLines={isCompact ? 20 : 10}>
             {subtitle}
           </AppText>
         )}

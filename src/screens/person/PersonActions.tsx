@@ -9,9 +9,10 @@ import { Touchable } from '@/components/Touchable';
 import type { Person } from '@/domain/model/records';
 import { useAppNavigation, useOpenTab } from '@/hooks/useAppNavigation';
 import { useIsInSidePane } from '@/hooks/useIsInSidePane';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { useSelectedTab } from '@/hooks/useSelectedTab';
 import { useFocusStore } from '@/stores/StoresContext';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
+import { CARD_PADDING, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 export const PersonActions = memo(function PersonActions({
   person,
@@ -23,6 +24,7 @@ export const PersonActions = memo(function PersonActions({
   const openTab = useOpenTab();
   const selectedTab = useSelectedTab();
   const isInSidePane = useIsInSidePane();
+  const isCompact = useIsCompactLayout();
   const setFocusPerson = useFocusStore((state) => state.setFocusPerson);
 
   function centerTree(): void {
@@ -32,7 +34,7 @@ export const PersonActions = memo(function PersonActions({
   }
 
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, !isCompact && styles.row]}>
       <ActionTile icon="locate-outline" label={t('actions.centerTree')} onPress={centerTree} />
       <ActionTile
         icon="git-compare-outline"
@@ -55,9 +57,14 @@ interface ActionTileProps {
 }
 
 function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
-    <Card style={styles.card}>
-      <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+    <Card style={[styles.card, !isCompact && styles.column]}>
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        style={isCompact ? styles.compactTile : styles.tile}
+      >
         <Icon name={icon} size={22} />
         <AppText variant="smallLabel" align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {label}
@@ -68,7 +75,16 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8 },
-  card: { flex: 1, padding: 0 },
+  actions: { gap: 8 },
+  row: { flexDirection: 'row' },
+  card: { padding: 0 },
+  column: { flex: 1 },
+  compactTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: CARD_PADDING,
+  },
   tile: { flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 4, paddingVertical: 8 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { RequirePerson } from '@/components/file/RequirePerson';
 import { IconButton } from '@/components/IconButton';
@@ -16,10 +17,14 @@ import { PersonMenu } from './PersonMenu';
 import { ShareSummaryDialog } from './ShareSummaryDialog';
 import { UserNoteButton } from './UserNoteButton';
 
+/** In a narrower window, the app bar's buttons leave no space for a given name. */
+const MIN_WIDTH_FOR_TITLE = 360;
+
 export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   const { xref } = route.params;
   const { t } = useTranslation('person');
   const appBarPerson = useOpenFileStore((state) => state.openFile?.tree.peopleByXref.get(xref));
+  const hasTitleSpace = useWindowDimensions().width >= MIN_WIDTH_FOR_TITLE;
   const [isNameVisible, setIsNameVisible] = useState(true);
   const [isSharing, setIsSharing] = useState(false);
   const [noteRequestCount, setNoteRequestCount] = useState(0);
@@ -39,7 +44,7 @@ export function PersonScreen({ route }: RootScreenProps<'Person'>): ReactNode {
   );
   return (
     <Screen
-      title={isNameVisible ? undefined : shortName}
+      title={hasTitleSpace && !isNameVisible ? shortName : undefined}
       actions={actions}
       backdrop={appBarPerson && <HeaderBackdrop sex={appBarPerson.sex} isVisible={isNameVisible} />}
     >

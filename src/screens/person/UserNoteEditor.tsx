@@ -69,14 +69,16 @@ export function UserNoteEditor({
         ]}
       />
       <View style={styles.footer}>
-        <Icon
-          name={hasSaveFailed ? 'alert-circle-outline' : 'lock-closed-outline'}
-          size={14}
-          color={statusColor}
-        />
-        <AppText variant="caption" color={statusColor} style={styles.status}>
-          {t(hasSaveFailed ? 'editor.unsaved' : 'editor.private')}
-        </AppText>
+        <View style={styles.status}>
+          <Icon
+            name={hasSaveFailed ? 'alert-circle-outline' : 'lock-closed-outline'}
+            size={14}
+            color={statusColor}
+          />
+          <AppText variant="caption" color={statusColor} style={styles.statusText}>
+            {t(hasSaveFailed ? 'editor.unsaved' : 'editor.private')}
+          </AppText>
+        </View>
         <AppText variant="caption" color={text.length >= MAX_NOTE_LENGTH ? 'error' : 'caption'}>
           {t('editor.length', { length: text.length, maxLength: MAX_NOTE_LENGTH })}
         </AppText>
@@ -101,10 +103,12 @@ const styles = StyleSheet.create({
   },
   footer: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 6,
     paddingHorizontal: CARD_PADDING,
     paddingBottom: 12,
   },
-  status: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  statusText: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { RowGroup } from '@/components/Card';
 import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TaskResult } from '@/components/TaskResult';
@@ -10,6 +10,7 @@ import { useChunkedTask } from '@/hooks/useChunkedTask';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { createListText } from '@/printing/createListText';
 import type { PrintDocument } from '@/printing/PrintDocument';
+import { CARD_PADDING } from '@/theme/metrics';
 
 interface ListTextDialogProps {
   readonly tree: FamilyTree;
@@ -31,16 +32,20 @@ export function ListTextDialog({ tree, document, onDismiss }: ListTextDialogProp
   const text = task.status === 'done' ? task.result : null;
   return (
     <ShareTextDialog subject="list" text={text} onDismiss={onDismiss}>
-      <RowGroup>
+      <View style={styles.switchRow}>
         <SwitchRow
           title={t('print:hideLiving.title')}
           value={hidesLivingPeople}
           onChange={setHidesLivingPeople}
         />
-      </RowGroup>
+      </View>
       <TaskResult state={task} progressLabel={t('list.preparing')}>
         {() => null}
       </TaskResult>
     </ShareTextDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  switchRow: { marginHorizontal: -CARD_PADDING, marginVertical: -8 },
+});

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import type { ToFindEntry } from '@/domain/analysis/toFind/buildToFindList';
 import type { Gap } from '@/domain/analysis/toFind/Gap';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { CARD_PADDING } from '@/theme/metrics';
 
 import { formatGap } from './formatGap';
@@ -33,11 +34,12 @@ export const ToFindCard = memo(function ToFindCard({
   readonly entry: ToFindEntry;
 }): ReactNode {
   const openPerson = useOpenPerson();
+  const isCompact = useIsCompactLayout();
   return (
     <RowGroup style={styles.card}>
       <Touchable onPress={() => openPerson(person)}>
         <PersonRow person={person} hasChevron />
-        <View style={styles.lines}>
+        <View style={[styles.lines, !isCompact && styles.indented]}>
           {gaps.map((gap, index) => (
             <Line key={index} icon={ICONS[gap.kind]} text={formatGap(gap, person)} />
           ))}
@@ -74,12 +76,8 @@ function Line({ icon, text, isNote = false }: LineProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { marginBottom: 10 },
-  lines: {
-    gap: 4,
-    paddingLeft: CARD_PADDING + AVATAR_COLUMN_WIDTH,
-    paddingRight: CARD_PADDING,
-    paddingBottom: 12,
-  },
+  lines: { gap: 4, paddingHorizontal: CARD_PADDING, paddingBottom: 12 },
+  indented: { marginLeft: AVATAR_COLUMN_WIDTH },
   line: { flexDirection: 'row', gap: 8 },
   icon: { paddingTop: 2 },
   text: { flex: 1 },
