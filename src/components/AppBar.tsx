@@ -19,7 +19,7 @@ export function AppBar({ title, actions, onBack }: AppBarProps): ReactNode {
     <View style={styles.bar}>
       <IconButton icon="arrow-back" color="onSurface" label={t('actions.back')} onPress={onBack} />
       <AppText
-        variant="rowTitle"
+        variant="heading"
         role={title ? 'heading' : undefined}
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
@@ -34,5 +34,5 @@ export function AppBar({ title, actions, onBack }: AppBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
-  title: { flex: 1, marginHorizontal: 8, fontSize: 19, lineHeight: 26 },
+  title: { flex: 1, marginHorizontal: 8 },
 });

@@ -26,7 +26,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <IconTile icon={icon} color={iconColor} size={80} isRound />
+      <IconTile icon={icon} color={iconColor} size={80} />
       <View style={styles.texts}>
         <AppText variant="heading" role="heading" align="center">
           {title}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, TINT_OPACITY } from '@/theme/colors';
-import { CARD_RADIUS } from '@/theme/metrics';
 import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 
@@ -12,20 +11,14 @@ interface IconTileProps {
   readonly icon: IconName;
   readonly color?: ColorRole;
   readonly size?: number;
-  readonly isRound?: boolean;
 }
 
-export function IconTile({
-  icon,
-  color = 'primary',
-  size = 40,
-  isRound = false,
-}: IconTileProps): ReactNode {
+export function IconTile({ icon, color = 'primary', size = 40 }: IconTileProps): ReactNode {
   const palette = usePalette();
   const tileStyle = {
     width: size,
     height: size,
-    borderRadius: isRound ? size / 2 : CARD_RADIUS,
+    borderRadius: size / 2,
     backgroundColor: applyOpacity(palette[color === 'primary' ? 'gold' : color], TINT_OPACITY),
   };
   return (

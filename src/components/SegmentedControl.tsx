@@ -7,6 +7,8 @@ import { usePalette } from '@/theme/themes';
 /** Extends the 40-point segments to the minimum touch target. */
 const HIT_SLOP = { top: 4, bottom: 4 };
 const MAX_LABEL_FONT_SCALE = 1.15;
+/** Paper's corner radius is 5 times `roundness`. A radius of 8 matches the chips. */
+const THEME_OVERRIDES = { roundness: 8 / 5 };
 
 interface SegmentedControlProps<Value extends string> {
   readonly options: readonly { readonly value: Value; readonly label: string }[];
@@ -31,7 +33,14 @@ export function SegmentedControl<Value extends string>({
     style: [styles.segment, { borderColor: palette.outlineVariant }],
     labelStyle: [styles.label, isInline && styles.inlineLabel],
   }));
-  return <SegmentedButtons value={value} onValueChange={onChange} buttons={buttons} />;
+  return (
+    <SegmentedButtons
+      value={value}
+      onValueChange={onChange}
+      buttons={buttons}
+      theme={THEME_OVERRIDES}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

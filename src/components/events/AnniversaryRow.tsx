@@ -38,11 +38,7 @@ export function AnniversaryRow({ anniversary, text, onPress }: AnniversaryRowPro
   return (
     <ListRow
       leading={
-        isBirthday ? (
-          <IconTile icon="gift-outline" color="birth" isRound />
-        ) : (
-          <EventIcon event={event} isRound />
-        )
+        isBirthday ? <IconTile icon="gift-outline" color="birth" /> : <EventIcon event={event} />
       }
       title={text.title}
       subtitle={subtitle}

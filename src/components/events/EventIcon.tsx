@@ -40,10 +40,9 @@ const ICONS_BY_TYPE: Partial<Record<string, IconName>> = {
 interface EventIconProps {
   readonly event: GedEvent;
   readonly size?: number;
-  readonly isRound?: boolean;
 }
 
-export function EventIcon({ event, ...tileProps }: EventIconProps): ReactNode {
+export function EventIcon({ event, size }: EventIconProps): ReactNode {
   const icon = ICONS_BY_TYPE[event.type] ?? 'flag-outline';
-  return <IconTile icon={icon} color={getEventCategory(event)} {...tileProps} />;
+  return <IconTile icon={icon} color={getEventCategory(event)} size={size} />;
 }

@@ -43,7 +43,7 @@ export function EventRow({
   return (
     <TimelineRow
       date={<EventDate event={event} dateCaption={dateCaption} />}
-      marker={<EventIcon event={event} size={MARKER_SIZE} isRound />}
+      marker={<EventIcon event={event} size={MARKER_SIZE} />}
       {...rowProps}
     >
       <View style={styles.titleLine}>

@@ -32,6 +32,6 @@ function AssociationRow({ person, ...texts }: AssociationTexts): ReactNode {
   const openPerson = useOpenPerson();
   if (person)
     return <PersonRow person={person} {...texts} hasRole onPress={() => openPerson(person)} />;
-  const icon = <IconTile icon="person-outline" color="unknownSex" isRound />;
+  const icon = <IconTile icon="person-outline" color="unknownSex" />;
   return <ListRow leading={icon} {...texts} />;
 }

@@ -54,7 +54,7 @@ export function MediaCaption({
           'tag' in record ? (
             <LinkButton
               key={record.xref}
-              icon={<IconTile icon="book-outline" size={LINK_ICON_SIZE} isRound />}
+              icon={<IconTile icon="book-outline" size={LINK_ICON_SIZE} />}
               label={formatSourceTitle(getSourceLabel(readRecord(tree, record)))}
               onPress={() => onOpenScreen('Source', record.xref)}
             />

@@ -47,7 +47,7 @@ export function CarryOverSummary({ records, items, onAccept }: CarryOverSummaryP
   const { icon, title } = getStatus();
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} size={56} isRound />
+      <IconTile icon={icon} size={56} />
       <View style={styles.texts}>
         <AppText variant="heading" role="heading" align="center">
           {title}

@@ -29,13 +29,13 @@ export function ComparedFiles({ openFile, result }: ComparedFilesProps): ReactNo
       {result.comparison.kind === 'changes' ? (
         <Card style={styles.card}>
           <FileColumn label={t('before')} {...(order.isOpenFileOlder ? ownExport : otherExport)} />
-          <IconTile icon="arrow-forward" size={32} isRound />
+          <IconTile icon="arrow-forward" size={32} />
           <FileColumn label={t('after')} {...(order.isOpenFileOlder ? otherExport : ownExport)} />
         </Card>
       ) : (
         <Card style={styles.card}>
           <FileColumn label={t('overlap.yours')} {...ownFile} />
-          <IconTile icon="swap-horizontal" size={32} isRound />
+          <IconTile icon="swap-horizontal" size={32} />
           <FileColumn label={t('overlap.theirs')} {...otherFile} />
         </Card>
       )}

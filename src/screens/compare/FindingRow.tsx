@@ -25,7 +25,7 @@ export function FindingRow({ finding }: { readonly finding: Finding }): ReactNod
         'relative' in finding ? (
           <Avatar person={finding.relative} />
         ) : (
-          <IconTile icon={ICONS[finding.kind]} isRound />
+          <IconTile icon={ICONS[finding.kind]} />
         )
       }
       title={formatFindingTitle(finding)}

@@ -62,7 +62,7 @@ function EventEvidenceList({ tree, event }: EventEvidenceListProps): ReactNode {
   return (
     <EvidenceList
       tree={tree}
-      icon={<EventIcon event={event} size={HEADER_ICON_SIZE} isRound />}
+      icon={<EventIcon event={event} size={HEADER_ICON_SIZE} />}
       title={formatEventType(event)}
       subtitle={formatEventPeople(event)}
       rows={rows}

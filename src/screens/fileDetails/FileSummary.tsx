@@ -19,7 +19,7 @@ export function FileSummary({ openFile }: { readonly openFile: OpenFile }): Reac
   return (
     <>
       <View style={styles.header}>
-        <IconTile icon="document-text-outline" size={72} isRound />
+        <IconTile icon="document-text-outline" size={72} />
         <AppText
           variant="title"
           role="heading"

@@ -43,7 +43,7 @@ export function MapList({ period: { sites, moves }, scope }: MapListProps): Reac
         <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
           {'origin' in item ? (
             <ListRow
-              leading={<IconTile icon="trending-up-outline" isRound />}
+              leading={<IconTile icon="trending-up-outline" />}
               title={t('moves.route', {
                 origin: item.origin.place.name,
                 destination: item.destination.place.name,

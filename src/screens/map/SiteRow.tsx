@@ -20,7 +20,7 @@ export function SiteRow({
   return (
     <ListRow
       leading={
-        <IconTile icon={isApproximate(location) ? 'locate-outline' : 'location-outline'} isRound />
+        <IconTile icon={isApproximate(location) ? 'locate-outline' : 'location-outline'} />
       }
       title={place.name}
       subtitle={joinDetails([

@@ -53,7 +53,7 @@ export function PlaceMatchRow({ match, words, scope }: PlaceMatchRowProps): Reac
   const { name, fullName, parent } = match.place;
   return (
     <ListRow
-      leading={<IconTile icon="location-outline" isRound />}
+      leading={<IconTile icon="location-outline" />}
       title={<HighlightedText text={name} words={words} />}
       subtitle={joinDetails([parent?.fullName, t('eventCount', { count: match.eventCount })])}
       onPress={() => navigation.push('Place', { name: fullName, scope })}

@@ -32,7 +32,7 @@ export function RelativeRow({ relative, roleLabel, unionEvents }: RelativeRowPro
       />
       {unionEvents.map((event) => (
         <View key={event.nodeIndex} style={styles.eventLine}>
-          <EventIcon event={event} size={28} isRound />
+          <EventIcon event={event} size={28} />
           <AppText variant="caption" color="onSurfaceVariant" style={styles.eventText}>
             {formatUnionEvent(event)}
           </AppText>

@@ -22,7 +22,7 @@ export function ReportSummary({ report, fileName }: ReportSummaryProps): ReactNo
   if (report.issueCount === 0) {
     return (
       <View style={styles.summary}>
-        <IconTile icon="shield-checkmark-outline" color="success" size={80} isRound />
+        <IconTile icon="shield-checkmark-outline" color="success" size={80} />
         <AppText variant="title" role="heading" align="center">
           {title}
         </AppText>

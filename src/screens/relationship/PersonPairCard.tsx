@@ -40,7 +40,7 @@ export function PersonPairCard({ pair, onChoose, onSwap }: PersonPairCardProps):
     ) : (
       <ListRow
         key={position}
-        leading={<IconTile icon="person-add-outline" isRound />}
+        leading={<IconTile icon="person-add-outline" />}
         title={t(`pickers.${position}.choose`)}
         titleColor="primary"
         {...rowProps}

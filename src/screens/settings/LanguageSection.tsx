@@ -11,7 +11,6 @@ import { getDeviceLanguage } from '@/i18n/followLanguageSetting';
 import { LANGUAGES, type Language, type LanguageSetting } from '@/storage/languages';
 import { useServices, useSettingsStore, useStores } from '@/stores/StoresContext';
 import { applyOpacity, TINT_OPACITY } from '@/theme/colors';
-import { CARD_RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 /** Not translated, so that users find their language whichever one is active. */
@@ -89,6 +88,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 40,
     height: 40,
-    borderRadius: CARD_RADIUS,
+    borderRadius: 20,
   },
 });

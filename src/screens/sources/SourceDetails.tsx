@@ -35,7 +35,7 @@ export function SourceDetails({ tree, record }: SourceDetailsProps): ReactNode {
   return (
     <>
       <View style={styles.titles}>
-        <IconTile icon="book-outline" size={64} isRound />
+        <IconTile icon="book-outline" size={64} />
         <AppText
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
           role="heading"
