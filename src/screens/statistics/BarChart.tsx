@@ -8,7 +8,6 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { formatNumber } from '@/i18n/format/formatText';
 import { CARD_PADDING, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
-import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 
 import { getMaxValue, type ChartBar } from './ChartBar';
@@ -19,13 +18,12 @@ const DIGIT_WIDTH = 9;
 
 interface BarChartProps {
   readonly bars: readonly ChartBar[];
-  readonly color: ColorRole;
   /** The fraction of each row that its label takes. */
   readonly labelWidth: `${number}%`;
 }
 
 /** A horizontal bar chart, with one row for each bar. */
-export function BarChart({ bars, color, labelWidth }: BarChartProps): ReactNode {
+export function BarChart({ bars, labelWidth }: BarChartProps): ReactNode {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const isLabelAboveBar = fontScale > MAX_CONTROL_FONT_SCALE;
@@ -44,7 +42,7 @@ export function BarChart({ bars, color, labelWidth }: BarChartProps): ReactNode 
         </View>
         <View style={styles.bar}>
           <Svg width="100%" height={BAR_HEIGHT}>
-            <Rect width={`${percent}%`} height={BAR_HEIGHT} rx={4} fill={palette[color]} />
+            <Rect width={`${percent}%`} height={BAR_HEIGHT} rx={4} fill={palette.gold} />
           </Svg>
         </View>
         <AppText align="right" style={{ minWidth: valueWidth }}>

@@ -47,7 +47,7 @@ export function CenturySections({
         isEmpty={centuries.length === 0}
         emptyMessage={t('centuries.empty')}
       >
-        <DistributionChart bars={birthBars} color="birth" />
+        <DistributionChart bars={birthBars} />
         {hiddenCount > 0 && (
           <AppButton
             mode="text"
@@ -61,7 +61,7 @@ export function CenturySections({
         caption={t('lifespans.caption')}
         isEmpty={lifespanBars.length === 0}
       >
-        <BarChart bars={lifespanBars} color="category1" labelWidth="42%" />
+        <BarChart bars={lifespanBars} labelWidth="42%" />
       </ChartSection>
     </>
   );

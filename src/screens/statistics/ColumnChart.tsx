@@ -5,7 +5,6 @@ import { Rect, Svg } from 'react-native-svg';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { formatNumber } from '@/i18n/format/formatText';
-import type { ColorRole } from '@/theme/palettes';
 import { usePalette } from '@/theme/themes';
 
 import { getMaxValue, type ChartBar } from './ChartBar';
@@ -16,10 +15,9 @@ const CORNER_RADIUS = 6;
 
 interface ColumnChartProps {
   readonly bars: readonly ChartBar[];
-  readonly color: ColorRole;
 }
 
-export function ColumnChart({ bars, color }: ColumnChartProps): ReactNode {
+export function ColumnChart({ bars }: ColumnChartProps): ReactNode {
   const palette = usePalette();
   const maxValue = getMaxValue(bars);
   return (
@@ -47,7 +45,7 @@ export function ColumnChart({ bars, color }: ColumnChartProps): ReactNode {
                   width="100%"
                   height={height + CORNER_RADIUS}
                   rx={CORNER_RADIUS}
-                  fill={palette[value === 0 ? 'outlineVariant' : color]}
+                  fill={value === 0 ? palette.outlineVariant : palette.gold}
                 />
               </Svg>
             </View>

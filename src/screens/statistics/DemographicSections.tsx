@@ -35,7 +35,6 @@ export function DemographicSections({
           <ChartSection title={t('givenNames.title')} isEmpty={topGivenNames.length === 0}>
             <BarChart
               bars={topGivenNames.map(({ item, count }) => createPeopleBar(item, count))}
-              color="gold"
               labelWidth="34%"
             />
           </ChartSection>
@@ -44,7 +43,6 @@ export function DemographicSections({
               bars={topOccupations.map(({ item, count }) =>
                 createPeopleBar(capitalizeText(item), count),
               )}
-              color="category2"
               labelWidth="55%"
             />
           </ChartSection>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { CARD_PADDING, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
-import type { ColorRole } from '@/theme/palettes';
 
 import { BarChart } from './BarChart';
 import type { ChartBar } from './ChartBar';
@@ -13,17 +12,16 @@ const MAX_COLUMN_LABEL_LENGTH = 5;
 
 interface DistributionChartProps {
   readonly bars: readonly ChartBar[];
-  readonly color: ColorRole;
 }
 
 /** Draws columns while their labels fit side by side, and one row for each bar otherwise. */
-export function DistributionChart({ bars, color }: DistributionChartProps): ReactNode {
+export function DistributionChart({ bars }: DistributionChartProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const chartWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (SCREEN_MARGIN + CARD_PADDING);
   const hasShortLabels = bars.every(({ label }) => label.length <= MAX_COLUMN_LABEL_LENGTH);
   return hasShortLabels && bars.length * MIN_COLUMN_WIDTH * fontScale <= chartWidth ? (
-    <ColumnChart bars={bars} color={color} />
+    <ColumnChart bars={bars} />
   ) : (
-    <BarChart bars={bars} color={color} labelWidth="30%" />
+    <BarChart bars={bars} labelWidth="30%" />
   );
 }

@@ -42,14 +42,14 @@ export function FamilySections({ marriageAges, familySizes }: FamilySectionsProp
         caption={joinDetails(averageAges)}
         isEmpty={marriageAges.bins.every(({ count }) => count === 0)}
       >
-        <DistributionChart bars={createBars('marriageAges', marriageAges.bins)} color="marriage" />
+        <DistributionChart bars={createBars('marriageAges', marriageAges.bins)} />
       </ChartSection>
       <ChartSection
         title={t('familySizes.title')}
         caption={t('familySizes.caption', { average: computeAverage(familySizes.sum) })}
         isEmpty={familySizes.sum.count === 0}
       >
-        <DistributionChart bars={createBars('familySizes', familySizes.bins)} color="category4" />
+        <DistributionChart bars={createBars('familySizes', familySizes.bins)} />
       </ChartSection>
     </>
   );

@@ -37,7 +37,7 @@ export function RankingSections({ rankings, scope }: RankingSectionsProps): Reac
         isEmpty={surnameBars.length === 0}
         emptyMessage={t('surnames.empty')}
       >
-        <BarChart bars={surnameBars} color="gold" labelWidth="34%" />
+        <BarChart bars={surnameBars} labelWidth="34%" />
       </ChartSection>
       <ChartSection
         title={t('places.title')}
@@ -45,7 +45,7 @@ export function RankingSections({ rankings, scope }: RankingSectionsProps): Reac
         isEmpty={placeBars.length === 0}
         emptyMessage={t('places.empty')}
       >
-        <BarChart bars={placeBars} color="category5" labelWidth="100%" />
+        <BarChart bars={placeBars} labelWidth="100%" />
       </ChartSection>
     </>
   );
