@@ -1,14 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getEventCategory, getEventDate } from '@/domain/model/events';
 import type { GedEvent } from '@/domain/model/records';
 import { formatYearCaption } from '@/i18n/format/formatDate';
 import { formatEventPeople, formatEventTypeWithRank } from '@/i18n/format/formatEvent';
-import { joinDetails } from '@/i18n/format/formatText';
-import { applyOpacity, TEXT_TINT_OPACITY } from '@/theme/colors';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
-import { usePalette } from '@/theme/themes';
+import { DETAIL_SEPARATOR, joinDetails } from '@/i18n/format/formatText';
 
 import { AppText } from '../AppText';
 import { CardSegment } from '../Card';
@@ -16,7 +12,7 @@ import { EventRow } from './EventRow';
 
 interface EventListRowProps {
   readonly event: GedEvent;
-  /** Defaults to the event's value and place. */
+  /** Follows the event's type. Defaults to its value and place. */
   readonly subtitle?: string;
   readonly isFirst: boolean;
   readonly isLast: boolean;
@@ -36,9 +32,8 @@ export const EventListRow = memo(function EventListRow({
       <EventRow
         event={event}
         title={formatEventPeople(event)}
-        subtitle={subtitle}
+        subtitle={<EventCaption event={event} details={subtitle} />}
         dateCaption={formatYearCaption(getEventDate(event))}
-        trailing={<EventTypeChip event={event} />}
         isFirst={isFirst}
         isLast={isLast}
         onPress={() => onPress(event)}
@@ -47,23 +42,20 @@ export const EventListRow = memo(function EventListRow({
   );
 });
 
-function EventTypeChip({ event }: Pick<EventListRowProps, 'event'>): ReactNode {
-  const category = getEventCategory(event);
-  const backgroundColor = applyOpacity(usePalette()[category], TEXT_TINT_OPACITY);
+function EventCaption({
+  event,
+  details,
+}: {
+  readonly event: GedEvent;
+  readonly details: string;
+}): ReactNode {
   return (
-    <View style={[styles.chip, { backgroundColor }]}>
-      <AppText
-        variant="smallLabel"
-        color={category}
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-      >
+    <>
+      <AppText variant="caption" color={getEventCategory(event)}>
         {formatEventTypeWithRank(event)}
       </AppText>
-    </View>
+      {details !== '' && DETAIL_SEPARATOR}
+      <AppText variant="caption">{details}</AppText>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { maxWidth: '100%', borderRadius: 8, paddingHorizontal: 8, paddingVertical: 3 },
-});
