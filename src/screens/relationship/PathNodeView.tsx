@@ -12,19 +12,18 @@ import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatCompactRelationshipLabel } from '@/i18n/format/formatRelationship';
 import { formatPersonName, joinDetails } from '@/i18n/format/formatText';
-import { getNodeColors } from '@/theme/chartStyles';
+import { FOCUS_OUTLINE_WIDTH, getNodeColors } from '@/theme/chartStyles';
 import { CARD_RADIUS, MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
-const RING_OFFSET = 3;
-const PORTRAIT_SIZE = 38;
+const PORTRAIT_SIZE = 46;
 const NODE_PADDING = 6;
-const CAPTION_LINE_HEIGHT = 14;
-/** Fits a portrait, two lines of name, and the years. */
-const HEIGHT_WITHOUT_LABEL = 100;
-const MIN_LABEL_LINE_COUNT = 2;
-/** The average for a caption, including the space that wrapping leaves at the end of a line. */
-const CHARACTER_WIDTH = 8;
+const NAME_LINE_HEIGHT = 18;
+const CAPTION_LINE_HEIGHT = 15;
+const MAX_NAME_LINE_COUNT = 2;
+/** Averages, including the space that wrapping leaves at the end of a line. */
+const NAME_CHARACTER_WIDTH = 9;
+const CAPTION_CHARACTER_WIDTH = 8;
 
 interface PathNodeViewProps {
   readonly node: PathNode;
@@ -64,13 +63,15 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
       onPress={() => openPerson(person)}
       style={[styles.node, frame]}
     >
-      {isEndpoint && <View style={[styles.ring, { borderColor: palette.primary }]} />}
-      <LinearGradient colors={colors.fill} style={[styles.content, { borderColor: colors.border }]}>
-        <PersonAvatar person={person} size={PORTRAIT_SIZE} />
+      {isEndpoint && <View style={[styles.outline, { borderColor: palette.goldLine }]} />}
+      <LinearGradient
+        colors={colors.fill}
+        style={[styles.content, styles.card, { borderColor: colors.border }]}
+      >
         <AppText
-          variant="label"
+          variant="figure"
           align="center"
-          numberOfLines={2}
+          numberOfLines={MAX_NAME_LINE_COUNT}
           maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.name}
         >
@@ -87,6 +88,9 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
           </AppText>
         )}
       </LinearGradient>
+      <View style={styles.portrait}>
+        <PersonAvatar person={person} size={PORTRAIT_SIZE} ring="strong" />
+      </View>
     </Touchable>
   );
 }
@@ -94,13 +98,21 @@ export function PathNodeView({ node }: PathNodeViewProps): ReactNode {
 /** Estimates the height at which each of `nodes` shows its whole relationship. */
 export function estimateNodeHeight(nodes: readonly PathNode[], fontScale: number): number {
   const scale = Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE);
-  const lineCounts = nodes.map(({ relationship, bounds }) => {
-    const label = relationship ? formatCompactRelationshipLabel(relationship) : '';
-    const lineWidth = getSize(bounds).width - 2 * NODE_PADDING;
-    return Math.ceil((label.length * CHARACTER_WIDTH * scale) / lineWidth);
-  });
-  const lineCount = Math.max(MIN_LABEL_LINE_COUNT, ...lineCounts);
-  return (HEIGHT_WITHOUT_LABEL + lineCount * CAPTION_LINE_HEIGHT) * scale;
+  const textHeights = nodes.map((node) => estimateTextHeight(node, scale));
+  return PORTRAIT_SIZE + Math.max(...textHeights) + 2 * NODE_PADDING;
+}
+
+/** The height of the name, one line of years, and the relationship, at the font scale `scale`. */
+function estimateTextHeight({ person, relationship, bounds }: PathNode, scale: number): number {
+  const lineWidth = (getSize(bounds).width - 2 * NODE_PADDING) / scale;
+  const name = person ? formatPersonName(person) : '';
+  const label = relationship ? formatCompactRelationshipLabel(relationship) : '';
+  const nameLineCount = Math.min(
+    Math.ceil((name.length * NAME_CHARACTER_WIDTH) / lineWidth),
+    MAX_NAME_LINE_COUNT,
+  );
+  const labelLineCount = Math.ceil((label.length * CAPTION_CHARACTER_WIDTH) / lineWidth);
+  return (nameLineCount * NAME_LINE_HEIGHT + (1 + labelLineCount) * CAPTION_LINE_HEIGHT) * scale;
 }
 
 const styles = StyleSheet.create({
@@ -114,12 +126,17 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
   },
   unrecorded: { borderStyle: 'dashed' },
-  ring: {
+  card: { marginTop: PORTRAIT_SIZE / 2, paddingTop: PORTRAIT_SIZE / 2 },
+  portrait: { position: 'absolute', top: 0, alignSelf: 'center' },
+  outline: {
     position: 'absolute',
-    inset: -RING_OFFSET,
-    borderWidth: 2,
-    borderRadius: CARD_RADIUS + RING_OFFSET,
+    top: PORTRAIT_SIZE / 2 - FOCUS_OUTLINE_WIDTH,
+    right: -FOCUS_OUTLINE_WIDTH,
+    bottom: -FOCUS_OUTLINE_WIDTH,
+    left: -FOCUS_OUTLINE_WIDTH,
+    borderWidth: FOCUS_OUTLINE_WIDTH,
+    borderRadius: CARD_RADIUS + FOCUS_OUTLINE_WIDTH,
   },
-  name: { marginTop: 3, lineHeight: 17 },
-  caption: { marginTop: 1, fontSize: 12, lineHeight: CAPTION_LINE_HEIGHT },
+  name: { fontSize: 15, lineHeight: NAME_LINE_HEIGHT },
+  caption: { fontSize: 12, lineHeight: CAPTION_LINE_HEIGHT },
 });
