@@ -16,7 +16,7 @@ interface ComparisonTableProps {
   readonly facts: readonly FactComparison[];
 }
 
-/** Shows the facts of two people side by side, and marks those that differ. */
+/** Shows the facts of two people side by side, and marks those with two different values. */
 export function ComparisonTable({
   firstHeading,
   secondHeading,
@@ -50,6 +50,7 @@ function FactRow({
 }: FactRowProps): ReactNode {
   const { t } = useTranslation('changes');
   const isDifferent = firstValue !== secondValue;
+  const isConflict = isDifferent && firstValue !== '' && secondValue !== '';
   const accessibilityLabel = t(isDifferent ? 'facts.differentLabel' : 'facts.sameLabel', {
     label,
     first: firstValue || t('facts.missingLabel'),
@@ -64,14 +65,14 @@ function FactRow({
     >
       <View style={[styles.label, labelStyle]}>
         <AppText variant="caption">{label}</AppText>
-        {isDifferent && firstValue !== '' && secondValue !== '' && (
+        {isConflict && (
           <AppText variant="caption" color="primary">
             {t('facts.differenceMark')}
           </AppText>
         )}
       </View>
       {[firstValue, secondValue].map((value, index) => (
-        <FactValue key={index} value={value || t('facts.missing')} isDifferent={isDifferent} />
+        <FactValue key={index} value={value || t('facts.missing')} isConflict={isConflict} />
       ))}
     </View>
   );
@@ -79,16 +80,16 @@ function FactRow({
 
 interface FactValueProps {
   readonly value: string;
-  readonly isDifferent: boolean;
+  readonly isConflict: boolean;
 }
 
-function FactValue({ value, isDifferent }: FactValueProps): ReactNode {
+function FactValue({ value, isConflict }: FactValueProps): ReactNode {
   return (
     <View style={styles.cell}>
       {value.split('\n').map((line, index) => (
         <AppText
           key={index}
-          color={isDifferent ? 'primary' : undefined}
+          color={isConflict ? 'primary' : undefined}
           numberOfLines={4}
           style={styles.value}
         >

@@ -4,31 +4,36 @@ import { StyleSheet, View } from 'react-native';
 import type { Person } from '@/domain/model/records';
 import { useOpenPerson } from '@/hooks/useAppNavigation';
 import { formatPersonName } from '@/i18n/format/formatText';
-import { MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { Avatar } from './Avatar';
+import { PersonAvatar } from './PersonAvatar';
 
 /** A column heading of `ComparisonTable` that opens the person. */
 export function NameButton({ person }: { readonly person: Person }): ReactNode {
   const openPerson = useOpenPerson();
   return (
     <Touchable onPress={() => openPerson(person)} style={styles.heading}>
-      <Name person={person} />
-      <Icon name="chevron-forward" size={14} color="caption" />
+      <PersonAvatar person={person} />
+      <View style={styles.nameLine}>
+        <Name person={person} />
+        <Icon name="chevron-forward" size={14} color="caption" />
+      </View>
     </Touchable>
   );
 }
 
 interface NameProps {
-  readonly person: Pick<Person, 'fullName'>;
+  readonly person: Pick<Person, 'fullName' | 'sex'>;
 }
 
 /** The same heading for a person whom the open file lacks. */
 export function NameLabel({ person }: NameProps): ReactNode {
   return (
     <View style={styles.heading}>
+      <Avatar person={person} />
       <Name person={person} />
     </View>
   );
@@ -43,13 +48,7 @@ function Name({ person }: NameProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    minHeight: MIN_TOUCH_TARGET_SIZE,
-    paddingVertical: 8,
-    borderRadius: 8,
-  },
+  heading: { gap: 4, paddingVertical: 12, borderRadius: 8 },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexShrink: 1, fontSize: 15, lineHeight: 20 },
 });
