@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
+import { SummaryCard } from '@/components/SummaryCard';
 import type { PrivacyOptions } from '@/domain/analysis/privacy/createRedactor';
 import type { Branch } from '@/domain/export/selectBranch';
 import { joinDetails } from '@/i18n/format/formatText';
+import { CARD_PADDING } from '@/theme/metrics';
 
 export interface ExportActivity {
   readonly name: 'preparing' | 'writing';
@@ -33,21 +35,20 @@ export function ExportSummary({
     sourceCount === 0 ? null : t('sources:sourceCount', { count: sourceCount }),
     t('format'),
   ]);
+  const title = branch ? t('common:personCount', { count: branch.people.size }) : '';
   return (
     <View style={styles.summary}>
-      <AppText variant="display" color="primary" align="center" aria-live="polite">
-        {branch && t('common:personCount', { count: branch.people.size })}
-      </AppText>
-      <AppText align="center">{details}</AppText>
-      <AppText variant="caption" align="center">
-        {t(`contents.${getContentsKey(options)}`)}
-      </AppText>
-      <AppText variant="caption" align="center">
-        {t(activity?.name ?? 'userDataNotice')}
-      </AppText>
-      <View style={styles.progress}>
-        {activity && <ProgressBar progress={activity.progress} label={t(activity.name)} />}
-      </View>
+      <SummaryCard icon="document-text-outline" title={title} subtitle={details}>
+        <View style={styles.notices}>
+          <AppText variant="caption">{t(`contents.${getContentsKey(options)}`)}</AppText>
+          <AppText variant="caption">{t(activity?.name ?? 'userDataNotice')}</AppText>
+        </View>
+        {activity && (
+          <View style={styles.progress}>
+            <ProgressBar progress={activity.progress} label={t(activity.name)} />
+          </View>
+        )}
+      </SummaryCard>
     </View>
   );
 }
@@ -58,6 +59,8 @@ function getContentsKey(options: PrivacyOptions): 'everything' | 'details' | 'al
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, justifyContent: 'center', gap: 4 },
-  progress: { alignSelf: 'center', justifyContent: 'flex-end', width: 200, height: 12 },
+  summary: { flexGrow: 1 },
+  notices: { gap: 4 },
+  // It lies in the card's bottom padding, so that the buttons do not move when it appears.
+  progress: { position: 'absolute', right: CARD_PADDING, bottom: 6, left: CARD_PADDING },
 });

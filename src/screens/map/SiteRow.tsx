@@ -19,9 +19,7 @@ export function SiteRow({
   const { t } = useTranslation(['map', 'common']);
   return (
     <ListRow
-      leading={
-        <IconTile icon={isApproximate(location) ? 'locate-outline' : 'location-outline'} />
-      }
+      leading={<IconTile icon={isApproximate(location) ? 'locate-outline' : 'location-outline'} />}
       title={place.name}
       subtitle={joinDetails([
         t('common:personCount', { count: personCount }),

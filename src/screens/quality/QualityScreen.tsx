@@ -1,22 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequireFile } from '@/components/file/RequireFile';
+import { NoFileState } from '@/components/file/RequireFile';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { TaskResult } from '@/components/TaskResult';
 import { getQualityIndex } from '@/domain/analysis/quality/checkQuality';
 import { useTodayKey } from '@/hooks/useTodayKey';
 import { useTreeIndex } from '@/hooks/useTreeIndex';
 import type { OpenFile } from '@/stores/OpenFile';
+import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { ReportList } from './ReportList';
-import { ReportSummary } from './ReportSummary';
+import { ShareReportDialog } from './ShareReportDialog';
 
 export function QualityScreen(): ReactNode {
   const { t } = useTranslation('quality');
+  const openFile = useOpenFileStore((state) => state.openFile);
+  if (openFile) return <QualityCheck key={openFile.openId} openFile={openFile} />;
   return (
     <Screen title={t('title')}>
-      <RequireFile>{(openFile) => <QualityCheck openFile={openFile} />}</RequireFile>
+      <NoFileState />
     </Screen>
   );
 }
@@ -24,15 +28,28 @@ export function QualityScreen(): ReactNode {
 function QualityCheck({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   const { t } = useTranslation('quality');
   const todayKey = useTodayKey();
+  const [isSharing, setIsSharing] = useState(false);
   const checkTask = useTreeIndex(getQualityIndex(todayKey), openFile.tree);
+  const hasIssues = checkTask.status === 'done' && checkTask.result.issueCount > 0;
+  const shareButton = (
+    <IconButton icon="share-outline" label={t('share.action')} onPress={() => setIsSharing(true)} />
+  );
   return (
-    <TaskResult state={checkTask} progressLabel={t('checking')}>
-      {(report) => (
-        <ReportList
-          report={report}
-          header={<ReportSummary report={report} fileName={openFile.fileName} />}
-        />
-      )}
-    </TaskResult>
+    <Screen title={t('title')} actions={hasIssues && shareButton}>
+      <TaskResult state={checkTask} progressLabel={t('checking')}>
+        {(report) => (
+          <>
+            <ReportList report={report} />
+            {isSharing && (
+              <ShareReportDialog
+                report={report}
+                fileName={openFile.fileName}
+                onDismiss={() => setIsSharing(false)}
+              />
+            )}
+          </>
+        )}
+      </TaskResult>
+    </Screen>
   );
 }

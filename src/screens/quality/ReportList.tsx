@@ -9,14 +9,10 @@ import { useOpenPerson } from '@/hooks/useAppNavigation';
 
 import { buildReportRows, isIssueRow, type ReportRow } from './buildReportRows';
 import { formatIssue } from './formatIssue';
+import { ReportSummary } from './ReportSummary';
 import { PassedRules, RuleHeader, ShowAllRow } from './RuleRows';
 
-interface ReportListProps {
-  readonly report: QualityReport;
-  readonly header: ReactNode;
-}
-
-export function ReportList({ report, header }: ReportListProps): ReactNode {
+export function ReportList({ report }: { readonly report: QualityReport }): ReactNode {
   const openPerson = useOpenPerson();
   const [expandedRules, setExpandedRules] = useState<readonly QualityRuleName[]>([]);
   const rows = useMemo(() => buildReportRows(report, expandedRules), [report, expandedRules]);
@@ -54,7 +50,7 @@ export function ReportList({ report, header }: ReportListProps): ReactNode {
     <PagedList
       data={rows}
       resetKey={report}
-      header={header}
+      header={<ReportSummary report={report} />}
       renderItem={({ item, index }) => renderRow(item, rows[index + 1])}
     />
   );

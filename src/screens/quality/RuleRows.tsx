@@ -6,9 +6,8 @@ import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { CardSegment, RowGroup } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
+import { MenuRow } from '@/components/MenuRow';
 import { Section } from '@/components/Section';
 import type { RuleResult } from '@/domain/analysis/quality/checkQuality';
 import { QUALITY_RULES } from '@/domain/analysis/quality/qualityRules';
@@ -37,7 +36,7 @@ export function RuleHeader({ result, onCollapse }: RuleHeaderProps): ReactNode {
         >
           <View style={styles.headingTexts}>
             <AppText variant="sectionTitle">{ruleNumber}</AppText>
-            <AppText variant="heading">{title}</AppText>
+            <AppText variant="figure">{title}</AppText>
           </View>
           <Badge label={formatNumber(count)} />
         </View>
@@ -80,10 +79,11 @@ export function PassedRules({ results }: { readonly results: readonly RuleResult
       <Section title={t('passedTitle')} detail={detail}>
         <RowGroup>
           {results.map(({ rule, ruleId }) => (
-            <ListRow
+            <MenuRow
               key={rule}
               accessible
-              leading={<Icon name="checkmark-circle" size={24} color="success" />}
+              icon="checkmark"
+              iconColor="success"
               title={t(`rules.${rule}`)}
               subtitle={joinDetails([t('ruleNumber', { ruleId }), t('passed')])}
             />
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
   },
-  headingTexts: { flex: 1 },
+  headingTexts: { flex: 1, gap: 2 },
   collapseButton: { marginLeft: -12, marginRight: 4 },
   passedRules: { paddingTop: 20 },
 });

@@ -14,7 +14,6 @@ interface ShareReportDialogProps {
   readonly onDismiss: () => void;
 }
 
-/** Shows its progress inline until the text of `report` is ready. */
 export function ShareReportDialog({
   report,
   fileName,
@@ -24,9 +23,12 @@ export function ShareReportDialog({
   const state = useChunkedTask(
     useCallback(() => formatReport(report, fileName), [report, fileName]),
   );
+  const text = state.status === 'done' ? state.result : null;
   return (
-    <TaskResult state={state} progressLabel={t('share.preparing')}>
-      {(text) => <ShareTextDialog subject="qualityReport" text={text} onDismiss={onDismiss} />}
-    </TaskResult>
+    <ShareTextDialog subject="qualityReport" text={text} onDismiss={onDismiss}>
+      <TaskResult state={state} progressLabel={t('share.preparing')}>
+        {() => null}
+      </TaskResult>
+    </ShareTextDialog>
   );
 }
