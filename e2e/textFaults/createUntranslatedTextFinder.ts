@@ -4,6 +4,8 @@ import { createLiteralPattern, getCatalog, PLACEHOLDER_PATTERN } from '../suppor
 const LEFTOVER_PATTERN = /\{\{|\}\}|\$t\(|<\/?\w+ ?\/?>|\bundefined\b|\bNaN\b|\[object /;
 /** A shorter phrase may be the same in two languages: "Version", "Unicode (UTF-8)". */
 const MAX_COGNATE_WORD_COUNT = 2;
+/** Kinship terms are in no catalog, and this French one contains an English word. */
+const KINSHIP_COGNATE = 'issue de germain';
 
 function createPhrasePattern(phrases: string[]) {
   return new RegExp(
@@ -43,7 +45,7 @@ export function createUntranslatedTextFinder(language: string) {
   };
   return (text: string) =>
     Object.entries(patternsByFault).flatMap(([fault, pattern]) => {
-      const match = pattern.exec(text);
+      const match = pattern.exec(text.replaceAll(KINSHIP_COGNATE, ''));
       return match ? [`${fault} "${match[0]}"`] : [];
     });
 }

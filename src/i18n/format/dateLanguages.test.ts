@@ -101,7 +101,7 @@ const LIFE_SPANS: Row<PersonSpec>[] = [
   [
     { birthDate: 'ABT 1790', deathDate: 'BEF 1851' },
     [
-      'v. 1790–av. 1851',
+      'v.\u00a01790–av.\u00a01851',
       'um 1790–vor 1851',
       'c. 1790–ant. 1851',
       'ca. 1790–ante 1851',
@@ -111,12 +111,12 @@ const LIFE_SPANS: Row<PersonSpec>[] = [
   [{ sex: 'F', birthDate: '1990' }, ['née en 1990', 'geb. 1990', 'n. 1990', 'n. 1990', 'n. 1990']],
   [
     { sex: 'M', birthDate: 'ABT 1990' },
-    ['né v. 1990', 'geb. um 1990', 'n. c. 1990', 'n. ca. 1990', 'n. c. 1990'],
+    ['né v.\u00a01990', 'geb. um 1990', 'n. c. 1990', 'n. ca. 1990', 'n. c. 1990'],
   ],
   [
     { lines: ['1 CHR', '2 DATE 1702', '1 BURI', '2 DATE 1760'] },
     [
-      'bapt. 1702–inh. 1760',
+      'bapt.\u00a01702–inh.\u00a01760',
       'get. 1702–begr. 1760',
       'baut. 1702–ent. 1760',
       'batt. 1702–sep. 1760',

@@ -9,6 +9,7 @@ import { MenuRow } from '@/components/MenuRow';
 import { PagedList } from '@/components/PagedList';
 import { Section } from '@/components/Section';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 
 import type { EvidenceRow } from './buildEvidenceRows';
 import { CitationCard } from './CitationCard';
@@ -33,6 +34,7 @@ export function EvidenceList({
   children,
 }: EvidenceListProps): ReactNode {
   const { t } = useTranslation('sources');
+  const isCompact = useIsCompactLayout();
 
   function renderRow(row: EvidenceRow): ReactNode {
     switch (row.kind) {
@@ -61,7 +63,7 @@ export function EvidenceList({
   const header = (
     <View style={styles.header}>
       <View style={styles.titleLine}>
-        {icon}
+        {!isCompact && icon}
         <View style={styles.titles}>
           <AppText variant="title" role="heading" numberOfLines={4}>
             {title}

@@ -28,16 +28,20 @@ export function HistogramAxis({ firstBin, currentBin, lastBin }: HistogramAxisPr
     : formatDecadeOrCentury(getDecadeYears(lastBin.endYear));
   return (
     <View style={styles.axis}>
-      <AppText {...LABEL_PROPS}>{startLabel}</AppText>
-      <AppText {...LABEL_PROPS} color="primary" numberOfLines={1} style={styles.currentYears}>
+      <AppText {...LABEL_PROPS} style={styles.outerLabel}>
+        {startLabel}
+      </AppText>
+      <AppText {...LABEL_PROPS} color="primary">
         {formatYearRange(currentBin)}
       </AppText>
-      <AppText {...LABEL_PROPS}>{endLabel}</AppText>
+      <AppText {...LABEL_PROPS} align="right" style={styles.outerLabel}>
+        {endLabel}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  axis: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
-  currentYears: { flexShrink: 1 },
+  axis: { flexDirection: 'row', gap: 8 },
+  outerLabel: { flex: 1 },
 });
