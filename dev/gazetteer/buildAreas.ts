@@ -10,6 +10,7 @@ import { joinFoldedWords, removeAreaWords } from '@/domain/gazetteer/nameKeys';
 import { readCitiesFile } from './readCitiesFile';
 import { spellOutUmlauts } from './readTowns';
 import type { SourceEntry } from './SourceEntry';
+import { appendToGroup } from '@/domain/appendToGroup';
 
 const LANGUAGES =
   'bg ca cs cy da de el es et fi fr ga he hr hu is it ja ko lt lv nb nl pl pt ro ru sk sl sr sv tr uk zh';
@@ -23,8 +24,7 @@ export function buildAreas(towns: readonly SourceEntry[]): SourceEntry[] {
   const townsByCode = new Map<string, SourceEntry[]>();
   for (const town of towns) {
     for (const code of listCodes(town.parentCode)) {
-      if (!townsByCode.has(code)) townsByCode.set(code, []);
-      townsByCode.get(code)?.push(town);
+      appendToGroup(townsByCode, code, town);
     }
   }
   const officialNames = readOfficialNames();

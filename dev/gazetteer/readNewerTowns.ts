@@ -4,6 +4,7 @@ import { createNameKey, joinFoldedWords } from '@/domain/gazetteer/nameKeys';
 import { readCitiesFile } from './readCitiesFile';
 import { spellOutUmlauts } from './readTowns';
 import type { SourceEntry } from './SourceEntry';
+import { appendToGroup } from '@/domain/appendToGroup';
 
 interface NewerTown {
   readonly name: string;
@@ -24,7 +25,7 @@ export function readNewerTowns(knownTowns: readonly SourceEntry[]): SourceEntry[
   const townsByKey = new Map<string, SourceEntry[]>();
   for (const town of knownTowns) {
     for (const key of new Set([town.name, ...town.alternateNames].map(getKey))) {
-      townsByKey.set(key, [...(townsByKey.get(key) ?? []), town]);
+      appendToGroup(townsByKey, key, town);
     }
   }
   const isKnown = (town: SourceEntry): boolean =>

@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/domain/analysis/appendToGroup';
+import { appendToGroup } from '@/domain/appendToGroup';
 import { isConvertedPerson } from '@/storage/format1/convertAnnotations';
 import type { AnnotatedPerson } from '@/storage/schemas';
 

@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/domain/analysis/appendToGroup';
+import { appendToGroup } from '@/domain/appendToGroup';
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
 import { getFileKey } from '@/storage/recordIds';
 import type { AnnotatedPerson } from '@/storage/schemas';

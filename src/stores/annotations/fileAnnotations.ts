@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/domain/analysis/appendToGroup';
+import { appendToGroup } from '@/domain/appendToGroup';
 import { getFileKey, getPairKey } from '@/storage/recordIds';
 import type { AnnotatedPerson } from '@/storage/schemas';
 

@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/domain/analysis/appendToGroup';
+import { appendToGroup } from '@/domain/appendToGroup';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '@/domain/task/ChunkedTask';
 import type { AnnotatedPerson } from '@/storage/schemas';
 

@@ -1,4 +1,4 @@
-import { appendToGroup } from '@/domain/analysis/appendToGroup';
+import { appendToGroup } from '@/domain/appendToGroup';
 import { getPairKey } from '@/storage/recordIds';
 import type { AnnotatedPerson, Flag } from '@/storage/schemas';
 

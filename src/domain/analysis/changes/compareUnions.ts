@@ -4,7 +4,7 @@ import type { Versions } from './Version';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
 import { getCoupleStatus, type UnionStatus } from '../../model/unions';
-import { appendToGroup } from '../appendToGroup';
+import { appendToGroup } from '../../appendToGroup';
 
 const NO_FAMILIES: readonly Family[] = [];
 

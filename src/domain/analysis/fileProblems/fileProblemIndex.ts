@@ -11,7 +11,7 @@ import type { Family, GedEvent, Person } from '../../model/records';
 import { getRecordSubjects } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { appendToGroup } from '../appendToGroup';
+import { appendToGroup } from '../../appendToGroup';
 import { forEachEvent } from '../forEachEvent';
 
 /** Most serious first. */

@@ -5,7 +5,7 @@ import type { Person } from '../../model/records';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { splitFoldedWords } from '../../text/foldText';
-import { appendToGroup } from '../appendToGroup';
+import { appendToGroup } from '../../appendToGroup';
 
 const BATCH_SIZE = 200;
 const NO_PEOPLE: readonly Person[] = [];

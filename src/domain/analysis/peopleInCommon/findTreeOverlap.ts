@@ -4,7 +4,7 @@ import { findNewRelatives } from './findNewRelatives';
 import { findSharedPlaces, findSharedSurnames, type SharedName } from './findSharedNames';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
-import { appendToGroup } from '../appendToGroup';
+import { appendToGroup } from '../../appendToGroup';
 import { describePerson, type PersonDescription } from '../comparison/describePerson';
 import type { Linkage } from '../matching/Linkage';
 import { nameOrderIndex } from '../surnames/surnameIndex';

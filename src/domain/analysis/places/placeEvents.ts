@@ -8,7 +8,7 @@ import type { YearRange } from '../../model/yearPeriods';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { sortInChunks } from '../../task/sortInChunks';
-import { appendToGroup } from '../appendToGroup';
+import { appendToGroup } from '../../appendToGroup';
 import { nameOrderIndex } from '../surnames/surnameIndex';
 
 /** One or more events that have the same type. */

@@ -11,7 +11,7 @@ import {
 } from '../../model/relatives';
 import { getUnionStatus } from '../../model/unions';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
-import { appendToGroup } from '../appendToGroup';
+import { appendToGroup } from '../../appendToGroup';
 
 /**
  * Returns what the file lacks about `person`, in the order of a life. It omits the marriages of the

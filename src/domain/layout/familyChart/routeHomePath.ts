@@ -3,6 +3,7 @@ import type { RowFamily, RowNode } from './Row';
 import type { StackedRow } from './stackRows';
 import type { Point } from '../../model/geometry';
 import type { Person } from '../../model/records';
+import { appendToGroup } from '../../appendToGroup';
 
 /** One step between two members of a family. */
 interface PathStep {
@@ -38,7 +39,7 @@ function findSteps(
   const familiesByNode = new Map<RowNode, RowFamily[]>();
   for (const rowFamily of unvisitedFamilies.keys()) {
     for (const node of getMembers(rowFamily)) {
-      familiesByNode.set(node, [...(familiesByNode.get(node) ?? []), rowFamily]);
+      appendToGroup(familiesByNode, node, rowFamily);
     }
   }
 

@@ -1,5 +1,6 @@
 import type { Point } from '../../model/geometry';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
+import { appendToGroup } from '../../appendToGroup';
 
 const BATCH_SIZE = 500;
 /** Larger than the number of grid rows at any scale, so that cell keys are unique. */
@@ -33,7 +34,7 @@ export function* clusterPoints<Item extends { readonly point: Point }>(
     }
     const group: PointGroup<Item> = [item];
     groups.push(group);
-    groupsByCell.set(cellKey, [...(groupsByCell.get(cellKey) ?? []), group]);
+    appendToGroup(groupsByCell, cellKey, group);
   }
 
   yield* forEachInBatches(items, addItem, BATCH_SIZE);
