@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -8,6 +7,7 @@ import type { PrintingService, PrintJob } from '../Services';
 import { hasErrorCode } from './hasErrorCode';
 import { renderPortrait } from './renderPortrait';
 import { createTemporaryDirectory } from './temporaryFiles';
+import { loadBundledFile } from './readBundledAsset';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODES = ['ERR_PRINT_INCOMPLETE'];
@@ -22,9 +22,7 @@ export const devicePrintingService: PrintingService = {
 };
 
 async function readFont(assetId: number): Promise<string> {
-  const { localUri } = await Asset.fromModule(assetId).downloadAsync();
-  if (localUri === null) throw new Error(`The font with assetId ${assetId} has no localUri`);
-  return new File(localUri).base64();
+  return (await loadBundledFile(assetId)).base64();
 }
 
 async function printPdf(job: PrintJob): Promise<void> {
