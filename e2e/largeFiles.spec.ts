@@ -12,7 +12,7 @@ import {
   visitTabsAndTools,
   writeGeneratedFile,
 } from './performance/largeFiles';
-import { measureAction, waitUntilIdle } from './performance/measureAction';
+import { measureAction, waitUntilMainThreadIdle } from './performance/measureAction';
 import { createTextFile, getButton, pickFile, selectTab, tapButton } from './support/appActions';
 
 const PERSON_COUNT = 20_000;
@@ -22,7 +22,7 @@ const MAX_HEAP_GROWTH_FACTOR = 1.3;
 
 /** Every list row and every chart node is a button. */
 async function countMountedButtons(page: Page) {
-  await waitUntilIdle(page);
+  await waitUntilMainThreadIdle(page);
   return page.locator('[role=button]').count();
 }
 

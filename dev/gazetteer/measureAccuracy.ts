@@ -43,16 +43,16 @@ function measureFile(filePath: string): ReportRow | null {
   const { events, placed, atTown, comparedTowns, closeTowns } = counts;
   return {
     'Events with a place': events,
-    Placed: formatShare(placed, events),
-    'At a town': formatShare(atTown, events),
+    Placed: formatPercentage(placed, events),
+    'At a town': formatPercentage(atTown, events),
     [`Towns within ${MAX_TOWN_ERROR_KM} km`]:
       comparedTowns === 0
         ? ''
-        : `${closeTowns} of ${comparedTowns}, ${formatShare(closeTowns, comparedTowns)}`,
+        : `${closeTowns} of ${comparedTowns}, ${formatPercentage(closeTowns, comparedTowns)}`,
   };
 }
 
-function formatShare(count: number, totalCount: number): string {
+function formatPercentage(count: number, totalCount: number): string {
   return `${((100 * count) / totalCount).toFixed(1)}%`;
 }
 

@@ -37,7 +37,7 @@ export async function measureAction(
 }
 
 /** Resolves once the main thread has been nearly idle for `IDLE_INTERVAL_MS`. */
-export async function waitUntilIdle(page: Page): Promise<void> {
+export async function waitUntilMainThreadIdle(page: Page): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Performance.enable');
 

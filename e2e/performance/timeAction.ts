@@ -1,6 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
-import { measureAction, waitUntilIdle, type ExpectedContent } from './measureAction';
+import { measureAction, waitUntilMainThreadIdle, type ExpectedContent } from './measureAction';
 import { printRow } from '../../benchmarks/printReport';
 
 const CPU_THROTTLING_RATE = 4;
@@ -22,7 +22,7 @@ export async function timeAction(
   performAction: Action,
   expected: ExpectedContent,
 ): Promise<void> {
-  await waitUntilIdle(page);
+  await waitUntilMainThreadIdle(page);
   await timeActionImmediately(page, name, performAction, expected);
 }
 
