@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import countries from 'i18n-iso-countries';
 
+import { appendToGroup } from '@/domain/appendToGroup';
 import { computeDistanceKm, type Coordinates } from '@/domain/gazetteer/Coordinates';
 import { AREA_KINDS } from '@/domain/gazetteer/gazetteerFormat';
 import { joinFoldedWords, removeAreaWords } from '@/domain/gazetteer/nameKeys';
@@ -10,7 +11,6 @@ import { joinFoldedWords, removeAreaWords } from '@/domain/gazetteer/nameKeys';
 import { readCitiesFile } from './readCitiesFile';
 import { spellOutUmlauts } from './readTowns';
 import type { SourceEntry } from './SourceEntry';
-import { appendToGroup } from '@/domain/appendToGroup';
 
 const LANGUAGES =
   'bg ca cs cy da de el es et fi fr ga he hr hu is it ja ko lt lv nb nl pl pt ro ru sk sl sr sv tr uk zh';

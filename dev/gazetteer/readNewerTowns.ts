@@ -1,10 +1,10 @@
+import { appendToGroup } from '@/domain/appendToGroup';
 import { computeDistanceKm } from '@/domain/gazetteer/Coordinates';
 import { createNameKey, joinFoldedWords } from '@/domain/gazetteer/nameKeys';
 
 import { readCitiesFile } from './readCitiesFile';
 import { spellOutUmlauts } from './readTowns';
 import type { SourceEntry } from './SourceEntry';
-import { appendToGroup } from '@/domain/appendToGroup';
 
 interface NewerTown {
   readonly name: string;

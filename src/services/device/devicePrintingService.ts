@@ -5,9 +5,9 @@ import { shareAsync } from 'expo-sharing';
 import { createSafeFileName } from '../fileNames';
 import type { PrintingService, PrintJob } from '../Services';
 import { hasErrorCode } from './hasErrorCode';
+import { loadBundledFile } from './readBundledAsset';
 import { renderPortrait } from './renderPortrait';
 import { createTemporaryDirectory } from './temporaryFiles';
-import { loadBundledFile } from './readBundledAsset';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODES = ['ERR_PRINT_INCOMPLETE'];

@@ -1,5 +1,5 @@
-import { appendToGroup } from '@/domain/appendToGroup';
 import type { PersonFingerprint } from '@/domain/analysis/matching/PersonFingerprint';
+import { appendToGroup } from '@/domain/appendToGroup';
 import { getFileKey } from '@/storage/recordIds';
 import type { AnnotatedPerson } from '@/storage/schemas';
 

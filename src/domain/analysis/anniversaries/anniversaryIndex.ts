@@ -1,9 +1,9 @@
+import { appendToGroup } from '../../appendToGroup';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { splitDateKey } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
 import { forEachBatch, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { appendToGroup } from '../../appendToGroup';
 import { eventDateIndex } from '../eventDateIndex';
 
 const EVENT_BATCH_SIZE = 10_000;

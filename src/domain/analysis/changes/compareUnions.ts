@@ -1,10 +1,10 @@
 import type { Change } from './Change';
 import { compareEvents } from './compareEvents';
 import type { Versions } from './Version';
+import { appendToGroup } from '../../appendToGroup';
 import type { Family, GedEvent, Person } from '../../model/records';
 import { getSpouseInFamily } from '../../model/relatives';
 import { getCoupleStatus, type UnionStatus } from '../../model/unions';
-import { appendToGroup } from '../../appendToGroup';
 
 const NO_FAMILIES: readonly Family[] = [];
 

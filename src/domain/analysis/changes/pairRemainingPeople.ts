@@ -1,8 +1,8 @@
 import type { Version, Versions } from './Version';
+import { appendToGroup } from '../../appendToGroup';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
-import { appendToGroup } from '../../appendToGroup';
 import { createSignature } from '../matching/createSignature';
 import { hasRelatedName } from '../matching/findBestCandidates';
 import { listCloseRelatives } from '../matching/Identity';

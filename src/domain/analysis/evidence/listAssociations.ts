@@ -1,9 +1,9 @@
 import type { AssociationIndex } from './associationIndex';
 import { listDetailRecords } from './listDetailRecords';
 import type { Association, Role } from './readAssociations';
+import { appendToGroup } from '../../appendToGroup';
 import type { GedEvent, Person } from '../../model/records';
 import { getEventPeople } from '../../model/relatives';
-import { appendToGroup } from '../../appendToGroup';
 
 /** Returns who had a role for `person`, for their families, or at the events of either. */
 export function listAssociates(index: AssociationIndex, person: Person): Association[] {

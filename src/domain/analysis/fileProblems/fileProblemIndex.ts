@@ -1,6 +1,7 @@
 import { findAncestorCycles } from './findAncestorCycles';
 import { forEachDanglingPointer } from './forEachDanglingPointer';
 import { isFamilyWithoutMembers } from './isFamilyWithoutMembers';
+import { appendToGroup } from '../../appendToGroup';
 import { findDateProblem } from '../../gedcom/date/findDateProblem';
 import { MAX_WARNINGS_PER_KIND } from '../../gedcom/limits';
 import { memoize } from '../../memoize';
@@ -11,7 +12,6 @@ import type { Family, GedEvent, Person } from '../../model/records';
 import { getRecordSubjects } from '../../model/relatives';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
-import { appendToGroup } from '../../appendToGroup';
 import { forEachEvent } from '../forEachEvent';
 
 /** Most serious first. */

@@ -1,11 +1,11 @@
 import type { Name } from './compareNames';
+import { appendToGroup } from '../../appendToGroup';
 import { memoize } from '../../memoize';
 import type { FamilyTree } from '../../model/FamilyTree';
 import type { Person } from '../../model/records';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
 import { defineTreeIndex } from '../../task/TreeIndex';
 import { splitFoldedWords } from '../../text/foldText';
-import { appendToGroup } from '../../appendToGroup';
 
 const BATCH_SIZE = 200;
 const NO_PEOPLE: readonly Person[] = [];

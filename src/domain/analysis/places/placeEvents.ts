@@ -1,4 +1,5 @@
 import { listPlacesWithin, type Place } from './placeIndex';
+import { appendToGroup } from '../../appendToGroup';
 import { getEventDate, isGenericEventType } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { hasPastYear, hasYear } from '../../model/GedDate';
@@ -8,7 +9,6 @@ import type { YearRange } from '../../model/yearPeriods';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { filterInBatches } from '../../task/filterInBatches';
 import { sortInChunks } from '../../task/sortInChunks';
-import { appendToGroup } from '../../appendToGroup';
 import { nameOrderIndex } from '../surnames/surnameIndex';
 
 /** One or more events that have the same type. */

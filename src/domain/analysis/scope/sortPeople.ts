@@ -1,10 +1,10 @@
 import type { ScopeMembers } from './ScopeMembers';
+import { appendToGroup } from '../../appendToGroup';
 import { getBirthDate } from '../../model/events';
 import { hasYear } from '../../model/GedDate';
 import type { Person } from '../../model/records';
 import { forEachInBatches, scaleProgress, type ChunkedTask } from '../../task/ChunkedTask';
 import { sortInChunks } from '../../task/sortInChunks';
-import { appendToGroup } from '../../appendToGroup';
 
 const GROUP_BATCH_SIZE = 200;
 

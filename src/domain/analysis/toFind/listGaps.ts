@@ -1,5 +1,6 @@
 import type { FactGap, Gap, GapContext, ParentGap } from './Gap';
 import { listFactGaps } from './listFactGaps';
+import { appendToGroup } from '../../appendToGroup';
 import { getPreferredEvent } from '../../model/events';
 import { getMainParents } from '../../model/parents';
 import type { Family, Person } from '../../model/records';
@@ -11,7 +12,6 @@ import {
 } from '../../model/relatives';
 import { getUnionStatus } from '../../model/unions';
 import { isPlaceholderName } from '../../text/isPlaceholderName';
-import { appendToGroup } from '../../appendToGroup';
 
 /**
  * Returns what the file lacks about `person`, in the order of a life. It omits the marriages of the

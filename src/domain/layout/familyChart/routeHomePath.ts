@@ -1,9 +1,9 @@
 import { getChildRoute, getSpouseRoute, getStemStart, type Route } from './routeLinks';
 import type { RowFamily, RowNode } from './Row';
 import type { StackedRow } from './stackRows';
+import { appendToGroup } from '../../appendToGroup';
 import type { Point } from '../../model/geometry';
 import type { Person } from '../../model/records';
-import { appendToGroup } from '../../appendToGroup';
 
 /** One step between two members of a family. */
 interface PathStep {

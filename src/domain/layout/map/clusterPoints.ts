@@ -1,6 +1,6 @@
+import { appendToGroup } from '../../appendToGroup';
 import type { Point } from '../../model/geometry';
 import { forEachInBatches, type ChunkedTask } from '../../task/ChunkedTask';
-import { appendToGroup } from '../../appendToGroup';
 
 const BATCH_SIZE = 500;
 /** Larger than the number of grid rows at any scale, so that cell keys are unique. */
