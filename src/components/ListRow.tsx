@@ -16,6 +16,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+/** Limits for overlong text from a file. A sentence with two long names fits. */
+const MAX_LINE_COUNT = 10;
+const MAX_COMPACT_LINE_COUNT = 20;
+
 export interface ListRowProps extends AccessibilityProps {
   readonly title: ReactNode;
   readonly subtitle?: ReactNode;
@@ -58,16 +62,17 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const isCompact = useIsCompactLayout();
+  const maxLineCount = isCompact ? MAX_COMPACT_LINE_COUNT : MAX_LINE_COUNT;
   const content = (
     <>
       {marker}
       {!isCompact && leading}
       <View style={styles.texts}>
-        <AppText variant="rowTitle" color={titleColor} numberOfLines={6}>
+        <AppText variant="rowTitle" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color={subtitleColor} numberOfLines={isCompact ? 20 : 10}>
+          <AppText variant="caption" color={subtitleColor} numberOfLines={maxLineCount}>
             {subtitle}
           </AppText>
         )}
