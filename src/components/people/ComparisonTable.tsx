@@ -9,6 +9,8 @@ import { AppText } from '../AppText';
 const LABEL_WIDTH = 72;
 /** Below this window width, in units of the font scale, each label stands above its values. */
 const MIN_WIDTH_FOR_LABEL_COLUMN = 350;
+/** Keeps the name of a month whole in half of a 320-point screen. */
+const MAX_VALUE_FONT_SCALE = 1.5;
 
 interface ComparisonTableProps {
   readonly firstHeading: ReactNode;
@@ -91,6 +93,7 @@ function FactValue({ value, isConflict }: FactValueProps): ReactNode {
           key={index}
           color={isConflict ? 'primary' : undefined}
           numberOfLines={4}
+          maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
           style={styles.value}
         >
           {line}

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { formatDate } from '@/i18n/format/formatDate';
 import type { FileComparison } from '@/stores/comparison/compareWithFile';
 import type { ExportDate } from '@/stores/comparison/orderExports';
@@ -19,6 +20,8 @@ interface ComparedFilesProps {
 /** Names the two files with the words that the result uses for them. */
 export function ComparedFiles({ openFile, result }: ComparedFilesProps): ReactNode {
   const { t } = useTranslation('changes');
+  const isCompact = useIsCompactLayout();
+  const cardStyle = [styles.card, !isCompact && styles.row];
   const { fileName, personCount, order } = result;
   const ownFile = { fileName: openFile.fileName, personCount: openFile.tree.people.length };
   const otherFile = { fileName, personCount };
@@ -27,15 +30,15 @@ export function ComparedFiles({ openFile, result }: ComparedFilesProps): ReactNo
   return (
     <>
       {result.comparison.kind === 'changes' ? (
-        <Card style={styles.card}>
+        <Card style={cardStyle}>
           <FileColumn label={t('before')} {...(order.isOpenFileOlder ? ownExport : otherExport)} />
-          <IconTile icon="arrow-forward" size={32} />
+          <IconTile icon={isCompact ? 'arrow-down' : 'arrow-forward'} size={32} />
           <FileColumn label={t('after')} {...(order.isOpenFileOlder ? otherExport : ownExport)} />
         </Card>
       ) : (
-        <Card style={styles.card}>
+        <Card style={cardStyle}>
           <FileColumn label={t('overlap.yours')} {...ownFile} />
-          <IconTile icon="swap-horizontal" size={32} />
+          <IconTile icon={isCompact ? 'swap-vertical' : 'swap-horizontal'} size={32} />
           <FileColumn label={t('overlap.theirs')} {...otherFile} />
         </Card>
       )}
@@ -54,8 +57,9 @@ interface FileColumnProps {
 
 function FileColumn({ label, fileName, personCount, date, isOpen }: FileColumnProps): ReactNode {
   const { t } = useTranslation(['changes', 'common']);
+  const isCompact = useIsCompactLayout();
   return (
-    <View accessible style={styles.column}>
+    <View accessible style={isCompact ? styles.stackedFile : styles.column}>
       <AppText variant="sectionTitle" align="center">
         {label}
       </AppText>
@@ -82,6 +86,8 @@ function FileColumn({ label, fileName, personCount, date, isOpen }: FileColumnPr
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: 12 },
+  card: { alignItems: 'center', gap: 8, paddingHorizontal: 12 },
+  row: { flexDirection: 'row' },
+  stackedFile: { alignSelf: 'stretch', gap: 2 },
   column: { flex: 1, alignSelf: 'flex-start', gap: 2 },
 });

@@ -9,6 +9,7 @@ import { NameButton, NameLabel } from '@/components/people/NameButton';
 import { describePerson } from '@/domain/analysis/comparison/describePerson';
 import type { PersonInCommon } from '@/domain/analysis/peopleInCommon/findTreeOverlap';
 import { formatFactComparisons } from '@/i18n/format/formatFactComparisons';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/metrics';
 
 const MAX_NAME_COUNT = 12;
 
@@ -36,7 +37,12 @@ export function PersonInCommonCard({ person, theirs }: PersonInCommon): ReactNod
 function ColumnHeading({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <View>
-      <AppText variant="sectionTitle" color="caption" style={styles.label}>
+      <AppText
+        variant="sectionTitle"
+        color="caption"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {children}
