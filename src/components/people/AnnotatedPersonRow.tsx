@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Person } from '@/domain/model/records';
 import {
   formatFingerprintLifeSpan,
   formatFingerprintRelatives,
@@ -14,12 +15,15 @@ import { usePalette } from '@/theme/themes';
 
 import { AppText } from '../AppText';
 import { Avatar } from './Avatar';
+import { PersonAvatar } from './PersonAvatar';
 import { HighlightedText } from '../HighlightedText';
 import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 
 interface AnnotatedPersonRowProps {
   readonly person: AnnotatedPerson;
+  /** The same person in the open file, whose portrait is then shown. */
+  readonly linkedPerson?: Person;
   /** The folded words to highlight. */
   readonly words?: readonly string[];
   /** Without it, relatives are named only for a person who has no dates. */
@@ -32,6 +36,7 @@ interface AnnotatedPersonRowProps {
 /** A person with the user's note and marks, drawn from the fingerprint so that no file is needed. */
 export function AnnotatedPersonRow({
   person,
+  linkedPerson,
   words = [],
   showsRelatives = false,
   remark,
@@ -46,7 +51,9 @@ export function AnnotatedPersonRow({
   return (
     <View>
       <ListRow
-        leading={<Avatar person={fingerprint} />}
+        leading={
+          linkedPerson ? <PersonAvatar person={linkedPerson} /> : <Avatar person={fingerprint} />
+        }
         title={<HighlightedText text={formatPersonName(fingerprint)} words={words} />}
         subtitle={joinDetails([lifeSpan, relatives, remark])}
         trailing={
@@ -59,7 +66,12 @@ export function AnnotatedPersonRow({
       />
       {noteText !== '' && (
         <View style={[styles.note, { borderColor }]}>
-          <AppText selectable>
+          {/* The italic font has no bold weight for a highlighted match. */}
+          <AppText
+            variant={words.length > 0 ? 'body' : 'quote'}
+            color="onSurfaceVariant"
+            selectable
+          >
             <HighlightedText text={noteText} words={words} />
           </AppText>
         </View>

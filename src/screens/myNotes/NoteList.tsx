@@ -25,6 +25,7 @@ export function NoteList({ trees, words }: NoteListProps): ReactNode {
   const { t } = useTranslation('myNotes');
   const openPerson = useOpenPerson();
   const openFileKey = useOpenFileStore(({ openFile }) => getFileKey(openFile?.fileHash ?? ''));
+  const peopleByXref = useOpenFileStore(({ openFile }) => openFile?.tree.peopleByXref);
   const rows = useMemo(
     () =>
       trees
@@ -51,6 +52,7 @@ export function NoteList({ trees, words }: NoteListProps): ReactNode {
             <CardSegment isFirst={index === 0} isLast={index === tree.people.length - 1}>
               <AnnotatedPersonRow
                 person={person}
+                linkedPerson={xref === null ? undefined : peopleByXref?.get(xref)}
                 words={words}
                 remark={isOpen && xref === null ? t('notInCurrentFile', { context }) : undefined}
                 onPress={xref === null ? undefined : () => openPerson({ xref })}

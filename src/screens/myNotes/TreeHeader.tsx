@@ -63,7 +63,7 @@ export function TreeHeader({ tree, isFiltered }: TreeHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 10, paddingTop: 20, paddingBottom: 8 },
+  header: { gap: 16, paddingTop: 20, paddingBottom: 8 },
   file: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1 },
   footer: {
