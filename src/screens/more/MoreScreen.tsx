@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { RowGroup } from '@/components/Card';
@@ -12,6 +13,9 @@ import { formatNumber } from '@/i18n/format/formatText';
 import { useOpenFileStore } from '@/stores/StoresContext';
 
 import { useToolResultCounts } from './useToolResultCounts';
+
+/** Two sections stand side by side where both get this width, at a font scale of 1. */
+const MIN_SECTION_WIDTH = 320;
 
 const MENU_SECTIONS = [
   {
@@ -54,19 +58,24 @@ const MENU_SECTIONS = [
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation(['more', 'common']);
   const fileName = useOpenFileStore((state) => state.openFile?.fileName);
+  const sectionWidth = { flexBasis: MIN_SECTION_WIDTH * useWindowDimensions().fontScale };
   const resultCounts = useToolResultCounts();
   return (
     <TabScreen title={t('common:tabs.More')} subtitle={fileName ?? t('common:noFile.title')}>
       <ScreenScrollView>
-        {MENU_SECTIONS.map(({ name, items }) => (
-          <Section key={name} title={t(`sections.${name}`)}>
-            <RowGroup>
-              {items.map((item) => (
-                <ToolRow key={item.route} item={item} resultCount={resultCounts[item.route]} />
-              ))}
-            </RowGroup>
-          </Section>
-        ))}
+        <View style={styles.sections}>
+          {MENU_SECTIONS.map(({ name, items }) => (
+            <View key={name} style={[styles.section, sectionWidth]}>
+              <Section title={t(`sections.${name}`)}>
+                <RowGroup>
+                  {items.map((item) => (
+                    <ToolRow key={item.route} item={item} resultCount={resultCounts[item.route]} />
+                  ))}
+                </RowGroup>
+              </Section>
+            </View>
+          ))}
+        </View>
       </ScreenScrollView>
     </TabScreen>
   );
@@ -93,4 +102,9 @@ const ToolRow = memo(function ToolRow({
       onPress={() => navigation.navigate(route)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  sections: { flexDirection: 'row', flexWrap: 'wrap', gap: 20 },
+  section: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -9,7 +9,7 @@ import type { TaskState } from '@/hooks/useAsyncTask';
 import type { DocumentLayout } from '@/printing/layOutDocument';
 import { MAX_PAGE_COUNT } from '@/printing/pages/paper';
 import type { OpenFile } from '@/stores/OpenFile';
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
+import { CARD_RADIUS, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { PagePager } from './PagePager';
@@ -28,7 +28,10 @@ interface PreviewPanelProps {
 export function PreviewPanel({ layoutTask, isPoster, file }: PreviewPanelProps): ReactNode {
   const { t } = useTranslation('print');
   const windowSize = useWindowDimensions();
-  const [width, setWidth] = useState(Math.min(windowSize.width, MAX_CONTENT_WIDTH));
+  const isInset = windowSize.width > MAX_CONTENT_WIDTH;
+  const [width, setWidth] = useState(
+    isInset ? MAX_CONTENT_WIDTH - 2 * SCREEN_MARGIN : windowSize.width,
+  );
   const { ratio, min, max } = SLOT_HEIGHT;
   const height = Math.round(Math.max(min, Math.min(windowSize.height * ratio, max)));
 
@@ -59,7 +62,11 @@ export function PreviewPanel({ layoutTask, isPoster, file }: PreviewPanelProps):
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[styles.panel, { backgroundColor, minHeight: height + CAPTION_HEIGHT }]}
+      style={[
+        styles.panel,
+        isInset ? styles.inset : styles.fullBleed,
+        { backgroundColor, minHeight: height + CAPTION_HEIGHT },
+      ]}
     >
       {renderContent()}
     </View>
@@ -67,6 +74,8 @@ export function PreviewPanel({ layoutTask, isPoster, file }: PreviewPanelProps):
 }
 
 const styles = StyleSheet.create({
-  panel: { justifyContent: 'center', marginHorizontal: -SCREEN_MARGIN },
+  panel: { justifyContent: 'center' },
+  fullBleed: { marginHorizontal: -SCREEN_MARGIN },
+  inset: { borderRadius: CARD_RADIUS, overflow: 'hidden' },
   banner: { margin: SCREEN_MARGIN },
 });
