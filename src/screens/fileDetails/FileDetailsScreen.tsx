@@ -66,7 +66,7 @@ function FileDetails({ openFile }: { readonly openFile: OpenFile }): ReactNode {
         <View style={styles.header}>
           <FileSummary openFile={openFile} />
           <OriginSection tree={openFile.tree} />
-          <OtherVersionsSection openFile={openFile} />
+          <OtherVersionsSection />
           <ProblemCheckStatus check={checkTask} />
         </View>
       }
