@@ -49,7 +49,7 @@ export const DARK_PALETTE: Palette = {
   background: '#0A1628',
   navigationBar: '#0F2038',
   surface: '#1A2F4A',
-  surfaceBorder: '#1A2F4A',
+  surfaceBorder: '#243A57',
   surfaceVariant: '#243C5C',
   outlineVariant: '#2A3F5A',
   outline: '#5B7699',

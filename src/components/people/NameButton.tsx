@@ -16,11 +16,11 @@ export function NameButton({ person }: { readonly person: Person }): ReactNode {
   const openPerson = useOpenPerson();
   return (
     <Touchable onPress={() => openPerson(person)} style={styles.heading}>
-      <PersonAvatar person={person} />
-      <View style={styles.nameLine}>
-        <Name person={person} />
-        <Icon name="chevron-forward" size={14} color="caption" />
+      <View style={styles.portraitLine}>
+        <PersonAvatar person={person} />
+        <Icon name="chevron-forward" size={16} color="caption" />
       </View>
+      <Name person={person} />
     </Touchable>
   );
 }
@@ -49,6 +49,6 @@ function Name({ person }: NameProps): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { gap: 4, paddingVertical: 12, borderRadius: 8 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flexShrink: 1, fontSize: 15, lineHeight: 20 },
+  portraitLine: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  name: { fontSize: 15, lineHeight: 20 },
 });

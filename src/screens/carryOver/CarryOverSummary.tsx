@@ -1,12 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
+import { SummaryCard } from '@/components/SummaryCard';
 import { formatAnnotationSummary } from '@/i18n/format/formatAnnotations';
 import type { PersonRecords } from '@/stores/annotations/annotationIndex';
 import { countOfferedAnnotations } from '@/stores/carryOver/countOfferedAnnotations';
@@ -46,28 +44,15 @@ export function CarryOverSummary({ records, items, onAccept }: CarryOverSummaryP
 
   const { icon, title } = getStatus();
   return (
-    <Card style={styles.card}>
-      <IconTile icon={icon} size={56} />
-      <View style={styles.texts}>
-        <AppText variant="heading" role="heading" align="center">
-          {title}
-        </AppText>
-        <AppText align="center">{t('summary.explanation')}</AppText>
-      </View>
+    <SummaryCard icon={icon} title={title}>
+      <AppText variant="caption">{t('summary.explanation')}</AppText>
       {matchedItems.length > 0 && (
         <AppButton
           label={t('accept')}
           isLoading={isAccepting}
           onPress={() => void acceptMatches()}
-          style={styles.button}
         />
       )}
-    </Card>
+    </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: 12, marginTop: 4, paddingVertical: 20 },
-  texts: { alignSelf: 'stretch', gap: 4 },
-  button: { alignSelf: 'stretch', marginTop: 4 },
-});

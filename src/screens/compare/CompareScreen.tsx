@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/components/AppButton';
 import { AppText } from '@/components/AppText';
@@ -44,17 +43,16 @@ function FileChooser({ openFile }: { readonly openFile: OpenFile }): ReactNode {
   return (
     <ScreenScrollView>
       <AppText>{t('chooser.introduction', { fileName: openFile.fileName })}</AppText>
-      <View>
+      <RowGroup>
         {USES.map(({ name, icon }) => (
           <MenuRow
             key={name}
             icon={icon}
             title={t(`chooser.${name}.title`)}
             subtitle={t(`chooser.${name}.subtitle`)}
-            style={styles.use}
           />
         ))}
-      </View>
+      </RowGroup>
       <AppButton icon="folder-open-outline" label={t('chooser.pickFile')} onPress={pickFile} />
       {recentFiles.length > 0 && (
         <Section title={t('chooser.recentFiles')}>
@@ -77,7 +75,3 @@ function FileChooser({ openFile }: { readonly openFile: OpenFile }): ReactNode {
     </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  use: { paddingHorizontal: 0, paddingVertical: 8 },
-});
