@@ -4,8 +4,8 @@ import { SegmentedButtons } from 'react-native-paper';
 
 import { usePalette } from '@/theme/themes';
 
-/** Extends the 40-point segments to the minimum touch target. */
-const HIT_SLOP = { top: 4, bottom: 4 };
+/** Extends the segments, of 36 points or more, to the minimum touch target. */
+const HIT_SLOP = { top: 6, bottom: 6 };
 const MAX_LABEL_FONT_SCALE = 1.15;
 /** Paper's corner radius is 5 times `roundness`. A radius of 8 matches the chips. */
 const THEME_OVERRIDES = { roundness: 8 / 5 };
@@ -14,7 +14,7 @@ interface SegmentedControlProps<Value extends string> {
   readonly options: readonly { readonly value: Value; readonly label: string }[];
   readonly value: Value;
   readonly onChange: (value: Value) => void;
-  /** Takes the width of its labels, for use in a row. Otherwise it fills its parent's width. */
+  /** Takes the width of its labels and the height of a chip. Otherwise it fills its parent. */
   readonly isInline?: boolean;
 }
 
@@ -38,6 +38,7 @@ export function SegmentedControl<Value extends string>({
       value={value}
       onValueChange={onChange}
       buttons={buttons}
+      density={isInline ? 'small' : 'regular'}
       theme={THEME_OVERRIDES}
     />
   );

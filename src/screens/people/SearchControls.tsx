@@ -8,12 +8,13 @@ import { IconButton } from '@/components/IconButton';
 import { BookmarkedChip } from '@/components/people/BookmarkedChip';
 import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 
 import type { SearchOptions } from './usePeopleSearch';
 
 const VIEWS = ['all', 'surnames'] as const;
 
-/** The field and the filters share one line once they have these widths, as in landscape. */
+/** In landscape, the field and the filters share one line if they have these widths. */
 const MIN_FIELD_WIDTH = 220;
 const MIN_FILTERS_WIDTH = 430;
 /** Below this window width, in units of the font scale, the title and the labelled chip do not fit. */
@@ -36,10 +37,11 @@ export const SearchControls = memo(function SearchControls({
   onChange,
 }: SearchControlsProps): ReactNode {
   const { t } = useTranslation('people');
+  const isLandscape = useIsLandscape();
   const { view, isBroad, isBookmarkedOnly } = options;
   return (
     <View style={styles.controls}>
-      <View style={styles.field}>
+      <View style={isLandscape ? styles.inlineField : styles.field}>
         <SearchField
           placeholder={t(isBroad ? 'broader.placeholder' : 'searchPlaceholder')}
           value={options.query}
@@ -111,7 +113,8 @@ const styles = StyleSheet.create({
     rowGap: 6,
     marginBottom: 2,
   },
-  field: { flexBasis: MIN_FIELD_WIDTH, flexGrow: 2, flexShrink: 1 },
+  field: { width: '100%' },
+  inlineField: { flexBasis: MIN_FIELD_WIDTH, flexGrow: 2, flexShrink: 1 },
   filters: { flexBasis: MIN_FILTERS_WIDTH, flexGrow: 1, flexShrink: 1 },
   broaderChip: { paddingVertical: 6 },
 });
