@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { useOverlay } from '@/hooks/useOverlay';
+import { applyOpacity } from '@/theme/colors';
 import {
   CARD_RADIUS,
   FLOATING_SHADOW,
@@ -29,7 +30,7 @@ interface PopupMenuProps {
 
 export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const borderColor = applyOpacity(usePalette().outline, 0.5);
   const [isOpen, setIsOpen] = useState(false);
   useOverlay(isOpen);
   // Paper adds another back button listener whenever one of these changes while the menu opens.
@@ -46,7 +47,7 @@ export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
             mode="flat"
             anchor={menuAnchor}
             overlayAccessibilityLabel={t('actions.close')}
-            contentStyle={[styles.menu, { borderColor: palette.outlineVariant }]}
+            contentStyle={[styles.menu, { borderColor }]}
             onDismiss={closeMenu}
           >
             <View role="menu">
@@ -95,7 +96,7 @@ const styles = StyleSheet.create({
     gap: 12,
     maxWidth: 280,
     minHeight: MIN_TOUCH_TARGET_SIZE,
-    paddingHorizontal: 12,
+    paddingHorizontal: 16,
     paddingVertical: 8,
   },
   label: { flexShrink: 1, fontWeight: '400' },

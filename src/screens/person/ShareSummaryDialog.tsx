@@ -1,12 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { RowGroup } from '@/components/Card';
 import { ShareTextDialog } from '@/components/ShareTextDialog';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { FamilyTree } from '@/domain/model/FamilyTree';
 import type { Person } from '@/domain/model/records';
-import { CARD_PADDING } from '@/theme/metrics';
 
 import { appendUserNote, formatPersonSummary } from './formatPersonSummary';
 import { useUserNoteText } from './useUserNoteText';
@@ -31,18 +30,14 @@ export function ShareSummaryDialog({
 
   return (
     <ShareTextDialog subject="personSummary" text={text} onDismiss={onDismiss}>
-      <View style={styles.noteSwitch}>
+      <RowGroup>
         <SwitchRow
           title={t('share.includeNote')}
           subtitle={userNote ? undefined : t('share.noNote')}
           value={includesNote}
           onChange={setIncludesNote}
         />
-      </View>
+      </RowGroup>
     </ShareTextDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  noteSwitch: { marginHorizontal: -CARD_PADDING, marginVertical: -8 },
-});
