@@ -51,8 +51,14 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   }, []);
   useVoiceOverAnnouncement(message);
 
-  // A request holds text in the language that was active when it was made.
-  useEffect(() => subscribeToLanguage(() => setState((state) => ({ ...state, requests: [] }))), []);
+  // A request holds text in the previous language. One with an action stays, or its Undo is lost.
+  useEffect(
+    () =>
+      subscribeToLanguage(() =>
+        setState((state) => (state.requests[0]?.action ? state : { ...state, requests: [] })),
+      ),
+    [],
+  );
 
   function runActions(): void {
     for (const { action } of requests) action?.onPress();

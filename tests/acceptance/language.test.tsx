@@ -4,9 +4,11 @@ import { i18n } from '@/i18n/i18n';
 import { loadLocale } from '@/i18n/loadLocale';
 import type { Language } from '@/storage/languages';
 import { ADA } from '@tests/support/annotatedFile';
+import { computeSha256 } from '@tests/support/createTestFileServices';
 import { createTestServices, injectFailure } from '@tests/support/createTestServices';
 import { openPersonDetails } from '@tests/support/peopleActions';
 import {
+  pickFile,
   pressButton,
   pressTab,
   renderApp,
@@ -159,4 +161,27 @@ describe('a change of language on Person details', () => {
 
     expect(await screen.findByDisplayValue('Order the certificate')).toBeOnTheScreen();
   });
+});
+
+test('an import continues through a change of language', async () => {
+  const services = await renderApp();
+  const hash = Promise.withResolvers<string>();
+  jest.spyOn(services.hashing, 'computeSha256').mockReturnValueOnce(hash.promise);
+  await pickFile(services, FILE);
+
+  await act(() => services.setDeviceLocales('fr-FR'));
+  hash.resolve(computeSha256('content'));
+
+  expect(await screen.findByLabelText(getMessage('fr', 'tree.views.change'))).toBeOnTheScreen();
+});
+
+test('the removal of a file can be undone after a change of language', async () => {
+  const services = await renderAppWithFile(FILE);
+  await pressTab('Home');
+  await fireEvent(screen.getByRole('button', { name: /family\.ged/ }), 'accessibilityAction');
+
+  await act(() => services.setDeviceLocales('fr-FR'));
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: /family\.ged/ })).toBeVisible();
 });
