@@ -7,7 +7,7 @@ import {
   readStoredNotes,
   THOMAS,
 } from '@tests/support/annotatedFile';
-import type { TestServices } from '@tests/support/createTestServices';
+import { injectFailure, type TestServices } from '@tests/support/createTestServices';
 import { openFile, pressButton, pressTab, renderApp, restartApp } from '@tests/support/renderApp';
 
 const NEW_EXPORT = {
@@ -70,6 +70,28 @@ test('the matches can be reviewed before they are accepted', async () => {
 
   expect(await screen.findByText('In this file: Ada Cole')).toBeOnTheScreen();
   expect(await readStoredNotes(services)).toEqual([['Cole.ged', 'Ada Cole', 'About Ada']]);
+});
+
+test('a double tap on Skip skips only one person', async () => {
+  await openNewExport();
+  await pressButton('Review first');
+
+  await pressButton('Skip Ada Cole');
+  await pressButton('Skip Ben Cole');
+
+  expect(screen.getByText('In this file: Ben Cole')).toBeOnTheScreen();
+});
+
+test('links whose write fails are saved by "Try again"', async () => {
+  const services = await openNewExport();
+  const restoreStorage = injectFailure(services.keyValueStorage, 'setItems');
+  await pressButton('Bring over');
+  await screen.findByText('Could not save');
+  restoreStorage();
+
+  await pressButton('Try again');
+
+  expect(await readStoredNotes(services)).toContainEqual(['Cole 2.ged', 'Ada Cole', 'About Ada']);
 });
 
 describe('an unmatched note', () => {

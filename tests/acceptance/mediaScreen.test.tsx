@@ -82,6 +82,16 @@ test('adding a photo folder reports how many files matched', async () => {
   expect(await screen.findByText('1 of 2 matched')).toBeOnTheScreen();
 });
 
+test('a double tap on "Add a photo folder" opens one picker', async () => {
+  const { files } = await renderMediaScreen(TREE);
+  const pickDirectory = jest.spyOn(files, 'pickDirectory').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Add a photo folder');
+  await pressButton('Add a photo folder');
+
+  expect(pickDirectory).toHaveBeenCalledTimes(1);
+});
+
 test('chosen files appear in the grid', async () => {
   const services = await renderMediaScreen(TREE);
   services.setPickedFiles({ 'ada.jpg': 'image' });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { PagedList } from '@/components/PagedList';
 import { Section } from '@/components/Section';
 import type { Person } from '@/domain/model/records';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { formatNumber } from '@/i18n/format/formatText';
 import type { PersonRecords } from '@/stores/annotations/annotationIndex';
 import { selectItems, type CarryOverItem } from '@/stores/carryOver/planCarryOver';
@@ -34,6 +35,7 @@ interface CarryOverListProps {
 export function CarryOverList({ records, items, openFile }: CarryOverListProps): ReactNode {
   const { t } = useTranslation('carryOver');
   const { linkMatchedPeople, setLink } = useCarryOverActions(openFile);
+  const acceptTap = useDoubleTapGuard();
   const [itemToAssign, setItemToAssign] = useState<CarryOverItem | null>(null);
   const [itemToUnlink, setItemToUnlink] = useState<CarryOverItem | null>(null);
   const rows = useMemo(() => createRows(items), [items]);
@@ -42,6 +44,10 @@ export function CarryOverList({ records, items, openFile }: CarryOverListProps):
     setItemToAssign(null);
     setItemToUnlink(null);
     void setLink(item, target);
+  }
+
+  function skipItem(item: CarryOverItem): void {
+    if (acceptTap()) void setLink(item, null);
   }
 
   return (
@@ -66,7 +72,7 @@ export function CarryOverList({ records, items, openFile }: CarryOverListProps):
             <CarryOverItemCard
               item={item}
               onChoose={() => setItemToAssign(item)}
-              onSkip={() => applyChoice(item, null)}
+              onSkip={() => skipItem(item)}
               onUnlink={() => setItemToUnlink(item)}
             />
           </View>

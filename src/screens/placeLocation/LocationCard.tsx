@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/Card';
 import { MenuRow } from '@/components/MenuRow';
 import type { PlaceLocations } from '@/domain/analysis/locations/PlaceLocations';
 import type { Place } from '@/domain/analysis/places/placeIndex';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useStores } from '@/stores/StoresContext';
 
 interface LocationCardProps {
@@ -18,6 +19,7 @@ interface LocationCardProps {
 export function LocationCard({ place, locations }: LocationCardProps): ReactNode {
   const { t } = useTranslation('placeLocation');
   const { savePlaceChoice } = useStores().placeChoices.getState();
+  const acceptTap = useDoubleTapGuard();
   const location = locations.getPlaceLocation(place);
   const choice = locations.getChoice(place);
   const automaticStatus = location?.precision ?? 'unknown';
@@ -25,6 +27,11 @@ export function LocationCard({ place, locations }: LocationCardProps): ReactNode
     choice.kind
   ];
   const explanation = status === 'unknown' ? t('unknownExplanation') : null;
+
+  function changePin(kind: 'removed' | 'automatic'): void {
+    if (acceptTap()) void savePlaceChoice(place.key, { kind });
+  }
+
   return (
     <View style={styles.content}>
       <View>
@@ -51,7 +58,7 @@ export function LocationCard({ place, locations }: LocationCardProps): ReactNode
             title={t('removePin')}
             titleColor="error"
             hasChevron={false}
-            onPress={() => void savePlaceChoice(place.key, { kind: 'removed' })}
+            onPress={() => changePin('removed')}
           />
         )}
         {locations.hasOwnChoice(place) && (
@@ -59,7 +66,7 @@ export function LocationCard({ place, locations }: LocationCardProps): ReactNode
             icon="arrow-undo-outline"
             title={t('reset')}
             hasChevron={false}
-            onPress={() => void savePlaceChoice(place.key, { kind: 'automatic' })}
+            onPress={() => changePin('automatic')}
           />
         )}
       </RowGroup>

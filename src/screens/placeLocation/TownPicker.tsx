@@ -43,12 +43,15 @@ export function TownPicker({ place, locations }: TownPickerProps): ReactNode {
     return suggestTowns(gazetteer, place.fullName, origin);
   }, [gazetteer, locations, place]);
 
-  function chooseTown({ fullName, latitude, longitude }: TownResult): void {
+  /** `StorageNotices` reports a failed write. */
+  async function chooseTown({ fullName, latitude, longitude }: TownResult): Promise<void> {
     // A second tap arrives while the screen closes.
     if (!navigation.isFocused()) return;
     const { records, savePlaceChoice } = placeChoices.getState();
     const previousChoice = records.get(place.key)?.choice ?? { kind: 'automatic' };
-    void savePlaceChoice(place.key, { kind: 'town', town: { fullName, latitude, longitude } });
+    navigation.goBack();
+    const town = { fullName, latitude, longitude };
+    if (!(await savePlaceChoice(place.key, { kind: 'town', town }))) return;
     showSnackbar({
       message: t('chosen', {
         place: place.name,
@@ -56,7 +59,6 @@ export function TownPicker({ place, locations }: TownPickerProps): ReactNode {
       }),
       action: { label: t('undo'), onPress: () => void savePlaceChoice(place.key, previousChoice) },
     });
-    navigation.goBack();
   }
 
   return (
@@ -67,13 +69,13 @@ export function TownPicker({ place, locations }: TownPickerProps): ReactNode {
           towns={suggestions}
           title={t('suggestions')}
           header={<LocationCard place={place} locations={locations} />}
-          onChoose={chooseTown}
+          onChoose={(town) => void chooseTown(town)}
         />
       ) : (
         <TownSearchResults
           gazetteer={gazetteer}
           query={debouncedQuery}
-          onChoose={chooseTown}
+          onChoose={(town) => void chooseTown(town)}
           onClearQuery={() => setQuery('')}
         />
       )}

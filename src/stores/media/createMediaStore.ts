@@ -50,6 +50,7 @@ export function createMediaStore(
   let treeController = new AbortController();
   let importController = new AbortController();
   let earlierItems: readonly ManifestItem[] = [];
+  let isPickerOpen = false;
   /** One job runs at a time, since each rewrites the manifest. */
   let queue = Promise.resolve();
 
@@ -110,11 +111,22 @@ export function createMediaStore(
     });
   }
 
+  /** Resolves to null while a picker is open, since the native picker rejects a second call. */
+  async function openPicker<Result>(pick: () => Promise<Result | null>): Promise<Result | null> {
+    if (isPickerOpen) return null;
+    isPickerOpen = true;
+    try {
+      return await pick();
+    } finally {
+      isPickerOpen = false;
+    }
+  }
+
   async function pickAndImport(pickSource: typeof pickFiles): Promise<boolean> {
     const context = openContext;
     if (!context) return false;
     try {
-      const source = await pickSource(files);
+      const source = await openPicker(() => pickSource(files));
       if (!source) return false;
       // Another tree can open while the picker is shown.
       await (context.signal.aborted ? source.close() : runImport(context, source));
@@ -131,7 +143,7 @@ export function createMediaStore(
       const sourceKind = await readUnfinishedImport(files, context.fileHash);
       if (sourceKind === 'directory') return await pickAndImport(pickDirectory);
       if (sourceKind === 'files') return await pickAndImport(pickFiles);
-      const archive = await files.pickFile('gedcomTypes');
+      const archive = await openPicker(() => files.pickFile('gedcomTypes'));
       if (!archive) return false;
       // The user may pick the archive of another tree, whose photos must not go to this one.
       await importArchive(archive);
@@ -143,7 +155,9 @@ export function createMediaStore(
 
   async function keepEarlierMedia(): Promise<void> {
     const context = openContext;
-    if (!context) return;
+    if (!context || !store.getState().earlierExport) return;
+    // The reload can offer another export, which a second call must not accept.
+    publish(context, { earlierExport: null });
     await enqueue(async () => {
       if (context.signal.aborted) return;
       const { fileHash } = context;

@@ -25,6 +25,7 @@ async function launchWithNewerExport(content: Parameters<LaunchedApp['openConten
 
 async function launchWithKeptMedia() {
   const app = await launchWithNewerExport(NEW_TREE);
+  await waitForMedia(app);
   await app.stores.media.getState().keepEarlierMedia();
   return app;
 }
@@ -47,6 +48,21 @@ describe('a newer export', () => {
     expect(await readCatalogTexts(await launchWithKeptMedia())).toEqual({
       'D:\\New\\ada.jpg': 'Ada',
     });
+  });
+
+  test("keeps no second export's media after a double tap", async () => {
+    const app = await launchStores();
+    await app.openContent(OLD_ARCHIVE, 'old.zip');
+    await waitForMedia(app);
+    await app.openContent(buildMediaArchive(buildMediaTree(['ben.jpg']), { 'ben.jpg': 'Ben' }));
+    await waitForMedia(app);
+    await app.openContent(NEW_TREE, 'new.ged');
+    await waitForMedia(app);
+    const { keepEarlierMedia } = app.stores.media.getState();
+
+    await Promise.all([keepEarlierMedia(), keepEarlierMedia()]);
+
+    expect(app.stores.media.getState().catalog.size).toBe(1);
   });
 
   test('takes no space for the kept media', async () => {
@@ -156,6 +172,7 @@ describe('photos that release 1.0.1 stored', () => {
   test('can be kept by a newer export', async () => {
     const app = await launchWithEarlierStorage();
     await app.openContent(NEW_TREE);
+    await waitForMedia(app);
 
     await app.stores.media.getState().keepEarlierMedia();
 
