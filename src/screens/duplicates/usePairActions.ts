@@ -6,7 +6,7 @@ import type { OpenFile } from '@/stores/OpenFile';
 import { useStores } from '@/stores/StoresContext';
 
 import { formatPairNames, type PersonPair } from './formatPair';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 interface PairActions {
   readonly dismissPair: (pair: PersonPair) => void;
