@@ -70,11 +70,11 @@ function hasCommonValue(first: DetailedEventFacts, second: DetailedEventFacts): 
 }
 
 function getEventKey(facts: DetailedEventFacts): string {
-  // One PLAC is read as a value in Family Tree Maker's file, and as a place in another program's.
-  const values = listValues(
-    facts.place === null ? { ...facts, place: facts.value, value: null } : facts,
-  );
-  return [getEventKind(facts), facts.typeDescription?.toLowerCase(), ...values].join('|');
+  const { typeDescription, date, value, place, address, cause } = facts;
+  // Programs write the same text as the value, the PLAC or the ADDR, so its field is no difference.
+  const texts = [value, place, address].filter(Boolean);
+  const type = [getEventKind(facts), typeDescription?.toLowerCase()];
+  return [...type, getDateKey(date), cause, ...texts].join('|');
 }
 
 function listValues({ date, place, value, address, cause }: DetailedEventFacts): (string | null)[] {

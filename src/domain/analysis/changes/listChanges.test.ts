@@ -184,6 +184,13 @@ test.each<[string, PersonSpec, PersonSpec, unknown[]]>([
   ]);
 });
 
+test('ignores text that another program moved from the place to the address', () => {
+  const before = buildVersion({ lines: ['1 RESI', '2 PLAC 2 Ford Lane, Clun'] });
+  const after = buildVersion({ lines: ['1 RESI', '2 ADDR', '3 ADR1 2 Ford Lane, Clun'] });
+
+  expect(compareSpecs(before, after)).toEqual(NO_CHANGES);
+});
+
 test('ignores an empty birth', () => {
   const buildWithHugh = (lines: string[]) => {
     const version = buildVersion();
