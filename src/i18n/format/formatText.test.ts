@@ -1,5 +1,5 @@
 import { activateLanguage } from '../i18n';
-import { formatList, formatPercentage, formatShortPlace } from './formatText';
+import { formatList, formatPercentage, formatPersonNames, formatShortPlace } from './formatText';
 
 afterEach(() => activateLanguage('en'));
 
@@ -29,4 +29,10 @@ test('joins a Spanish list with "e" before a name that starts with I', () => {
 
 test('rounds a ratio to a whole percentage', () => {
   expect(formatPercentage(0.426)).toBe('43%');
+});
+
+test('names that hold a comma stay distinguishable in a list', () => {
+  const people = [{ fullName: 'Anne, Princess Royal' }, { fullName: 'Ada Cole' }];
+
+  expect(formatPersonNames(people)).toBe('Anne, Princess Royal · Ada Cole');
 });

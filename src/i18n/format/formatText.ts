@@ -9,6 +9,11 @@ export function formatPersonName(person: Pick<Person, 'fullName'>): string {
   return person.fullName || i18n.t('unnamedPerson');
 }
 
+/** Separates the names with middle dots, because a name such as "Anne, Princess Royal" has a comma. */
+export function formatPersonNames(people: readonly Pick<Person, 'fullName'>[]): string {
+  return joinDetails(people.map(formatPersonName));
+}
+
 export function formatNumber(value: number): string {
   return i18n.t('number', { value });
 }

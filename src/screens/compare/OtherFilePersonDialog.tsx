@@ -9,7 +9,7 @@ import {
   RELATIVE_KINDS,
   type PersonDescription,
 } from '@/domain/analysis/comparison/describePerson';
-import { formatPersonName, joinWithCommas } from '@/i18n/format/formatText';
+import { formatPersonName, formatPersonNames } from '@/i18n/format/formatText';
 import { getSexContext } from '@/i18n/getSexContext';
 
 import { formatEventFacts } from './formatFacts';
@@ -40,7 +40,7 @@ export function OtherFilePersonDialog({
     },
     ...RELATIVE_KINDS.map((kind) => ({
       label: t(`otherFilePerson.${kind}`),
-      value: joinWithCommas(person[kind].map(formatPersonName)),
+      value: formatPersonNames(person[kind]),
     })),
   ].filter(({ value }) => value);
   return (

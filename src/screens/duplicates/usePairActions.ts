@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import type { OpenFile } from '@/stores/OpenFile';
 import { useStores } from '@/stores/StoresContext';
 
 import { formatPairNames, type PersonPair } from './formatPair';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 interface PairActions {
   readonly dismissPair: (pair: PersonPair) => void;

@@ -3,7 +3,7 @@ import type { Person } from '@/domain/model/records';
 import { getFamiliesInMarriageOrder, getSpouseInFamily } from '@/domain/model/relatives';
 import { formatLifeSpan } from '@/i18n/format/formatLifeSpan';
 import { formatShortName } from '@/i18n/format/formatNames';
-import { formatPersonName, joinDetails, joinWithCommas } from '@/i18n/format/formatText';
+import { formatPersonName, formatPersonNames, joinDetails } from '@/i18n/format/formatText';
 import { getSexContext } from '@/i18n/getSexContext';
 import { i18n } from '@/i18n/i18n';
 
@@ -24,7 +24,7 @@ export function listPartners(person: Person): Person[] {
 }
 
 export function formatPartners(person: Person): string {
-  return joinWithCommas(listPartners(person).map(formatPersonName));
+  return formatPersonNames(listPartners(person));
 }
 
 /** Returns why the row is not counted; null for a row that is. */
