@@ -21,7 +21,7 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
 
 /** Large type grows less than body text, so that it keeps its rank and its words stay whole. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  display: 1.4,
+  display: 1.3,
   title: 1.4,
   heading: 1.7,
 };

@@ -15,7 +15,7 @@ describeKinshipTerms('de', {
     '4th great-grandson': '4-facher Urenkel',
     sister: 'Schwester',
     uncle: 'Onkel',
-    'aunt or uncle': 'Onkel/Tante',
+    'aunt or uncle': 'Onkel oder Tante',
     grandaunt: 'Großtante',
     'great-granduncle': 'Urgroßonkel',
     '4th great-grandaunt': '4-fache Urgroßtante',

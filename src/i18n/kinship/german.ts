@@ -21,7 +21,7 @@ interface Noun {
   readonly genitive: string;
 }
 
-/** Without a noun for `U`, an unknown sex gets both others: "Onkel/Tante". */
+/** Without a noun for `U`, an unknown sex gets both others: "Onkel oder Tante". */
 interface Nouns {
   readonly M: Noun;
   readonly F: Noun;
@@ -146,7 +146,7 @@ function inflectKinship(kinship: Kinship): KinshipForms {
       const adjectives = phrase.adjectiveStems.map((stem) => stem + ending);
       return joinWords([article, ...adjectives, joinCompound(phrase.prefix, noun[nounCase])]);
     });
-    return joinWords([alternatives.join('/'), phrase.complement]);
+    return joinWords([alternatives.join(' oder '), phrase.complement]);
   }
 
   const genitive = declinePhrase(GENITIVE, 'genitive');
