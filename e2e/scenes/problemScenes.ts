@@ -1,4 +1,10 @@
-import { DAMAGED_FILE, EMPTY_FILE, NON_GEDCOM_FILE, ONE_PERSON_FILE } from './fixtures';
+import {
+  DAMAGED_FILE,
+  EMPTY_FILE,
+  NEWER_EXPORT_FILE,
+  NON_GEDCOM_FILE,
+  ONE_PERSON_FILE,
+} from './fixtures';
 import {
   deleteStoredFiles,
   failChartRendering,
@@ -14,7 +20,6 @@ import {
   goBack,
   launchApp,
   openFile,
-  openSampleTree,
   openTool,
   openViewSheet,
   pickFile,
@@ -57,7 +62,8 @@ export const FILE_PROBLEM_SCENES: SceneGroup = {
 
 export const TASK_STATE_SCENES: SceneGroup = {
   'fan-sources-failure': [
-    openSampleTree,
+    // The file has no portraits, which would read records during a render.
+    openFile(NEWER_EXPORT_FILE),
     selectTreeView('fan'),
     openViewSheet,
     failRecordReadingDuring(

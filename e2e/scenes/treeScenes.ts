@@ -43,6 +43,12 @@ export const TREE_SCENES: SceneGroup = {
   home: [goBack, selectTab('Home')],
   'person-picker': [tapButton('homePerson:suggestion.action')],
   'home-person': [suspendSnackbarTimeouts, pickPerson('Karin Lind')],
+  'long-relationship': [
+    launchApp,
+    selectTab('Tree'),
+    tapButton('tree:findPerson'),
+    pickPerson('Herbert Tudge'),
+  ],
   menu: [launchApp, selectTab('Tree'), keepMenuOpen('tree:menu.open')],
 };
 
