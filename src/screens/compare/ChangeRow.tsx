@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import type { ColorRole } from '@/theme/palettes';
 
 import type { FormattedChange } from './formatChange';
@@ -49,12 +50,13 @@ interface ValueLineProps {
 
 function ValueLine({ label, value, color }: ValueLineProps): ReactNode {
   const minWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.line}>
+    <View style={!isCompact && styles.line}>
       <AppText color="caption" style={{ minWidth }}>
         {label}
       </AppText>
-      <AppText color={color} style={styles.value}>
+      <AppText color={color} style={!isCompact && styles.value}>
         {value}
       </AppText>
     </View>

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { useIsCompactLayout } from '@/hooks/useScaledWindowWidth';
 import { CARD_RADIUS } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
@@ -28,6 +29,7 @@ export function GestureHint({ hasTapped }: { readonly hasTapped: boolean }): Rea
   const { t } = useTranslation('tree');
   const backgroundColor = usePalette().primaryContainer;
   const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactLayout();
   const { isGestureHintDismissed } = useTreeOptions();
   const updateOptions = useUpdateTreeOptions();
   const [isVisible, setIsVisible] = useState(!isGestureHintDismissed);
@@ -37,7 +39,8 @@ export function GestureHint({ hasTapped }: { readonly hasTapped: boolean }): Rea
     if (needsSaving) updateOptions({ isGestureHintDismissed: true });
   }, [needsSaving, updateOptions]);
 
-  if (!isVisible) return null;
+  // In the compact layout, the chart needs the height. The chart's key also lists the gestures.
+  if (!isVisible || isCompact) return null;
   return (
     <View style={[styles.hint, { backgroundColor }]}>
       {GESTURES.map(({ name, icon }) => (
