@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as sourceReader from '@/domain/analysis/evidence/findSourcedXrefs';
 import { buildPhotoArchive } from '@tests/builders/buildPhotoArchive';
@@ -212,6 +212,19 @@ test("the preview opens on the focus person's sheet, and turns from there", asyn
   await pressButton('Next page');
 
   expect(await screen.findByText('Sheet 5 of 8')).toBeOnTheScreen();
+});
+
+test('a double tap on "Share PDF" shares one PDF', async () => {
+  const { printing } = await renderAppWithFile(ELEANOR_FAMILY);
+  const share = jest.spyOn(printing, 'sharePdf').mockReturnValue(new Promise(() => {}));
+  await openPrintScreen();
+  await waitForPreview();
+
+  await pressButton('Share PDF');
+  await pressButton('Share PDF');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(share).toHaveBeenCalledTimes(1);
 });
 
 test('a failure to create the PDF is shown', async () => {

@@ -133,6 +133,24 @@ test('a backup restores the notes on a new phone', async () => {
   expect(await readStoredNotes(newPhone)).toEqual(STORED_NOTES);
 });
 
+test('a restore whose write fails is saved by "Try again"', async () => {
+  await openSettings();
+  await pressButton(/Back up notes and bookmarks/);
+  await screen.findByText(/^Saved as “Goldbough backup/);
+  await screen.unmount();
+  const newPhone = createTestServices();
+  newPhone.setPickedFile(services.savedFiles[0].bytes);
+  await openSettings(newPhone);
+  const restoreStorage = injectFailure(newPhone.keyValueStorage, 'setItems');
+  await pressButton(/Restore/);
+  await screen.findByText('Could not save');
+  restoreStorage();
+
+  await pressButton('Try again');
+
+  expect(await readStoredNotes(newPhone)).toEqual(STORED_NOTES);
+});
+
 test('a backup can be sent through the share sheet', async () => {
   await openSettings();
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import * as timelineModule from '@/domain/analysis/timeline/buildTimeline';
+import { activateLanguage } from '@/i18n/i18n';
 import { pressButton, pressTab, renderAppWithFile } from '@tests/support/renderApp';
 import { shortenTimeSlices } from '@tests/support/shortenTimeSlices';
 
@@ -51,6 +52,19 @@ test('leaving the screen aborts its task', async () => {
   await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(runStep).not.toHaveBeenCalled();
+});
+
+test('a task that runs during a change of language starts again and ends', async () => {
+  mockEndlessTask();
+  await openTimeline();
+  await screen.findByRole('progressbar');
+  jest.restoreAllMocks();
+
+  await act(() => activateLanguage('fr'));
+
+  expect(
+    await screen.findByRole('button', { name: /1904.*Ada Cole|Ada Cole.*1904/ }),
+  ).toBeVisible();
 });
 
 test('a failed task shows an error', async () => {
