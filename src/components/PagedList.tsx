@@ -42,7 +42,6 @@ export interface PagedListRef {
 
 type PassedListProps =
   | 'contentContainerStyle'
-  | 'ItemSeparatorComponent'
   | 'onViewableItemsChanged'
   | 'showsVerticalScrollIndicator'
   | 'viewabilityConfig';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Divider } from '@/components/Divider';
+import { CardSegment } from '@/components/Card';
 import { FullScreenModal } from '@/components/FullScreenModal';
 import { PagedList } from '@/components/PagedList';
 import { PersonRow } from '@/components/people/PersonRow';
@@ -46,17 +46,18 @@ export function ChartListModal<Node extends ChartNode>({
     },
   };
 
-  function renderRow({ item: node }: { item: Node }): ReactElement {
+  function renderRow({ item: node, index }: { item: Node; index: number }): ReactElement {
     return (
-      <PersonRow
-        person={node.person}
-        subtitle={joinDetails([formatLifeSpan(node.person), formatRelation(node, focusPerson)])}
-        hasRole
-        reason={formatReason?.(node)}
-        onPress={() => rowActions.activateNode(node)}
-        style={styles.row}
-        {...getNodeAccessibilityProps(node, rowActions)}
-      />
+      <CardSegment isFirst={index === 0} isLast={index === nodes.length - 1}>
+        <PersonRow
+          person={node.person}
+          subtitle={joinDetails([formatLifeSpan(node.person), formatRelation(node, focusPerson)])}
+          hasRole
+          reason={formatReason?.(node)}
+          onPress={() => rowActions.activateNode(node)}
+          {...getNodeAccessibilityProps(node, rowActions)}
+        />
+      </CardSegment>
     );
   }
 
@@ -66,13 +67,11 @@ export function ChartListModal<Node extends ChartNode>({
         data={nodes}
         renderItem={renderRow}
         header={message !== undefined && <AppText style={styles.message}>{message}</AppText>}
-        ItemSeparatorComponent={Divider}
       />
     </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { marginBottom: 8 },
-  row: { paddingHorizontal: 0 },
+  message: { marginBottom: 12 },
 });
