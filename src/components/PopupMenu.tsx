@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import { useOverlay } from '@/hooks/useOverlay';
-import { applyOpacity } from '@/theme/colors';
 import {
   CARD_RADIUS,
   FLOATING_SHADOW,
@@ -30,7 +29,7 @@ interface PopupMenuProps {
 
 export function PopupMenu({ items, renderButton }: PopupMenuProps): ReactNode {
   const { t } = useTranslation();
-  const borderColor = applyOpacity(usePalette().outline, 0.5);
+  const borderColor = usePalette().floatingBorder;
   const [isOpen, setIsOpen] = useState(false);
   useOverlay(isOpen);
   // Paper adds another back button listener whenever one of these changes while the menu opens.

@@ -3,6 +3,8 @@ export interface Palette {
   readonly navigationBar: string;
   readonly surface: string;
   readonly surfaceBorder: string;
+  /** The border of a raised surface, whose shadow the dark theme hardly shows. */
+  readonly floatingBorder: string;
   readonly surfaceVariant: string;
   readonly outlineVariant: string;
   readonly outline: string;
@@ -50,6 +52,7 @@ export const DARK_PALETTE: Palette = {
   navigationBar: '#0F2038',
   surface: '#1A2F4A',
   surfaceBorder: '#243A57',
+  floatingBorder: '#3A5578',
   surfaceVariant: '#243C5C',
   outlineVariant: '#2A3F5A',
   outline: '#5B7699',
@@ -93,6 +96,7 @@ export const LIGHT_PALETTE: Palette = {
   navigationBar: '#F1ECE0',
   surface: '#FFFFFF',
   surfaceBorder: '#E8E2D2',
+  floatingBorder: '#E8E2D2',
   surfaceVariant: '#EAE4D4',
   outlineVariant: '#E2DBC9',
   outline: '#7C8CA1',

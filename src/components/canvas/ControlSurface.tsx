@@ -9,7 +9,7 @@ export const CONTROL_RADIUS = 16;
 /** A raised card in the row of controls below a canvas. Its children form a row. */
 export function ControlSurface({ style, ...viewProps }: ViewProps): ReactNode {
   const palette = usePalette();
-  const colors = { backgroundColor: palette.surface, borderColor: palette.surfaceBorder };
+  const colors = { backgroundColor: palette.surface, borderColor: palette.floatingBorder };
   return <View style={[styles.surface, colors, style]} {...viewProps} />;
 }
 

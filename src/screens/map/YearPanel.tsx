@@ -73,6 +73,7 @@ export function YearPanel({
         isLandscape ? styles.sidePanel : styles.bottomPanel,
         {
           backgroundColor: palette.surface,
+          borderColor: palette.floatingBorder,
           marginBottom: -bottomInset,
           paddingBottom: bottomInset,
         },
@@ -128,8 +129,12 @@ export function YearPanel({
 
 const styles = StyleSheet.create({
   panel: { paddingTop: 16, boxShadow: FLOATING_SHADOW },
-  bottomPanel: { borderTopLeftRadius: PANEL_RADIUS, borderTopRightRadius: PANEL_RADIUS },
-  sidePanel: { justifyContent: 'center', width: 280 },
+  bottomPanel: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: PANEL_RADIUS,
+    borderTopRightRadius: PANEL_RADIUS,
+  },
+  sidePanel: { justifyContent: 'center', width: 280, borderLeftWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: SCREEN_MARGIN },
   texts: { flex: 1 },
   unplacedRow: {
