@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   fade: { position: 'absolute', bottom: 0, width: '100%', height: 10, pointerEvents: 'none' },
   controls: { gap: 8, paddingHorizontal: 12, paddingBottom: 10 },
-  controlRow: { flexDirection: 'row', justifyContent: 'center', gap: 8 },
+  controlRow: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 8 },
 });

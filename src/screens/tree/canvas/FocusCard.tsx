@@ -30,55 +30,51 @@ export function FocusCard({ person }: { readonly person: Person }): ReactNode {
   const name = formatPersonName(person);
   const lifeSpan = formatLifeSpan(person);
   return (
-    <View style={styles.frame}>
-      <ControlSurface style={styles.card}>
-        {/* Buttons must not nest, so this one is rendered behind the card's content. */}
-        <Touchable
-          aria-label={t('bar.openDetails', { name })}
-          onPress={() => openPerson(person)}
-          style={styles.detailsButton}
-        />
-        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <PersonAvatar person={person} />}
-        <View style={styles.texts}>
-          <View aria-hidden style={styles.inert}>
-            <AppText variant="rowTitle" style={styles.name} {...LINE_PROPS}>
-              {name}
+    <ControlSurface style={styles.card}>
+      {/* Buttons must not nest, so this one is rendered behind the card's content. */}
+      <Touchable
+        aria-label={t('bar.openDetails', { name })}
+        onPress={() => openPerson(person)}
+        style={styles.detailsButton}
+      />
+      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <PersonAvatar person={person} />}
+      <View style={styles.texts}>
+        <View aria-hidden style={styles.inert}>
+          <AppText variant="rowTitle" style={styles.name} {...LINE_PROPS}>
+            {name}
+          </AppText>
+          {!relationship && lifeSpan !== '' && (
+            <AppText variant="caption" {...LINE_PROPS}>
+              {lifeSpan}
             </AppText>
-            {!relationship && lifeSpan !== '' && (
-              <AppText variant="caption" {...LINE_PROPS}>
-                {lifeSpan}
-              </AppText>
-            )}
-          </View>
-          {relationship && (
-            <Touchable
-              hitSlop={RELATIONSHIP_HIT_SLOP}
-              onPress={relationship.openPath}
-              style={styles.relationship}
-            >
-              <AppText
-                variant="caption"
-                color="primary"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.label}
-              >
-                {relationship.label}
-              </AppText>
-            </Touchable>
           )}
         </View>
-        <View style={styles.inert}>
-          <Icon name="chevron-forward" color="caption" size={18} />
-        </View>
-      </ControlSurface>
-    </View>
+        {relationship && (
+          <Touchable
+            hitSlop={RELATIONSHIP_HIT_SLOP}
+            onPress={relationship.openPath}
+            style={styles.relationship}
+          >
+            <AppText
+              variant="caption"
+              color="primary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.label}
+            >
+              {relationship.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      <View style={styles.inert}>
+        <Icon name="chevron-forward" color="caption" size={18} />
+      </View>
+    </ControlSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, maxWidth: 360 },
-  // A long relationship grows the card over the chart, since a resize would shift the chart.
-  card: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingLeft: 8, paddingRight: 6 },
+  card: { flex: 1, maxWidth: 360, paddingLeft: 8, paddingRight: 6 },
   detailsButton: { position: 'absolute', inset: 0, borderRadius: CONTROL_RADIUS },
   inert: { pointerEvents: 'none' },
   texts: { flex: 1, marginLeft: 8, paddingVertical: 2, pointerEvents: 'box-none' },
