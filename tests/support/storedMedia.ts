@@ -1,6 +1,6 @@
-import { strFromU8, strToU8, zipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 
-import { buildGedcomText, type TreeSpec } from '@tests/builders/buildGedcomText';
+import type { TreeSpec } from '@tests/builders/buildGedcomText';
 
 import type { LaunchedApp } from './launchStores';
 
@@ -8,11 +8,6 @@ import type { LaunchedApp } from './launchStores';
 export function buildMediaTree(references: string[], name = 'Ada /Cole/'): TreeSpec {
   const lines = references.flatMap((reference) => ['1 OBJE', `2 FILE ${reference}`]);
   return { people: { ada: { name, lines } } };
-}
-
-export function buildMediaArchive(spec: TreeSpec, textsByPath: Record<string, string>) {
-  const entries = Object.entries({ 'gedcom.ged': buildGedcomText(spec), ...textsByPath });
-  return zipSync(Object.fromEntries(entries.map(([path, text]) => [path, strToU8(text)])));
 }
 
 /** Resolves when the open tree's media are loaded and no import runs. */

@@ -2,11 +2,11 @@ import { strToU8, zipSync } from 'fflate';
 
 import { RESERVED_BYTE_COUNT } from '@/services/FileService';
 import { buildGedcomText } from '@tests/builders/buildGedcomText';
+import { buildMediaArchive } from '@tests/builders/buildPhotoArchive';
 import { computeSha256 } from '@tests/support/createTestFileServices';
 import { injectFailure } from '@tests/support/createTestServices';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 import {
-  buildMediaArchive,
   buildMediaTree,
   listStoredMediaTexts,
   readCatalogTexts,

@@ -1,12 +1,8 @@
+import { buildMediaArchive } from '@tests/builders/buildPhotoArchive';
 import type { TestServices } from '@tests/support/createTestServices';
 import { interruptRun, type Interruption } from '@tests/support/interruptRun';
 import { launchStores } from '@tests/support/launchStores';
-import {
-  buildMediaArchive,
-  buildMediaTree,
-  listStoredMediaTexts,
-  readCatalogTexts,
-} from '@tests/support/storedMedia';
+import { buildMediaTree, listStoredMediaTexts, readCatalogTexts } from '@tests/support/storedMedia';
 
 const KEPT_TEXTS = { 'ada.jpg': 'Ada' };
 const OLD_TEXTS = { ...KEPT_TEXTS, 'old.jpg': 'Old' };

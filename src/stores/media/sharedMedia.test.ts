@@ -1,8 +1,8 @@
 import { strToU8 } from 'fflate';
 
+import { buildMediaArchive } from '@tests/builders/buildPhotoArchive';
 import { launchStores, type LaunchedApp } from '@tests/support/launchStores';
 import {
-  buildMediaArchive,
   buildMediaTree,
   listStoredMediaTexts,
   readCatalogTexts,
