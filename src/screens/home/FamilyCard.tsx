@@ -25,7 +25,8 @@ import { SmallFan } from './SmallFan';
 const FAN_WINDOW_RATIO = 0.4;
 const MAX_FAN_WIDTH = 220;
 /** A longer word would break inside the title's column, in the larger type. */
-const MAX_LARGE_TITLE_WORD_LENGTH = 9;
+const MAX_LARGE_TITLE_WORD_LENGTHS = { narrow: 7, regular: 9 };
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 /** A summary of the open tree. It is navy in both themes. */
 export function FamilyCard({ openFile }: { readonly openFile: OpenFile }): ReactNode {
@@ -41,7 +42,9 @@ export function FamilyCard({ openFile }: { readonly openFile: OpenFile }): React
   if (!focusPerson) return null;
 
   const title = formatFamilyName(summary?.mainSurname ?? focusPerson.surname, fileName);
-  const hasLongWord = title.split(' ').some((word) => word.length > MAX_LARGE_TITLE_WORD_LENGTH);
+  const widthClass = width < MIN_REGULAR_WINDOW_WIDTH ? 'narrow' : 'regular';
+  const maxWordLength = MAX_LARGE_TITLE_WORD_LENGTHS[widthClass];
+  const hasLongWord = title.split(' ').some((word) => word.length > maxWordLength);
   const isStacked = fontScale > MAX_CONTROL_FONT_SCALE;
   return (
     <ThemeProvider theme={{ ...DARK_THEME, animation }}>
