@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_TARGET_SIZE } from '@/theme/metrics';
 import { usePalette } from '@/theme/themes';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** How much of the previous tab stays visible when the row scrolls to the selected one. */
+const SCROLL_MARGIN = 48;
 
 interface UnderlineTabsProps<Value extends string> {
   readonly options: readonly { readonly value: Value; readonly label: string }[];
@@ -21,9 +25,21 @@ export function UnderlineTabs<Value extends string>({
 }: UnderlineTabsProps<Value>): ReactNode {
   const palette = usePalette();
   const colors = { backgroundColor: palette.background, borderColor: palette.outlineVariant };
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Partial<Record<Value, number>>>({});
+
+  const selectedOffset = offsetsByValue[selectedValue];
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    const x = Math.max(selectedOffset - SCROLL_MARGIN, 0);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [selectedOffset, isMotionReduced]);
+
   return (
     <View style={[styles.bar, colors]}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         keyboardShouldPersistTaps="handled"
@@ -38,6 +54,9 @@ export function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetsByValue((offsets) => ({ ...offsets, [value]: layout.x }))
+              }
               style={styles.tab}
             >
               <AppText
