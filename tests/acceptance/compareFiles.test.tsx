@@ -81,7 +81,7 @@ test('an added person opens', async () => {
 test('a different tree shows what it has for the people in common', async () => {
   await compareWithPickedFile(COUSIN_TREE);
 
-  await screen.findByText('1 person in common');
+  await screen.findByText('1 person found in both trees');
 
   expect(
     screen.getByRole('button', { name: /A father for Ada Cole.*Hugh Cole/ }),
@@ -91,7 +91,7 @@ test('a different tree shows what it has for the people in common', async () => 
 test('a picked file is not stored', async () => {
   const services = await compareWithPickedFile(COUSIN_TREE);
 
-  await screen.findByText('1 person in common');
+  await screen.findByText('1 person found in both trees');
 
   expect([...services.storedFiles.keys()].filter((path) => path.endsWith('.ged'))).toHaveLength(1);
 });

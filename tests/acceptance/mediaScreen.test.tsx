@@ -103,7 +103,7 @@ test('chosen files appear in the grid', async () => {
 
 test('the missing list names the person and the path of a missing file', async () => {
   await renderMediaScreen(buildPhotoArchive(TREE, ['ada.jpg']));
-  await screen.findByText('1 of 2 is on this phone');
+  await screen.findByText('1 of 2 on this phone');
 
   await pressButton('See missing');
 
@@ -152,7 +152,7 @@ test('the notice on Home about missing media stays dismissed after a restart', a
 
   await restartApp(services);
   await openMediaScreen();
-  await screen.findByText('0 of 2 are on this phone');
+  await screen.findByText('0 of 2 on this phone');
 
   expect(screen.queryByText(/of this tree are not/, { includeHiddenElements: true })).toBeNull();
 });
