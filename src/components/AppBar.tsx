@@ -34,5 +34,5 @@ export function AppBar({ title, actions, onBack }: AppBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 8 },
-  title: { flex: 1, marginHorizontal: 8 },
+  title: { flex: 1, margin: 8 },
 });
