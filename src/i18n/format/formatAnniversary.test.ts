@@ -46,8 +46,8 @@ test.each([
 });
 
 test.each([
-  ['9 MAY 2006', '21.er\u00a0cumpleaños de Ada Test'],
-  ['9 MAY 1961', '66.º\u00a0cumpleaños de Ada Test'],
+  ['9 MAY 2006', '21.er cumpleaños de Ada Test'],
+  ['9 MAY 1961', '66.º cumpleaños de Ada Test'],
 ])('gives a birth on %s the Spanish title "%s"', (birthDate, expectedTitle) => {
   activateLanguage('es');
 
