@@ -3,6 +3,7 @@ import { subtractByKey } from './subtractByKey';
 import type { Version, Versions } from './Version';
 import { hasYear, type GedDate } from '../../model/GedDate';
 import type { GedEvent } from '../../model/records';
+import { splitPlaceParts } from '../../text/placeNames';
 import { copyEventFacts, getEventKind } from '../comparison/EventFacts';
 
 /** Returns the added, removed and edited events. Their order and notation are no difference. */
@@ -72,7 +73,7 @@ function hasCommonValue(first: DetailedEventFacts, second: DetailedEventFacts): 
 function getEventKey(facts: DetailedEventFacts): string {
   const { typeDescription, date, value, place, address, cause } = facts;
   // Programs write the same text as the value, the PLAC or the ADDR, so its field is no difference.
-  const texts = [value, place, address].filter(Boolean);
+  const texts = [value, place, address].flatMap(splitPlaceParts);
   const type = [getEventKind(facts), typeDescription?.toLowerCase()];
   return [...type, getDateKey(date), cause, ...texts].join('|');
 }

@@ -312,3 +312,10 @@ test("a fact's only text is the same as its place and as its value", () => {
 
   expect(compareSpecs(previous, buildVersion({ lines: ['1 OCCU Glover'] }))).toEqual(NO_CHANGES);
 });
+
+test('ignores the spacing around commas in text that moved between place and value', () => {
+  const previous = buildVersion({ lines: ['1 OCCU Glover ,  tanner,'] });
+  const current = buildVersion({ lines: ['1 OCCU', '2 PLAC Glover ,  tanner,'] });
+
+  expect(compareSpecs(previous, current)).toEqual(NO_CHANGES);
+});
