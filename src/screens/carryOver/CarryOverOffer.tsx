@@ -17,8 +17,9 @@ import { useCarryOverActions } from './useCarryOverActions';
 
 /** Offers to link the open file to the annotations of other exports of the same tree. */
 export function CarryOverOffer(): ReactNode {
-  const openFile = useOpenFileStore((state) => state.openFile);
   const offer = useStore(useStores().carryOver, (state) => state.offer);
+  // React keeps the values of the previous render, which must not be the previous file's tree.
+  const openFile = useOpenFileStore((state) => offer && state.openFile);
   return openFile && offer && <OfferDialog openFile={openFile} offer={offer} />;
 }
 
