@@ -30,7 +30,7 @@ interface TownPickerProps {
 
 /** Shows the location of `place` above its namesakes, or the results of a search. */
 export function TownPicker({ place, locations }: TownPickerProps): ReactNode {
-  const { t } = useTranslation('placeLocation');
+  const { t } = useTranslation(['placeLocation', 'common']);
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { placeChoices } = useStores();
@@ -57,7 +57,10 @@ export function TownPicker({ place, locations }: TownPickerProps): ReactNode {
         place: place.name,
         town: shortenPlaceName(fullName),
       }),
-      action: { label: t('undo'), onPress: () => void savePlaceChoice(place.key, previousChoice) },
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => void savePlaceChoice(place.key, previousChoice),
+      },
     });
   }
 
