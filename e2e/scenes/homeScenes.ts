@@ -42,7 +42,6 @@ export const HOME_SCENES: SceneGroup = {
   'recently-viewed': [
     openSampleTree,
     openFocusPerson,
-    waitForText('person:actions.centerTree'),
     goBack,
     selectTab('Home'),
     waitForText('home:recentlyViewed.title'),

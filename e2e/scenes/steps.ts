@@ -120,8 +120,13 @@ export const launchApp: Step = (page) => page.goto('/');
 export const goBack = tapLastButton('common:actions.back');
 export const cancelDialog = tapLastButton('common:actions.cancel');
 export const closeDialog = tapButton('common:actions.close');
-export const openFocusPerson = tapButton('tree:bar.openDetails');
 export const openViewSheet = tapButton('tree:views.change');
+
+/** Waits for the details, because the Tree tab has buttons with the same labels. */
+export const openFocusPerson = combineSteps(
+  tapButton('tree:bar.openDetails'),
+  waitForText('person:actions.centerTree'),
+);
 
 /** The middle of the backdrop may be behind the sheet. */
 export const closeSheet: Step = (page, language) =>
