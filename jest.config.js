@@ -72,6 +72,10 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/device/'],
     },
     createPlatformProject('ios'),
-    createPlatformProject('android'),
+    {
+      ...createPlatformProject('android'),
+      // These take a third of the total time, so jest.android.config.js runs them separately.
+      testPathIgnorePatterns: ['<rootDir>/tests/acceptance/'],
+    },
   ],
 };
