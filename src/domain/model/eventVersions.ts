@@ -1,5 +1,5 @@
 import { haveDisjointDates, haveDisjointPlaces } from './disjointFacts';
-import { getEventDate, rankEvent } from './events';
+import { getEventDate, isDisproven, rankEvent } from './events';
 import { countYearsBetweenKeys, hasExactDay, hasYear, type DateWithYear } from './GedDate';
 import { isCertainlyBefore } from './isCertainlyBefore';
 import { isDissolution } from './isDissolution';
@@ -54,7 +54,7 @@ export function listEventVersions(event: GedEvent): EventVersions {
 
 /** Returns whether `event` is disproven, or another version of its occurrence is preferred. */
 export function isSupersededVersion(event: GedEvent): boolean {
-  if (event.qualifiers?.mark === 'disproven') return true;
+  if (isDisproven(event)) return true;
   return mayHaveOtherVersion(event) && listEventVersions(event)[0] !== event;
 }
 

@@ -1,4 +1,5 @@
 import { memoize } from '../../memoize';
+import { isDisproven } from '../../model/events';
 import type { FamilyTree } from '../../model/FamilyTree';
 import { getCardName } from '../../model/names';
 import type { Person } from '../../model/records';
@@ -74,9 +75,9 @@ function findRankedName(name: Pick<Person, 'givenName' | 'nameDetails'>): string
 export function selectTopOccupations(people: readonly Person[]): ChunkedTask<RankedItem<string>[]> {
   const hasLetter = memoize((text: string) => LETTER.test(text));
   return selectTopTexts(people, (person, countText) => {
-    for (const { type, qualifiers, value } of person.events) {
-      if (type !== 'OCCU' || qualifiers?.mark === 'disproven') continue;
-      if (value !== null && hasLetter(value)) countText(value, person);
+    for (const event of person.events) {
+      if (event.type !== 'OCCU' || isDisproven(event)) continue;
+      if (event.value !== null && hasLetter(event.value)) countText(event.value, person);
     }
   });
 }
